@@ -1,0 +1,65 @@
+// Biome formats and lints. This pass adds Expo's and React's rules, and the project's own two.
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+
+// Imports run down this list.
+const LAYERS = [
+  "app",
+  "components",
+  "hooks",
+  "stores",
+  "services",
+  "db",
+  "constants",
+  "locales",
+  "utils",
+  "protocol",
+];
+const OUTSIDE_THE_APP = ["relay", "scripts", "bench", "e2e", "__tests__"];
+
+const forbidImports = (folder, forbidden) => ({
+  files: [`${folder}/**`],
+  ignores: ["**/__tests__/**"],
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      {
+        patterns: [
+          { group: forbidden.map((name) => `@/${name}/**`), message: "Imports run one way." },
+          { group: ["../**"], message: "Use the @/ alias." },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ["dist", "drizzle", "android", "ios", ".expo", "data", "test-results"] },
+  {
+    rules: {
+      // Biome or the type checker already reports these.
+      "react-hooks/exhaustive-deps": "off",
+      "react-hooks/rules-of-hooks": "off",
+      "no-unused-vars": "off",
+      "@typescript-eslint/no-unused-vars": "off",
+      "no-undef": "off",
+      "import/namespace": "off",
+      "import/no-unresolved": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression[callee.object.property.name='db'][callee.property.name=/^(read|write)$/] > :function Identifier[name='ctx']",
+          message: "Use the session here: a call through ctx would wait on this one for ever.",
+        },
+      ],
+    },
+  },
+  ...LAYERS.map((folder, index) =>
+    forbidImports(folder, [...LAYERS.slice(0, index), ...OUTSIDE_THE_APP]),
+  ),
+  forbidImports("relay", [...LAYERS.slice(0, -1), ...OUTSIDE_THE_APP.slice(1)]),
+]);

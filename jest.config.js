@@ -1,0 +1,38 @@
+const esmPackages = "@noble|@scure|@exodus|@shopify|gifted-charts-core|standard-navigation";
+
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/(dist|ios|android)/"],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["**/__tests__/**/*.test.tsx"],
+  setupFilesAfterEnv: ["<rootDir>/__tests__/setup/hermes.ts", "<rootDir>/__tests__/setup/phone.ts"],
+  transformIgnorePatterns: [
+    `node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|${esmPackages}))`,
+  ],
+});
+
+// Rules (*.test.ts) run once, on Node. Screens (*.test.tsx) run under each phone's preset.
+module.exports = {
+  globalSetup: "<rootDir>/__tests__/setup/timeZone.js",
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "rules",
+      testEnvironment: "node",
+      testMatch: ["**/__tests__/**/*.test.ts"],
+      setupFilesAfterEnv: ["<rootDir>/__tests__/setup/hermes.ts"],
+      transform: { "\\.[jt]sx?$": ["babel-jest", { caller: { isServer: true, platform: "web" } }] },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${esmPackages}|expo/virtual|content-disposition|cookie/))`,
+      ],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};
