@@ -1,0 +1,21 @@
+export const LIMITS = {
+  trackerName: 40,
+  fieldLabel: 30,
+  fieldsPerTracker: 50,
+  optionsPerField: 30,
+  optionLabel: 60,
+  unit: 12,
+  note: 2000,
+  textValue: 2000,
+  photosPerEntry: 10,
+  photoLongEdge: 2048,
+  photoBytes: 15 * 1024 * 1024,
+  /** Numbers past this lose whole units in a double once they are converted. */
+  numberMagnitude: 1e12,
+  durationSeconds: 366 * 24 * 3600,
+  ratingMax: 10,
+  futureHours: 24,
+  longTimerHours: 24,
+  trashDays: 30,
+  tombstoneDays: 90,
+} as const;

@@ -1,0 +1,116 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { SqlDriver, SqlValue } from "@/db/driver";
+import { asStorageError } from "@/db/storageError";
+
+export interface Identity {
+  deviceId: string;
+  /** Null until the user has an account. */
+  userId: string | null;
+}
+
+/** Who writes and when. Injected, so that one test can hold several devices. */
+export interface Environment {
+  now(): number;
+  newId(): string;
+  identity: Identity;
+}
+
+/** A table that a commit wrote to, and whose rows if they were one tracker's. */
+export interface Change {
+  table: string;
+  trackerId: string | null;
+}
+
+/** The connection, for the length of one `read` or `write`. */
+export interface Session {
+  orm: SqliteRemoteDatabase;
+  /** For hot paths, where building the query would cost more than running it. */
+  query: SqlDriver["query"];
+  now: number;
+}
+
+export interface Transaction extends Session {
+  identity: Identity;
+  newId(): string;
+  /** Names what was written, so that its watchers hear of it after the commit. */
+  touch(table: string, trackerId?: string): void;
+}
+
+/**
+ * One connection behind one queue: expo-sqlite's own transactions can interleave.
+ * Work inside `read` or `write` must use the session it is given, never the database again.
+ */
+export class Database {
+  private tail: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(changes: Change[]) => void>();
+  private readonly orm: SqliteRemoteDatabase;
+
+  constructor(
+    private readonly driver: SqlDriver,
+    private readonly environment: Environment,
+  ) {
+    this.orm = drizzle(async (sql, params, method) => {
+      const rows = await this.query(sql, params);
+      return { rows: method === "get" ? (rows[0] as SqlValue[]) : rows };
+    });
+  }
+
+  read<T>(work: (session: Session) => Promise<T>): Promise<T> {
+    return this.enqueue(() => work(this.session()));
+  }
+
+  /** All or nothing, and durable once the promise resolves. */
+  async write<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    const changes = new Map<string, Change>();
+    const result = await this.enqueue(async () => {
+      await this.query("begin immediate", []);
+      try {
+        const result = await work({
+          ...this.session(),
+          identity: this.environment.identity,
+          newId: this.environment.newId,
+          touch: (table, trackerId) =>
+            void changes.set(`${table}/${trackerId}`, { table, trackerId: trackerId ?? null }),
+        });
+        await this.query("commit", []);
+        return result;
+      } catch (error) {
+        // SQLite has already rolled back after some faults, such as a full disk.
+        await this.driver.exec("rollback").catch(() => {});
+        throw error;
+      }
+    });
+    if (changes.size > 0)
+      for (const listener of [...this.listeners]) listener([...changes.values()]);
+    return result;
+  }
+
+  /** Hears of each commit, and of nothing that was rolled back. */
+  subscribe(listener: (changes: Change[]) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.enqueue(() => this.driver.close());
+  }
+
+  private readonly query: SqlDriver["query"] = (sql, params) =>
+    this.driver.query(sql, params).catch((error) => {
+      throw asStorageError(error);
+    });
+
+  private session(): Session {
+    return { orm: this.orm, query: this.query, now: this.environment.now() };
+  }
+
+  private enqueue<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.tail.then(work).catch((error: unknown) => {
+      // Drizzle wraps a driver's error in one that quotes the bound values.
+      throw error instanceof DrizzleQueryError ? error.cause : error;
+    });
+    this.tail = result.catch(() => {});
+    return result;
+  }
+}

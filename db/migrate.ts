@@ -1,0 +1,25 @@
+import type { SqlDriver } from "@/db/driver";
+import { asStorageError, StorageError } from "@/db/storageError";
+import migrations from "@/drizzle/migrations.json";
+
+/** Sets the connection up and applies what is missing, each migration whole or not at all. */
+export async function migrate(driver: SqlDriver): Promise<void> {
+  try {
+    const applied = Number((await driver.query("pragma user_version", []))[0]?.[0]);
+    if (applied > migrations.length) {
+      throw new StorageError("newerVersion", `format ${applied} is newer than this app`);
+    }
+    // A browser has no WAL and keeps its own journal mode.
+    await driver.exec("pragma journal_mode = wal; pragma synchronous = full;");
+    for (const [index, statements] of migrations.entries()) {
+      if (index < applied) continue;
+      await driver.exec(
+        `begin; ${statements.join("\n")} pragma user_version = ${index + 1}; commit;`,
+      );
+    }
+    await driver.exec("pragma foreign_keys = on; pragma secure_delete = fast;");
+  } catch (error) {
+    await driver.exec("rollback").catch(() => {});
+    throw asStorageError(error);
+  }
+}

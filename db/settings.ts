@@ -1,0 +1,26 @@
+import { eq } from "drizzle-orm";
+import type { Session, Transaction } from "@/db/database";
+import { settings } from "@/db/schema/local";
+
+/** A typed handle on one of this device's settings. Watchers hear of it under `table`. */
+export function defineSetting<T>(key: string) {
+  const table = `settings:${key}`;
+  return {
+    table,
+    async get({ orm }: Session): Promise<T | undefined> {
+      const [row] = await orm.select().from(settings).where(eq(settings.key, key));
+      return row?.value as T | undefined;
+    },
+    async set(tx: Transaction, value: NonNullable<T>): Promise<void> {
+      await tx.orm
+        .insert(settings)
+        .values({ key, value })
+        .onConflictDoUpdate({ target: settings.key, set: { value } });
+      tx.touch(table);
+    },
+    async clear(tx: Transaction): Promise<void> {
+      await tx.orm.delete(settings).where(eq(settings.key, key));
+      tx.touch(table);
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { Change, Session } from "@/db/database";
+import { useAppContext } from "@/hooks/useAppContext";
+
+export interface Watch {
+  /** Table names, or a setting's `table`. */
+  tables: string[];
+  /** Narrows to one tracker's rows. */
+  trackerId?: string;
+}
+
+/** A query rests this many times as long as it took, so that a bulk write keeps the connection. */
+const REST_FACTOR = 3;
+
+const touches = ({ tables, trackerId }: Watch, change: Change) =>
+  tables.includes(change.table) &&
+  (!trackerId || change.trackerId === null || change.trackerId === trackerId);
+
+/**
+ * Runs a query, and again when a commit touches what it watches or when `inputs` (plain data that
+ * the query depends on) change. Undefined until the first answer; after that the last answer
+ * stays until the next. A screen that is covered catches up when it shows again.
+ */
+export function useLiveQuery<T>(
+  query: (session: Session) => Promise<T>,
+  watch: Watch,
+  inputs: unknown = null,
+): T | undefined {
+  const { db } = useAppContext();
+  const isFocused = useIsFocused();
+  const [answer, setAnswer] = useState<{ value?: T; error?: unknown }>({});
+  const key = JSON.stringify([watch, inputs]);
+  const answeredKey = useRef<string | null>(null);
+  const run = useEffectEvent(() => db.read(query));
+  const isWatched = useEffectEvent((change: Change) => touches(watch, change));
+
+  useEffect(() => {
+    let isActive = true;
+    let isBusy = false;
+    let commits = 0;
+
+    async function refresh() {
+      if (isBusy || !isFocused) return;
+      isBusy = true;
+      while (isActive && answeredKey.current !== key) {
+        const [seen, started] = [commits, performance.now()];
+        const next = await run().then(
+          (value) => ({ value }),
+          (error: unknown) => ({ error }),
+        );
+        if (!isActive) return;
+        setAnswer(next);
+        if (commits === seen) answeredKey.current = key;
+        else
+          await new Promise((wake) =>
+            setTimeout(wake, (performance.now() - started) * REST_FACTOR),
+          );
+      }
+      isBusy = false;
+    }
+
+    void refresh();
+    const unsubscribe = db.subscribe((changes) => {
+      if (!changes.some((change) => isWatched(change))) return;
+      commits++;
+      answeredKey.current = null;
+      void refresh();
+    });
+    return () => {
+      isActive = false;
+      unsubscribe();
+    };
+  }, [db, key, isFocused]);
+
+  if ("error" in answer) throw answer.error;
+  return answer.value;
+}

@@ -1,0 +1,74 @@
+import type { Field, FieldValue, Values } from "@/constants/model";
+import { KIND_FIELD_KEY } from "@/constants/templates";
+
+export const liveFields = (fields: readonly Field[]): Field[] =>
+  fields.filter((field) => !field.archived);
+
+/** A template's field, unless it was archived or removed. */
+export const fieldByKey = (fields: readonly Field[], key: string): Field | undefined =>
+  fields.find((field) => field.key === key && !field.archived);
+
+export const optionLabel = (field: Pick<Field, "optionLabels">, value: string): string =>
+  (Object.hasOwn(field.optionLabels, value) ? field.optionLabels[value] : undefined) ?? value;
+
+export const hasOptions = ({ type }: Pick<Field, "type">): boolean =>
+  type === "select" || type === "multiselect";
+
+export const ratingRange = ({ min, max }: Pick<Field, "min" | "max">) => ({
+  min: min ?? 1,
+  max: max ?? 5,
+});
+
+export function ratingSteps(field: Field): number[] {
+  const { min, max } = ratingRange(field);
+  return Array.from({ length: max - min + 1 }, (_, step) => min + step);
+}
+
+/** The select whose options are the tracker's kinds: the one that others hang on, or the first. */
+export function kindFieldOf(fields: readonly Field[]): Field | undefined {
+  const live = liveFields(fields);
+  const roots = live.filter((field) => field.type === "select" && !field.showWhen);
+  return (
+    roots.find((root) => root.key === KIND_FIELD_KEY) ??
+    roots.find((root) => live.some((field) => field.showWhen?.fieldId === root.id)) ??
+    roots[0]
+  );
+}
+
+export function kindOf(kindFieldId: string | null | undefined, values: Values): string | null {
+  const value = kindFieldId ? values[kindFieldId] : undefined;
+  return typeof value === "string" ? value : null;
+}
+
+const controllerOf = (fields: readonly Field[], { showWhen }: Field) =>
+  fields.find((field) => field.id === showWhen?.fieldId && !field.archived);
+
+/** A field whose select was archived always shows, so that it can still be filled. */
+function isShown(fields: readonly Field[], field: Field, values: Values, depth = 0): boolean {
+  const controller = controllerOf(fields, field);
+  // The depth ends a loop of ties, which two devices' edits can make between them.
+  if (!field.showWhen || !controller || depth > fields.length) return true;
+  const chosen = values[controller.id];
+  return (
+    typeof chosen === "string" &&
+    field.showWhen.options.includes(chosen) &&
+    isShown(fields, controller, values, depth + 1)
+  );
+}
+
+/** The live fields that apply, given the selects in `values`. */
+export const shownFields = (fields: readonly Field[], values: Values): Field[] =>
+  fields.filter((field) => !field.archived && isShown(fields, field, values));
+
+/** For a field that shows. */
+export function isRequired(fields: readonly Field[], field: Field, values: Values): boolean {
+  if (!field.required || !field.showWhen) return field.required;
+  const controller = controllerOf(fields, field);
+  return !!controller && !field.showWhen.optionalFor.includes(String(values[controller.id]));
+}
+
+export const durationFields = (fields: readonly Field[], values: Values): Field[] =>
+  shownFields(fields, values).filter((field) => field.type === "duration");
+
+export const isEmptyValue = (value: FieldValue | undefined): boolean =>
+  value === undefined || value === "" || (Array.isArray(value) && value.length === 0);

@@ -1,0 +1,49 @@
+import { FIELD_DEFAULTS, type TemplateKey } from "@/constants/model";
+import { KIND_FIELD_KEY, TEMPLATES, type TemplateField } from "@/constants/templates";
+import { REGIONAL_UNITS, type Region } from "@/constants/units";
+import de from "@/locales/de/templates.json";
+import en from "@/locales/en/templates.json";
+import es from "@/locales/es/templates.json";
+import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
+
+type Words = Record<keyof typeof en, Record<string, string>>;
+const WORDS: Record<string, Words> = { en, es, de };
+
+export interface TemplateSettings {
+  language: string;
+  region: Region;
+  newId(): string;
+}
+
+function unitOf({ measures, unit }: TemplateField, region: Region): string | null {
+  if (!measures) return unit ?? null;
+  return measures === "money" ? region.currency : REGIONAL_UNITS[measures][region.system];
+}
+
+/** A template in the user's language and units. From here on it is theirs, like any tracker. */
+export function draftFromTemplate(
+  templateKey: TemplateKey,
+  { language, region, newId }: TemplateSettings,
+): TrackerDraft {
+  const { icon, color, fields } = TEMPLATES[templateKey];
+  const words: Words = WORDS[language] ?? en;
+  const kindFieldId = newId();
+
+  const toDraft = (field: TemplateField): FieldDraft => {
+    const { measures: _measures, kinds, optionalFor = [], options = [], ...settings } = field;
+    return {
+      ...FIELD_DEFAULTS,
+      ...settings,
+      id: field.key === KIND_FIELD_KEY ? kindFieldId : newId(),
+      label: words.fields[field.key] ?? field.key,
+      unit: unitOf(field, region),
+      options,
+      optionLabels: Object.fromEntries(
+        options.map((value) => [value, words.options[value] ?? value]),
+      ),
+      showWhen: kinds ? { fieldId: kindFieldId, options: kinds, optionalFor } : null,
+    };
+  };
+  const name = words.names[templateKey] ?? templateKey;
+  return { name, icon, color, templateKey, dayStartHour: 0, fields: fields.map(toDraft) };
+}

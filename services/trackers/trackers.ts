@@ -1,0 +1,81 @@
+import type { Schedule } from "@/constants/schedule";
+import type { Transaction } from "@/db/database";
+import { reviseRow, stamp } from "@/db/records";
+import { putRows } from "@/db/rows";
+import { trackers } from "@/db/schema/records";
+import { findTrackerRow, nextSortIndex } from "@/db/trackers";
+import type { Context } from "@/services/context";
+import { refuseIfAny } from "@/services/errors";
+import { trackerToManage } from "@/services/trackers/access";
+import { draftProblems, type TrackerDraft } from "@/services/trackers/draft";
+import { saveFields } from "@/services/trackers/saveFields";
+
+const looksOf = ({ name, icon, color, dayStartHour }: Omit<TrackerDraft, "fields">) => ({
+  name: name.trim(),
+  icon,
+  color,
+  dayStartHour,
+});
+
+/** Returns the new tracker's id. */
+export async function insertTracker(
+  tx: Transaction,
+  draft: TrackerDraft,
+  schedules: Schedule[] = [],
+): Promise<string> {
+  refuseIfAny(draftProblems(draft));
+  const id = tx.newId();
+  await putRows(tx, trackers, [
+    {
+      id,
+      ...looksOf(draft),
+      templateKey: draft.templateKey,
+      schedules,
+      createdAt: tx.now,
+      sortIndex: await nextSortIndex(tx),
+      keyId: null,
+      ownerUserId: null,
+      role: "owner",
+      shared: false,
+      kindFieldId: null,
+      trashedAt: null,
+      ...stamp(tx),
+    },
+  ]);
+  await saveFields(tx, id, [], draft.fields);
+  return id;
+}
+
+export const createTracker = (ctx: Context, draft: TrackerDraft): Promise<string> =>
+  ctx.db.write((tx) => insertTracker(tx, draft));
+
+/** A field left out of the draft is archived if it has values, and removed if not. */
+export async function reviseTracker(tx: Transaction, id: string, draft: TrackerDraft) {
+  refuseIfAny(draftProblems(draft));
+  const { fields, ...row } = await trackerToManage(tx, id);
+  if (JSON.stringify(looksOf(row)) !== JSON.stringify(looksOf(draft))) {
+    await reviseRow(tx, trackers, row, looksOf(draft));
+  }
+  await saveFields(tx, id, fields, draft.fields);
+}
+
+export const updateTracker = (ctx: Context, id: string, draft: TrackerDraft): Promise<void> =>
+  ctx.db.write((tx) => reviseTracker(tx, id, draft));
+
+/** Moves it to Recently deleted. */
+export const deleteTracker = (ctx: Context, id: string): Promise<void> =>
+  ctx.db.write(async (tx) => {
+    await reviseRow(tx, trackers, await trackerToManage(tx, id), {
+      deleted: true,
+      trashedAt: tx.now,
+    });
+  });
+
+/** The order belongs to the device, so it is not queued. */
+export const reorderTrackers = (ctx: Context, ids: string[]): Promise<void> =>
+  ctx.db.write(async (tx) => {
+    for (const [sortIndex, id] of ids.entries()) {
+      const row = await findTrackerRow(tx, id);
+      if (row) await putRows(tx, trackers, [{ ...row, sortIndex }]);
+    }
+  });
