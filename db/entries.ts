@@ -1,4 +1,4 @@
-import type { Tracker } from "@/constants/model";
+import type { Tracker, Values } from "@/constants/model";
 import type { Session } from "@/db/database";
 import type { SqlValue } from "@/db/driver";
 import { selectRows } from "@/db/rows";
@@ -68,6 +68,21 @@ export function listEntries(
     `where ${start} ${sql} order by occurredAt desc, rowid desc limit ?`,
     [...startParams, ...params, limit],
   );
+}
+
+/** Only the values of the newest entries, less skipped doses. */
+export async function recentValues(
+  session: Session,
+  tracker: TrackerDays,
+  { limit, ...filter }: EntryFilter & { limit: number },
+): Promise<Values[]> {
+  const { sql, params } = entryCondition(tracker, filter);
+  const rows = await session.query(
+    `select "values" from entries where ${sql} and skipped = 0
+     order by occurredAt desc, rowid desc limit ?`,
+    [...params, limit],
+  );
+  return rows.map(([values]) => JSON.parse(String(values)));
 }
 
 export async function latestEntry(

@@ -92,11 +92,13 @@ export function entryRow(
   };
 }
 
-/** Makes an entry's photo rows match the list. */
+/** Makes an entry's photo rows match the list. One with no file is another device's to write. */
 export async function savePhotos(tx: Transaction, entry: EntryRow, drafts: PhotoDraft[]) {
   const stored = await listPhotoRows(tx, entry.trackerId, entry.id);
   const added = drafts
-    .filter(({ id }) => stored.every((photo) => photo.id !== id || photo.deleted))
+    .filter(
+      ({ id, localPath }) => localPath && !stored.some((row) => row.id === id && !row.deleted),
+    )
     .map(
       ({ id, localPath, width, height }): PhotoRow => ({
         id,

@@ -8,6 +8,7 @@ import type { FieldDraft } from "@/services/trackers/draft";
 import { hasOptions } from "@/services/trackers/fields";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 import { dimensionOf } from "@/services/trackers/units";
+import { isSameJson } from "@/utils/json";
 
 /** Whether values stored under `before` would read as something else under `after`. */
 export const changesMeaning = (before: FieldDraft, after: FieldDraft): boolean =>
@@ -36,7 +37,7 @@ function tidy(field: FieldDraft): FieldDraft {
 }
 
 const isUnchanged = (before: FieldRow, after: FieldDraft, sortIndex: number) =>
-  before.sortIndex === sortIndex && JSON.stringify(tidy(before)) === JSON.stringify(after);
+  before.sortIndex === sortIndex && isSameJson(tidy(before), after);
 
 /** Makes a tracker's fields match the drafts, without changing what any stored value means. */
 export async function saveFields(

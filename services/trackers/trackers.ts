@@ -9,6 +9,7 @@ import { refuseIfAny } from "@/services/errors";
 import { trackerToManage } from "@/services/trackers/access";
 import { draftProblems, type TrackerDraft } from "@/services/trackers/draft";
 import { saveFields } from "@/services/trackers/saveFields";
+import { isSameJson } from "@/utils/json";
 
 const looksOf = ({ name, icon, color, dayStartHour }: Omit<TrackerDraft, "fields">) => ({
   name: name.trim(),
@@ -53,7 +54,7 @@ export const createTracker = (ctx: Context, draft: TrackerDraft): Promise<string
 export async function reviseTracker(tx: Transaction, id: string, draft: TrackerDraft) {
   refuseIfAny(draftProblems(draft));
   const { fields, ...row } = await trackerToManage(tx, id);
-  if (JSON.stringify(looksOf(row)) !== JSON.stringify(looksOf(draft))) {
+  if (!isSameJson(looksOf(row), looksOf(draft))) {
     await reviseRow(tx, trackers, row, looksOf(draft));
   }
   await saveFields(tx, id, fields, draft.fields);

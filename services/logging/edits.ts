@@ -1,0 +1,87 @@
+import type { Values } from "@/constants/model";
+import type { Session } from "@/db/database";
+import { listPhotoRows } from "@/db/entries";
+import { findRow } from "@/db/records";
+import { type EntryRow, entries } from "@/db/schema/records";
+import { defineSetting } from "@/db/settings";
+import type { Context } from "@/services/context";
+import { type PhotoDraft, writeEntry } from "@/services/logging/entries";
+import type { EditedEntry, EntryForm } from "@/services/logging/form";
+import { isSameJson } from "@/utils/json";
+import { momentAt } from "@/utils/time";
+
+/** An editor that was open when the system ended the app, as it may for the camera. */
+export const interruptedEditor = defineSetting<{
+  trackerId: string;
+  opened: EditedEntry;
+  isNew: boolean;
+  form: EntryForm;
+}>("interruptedEditor");
+
+/** In the entry's order. One whose record has not synced yet has no size. */
+async function photosOf(session: Session, entry: EntryRow): Promise<PhotoDraft[]> {
+  if (entry.photoIds.length === 0) return [];
+  const rows = await listPhotoRows(session, entry.trackerId, entry.id);
+  return entry.photoIds.map((id) => {
+    const { localPath = null, width = 0, height = 0 } = rows.find((row) => row.id === id) ?? {};
+    return { id, localPath, width, height };
+  });
+}
+
+export const blankEntry = (id: string, now: number, values: Values): EditedEntry => ({
+  id,
+  ...momentAt(now),
+  values,
+  note: "",
+  photos: [],
+});
+
+/** Null if there is no such entry. */
+export async function openEntry(session: Session, trackerId: string, id: string) {
+  const row = await findRow(session, entries, trackerId, id);
+  if (!row || row.deleted) return null;
+  const { occurredAt, utcOffset, values, note } = row;
+  const photos = await photosOf(session, row);
+  const opened: EditedEntry = { id, occurredAt, utcOffset, values, note, photos };
+  return { row, opened };
+}
+
+/** Saves only what the user changed, so that an edit that synced in meanwhile is not undone. */
+export const saveEdits = (
+  ctx: Context,
+  trackerId: string,
+  opened: EditedEntry,
+  edited: EditedEntry,
+) =>
+  ctx.db.write(async (tx) => {
+    await interruptedEditor.clear(tx);
+    const stored = await findRow(tx, entries, trackerId, edited.id);
+    if (!stored || stored.deleted) return writeEntry(tx, trackerId, edited);
+
+    const changedIds = Object.keys({ ...opened.values, ...edited.values }).filter(
+      (id) => !isSameJson(opened.values[id], edited.values[id]),
+    );
+    const values = { ...stored.values };
+    for (const id of changedIds) {
+      const value = edited.values[id];
+      if (value === undefined) delete values[id];
+      else values[id] = value;
+    }
+    const isMoved = opened.occurredAt !== edited.occurredAt;
+    const isIn = (list: PhotoDraft[], id: string) => list.some((photo) => photo.id === id);
+    const photos = [
+      ...(await photosOf(tx, stored)).filter(
+        ({ id }) => isIn(edited.photos, id) || !isIn(opened.photos, id),
+      ),
+      ...edited.photos.filter(
+        ({ id }) => !isIn(opened.photos, id) && !stored.photoIds.includes(id),
+      ),
+    ];
+    const changes = {
+      ...(isMoved && { occurredAt: edited.occurredAt, utcOffset: edited.utcOffset }),
+      ...(opened.note !== edited.note && { note: edited.note }),
+      ...(!isSameJson(opened.photos, edited.photos) && { photos }),
+    };
+    if (changedIds.length === 0 && Object.keys(changes).length === 0) return stored;
+    return writeEntry(tx, trackerId, { id: edited.id, values, ...changes });
+  });

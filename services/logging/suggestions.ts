@@ -1,0 +1,50 @@
+import type { Field, FieldValue, Values } from "@/constants/model";
+import { isEmptyValue, shownFields } from "@/services/trackers/fields";
+import { foldText } from "@/utils/text";
+
+/** How many of a kind's newest entries the editor draws on. */
+export const SUGGESTION_ENTRIES = 100;
+const MAX_TEXTS = 6;
+
+export interface Suggestion {
+  value: FieldValue;
+  /** The rest of the entry that it came from. */
+  source: Values;
+}
+
+/** The last value of a number, or the earlier values of a text that fit what is typed so far. */
+export function suggestionsFor(field: Field, recent: Values[], typed = ""): Suggestion[] {
+  const seen = new Set([foldText(typed)]);
+  const found: Suggestion[] = [];
+  for (const source of recent) {
+    const value = source[field.id];
+    if (field.type === "number" && typeof value === "number") return [{ value, source }];
+    if (field.type !== "text" || typeof value !== "string") continue;
+    const folded = foldText(value);
+    if (!seen.has(folded) && folded.includes(foldText(typed))) found.push({ value, source });
+    seen.add(folded);
+  }
+  return found.slice(0, MAX_TEXTS);
+}
+
+/**
+ * What taking a suggestion fills in. The value that gives a kind its meaning brings along what
+ * went with it and is still empty: a bottle its milk, a medicine its dose.
+ */
+export function valuesFromSuggestion(
+  fields: readonly Field[],
+  field: Field,
+  { value, source }: Suggestion,
+  current: Values,
+): Values {
+  const filled: Values = { [field.id]: value };
+  if (!field.required) return filled;
+  for (const other of shownFields(fields, current)) {
+    const companion = source[other.id];
+    const follows = other.type === "select" || (other.type === "number" && field.type === "text");
+    if (follows && other.showWhen && companion !== undefined && isEmptyValue(current[other.id])) {
+      filled[other.id] ??= companion;
+    }
+  }
+  return filled;
+}
