@@ -1,0 +1,91 @@
+import * as v from "valibot";
+import { IdentitySchema } from "./account";
+import { isSignedBy, SignedSchema, signedDocument, signText, userIdOf } from "./signing";
+import {
+  Bytes32Schema,
+  GenerationSchema,
+  InstantSchema,
+  InviteRoleSchema,
+  SealedLabelSchema,
+  SignatureSchema,
+  UuidSchema,
+} from "./values";
+
+const InviteTermsSchema = v.object({
+  trackerId: UuidSchema,
+  generation: GenerationSchema,
+  role: InviteRoleSchema,
+  expiresAt: InstantSchema,
+  /** The public half of the Ed25519 key that is derived from the code. */
+  inviteKey: Bytes32Schema,
+});
+export type InviteTerms = v.InferOutput<typeof InviteTermsSchema>;
+
+/** The owner lets whoever holds the invite key in. */
+export const inviteTerms = signedDocument("invite", InviteTermsSchema);
+
+const JoinClaimSchema = v.object({
+  trackerId: UuidSchema,
+  inviteKey: Bytes32Schema,
+  member: IdentitySchema,
+  owner: IdentitySchema,
+  sealedLabel: SealedLabelSchema,
+  addedAt: InstantSchema,
+});
+export type JoinClaim = v.InferOutput<typeof JoinClaimSchema>;
+
+export const joinClaim = signedDocument("join-claim", JoinClaimSchema);
+const COUNTERSIGNATURE = "join-claim-invite";
+
+/** The invitee's half of an admission: one claim, signed by their master key and the invite key. */
+export const AcceptanceSchema = v.object({ claim: SignedSchema, inviteSignature: SignatureSchema });
+export type Acceptance = v.InferOutput<typeof AcceptanceSchema>;
+
+/**
+ * The relay adds the owner's half only on accept. Were it in the preview, the holder of a cancelled
+ * or expired code could put an admission together alone.
+ */
+export const AdmissionSchema = v.object({ ...AcceptanceSchema.entries, invite: SignedSchema });
+export type Admission = v.InferOutput<typeof AdmissionSchema>;
+
+export function signAcceptance(
+  content: JoinClaim,
+  secretKeys: { master: Uint8Array; invite: Uint8Array },
+): Acceptance {
+  const claim = joinClaim.sign(content, secretKeys.master);
+  return { claim, inviteSignature: signText(COUNTERSIGNATURE, claim.payload, secretKeys.invite) };
+}
+
+export type Admitted = JoinClaim & InviteTerms & { userId: string };
+
+/** What an admission says, with no check of its signatures. */
+export function readAdmission(admission: Admission): Admitted | null {
+  const claim = joinClaim.read(admission.claim);
+  const terms = inviteTerms.read(admission.invite);
+  if (!claim || claim.trackerId !== terms?.trackerId || claim.inviteKey !== terms.inviteKey) {
+    return null;
+  }
+  return { ...claim, ...terms, userId: userIdOf(claim.member.signingKey) };
+}
+
+/**
+ * Checks all three signatures. The caller still checks that `owner` is the pinned one, that the
+ * invite key admitted nobody else, and the generation: only an admission to the newest adds a
+ * member, since a later statement has either listed them or left them out.
+ */
+export function verifyAdmission(admission: Admission, trackerId: string): Admitted | null {
+  const admitted = readAdmission(admission);
+  if (admitted?.trackerId !== trackerId) return null;
+  const countersigned = { payload: admission.claim.payload, signature: admission.inviteSignature };
+  const isGenuine =
+    inviteTerms.verify(admission.invite, admitted.owner.signingKey) &&
+    joinClaim.verify(admission.claim, admitted.member.signingKey) &&
+    isSignedBy(COUNTERSIGNATURE, countersigned, admitted.inviteKey);
+  return isGenuine ? admitted : null;
+}
+
+/** A member's master key says that they left. The invite key tells this stay from a later one. */
+export const departureNotice = signedDocument(
+  "departure",
+  v.object({ trackerId: UuidSchema, inviteKey: Bytes32Schema }),
+);
