@@ -1,0 +1,33 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+/** The built relay, serving the built app on a free port from an empty data folder. */
+export async function startRelay(env: Record<string, string> = {}) {
+  const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), "relay-"));
+  const relay = spawn(process.execPath, ["dist/relay.mjs"], {
+    env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const exited = once(relay, "exit");
+  const url = await new Promise<string>((started, failed) => {
+    relay.stdout.on("data", (line) => {
+      const address = String(line).match(/http:\/\/localhost:\d+/);
+      if (address) started(address[0]);
+    });
+    exited.then(() => failed(new Error("The relay did not start. Has `npm run build` run?")));
+  });
+  return {
+    url,
+    dataDir,
+    async stop() {
+      relay.kill("SIGKILL");
+      await exited;
+      if (!env.DATA_DIR) rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+export type Relay = Awaited<ReturnType<typeof startRelay>>;

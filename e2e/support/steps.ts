@@ -1,0 +1,22 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+/** Makes a tracker in the Template Picker, ends on its screen and returns its id. */
+export async function createTracker(page: Page, template: "Baby" | "Car" | "Me") {
+  await page.goto("/new");
+  await page.getByRole("button", { name: new RegExp(`^${template}\\b`) }).click();
+  await page.waitForURL(/\/tracker\/[\w-]+/);
+  return new URL(page.url()).pathname.split("/")[2];
+}
+
+/** Fails on any serious or critical finding of axe. */
+export async function expectAccessible(page: Page) {
+  // Half-faded text would be reported for its contrast, so a finding has to last.
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations
+      .filter(({ impact }) => impact === "serious" || impact === "critical")
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+    expect(serious).toEqual([]);
+  }).toPass({ timeout: 20_000 });
+}

@@ -1,0 +1,3 @@
+// First, since the ciphers look for a source of randomness as they load.
+import "@/services/device/randomness";
+import "expo-router/entry";

@@ -1,0 +1,65 @@
+// Builds the web app into dist/web and the relay into dist/relay.mjs, each only if it changed.
+import "./install.mjs";
+import { createHash } from "node:crypto";
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { fromRoot, runExpo } from "./support.mjs";
+
+const SHARED = ["protocol", "package-lock.json", "tsconfig.json", "scripts/build.mjs"];
+const APP = [
+  ..."app assets components constants db drizzle hooks locales public services stores utils".split(
+    " ",
+  ),
+  ...["app.json", "index.ts", "babel.config.js", "metro.config.js"],
+];
+
+function filesIn(path) {
+  if (!existsSync(fromRoot(path)) || path.endsWith("__tests__")) return [];
+  if (!statSync(fromRoot(path)).isDirectory()) return [path];
+  return readdirSync(fromRoot(path)).flatMap((name) => filesIn(`${path}/${name}`));
+}
+
+async function buildIfChanged({ label, output, sources, build }) {
+  const hash = createHash("sha256");
+  for (const file of sources.flatMap(filesIn))
+    hash.update(file).update(readFileSync(fromRoot(file)));
+  const fingerprint = hash.digest("hex");
+  const stamp = fromRoot(`${output}.stamp`);
+  const isBuilt = existsSync(fromRoot(output)) && existsSync(stamp);
+  if (isBuilt && readFileSync(stamp, "utf8") === fingerprint) return;
+  console.log(`Building ${label}…`);
+  rmSync(stamp, { force: true });
+  await build(output);
+  writeFileSync(stamp, fingerprint);
+}
+
+async function buildWeb(output) {
+  runExpo(["export", "--platform", "web", "--output-dir", output]);
+}
+
+async function buildRelay(output) {
+  const { build } = await import("esbuild");
+  await build({
+    entryPoints: [fromRoot("relay/cli.ts")],
+    outfile: fromRoot(output),
+    bundle: true,
+    packages: "external",
+    platform: "node",
+    format: "esm",
+    target: "node20",
+  });
+}
+
+if (!process.env.SKIP_BUILD) {
+  await buildIfChanged({
+    label: "the web app, which takes a minute or two",
+    output: "dist/web",
+    sources: [...SHARED, ...APP],
+    build: buildWeb,
+  });
+  await buildIfChanged({
+    label: "the relay",
+    output: "dist/relay.mjs",
+    sources: [...SHARED, "relay"],
+    build: buildRelay,
+  });
+}

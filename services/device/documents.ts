@@ -1,0 +1,47 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { onErrand } from "@/services/device/errands";
+import { deleteIfPresent } from "@/services/device/files";
+
+/** `bytes` is null for a file over the limit, which is not read. */
+export interface PickedDocument {
+  name: string;
+  bytes: Uint8Array | null;
+}
+
+export interface OutgoingDocument {
+  name: string;
+  mimeType: string;
+  /** Apple's name for the type. */
+  uti: string;
+  parts: Iterable<string> | AsyncIterable<string>;
+}
+
+/** Null if the user chose nothing. Any type is offered: providers label CSV in many ways. */
+export async function pickDocument(maxBytes: number): Promise<PickedDocument | null> {
+  const asset = (await onErrand(() => getDocumentAsync({ copyToCacheDirectory: true })))
+    .assets?.[0];
+  if (!asset) return null;
+  const copy = new File(asset.uri);
+  try {
+    return { name: asset.name, bytes: copy.size > maxBytes ? null : await copy.bytes() };
+  } finally {
+    deleteIfPresent(copy);
+  }
+}
+
+/**
+ * Hands a file to the share sheet. On Android the chosen app may read it well after the sheet
+ * has closed, so the plain copy stays until the next export or launch.
+ */
+export async function shareDocument({ name, mimeType, uti, parts }: OutgoingDocument) {
+  const folder = new Directory(Paths.cache, "exports");
+  deleteIfPresent(folder);
+  const file = new File(folder, safeFileName(name));
+  file.create({ intermediates: true });
+  for await (const part of parts) file.write(part, { append: true });
+  await onErrand(() => shareAsync(file.uri, { mimeType, UTI: uti }));
+}
+
+const safeFileName = (name: string) => name.replace(/[\p{Cc}/\\:*?"<>|%#[\]^]|^\./gu, "_");

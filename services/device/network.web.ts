@@ -1,0 +1,9 @@
+// netinfo listens only to `navigator.connection` where there is one, which can miss going offline.
+export function watchConnection(listener: (isConnected: boolean) => void): () => void {
+  const watch = new AbortController();
+  const tell = () => listener(navigator.onLine);
+  for (const event of ["online", "offline"])
+    addEventListener(event, tell, { signal: watch.signal });
+  tell();
+  return () => watch.abort();
+}

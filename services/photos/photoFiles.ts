@@ -1,0 +1,53 @@
+import { bytesToHex, hexToBytes, randomBytes } from "@noble/hashes/utils.js";
+import { photoFilesInUse } from "@/db/photoFiles";
+import type { Context, FileStore } from "@/services/context";
+import { openChunks, sealChunks } from "@/services/crypto/chunks";
+import { createQueue } from "@/utils/queue";
+
+const KEY = "photos.key";
+const inTurn = createQueue();
+const writtenSinceLaunch = new WeakMap<FileStore, Set<string>>();
+
+const bindingOf = (localPath: string) => `photo-file/v1|${localPath}`;
+
+/** In turn, so that two first photos cannot each make a key. */
+const writingKey = (ctx: Context) =>
+  inTurn(async () => {
+    const stored = await ctx.secrets.get(KEY);
+    if (stored) return hexToBytes(stored);
+    const key = randomBytes(32);
+    await ctx.secrets.set(KEY, bytesToHex(key));
+    return key;
+  });
+
+/** Encrypts a photo into a new file and returns its `localPath`. */
+export async function writePhoto(ctx: Context, plain: Uint8Array): Promise<string> {
+  const localPath = ctx.newId();
+  const sealed = await sealChunks(await writingKey(ctx), plain, bindingOf(localPath));
+  writtenSinceLaunch.set(
+    ctx.files,
+    (writtenSinceLaunch.get(ctx.files) ?? new Set()).add(localPath),
+  );
+  await ctx.files.write(localPath, sealed);
+  return localPath;
+}
+
+/** Null if the file is gone or damaged. */
+export async function readPhoto(ctx: Context, localPath: string): Promise<Uint8Array | null> {
+  const [key, sealed] = await Promise.all([ctx.secrets.get(KEY), ctx.files.read(localPath)]);
+  return key && sealed ? openChunks(hexToBytes(key), sealed, bindingOf(localPath)) : null;
+}
+
+/**
+ * Deletes the files that nothing refers to. Those written since launch wait for the next one,
+ * since an open editor or a download may hold them without a row yet.
+ */
+export async function sweepPhotos(ctx: Context): Promise<void> {
+  const names = await ctx.files.list();
+  if (names.length === 0) return;
+  const isInUse = await ctx.db.read(photoFilesInUse);
+  for (const name of names) {
+    if (!isInUse(name) && !writtenSinceLaunch.get(ctx.files)?.has(name))
+      await ctx.files.delete(name);
+  }
+}
