@@ -1,0 +1,115 @@
+import type { Random } from "@/services/demo/random";
+import {
+  atHour,
+  type DemoEntry,
+  type DemoSchedule,
+  type KeyedValues,
+  minutesAsSeconds,
+  type Setting,
+  type Story,
+} from "@/services/demo/story";
+import { DAY, type Day, MINUTE, momentAt, SECOND, wallClock } from "@/utils/time";
+
+const FIRST_SOLIDS_AGE = 120;
+
+/** From 0 at birth towards 1, quickly at first. */
+const maturity = (ageDays: number) => 1 - Math.exp(-ageDays / 200);
+
+function isNight(instant: number): boolean {
+  const share = (wallClock(momentAt(instant)) % DAY) / DAY;
+  return share > 19 / 24 || share < 5.5 / 24;
+}
+
+function breastfeed(random: Random, startsLeft: boolean): KeyedValues {
+  const [first, second] = startsLeft ? (["left", "right"] as const) : (["right", "left"] as const);
+  const values = { type: "breastfeed", [first]: minutesAsSeconds(random.between(8, 15)) };
+  if (random.chance(0.4)) return { ...values, lastSide: first };
+  return { ...values, [second]: minutesAsSeconds(random.between(4, 9)), lastSide: second };
+}
+
+/** Feed, change, play and sleep, over and over. */
+function* rounds({ random, words, from, today }: Setting): Generator<DemoEntry> {
+  const birth = atHour(from, 0);
+  const end = atHour(today + 1, 0);
+  let at = birth;
+  let lastSide = "right";
+  const wait = (min: number, max: number) => {
+    at += Math.round(random.between(min, max) * MINUTE);
+  };
+  while (at < end) {
+    const grown = maturity((at - birth) / DAY);
+    if (random.chance(0.25)) {
+      const amount = Math.round(7 + grown * 14 + random.between(-2, 2)) * 10;
+      const milk = random.chance(0.7) ? "breastMilk" : "formula";
+      yield { at, values: { type: "bottle", amount, milk } };
+    } else {
+      const values = breastfeed(random, lastSide === "right");
+      lastSide = String(values.lastSide);
+      yield { at, values };
+    }
+    wait(25, 32);
+    if (random.chance(0.9)) {
+      const diaper = random.pick(["wet", "wet", "wet", "wet", "dirty", "mixed"]);
+      yield { at, values: { type: "diaper", diaper } };
+    }
+    wait(4, 12);
+    if (!isNight(at)) {
+      if (random.chance(0.35)) {
+        yield { at, values: { type: "tummyTime", duration: random.whole(180, 720) } };
+      }
+      wait(25, 45 + grown * 70);
+    }
+    const minutes = isNight(at) ? random.between(140, 200) + grown * 170 : random.between(45, 105);
+    const duration = minutesAsSeconds(minutes);
+    const note = random.chance(0.03) ? random.pick(words.babyNotes) : undefined;
+    yield { at, values: { type: "sleep", duration }, note };
+    at += duration * SECOND;
+    wait(3, 12);
+  }
+}
+
+function* routine({ random, words, from, today }: Setting, day: Day): Generator<DemoEntry> {
+  const age = day - from;
+  const near = (hour: number) => atHour(day, hour + random.between(-0.3, 0.6));
+  if (day < today && random.chance(0.95)) {
+    const values = { type: "medicine", medicine: words.vitamin, dose: 1, doseUnit: "drops" };
+    yield { at: near(9), values };
+  }
+  if (random.chance(0.6)) {
+    const values = { amount: random.whole(7, 14) * 10, duration: random.whole(720, 1200) };
+    yield { at: near(10.5), values: { type: "pump", ...values } };
+  }
+  if (age >= FIRST_SOLIDS_AGE) {
+    yield { at: near(12), values: { type: "solids", food: random.pick(words.foods) } };
+  }
+  if (age % 10 === 0) {
+    const grown = maturity(age);
+    const weight = 3.4 + grown * 7.4 + random.between(-0.05, 0.05);
+    const values = { weight, length: 50 + grown * 29, head: 34.5 + grown * 13.5 };
+    yield { at: near(11), values: { type: "growth", ...values } };
+  }
+  if (age % 30 > 27) {
+    const temperature = random.between(36.8, 38.1);
+    yield { at: near(17), values: { type: "temperature", temperature } };
+  }
+}
+
+export const babyStory: Story = {
+  entriesPerDay: 17,
+  *entries(setting) {
+    yield* rounds(setting);
+    for (let day = setting.from; day <= setting.today; day++) yield* routine(setting, day);
+  },
+  schedules: (words): DemoSchedule[] => [
+    {
+      label: words.feed,
+      match: { type: ["breastfeed", "bottle"] },
+      rule: { type: "interval", hours: 3 },
+    },
+    {
+      match: { type: ["medicine"], medicine: [words.vitamin] },
+      values: { dose: 1, doseUnit: "drops" },
+      rule: { type: "daily", times: [9 * 60] },
+    },
+  ],
+};

@@ -1,0 +1,64 @@
+import {
+  atHour,
+  type DemoEntry,
+  type DemoSchedule,
+  type KeyedValues,
+  type Story,
+} from "@/services/demo/story";
+
+/** Each falls this many days before today, and again at every period before that. */
+const SERVICES = [
+  { work: ["oilChange", "filters"], daysAgo: 168, period: 182, cost: 129 },
+  { work: ["tires"], daysAgo: 64, period: 182, cost: 60 },
+  { work: ["inspection"], daysAgo: 230, period: 365, cost: 145 },
+  { work: ["brakes"], daysAgo: 110, period: 730, cost: 310 },
+];
+
+const service = (work: string, months: number, distance: number | null): DemoSchedule => ({
+  match: { type: ["service"], work: [work] },
+  rule: {
+    type: "service",
+    months,
+    distance,
+    meterFieldId: "odometer",
+    lastDay: null,
+    lastReading: null,
+  },
+});
+
+export const carStory: Story = {
+  entriesPerDay: 0.2,
+  *entries({ random, words, from, today }) {
+    let odometer = 41_200;
+    let burnt = 0;
+    for (let day = from; day <= today; day++) {
+      const entry = (hour: number, values: KeyedValues): DemoEntry => ({
+        at: atHour(day, hour + random.between(0, 1)),
+        values,
+      });
+      const season = Math.cos((day / 365.25) * 2 * Math.PI);
+      const driven = random.chance(0.06) ? random.whole(120, 260) : random.whole(15, 70);
+      odometer += driven;
+      burnt += (driven / 100) * (6.6 + season * 0.5 + random.between(-0.9, 0.9));
+
+      if (burnt > 32) {
+        const partial = random.chance(0.08);
+        const litres = partial ? 15 : burnt;
+        burnt -= litres;
+        const cost = litres * (1.72 - season * 0.07 + random.between(-0.05, 0.05));
+        const values = { type: "fuel", odometer, volume: litres * 1000, cost };
+        yield entry(17, partial ? { ...values, partial } : values);
+      }
+      for (const { work, daysAgo, period, cost } of SERVICES) {
+        if ((today - day) % period !== daysAgo) continue;
+        yield entry(9, { type: "service", odometer, work, cost, shop: random.pick(words.shops) });
+      }
+      if (day % 30 === 0) yield entry(8, { type: "expense", category: "insurance", cost: 48 });
+      if (random.chance(0.1)) {
+        const category = random.pick(["parking", "parking", "tolls", "wash"]);
+        yield entry(13, { type: "expense", category, cost: random.whole(6, 30) / 2 });
+      }
+    }
+  },
+  schedules: () => [service("oilChange", 6, 10_000), service("inspection", 12, null)],
+};

@@ -1,0 +1,99 @@
+import type { Field, FieldValue, TemplateKey, Values } from "@/constants/model";
+import type { Schedule } from "@/constants/schedule";
+import { babyStory } from "@/services/demo/baby";
+import { carStory } from "@/services/demo/car";
+import { meStory } from "@/services/demo/me";
+import { seededRandom } from "@/services/demo/random";
+import type { DemoEntry, KeyedValues, Story } from "@/services/demo/story";
+import { demoWords } from "@/services/demo/words";
+import type { EntryDraft } from "@/services/logging/entries";
+import { fromBase, toBase } from "@/services/trackers/units";
+import { sum } from "@/utils/numbers";
+import { dayOf, momentAt, SECOND } from "@/utils/time";
+
+const STORIES: Record<TemplateKey, Story> = { baby: babyStory, car: carStory, me: meStory };
+
+/** More entries than fit in this many days are dealt out as several lives side by side. */
+const LONGEST_STORY = 20 * 365;
+
+const DECIMALS: Record<string, number> = { volume: 2, cost: 2, weight: 2, odometer: 0, load: 0 };
+
+/** A span of days at the story's own pace, or an exact number of entries. */
+export type DemoSize = { days: number } | { entries: number };
+
+export interface Script {
+  templateKey: TemplateKey;
+  fields: readonly Pick<Field, "id" | "key" | "type" | "unit">[];
+  language: string;
+  now: number;
+  seed: number;
+}
+
+function fieldFor({ fields }: Script, key: string) {
+  const field = fields.find((candidate) => candidate.key === key);
+  if (!field) throw new Error(`The template has no field "${key}"`);
+  return field;
+}
+
+/** Rounds as someone would have typed it, in the unit that they see. */
+function asTyped({ key, type, unit }: Script["fields"][number], value: FieldValue): FieldValue {
+  if (type !== "number" || typeof value !== "number") return value;
+  return toBase(Number(fromBase(value, unit).toFixed(DECIMALS[String(key)] ?? 1)), unit);
+}
+
+function valuesFor(script: Script, keyed: KeyedValues): Values {
+  const values: Values = {};
+  for (const [key, value] of Object.entries(keyed)) {
+    const field = fieldFor(script, key);
+    values[field.id] = asTyped(field, value);
+  }
+  return values;
+}
+
+const endOf = ({ at, values }: DemoEntry) =>
+  at + sum([values.duration, values.left, values.right].map((part) => Number(part ?? 0))) * SECOND;
+
+function tell({ templateKey, language, now }: Script, days: number, seed: number): DemoEntry[] {
+  const today = dayOf(momentAt(now));
+  const setting = { random: seededRandom(seed), words: demoWords(language), today };
+  const told = STORIES[templateKey].entries({ ...setting, from: today - days + 1 });
+  return [...told].filter((entry) => endOf(entry) <= now);
+}
+
+function tellAtLeast(script: Script, count: number): DemoEntry[] {
+  const needed = Math.ceil(count / STORIES[script.templateKey].entriesPerDay) + 1;
+  let told: DemoEntry[] = [];
+  for (let life = 0; told.length < count; life++) {
+    told = told.concat(tell(script, Math.min(needed, LONGEST_STORY), script.seed + life));
+  }
+  return told;
+}
+
+/** Oldest first, ending at `now`. The same script gives the same entries. */
+export function demoEntries(script: Script, size: DemoSize) {
+  const told =
+    "days" in size ? tell(script, size.days, script.seed) : tellAtLeast(script, size.entries);
+  return told
+    .sort((a, b) => a.at - b.at)
+    .slice("entries" in size ? told.length - size.entries : 0)
+    .map(({ at, values, ...rest }) => {
+      return { occurredAt: at, values: valuesFor(script, values), ...rest } satisfies EntryDraft;
+    });
+}
+
+export function demoSchedules(script: Script, since: number, newId: () => string): Schedule[] {
+  const idOf = (key: string) => fieldFor(script, key).id;
+  return STORIES[script.templateKey]
+    .schedules(demoWords(script.language))
+    .map(({ label = "", match, values = {}, rule }) => ({
+      id: newId(),
+      label,
+      match: Object.entries(match).map(([key, anyOf]) => ({ fieldId: idOf(key), anyOf })),
+      values: valuesFor(script, values),
+      rule:
+        rule.type === "service" && rule.meterFieldId
+          ? { ...rule, meterFieldId: idOf(rule.meterFieldId) }
+          : rule,
+      since,
+    }));
+}

@@ -1,0 +1,39 @@
+import { TEMPLATE_KEYS, type TemplateKey } from "@/constants/model";
+import type { Region } from "@/constants/units";
+import type { Context } from "@/services/context";
+import { type DemoSize, demoEntries, demoSchedules } from "@/services/demo/generate";
+import { insertEntries } from "@/services/logging/entries";
+import { draftFromTemplate } from "@/services/trackers/templates";
+import { insertTracker } from "@/services/trackers/trackers";
+
+export interface DemoSettings {
+  language: string;
+  region: Region;
+  seed?: number;
+}
+
+// A car needs a year before its costs and services say much.
+const DEMO_DAYS: Record<TemplateKey, number> = { baby: 100, car: 365, me: 120 };
+
+/** Adds one template tracker with made-up entries up to now, and returns its id. */
+export function seedTracker(
+  ctx: Context,
+  templateKey: TemplateKey,
+  size: DemoSize,
+  { language, region, seed = 1 }: DemoSettings,
+): Promise<string> {
+  return ctx.db.write(async (tx) => {
+    const draft = draftFromTemplate(templateKey, { language, region, newId: tx.newId });
+    const script = { templateKey, fields: draft.fields, language, now: tx.now, seed };
+    const entries = demoEntries(script, size);
+    const schedules = demoSchedules(script, entries[0]?.occurredAt ?? tx.now, tx.newId);
+    const trackerId = await insertTracker(tx, draft, schedules);
+    await insertEntries(tx, trackerId, entries);
+    return trackerId;
+  });
+}
+
+/** Adds Baby, Car and Me, each with some months of entries and its schedules. */
+export async function seedDemo(ctx: Context, settings: DemoSettings): Promise<void> {
+  for (const key of TEMPLATE_KEYS) await seedTracker(ctx, key, { days: DEMO_DAYS[key] }, settings);
+}

@@ -1,0 +1,43 @@
+import type { FieldValue } from "@/constants/model";
+import type { Rule } from "@/constants/schedule";
+import type { Random } from "@/services/demo/random";
+import type { DemoWords } from "@/services/demo/words";
+import { DAY, type Day, HOUR, instantOfWallClock } from "@/utils/time";
+
+/** By template field key, with numbers in base units. */
+export type KeyedValues = Record<string, FieldValue>;
+
+export interface DemoEntry {
+  at: number;
+  values: KeyedValues;
+  note?: string;
+  skipped?: boolean;
+}
+
+export interface DemoSchedule {
+  label?: string;
+  match: Record<string, string[]>;
+  values?: KeyedValues;
+  /** A service rule names its meter by field key. */
+  rule: Rule;
+}
+
+export interface Setting {
+  random: Random;
+  words: DemoWords;
+  from: Day;
+  today: Day;
+}
+
+/** One made-up life. Its entries may run past the present; those are left out. */
+export interface Story {
+  /** A little under the real rate, so that days worked out from it hold enough entries. */
+  entriesPerDay: number;
+  entries(setting: Setting): Iterable<DemoEntry>;
+  schedules(words: DemoWords): DemoSchedule[];
+}
+
+export const atHour = (day: Day, hour: number): number =>
+  instantOfWallClock(day * DAY + Math.round(hour * HOUR));
+
+export const minutesAsSeconds = (minutes: number): number => Math.round(minutes * 60);
