@@ -1,0 +1,16 @@
+import type { Field } from "@/constants/model";
+import type { Schedule } from "@/constants/schedule";
+import { fieldByKey } from "@/services/trackers/fields";
+
+/** Baby's and Me's medicine fields. Null once the one that holds the name is archived. */
+export function medicineFields(fields: readonly Field[]) {
+  const name = fieldByKey(fields, "medicine");
+  if (name?.type !== "text") return null;
+  return { name, dose: fieldByKey(fields, "dose"), unit: fieldByKey(fields, "doseUnit") };
+}
+
+/** The medicine that a schedule is for, if it is for one. */
+export function medicineOf(fields: readonly Field[], { match }: Pick<Schedule, "match">) {
+  const nameId = medicineFields(fields)?.name.id;
+  return match.find(({ fieldId }) => fieldId === nameId)?.anyOf[0];
+}
