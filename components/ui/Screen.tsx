@@ -1,0 +1,108 @@
+import type { Href } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppBar, type AppBarProps } from "@/components/ui/AppBar";
+import { type Action, Fab } from "@/components/ui/Button";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "@/components/ui/keyboard";
+import { Snackbar } from "@/components/ui/Snackbar";
+import { COLUMN_WIDTH, SPACE, useAppTheme } from "@/components/ui/theme";
+import { goBack } from "@/hooks/goBack";
+
+/** Room under the last row for a floating button. */
+const FAB_CLEARANCE = 88;
+/** Room between the keyboard and the focused field, for the footer and the field's error. */
+const KEYBOARD_CLEARANCE = 120;
+
+/** The `contentContainerStyle` of a list inside `<Screen scroll={false}>`. */
+export const LIST_PADDING = {
+  paddingHorizontal: SPACE.lg,
+  paddingTop: SPACE.xs,
+  paddingBottom: FAB_CLEARANCE,
+} as const;
+
+interface Props extends AppBarProps {
+  /** One of the bottom tabs: a larger title and no way back. */
+  tab?: boolean;
+  /** Where Back leads when there is no history. Home by default. */
+  backTo?: Href;
+  /** Replaces going back. */
+  onBack?: () => void;
+  /** Pass false when the child is a list that scrolls itself. */
+  scroll?: boolean;
+  /** A row of buttons that stays in reach, above the keyboard too. Give them `grow`. */
+  footer?: ReactNode;
+  fab?: (Action & { extended?: boolean }) | false;
+  children?: ReactNode;
+}
+
+export function Screen(props: Props) {
+  const { tab, backTo, onBack, scroll = true, footer, fab, children, ...bar } = props;
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const bottom = tab ? 0 : insets.bottom;
+  const frame = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingBottom: bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const footerColors = { backgroundColor: colors.background, borderColor: colors.outlineVariant };
+  return (
+    <View role="main" style={[styles.fill, frame]}>
+      <AppBar {...bar} onBack={tab ? undefined : (onBack ?? (() => goBack(backTo)))} />
+      <View style={styles.fill}>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content, fab && styles.aboveFab]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <KeyboardAvoidingView
+            behavior="padding"
+            automaticOffset
+            style={[styles.column, styles.fill]}
+          >
+            {children}
+          </KeyboardAvoidingView>
+        )}
+        <View style={styles.floating}>
+          <View style={[styles.column, styles.floatingColumn]}>
+            <Snackbar />
+            {fab && <Fab {...fab} />}
+          </View>
+        </View>
+      </View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, footerColors]}>
+          <View style={[styles.column, styles.footerRow]}>{footer}</View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  content: { padding: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl, gap: SPACE.lg },
+  aboveFab: { paddingBottom: FAB_CLEARANCE },
+  floating: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
+  floatingColumn: { padding: SPACE.lg, gap: SPACE.md, pointerEvents: "box-none" },
+  footer: { borderTopWidth: 1 },
+  footerRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+});

@@ -1,0 +1,47 @@
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { useAppTheme } from "@/components/ui/theme";
+
+const TONES = {
+  normal: "onSurface",
+  muted: "onSurfaceVariant",
+  accent: "primary",
+  onContainer: "onPrimaryContainer",
+  error: "error",
+  warning: "warning",
+  success: "success",
+} as const;
+
+export type Tone = keyof typeof TONES;
+
+export const useToneColor = (tone: Tone): string => useAppTheme().colors[TONES[tone]];
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+  center?: boolean;
+}
+
+export function Text({ variant = "body", tone = "normal", center, style, ...rest }: Props) {
+  const color = useToneColor(tone);
+  return (
+    <NativeText {...rest} style={[variants[variant], { color }, center && styles.center, style]} />
+  );
+}
+
+/** The title of a section or card, which a screen reader can jump to. */
+export function Heading(props: Props) {
+  return <Text role="heading" aria-level={2} variant="strong" {...props} />;
+}
+
+const variants = StyleSheet.create({
+  display: { fontSize: 36, lineHeight: 44, fontWeight: "600", fontVariant: ["tabular-nums"] },
+  headline: { fontSize: 26, lineHeight: 32, fontWeight: "700" },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: "600" },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
+  small: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 16 },
+});
+
+const styles = StyleSheet.create({ center: { textAlign: "center" } });

@@ -1,0 +1,98 @@
+import { useCalendars, useLocales } from "expo-localization";
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useLayoutEffect, useMemo } from "react";
+import { Platform, StyleSheet, useColorScheme, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { QuestionDialog } from "@/components/ui/Dialog";
+import { KeyboardProvider } from "@/components/ui/keyboard";
+import { type AppTheme, themeFor } from "@/components/ui/theme";
+import { COLOR_THEMES } from "@/constants/themes";
+import { FormatContext } from "@/hooks/useFormat";
+import { i18n } from "@/locales/index";
+import { firstSupportedLanguage } from "@/locales/languages";
+import { useIsCovered } from "@/stores/dialogs";
+import { usePreferences } from "@/stores/preferences";
+import { createFormat } from "@/utils/format";
+
+/** The chosen language, written the way the device's region writes dates and numbers. */
+function useChosenFormat() {
+  const chosen = usePreferences((preferences) => preferences.language);
+  const locales = useLocales();
+  const [{ uses24hourClock, firstWeekday }] = useCalendars();
+  const language =
+    chosen === "system" ? firstSupportedLanguage(locales.map((one) => one.languageCode)) : chosen;
+  const region = locales[0].regionCode;
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    if (Platform.OS === "web") document.documentElement.lang = language;
+  }, [language]);
+
+  return useMemo(
+    () =>
+      createFormat({
+        locale: region ? `${language}-${region}` : language,
+        uses24hourClock,
+        // The device counts Sunday as 1.
+        firstWeekday: firstWeekday && firstWeekday - 1,
+        t: i18n.getFixedT(language, "common"),
+      }),
+    [language, region, uses24hourClock, firstWeekday],
+  );
+}
+
+function useChosenTheme() {
+  const { colorTheme, appearance } = usePreferences();
+  const system = useColorScheme();
+  const dark = (appearance === "system" ? system : appearance) === "dark";
+  return themeFor(COLOR_THEMES[colorTheme], dark);
+}
+
+function navigationThemeOf({ dark, colors }: AppTheme) {
+  return {
+    ...(dark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+/** Keeps a screen reader inside an open dialog. */
+function Screens({ children }: { children: ReactNode }) {
+  return (
+    <View aria-hidden={useIsCovered()} collapsable={false} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+
+/** Gestures, keyboard, safe areas, language, theme and dialogs for everything inside it. */
+export function UiProvider({ children }: { children: ReactNode }) {
+  const format = useChosenFormat();
+  const theme = useChosenTheme();
+  const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+      <KeyboardProvider>
+        <FormatContext value={format}>
+          <PaperProvider theme={theme}>
+            <NavigationTheme value={navigationTheme}>
+              <StatusBar style={theme.dark ? "light" : "dark"} />
+              <Screens>{children}</Screens>
+              <QuestionDialog />
+            </NavigationTheme>
+          </PaperProvider>
+        </FormatContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

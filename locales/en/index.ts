@@ -1,0 +1,33 @@
+import account from "./account.json";
+import builder from "./builder.json";
+import calendar from "./calendar.json";
+import common from "./common.json";
+import csv from "./csv.json";
+import errors from "./errors.json";
+import insights from "./insights.json";
+import logging from "./logging.json";
+import photos from "./photos.json";
+import schedules from "./schedules.json";
+import settings from "./settings.json";
+import sharing from "./sharing.json";
+import shell from "./shell.json";
+import templates from "./templates.json";
+import trash from "./trash.json";
+
+export const en = {
+  account,
+  builder,
+  calendar,
+  common,
+  csv,
+  errors,
+  insights,
+  logging,
+  photos,
+  schedules,
+  settings,
+  sharing,
+  shell,
+  templates,
+  trash,
+};
