@@ -1,0 +1,77 @@
+import type { Entry, Tracker } from "@/constants/model";
+import type { Session } from "@/db/database";
+import type { SqlValue } from "@/db/driver";
+import { entryCondition } from "@/db/entries";
+import { type Day, type DayRange, dayOf } from "@/utils/time";
+
+type TrackerDays = Pick<Tracker, "id" | "dayStartHour">;
+
+/** As much of an entry as figures need. Skipped entries never become one. */
+export interface Logged
+  extends Pick<Entry, "id" | "occurredAt" | "utcOffset" | "endedAt" | "values"> {
+  kind: string | null;
+  /** Counted from the tracker's day start. */
+  day: Day;
+}
+
+/** Give days or instants, not both: of two bounds on one side, SQLite seeks by the first. */
+export interface LoggedQuery {
+  kind?: string;
+  days?: DayRange;
+  /** Instants, both included. */
+  since?: number;
+  until?: number;
+  limit?: number;
+  oldestFirst?: boolean;
+}
+
+const SELECT = `select id, occurredAt, utcOffset, endedAt, kind, "values" from entries`;
+
+function toLogged(tracker: TrackerDays, cells: SqlValue[]): Logged {
+  const entry = {
+    id: cells[0] as string,
+    occurredAt: cells[1] as number,
+    utcOffset: cells[2] as number,
+    endedAt: cells[3] as number | null,
+    kind: cells[4] as string | null,
+    values: JSON.parse(cells[5] as string),
+    day: 0,
+  };
+  entry.day = dayOf(entry, tracker.dayStartHour);
+  return entry;
+}
+
+/** Newest first, unless asked otherwise. */
+export async function listLogged(
+  session: Session,
+  tracker: TrackerDays,
+  { since, until, limit = -1, oldestFirst, ...filter }: LoggedQuery,
+): Promise<Logged[]> {
+  const { sql, params } = entryCondition(tracker, filter);
+  const bounds = `${since === undefined ? "" : "and occurredAt >= ?"} ${until === undefined ? "" : "and occurredAt <= ?"}`;
+  const order = oldestFirst ? "asc" : "desc";
+  const rows = await session.query(
+    `${SELECT} where ${sql} ${bounds} and skipped = 0
+     order by occurredAt ${order}, rowid ${order} limit ?`,
+    [...params, ...[since, until].filter((bound) => bound !== undefined), limit],
+  );
+  return rows.map((cells) => toLogged(tracker, cells));
+}
+
+/** The last entry of each of these kinds that is not in the future, newest first. */
+export async function lastOfEachKind(
+  session: Session,
+  tracker: TrackerDays,
+  kinds: readonly string[],
+): Promise<Logged[]> {
+  const rows = await session.query(
+    `${SELECT} where rowid in (
+       select (select rowid from entries
+         where trackerId = ? and deleted = 0 and kind = wanted.value and occurredAt <= ? and skipped = 0
+         order by occurredAt desc, rowid desc limit 1)
+       from json_each(?) as wanted)
+     order by occurredAt desc, rowid desc`,
+    [tracker.id, session.now, JSON.stringify(kinds)],
+  );
+  return rows.map((cells) => toLogged(tracker, cells));
+}

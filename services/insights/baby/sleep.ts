@@ -1,0 +1,76 @@
+import type { Field } from "@/constants/model";
+import type { Logged } from "@/db/insights";
+import { storedNumber } from "@/services/insights/series";
+import {
+  DAY,
+  type Day,
+  HOUR,
+  type Moment,
+  momentAt,
+  offsetAt,
+  SECOND,
+  wallClock,
+  withWallClock,
+} from "@/utils/time";
+
+const NAP_HOURS = { from: 6, before: 18 };
+
+/** The part of one sleep that falls on one day. */
+export interface SleepPiece {
+  day: Day;
+  isNap: boolean;
+  seconds: number;
+  /** Clock times. */
+  from: number;
+  to: number;
+}
+
+/** Null for a sleep that was saved with no length. */
+export function sleepEnd(sleep: Logged, duration: Field): number | null {
+  const seconds = storedNumber(sleep, duration);
+  if (seconds === null) return sleep.endedAt;
+  return Math.max(sleep.endedAt ?? -Infinity, sleep.occurredAt + seconds * SECOND);
+}
+
+/** The clock follows the device's changes of time only for an entry logged in its zone. */
+function clockAt(start: Moment, instant: number): number {
+  const isLocal = start.utcOffset === offsetAt(start.occurredAt);
+  return wallClock(isLocal ? momentAt(instant) : { ...start, occurredAt: instant });
+}
+
+/**
+ * Cuts sleeps at each day's start. Time that two sleeps share counts once, since two carers may
+ * both log one nap. An entry does not say when its timer was paused, so a pause is spread evenly.
+ */
+export function splitSleeps(
+  sleeps: readonly Logged[],
+  duration: Field,
+  dayStartHour: number,
+): SleepPiece[] {
+  const pieces: SleepPiece[] = [];
+  let coveredUntil = -Infinity;
+  for (const sleep of [...sleeps].sort((a, b) => a.occurredAt - b.occurredAt)) {
+    const end = sleepEnd(sleep, duration);
+    if (end === null || end <= sleep.occurredAt) continue;
+    const length = end - sleep.occurredAt;
+    const asleep = storedNumber(sleep, duration) ?? length / SECOND;
+    const hour = new Date(wallClock(sleep)).getUTCHours();
+    const isNap = hour >= NAP_HOURS.from && hour < NAP_HOURS.before;
+
+    let start = Math.max(sleep.occurredAt, coveredUntil);
+    for (let day = sleep.day; start < end; day++) {
+      const dayEnd = (day + 1) * DAY + dayStartHour * HOUR;
+      const until = Math.min(end, withWallClock(sleep, dayEnd).occurredAt);
+      if (until <= start) continue;
+      const from = clockAt(sleep, start);
+      const to = Math.max(from, Math.min(dayEnd, clockAt(sleep, until)));
+      pieces.push({ day, isNap, seconds: (asleep * (until - start)) / length, from, to });
+      start = until;
+    }
+    coveredUntil = Math.max(coveredUntil, end);
+  }
+  return pieces;
+}
+
+export const sleepData = (pieces: readonly SleepPiece[]) =>
+  pieces.map(({ day, seconds }) => ({ day, value: seconds }));

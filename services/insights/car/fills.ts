@@ -1,0 +1,98 @@
+import type { Field } from "@/constants/model";
+import type { Logged } from "@/db/insights";
+import { inDrivingOrder } from "@/services/insights/car/odometer";
+import { storedNumber } from "@/services/insights/series";
+import { fieldByKey } from "@/services/trackers/fields";
+import { sum } from "@/utils/numbers";
+
+/** What was driven from one full tank to the next, and the fuel that it took. */
+export interface Stretch {
+  km: number;
+  ml: number;
+  /** Null unless every fill in it has a cost. */
+  cost: number | null;
+}
+
+export interface Fill {
+  entry: Logged;
+  odometer: number | null;
+  volume: number | null;
+  status: "measured" | "baseline" | "partial" | "repeat" | "outOfOrder" | "noVolume";
+  /** Only a measured fill ends one. */
+  stretch: Stretch | null;
+}
+
+type Pumped = Pick<Fill, "odometer" | "volume">;
+
+/** Within what converting between units can blur. */
+const isSame = (a: number | null, b: number | null) =>
+  a !== null && b !== null && Math.abs(a - b) < 1e-6;
+
+export const isRepeatOf = (fill: Pumped, other: Pumped): boolean =>
+  isSame(fill.odometer, other.odometer) && isSame(fill.volume, other.volume);
+
+/** Fuel entries in the order driven, each with its part in the economy. */
+export function analyseFills(fields: readonly Field[], entries: readonly Logged[]): Fill[] {
+  // Archived fields count here: a fill that was partial stays partial.
+  const [odometerField, volumeField, partial, missed] = [
+    "odometer",
+    "volume",
+    "partial",
+    "missed",
+  ].map((key) => fields.find((field) => field.key === key));
+  const costField = fieldByKey(fields, "cost");
+  const fills: Fill[] = [];
+  /** Since the last full tank; null while that is unknown. */
+  let open: { odometer: number; ml: number; cost: number | null } | null = null;
+
+  for (const { entry, odometer, isOutOfOrder } of inDrivingOrder(entries, odometerField)) {
+    const volume = storedNumber(entry, volumeField);
+    const fill: Fill = { entry, odometer, volume, status: "baseline", stretch: null };
+    const previous = fills.at(-1);
+    fills.push(fill);
+    if (previous && isRepeatOf(fill, previous)) {
+      fill.status = "repeat";
+      // Of a fill and its repeat, only the second stands next to a lower reading that follows.
+      if (isOutOfOrder) {
+        Object.assign(previous, { status: "outOfOrder", stretch: null });
+        open = null;
+      }
+      continue;
+    }
+    const isTicked = (field?: Field) => !!field && entry.values[field.id] === true;
+    const hasVolume = volume !== null && volume > 0;
+    if (isOutOfOrder || !hasVolume || isTicked(missed)) open = null;
+    if (open && hasVolume) {
+      const cost = storedNumber(entry, costField);
+      open.ml += volume;
+      open.cost = open.cost === null || cost === null ? null : open.cost + cost;
+    }
+
+    if (isOutOfOrder) fill.status = "outOfOrder";
+    else if (isTicked(partial) || odometer === null || (open && odometer <= open.odometer)) {
+      fill.status = hasVolume ? "partial" : "noVolume";
+    } else {
+      if (open) fill.stretch = { km: odometer - open.odometer, ml: open.ml, cost: open.cost };
+      fill.status = open ? "measured" : hasVolume ? "baseline" : "noVolume";
+      open = { odometer, ml: 0, cost: 0 };
+    }
+  }
+  return fills;
+}
+
+export const stretchesOf = (fills: readonly Fill[]): Stretch[] =>
+  fills.flatMap(({ stretch }) => stretch ?? []);
+
+/** Totals, so that an average is never a mean of ratios. Null if there is nothing to add. */
+export function joinStretches(stretches: readonly Stretch[]): Pick<Stretch, "km" | "ml"> | null {
+  if (stretches.length === 0) return null;
+  return { km: sum(stretches.map(({ km }) => km)), ml: sum(stretches.map(({ ml }) => ml)) };
+}
+
+/** Leaves repeated fills out of a list of entries. */
+export function withoutRepeats(entries: readonly Logged[], fills: readonly Fill[]): Logged[] {
+  const repeats = new Set(
+    fills.filter(({ status }) => status === "repeat").map(({ entry }) => entry.id),
+  );
+  return entries.filter(({ id }) => !repeats.has(id));
+}

@@ -1,0 +1,55 @@
+import type { Field } from "@/constants/model";
+import type { Logged } from "@/db/insights";
+import type { Span } from "@/services/insights/model";
+import { type Datum, storedNumber } from "@/services/insights/series";
+
+export interface Stop {
+  entry: Logged;
+  /** In km. */
+  odometer: number | null;
+  /** The odometer runs backwards next to this entry, so it or its neighbour was mistyped. */
+  isOutOfOrder: boolean;
+}
+
+/**
+ * Entries in the order driven. Within a day the odometer decides, because imported entries often
+ * have no time, and those typed in from a glovebox booklet all have today's.
+ */
+export function inDrivingOrder(entries: readonly Logged[], field: Field | undefined): Stop[] {
+  let reached = -1;
+  const stops = [...entries]
+    .sort((a, b) => a.occurredAt - b.occurredAt)
+    .map((entry) => {
+      const odometer = storedNumber(entry, field);
+      reached = odometer ?? reached;
+      return { entry, odometer, isOutOfOrder: false, reached };
+    })
+    .sort((a, b) => a.entry.day - b.entry.day || a.reached - b.reached);
+  let previous: (typeof stops)[number] | undefined;
+  for (const stop of stops) {
+    if (stop.odometer === null) continue;
+    if (previous && stop.reached < previous.reached) {
+      previous.isOutOfOrder = true;
+      stop.isOutOfOrder = true;
+    }
+    previous = stop;
+  }
+  return stops;
+}
+
+/** Kilometres for each day of a span: what lies between two readings is spread evenly. */
+export function dailyDistances(stops: readonly Stop[], span: Span): Datum[] {
+  const data: Datum[] = [];
+  let previous: { day: number; odometer: number } | undefined;
+  for (const { entry, odometer, isOutOfOrder } of stops) {
+    if (odometer === null || isOutOfOrder) continue;
+    if (previous && odometer >= previous.odometer) {
+      const first = Math.min(previous.day + 1, entry.day);
+      const value = (odometer - previous.odometer) / (entry.day - first + 1);
+      const last = Math.min(entry.day, span.to);
+      for (let day = Math.max(first, span.from); day <= last; day++) data.push({ day, value });
+    }
+    previous = { day: entry.day, odometer };
+  }
+  return data;
+}

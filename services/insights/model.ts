@@ -1,0 +1,120 @@
+// What the rules hand to the screens: plain data, with numbers in the units that the user sees.
+import type { Day } from "@/utils/time";
+
+export interface Measure {
+  /** A duration is in seconds. */
+  kind: "number" | "duration" | "money" | "rating";
+  unit: string | null;
+  /** The most decimals worth showing. */
+  digits: number;
+  /** The unit that a price is for, such as `L`. */
+  per?: string;
+  /** A rating's highest step. */
+  outOf?: number;
+}
+
+export interface Amount extends Measure {
+  value: number;
+}
+
+/** One of the `insights` strings, with what fills it. */
+export interface Wording {
+  key: string;
+  params?: Record<string, Phrase>;
+  count?: number;
+}
+
+/** Anything that a screen puts into words. A string is the user's own text; a list is joined. */
+export type Phrase =
+  | string
+  | Amount
+  | Wording
+  | { secondsAgo: number }
+  | { day: Day }
+  | { wallClock: number }
+  | Phrase[];
+
+export interface Figure {
+  id: string;
+  label: Phrase;
+  /** Null when it cannot be worked out; the note then says what it needs. */
+  value: Phrase | null;
+  note?: Phrase;
+}
+
+export type Step = "day" | "week" | "month" | "year";
+
+/** Both ends are included. */
+export interface Span {
+  from: Day;
+  to: Day;
+}
+
+export interface Point extends Span {
+  /** One for each series. Null is a gap: nothing was logged. */
+  values: (number | null)[];
+}
+
+export interface Plot extends Span {
+  type: "bars" | "line";
+  measure: Measure;
+  series: Phrase[];
+  /** How long a point lasts. */
+  step: Step;
+  points: Point[];
+  /** A fixed value axis, for ratings. */
+  scale?: { min: number; max: number };
+}
+
+export interface Shares {
+  type: "shares";
+  /** Largest first, unless the choices have an order of their own. */
+  parts: { label: Phrase; amount: Amount; share: number }[];
+}
+
+export interface RhythmMark {
+  activity: "night" | "nap" | "feed" | "diaper";
+  /** The clock times at which it starts and ends. */
+  from: number;
+  to: number;
+}
+
+export interface Rhythm {
+  type: "rhythm";
+  dayStartHour: number;
+  /** Newest first. */
+  rows: { day: Day; marks: RhythmMark[] }[];
+}
+
+export interface FigureList {
+  type: "list";
+  rows: Figure[];
+}
+
+export type Chart = Plot | Shares | Rhythm | FigureList;
+
+/** A tab of the Insights screen. */
+export type Topic =
+  | "overview"
+  | "feeding"
+  | "sleep"
+  | "diapers"
+  | "health"
+  | "fuel"
+  | "charging"
+  | "costs"
+  | "service"
+  | "mood"
+  | "exercise"
+  | "more";
+
+/** One card of the Insights screen. */
+export interface Section {
+  id: string;
+  topic: Topic;
+  title: Phrase;
+  figures: Figure[];
+  /** Null when there is nothing to draw; the note then says what it needs. */
+  chart: Chart | null;
+  note?: Phrase;
+}

@@ -1,0 +1,74 @@
+import type { Field, TemplateKey, TrackerWithFields } from "@/constants/model";
+import { KIND_FIELD_KEY } from "@/constants/templates";
+import type { Session } from "@/db/database";
+import type { Logged } from "@/db/insights";
+import type { Period } from "@/services/insights/periods";
+import { kindFieldOf, optionLabel } from "@/services/trackers/fields";
+
+/** What the sections of the Insights screen are worked out from. */
+export interface Scope {
+  session: Session;
+  tracker: TrackerWithFields;
+  period: Period;
+  /** The period's entries, oldest first. */
+  entries: Logged[];
+}
+
+/** A template's rules tell entries apart by Type. Without it, the tracker is like any other. */
+export const templateOf = ({ templateKey, fields }: TrackerWithFields): TemplateKey | "none" =>
+  kindFieldOf(fields)?.key === KIND_FIELD_KEY ? templateKey : "none";
+
+export function kindLabel({ fields }: TrackerWithFields, kind: string | null): string {
+  const kindField = kindFieldOf(fields);
+  return kindField && kind !== null ? optionLabel(kindField, kind) : "";
+}
+
+/** The kinds that a field is tied to, through any selects between; null if it belongs to all. */
+export function kindsOf(fields: readonly Field[], field: Field): string[] | null {
+  const kindFieldId = kindFieldOf(fields)?.id;
+  let tied: Field | undefined = field;
+  for (let steps = 0; tied?.showWhen && steps < fields.length; steps++) {
+    const { fieldId, options }: NonNullable<Field["showWhen"]> = tied.showWhen;
+    if (fieldId === kindFieldId) return options;
+    tied = fields.find(({ id, archived }) => id === fieldId && !archived);
+  }
+  return null;
+}
+
+/** A field under one of its kinds: a nap's duration and a pump's are not one figure. */
+export interface Subject {
+  id: string;
+  field: Field;
+  kind: string | null;
+  label: string;
+}
+
+export function subjectsOf(tracker: TrackerWithFields): Subject[] {
+  const kindFieldId = kindFieldOf(tracker.fields)?.id;
+  return tracker.fields
+    .filter((field) => !field.archived && field.id !== kindFieldId)
+    .flatMap((field) => {
+      const kinds = kindsOf(tracker.fields, field) ?? [null];
+      return kinds.map((kind) => {
+        const name = field.key ?? field.id;
+        const prefix = kindLabel(tracker, kind);
+        const isPlain = prefix === "" || prefix === field.label;
+        return {
+          id: kind === null ? name : `${kind}.${name}`,
+          field,
+          kind,
+          label: isPlain ? field.label : `${prefix} · ${field.label}`,
+        };
+      });
+    });
+}
+
+export const entriesOf = (entries: readonly Logged[], { field, kind }: Subject): Logged[] =>
+  entries.filter((entry) => (kind === null || entry.kind === kind) && field.id in entry.values);
+
+/** Whether a day's values add up, rather than each standing alone. */
+export const addsUp = ({ type, aggregate }: Field): boolean =>
+  type === "duration" || (type === "number" && aggregate === "total");
+
+export const isReading = (field: Field): boolean =>
+  field.type === "rating" || (field.type === "number" && !addsUp(field));

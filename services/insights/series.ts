@@ -1,0 +1,148 @@
+import type { Field } from "@/constants/model";
+import type { Logged } from "@/db/insights";
+import type { Measure, Phrase, Plot, Shares } from "@/services/insights/model";
+import { isWithin, type Period, spansOf } from "@/services/insights/periods";
+import { amountOf, say } from "@/services/insights/phrases";
+import { fromBase } from "@/services/trackers/units";
+import { sum } from "@/utils/numbers";
+import type { Day } from "@/utils/time";
+
+export interface Datum {
+  day: Day;
+  value: number;
+  /** Its part in a mean; 1 if not given. */
+  weight?: number;
+}
+
+/** The stored number, in the base unit. */
+export function storedNumber({ values }: Pick<Logged, "values">, field?: Field): number | null {
+  const value = field && values[field.id];
+  return typeof value === "number" && Number.isFinite(value) ? value : null;
+}
+
+/** A field's numbers in its shown unit, from the entries that have one. */
+export function dataOf(entries: readonly Logged[], field: Field | undefined): Datum[] {
+  const data: Datum[] = [];
+  for (const entry of entries) {
+    const value = storedNumber(entry, field);
+    if (field && value !== null) data.push({ day: entry.day, value: fromBase(value, field.unit) });
+  }
+  return data;
+}
+
+export const countsOf = (entries: readonly Logged[]): Datum[] =>
+  entries.map(({ day }) => ({ day, value: 1 }));
+
+export const ofKind = (entries: readonly Logged[], ...kinds: string[]): Logged[] =>
+  entries.filter(({ kind }) => kind !== null && kinds.includes(kind));
+
+export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Null if either is missing or the divisor is not above zero. */
+export const ratio = (top: number | null, bottom: number | null): number | null =>
+  top !== null && bottom !== null && bottom > 0 ? top / bottom : null;
+
+export const totalOf = (data: readonly Datum[]): number | null =>
+  data.length > 0 ? sum(data.map(({ value }) => value)) : null;
+
+export const meanOf = (data: readonly Datum[]): number | null =>
+  ratio(
+    sum(data.map(({ value, weight = 1 }) => value * weight)),
+    sum(data.map(({ weight = 1 }) => weight)),
+  );
+
+export const highestOf = (data: readonly Pick<Datum, "value">[]): number | null =>
+  data.length > 0 ? data.reduce((most, { value }) => Math.max(most, value), -Infinity) : null;
+
+export const lowestOf = (data: readonly Datum[]): number | null =>
+  data.length > 0 ? data.reduce((least, { value }) => Math.min(least, value), Infinity) : null;
+
+/**
+ * Each series' average over the days on which any of them was logged. Today is not over, so it
+ * counts only while it is the one such day.
+ */
+export function dailyAverages(series: readonly Datum[][], today: Day): (number | null)[] {
+  const days = new Set(series.flatMap((data) => data.map(({ day }) => day)));
+  if (days.size > 1) days.delete(today);
+  return series.map((data) => ratio(totalOf(data.filter(({ day }) => days.has(day))), days.size));
+}
+
+/** How a week's or a month's data become one bar or point. */
+export type Fold = "total" | "mean" | "perDay";
+
+interface PlotSettings extends Pick<Plot, "type" | "measure" | "scale"> {
+  fold: Fold;
+  series: { label: Phrase; data: Datum[] }[];
+}
+
+/** Null when nothing was logged in the period. */
+export function plotOf(period: Period, { fold, series, ...settings }: PlotSettings): Plot | null {
+  const drawn = series
+    .map(({ label, data }) => ({ label, data: data.filter(({ day }) => isWithin(period, day)) }))
+    .filter(({ data }) => data.length > 0);
+  if (drawn.length === 0) return null;
+  const byDay = drawn.map(({ data }) => groupBy(data, ({ day }) => day));
+  const spans = spansOf(period);
+  const points = spans.map((span) => {
+    const days = Array.from({ length: span.to - span.from + 1 }, (_, index) => span.from + index);
+    const parts = byDay.map((groups) => days.flatMap((day) => groups.get(day) ?? []));
+    if (fold === "perDay") return { ...span, values: dailyAverages(parts, period.today) };
+    return { ...span, values: parts.map(fold === "total" ? totalOf : meanOf) };
+  });
+  return {
+    ...settings,
+    from: spans[0]?.from ?? period.from,
+    to: spans.at(-1)?.to ?? period.to,
+    step: period.step,
+    series: drawn.map(({ label }) => label),
+    points,
+  };
+}
+
+const MOST_POINTS = 120;
+
+/** A point for each value, oldest first, or null if there are none or too many to tell apart. */
+export function lineThrough(
+  span: Pick<Period, "from" | "to">,
+  measure: Measure,
+  label: Phrase,
+  data: readonly { day: Day; value: number | null }[],
+): Plot | null {
+  if (data.length > MOST_POINTS || data.every(({ value }) => value === null)) return null;
+  const points = data.map(({ day, value }) => ({ from: day, to: day, values: [value] }));
+  const { from, to } = span;
+  return { type: "line", from, to, step: "day", measure, series: [label], points };
+}
+
+const MOST_SHARES = 12;
+
+/** Each part against `whole`, which is their sum unless parts can overlap. */
+export function sharesOf(
+  measure: Measure,
+  parts: { label: Phrase; value: number }[],
+  { whole = sum(parts.map(({ value }) => value)), keepOrder = false } = {},
+): Shares | null {
+  if (!(whole > 0) || parts.length === 0 || parts.some(({ value }) => value < 0)) return null;
+  const ordered = keepOrder ? [...parts] : [...parts].sort((a, b) => b.value - a.value);
+  if (ordered.length > MOST_SHARES) {
+    const rest = ordered.splice(MOST_SHARES - 1);
+    ordered.push({ label: say("others"), value: sum(rest.map(({ value }) => value)) });
+  }
+  return {
+    type: "shares",
+    parts: ordered.map(({ label, value }) => ({
+      label,
+      amount: amountOf(measure, value),
+      share: Math.min(1, value / whole),
+    })),
+  };
+}
