@@ -1,4 +1,5 @@
 // What the rules hand to the screens: plain data, with numbers in the units that the user sees.
+import type { ParseKeys } from "i18next";
 import type { Day } from "@/utils/time";
 
 export interface Measure {
@@ -19,7 +20,7 @@ export interface Amount extends Measure {
 
 /** One of the `insights` strings, with what fills it. */
 export interface Wording {
-  key: string;
+  key: ParseKeys<"insights">;
   params?: Record<string, Phrase>;
   count?: number;
 }

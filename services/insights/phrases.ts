@@ -1,13 +1,14 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
+import type strings from "@/locales/en/insights.json";
 import type { Amount, Figure, Measure, Phrase, Wording } from "@/services/insights/model";
 import { ratingRange } from "@/services/trackers/fields";
 import { SECOND } from "@/utils/time";
 
-export const say = (key: string, params?: Wording["params"]): Wording => ({ key, params });
+export const say = (key: Wording["key"], params?: Wording["params"]): Wording => ({ key, params });
 
 /** A string with a singular and a plural. */
-export const sayCount = (key: string, count: number): Wording => ({ key, count });
+export const sayCount = (key: Wording["key"], count: number): Wording => ({ key, count });
 
 export const COUNT: Measure = { kind: "number", unit: null, digits: 1 };
 export const DURATION: Measure = { kind: "duration", unit: "s", digits: 0 };
@@ -38,8 +39,10 @@ export const ago = ({ occurredAt }: Pick<Logged, "occurredAt">, now: number): Ph
   secondsAgo: secondsSince(occurredAt, now),
 });
 
+export type FigureName = keyof typeof strings.figures;
+
 /** A figure whose label is the string named by its id. */
-export const figure = (id: string, value: Phrase | null, note?: Phrase): Figure => ({
+export const figure = (id: FigureName, value: Phrase | null, note?: Phrase): Figure => ({
   id,
   label: say(`figures.${id}`),
   value,

@@ -7,6 +7,7 @@ import { todayOf } from "@/services/insights/periods";
 import {
   ago,
   amountOf,
+  type FigureName,
   figure,
   maybeAmount,
   measureOf,
@@ -38,7 +39,7 @@ export function entriesToday(session: Session, tracker: TrackerWithFields, kind?
   return entriesWithin(session, tracker, { from: today, to: today }, kind);
 }
 
-export const tooMany = (id: string): Figure => figure(id, null, say("needs.openInsights"));
+export const tooMany = (id: FigureName): Figure => figure(id, null, say("needs.openInsights"));
 
 /** Newest first, leaving out what is dated later than now. */
 export const latestEntries = (session: Session, tracker: TrackerWithFields, kind?: string) =>

@@ -1,7 +1,7 @@
-import type { TrackerWithFields } from "@/constants/model";
+import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { type Logged, lastOfEachKind } from "@/db/insights";
-import type { Figure } from "@/services/insights/model";
+import type { Figure, Wording } from "@/services/insights/model";
 import { todayOf } from "@/services/insights/periods";
 import {
   ago,
@@ -25,7 +25,14 @@ import { kindLabel, subjectsOf } from "@/services/insights/scope";
 import { dataOf, ofKind, storedNumber, totalOf } from "@/services/insights/series";
 import { fieldByKey, ratingSteps } from "@/services/trackers/fields";
 
-const FACES = 5;
+const MOODS = ["moods.1", "moods.2", "moods.3", "moods.4", "moods.5"] as const;
+
+/** The word for a step of a rating that is drawn as faces. */
+export function moodWord(mood: Field, step: number | null): Wording | null {
+  const steps = ratingSteps(mood);
+  const key = mood.faces && steps.length === MOODS.length && MOODS[steps.indexOf(step ?? -1)];
+  return key ? say(key) : null;
+}
 
 function lastMood(tracker: TrackerWithFields, latest: Logged[], now: number): Figure | null {
   const mood = fieldByKey(tracker.fields, "mood");
@@ -36,9 +43,7 @@ function lastMood(tracker: TrackerWithFields, latest: Logged[], now: number): Fi
   const reading = lastReading(subject, latest, now);
   if (!reading)
     return { id: "mood.latest", label: mood.label, value: null, note: say("needs.mood") };
-  const steps = ratingSteps(mood);
-  const face = mood.faces && steps.length === FACES ? steps.indexOf(Number(step)) + 1 : 0;
-  return face > 0 ? { ...reading, value: say(`moods.${face}`) } : reading;
+  return { ...reading, value: moodWord(mood, step) ?? reading.value };
 }
 
 function lastBloodPressure(tracker: TrackerWithFields, latest: Logged[], now: number) {

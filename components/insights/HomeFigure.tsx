@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/ui/Text";
+import type { TrackerWithFields } from "@/constants/model";
+import { useFigures } from "@/hooks/useFigures";
+import { useWording } from "@/hooks/useWording";
+import type { Figure } from "@/services/insights/model";
+import { loadHeadline } from "@/services/insights/summary";
+
+// Holds a line's height while it is empty, so that the card's buttons never move.
+const BLANK = "\u00A0";
+
+/** A tracker's most useful figure and the next two, always on two lines. */
+export function HomeFigure({ tracker }: { tracker: TrackerWithFields }) {
+  const word = useWording();
+  const [lead, ...rest] = useFigures(tracker, loadHeadline) ?? [];
+  const inBrief = ({ label, value }: Figure) => (value ? `${word(label)} ${word(value)}` : "");
+  const more = lead?.value && rest.length > 0 ? rest.slice(0, 2).map(inBrief) : lead?.note;
+  return (
+    <View accessible>
+      <Text variant="title" numberOfLines={1} style={styles.lead}>
+        {lead && (
+          <Text variant="small" tone="muted">
+            {word(lead.label)}{" "}
+          </Text>
+        )}
+        {lead?.value ? word(lead.value) : BLANK}
+      </Text>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {word(more ?? "") || BLANK}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lead: { fontVariant: ["tabular-nums"] } });

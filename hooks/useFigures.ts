@@ -1,0 +1,24 @@
+import type { TrackerWithFields } from "@/constants/model";
+import type { Session } from "@/db/database";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useNow } from "@/hooks/useNow";
+import { economyUnitsSetting } from "@/services/insights/car/economy";
+import { MINUTE } from "@/utils/time";
+
+const tables = ["entries", "timers", economyUnitsSetting.table];
+
+/** A query on a tracker's entries that also follows its fields and, each minute, the clock. */
+export function useFigures<T>(
+  tracker: TrackerWithFields,
+  load: (session: Session, tracker: TrackerWithFields) => Promise<T>,
+  inputs: unknown = null,
+  period = MINUTE,
+): T | undefined {
+  const tick = Math.floor(useNow(MINUTE / 4) / period);
+  return useLiveQuery((session) => load(session, tracker), { tables, trackerId: tracker.id }, [
+    tracker.fields,
+    tracker.dayStartHour,
+    tick,
+    inputs,
+  ]);
+}

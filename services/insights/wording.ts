@@ -1,0 +1,30 @@
+import type { TFunction } from "i18next";
+import type { Amount, Phrase } from "@/services/insights/model";
+import type { Format } from "@/utils/format";
+import { SECOND } from "@/utils/time";
+
+export type Word = (phrase: Phrase) => string;
+
+/** Puts phrases into the user's language, numbers and dates. */
+export function createWording(t: TFunction<"insights">, format: Format): Word {
+  function amount({ kind, value, unit, digits, per, outOf }: Amount): string {
+    if (kind === "duration") return format.duration(value);
+    // A small reading, such as 0.004 g, must not round to nothing.
+    const shown = value === 0 ? digits : Math.max(digits, -Math.floor(Math.log10(Math.abs(value))));
+    const text = format.quantity(value, unit, kind === "number" ? Math.min(shown, 6) : digits);
+    if (outOf !== undefined) return t("outOf", { value: text, most: outOf });
+    return per ? `${text}/${per}` : text;
+  }
+
+  return function word(phrase): string {
+    if (typeof phrase === "string") return phrase;
+    if (Array.isArray(phrase)) return phrase.map(word).filter(Boolean).join(" · ");
+    if ("value" in phrase) return amount(phrase);
+    if ("secondsAgo" in phrase) return format.relative(0, phrase.secondsAgo * SECOND);
+    if ("day" in phrase) return format.date(phrase.day);
+    if ("wallClock" in phrase) return format.time({ occurredAt: phrase.wallClock, utcOffset: 0 });
+    const params = Object.entries(phrase.params ?? {}).map(([name, part]) => [name, word(part)]);
+    const translate = t as (key: string, options: object) => string;
+    return translate(phrase.key, { ...Object.fromEntries(params), count: phrase.count });
+  };
+}
