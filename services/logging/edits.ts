@@ -31,6 +31,7 @@ async function photosOf(session: Session, entry: EntryRow): Promise<PhotoDraft[]
 export const blankEntry = (id: string, now: number, values: Values): EditedEntry => ({
   id,
   ...momentAt(now),
+  endedAt: null,
   values,
   note: "",
   photos: [],
@@ -40,9 +41,9 @@ export const blankEntry = (id: string, now: number, values: Values): EditedEntry
 export async function openEntry(session: Session, trackerId: string, id: string) {
   const row = await findRow(session, entries, trackerId, id);
   if (!row || row.deleted) return null;
-  const { occurredAt, utcOffset, values, note } = row;
+  const { occurredAt, utcOffset, endedAt, values, note } = row;
   const photos = await photosOf(session, row);
-  const opened: EditedEntry = { id, occurredAt, utcOffset, values, note, photos };
+  const opened: EditedEntry = { id, occurredAt, utcOffset, endedAt, values, note, photos };
   return { row, opened };
 }
 

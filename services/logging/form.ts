@@ -4,7 +4,7 @@ import type { Problem } from "@/services/errors";
 import { applicableValues, type PhotoDraft } from "@/services/logging/entries";
 import { fromInput, type InputValue, toInput } from "@/services/logging/inputs";
 import { entryProblems } from "@/services/logging/validate";
-import { isEmptyValue, shownFields } from "@/services/trackers/fields";
+import { durationFields, isEmptyValue, shownFields } from "@/services/trackers/fields";
 import { isSameJson } from "@/utils/json";
 import type { DecimalMark } from "@/utils/numbers";
 import type { Moment } from "@/utils/time";
@@ -12,6 +12,7 @@ import type { Moment } from "@/utils/time";
 /** An entry as the editor opens it and as it saves it. */
 export interface EditedEntry extends Moment {
   id: string;
+  endedAt: number | null;
   values: Values;
   note: string;
   photos: PhotoDraft[];
@@ -21,6 +22,10 @@ export interface EditedEntry extends Moment {
 export interface EntryForm {
   inputs: Record<string, InputValue>;
   moment: Moment;
+  /** False until the user sets a new entry's time; until then a typed duration ends now. */
+  isStartSet: boolean;
+  /** The end that the user set or the entry came with. Null lets it follow the duration. */
+  end: number | null;
   note: string;
   photos: PhotoDraft[];
 }
@@ -28,13 +33,21 @@ export interface EntryForm {
 export interface FormRules {
   fields: readonly Field[];
   opened: EditedEntry;
+  isNew: boolean;
   mark: DecimalMark;
 }
 
-export function formOf({ fields, opened, mark }: FormRules): EntryForm {
+export function formOf({ fields, opened, isNew, mark }: FormRules): EntryForm {
   const { occurredAt, utcOffset, values, note, photos } = opened;
   const inputs = fields.map((field) => [field.id, toInput(field, values[field.id], mark)]);
-  return { inputs: Object.fromEntries(inputs), moment: { occurredAt, utcOffset }, note, photos };
+  return {
+    inputs: Object.fromEntries(inputs),
+    moment: { occurredAt, utcOffset },
+    isStartSet: !isNew,
+    end: opened.endedAt,
+    note,
+    photos,
+  };
 }
 
 /** The values that the inputs spell. One that was not touched keeps its stored value exactly. */
@@ -63,6 +76,8 @@ export function readInputs({ fields, opened, mark }: FormRules, inputs: EntryFor
 export const entryOf = (rules: FormRules, form: EntryForm): EditedEntry => ({
   id: rules.opened.id,
   ...form.moment,
+  // The write path works the end out from the start and the durations.
+  endedAt: null,
   values: readInputs(rules, form.inputs).values,
   note: form.note,
   photos: form.photos,
@@ -74,10 +89,20 @@ export function formProblems(rules: FormRules, form: EntryForm, now: number): Pr
   const broken = entryProblems(rules.fields, entry, now).filter(
     ({ path }) => !unreadable.some((problem) => problem.path === path),
   );
-  return [...unreadable, ...broken];
+  const isBackwards =
+    form.end !== null &&
+    form.end < entry.occurredAt &&
+    durationFields(rules.fields, entry.values).length === 1;
+  const end: Problem[] = isBackwards ? [{ path: "end", code: "endBeforeStart" }] : [];
+  return [...unreadable, ...broken, ...end];
 }
 
-const FORM_PATHS: Record<string, string> = { occurredAt: "moment", note: "note", photos: "photos" };
+const FORM_PATHS: Record<string, string> = {
+  occurredAt: "moment",
+  end: "end",
+  note: "note",
+  photos: "photos",
+};
 
 /** The write path's own rules, as the form's schema. `word` turns a problem into its message. */
 export const entrySchema = (rules: FormRules, now: () => number, word: (p: Problem) => string) =>

@@ -2,7 +2,7 @@ import type { Field, Timer, Values } from "@/constants/model";
 import { durationFields, fieldByKey } from "@/services/trackers/fields";
 
 // Its options' values are the keys of the duration fields that they stand for.
-const LAST_SIDE_KEY = "lastSide";
+export const LAST_SIDE_KEY = "lastSide";
 
 /** What a stopped timer knows of the side that it ended on. */
 export function lastSideValues(fields: readonly Field[], timer: Timer): Values {

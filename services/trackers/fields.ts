@@ -1,3 +1,4 @@
+import { FACES } from "@/constants/kindIcons";
 import type { Field, FieldValue, Values } from "@/constants/model";
 import { KIND_FIELD_KEY } from "@/constants/templates";
 
@@ -72,3 +73,9 @@ export const durationFields = (fields: readonly Field[], values: Values): Field[
 
 export const isEmptyValue = (value: FieldValue | undefined): boolean =>
   value === undefined || value === "" || (Array.isArray(value) && value.length === 0);
+
+/** The face for a rating's step, if the field is drawn as five faces. */
+export function faceOf(field: Field, value: FieldValue | undefined) {
+  const { min, max } = ratingRange(field);
+  return field.faces && max - min + 1 === FACES.length ? FACES[Number(value) - min] : undefined;
+}

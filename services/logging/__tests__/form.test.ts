@@ -11,7 +11,7 @@ let baby;
 const fieldOf = (key) => fieldByKey(baby.fields, key);
 
 function editor(opened) {
-  const rules = { fields: baby.fields, opened, mark: "." };
+  const rules = { fields: baby.fields, opened, isNew: false, mark: "." };
   const form = formOf(rules);
   const type = (byKey) => {
     for (const [key, input] of Object.entries(byKey)) form.inputs[fieldOf(key).id] = input;

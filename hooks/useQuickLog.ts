@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import type { TrackerWithFields, Values } from "@/constants/model";
+import { openEntryEditor, openNewEntry, openTimer } from "@/hooks/navigation";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import { useAttempt } from "@/hooks/useProblemText";
+import { useTimerActions } from "@/hooks/useTimers";
+import { tick } from "@/services/device/haptics";
+import { describeEntry } from "@/services/logging/describe";
+import { durationOf, saveEntry } from "@/services/logging/entries";
+import { planOf } from "@/services/logging/quickAdd";
+import { undoEntry } from "@/services/logging/trash";
+import { discardTimer } from "@/services/timers/timers";
+import { durationFields } from "@/services/trackers/fields";
+import { showSnackbar } from "@/stores/snackbar";
+import { SECOND } from "@/utils/time";
+
+interface QuickLogOptions {
+  /** Names the entry in the snackbar, in place of its values. */
+  label?: string;
+  skipped?: boolean;
+  /** Opens the editor even if nothing more is needed. */
+  edit?: boolean;
+}
+
+/** One tap: saves at once with Undo and Edit, or starts the timer, or opens the editor. */
+export function useQuickLog(tracker: TrackerWithFields) {
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const timers = useTimerActions(tracker);
+  const wording = useEntryWording();
+  const { t } = useTranslation(["logging", "common"]);
+
+  async function save(values: Values, { label, skipped }: QuickLogOptions) {
+    const occurredAt = ctx.now() - (durationOf(tracker.fields, values) ?? 0) * SECOND;
+    const entry = await attempt(saveEntry(ctx, tracker.id, { values, skipped, occurredAt }));
+    if (!entry) return;
+    tick();
+    const { kind, details } = describeEntry(wording, tracker, values);
+    const name = label ?? ([kind, details[0]].filter(Boolean).join(" · ") || tracker.name);
+    showSnackbar(
+      t(skipped ? "quick.skipped" : "quick.logged", { name }),
+      { label: t("common:undo"), onPress: () => attempt(undoEntry(ctx, tracker.id, entry.id)) },
+      { label: t("common:edit"), onPress: () => openEntryEditor(tracker.id, entry.id) },
+    );
+  }
+
+  async function time(values: Values) {
+    const timer = await timers.start(values);
+    if (!timer) return;
+    // With sides to switch between, the timer's own screen is where the user needs to be.
+    if (durationFields(tracker.fields, values).length > 1) return openTimer(tracker.id);
+    showSnackbar(
+      t("quick.started", { name: timers.nameOf(timer) }),
+      { label: t("common:undo"), onPress: () => attempt(discardTimer(ctx, timer)) },
+      { label: t("common:edit"), onPress: () => openTimer(tracker.id) },
+    );
+  }
+
+  return async function log(values: Values, options: QuickLogOptions = {}): Promise<void> {
+    const plan = options.skipped ? "save" : planOf(tracker.fields, values);
+    if (options.edit || plan === "editor") openNewEntry(tracker.id, values);
+    else await (plan === "timer" ? time(values) : save(values, options));
+  };
+}

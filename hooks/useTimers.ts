@@ -1,0 +1,87 @@
+import { useTranslation } from "react-i18next";
+import type { Timer, TrackerWithFields, Values } from "@/constants/model";
+import { openNewEntry, openTimer } from "@/hooks/navigation";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useAttempt } from "@/hooks/useProblemText";
+import { tick } from "@/services/device/haptics";
+import { describeEntry } from "@/services/logging/describe";
+import { isLongRunning } from "@/services/timers/clock";
+import { discardTimer, listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
+import { choose, confirm } from "@/stores/dialogs";
+import { isSameJson } from "@/utils/json";
+
+export const useRunningTimers = (trackerId: string) =>
+  useLiveQuery((session) => listRunningTimers(session, trackerId), {
+    tables: ["timers", "entries"],
+    trackerId,
+  });
+
+/** Starting, stopping and discarding, with the questions that go with them. */
+export function useTimerActions(tracker: TrackerWithFields) {
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const wording = useEntryWording();
+  const { t } = useTranslation("logging");
+
+  const nameOf = ({ values, fieldId }: { values: Values; fieldId?: string }): string =>
+    describeEntry(wording, tracker, values).kind ??
+    tracker.fields.find(({ id }) => id === fieldId)?.label ??
+    tracker.name;
+
+  /** Resolves to the entry, or to nothing if the user backed out or discarded it. */
+  async function stop(timer: Timer) {
+    if (isLongRunning(timer, ctx.now())) {
+      const answer = await choose({
+        title: t("timer.long.title"),
+        message: t("timer.long.message", {
+          span: wording.format.span(ctx.now() - timer.startedAt),
+        }),
+        choices: [
+          { value: "save", label: t("timer.long.save") },
+          { value: "discard", label: t("timer.discard"), destructive: true },
+        ],
+      });
+      if (answer === "discard") await attempt(discardTimer(ctx, timer));
+      if (answer !== "save") return undefined;
+    }
+    const entry = await attempt(stopTimer(ctx, timer));
+    if (entry) tick();
+    return entry;
+  }
+
+  /** Resolves to the new timer, or to nothing if another was running and stays. */
+  async function start(values: Values, fieldId?: string) {
+    const [running] = await ctx.db.read((session) => listRunningTimers(session, tracker.id));
+    if (running && isSameJson(running.values, values)) return void openTimer(tracker.id);
+    if (running) {
+      const names = { running: nameOf(running), next: nameOf({ values, fieldId }) };
+      const answer = await choose({
+        title: t("timer.busy.title", names),
+        message: t("timer.busy.message"),
+        choices: [
+          { value: "switch", label: t("timer.busy.switch", names) },
+          { value: "type", label: t("timer.typeDuration") },
+        ],
+      });
+      if (answer === "type") openNewEntry(tracker.id, values);
+      if (answer !== "switch" || !(await stop(running))) return undefined;
+    }
+    const timer = await attempt(startTimer(ctx, tracker.id, values, fieldId));
+    if (timer) tick();
+    return timer;
+  }
+
+  async function discard(timer: Timer): Promise<boolean> {
+    const isSure = await confirm({
+      title: t("timer.discardTitle"),
+      message: t("timer.discardMessage"),
+      confirmLabel: t("timer.discard"),
+      destructive: true,
+    });
+    return isSure && ((await attempt(discardTimer(ctx, timer).then(() => true))) ?? false);
+  }
+
+  return { nameOf, start, stop, discard };
+}
