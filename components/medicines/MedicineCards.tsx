@@ -24,7 +24,12 @@ export function MedicineCards({ tracker }: { tracker: StoredTracker }) {
   return (
     <>
       {shown.map((medicine) => (
-        <MedicineCard key={foldText(medicine.name)} tracker={tracker} medicine={medicine} now={now} />
+        <MedicineCard
+          key={foldText(medicine.name)}
+          tracker={tracker}
+          medicine={medicine}
+          now={now}
+        />
       ))}
       {shown.length < ordered.length && (
         <Button
