@@ -1,0 +1,90 @@
+import Papa from "papaparse";
+import type { Entry, Field, TrackerWithFields } from "@/constants/model";
+import { listEntries } from "@/db/entries";
+import type { Context } from "@/services/context";
+import {
+  escapeText,
+  fieldHeaders,
+  NOTE_HEADER,
+  noteCell,
+  OPTION_SEPARATOR,
+  shownValue,
+  TIME_HEADER,
+} from "@/services/csv/format";
+import { isConvertible } from "@/services/trackers/units";
+import { createPace } from "@/utils/pace";
+import { type DayRange, dayOf, dayToIso, type Moment, momentAt, wallClock } from "@/utils/time";
+
+type Exported = Pick<Entry, "occurredAt" | "utcOffset" | "values" | "note" | "skipped">;
+
+export const CSV_DOCUMENT = { mimeType: "text/csv", uti: "public.comma-separated-values-text" };
+
+const PAGE = 500;
+/** Without it, Excel reads UTF-8 as the local code page. */
+const BYTE_ORDER_MARK = "\uFEFF";
+
+const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, "0");
+
+/** As `2024-10-26T22:00:00+02:00`: the clock as it read where the entry was logged. */
+export function momentToIso(moment: Moment): string {
+  const clock = new Date(wallClock(moment)).toISOString().replace(/(\.000)?Z$/, "");
+  const minutes = Math.abs(moment.utcOffset);
+  const sign = moment.utcOffset < 0 ? "-" : "+";
+  return `${clock}${sign}${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
+}
+
+function fieldCell(field: Field, { values }: Exported) {
+  const stored = values[field.id];
+  if (stored === undefined) return "";
+  const value = shownValue(field, stored);
+  if (Array.isArray(value)) return escapeText(value.join(OPTION_SEPARATOR));
+  return typeof value === "string" ? escapeText(value) : value;
+}
+
+const lines = (rows: unknown[][]) => (rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : "");
+
+function headerLine(fields: readonly Field[]): string {
+  const headers = fieldHeaders(fields);
+  const labels = fields.map(({ id }) => escapeText(headers.get(id) ?? ""));
+  return BYTE_ORDER_MARK + lines([[TIME_HEADER, ...labels, NOTE_HEADER]]);
+}
+
+const entryLines = (fields: readonly Field[], entries: readonly Exported[]) =>
+  lines(
+    entries.map((entry) => [
+      momentToIso(entry),
+      ...fields.map((field) => fieldCell(field, entry)),
+      escapeText(noteCell(entry.note, entry.skipped)),
+    ]),
+  );
+
+/** A whole file, with the entries in the order given. */
+export const entriesToCsv = (fields: readonly Field[], entries: readonly Exported[]): string =>
+  headerLine(fields) + entryLines(fields, entries);
+
+/** The headers are bare labels, so the name carries the units, for readers and for import. */
+export function csvFileName(
+  { name, fields }: Pick<TrackerWithFields, "name" | "fields">,
+  now: number,
+): string {
+  const units = [...new Set(fields.map(({ unit }) => unit).filter(isConvertible))];
+  const suffix = units.length > 0 ? ` (${units.join(", ")})` : "";
+  return `${name} ${dayToIso(dayOf(momentAt(now)))}${suffix}.csv`;
+}
+
+/** Oldest first. Reads a page at a time, so that logging goes on meanwhile. */
+export async function exportTracker(ctx: Context, tracker: TrackerWithFields, days?: DayRange) {
+  const pages: string[] = [];
+  const pace = createPace();
+  let after: Entry | undefined;
+  do {
+    const page = await ctx.db.read((session) =>
+      listEntries(session, tracker, { days, after, limit: PAGE }),
+    );
+    after = page[PAGE - 1];
+    pages.push(entryLines(tracker.fields, page.reverse()));
+    await pace();
+  } while (after);
+  const parts = [headerLine(tracker.fields), ...pages.reverse()];
+  return { ...CSV_DOCUMENT, name: csvFileName(tracker, ctx.now()), parts };
+}
