@@ -1,0 +1,40 @@
+import type { Logged } from "@/db/insights";
+import type { SleepPiece } from "@/services/insights/baby/sleep";
+import { FEED_KINDS } from "@/services/insights/baby/summary";
+import type { Rhythm, RhythmMark, Span } from "@/services/insights/model";
+import { isWithin } from "@/services/insights/periods";
+import { groupBy, ofKind } from "@/services/insights/series";
+import { DAY, HOUR, wallClock } from "@/utils/time";
+
+/** A row for each day of the span. Null if none has anything on it. */
+export function rhythmOf(
+  span: Span,
+  dayStartHour: number,
+  entries: readonly Logged[],
+  sleep: readonly SleepPiece[],
+): Rhythm | null {
+  const markOf = (activity: RhythmMark["activity"]) => (entry: Logged) => {
+    const from = wallClock(entry);
+    const length = (entry.endedAt ?? entry.occurredAt) - entry.occurredAt;
+    const dayEnd = (entry.day + 1) * DAY + dayStartHour * HOUR;
+    return { day: entry.day, activity, from, to: Math.min(dayEnd, from + Math.max(0, length)) };
+  };
+  const shown = entries.filter(({ day }) => isWithin(span, day));
+  const marks = [
+    ...sleep
+      .filter(({ day }) => isWithin(span, day))
+      .map(
+        ({ day, isNap, from, to }) =>
+          ({ day, activity: isNap ? "nap" : "night", from, to }) as const,
+      ),
+    ...ofKind(shown, ...FEED_KINDS).map(markOf("feed")),
+    ...ofKind(shown, "diaper").map(markOf("diaper")),
+  ];
+  if (marks.length === 0) return null;
+  const byDay = groupBy(marks, ({ day }) => day);
+  const rows = Array.from({ length: span.to - span.from + 1 }, (_, back) => {
+    const day = span.to - back;
+    return { day, marks: (byDay.get(day) ?? []).map(({ day: _day, ...mark }) => mark) };
+  });
+  return { type: "rhythm", dayStartHour, rows };
+}

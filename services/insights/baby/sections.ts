@@ -1,0 +1,252 @@
+import type { Field } from "@/constants/model";
+import { type Logged, listLogged } from "@/db/insights";
+import { rhythmOf } from "@/services/insights/baby/rhythm";
+import { type SleepPiece, sleepData, splitSleeps } from "@/services/insights/baby/sleep";
+import {
+  diapersThatAre,
+  FEED_KINDS,
+  ongoingEntry,
+  sleepsBefore,
+} from "@/services/insights/baby/summary";
+import type { Measure, Phrase, Section } from "@/services/insights/model";
+import { fittedPeriod, isWithin, type Period } from "@/services/insights/periods";
+import {
+  amountOf,
+  COUNT,
+  DURATION,
+  figure,
+  known,
+  maybeAmount,
+  measureOf,
+  present,
+  say,
+  sayCount,
+} from "@/services/insights/phrases";
+import { kindLabel, type Scope } from "@/services/insights/scope";
+import {
+  countsOf,
+  type Datum,
+  dailyAverages,
+  dataOf,
+  groupBy,
+  highestOf,
+  lineThrough,
+  ofKind,
+  plotOf,
+} from "@/services/insights/series";
+import { standing, type TemplateRules } from "@/services/insights/templateRules";
+import { fieldByKey, optionLabel } from "@/services/trackers/fields";
+import { sum } from "@/utils/numbers";
+import { SECOND } from "@/utils/time";
+
+const RHYTHM_DAYS = 30;
+const MOST_MEASUREMENTS = 2000;
+
+/** Stacked bars of a day's total or, over longer steps, of the average day. */
+function perDay(period: Period, measure: Measure, series: { label: Phrase; data: Datum[] }[]) {
+  const averages = dailyAverages(
+    series.map(({ data }) => data),
+    period.today,
+  );
+  const logged = present(averages);
+  return {
+    averages: averages.map((average) => maybeAmount(measure, average)),
+    overall: figure("average", maybeAmount(measure, logged.length > 0 ? sum(logged) : null)),
+    chart: plotOf(period, { type: "bars", fold: "perDay", measure, series }),
+  };
+}
+
+function rhythmSection({ period, tracker, entries }: Scope, sleep: SleepPiece[]): Section {
+  const from = Math.max(period.from, period.to - RHYTHM_DAYS + 1);
+  return standing({
+    id: "rhythm",
+    topic: "overview",
+    title: say("sections.rhythm"),
+    figures: [],
+    chart: rhythmOf({ from, to: period.to }, tracker.dayStartHour, entries, sleep),
+    note: from > period.from ? sayCount("notes.lastDays", RHYTHM_DAYS) : undefined,
+  });
+}
+
+function sleepSection({ period, entries }: Scope, sleep: SleepPiece[], duration: Field): Section {
+  const { averages, overall, chart } = perDay(period, DURATION, [
+    { label: say("figures.night"), data: sleepData(sleep.filter(({ isNap }) => !isNap)) },
+    { label: say("figures.naps"), data: sleepData(sleep.filter(({ isNap }) => isNap)) },
+  ]);
+  const longest = highestOf(dataOf(ofKind(entries, "sleep"), duration));
+  return standing({
+    id: "sleep",
+    topic: "sleep",
+    title: say("sections.sleep"),
+    figures: known([
+      overall,
+      figure("longestSleep", maybeAmount(DURATION, longest)),
+      figure("night", averages[0] ?? null),
+      figure("naps", averages[1] ?? null),
+    ]),
+    chart,
+    note: say("notes.naps"),
+  });
+}
+
+/** The median from one feed's start to the next, which a day without logging does not bend. */
+function usualGap(feeds: readonly Logged[]): number | null {
+  const gaps = feeds
+    .slice(1)
+    .map(({ occurredAt }, index) => (occurredAt - (feeds[index]?.occurredAt ?? 0)) / SECOND)
+    .sort((a, b) => a - b);
+  const middle = gaps.slice(Math.floor((gaps.length - 1) / 2), Math.floor(gaps.length / 2) + 1);
+  return gaps.length > 0 ? sum(middle) / middle.length : null;
+}
+
+function feedingSections({ period, tracker, entries }: Scope): Section[] {
+  const feeds = perDay(
+    period,
+    COUNT,
+    FEED_KINDS.map((kind) => ({
+      label: kindLabel(tracker, kind),
+      data: countsOf(ofKind(entries, kind)),
+    })),
+  );
+  const gap = maybeAmount(DURATION, usualGap(ofKind(entries, ...FEED_KINDS)));
+  const sides = present(["left", "right"].map((key) => fieldByKey(tracker.fields, key)));
+  const nursed = ofKind(entries, "breastfeed");
+  const nursing = perDay(
+    period,
+    DURATION,
+    sides.map((side) => ({ label: side.label, data: dataOf(nursed, side) })),
+  );
+  const bySide = sides.map(({ key, label }, at) => ({
+    id: `${key}`,
+    label,
+    value: nursing.averages[at] ?? null,
+  }));
+  return present<Section>([
+    standing({
+      id: "feeds",
+      topic: "feeding",
+      title: say("sections.feeds"),
+      figures: known([feeds.overall, figure("betweenFeeds", gap)]),
+      chart: feeds.chart,
+    }),
+    nursing.chart && {
+      id: "nursing",
+      topic: "feeding",
+      title: say("sections.nursing"),
+      figures: known([nursing.overall, ...bySide]),
+      chart: nursing.chart,
+    },
+  ]);
+}
+
+function diaperSection({ period, entries }: Scope, field: Field): Section {
+  const diapers = ofKind(entries, "diaper");
+  const byState = groupBy(diapers, ({ values }) => String(values[field.id] ?? ""));
+  const states = [...new Set([...field.options, ...byState.keys()])];
+  const { overall, chart } = perDay(
+    period,
+    COUNT,
+    states.map((state) => ({
+      label: state === "" ? say("others") : optionLabel(field, state),
+      data: countsOf(byState.get(state) ?? []),
+    })),
+  );
+  // Over every day with a diaper: a day of only wet ones had no dirty ones.
+  const average = (state: "wet" | "dirty") => {
+    const matching = new Set(diapersThatAre(state, diapers, field));
+    const data = diapers.map((entry) => ({ day: entry.day, value: Number(matching.has(entry)) }));
+    return maybeAmount(COUNT, dailyAverages([data], period.today)[0] ?? null);
+  };
+  return standing({
+    id: "diapers",
+    topic: "diapers",
+    title: say("sections.diapers"),
+    figures: known([
+      overall,
+      figure("wetPerDay", average("wet")),
+      figure("dirtyPerDay", average("dirty")),
+    ]),
+    chart,
+    note: say("notes.wetAndDirty"),
+  });
+}
+
+/** Growth shows over months, so its lines start at the first measurement whatever the range. */
+async function growthSections({ session, tracker, period }: Scope): Promise<Section[]> {
+  const query = { kind: "growth", days: { to: period.to }, limit: MOST_MEASUREMENTS };
+  const measurements = (await listLogged(session, tracker, query)).reverse();
+  const fields = present(
+    ["weight", "length", "head"].map((key) => fieldByKey(tracker.fields, key)),
+  );
+  return fields.flatMap((field) => {
+    const data = dataOf(measurements, field);
+    const [first, before, last] = [data[0], data.at(-2), data.at(-1)];
+    if (!first || !last) return [];
+    const measure = measureOf(field);
+    const span = { from: Math.min(first.day, period.from), to: period.to };
+    const series = [{ label: field.label, data }];
+    return {
+      id: `growth.${field.key}`,
+      topic: "health",
+      title: field.label,
+      figures: known([
+        figure("latest", amountOf(measure, last.value), { day: last.day }),
+        before &&
+          figure(
+            "change",
+            amountOf(measure, last.value - before.value),
+            say("notes.since", { day: { day: before.day } }),
+          ),
+      ]),
+      chart:
+        lineThrough(span, measure, field.label, data) ??
+        plotOf(fittedPeriod(span, period), { type: "line", fold: "mean", measure, series }),
+      note: first.day < period.from ? say("notes.allHistory") : undefined,
+    };
+  });
+}
+
+async function babySections(scope: Scope): Promise<Section[]> {
+  const { session, tracker, period, entries } = scope;
+  const [duration, diaper] = ["duration", "diaper"].map((key) => fieldByKey(tracker.fields, key));
+  const earlier = await sleepsBefore(session, tracker, period.from);
+  const ongoing = await ongoingEntry(session, tracker);
+  const sleeps = ofKind(present([...earlier, ...entries, ongoing]), "sleep");
+  const sleep = (duration ? splitSleeps(sleeps, duration, tracker.dayStartHour) : []).filter(
+    ({ day }) => isWithin(period, day),
+  );
+  return present([
+    rhythmSection(scope, sleep),
+    ...feedingSections(scope),
+    duration && sleepSection(scope, sleep, duration),
+    diaper && diaperSection(scope, diaper),
+    ...(await growthSections(scope)),
+  ]);
+}
+
+export const babyRules: TemplateRules = {
+  topics: ["overview", "feeding", "sleep", "diapers", "health"],
+  firstRange: "week",
+  topicOfKind: {
+    breastfeed: "feeding",
+    bottle: "feeding",
+    solids: "feeding",
+    pump: "feeding",
+    sleep: "sleep",
+    diaper: "diapers",
+    medicine: "health",
+    growth: "health",
+    temperature: "health",
+    tummyTime: "health",
+  },
+  replaces: [
+    ...["left", "right", "lastSide"].map((key) => `breastfeed.${key}`),
+    ...["weight", "length", "head"].map((key) => `growth.${key}`),
+    "sleep.duration",
+    "diaper.diaper",
+    // Doses of different medicines do not add up.
+    "medicine.dose",
+    "medicine.doseUnit",
+  ],
+  sections: babySections,
+};

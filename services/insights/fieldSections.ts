@@ -1,0 +1,122 @@
+// The sections that any tracker gets from its fields, a template's included.
+import type { Field } from "@/constants/model";
+import type { Logged } from "@/db/insights";
+import type { Figure, Phrase, Plot, Section } from "@/services/insights/model";
+import type { Period } from "@/services/insights/periods";
+import {
+  amountOf,
+  COUNT,
+  figure,
+  known,
+  maybeAmount,
+  measureOf,
+  say,
+} from "@/services/insights/phrases";
+import { addsUp, entriesOf, isReading, type Scope, type Subject } from "@/services/insights/scope";
+import {
+  countsOf,
+  type Datum,
+  dailyAverages,
+  dataOf,
+  groupBy,
+  highestOf,
+  lowestOf,
+  meanOf,
+  plotOf,
+  sharesOf,
+  totalOf,
+} from "@/services/insights/series";
+import { kindFieldOf, optionLabel, ratingRange } from "@/services/trackers/fields";
+import { foldText } from "@/utils/text";
+
+export type Content = Pick<Section, "figures" | "chart" | "note">;
+
+export function totalsContent(
+  period: Period,
+  label: Phrase,
+  measure: Plot["measure"],
+  data: Datum[],
+) {
+  const [perDay = null] = dailyAverages([data], period.today);
+  return {
+    figures: known([
+      figure("total", maybeAmount(measure, totalOf(data))),
+      figure("perDay", maybeAmount(measure, perDay)),
+    ]),
+    chart: plotOf(period, { type: "bars", fold: "total", measure, series: [{ label, data }] }),
+  };
+}
+
+/** `data` is oldest first. */
+export function readingsContent(period: Period, field: Field, data: Datum[]): Content {
+  const measure = measureOf(field);
+  const stat = (value: number | null) => maybeAmount(measure, data.length > 1 ? value : null);
+  return {
+    figures: known([
+      figure("latest", maybeAmount(measure, data.at(-1)?.value ?? null)),
+      figure("average", stat(meanOf(data))),
+      figure("lowest", stat(lowestOf(data))),
+      figure("highest", stat(highestOf(data))),
+    ]),
+    chart: plotOf(period, {
+      type: "line",
+      fold: "mean",
+      measure,
+      series: [{ label: field.label, data }],
+      scale: field.type === "rating" ? ratingRange(field) : undefined,
+    }),
+  };
+}
+
+/** How often each option, or each text however it was capitalised, was logged. */
+export function choiceShares(entries: readonly Logged[], field: Field) {
+  const chosen = entries.flatMap(({ values }) => values[field.id] ?? []).map(String);
+  const isText = field.type === "text";
+  const parts = [...groupBy(chosen, isText ? foldText : String).values()].map((group) => {
+    const last = group.at(-1) ?? "";
+    return { label: isText ? last : optionLabel(field, last), value: group.length };
+  });
+  return sharesOf(COUNT, parts, { whole: entries.length });
+}
+
+function contentOf(period: Period, { field, label }: Subject, entries: Logged[]): Content | null {
+  if (addsUp(field)) {
+    const data = dataOf(entries, field);
+    const { figures, chart } = totalsContent(period, label, measureOf(field), data);
+    const count: Figure = figure("entries", amountOf(COUNT, data.length));
+    return { figures: [...figures, count], chart };
+  }
+  if (isReading(field)) return readingsContent(period, field, dataOf(entries, field));
+  if (field.type === "boolean") {
+    const ticked = entries.filter(({ values }) => values[field.id] === true);
+    return totalsContent(period, label, COUNT, countsOf(ticked));
+  }
+  return field.type === "datetime" ? null : { figures: [], chart: choiceShares(entries, field) };
+}
+
+/** A total that belongs to every kind, such as an expense's amount, divided among them. */
+function byKindContent({ tracker }: Scope, { field, kind }: Subject, entries: Logged[]) {
+  const kindField = kindFieldOf(tracker.fields);
+  if (!kindField || kind !== null || !addsUp(field)) return null;
+  const parts = [...groupBy(entries, (entry) => entry.kind)].map(([value, group]) => ({
+    label: value === null ? say("others") : optionLabel(kindField, value),
+    value: totalOf(dataOf(group, field)) ?? 0,
+  }));
+  const title = say("sections.by", { what: field.label, choice: kindField.label });
+  return parts.length > 1 ? { title, chart: sharesOf(measureOf(field), parts) } : null;
+}
+
+/** None for a subject with nothing logged in the period. */
+export function subjectSections(
+  scope: Scope,
+  subject: Subject,
+  topic: Section["topic"],
+): Section[] {
+  const entries = entriesOf(scope.entries, subject);
+  const content = contentOf(scope.period, subject, entries);
+  if (!content?.chart) return [];
+  const sections: Section[] = [{ id: subject.id, topic, title: subject.label, ...content }];
+  const byKind = byKindContent(scope, subject, entries);
+  if (byKind?.chart) sections.push({ id: `${subject.id}.byKind`, topic, figures: [], ...byKind });
+  return sections;
+}
