@@ -9,6 +9,8 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // expo-router fakes the timers. They still run, so that work done in slices ends.
+  fakeTimers: { advanceTimers: true },
   testMatch: ["**/__tests__/**/*.test.tsx"],
   setupFilesAfterEnv: ["<rootDir>/__tests__/setup/hermes.ts", "<rootDir>/__tests__/setup/phone.ts"],
   transformIgnorePatterns: [

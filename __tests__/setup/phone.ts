@@ -1,1 +1,58 @@
+// Stand-ins for the native libraries. The app's own device modules run as they do on a phone.
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-sqlite", () => require("./natives/sqlite"));
+jest.mock("expo-secure-store", () => require("./natives/secureStore"));
+
+// jest-expo's own stand-in gives zeros.
+jest.mock("expo-crypto", () => {
+  const { webcrypto } = require("node:crypto");
+  return {
+    getRandomValues: (bytes) => webcrypto.getRandomValues(bytes),
+    randomUUID: () => webcrypto.randomUUID(),
+  };
+});
+
+jest.mock("expo-local-authentication", () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+
+jest.mock("expo-screen-capture", () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+}));
+
+jest.mock("expo-image-picker", () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+// Nothing is laid out in a test, and a list of no size draws no rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(740),
+    measureFirstChildLayout: box(740),
+    measureItemLayout: box(60),
+  };
+});
+
+require("@/services/device/randomness");
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  require("expo-secure-store").keychain.clear();
+  require("expo-modules-core").requireNativeModule("FileSystem").__resetMockFileSystem();
+});

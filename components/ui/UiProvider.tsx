@@ -43,7 +43,7 @@ function useChosenFormat() {
   );
 }
 
-function useChosenTheme() {
+export function useChosenTheme() {
   const { colorTheme, appearance } = usePreferences();
   const system = useColorScheme();
   const dark = (appearance === "system" ? system : appearance) === "dark";

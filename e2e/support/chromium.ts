@@ -3,9 +3,11 @@ import { delimiter, join } from "node:path";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 
+const searchPath: string = process.env.PATH ?? "";
+
 /** The Chromium on PATH or, if there is none, the one that `playwright install` fetches. */
 export const launchOptions = {
-  executablePath: (process.env.PATH ?? "")
+  executablePath: searchPath
     .split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)))
     .find((path) => existsSync(path)),

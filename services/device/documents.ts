@@ -33,7 +33,7 @@ export async function pickDocument(maxBytes: number): Promise<PickedDocument | n
 
 /**
  * Hands a file to the share sheet. On Android the chosen app may read it well after the sheet
- * has closed, so the plain copy stays until the next export or launch.
+ * has closed, so the plain copy is left for the next export or `sweepCache`.
  */
 export async function shareDocument({ name, mimeType, uti, parts }: OutgoingDocument) {
   const folder = new Directory(Paths.cache, "exports");

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import type { FileStore } from "@/services/context";
+import { HOUR } from "@/utils/time";
 
 // Only names are stored anywhere: an iOS app's container moves with each update.
 const folder = () => new Directory(Paths.document, "files");
@@ -35,6 +36,21 @@ export async function eraseFiles(): Promise<void> {
       item.delete();
     } catch {
       // The system keeps folders of its own here, which an app may not remove.
+    }
+  }
+}
+
+const PLAIN_COPY_FOLDERS = ["exports", "DocumentPicker", "ImagePicker", "ImageManipulator"];
+
+/**
+ * Deletes the plain copies that an export or a crash left behind. A recent one may be a photo
+ * that Android is still to hand over, or a file that another app is reading.
+ */
+export async function sweepCache(now: number): Promise<void> {
+  for (const name of PLAIN_COPY_FOLDERS) {
+    const copies = new Directory(Paths.cache, name);
+    for (const copy of copies.exists ? copies.list() : []) {
+      if ((copy.info().modificationTime ?? 0) < now - HOUR) copy.delete();
     }
   }
 }

@@ -12,3 +12,6 @@ export const files: FileStore = {
 };
 
 export const eraseFiles = (): Promise<void> => clear(store);
+
+/** A browser leaves no plain copies. */
+export async function sweepCache(): Promise<void> {}

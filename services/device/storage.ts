@@ -3,11 +3,12 @@ import { reloadAppAsync } from "expo";
 import { Directory, File, Paths } from "expo-file-system";
 import { openExpoDriver } from "@/db/drivers/expo";
 import type { Facilities } from "@/services/context";
+import { storageName } from "@/services/device/demo";
 import { deleteIfPresent, eraseFiles, files } from "@/services/device/files";
 import { eraseSecrets, secrets } from "@/services/device/secrets";
 import { StartupFailure } from "@/services/startupFailure";
 
-const DATABASE = "tracker.db";
+const DATABASE = `${storageName}.db`;
 const KEY = "database.key";
 
 /** Where expo-sqlite keeps a database, with its `-wal` and `-shm`, on both platforms. */

@@ -1,0 +1,39 @@
+import { type ReactNode, useEffect } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+import { LockScreen } from "@/components/lock/LockScreen";
+import { hideInSwitcher } from "@/services/device/lock";
+import { followAppState, useLock } from "@/stores/lock";
+
+/** Lays the lock over the screens and their dialogs. They stay mounted, so no draft is lost. */
+export function LockGate({ children }: { children: ReactNode }) {
+  const isEnabled = useLock((lock) => lock.isEnabled);
+  const isLocked = useLock((lock) => lock.isLocked);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    hideInSwitcher(true).catch(() => {});
+    const watch = AppState.addEventListener("change", (state) => followAppState(state, Date.now()));
+    return () => {
+      watch.remove();
+      hideInSwitcher(false).catch(() => {});
+    };
+  }, [isEnabled]);
+
+  return (
+    <View style={styles.fill}>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={[styles.fill, isLocked && styles.covered]}
+      >
+        {children}
+      </View>
+      {isLocked && <LockScreen />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  covered: { opacity: 0, pointerEvents: "none" },
+});

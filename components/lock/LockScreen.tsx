@@ -1,0 +1,54 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState, BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
+import { FullPage } from "@/components/shell/FullPage";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useChosenTheme } from "@/components/ui/UiProvider";
+import { isOnErrand } from "@/services/device/errands";
+import { unlock } from "@/stores/lock";
+
+/** Asks once each time the user comes back. The prompt's own coming and going is not a return. */
+function usePromptOnReturn() {
+  useEffect(() => {
+    let isDue = true;
+    const follow = (state: string) => {
+      if (state === "background" && !isOnErrand()) isDue = true;
+      if (state !== "active" || !isDue) return;
+      isDue = false;
+      Keyboard.dismiss();
+      void unlock();
+    };
+    follow(AppState.currentState);
+    const watch = AppState.addEventListener("change", follow);
+    return () => watch.remove();
+  }, []);
+}
+
+export function LockScreen() {
+  const { t } = useTranslation("settings");
+  usePromptOnReturn();
+
+  // Android's Back would otherwise act on the screens underneath.
+  useEffect(() => {
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+
+  return (
+    <ThemeProvider theme={useChosenTheme()}>
+      <View style={StyleSheet.absoluteFill}>
+        <FullPage>
+          <EmptyState
+            icon="lock-outline"
+            title={t("lock.locked")}
+            action={{ label: t("lock.unlock"), onPress: unlock }}
+          />
+        </FullPage>
+      </View>
+    </ThemeProvider>
+  );
+}

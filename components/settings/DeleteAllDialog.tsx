@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { Notice } from "@/components/ui/Notice";
+import { SwitchRow } from "@/components/ui/Row";
+import { TextField } from "@/components/ui/TextField";
+import { eraseAndRestart } from "@/stores/shell";
+
+/** The same in every language. */
+const WORD = "DELETE";
+
+interface Props {
+  /** Given when there is an account. Resolves once the relay has acknowledged the deletion. */
+  deleteSynced?: () => Promise<void>;
+  onDismiss: () => void;
+}
+
+export function DeleteAllDialog({ deleteSynced, onDismiss }: Props) {
+  const { t } = useTranslation(["settings", "common"]);
+  const [typed, setTyped] = useState("");
+  const [alsoSynced, setAlsoSynced] = useState(false);
+  const [progress, setProgress] = useState<"asking" | "deleting" | "relayFailed">("asking");
+  const isDeleting = progress === "deleting";
+
+  async function deleteAll() {
+    setProgress("deleting");
+    try {
+      // First, since the keys that prove whose account it is go with the local data.
+      if (alsoSynced) await deleteSynced?.();
+    } catch {
+      return setProgress("relayFailed");
+    }
+    await eraseAndRestart();
+  }
+
+  return (
+    <Dialog
+      title={t("deleteAll.title")}
+      message={t("deleteAll.message")}
+      onDismiss={() => isDeleting || onDismiss()}
+      actions={
+        <>
+          <Button
+            mode="text"
+            label={t("common:cancel")}
+            disabled={isDeleting}
+            onPress={onDismiss}
+          />
+          <Button
+            destructive
+            label={t("deleteAll.confirm")}
+            disabled={typed.trim() !== WORD}
+            busy={isDeleting}
+            onPress={deleteAll}
+          />
+        </>
+      }
+    >
+      {deleteSynced && (
+        <SwitchRow
+          label={t("deleteAll.synced")}
+          detail={t(alsoSynced ? "deleteAll.syncedOn" : "deleteAll.syncedOff")}
+          value={alsoSynced}
+          onChange={setAlsoSynced}
+          disabled={isDeleting}
+          style={styles.flush}
+        />
+      )}
+      <TextField
+        label={t("deleteAll.type", { word: WORD })}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {progress === "relayFailed" && <Notice kind="error" message={t("deleteAll.relayFailed")} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ flush: { paddingHorizontal: 0 } });

@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { LanguageRow, ThemeRow } from "@/components/settings/AppearanceRows";
+import { DeleteAllRow } from "@/components/settings/DeleteAllRow";
+import { LockRow } from "@/components/settings/LockRow";
+import { PrivacyRow } from "@/components/settings/PrivacyRow";
+import { RowGroup } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+import { Row } from "@/components/ui/Row";
+import { Screen } from "@/components/ui/Screen";
+import { isDemo } from "@/services/device/demo";
+
+export function SettingsScreen() {
+  const { t } = useTranslation(["settings", "common"]);
+  return (
+    <Screen tab title={t("common:tabs.settings")}>
+      {isDemo && <Notice message={t("demo")} />}
+      <RowGroup title={t("groups.sync")}>
+        <Row icon="sync" label={t("account")} onPress={() => router.push("/account")} />
+        <Row
+          icon="account-multiple-plus-outline"
+          label={t("join")}
+          onPress={() => router.push("/join")}
+        />
+      </RowGroup>
+      <RowGroup title={t("groups.app")}>
+        <LockRow />
+        <LanguageRow />
+        <ThemeRow />
+      </RowGroup>
+      <RowGroup title={t("groups.data")}>
+        <Row
+          icon="file-import-outline"
+          label={t("import")}
+          onPress={() => router.push("/import")}
+        />
+        <Row icon="delete-restore" label={t("trash")} onPress={() => router.push("/trash")} />
+        <PrivacyRow />
+        <DeleteAllRow />
+      </RowGroup>
+    </Screen>
+  );
+}

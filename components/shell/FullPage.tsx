@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACE, useAppTheme } from "@/components/ui/theme";
+
+/** One centred thing, in place of the screens. It needs no navigator and no database. */
+export function FullPage({ children }: { children: ReactNode }) {
+  const { colors } = useAppTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      role="main"
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: bottom }]}
+    >
+      <View style={styles.column}>{children}</View>
+    </ScrollView>
+  );
+}
+
+export function Waiting() {
+  const { t } = useTranslation("shell");
+  const { colors } = useAppTheme();
+  return (
+    <FullPage>
+      <ActivityIndicator aria-label={t("waiting")} size="large" color={colors.primary} />
+    </FullPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: "center", alignItems: "center" },
+  column: { width: "100%", maxWidth: 480, padding: SPACE.lg, gap: SPACE.lg },
+});

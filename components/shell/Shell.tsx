@@ -1,0 +1,31 @@
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { LockGate } from "@/components/lock/LockGate";
+import { Waiting } from "@/components/shell/FullPage";
+import { OpenApp } from "@/components/shell/OpenApp";
+import { StartupFailureScreen } from "@/components/shell/StartupFailureScreen";
+import { UiProvider } from "@/components/ui/UiProvider";
+import { launch, useShell } from "@/stores/shell";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The root of the app: opens the stored data, then shows the screens or why it cannot. */
+export function Shell() {
+  const shell = useShell();
+  const isStarting = shell.phase === "closed" || shell.phase === "opening";
+
+  useEffect(() => void launch(), []);
+  useEffect(() => {
+    if (!isStarting) SplashScreen.hide();
+  }, [isStarting]);
+
+  return (
+    <LockGate>
+      <UiProvider>
+        {shell.phase === "ready" && <OpenApp ctx={shell.ctx} />}
+        {shell.phase === "failed" && <StartupFailureScreen cause={shell.cause} />}
+        {(isStarting || shell.phase === "erasing") && <Waiting />}
+      </UiProvider>
+    </LockGate>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { DeleteAllDialog } from "@/components/settings/DeleteAllDialog";
+import { FullPage } from "@/components/shell/FullPage";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { restartApp } from "@/services/device/storage";
+import type { ShellFailure } from "@/stores/shell";
+
+/** `retry` is left out where trying again cannot help; `erase` is offered where nothing else can. */
+const CAUSES: Record<ShellFailure, { icon: string; retry?: true; erase?: true }> = {
+  otherTab: { icon: "tab" },
+  plainHttp: { icon: "lock-open-alert-outline" },
+  noStorage: { icon: "database-off-outline", retry: true },
+  noCipher: { icon: "shield-off-outline" },
+  keyUnreadable: { icon: "key-alert-outline", retry: true },
+  keyMissing: { icon: "key-remove", retry: true, erase: true },
+  damaged: { icon: "database-alert-outline", retry: true, erase: true },
+  full: { icon: "harddisk-remove", retry: true },
+  newerVersion: { icon: "update", retry: true },
+  failed: { icon: "database-alert-outline", retry: true },
+  eraseFailed: { icon: "delete-alert-outline", erase: true },
+};
+
+export function StartupFailureScreen({ cause }: { cause: ShellFailure }) {
+  const { t } = useTranslation(["shell", "common", "settings"]);
+  const [isErasing, setErasing] = useState(false);
+  const { icon, retry, erase } = CAUSES[cause];
+  return (
+    <FullPage>
+      <EmptyState
+        icon={icon}
+        title={t(`failure.${cause}.title`)}
+        message={t(`failure.${cause}.message`)}
+        action={retry && { label: t("common:retry"), onPress: restartApp }}
+      />
+      {erase && (
+        <Button
+          mode="text"
+          destructive
+          label={t("settings:deleteAll.title")}
+          onPress={() => setErasing(true)}
+        />
+      )}
+      {isErasing && <DeleteAllDialog onDismiss={() => setErasing(false)} />}
+    </FullPage>
+  );
+}

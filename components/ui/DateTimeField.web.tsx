@@ -1,0 +1,88 @@
+import { useId, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui/Button";
+import { type DateTimeFieldProps, startingWall, withPicked } from "@/components/ui/dateTime";
+import { Labelled } from "@/components/ui/Labelled";
+import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
+
+/** Each input shows a slice of an ISO time; `before` and `after` make its value a whole one. */
+const INPUTS = {
+  datetime: {
+    type: "datetime-local",
+    from: 0,
+    to: 16,
+    before: "",
+    after: "Z",
+    max: "9999-12-31T23:59",
+  },
+  date: { type: "date", from: 0, to: 10, before: "", after: "T00:00Z", max: "9999-12-31" },
+  time: { type: "time", from: 11, to: 16, before: "1970-01-01T", after: "Z", max: undefined },
+};
+
+export function DateTimeField(props: DateTimeFieldProps) {
+  const { wall, onChange, onClear, mode = "datetime", disabled, ...labelled } = props;
+  const { t } = useTranslation("shell");
+  const { colors, dark } = useAppTheme();
+  const noteId = useId();
+  // A half-typed date reads as empty, and must not be overwritten while the user is still typing.
+  const [isHalfTyped, setHalfTyped] = useState(false);
+  const { type, from, to, before, after, max } = INPUTS[mode];
+
+  function take(text: string) {
+    const picked = text ? Date.parse(before + text + after) : Number.NaN;
+    setHalfTyped(Number.isNaN(picked));
+    if (!Number.isNaN(picked)) onChange(withPicked(wall ?? startingWall(mode), picked, mode));
+  }
+
+  return (
+    <Labelled {...labelled} noteId={noteId}>
+      <View style={styles.row}>
+        <input
+          type={type}
+          max={max}
+          aria-label={props.label}
+          aria-invalid={Boolean(props.error)}
+          aria-describedby={props.error || props.hint ? noteId : undefined}
+          disabled={disabled}
+          value={wall === null || isHalfTyped ? "" : new Date(wall).toISOString().slice(from, to)}
+          onChange={({ target }) => take(target.value)}
+          onBlur={() => {
+            if (isHalfTyped) onClear?.();
+            setHalfTyped(false);
+          }}
+          style={{
+            ...INPUT_STYLE,
+            color: colors.onSurface,
+            backgroundColor: colors.surface,
+            borderColor: props.error ? colors.error : colors.outline,
+            outlineColor: colors.primary,
+            colorScheme: dark ? "dark" : "light",
+          }}
+        />
+        {onClear && wall !== null && !disabled && (
+          <IconButton
+            icon="close"
+            label={t("dateTime.clear", { label: props.label })}
+            onPress={onClear}
+          />
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+const INPUT_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  height: TARGET,
+  padding: `0 ${SPACE.md}px`,
+  borderWidth: 1,
+  borderStyle: "solid",
+  borderRadius: RADIUS.field,
+  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+});

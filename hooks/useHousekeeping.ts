@@ -1,0 +1,28 @@
+import { useEffect } from "react";
+import type { Context } from "@/services/context";
+import { sweepCache } from "@/services/device/files";
+import { askToKeepData, keepForOffline } from "@/services/device/offline";
+import { keepHouse } from "@/services/housekeeping";
+
+/** Long enough for the first screen's queries to go first. */
+const DELAY_MS = 500;
+
+export function useHousekeeping(ctx: Context): void {
+  useEffect(() => {
+    const timer = setTimeout(
+      () => Promise.allSettled([keepForOffline(), keepHouse(ctx), sweepCache(ctx.now())]),
+      DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [ctx]);
+
+  // Firefox puts the question to the user, so it waits until there is something to keep.
+  useEffect(() => {
+    const stop = ctx.db.subscribe((changes) => {
+      if (changes.every(({ trackerId }) => trackerId === null)) return;
+      stop();
+      askToKeepData().catch(() => {});
+    });
+    return stop;
+  }, [ctx]);
+}
