@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { Row, SwitchRow } from "@/components/ui/Row";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useAttempt } from "@/hooks/useProblemText";
 import { type LockSupport, lockSupport } from "@/services/device/lock";
-import { problemOf } from "@/services/errors";
 import { setLockEnabled, useLock } from "@/stores/lock";
-import { showSnackbar } from "@/stores/snackbar";
 
 /** Asks again on each return, since the user may have left to set a passcode. */
 function useLockSupport() {
@@ -21,8 +20,9 @@ function useLockSupport() {
 }
 
 export function LockRow() {
-  const { t } = useTranslation(["settings", "errors"]);
+  const { t } = useTranslation("settings");
   const ctx = useAppContext();
+  const attempt = useAttempt();
   const isEnabled = useLock((lock) => lock.isEnabled);
   const support = useLockSupport();
   const row = {
@@ -35,11 +35,7 @@ export function LockRow() {
     <SwitchRow
       {...row}
       value={isEnabled}
-      onChange={(wanted) =>
-        setLockEnabled(ctx, wanted).catch((error) =>
-          showSnackbar(t(`errors:${problemOf(error).code}`)),
-        )
-      }
+      onChange={(wanted) => attempt(setLockEnabled(ctx, wanted))}
     />
   );
 }
