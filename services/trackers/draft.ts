@@ -42,7 +42,7 @@ function lengthProblems(path: string, text: string, max: number): Problem[] {
   return length > max ? [{ path, code: "tooLong", params: { max } }] : [];
 }
 
-function fieldProblems(field: FieldDraft, live: FieldDraft[]): Problem[] {
+export function fieldProblems(field: FieldDraft, live: FieldDraft[]): Problem[] {
   const problems = lengthProblems("label", field.label, LIMITS.fieldLabel);
   const flag = (path: string, code: ProblemCode, params?: Problem["params"]) =>
     problems.push({ path, code, params });

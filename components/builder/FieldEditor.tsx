@@ -1,0 +1,139 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { useRef, useState } from "react";
+import { FormProvider, useController, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FacesRow, NumberSettings, RatingRange } from "@/components/builder/NumberSettings";
+import { OptionsEditor } from "@/components/builder/OptionsEditor";
+import { TieRow } from "@/components/builder/TieRow";
+import { TypePicker } from "@/components/builder/TypePicker";
+import { Button } from "@/components/ui/Button";
+import { RowGroup } from "@/components/ui/Card";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { Row, SwitchRow } from "@/components/ui/Row";
+import { Screen } from "@/components/ui/Screen";
+import { goBack } from "@/hooks/goBack";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormat } from "@/hooks/useFormat";
+import { useProblemText } from "@/hooks/useProblemText";
+import { problemSchema } from "@/services/problemSchema";
+import type { FieldDraft } from "@/services/trackers/draft";
+import {
+  type FieldForm,
+  type FieldRules,
+  fieldFormOf,
+  fieldFormProblems,
+  fieldOf,
+} from "@/services/trackers/fieldForm";
+import { putField, removeField, replaceField, setArchived } from "@/services/trackers/fieldList";
+import { hasOptions } from "@/services/trackers/fields";
+import type { FieldEditing } from "@/stores/fieldEditing";
+import { showSnackbar } from "@/stores/snackbar";
+
+interface Props extends FieldEditing {
+  trackerHasEntries: boolean;
+  fieldHasValues: boolean;
+}
+
+export function FieldEditor(props: Props) {
+  const { field, fields, stored, onChange, trackerHasEntries, fieldHasValues } = props;
+  const { t } = useTranslation(["builder", "common"]);
+  const { newId } = useAppContext();
+  const word = useProblemText();
+  const [replacing, setReplacing] = useState(false);
+  const isNew = !fields.some(({ id }) => id === field.id);
+  const hasValues = fieldHasValues && !replacing;
+  const rules: FieldRules = {
+    opened: field,
+    others: fields.filter(({ id, archived }) => id !== field.id && !archived),
+    withValues: hasValues ? stored : undefined,
+    mark: useFormat().decimalMark,
+  };
+  const form = useForm<FieldForm>({
+    defaultValues: fieldFormOf(rules),
+    resolver: yupResolver(
+      problemSchema((inputs: FieldForm) => fieldFormProblems(rules, inputs), word),
+    ),
+  });
+  const { control, handleSubmit, formState } = form;
+  const type = useWatch({ control, name: "type" });
+  const required = useController({ control, name: "required" }).field;
+  const release = useDiscardGuard(formState.isDirty);
+  const hasLeft = useRef(false);
+
+  function leaveWith(next: FieldDraft[]) {
+    // A second tap would go back once more, out of the Builder.
+    if (hasLeft.current) return;
+    hasLeft.current = true;
+    onChange(next);
+    release();
+    goBack();
+  }
+
+  function takeOut(next: FieldDraft[], done: "archived.done" | "deleted") {
+    leaveWith(next);
+    const undo = { label: t("common:undo"), onPress: () => onChange(fields) };
+    showSnackbar(t(done, { label: field.label }), undo);
+  }
+
+  const finish = () =>
+    handleSubmit((inputs) =>
+      leaveWith((replacing ? replaceField : putField)(fields, fieldOf(rules, inputs), newId)),
+    )();
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={t(isNew || replacing ? "newField" : "editField")}
+        cancel
+        footer={<Button grow label={t("common:done")} onPress={finish} />}
+      >
+        {replacing && (
+          <Notice icon="archive-outline" message={t("replace.notice", { label: field.label })} />
+        )}
+        <FormTextField control={control} name="label" label={t("label")} autoFocus={isNew} />
+        <TypePicker
+          open={isNew || replacing}
+          locked={trackerHasEntries}
+          onReplace={() => setReplacing(true)}
+        />
+        {type === "number" && <NumberSettings hasValues={hasValues} />}
+        {type === "rating" && <RatingRange />}
+        {hasOptions({ type }) && <OptionsEditor hasValues={hasValues} />}
+        <RowGroup>
+          {type === "rating" && <FacesRow />}
+          <SwitchRow
+            icon="asterisk"
+            label={t("required")}
+            value={required.value}
+            onChange={required.onChange}
+          />
+          <TieRow others={rules.others} />
+        </RowGroup>
+        {!isNew && !replacing && (
+          <RowGroup>
+            {stored && (
+              <Row
+                icon="archive-outline"
+                label={t("archived.action")}
+                detail={t(hasValues ? "archived.insteadOfDelete" : "archived.actionHint")}
+                trailing={null}
+                onPress={() => takeOut(setArchived(fields, field.id, true), "archived.done")}
+              />
+            )}
+            {!hasValues && (
+              <Row
+                destructive
+                icon="trash-can-outline"
+                label={t("deleteField")}
+                trailing={null}
+                onPress={() => takeOut(removeField(fields, field.id), "deleted")}
+              />
+            )}
+          </RowGroup>
+        )}
+      </Screen>
+    </FormProvider>
+  );
+}

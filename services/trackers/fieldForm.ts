@@ -1,0 +1,171 @@
+import { LIMITS } from "@/constants/limits";
+import type { Problem } from "@/services/errors";
+import { type FieldDraft, fieldProblems } from "@/services/trackers/draft";
+import { hasOptions, optionLabel, ratingRange } from "@/services/trackers/fields";
+import { changesMeaning } from "@/services/trackers/saveFields";
+import { dimensionOf, fromBase, toBase } from "@/services/trackers/units";
+import { type DecimalMark, numberToTyped, parseNumber } from "@/utils/numbers";
+import { foldText } from "@/utils/text";
+
+export interface OptionInput {
+  /** Null for an option that is being added. */
+  value: string | null;
+  label: string;
+}
+
+/** What the inputs of a field's editor hold. */
+export interface FieldForm
+  extends Pick<FieldDraft, "label" | "type" | "required" | "showWhen" | "aggregate" | "faces"> {
+  unit: string;
+  /** As typed, in `unit`. */
+  min: string;
+  max: string;
+  lowest: string;
+  highest: string;
+  options: OptionInput[];
+}
+
+export interface FieldRules {
+  /** The field as the editor opened it. */
+  opened: FieldDraft;
+  /** The tracker's other live fields. */
+  others: FieldDraft[];
+  /** The saved field, if entries hold numbers that its unit must keep readable. */
+  withValues?: FieldDraft;
+  mark: DecimalMark;
+}
+
+const BOUNDS = ["min", "max"] as const;
+const RATING_INPUTS: Record<string, string> = { min: "lowest", max: "highest" };
+const FACES = 5;
+
+export function fieldFormOf({ opened, mark }: Pick<FieldRules, "opened" | "mark">): FieldForm {
+  const { label, type, required, showWhen, aggregate, faces, unit } = opened;
+  const typed = (bound: number | null) =>
+    bound === null || type !== "number" ? "" : numberToTyped(fromBase(bound, unit), mark);
+  const rating = ratingRange(type === "rating" ? opened : { min: null, max: null });
+  const options = opened.options.map((value) => ({ value, label: optionLabel(opened, value) }));
+  return {
+    label,
+    type,
+    required,
+    showWhen,
+    aggregate,
+    faces,
+    unit: unit ?? "",
+    min: typed(opened.min),
+    max: typed(opened.max),
+    lowest: String(rating.min),
+    highest: String(rating.max),
+    options: options.length > 0 ? options : [{ value: null, label: "" }],
+  };
+}
+
+/** A typed bound restated in another unit of the same kind, so that it keeps its meaning. */
+export function convertBound(text: string, from: string, to: string, mark: DecimalMark): string {
+  const value = parseNumber(text, mark);
+  if (value === null || from === to || !dimensionOf(to) || dimensionOf(from) !== dimensionOf(to)) {
+    return text;
+  }
+  return numberToTyped(Number(fromBase(toBase(value, from), to).toPrecision(6)), mark);
+}
+
+export const fitsFaces = (form: Pick<FieldForm, "lowest" | "highest">): boolean =>
+  Number(form.highest) - Number(form.lowest) + 1 === FACES;
+
+function boundsOf(rules: FieldRules, form: FieldForm): Pick<FieldDraft, "min" | "max"> {
+  const { opened, mark } = rules;
+  const initial = fieldFormOf(rules);
+  const read = (bound: "min" | "max") => {
+    const text =
+      form.type === "rating" ? form[bound === "min" ? "lowest" : "highest"] : form[bound];
+    const value = parseNumber(text, mark);
+    if (value === null) return null;
+    if (form.type === "rating") return value;
+    const isUntouched = text === initial[bound] && form.unit === initial.unit;
+    return isUntouched ? opened[bound] : toBase(value, form.unit.trim());
+  };
+  const isBounded = form.type === "number" || form.type === "rating";
+  return isBounded ? { min: read("min"), max: read("max") } : { min: null, max: null };
+}
+
+/** A new row left blank is no option. */
+const isOption = ({ value, label }: OptionInput) => value !== null || label.trim() !== "";
+
+/**
+ * A new option is stored as its first label. One that was removed and is typed again gets its
+ * old value back, so that its history joins up.
+ */
+function optionsOf(opened: FieldDraft, inputs: OptionInput[]) {
+  const known = new Set([...opened.options, ...Object.keys(opened.optionLabels)]);
+  const used = new Set(inputs.map(({ value }) => value));
+  const labelled = inputs.filter(isOption).map(({ value, label }): [string, string] => {
+    const text = label.trim();
+    if (value !== null) return [value, text];
+    const removed = [...known].find(
+      (old) => !used.has(old) && foldText(optionLabel(opened, old)) === foldText(text),
+    );
+    let fresh = text;
+    for (let count = 2; known.has(fresh) || used.has(fresh); count++) fresh = `${text} ${count}`;
+    used.add(removed ?? fresh);
+    return [removed ?? fresh, text];
+  });
+  return {
+    options: labelled.map(([value]) => value),
+    optionLabels: { ...opened.optionLabels, ...Object.fromEntries(labelled) },
+  };
+}
+
+/** The field that the inputs spell. */
+export function fieldOf(rules: FieldRules, form: FieldForm): FieldDraft {
+  const { label, type, required, showWhen, aggregate } = form;
+  return {
+    ...rules.opened,
+    ...(hasOptions(form)
+      ? optionsOf(rules.opened, form.options)
+      : { options: [], optionLabels: {} }),
+    ...boundsOf(rules, form),
+    label: label.trim(),
+    type,
+    required,
+    aggregate,
+    unit: (type === "number" && form.unit.trim()) || null,
+    faces: type === "rating" && form.faces && fitsFaces(form),
+    showWhen: showWhen && {
+      ...showWhen,
+      optionalFor: showWhen.optionalFor.filter((value) => showWhen.options.includes(value)),
+    },
+  };
+}
+
+function unreadableBounds({ mark }: FieldRules, form: FieldForm): Problem[] {
+  if (form.type !== "number" && form.type !== "rating") return [];
+  const paths = form.type === "number" ? BOUNDS : (["lowest", "highest"] as const);
+  return paths.flatMap((path): Problem[] => {
+    if (form.type === "number" && form[path].trim() === "") return [];
+    const value = parseNumber(form[path], mark);
+    if (value === null) return [{ path, code: "notANumber" }];
+    return Math.abs(value) > LIMITS.numberMagnitude ? [{ path, code: "numberTooLarge" }] : [];
+  });
+}
+
+/** The draft's rules for one field, each under the path of the input that broke it. */
+export function fieldFormProblems(rules: FieldRules, form: FieldForm): Problem[] {
+  const field = fieldOf(rules, form);
+  const rows = form.options.flatMap((input, row) => (isOption(input) ? [row] : []));
+  const inputOf = (path: string) => {
+    if (path === "options") return "options.root";
+    if (path.startsWith("options.")) return `options.${rows[Number(path.split(".")[1])]}.label`;
+    return (form.type === "rating" && RATING_INPUTS[path]) || path;
+  };
+  // Last among the fields, since of two with one label the later is at fault.
+  const broken = fieldProblems(field, [...rules.others, field]);
+  const problems = [
+    ...unreadableBounds(rules, form),
+    ...broken.map((problem) => ({ ...problem, path: inputOf(problem.path) })),
+  ];
+  if (rules.withValues && changesMeaning(rules.withValues, field)) {
+    problems.push({ path: "unit", code: "unitLocked" });
+  }
+  return problems;
+}

@@ -1,0 +1,52 @@
+// Changes to a draft's list of fields. None is saved until the whole draft is.
+import type { FieldDraft } from "@/services/trackers/draft";
+
+/** Fields that hung on `id` show always. */
+const untie = (fields: FieldDraft[], id: string) =>
+  fields.map((field) => (field.showWhen?.fieldId === id ? { ...field, showWhen: null } : field));
+
+/** Adds the field, or takes it in place of its earlier self. */
+export function putField(fields: FieldDraft[], field: FieldDraft, newId: () => string) {
+  const before = fields.find(({ id }) => id === field.id);
+  if (!before) return [...fields, field];
+  if (before.type === field.type) return fields.map((kept) => (kept === before ? field : kept));
+  // Another type makes another field. It gets its id now, so that others can be tied to it.
+  const retyped = { ...field, id: newId(), key: null };
+  return untie(
+    fields.map((kept) => (kept === before ? retyped : kept)),
+    before.id,
+  );
+}
+
+/** Archives the field of this id, and puts `field` in its place as a new one. */
+export const replaceField = (fields: FieldDraft[], field: FieldDraft, newId: () => string) =>
+  fields.flatMap((kept) =>
+    kept.id === field.id
+      ? [
+          { ...field, id: newId(), key: null },
+          { ...kept, archived: true },
+        ]
+      : [kept],
+  );
+
+/** Ties to an archived field stay, to work again when it is restored. */
+export const setArchived = (fields: FieldDraft[], id: string, archived: boolean) =>
+  fields.map((field) => (field.id === id ? { ...field, archived } : field));
+
+export const removeField = (fields: FieldDraft[], id: string) =>
+  untie(
+    fields.filter((field) => field.id !== id),
+    id,
+  );
+
+/** Archived fields keep their places, so that a restored one returns to where it was. */
+export function reorderLive(fields: FieldDraft[], live: FieldDraft[]): FieldDraft[] {
+  const queue = [...live];
+  return fields.map((field) => (field.archived ? field : (queue.shift() ?? field)));
+}
+
+/** Keeps fields that arrived from another device while the draft was open. */
+export function withArrivals(fields: FieldDraft[], opened: FieldDraft[], stored: FieldDraft[]) {
+  const seen = new Set([...opened, ...fields].map(({ id }) => id));
+  return [...fields, ...stored.filter(({ id }) => !seen.has(id))];
+}
