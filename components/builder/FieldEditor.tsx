@@ -1,4 +1,3 @@
-import { yupResolver } from "@hookform/resolvers/yup";
 import { useRef, useState } from "react";
 import { FormProvider, useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -16,8 +15,7 @@ import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormat } from "@/hooks/useFormat";
-import { useProblemText } from "@/hooks/useProblemText";
-import { problemSchema } from "@/services/problemSchema";
+import { useProblemResolver } from "@/hooks/useProblemResolver";
 import type { FieldDraft } from "@/services/trackers/draft";
 import {
   type FieldForm,
@@ -40,7 +38,6 @@ export function FieldEditor(props: Props) {
   const { field, fields, stored, onChange, trackerHasEntries, fieldHasValues } = props;
   const { t } = useTranslation(["builder", "common"]);
   const { newId } = useAppContext();
-  const word = useProblemText();
   const [replacing, setReplacing] = useState(false);
   const isNew = !fields.some(({ id }) => id === field.id);
   const hasValues = fieldHasValues && !replacing;
@@ -52,9 +49,7 @@ export function FieldEditor(props: Props) {
   };
   const form = useForm<FieldForm>({
     defaultValues: fieldFormOf(rules),
-    resolver: yupResolver(
-      problemSchema((inputs: FieldForm) => fieldFormProblems(rules, inputs), word),
-    ),
+    resolver: useProblemResolver((inputs: FieldForm) => fieldFormProblems(rules, inputs)),
   });
   const { control, handleSubmit, formState } = form;
   const type = useWatch({ control, name: "type" });

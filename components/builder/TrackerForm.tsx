@@ -1,4 +1,3 @@
-import { yupResolver } from "@hookform/resolvers/yup";
 import { router } from "expo-router";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -19,9 +18,8 @@ import { FIELD_DEFAULTS, type TrackerWithFields } from "@/constants/model";
 import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useProblemText } from "@/hooks/useProblemText";
-import { problemOf } from "@/services/errors";
-import { problemSchema } from "@/services/problemSchema";
+import { useProblemResolver } from "@/hooks/useProblemResolver";
+import { useAttempt, useProblemText } from "@/hooks/useProblemText";
 import { draftProblems, type FieldDraft, type TrackerDraft } from "@/services/trackers/draft";
 import { reorderLive, setArchived, withArrivals } from "@/services/trackers/fieldList";
 import { createTracker, updateTracker } from "@/services/trackers/trackers";
@@ -38,9 +36,10 @@ export function TrackerForm({ opened, stored }: Props) {
   const { t } = useTranslation(["builder", "common"]);
   const ctx = useAppContext();
   const word = useProblemText();
+  const attempt = useAttempt();
   const { control, handleSubmit, formState } = useForm<TrackerDraft>({
     defaultValues: opened,
-    resolver: yupResolver(problemSchema(draftProblems, word)),
+    resolver: useProblemResolver(draftProblems),
   });
   const color = useWatch({ control, name: "color" });
   const { value: fields, onChange } = useController({ control, name: "fields" }).field;
@@ -84,15 +83,12 @@ export function TrackerForm({ opened, stored }: Props) {
 
   const save = handleSubmit(
     async (draft) => {
-      try {
-        const id = await write(draft);
-        release();
-        hideSnackbar();
-        if (stored) goBack(backTo);
-        else router.replace(`/tracker/${id}`);
-      } catch (error) {
-        showSnackbar(word(problemOf(error)));
-      }
+      const id = await attempt(write(draft));
+      if (!id) return;
+      release();
+      hideSnackbar();
+      if (stored) goBack(backTo);
+      else router.replace(`/tracker/${id}`);
     },
     // The input at fault may have scrolled out of sight.
     (errors) => {

@@ -13,12 +13,10 @@ import { RADIUS, SPACE } from "@/components/ui/theme";
 import { TEMPLATE_KEYS, type TemplateKey } from "@/constants/model";
 import { TEMPLATES } from "@/constants/templates";
 import { useAppContext } from "@/hooks/useAppContext";
-import { useProblemText } from "@/hooks/useProblemText";
+import { useAttempt } from "@/hooks/useProblemText";
 import { deviceRegion } from "@/services/device/region";
-import { problemOf } from "@/services/errors";
 import { draftFromTemplate } from "@/services/trackers/templates";
 import { createTracker } from "@/services/trackers/trackers";
-import { showSnackbar } from "@/stores/snackbar";
 
 interface ChoiceProps {
   icon: string;
@@ -50,19 +48,16 @@ function Choice({ icon, color, name, about, onPress }: ChoiceProps) {
 export function TemplatePicker() {
   const { t, i18n } = useTranslation(["builder", "templates"]);
   const ctx = useAppContext();
-  const word = useProblemText();
+  const attempt = useAttempt();
   const isCreating = useRef(false);
 
   async function create(key: TemplateKey) {
     if (isCreating.current) return;
     isCreating.current = true;
-    try {
-      const settings = { language: i18n.language, region: deviceRegion(), newId: ctx.newId };
-      router.replace(`/tracker/${await createTracker(ctx, draftFromTemplate(key, settings))}`);
-    } catch (error) {
-      isCreating.current = false;
-      showSnackbar(word(problemOf(error)));
-    }
+    const settings = { language: i18n.language, region: deviceRegion(), newId: ctx.newId };
+    const id = await attempt(createTracker(ctx, draftFromTemplate(key, settings)));
+    if (id) router.replace(`/tracker/${id}`);
+    else isCreating.current = false;
   }
 
   return (

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { DayEntries } from "@/components/calendar/DayEntries";
+import { type DayMark, MonthCalendar } from "@/components/ui/MonthCalendar";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { SPACE, themeFor, useAppTheme } from "@/components/ui/theme";
+import type { Tracker } from "@/constants/model";
+import { useMonthCounts } from "@/hooks/useCalendar";
+import { useNow } from "@/hooks/useNow";
+import { monthOf } from "@/utils/months";
+import { type Day, dayOf, MINUTE, momentAt } from "@/utils/time";
+
+export function CalendarScreen() {
+  const { t } = useTranslation("calendar");
+  const { dark } = useAppTheme();
+  const today = dayOf(momentAt(useNow(MINUTE)));
+  // Null follows today, also past midnight.
+  const [chosen, setChosen] = useState<Day | null>(null);
+  const day = chosen ?? today;
+  const month = useMonthCounts(day);
+  const markColor = ({ color }: Tracker) => themeFor(color, dark).colors.mark;
+
+  const marks = new Map<Day, DayMark>();
+  const marked = new Set<Tracker>();
+  for (const [markedDay, counts] of month?.counts ?? []) {
+    const spoken = counts.map(({ tracker, count }) => t("count", { name: tracker.name, count }));
+    const dots = counts.map(({ tracker }) => markColor(tracker));
+    marks.set(markedDay, { label: spoken.join(", "), dots });
+    for (const { tracker } of counts) marked.add(tracker);
+  }
+
+  const toToday = { icon: "calendar-today", label: t("toToday"), onPress: () => setChosen(null) };
+  return (
+    <Screen tab title={t("title")} actions={day === today ? [] : [toToday]}>
+      <View style={styles.month}>
+        <MonthCalendar
+          month={day}
+          today={today}
+          selected={day}
+          marks={marks}
+          onSelect={(tapped) => setChosen(tapped === today ? null : tapped)}
+          onMonthChange={(first) => setChosen(first === monthOf(today).from ? null : first)}
+        />
+        <View style={styles.legend}>
+          {month?.trackers
+            .filter((tracker) => marked.has(tracker))
+            .map((tracker) => (
+              <View key={tracker.id} style={styles.key}>
+                <View style={[styles.dot, { backgroundColor: markColor(tracker) }]} />
+                <Text variant="caption" tone="muted" style={styles.name}>
+                  {tracker.name}
+                </Text>
+              </View>
+            ))}
+        </View>
+      </View>
+      {month && <DayEntries day={day} today={today} hasTrackers={month.trackers.length > 0} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { gap: SPACE.sm },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: SPACE.lg },
+  key: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,26 @@
+import { countEntriesByDay, listDayEntries } from "@/db/calendar";
+import { listTrackers } from "@/db/trackers";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { monthOf } from "@/utils/months";
+import type { Day } from "@/utils/time";
+
+const WATCH = { tables: ["trackers", "fields", "entries"] };
+
+export function useMonthCounts(day: Day) {
+  const month = monthOf(day);
+  return useLiveQuery(
+    async (session) => {
+      const trackers = await listTrackers(session);
+      return { trackers, counts: await countEntriesByDay(session, trackers, month) };
+    },
+    WATCH,
+    month,
+  );
+}
+
+export const useDayEntries = (day: Day, limit: number) =>
+  useLiveQuery(
+    async (session) => listDayEntries(session, await listTrackers(session), day, limit),
+    WATCH,
+    [day, limit],
+  );
