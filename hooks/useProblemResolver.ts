@@ -16,5 +16,5 @@ export function useProblemResolver<Form extends FieldValues>(
     );
     return errors.length === 0 || new ValidationError(errors);
   });
-  return yupResolver(schema, undefined, { raw: true }) as Resolver<Form>;
+  return yupResolver(schema, undefined, { raw: true }) as unknown as Resolver<Form>;
 }
