@@ -31,6 +31,20 @@ export interface ScheduleForm {
 
 const FIRST_TIME = 8 * 60;
 
+const MINUTES_A_DAY = 24 * 60;
+
+/** The new time starts in the middle of the longest gap, which no other time has. */
+export function withAnotherTime(times: readonly number[]): number[] {
+  const sorted = [...times].sort((a, b) => a - b);
+  const gaps = sorted.map((from, index) => {
+    const to = sorted[index + 1] ?? Number(sorted[0]) + MINUTES_A_DAY;
+    return { from, length: to - from };
+  });
+  const [longest] = gaps.sort((a, b) => b.length - a.length);
+  const time = longest ? longest.from + Math.round(longest.length / 2) : FIRST_TIME;
+  return [...times, time % MINUTES_A_DAY];
+}
+
 /** The fields that apply under every chosen kind. */
 function fieldsUnder(fields: readonly Field[], kinds: readonly string[]): Field[] {
   const kindField = kindFieldOf(fields);
@@ -40,7 +54,7 @@ function fieldsUnder(fields: readonly Field[], kinds: readonly string[]): Field[
 }
 
 /** What the editor can offer, given what is chosen so far. */
-export function choicesFor(fields: readonly Field[], form: Pick<ScheduleForm, "kinds" | "subject">) {
+export function choicesFor(fields: readonly Field[], form: ScheduleForm) {
   const available = fieldsUnder(fields, form.kinds);
   const isReading = (field: Field) => field.type === "number" && field.aggregate === "reading";
   const subjects = available.filter((field) => hasOptions(field) || field.type === "text");
@@ -50,6 +64,7 @@ export function choicesFor(fields: readonly Field[], form: Pick<ScheduleForm, "k
     /** Amounts and choices that can be the same each time, as a measurement cannot. */
     presets: available.filter(
       (field) =>
+        form.type !== "service" &&
         field.id !== form.subject?.fieldId &&
         (field.type === "select" || (field.type === "number" && !isReading(field))),
     ),
@@ -147,7 +162,7 @@ export function readForm(
 
   const problems: Problem[] = [];
   const values: Values = {};
-  for (const field of form.type === "service" ? [] : presets) {
+  for (const field of presets) {
     const { value, problem } = fromInput(field, form.inputs[field.id], mark);
     if (problem) problems.push({ path: field.id, code: problem });
     if (value !== undefined) values[field.id] = value;

@@ -4,7 +4,9 @@ import { type Rule, SCHEDULE_LIMITS, type Schedule, type ServiceRule } from "@/c
 import type { Problem } from "@/services/errors";
 import { entryProblems } from "@/services/logging/validate";
 import { liveField, valuesToLog } from "@/services/schedules/match";
-import { dayOf, momentAt } from "@/utils/time";
+import { dayOf, isoToDay, momentAt } from "@/utils/time";
+
+const EARLIEST_DAY = isoToDay("1900-01-01");
 
 function rangeProblems(path: string, value: number | null, min: number, max: number): Problem[] {
   if (value === null || (value >= min && value <= max)) return [];
@@ -29,6 +31,7 @@ function serviceProblems(fields: readonly Field[], rule: ServiceRule, now: numbe
     report("distance", "invalid");
   }
   if (lastDay !== null && !(lastDay <= dayOf(momentAt(now)))) report("lastDay", "notYet");
+  if (lastDay !== null && lastDay < EARLIEST_DAY) report("lastDay", "badDate");
   return problems;
 }
 
