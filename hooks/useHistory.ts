@@ -15,6 +15,8 @@ export interface HistoryFilter {
   days?: DayRange;
 }
 
+export const NO_FILTER: HistoryFilter = { search: "" };
+
 /** A tracker's entries, a page at a time. A change reloads as many as were on show. */
 export function useHistory(tracker: TrackerWithFields, { search, kind, days }: HistoryFilter) {
   const { db } = useAppContext();

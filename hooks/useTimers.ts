@@ -1,6 +1,7 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { Timer, TrackerWithFields, Values } from "@/constants/model";
-import { openNewEntry, openTimer } from "@/hooks/navigation";
+import { entryHref, openNewEntry, openTimer } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
@@ -51,6 +52,12 @@ export function useTimerActions(tracker: TrackerWithFields) {
     return entry;
   }
 
+  /** `open` lets the Timer screen give its place to the editor. */
+  async function stopAndEdit(timer: Timer, open = router.navigate) {
+    const entry = await stop(timer);
+    if (entry) open(entryHref(tracker.id, entry.id));
+  }
+
   /** Resolves to the new timer, or to nothing if another was running and stays. */
   async function start(values: Values, fieldId?: string) {
     const [running] = await ctx.db.read((session) => listRunningTimers(session, tracker.id));
@@ -83,5 +90,5 @@ export function useTimerActions(tracker: TrackerWithFields) {
     return isSure && ((await attempt(discardTimer(ctx, timer).then(() => true))) ?? false);
   }
 
-  return { nameOf, start, stop, discard };
+  return { nameOf, start, stopAndEdit, discard };
 }

@@ -52,13 +52,19 @@ export function instantOfWallClock(wall: number): number {
 export const startOfDay = (day: Day, dayStartHour = 0): number =>
   instantOfWallClock(day * DAY + dayStartHour * HOUR);
 
+const isInDeviceZone = (moment: Moment) => moment.utcOffset === offsetAt(moment.occurredAt);
+
+/** Another instant, by the clock of the place where `moment` was logged. */
+export const sameZoneAt = (moment: Moment, instant: number): Moment =>
+  isInDeviceZone(moment) ? momentAt(instant) : { occurredAt: instant, utcOffset: moment.utcOffset };
+
 /**
  * Sets a moment's clock to `wall`. One logged in the device's zone follows its clock changes;
  * one logged elsewhere keeps that place's offset.
  */
 export function withWallClock(moment: Moment, wall: number): Moment {
   if (wall === wallClock(moment)) return moment;
-  if (moment.utcOffset === offsetAt(moment.occurredAt)) return momentAt(instantOfWallClock(wall));
+  if (isInDeviceZone(moment)) return momentAt(instantOfWallClock(wall));
   return { occurredAt: wall - moment.utcOffset * MINUTE, utcOffset: moment.utcOffset };
 }
 

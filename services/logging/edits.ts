@@ -10,13 +10,17 @@ import type { EditedEntry, EntryForm } from "@/services/logging/form";
 import { isSameJson } from "@/utils/json";
 import { momentAt } from "@/utils/time";
 
-/** An editor that was open when the system ended the app, as it may for the camera. */
-export const interruptedEditor = defineSetting<{
-  trackerId: string;
+export interface EditorStart {
   opened: EditedEntry;
   isNew: boolean;
-  form: EntryForm;
-}>("interruptedEditor");
+  /** What had been typed before an interruption. */
+  form?: EntryForm;
+}
+
+/** An editor that was open when the system ended the app, as it may for the camera. */
+export const interruptedEditor = defineSetting<Required<EditorStart> & { trackerId: string }>(
+  "interruptedEditor",
+);
 
 /** In the entry's order. One whose record has not synced yet has no size. */
 async function photosOf(session: Session, entry: EntryRow): Promise<PhotoDraft[]> {

@@ -1,4 +1,3 @@
-import { mixed, ValidationError } from "yup";
 import type { Field, Values } from "@/constants/model";
 import type { Problem } from "@/services/errors";
 import { applicableValues, type PhotoDraft } from "@/services/logging/entries";
@@ -83,6 +82,9 @@ export const entryOf = (rules: FormRules, form: EntryForm): EditedEntry => ({
   photos: form.photos,
 });
 
+const FORM_PATHS: Record<string, string> = { occurredAt: "moment", note: "note", photos: "photos" };
+
+/** The write path's own rules, with each problem under its input's path. */
 export function formProblems(rules: FormRules, form: EntryForm, now: number): Problem[] {
   const { unreadable } = readInputs(rules, form.inputs);
   const entry = { ...entryOf(rules, form), photoIds: form.photos.map(({ id }) => id) };
@@ -94,26 +96,9 @@ export function formProblems(rules: FormRules, form: EntryForm, now: number): Pr
     form.end < entry.occurredAt &&
     durationFields(rules.fields, entry.values).length === 1;
   const end: Problem[] = isBackwards ? [{ path: "end", code: "endBeforeStart" }] : [];
-  return [...unreadable, ...broken, ...end];
+  const placed = [...unreadable, ...broken].map((problem) => ({
+    ...problem,
+    path: FORM_PATHS[problem.path] ?? `inputs.${problem.path}`,
+  }));
+  return [...placed, ...end];
 }
-
-const FORM_PATHS: Record<string, string> = {
-  occurredAt: "moment",
-  end: "end",
-  note: "note",
-  photos: "photos",
-};
-
-/** The write path's own rules, as the form's schema. `word` turns a problem into its message. */
-export const entrySchema = (rules: FormRules, now: () => number, word: (p: Problem) => string) =>
-  mixed<EntryForm>()
-    .required()
-    .test((form, { createError }) => {
-      const errors = formProblems(rules, form, now()).map((problem) =>
-        createError({
-          path: FORM_PATHS[problem.path] ?? `inputs.${problem.path}`,
-          message: () => word(problem),
-        }),
-      );
-      return errors.length === 0 || new ValidationError(errors);
-    });

@@ -3,9 +3,6 @@ import type { ProblemCode } from "@/services/errors";
 import { fromBase, toBase } from "@/services/trackers/units";
 import { type DecimalMark, numberToTyped, parseNumber, sum } from "@/utils/numbers";
 
-/** Hours, minutes and seconds, as typed. */
-export type DurationInput = [string, string, string];
-
 /** What an input holds: numbers as typed, in the unit shown. Null when it is empty. */
 export type InputValue = FieldValue | null;
 

@@ -47,7 +47,7 @@ test("a number from another unit is shown rounded, and kept exactly unless retyp
 test("what was typed under another kind is neither checked nor saved", async () => {
   const { type, save, problems } = newEditor();
   type({ type: "bottle", amount: "lots" });
-  expect(problems()).toEqual([{ path: fieldOf("amount").id, code: "notANumber" }]);
+  expect(problems()).toEqual([{ path: `inputs.${fieldOf("amount").id}`, code: "notANumber" }]);
   type({ type: "sleep", milk: "formula", duration: ["1,5", "", "30"] });
   expect(problems()).toEqual([]);
   expect((await save()).values).toEqual(valuesOf(baby, { type: "sleep", duration: 5430 }));

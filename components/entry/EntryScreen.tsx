@@ -1,0 +1,66 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EntryEditor } from "@/components/entry/EntryEditor";
+import { EntryViewer } from "@/components/entry/EntryViewer";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import type { TrackerWithFields } from "@/constants/model";
+import { presetFor } from "@/hooks/navigation";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { blankEntry, interruptedEditor, openEntry } from "@/services/logging/edits";
+import { canLog } from "@/services/trackers/access";
+
+interface Props {
+  tracker: TrackerWithFields;
+}
+
+export function EntryScreen({ tracker }: Props) {
+  const { entryId, resume } = useLocalSearchParams<{ entryId?: string; resume?: string }>();
+  if (entryId) return <StoredEntry key={entryId} tracker={tracker} entryId={entryId} />;
+  if (!canLog(tracker)) return <NoEntry tracker={tracker} reason="errors:viewOnly" />;
+  return resume ? <ResumedEntry tracker={tracker} /> : <NewEntry tracker={tracker} />;
+}
+
+function NewEntry({ tracker }: Props) {
+  const { newId, now } = useAppContext();
+  const [opened] = useState(() => blankEntry(newId(), now(), presetFor(tracker.id)));
+  return <EntryEditor tracker={tracker} start={{ opened, isNew: true }} />;
+}
+
+function ResumedEntry({ tracker }: Props) {
+  const start = useLiveQuery(async (session) => (await interruptedEditor.get(session)) ?? null, {
+    tables: [],
+  });
+  if (start === undefined) return null;
+  if (start?.trackerId !== tracker.id) return <NewEntry tracker={tracker} />;
+  return <EntryEditor tracker={tracker} start={start} />;
+}
+
+function StoredEntry({ tracker, entryId }: Props & { entryId: string }) {
+  const { t } = useTranslation("logging");
+  // An editor keeps the entry as it opened it; a viewer's follows changes.
+  const found = useLiveQuery((session) => openEntry(session, tracker.id, entryId), {
+    tables: canLog(tracker) ? [] : ["entries", "photos"],
+    trackerId: tracker.id,
+  });
+  if (found === undefined) return null;
+  if (found === null) return <NoEntry tracker={tracker} reason="logging:entry.gone" />;
+  const { row, opened } = found;
+  const notice = row.skipped ? t("entry.skippedNotice") : undefined;
+  if (!canLog(tracker)) return <EntryViewer tracker={tracker} entry={opened} notice={notice} />;
+  return <EntryEditor tracker={tracker} start={{ opened, isNew: false }} notice={notice} />;
+}
+
+function NoEntry({
+  tracker,
+  reason,
+}: Props & { reason: "errors:viewOnly" | "logging:entry.gone" }) {
+  const { t } = useTranslation(["logging", "errors"]);
+  return (
+    <Screen title={tracker.name} backTo={`/tracker/${tracker.id}`}>
+      <EmptyState icon="information-outline" title={t(reason)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { Card, FigureRow } from "@/components/ui/Card";
+import type { Field, Values } from "@/constants/model";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import { valueText } from "@/services/logging/describe";
+
+interface Props {
+  title?: string;
+  fields: readonly Field[];
+  values: Values;
+  children?: ReactNode;
+}
+
+/** Values to read and not to edit. */
+export function ValueList({ title, fields, values, children }: Props) {
+  const wording = useEntryWording();
+  return (
+    <Card title={title}>
+      {children}
+      {fields.map((field) => {
+        const value = values[field.id];
+        if (value === undefined) return null;
+        return (
+          <FigureRow key={field.id} label={field.label} value={valueText(wording, field, value)} />
+        );
+      })}
+    </Card>
+  );
+}

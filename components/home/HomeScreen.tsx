@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TrackerCard } from "@/components/home/TrackerCard";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ReorderableList } from "@/components/ui/ReorderableList";
+import { Screen } from "@/components/ui/Screen";
+import { TrackerTint } from "@/components/ui/TrackerTint";
+import type { StoredTracker } from "@/db/trackers";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useAttempt } from "@/hooks/useProblemText";
+import { useResumeEditor } from "@/hooks/useResumeEditor";
+import { useTrackers } from "@/hooks/useTracker";
+import { reorderTrackers } from "@/services/trackers/trackers";
+
+const addTracker = () => router.navigate("/new");
+
+export function HomeScreen() {
+  const { t } = useTranslation("logging");
+  const trackers = useTrackers();
+  useResumeEditor();
+  const isEmpty = trackers?.length === 0;
+  return (
+    <Screen
+      tab
+      title={t("home.title")}
+      scroll={isEmpty}
+      actions={[{ icon: "plus", label: t("home.add"), onPress: addTracker }]}
+    >
+      {isEmpty ? <Welcome /> : trackers && <Cards stored={trackers} />}
+    </Screen>
+  );
+}
+
+function Welcome() {
+  const { t } = useTranslation("logging");
+  return (
+    <>
+      <EmptyState
+        icon="shield-lock-outline"
+        title={t("home.empty.title")}
+        message={t("home.empty.message")}
+        action={{ icon: "plus", label: t("home.empty.action"), onPress: addTracker }}
+      />
+      <Button mode="text" label={t("home.empty.join")} onPress={() => router.navigate("/join")} />
+      <Button
+        mode="text"
+        label={t("home.empty.account")}
+        onPress={() => router.navigate("/account")}
+      />
+    </>
+  );
+}
+
+function Cards({ stored }: { stored: StoredTracker[] }) {
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const [dragged, setDragged] = useState<{ from: unknown; order: StoredTracker[] }>();
+  return (
+    <ReorderableList
+      items={dragged?.from === stored ? dragged.order : stored}
+      keyOf={({ id }) => id}
+      nameOf={({ name }) => name}
+      onReorder={(order) => {
+        setDragged({ from: stored, order });
+        void attempt(
+          reorderTrackers(
+            ctx,
+            order.map(({ id }) => id),
+          ),
+        );
+      }}
+      renderItem={(tracker, handle) => (
+        <TrackerTint color={tracker.color}>
+          <TrackerCard tracker={tracker} handle={handle} />
+        </TrackerTint>
+      )}
+    />
+  );
+}

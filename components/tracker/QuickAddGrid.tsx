@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { Tile, TileGrid } from "@/components/ui/Tile";
+import type { TrackerWithFields } from "@/constants/model";
+import { openNewEntry } from "@/hooks/navigation";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import { useMostUsed } from "@/hooks/useMostUsed";
+import { useQuickLog } from "@/hooks/useQuickLog";
+import { valueIcon, valueText } from "@/services/logging/describe";
+import { planOf, type QuickAdd, quickAddsOf } from "@/services/logging/quickAdd";
+
+const COLUMNS = 3;
+const RATING_COLUMNS = 5;
+
+const isRating = ({ choice }: QuickAdd) => choice?.field.type === "rating";
+
+/** The most used buttons. More shows the others after them, so that none moves. */
+export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
+  const wording = useEntryWording();
+  const { t } = wording;
+  const log = useQuickLog(tracker);
+  const mostUsed = useMostUsed(tracker);
+  const [isOpen, setOpen] = useState(false);
+  if (!mostUsed) return null;
+
+  const all = quickAddsOf(tracker.fields);
+  const first = all.filter(({ id }) => mostUsed.includes(id));
+  const others = all.filter(({ id }) => !mostUsed.includes(id));
+  const plain = first.filter((button) => !isRating(button));
+
+  function tile(button: QuickAdd, columns: number) {
+    const { choice, values, id } = button;
+    const isTimed = !choice && planOf(tracker.fields, values) === "timer";
+    const fallbackIcon = isRating(button) ? "star-outline" : undefined;
+    return (
+      <Tile
+        key={id}
+        label={
+          choice
+            ? valueText(wording, choice.field, choice.value)
+            : t(isTimed ? "tracker.startTimer" : "quick.log")
+        }
+        icon={choice ? (valueIcon(choice.field, choice.value) ?? fallbackIcon) : "plus"}
+        columns={isRating(button) ? RATING_COLUMNS : columns}
+        onPress={() => log(values)}
+      />
+    );
+  }
+
+  const ratings = first.filter(isRating);
+  const firstColumns = Math.min(COLUMNS, plain.length + 1);
+  return (
+    <TileGrid label={t("quick.group", { name: tracker.name })}>
+      {ratings.map((button) => tile(button, firstColumns))}
+      {plain.map((button) => tile(button, firstColumns))}
+      {others.length > 0 ? (
+        <Tile
+          quiet
+          label={t(isOpen ? "quick.fewer" : "quick.more")}
+          icon={isOpen ? "chevron-up" : "dots-horizontal"}
+          aria-expanded={isOpen}
+          columns={firstColumns}
+          onPress={() => setOpen(!isOpen)}
+        />
+      ) : (
+        <Tile
+          quiet
+          label={t("quick.details")}
+          icon="pencil-outline"
+          columns={firstColumns}
+          onPress={() => openNewEntry(tracker.id)}
+        />
+      )}
+      {isOpen && others.map((button) => tile(button, COLUMNS))}
+    </TileGrid>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SummaryCards } from "@/components/insights/SummaryCards";
+import { DueList } from "@/components/schedules/DueList";
+import { SecondTimerNotice } from "@/components/timer/SecondTimerNotice";
+import { TimerPill } from "@/components/timer/TimerPill";
+import { HistoryFilters } from "@/components/tracker/HistoryFilters";
+import { HistoryList } from "@/components/tracker/HistoryList";
+import { QuickAddGrid } from "@/components/tracker/QuickAddGrid";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { SPACE } from "@/components/ui/theme";
+import type { StoredTracker } from "@/db/trackers";
+import { openNewEntry, openTimer } from "@/hooks/navigation";
+import { NO_FILTER } from "@/hooks/useHistory";
+import { useNow } from "@/hooks/useNow";
+import { useRunningTimers, useTimerActions } from "@/hooks/useTimers";
+import { useTrackerMenu } from "@/hooks/useTrackerMenu";
+import { timerChoices } from "@/services/timers/choices";
+import { canLog } from "@/services/trackers/access";
+import { dayOf, MINUTE, momentAt } from "@/utils/time";
+
+function StartTimer({ tracker }: { tracker: StoredTracker }) {
+  const { t } = useTranslation("logging");
+  const { start } = useTimerActions(tracker);
+  const [first, another] = timerChoices(tracker.fields);
+  if (!first) return null;
+  const open = async () => {
+    if (another || (await start(first.values, first.fieldId))) openTimer(tracker.id);
+  };
+  return (
+    <Button grow mode="tonal" icon="timer-outline" label={t("tracker.startTimer")} onPress={open} />
+  );
+}
+
+export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
+  const { t } = useTranslation("logging");
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [timer, secondTimer] = useRunningTimers(tracker.id) ?? [];
+  const menu = useTrackerMenu(tracker, filter.days);
+  const today = dayOf(momentAt(useNow(MINUTE)), tracker.dayStartHour);
+  const isLogger = canLog(tracker);
+
+  // The buttons come first: the figures below them grow as entries are logged.
+  const header = (
+    <View style={styles.header}>
+      {isLogger && <QuickAddGrid tracker={tracker} />}
+      {isLogger && secondTimer && <SecondTimerNotice tracker={tracker} timer={secondTimer} />}
+      <SummaryCards tracker={tracker} />
+      <DueList tracker={tracker} />
+      <HistoryFilters tracker={tracker} today={today} filter={filter} onChange={setFilter} />
+    </View>
+  );
+  const footer = (isLogger || timer) && (
+    <>
+      {timer ? (
+        <TimerPill grow tracker={tracker} timer={timer} />
+      ) : (
+        <StartTimer tracker={tracker} />
+      )}
+      {isLogger && (
+        <Button
+          grow
+          mode={timer ? "tonal" : "filled"}
+          icon="plus"
+          label={t("tracker.add")}
+          onPress={() => openNewEntry(tracker.id)}
+        />
+      )}
+    </>
+  );
+  const subtitle = tracker.shared ? t(isLogger ? "home.shared" : "home.viewOnly") : undefined;
+
+  return (
+    <Screen title={tracker.name} subtitle={subtitle} menu={menu} scroll={false} footer={footer}>
+      <HistoryList tracker={tracker} today={today} filter={filter} header={header} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACE.md } });

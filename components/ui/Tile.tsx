@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
+import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
+
+interface TileProps extends Omit<TouchableProps, "children" | "style"> {
+  label: string;
+  icon?: string;
+  /** How many tiles share a row. */
+  columns: number;
+  /** Outlined, for a tile that logs nothing or is not the chosen one. */
+  quiet?: boolean;
+}
+
+/** A thumb-sized button with its icon above its label. */
+export function Tile({ label, icon, columns, quiet, ...touch }: TileProps) {
+  const { colors } = useAppTheme();
+  const tone = quiet ? "muted" : "onContainer";
+  const backgroundColor = quiet ? colors.surface : colors.primaryContainer;
+  const restingBorder = quiet ? colors.outlineVariant : backgroundColor;
+  const isChosen = touch["aria-checked"] === true;
+  const borderColor = isChosen ? colors.primary : restingBorder;
+  return (
+    <View style={[styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` }]}>
+      <Touchable
+        {...touch}
+        style={[styles.tile, { backgroundColor, borderColor }, isChosen && styles.chosen]}
+      >
+        {icon && <Icon name={icon} size={columns > 3 ? 26 : 22} tone={tone} />}
+        <Text
+          variant={columns > 3 ? "caption" : "label"}
+          tone={tone}
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+export function TileGrid(props: { label: string; role?: "radiogroup"; children: ReactNode }) {
+  return (
+    <View role={props.role ?? "group"} aria-label={props.label} style={styles.grid}>
+      {props.children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
+  cell: { padding: 3 },
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: 58,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+  chosen: { borderWidth: 3, paddingVertical: 2 },
+});

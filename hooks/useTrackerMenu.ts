@@ -1,0 +1,53 @@
+import { type Href, router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { LIMITS } from "@/constants/limits";
+import type { Tracker } from "@/constants/model";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useAttempt } from "@/hooks/useProblemText";
+import { canLog, canManage } from "@/services/trackers/access";
+import { deleteTracker } from "@/services/trackers/trackers";
+import { confirm } from "@/stores/dialogs";
+import { showSnackbar } from "@/stores/snackbar";
+import type { DayRange } from "@/utils/time";
+
+/** The Tracker screen's menu, less what the user's role forbids. `days` is the date filter. */
+export function useTrackerMenu(tracker: Tracker, days: DayRange | undefined) {
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const { t } = useTranslation(["logging", "common"]);
+  const { id, name } = tracker;
+
+  async function remove() {
+    const message = tracker.shared ? "tracker.deleteSharedMessage" : "tracker.deleteMessage";
+    const isSure = await confirm({
+      title: t("tracker.deleteTitle", { name }),
+      message: t(message, { days: LIMITS.trashDays }),
+      confirmLabel: t("common:delete"),
+      destructive: true,
+    });
+    if (!isSure) return;
+    router.dismissTo("/");
+    await attempt(deleteTracker(ctx, id).then(() => showSnackbar(t("tracker.deleted", { name }))));
+  }
+
+  const link = (icon: string, label: string, href: Href) => ({
+    icon,
+    label,
+    onPress: () => router.navigate(href),
+  });
+  const exportHref = { pathname: `/tracker/${id}/export`, params: { ...days } };
+  return [
+    canManage(tracker) && link("pencil-outline", t("tracker.edit"), `/builder?trackerId=${id}`),
+    link("chart-box-outline", t("tracker.insights"), `/tracker/${id}/insights`),
+    link("calendar-clock-outline", t("tracker.schedules"), `/tracker/${id}/schedules`),
+    link("account-multiple-outline", t("tracker.sharing"), `/tracker/${id}/sharing`),
+    link("tray-arrow-up", t("tracker.export"), exportHref),
+    canLog(tracker) && link("tray-arrow-down", t("tracker.import"), `/import?trackerId=${id}`),
+    canManage(tracker) && {
+      icon: "delete-outline",
+      label: t("tracker.delete"),
+      destructive: true,
+      onPress: remove,
+    },
+  ];
+}
