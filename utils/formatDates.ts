@@ -17,11 +17,13 @@ export function dateFormats({ locale, uses24hourClock, t }: FormatSettings) {
     return (day: Day) => write(day * DAY);
   }
 
-  const cycle: Intl.DateTimeFormatOptions =
-    uses24hourClock === null ? {} : { hourCycle: uses24hourClock ? "h23" : "h12" };
+  const is24Hour =
+    uses24hourClock ??
+    !new Intl.DateTimeFormat(locale, { hour: "numeric" }).resolvedOptions().hour12;
+  const cycle = { hourCycle: is24Hour ? "h23" : "h12" } as const;
   const clock = style({
     ...cycle,
-    hour: uses24hourClock ? "2-digit" : "numeric",
+    hour: is24Hour ? "2-digit" : "numeric",
     minute: "2-digit",
   });
   const hour = style({ ...cycle, hour: "numeric" });

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { FormProvider, useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FacesRow, NumberSettings, RatingRange } from "@/components/builder/NumberSettings";
@@ -56,6 +56,13 @@ export function FieldEditor(props: Props) {
   const required = useController({ control, name: "required" }).field;
   const release = useDiscardGuard(formState.isDirty);
   const hasLeft = useRef(false);
+
+  // One input can mend another's error: a lower minimum, a first option, another type.
+  useEffect(() => {
+    if (!formState.isSubmitted) return;
+    const watching = form.watch(() => void form.trigger());
+    return watching.unsubscribe;
+  }, [form, formState.isSubmitted]);
 
   function leaveWith(next: FieldDraft[]) {
     // A second tap would go back once more, out of the Builder.

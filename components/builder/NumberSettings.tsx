@@ -26,7 +26,7 @@ function unitsToOffer(unit: string, hasValues: boolean): string[] {
 export function NumberSettings({ hasValues }: { hasValues: boolean }) {
   const { t } = useTranslation("builder");
   const { decimalMark } = useFormat();
-  const { control, getValues, setValue, clearErrors } = useFormContext<FieldForm>();
+  const { control, getValues, setValue } = useFormContext<FieldForm>();
   const unit = useWatch({ control, name: "unit" }).trim();
   const aggregate = useController({ control, name: "aggregate" }).field;
 
@@ -35,7 +35,6 @@ export function NumberSettings({ hasValues }: { hasValues: boolean }) {
       setValue(bound, convertBound(getValues(bound), unit, next, decimalMark));
     }
     setValue("unit", next, { shouldDirty: true });
-    clearErrors("unit");
   }
 
   return (

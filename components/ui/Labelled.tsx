@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
+import { RevealContext } from "@/components/ui/ScrollingBody";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
 
@@ -36,7 +37,7 @@ export function Labelled(props: LabelledProps & { noteId?: string; children: Rea
 
 export function ErrorText({ id, children }: { id?: string; children: string }) {
   return (
-    <View style={styles.error}>
+    <View ref={use(RevealContext)} collapsable={false} style={styles.error}>
       <Icon name="alert-circle-outline" size={20} tone="error" />
       <Text
         id={id}

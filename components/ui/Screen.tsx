@@ -4,19 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppBar, type AppBarProps } from "@/components/ui/AppBar";
 import { type Action, Fab } from "@/components/ui/Button";
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from "@/components/ui/keyboard";
+import { KeyboardAvoidingView, KeyboardStickyView } from "@/components/ui/keyboard";
+import { ScrollingBody } from "@/components/ui/ScrollingBody";
 import { Snackbar } from "@/components/ui/Snackbar";
 import { COLUMN_WIDTH, SPACE, useAppTheme } from "@/components/ui/theme";
 import { goBack } from "@/hooks/goBack";
 
 /** Room under the last row for a floating button. */
 const FAB_CLEARANCE = 88;
-/** Room between the keyboard and the focused field, for the footer and the field's error. */
-const KEYBOARD_CLEARANCE = 120;
 
 /** The `contentContainerStyle` of a list inside `<Screen scroll={false}>`. */
 export const LIST_PADDING = {
@@ -58,13 +53,9 @@ export function Screen(props: Props) {
       <AppBar {...bar} onBack={tab ? undefined : (onBack ?? (() => goBack(backTo)))} />
       <View style={styles.fill}>
         {scroll ? (
-          <KeyboardAwareScrollView
-            bottomOffset={KEYBOARD_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content, fab && styles.aboveFab]}
-          >
+          <ScrollingBody contentStyle={[styles.column, styles.content, fab && styles.aboveFab]}>
             {children}
-          </KeyboardAwareScrollView>
+          </ScrollingBody>
         ) : (
           <KeyboardAvoidingView
             behavior="padding"
