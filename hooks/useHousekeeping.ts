@@ -1,16 +1,25 @@
 import { useEffect } from "react";
+import { i18n } from "@/locales/index";
 import type { Context } from "@/services/context";
 import { sweepCache } from "@/services/device/files";
 import { askToKeepData, keepForOffline } from "@/services/device/offline";
 import { keepHouse } from "@/services/housekeeping";
+import { showSnackbar } from "@/stores/snackbar";
 
 /** Long enough for the first screen's queries to go first. */
 const DELAY_MS = 500;
 
+const offerUpdate = (reload: () => void) =>
+  showSnackbar(i18n.t("shell:update.ready"), {
+    label: i18n.t("shell:update.reload"),
+    onPress: reload,
+  });
+
 export function useHousekeeping(ctx: Context): void {
   useEffect(() => {
     const timer = setTimeout(
-      () => Promise.allSettled([keepForOffline(), keepHouse(ctx), sweepCache(ctx.now())]),
+      () =>
+        Promise.allSettled([keepForOffline(offerUpdate), keepHouse(ctx), sweepCache(ctx.now())]),
       DELAY_MS,
     );
     return () => clearTimeout(timer);

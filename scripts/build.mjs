@@ -34,6 +34,21 @@ async function buildIfChanged({ label, output, sources, build }) {
 
 async function buildWeb(output) {
   runExpo(["export", "--platform", "web", "--output-dir", output]);
+  // The service worker, which keeps every file so that the page reloads offline.
+  const { generateSW } = await import("workbox-build");
+  const { warnings } = await generateSW({
+    globDirectory: fromRoot(output),
+    swDest: fromRoot(output, "sw.js"),
+    globPatterns: ["**/*"],
+    // By default it leaves out paths with node_modules in them, as SQLite's and the font's are.
+    globIgnores: ["metadata.json"],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    navigateFallback: "/index.html",
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
 }
 
 async function buildRelay(output) {
@@ -49,6 +64,7 @@ async function buildRelay(output) {
   });
 }
 
+// The install that this script starts runs it too, as the `prepare` step.
 if (!process.env.SKIP_BUILD) {
   await buildIfChanged({
     label: "the web app, which takes a minute or two",

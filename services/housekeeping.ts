@@ -1,11 +1,21 @@
 import type { Context } from "@/services/context";
+import { undoUnfinishedImports } from "@/services/csv/pending";
 import { eraseExpiredTrash } from "@/services/logging/trash";
 import { sweepPhotos } from "@/services/photos/photoFiles";
 
 /** In order. The photo sweep is last, since the others leave files for it. */
-const CHORES: ((ctx: Context) => Promise<unknown>)[] = [eraseExpiredTrash, sweepPhotos];
+const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
+  undoUnfinishedImports,
+  eraseExpiredTrash,
+  sweepPhotos,
+];
+
+const kept = new WeakSet<Context>();
 
 /** Runs once a launch, after the first screen shows. A chore that fails waits for the next. */
 export async function keepHouse(ctx: Context): Promise<void> {
+  // The screens can mount again, and a second round would undo an import that is still running.
+  if (kept.has(ctx)) return;
+  kept.add(ctx);
   for (const chore of CHORES) await chore(ctx).catch(() => {});
 }

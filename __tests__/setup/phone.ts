@@ -54,5 +54,6 @@ require("@/services/device/randomness");
 beforeEach(() => {
   jest.clearAllMocks();
   require("expo-secure-store").keychain.clear();
-  require("expo-modules-core").requireNativeModule("FileSystem").__resetMockFileSystem();
+  const { Paths } = require("expo-file-system");
+  for (const item of [...Paths.document.list(), ...Paths.cache.list()]) item.delete();
 });

@@ -8,7 +8,7 @@ import { join } from "node:path";
 export async function startRelay(env: Record<string, string> = {}) {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), "relay-"));
   const relay = spawn(process.execPath, ["dist/relay.mjs"], {
-    env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
+    env: { NODE_ENV: "production", PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exited = once(relay, "exit");

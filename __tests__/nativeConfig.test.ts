@@ -1,0 +1,105 @@
+import { execFileSync } from "node:child_process";
+import { LANGUAGES } from "@/locales/languages";
+
+// What `expo prebuild` would write, from the same plugins.
+const config = JSON.parse(
+  execFileSync(
+    process.execPath,
+    [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
+    {
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      encoding: "utf8",
+    },
+  ),
+);
+const { ios, android } = config._internal.modResults;
+
+describe("iOS", () => {
+  const reasons = Object.keys(ios.infoPlist)
+    .filter((key) => key.endsWith("UsageDescription"))
+    .sort();
+
+  test("asks for the camera, photos, Face ID and the local network, and not the microphone", () => {
+    expect(reasons).toEqual([
+      "NSCameraUsageDescription",
+      "NSFaceIDUsageDescription",
+      "NSLocalNetworkUsageDescription",
+      "NSPhotoLibraryUsageDescription",
+    ]);
+  });
+
+  test("gives its own reason for each, in every language", () => {
+    for (const key of reasons) expect(ios.infoPlist[key]).toMatch(/^To /);
+    for (const language of Object.keys(LANGUAGES).filter((code) => code !== "en")) {
+      expect(Object.keys(config.locales[language].ios).sort()).toEqual(reasons);
+    }
+    expect(ios.infoPlist.CFBundleLocalizations).toEqual(Object.keys(LANGUAGES));
+  });
+
+  test("builds SQLite with SQLCipher", () => {
+    expect(ios.podfileProperties["expo.sqlite.useSQLCipher"]).toBe("true");
+  });
+
+  test("opens the app's links", () => {
+    expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("privatetracker");
+  });
+
+  test("keeps its documents out of the Files app", () => {
+    expect(ios.infoPlist.UIFileSharingEnabled).toBeFalsy();
+  });
+});
+
+describe("Android", () => {
+  const { manifest } = android.manifest;
+  const [application] = manifest.application;
+  const permissions = (isRemoved) =>
+    manifest["uses-permission"]
+      .filter(({ $ }) => ($["tools:node"] === "remove") === isRemoved)
+      .map(({ $ }) => $["android:name"].replace("android.permission.", ""))
+      .sort();
+
+  test("asks only for what it uses", () => {
+    // Up to Android 9, the image picker opens the camera only with the last of these.
+    expect(permissions(false)).toEqual([
+      "CAMERA",
+      "INTERNET",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
+  });
+
+  test("strikes out the microphone, overlay and media permissions that libraries add", () => {
+    expect(permissions(true)).toEqual([
+      "READ_EXTERNAL_STORAGE",
+      "READ_MEDIA_IMAGES",
+      "RECORD_AUDIO",
+      "SYSTEM_ALERT_WINDOW",
+    ]);
+  });
+
+  test("builds SQLite with SQLCipher", () => {
+    expect(android.gradleProperties).toContainEqual({
+      type: "property",
+      key: "expo.sqlite.useSQLCipher",
+      value: "true",
+    });
+  });
+
+  test("stays out of backups and transfers, which would carry the database without its key", () => {
+    expect(application.$).toMatchObject({
+      "android:allowBackup": "false",
+      "android:dataExtractionRules": "@xml/secure_store_data_extraction_rules",
+    });
+  });
+
+  test("refuses plain HTTP", () => {
+    expect(application.$["android:usesCleartextTraffic"]).toBeUndefined();
+  });
+
+  test("opens the app's links", () => {
+    const links = application.activity[0]["intent-filter"].flatMap(({ data = [] }) => data);
+    expect(links).toContainEqual({ $: { "android:scheme": "privatetracker" } });
+  });
+});
