@@ -8,9 +8,12 @@ import type { ServiceStatus, TimedStatus } from "@/services/schedules/status";
 import { fromBase } from "@/services/trackers/units";
 import { dayOf, HOUR, momentAt, SECOND } from "@/utils/time";
 
+/** The templates' dose units whose labels are plurals. */
+const COUNTED_UNITS = ["tablets", "drops", "puffs"] as const;
+
 /** Says a schedule's rule and standing in the user's language and units. */
 export function useScheduleWords(fields: readonly Field[]) {
-  const { t } = useTranslation("schedules");
+  const { t } = useTranslation(["schedules", "templates"]);
   const format = useFormat();
 
   const either = (first: string | null, second: string | null) =>
@@ -58,7 +61,12 @@ export function useScheduleWords(fields: readonly Field[]) {
     return when ? t("status", { state, when }) : state;
   }
 
-  const describeDose = ({ amount, unit }: Dose) => format.quantity(amount, unit, 4);
+  function describeDose({ amount, unit }: Dose): string {
+    const counted = COUNTED_UNITS.find(
+      (key) => amount === 1 && t(`templates:options.${key}`) === unit,
+    );
+    return format.quantity(amount, counted ? t(`justOne.${counted}`) : unit, 4);
+  }
 
   return {
     dose: describeDose,

@@ -5,7 +5,7 @@ import { latestByText } from "@/db/schedules";
 import type { StoredTracker } from "@/db/trackers";
 import { type Dose, doseOf, totalsByUnit } from "@/services/medicines/dose";
 import { medicineFields, medicineOf } from "@/services/medicines/fields";
-import { DAILY_LOOK_BACK, dailyOutcomes } from "@/services/schedules/daily";
+import { DAILY_LOOK_BACK, dailyOutcomes, setTimesOf } from "@/services/schedules/daily";
 import { findOccurrences, type Occurrence, upToNow } from "@/services/schedules/history";
 import { intervalOutcomes } from "@/services/schedules/interval";
 import { isKnown, loggableValues } from "@/services/schedules/match";
@@ -27,14 +27,13 @@ export interface MedicineSummary {
   outcomes: Outcome[] | null;
 }
 
-function outcomesOf(
-  { rule, since }: Schedule<Rule>,
-  doses: readonly Occurrence[],
-  now: number,
-): Outcome[] {
+function outcomesOf(schedules: Schedule<Rule>[], doses: readonly Occurrence[], now: number) {
   const from = now - ADHERENCE_DAYS * DAY;
-  if (rule.type === "daily") return dailyOutcomes(rule, since, from, doses, now);
-  return rule.type === "interval" ? intervalOutcomes(rule, Math.max(from, since), doses, now) : [];
+  const set = setTimesOf(schedules);
+  if (set.length > 0) return dailyOutcomes(set, from, doses, now);
+  const [first] = schedules;
+  if (first?.rule.type !== "interval") return null;
+  return intervalOutcomes(first.rule, Math.max(from, first.since), doses, now);
 }
 
 function past24Hours(fields: readonly Field[], doses: readonly Occurrence[], now: number) {
@@ -94,7 +93,7 @@ export async function medicineSummaries(
         again: repeatOf(entry.values),
       },
       past24Hours: past24Hours(fields, doses, now),
-      outcomes: own.length > 0 ? own.flatMap((one) => outcomesOf(one, doses, now)) : null,
+      outcomes: outcomesOf(own, doses, now),
     });
   }
   return [...summaries.values()];

@@ -3,10 +3,10 @@ import type { Rule, Schedule } from "@/constants/schedule";
 import type { Session } from "@/db/database";
 import type { StoredTracker } from "@/db/trackers";
 import { entryProblems } from "@/services/logging/validate";
-import { DAILY_LOOK_BACK, dailyStatus } from "@/services/schedules/daily";
+import { DAILY_LOOK_BACK, dailyStatus, setTimesOf } from "@/services/schedules/daily";
 import { findOccurrences, type Occurrence, upToNow } from "@/services/schedules/history";
 import { intervalLookBack, intervalStatus } from "@/services/schedules/interval";
-import { isKnown, scheduleName, valuesToLog } from "@/services/schedules/match";
+import { isKnown, isSameMatch, scheduleName, valuesToLog } from "@/services/schedules/match";
 import { serviceStatus } from "@/services/schedules/service";
 import type { ServiceStatus, TimedStatus } from "@/services/schedules/status";
 import { durationFields } from "@/services/trackers/fields";
@@ -37,7 +37,8 @@ async function standing(session: Session, tracker: StoredTracker, schedule: Sche
     }
     case "daily": {
       const recent = await find(now - DAILY_LOOK_BACK);
-      return { last: recent[0], status: dailyStatus(rule, since, recent, now) };
+      const alike = tracker.schedules.filter(isKnown).filter((one) => isSameMatch(one, schedule));
+      return { last: recent[0], status: dailyStatus(setTimesOf(alike), rule.times, recent, now) };
     }
     case "service": {
       const [last] = await find(Number.MIN_SAFE_INTEGER, 1);

@@ -18,6 +18,11 @@ function meets(fields: readonly Field[], { fieldId, anyOf }: Criterion, values: 
 export const matches = (fields: readonly Field[], match: readonly Criterion[], values: Values) =>
   match.every((criterion) => meets(fields, criterion, values));
 
+const matchKey = ({ match }: Schedule) =>
+  JSON.stringify(match.map(({ fieldId, anyOf }) => [fieldId, anyOf.map(foldText).sort()]));
+
+export const isSameMatch = (a: Schedule, b: Schedule): boolean => matchKey(a) === matchKey(b);
+
 const isOnOffer = (field: Field, value: FieldValue) =>
   !hasOptions(field) || [value].flat().every((one) => field.options.includes(String(one)));
 

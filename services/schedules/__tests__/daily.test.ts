@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { log } from "@/__tests__/helpers/testContext";
 import { daily, scheduling } from "@/services/schedules/__tests__/helpers";
 import { dailyStatus } from "@/services/schedules/daily";
+import { listDue } from "@/services/schedules/due";
 import { MINUTE, momentAt } from "@/utils/time";
 
 const IRON = { type: "medication", medicine: "Iron" };
@@ -61,6 +62,21 @@ test.each([
   expect(await me.statusAt()).toEqual(status("upcoming", `2025-03-${next}`));
 });
 
+test("with a schedule each for morning and evening, neither dose settles the other", async () => {
+  const me = await iron("2025-03-10T06:00", "08:00");
+  await me.add({ ...IRON, medicine: "iron" }, daily("20:00"), { dose: 2 });
+  const both = async (time) => (await me.readAt(time, listDue)).map((item) => item.status);
+  await me.tap("2025-03-10T08:30");
+  expect(await both("2025-03-10T20:00")).toEqual([
+    status("upcoming", "2025-03-11T08:00"),
+    status("due", "2025-03-10T20:00"),
+  ]);
+  expect(await both("2025-03-11T08:00")).toEqual([
+    status("due", "2025-03-11T08:00"),
+    status("upcoming", "2025-03-11T20:00"),
+  ]);
+});
+
 test("an extra dose does not settle the next one", async () => {
   const me = await iron("2025-03-10T06:00", "07:00");
   await me.tap("2025-03-10T07:00");
@@ -101,13 +117,13 @@ test("whatever the times and history, a dose that is offered and taken is not as
   const minutes = fc.integer({ min: 0, max: 4 * 24 * 60 });
   const times = fc.uniqueArray(fc.integer({ min: 0, max: 1439 }), { minLength: 1, maxLength: 5 });
   const property = fc.property(times, fc.uniqueArray(minutes, { minLength: 1 }), (set, taps) => {
-    const rule = { type: "daily", times: set };
+    const setTimes = set.map((time) => ({ minutes: time, since }));
     const doses = [];
     for (const now of taps.sort((a, b) => a - b).map((minute) => since + minute * MINUTE)) {
-      const before = dailyStatus(rule, since, doses, now);
+      const before = dailyStatus(setTimes, set, doses, now);
       if (before.state === "upcoming") continue;
       doses.unshift({ ...momentAt(now), skipped: false, values: {} });
-      const after = dailyStatus(rule, since, doses, now);
+      const after = dailyStatus(setTimes, set, doses, now);
       expect(after.state).toBe("upcoming");
       expect(after.dueAt).toBeGreaterThan(now);
     }
