@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { optionChips } from "@/components/schedules/optionChips";
+import { FieldInput } from "@/components/entry/FieldInput";
 import { SubjectInput } from "@/components/schedules/SubjectInput";
-import { ChipGrid, MultiChipGrid } from "@/components/ui/ChipGrid";
+import { ChipGrid } from "@/components/ui/ChipGrid";
 import { ErrorText } from "@/components/ui/Labelled";
-import { TextField } from "@/components/ui/TextField";
-import type { Field } from "@/constants/model";
 import type { StoredTracker } from "@/db/trackers";
 import type { ScheduleFormState } from "@/hooks/useScheduleForm";
 import { choicesFor } from "@/services/schedules/form";
@@ -28,12 +26,10 @@ export function MatchInputs({ tracker, purpose, ...state }: Props) {
   return (
     <>
       {isOpenEnded && kindField && (
-        <MultiChipGrid
-          label={t("editor.kinds")}
-          hint={form.kinds.length === 0 ? t("editor.kindsHint") : undefined}
-          options={optionChips(kindField, form.kinds)}
+        <FieldInput
+          field={{ ...kindField, type: "multiselect", label: t("editor.kinds") }}
           value={form.kinds}
-          onChange={(kinds) => change({ kinds })}
+          onChange={(kinds) => change({ kinds: kinds as string[] })}
         />
       )}
       {isOpenEnded && subjects.length > 0 && (
@@ -48,41 +44,16 @@ export function MatchInputs({ tracker, purpose, ...state }: Props) {
       {subject && <SubjectInput tracker={tracker} field={subject} {...state} />}
       {matchError && <ErrorText>{t("paused")}</ErrorText>}
       {presets.map((field) => (
-        <PresetInput key={field.id} field={field} explain={isOpenEnded} {...state} />
+        <FieldInput
+          key={field.id}
+          field={
+            isOpenEnded ? { ...field, label: t("editor.preset", { label: field.label }) } : field
+          }
+          value={form.inputs[field.id]}
+          onChange={(input) => change({ inputs: { ...form.inputs, [field.id]: input } })}
+          error={errorAt(field.id)}
+        />
       ))}
     </>
-  );
-}
-
-function PresetInput(props: ScheduleFormState & { field: Field; explain: boolean }) {
-  const { field, explain, form, change, errorAt } = props;
-  const { t } = useTranslation("schedules");
-  const value = String(form.inputs[field.id] ?? "");
-  const set = (input: string | null) => change({ inputs: { ...form.inputs, [field.id]: input } });
-  const labelled = {
-    label: field.label,
-    hint: explain ? t("editor.preset") : undefined,
-    error: errorAt(field.id),
-  };
-  if (field.type === "select") {
-    const options = optionChips(field);
-    return (
-      <ChipGrid
-        {...labelled}
-        options={options}
-        value={value}
-        onChange={set}
-        onClear={() => set(null)}
-      />
-    );
-  }
-  return (
-    <TextField
-      {...labelled}
-      inputMode="decimal"
-      suffix={field.unit}
-      value={value}
-      onChangeText={set}
-    />
   );
 }

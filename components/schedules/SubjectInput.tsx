@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { optionChips } from "@/components/schedules/optionChips";
-import { Chip, MultiChipGrid } from "@/components/ui/ChipGrid";
-import { TextField } from "@/components/ui/TextField";
+import { FieldInput } from "@/components/entry/FieldInput";
+import { Chip } from "@/components/ui/ChipGrid";
 import { SPACE } from "@/components/ui/theme";
 import type { Field } from "@/constants/model";
 import type { StoredTracker } from "@/db/trackers";
 import type { ScheduleFormState } from "@/hooks/useScheduleForm";
 import { useMedicines } from "@/hooks/useSchedules";
+import type { InputValue } from "@/services/logging/inputs";
 import { foldText } from "@/utils/text";
 
 const MOST_SUGGESTIONS = 4;
@@ -19,18 +19,20 @@ interface Props extends ScheduleFormState {
 /** The options or the text that an entry must have to count. */
 export function SubjectInput({ tracker, field, form, change, errorAt }: Props) {
   const chosen = form.subject?.anyOf ?? [];
-  const choose = (anyOf: string[]) => change({ subject: { fieldId: field.id, anyOf } });
-  const labelled = { label: field.label, error: errorAt(field.id) };
-  if (field.type !== "text") {
-    const options = optionChips(field, chosen);
-    return <MultiChipGrid {...labelled} options={options} value={chosen} onChange={choose} />;
-  }
-  const typed = chosen[0] ?? "";
-  const type = (text: string) => choose([text]);
+  const isText = field.type === "text";
+  const choose = (input: InputValue) =>
+    change({ subject: { fieldId: field.id, anyOf: [input ?? []].flat().map(String) } });
   return (
     <View style={styles.stack}>
-      <TextField {...labelled} autoCorrect={false} value={typed} onChangeText={type} />
-      {field.key === "medicine" && <KnownMedicines tracker={tracker} typed={typed} onPick={type} />}
+      <FieldInput
+        field={isText ? field : { ...field, type: "multiselect" }}
+        value={isText ? chosen[0] : chosen}
+        onChange={choose}
+        error={errorAt(field.id)}
+      />
+      {field.key === "medicine" && (
+        <KnownMedicines tracker={tracker} typed={chosen[0] ?? ""} onPick={choose} />
+      )}
     </View>
   );
 }
