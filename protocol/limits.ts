@@ -13,8 +13,10 @@ export const RELAY_LIMITS = {
   batchSize: 2 * MIB,
   /** The body of a push, a pull or a tracker's statements, once inflated. */
   largeBodyBytes: 4 * MIB,
+  /** A body that comes before there is an account. */
+  smallBodyBytes: 8 * KIB,
   /** Any other JSON body. */
-  bodyBytes: 256 * KIB,
+  bodyBytes: 512 * KIB,
   /** One sealed photo: 15 MB and the overhead of its chunks. */
   blobBytes: 16 * MIB,
   blobsPerPage: 5000,

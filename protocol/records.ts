@@ -89,9 +89,11 @@ export const PullPageSchema = v.object({
   unknown: v.array(UuidSchema),
   /** In write order within each tracker. */
   records: v.array(SyncRecordSchema),
-  /** The new marks of the trackers that moved. Store them in the page's transaction. */
+  /** The new marks of the trackers that moved, as a new blob also does. Store them with the page. */
   cursor: v.array(v.object(progressEntries)),
   more: v.boolean(),
+  /** At most this many records are still to come. */
+  remaining: v.number(),
 });
 export type PullPage = v.InferOutput<typeof PullPageSchema>;
 

@@ -199,6 +199,8 @@ export const ROUTES = {
 
 /** Takes a pull as a JSON body, for a cursor that is too long for a URL. */
 export const LONG_PULL_PATH = "/records/pull";
+/** A smaller body crosses in a few packets either way, and compressing it only adds delay. */
+export const COMPRESS_FROM_BYTES = 8192;
 /** Carries the generation beside a blob's bytes. */
 export const GENERATION_HEADER = "x-key-generation";
 

@@ -1,0 +1,27 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { RelayError, refusal } from "@/protocol/errors";
+
+/** A library's message can quote the body or a query's values, so only its code is kept. */
+export function describeFault(error: unknown) {
+  const { name, code, stack } = error as Partial<FastifyError>;
+  const frames = stack?.split("\n").filter((line) => line.startsWith("    at "));
+  return { name, code, frames };
+}
+
+function toRefusal(error: FastifyError): RelayError {
+  if (error instanceof RelayError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return refusal("too_large", "The body is larger than this route takes");
+  if (statusCode === 403 || statusCode === 404) return refusal("not_found", "No such route");
+  if (statusCode < 500)
+    return refusal("bad_request", `The request is malformed (${error.code ?? statusCode})`);
+  return refusal("internal", "The relay failed; its log says where");
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, trackerIds } = toRefusal(error);
+  if (code === "internal" || code === "disk_full") {
+    request.log.error({ route: request.routeOptions.url, fault: describeFault(error) }, message);
+  }
+  reply.code(status).send(code === "no_access" ? { code, message, trackerIds } : { code, message });
+}

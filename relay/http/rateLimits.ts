@@ -1,0 +1,52 @@
+import rateLimit from "@fastify/rate-limit";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { refusal } from "@/protocol/errors";
+import type { CallName } from "@/protocol/routes";
+
+/** Calls through which a sign-up code, an invite or a link code could be guessed at. */
+const DOOR_CALLS: CallName[] = [
+  "signIn",
+  "registerDevice",
+  "fetchLink",
+  "previewInvite",
+  "acceptInvite",
+];
+/** Calls that have many signatures checked. */
+const COSTLY_CALLS: CallName[] = ["publishTracker", "deleteAccount"];
+
+const REMEMBERED_KEYS = 50_000;
+
+/** Counts requests a minute in this process, by address and by account, never by contact. */
+export async function createRateLimits(app: FastifyInstance, perAccount: number) {
+  await app.register(rateLimit, { global: false });
+  const accounts = new WeakMap<FastifyRequest, string>();
+
+  function limiter(share: number, keyGenerator?: (request: FastifyRequest) => string) {
+    const max = Math.ceil(perAccount * share);
+    const options = { max, timeWindow: 60_000, cache: REMEMBERED_KEYS };
+    const count = app.createRateLimit(keyGenerator ? { ...options, keyGenerator } : options);
+    return async (request: FastifyRequest, reply: FastifyReply) => {
+      if (perAccount === 0) return;
+      const usage = await count(request);
+      if (usage.isAllowed || !usage.isExceeded) return;
+      reply.header("retry-after", usage.ttlInSeconds);
+      throw refusal("rate_limited", `Too many requests; try again in ${usage.ttlInSeconds} s`);
+    };
+  }
+
+  const accountOf = (request: FastifyRequest) => accounts.get(request) ?? "";
+  const address = limiter(5);
+  const door = limiter(1 / 50);
+  const account = limiter(1, accountOf);
+  const costly = limiter(1 / 10, accountOf);
+
+  return {
+    async byAddress(name: CallName, request: FastifyRequest, reply: FastifyReply) {
+      await (DOOR_CALLS.includes(name) ? door : address)(request, reply);
+    },
+    async byAccount(name: CallName, request: FastifyRequest, reply: FastifyReply, userId: string) {
+      accounts.set(request, userId);
+      await (COSTLY_CALLS.includes(name) ? costly : account)(request, reply);
+    },
+  };
+}

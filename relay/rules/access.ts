@@ -1,0 +1,127 @@
+import type { TrackerAccess } from "@/protocol/access";
+import { refusal } from "@/protocol/errors";
+import { RELAY_LIMITS } from "@/protocol/limits";
+import type { Role } from "@/protocol/values";
+import type { Reader, Writer } from "@/relay/store/store";
+import type { Rows } from "@/relay/store/tables";
+import type { DeviceCall } from "./call";
+
+export type Tracker = Rows["trackers"];
+export type Member = Rows["members"];
+
+/** A tracker as one of its members has opened it. */
+export interface Seat {
+  tracker: Tracker;
+  role: Role;
+  activeUserIds: string[];
+}
+
+const RANK: Record<Role, number> = { viewer: 0, editor: 1, owner: 2 };
+
+export const noAccess = (trackerIds: string[]) =>
+  refusal("no_access", "You are no longer a member", trackerIds);
+
+/** The one check of membership and role. A stranger cannot tell a tracker from none. */
+export async function takeSeat(
+  reader: Reader,
+  { userId }: DeviceCall,
+  trackerId: string,
+  leastRole: Role,
+): Promise<Seat> {
+  const columns = ["userId", "role", "status"] as const;
+  const members = await reader.find("members", { trackerId }, { columns });
+  const member = members.find((row) => row.userId === userId);
+  if (!member) throw refusal("unknown_tracker");
+  const [tracker] = await reader.find("trackers", { trackerId });
+  if (!tracker || member.status !== "active") throw noAccess([trackerId]);
+  if (RANK[member.role] < RANK[leastRole]) {
+    throw refusal("wrong_role", `This needs the ${leastRole} role`);
+  }
+  const activeUserIds = members.filter((row) => row.status === "active").map((row) => row.userId);
+  return { tracker, role: member.role, activeUserIds };
+}
+
+/** Changes a tracker that is not deleted, under its lock. */
+export function changeTracker<Result>(
+  call: DeviceCall,
+  trackerId: string,
+  leastRole: Role,
+  work: (writer: Writer, seat: Seat) => Promise<Result>,
+): Promise<Result> {
+  return call.store.write(async (writer) => {
+    await writer.lock(trackerId);
+    const seat = await takeSeat(writer, call, trackerId, leastRole);
+    if (seat.tracker.deleted) throw refusal("conflict", "The tracker is deleted");
+    return work(writer, seat);
+  });
+}
+
+export function requireGeneration(tracker: Tracker, generation: number) {
+  if (generation !== tracker.generation) throw refusal("conflict", "Not the newest generation");
+}
+
+export async function requireRoomForTracker(reader: Reader, userId: string) {
+  const held = await reader.find("members", { userId, status: "active" }, { columns: ["role"] });
+  if (held.length >= RELAY_LIMITS.trackersPerAccount)
+    throw refusal("too_many", "Too many trackers");
+}
+
+/** Work that does not grow a tracker always passes, so an account over quota can still delete. */
+export async function requireQuota(
+  reader: Reader,
+  { ownerId }: Tracker,
+  growth: number,
+  quotaBytes: number,
+) {
+  if (growth <= 0) return;
+  const owned = await reader.find("trackers", { ownerId }, { columns: ["size"] });
+  if (owned.reduce((sum, { size }) => sum + size, growth) > quotaBytes) {
+    throw refusal("over_quota", "The owner's space on this relay is full");
+  }
+}
+
+export async function loadChain(reader: Reader, trackerId: string) {
+  const rows = await reader.find("statements", { trackerId }, { orderBy: "generation" });
+  return rows.map((row) => row.statement);
+}
+
+export async function describeAccess(
+  reader: Reader,
+  { trackerId, revision }: Tracker,
+  callerId: string,
+): Promise<TrackerAccess> {
+  const members = await reader.find("members", { trackerId }, { orderBy: "userId" });
+  return {
+    trackerId,
+    revision,
+    statements: await loadChain(reader, trackerId),
+    members: members.map(({ userId, role, status, admission, departure }) => ({
+      userId,
+      role,
+      status,
+      admission,
+      departure,
+    })),
+    grants: members.find((member) => member.userId === callerId)?.grants ?? [],
+  };
+}
+
+/** Stores changed members under a new revision, and wakes everyone whom that concerns. */
+export async function saveAccess(
+  writer: Writer,
+  call: DeviceCall,
+  tracker: Tracker,
+  changed: Member[],
+): Promise<Tracker> {
+  const { trackerId } = tracker;
+  const revised = { ...tracker, revision: call.randomHex(6) };
+  await writer.put("members", changed);
+  await writer.put("trackers", [revised]);
+  const active = await writer.find(
+    "members",
+    { trackerId, status: "active" },
+    { columns: ["userId"] },
+  );
+  writer.wake([...active, ...changed].map((member) => member.userId));
+  return revised;
+}

@@ -1,0 +1,133 @@
+import type { Grant } from "@/protocol/access";
+import { refusal } from "@/protocol/errors";
+import { RELAY_LIMITS } from "@/protocol/limits";
+import { hashStatement, type Signed } from "@/protocol/signing";
+import { type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
+import type { Writer } from "@/relay/store/store";
+import {
+  describeAccess,
+  loadChain,
+  type Member,
+  requireQuota,
+  saveAccess,
+  type Tracker,
+  takeSeat,
+} from "./access";
+import type { DeviceCall, Facilities, Rule } from "./call";
+import { settleMember, withGrants } from "./members";
+
+export interface Link {
+  signed: Signed;
+  statement: Statement;
+}
+
+/** A full account must still be able to revoke and to delete. */
+const QUOTA_GRACE = 16 * 1024 * 1024;
+
+const sizeOf = (chain: Signed[]) => chain.reduce((sum, { payload }) => sum + payload.length, 0);
+
+export const emptyHistory = ({ randomHex }: Facilities) => ({
+  head: 0,
+  tag: randomHex(6),
+  purged: 0,
+});
+
+export async function eraseContent(writer: Writer, trackerId: string) {
+  for (const table of ["records", "blobs", "pastHeads", "invites"] as const) {
+    await writer.remove(table, { trackerId });
+  }
+}
+
+/** Appends verified statements. The last one's key replaces every grant and open invite. */
+export async function appendStatements(
+  writer: Writer,
+  call: DeviceCall,
+  { tracker, members }: { tracker: Tracker; members: Member[] },
+  links: Link[],
+): Promise<{ tracker: Tracker; members: Member[] }> {
+  const newest = links.at(-1)?.statement;
+  if (!newest) return { tracker, members };
+  const { trackerId, generation, deleted } = newest;
+  const growth = sizeOf(links.map((link) => link.signed));
+  await requireQuota(writer, tracker, growth, call.policy.quotaBytes + QUOTA_GRACE);
+  await writer.put(
+    "statements",
+    links.map((link) => ({
+      trackerId,
+      generation: link.statement.generation,
+      statement: link.signed,
+    })),
+  );
+  await writer.remove("invites", { trackerId });
+
+  let next = { ...tracker, generation, deleted, size: tracker.size + growth };
+  if (deleted) {
+    await eraseContent(writer, trackerId);
+    next = { ...next, ...emptyHistory(call), size: sizeOf(await loadChain(writer, trackerId)) };
+  }
+  const settle = (member: Member) =>
+    settleMember({ ...member, grants: [], keyParcel: null }, newest);
+  return { tracker: next, members: members.map(settle) };
+}
+
+export function requireSoleMember({ deleted, members }: Statement) {
+  if (deleted && members.length > 1) {
+    throw refusal("bad_request", "A statement that deletes lists only the owner");
+  }
+}
+
+function requireMasterGrants(members: Member[]) {
+  const isKeyless = ({ status, grants }: Member) =>
+    status === "active" && !grants.some((grant) => grant.deviceId === null);
+  if (members.some(isKeyless)) {
+    throw refusal("bad_request", "Each member needs a grant to their master key");
+  }
+}
+
+function advanceGeneration(
+  call: DeviceCall,
+  input: { trackerId: string; statement: Signed; revision?: string; grants?: Grant[] },
+  deleted: boolean,
+) {
+  const { trackerId, statement: signed, revision, grants = [] } = input;
+  return call.store.write(async (writer) => {
+    await writer.lock(trackerId);
+    const { tracker } = await takeSeat(writer, call, trackerId, "owner");
+    const chain = await loadChain(writer, trackerId);
+    if (chain.some(({ payload }) => payload === signed.payload)) {
+      return describeAccess(writer, tracker, call.userId);
+    }
+
+    const previous = chain.at(-1);
+    const claimed = trackerStatement.verify(signed, tracker.ownerKey);
+    const isStale = claimed && previous && claimed.previousHash !== hashStatement(previous);
+    if (isStale || (revision ?? tracker.revision) !== tracker.revision) {
+      throw refusal("conflict", "The members or the generation changed first");
+    }
+    const statement = verifyStatement(signed, { trackerId, ownerKey: tracker.ownerKey, previous });
+    if (statement?.deleted !== deleted) {
+      throw refusal("bad_signature", "Not the owner's next statement for this call");
+    }
+    requireSoleMember(statement);
+    if (!deleted && chain.length >= RELAY_LIMITS.statementsPerTracker - 1) {
+      throw refusal("too_many", "Too many generations");
+    }
+
+    const members = await writer.find("members", { trackerId, status: ["active", "left"] });
+    const next = await appendStatements(writer, call, { tracker, members }, [
+      { signed, statement },
+    ]);
+    const granted = await withGrants(writer, next.members, grants);
+    if (!deleted) requireMasterGrants(granted);
+    return describeAccess(
+      writer,
+      await saveAccess(writer, call, next.tracker, granted),
+      call.userId,
+    );
+  });
+}
+
+export const revoke: Rule<"revoke"> = (call, input) => advanceGeneration(call, input, false);
+
+export const deleteTracker: Rule<"deleteTracker"> = (call, input) =>
+  advanceGeneration(call, input, true);

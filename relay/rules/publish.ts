@@ -1,0 +1,128 @@
+import { type Admission, type Admitted, verifyAdmission } from "@/protocol/admissions";
+import { refusal } from "@/protocol/errors";
+import type { CallInput } from "@/protocol/routes";
+import { userIdOf } from "@/protocol/signing";
+import { ownerOf, type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
+import type { Writer } from "@/relay/store/store";
+import {
+  describeAccess,
+  loadChain,
+  type Member,
+  noAccess,
+  requireRoomForTracker,
+  saveAccess,
+  type Tracker,
+} from "./access";
+import { type DeviceCall, lockAccount, type Rule } from "./call";
+import { appendStatements, emptyHistory, type Link, requireSoleMember } from "./generations";
+import { admittedAs, newMember, requireOwnGrants, settleMember, withGrants } from "./members";
+
+interface Entrant {
+  admission: Admission;
+  admitted: Admitted;
+}
+
+const CHECKS_PER_TURN = 8;
+
+/** Checks every signature before any lock is taken, and lets other requests run meanwhile. */
+async function verifyAll({ trackerId, statements, admissions }: CallInput<"publishTracker">) {
+  let checks = 0;
+  const takeTurn = () => ++checks % CHECKS_PER_TURN === 0 && new Promise((go) => setTimeout(go));
+
+  const first = statements[0] && trackerStatement.read(statements[0]);
+  const ownerKey = first && ownerOf(first)?.signingKey;
+  if (!ownerKey) throw refusal("bad_signature", "The first statement names no owner");
+
+  const links: Link[] = [];
+  for (const signed of statements) {
+    const previous = links.at(-1)?.signed;
+    const statement = verifyStatement(signed, { trackerId, ownerKey, previous });
+    if (!statement) throw refusal("bad_signature", "The statements are not the owner's chain");
+    requireSoleMember(statement);
+    links.push({ signed, statement });
+    await takeTurn();
+  }
+
+  const entrants: Entrant[] = [];
+  for (const admission of admissions) {
+    const admitted = verifyAdmission(admission, trackerId);
+    if (admitted?.owner.signingKey !== ownerKey)
+      throw refusal("bad_signature", "A false admission");
+    entrants.push({ admission, admitted });
+    await takeTurn();
+  }
+  return { ownerKey, links, entrants };
+}
+
+async function startTracker(writer: Writer, call: DeviceCall, trackerId: string, ownerKey: string) {
+  if (userIdOf(ownerKey) !== call.userId) {
+    const [member] = await writer.find("members", { trackerId, userId: call.userId });
+    throw member ? noAccess([trackerId]) : refusal("unknown_tracker");
+  }
+  await requireRoomForTracker(writer, call.userId);
+  const ownerId = call.userId;
+  await writer.put("members", [newMember({ trackerId, userId: ownerId, role: "owner" }, null)]);
+  const blank = { generation: 0, deleted: false, revision: "", size: 0 };
+  return { trackerId, ownerId, ownerKey, ...blank, ...emptyHistory(call) } satisfies Tracker;
+}
+
+/** Takes back admissions that a restore lost. One that was used here already changes nothing. */
+function readmit(members: Member[], entrants: Entrant[], newest: Statement): Member[] {
+  const byUser = new Map(members.map((member) => [member.userId, member]));
+  const spentKeys = new Set(members.map((member) => admittedAs(member)?.inviteKey));
+  for (const { admission, admitted } of entrants) {
+    const known = byUser.get(admitted.userId);
+    const knownSince = known ? (admittedAs(known)?.generation ?? Number.POSITIVE_INFINITY) : 0;
+    const isNews = admitted.generation > knownSince && admitted.generation <= newest.generation;
+    if (!isNews || spentKeys.has(admitted.inviteKey)) continue;
+    spentKeys.add(admitted.inviteKey);
+    byUser.set(admitted.userId, settleMember(newMember(admitted, admission), newest));
+  }
+  return [...byUser.values()];
+}
+
+export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
+  const { trackerId, grants } = input;
+  const { ownerKey, links, entrants } = await verifyAll(input);
+
+  return call.store.write(async (writer) => {
+    await lockAccount(writer, call);
+    await writer.lock(trackerId);
+    const [stored] = await writer.find("trackers", { trackerId });
+    const tracker = stored ?? (await startTracker(writer, call, trackerId, ownerKey));
+    if (tracker.ownerKey !== ownerKey) throw refusal("tracker_taken");
+
+    const before = await writer.find("members", { trackerId });
+    const chain = await loadChain(writer, trackerId);
+    const isFork = chain.some(
+      (signed, at) => signed.payload !== (links[at]?.signed ?? signed).payload,
+    );
+    const added = isFork ? [] : links.slice(chain.length);
+    const next = await appendStatements(writer, call, { tracker, members: before }, added);
+
+    const signedHead = added.at(-1)?.signed ?? chain.at(-1);
+    const newest = signedHead && trackerStatement.read(signedHead);
+    const readmitted = newest ? readmit(next.members, entrants, newest) : next.members;
+    const own = readmitted.find((member) => member.userId === call.userId);
+    if (own?.status === "active") requireOwnGrants(call, tracker, grants);
+    // On a fork the caller may be a member on the other branch, which is no reason for a 403.
+    if (isFork) throw refusal("conflict", "The relay holds another statement for a generation");
+    if (!own) throw refusal("unknown_tracker");
+    if (own.status !== "active") throw noAccess([trackerId]);
+
+    const isCurrent = links.length >= chain.length;
+    const members = await withGrants(writer, readmitted, isCurrent ? grants : []);
+    const isChanged = added.length > 0 || JSON.stringify(members) !== JSON.stringify(before);
+    const saved = isChanged ? await saveAccess(writer, call, next.tracker, members) : tracker;
+    await spendInvites(writer, trackerId, members);
+    return describeAccess(writer, saved, call.userId);
+  });
+};
+
+/** A restore brings back invites that have been used since. */
+async function spendInvites(writer: Writer, trackerId: string, members: Member[]) {
+  const used = new Set(members.map((member) => member.admission?.invite.payload));
+  const invites = await writer.find("invites", { trackerId });
+  const code = invites.filter((row) => used.has(row.invite.payload)).map((row) => row.code);
+  await writer.remove("invites", { code });
+}

@@ -1,0 +1,164 @@
+import { RELAY_LIMITS } from "@/protocol/limits";
+import type { PullPage, TrackerCursor } from "@/protocol/records";
+import type { CallInput } from "@/protocol/routes";
+import type { Reader } from "@/relay/store/store";
+import { describeAccess, noAccess, type Tracker } from "./access";
+import type { DeviceCall, Rule } from "./call";
+import { formatPulled, parsePulled, parseWritten, recognise, type Written } from "./history";
+import { takeUpTo, WIRE_COLUMNS } from "./push";
+import { findCaller, noteSync } from "./sessions";
+
+const TRACKERS_PER_PAGE = 100;
+
+interface Budget {
+  records: number;
+  size: number;
+}
+
+interface Start {
+  seq: number;
+  base: number;
+  own: Written | null;
+  reset: PullPage["resets"][number]["reason"] | null;
+}
+
+/** Where a device goes on from: the beginning, if its marks are not part of this history. */
+async function resume(
+  reader: Reader,
+  tracker: Tracker,
+  cursor: TrackerCursor | undefined,
+): Promise<Start> {
+  const beginning = { seq: 0, base: tracker.head, own: null };
+  if (tracker.deleted) return { ...beginning, reset: null };
+  const pulled = cursor?.pulled ? parsePulled(cursor.pulled) : null;
+  const own = cursor?.written ? parseWritten(cursor.written) : null;
+
+  const pulledIs = pulled ? await recognise(reader, tracker, pulled) : "known";
+  if (pulledIs !== "known") return { ...beginning, reset: pulledIs };
+  const ownIs = own ? await recognise(reader, tracker, own) : "known";
+  // An old write is no fault in a device that has pulled since.
+  if (ownIs === "restored" || (ownIs === "expired" && !pulled))
+    return { ...beginning, reset: ownIs };
+  if (pulled && tracker.purged > Math.max(pulled.seq, pulled.base)) {
+    return { ...beginning, reset: "expired" };
+  }
+  return { ...beginning, ...pulled, own, reset: null };
+}
+
+/** Adds records from (`above`, `upTo`] while there is room, and returns how far that got. */
+async function readRange(
+  reader: Reader,
+  page: PullPage,
+  budget: Budget,
+  { trackerId, above, upTo }: { trackerId: string; above: number; upTo: number },
+) {
+  if (above >= upTo || budget.records === 0 || budget.size <= 0) return above;
+  const sizes = await reader.find(
+    "records",
+    { trackerId, seq: { above, upTo } },
+    { columns: ["seq", "size"], orderBy: "seq", limit: budget.records },
+  );
+  const taken = takeUpTo(sizes, budget.size);
+  const last = taken.at(-1);
+  if (!last) return upTo;
+  const isWhole = taken.length === sizes.length && sizes.length < budget.records;
+
+  const range = { trackerId, seq: { above, upTo: last.seq } };
+  page.records.push(
+    ...(await reader.find("records", range, { columns: WIRE_COLUMNS, orderBy: "seq" })),
+  );
+  budget.records -= taken.length;
+  budget.size -= taken.reduce((sum, row) => sum + row.size, 0);
+  return isWhole ? upTo : last.seq;
+}
+
+async function readRecords(
+  reader: Reader,
+  page: PullPage,
+  budget: Budget,
+  tracker: Tracker,
+  cursor: TrackerCursor | undefined,
+) {
+  const { trackerId, head, tag } = tracker;
+  const { base, own, reset, ...start } = await resume(reader, tracker, cursor);
+  if (reset) page.resets.push({ trackerId, reason: reset });
+
+  let { seq } = start;
+  if (own && seq < own.head) {
+    seq = await readRange(reader, page, budget, { trackerId, above: seq, upTo: own.from });
+    if (seq >= own.from) seq = own.head;
+  }
+  seq = await readRange(reader, page, budget, { trackerId, above: seq, upTo: head });
+  page.remaining += Math.max(0, head - seq);
+  page.more ||= seq < head;
+  return formatPulled({ head, tag, seq, base });
+}
+
+async function readPage(reader: Reader, userId: string, { since, limit }: CallInput<"pull">) {
+  const cursors = new Map(since.map((cursor) => [cursor.trackerId, cursor]));
+  const seats = await reader.find("members", { userId }, { columns: ["trackerId", "status"] });
+  const lost = seats.filter((seat) => seat.status !== "active" && cursors.has(seat.trackerId));
+  if (lost.length > 0) throw noAccess(lost.map((seat) => seat.trackerId));
+
+  const held = new Set(seats.filter((seat) => seat.status === "active").map((s) => s.trackerId));
+  const unknown = [...cursors.keys()].filter((trackerId) => !held.has(trackerId));
+  const page: PullPage = {
+    trackers: [],
+    resets: [],
+    unknown,
+    records: [],
+    cursor: [],
+    more: false,
+    remaining: 0,
+  };
+  const budget = { records: limit ?? RELAY_LIMITS.batchRecords, size: RELAY_LIMITS.batchSize };
+
+  for (const tracker of await reader.find("trackers", { trackerId: [...held] })) {
+    const { trackerId, revision } = tracker;
+    const cursor = cursors.get(trackerId);
+    const isRevised = cursor?.revision !== revision;
+    if (isRevised && (page.trackers.length >= TRACKERS_PER_PAGE || budget.size <= 0)) {
+      page.more = true;
+      page.remaining += tracker.head;
+      continue;
+    }
+    if (isRevised) {
+      const access = await describeAccess(reader, tracker, userId);
+      page.trackers.push(access);
+      budget.size -= access.statements.reduce((sum, { payload }) => sum + payload.length, 0);
+    }
+    const pulled = await readRecords(reader, page, budget, tracker, cursor);
+    const isReset = page.resets.at(-1)?.trackerId === trackerId;
+    if (isRevised || isReset || pulled !== cursor?.pulled) {
+      page.cursor.push({ trackerId, revision, pulled });
+    }
+  }
+  return page;
+}
+
+function hasNews(page: PullPage, since: TrackerCursor[]) {
+  const unknown = new Set(page.unknown);
+  const isNewlyLost = (at: TrackerCursor) =>
+    unknown.has(at.trackerId) && (at.revision ?? at.pulled ?? at.written) !== null;
+  return page.more || page.cursor.length > 0 || since.some(isNewlyLost);
+}
+
+export const pull: Rule<"pull"> = async (call: DeviceCall, input) => {
+  const { store, userId } = call;
+  const look = () => store.read((reader) => readPage(reader, userId, input));
+  // Only a label on the device list: a full disk must not stop anyone from reading.
+  await noteSync(call).catch(() => undefined);
+  if (!input.wait) return look();
+
+  const watch = call.waiters.watch(userId, input.wait * 1000, call.signal);
+  try {
+    let page = await look();
+    while (!hasNews(page, input.since) && (await watch.next())) {
+      await findCaller(call, call.tokenHash);
+      page = await look();
+    }
+    return page;
+  } finally {
+    watch.stop();
+  }
+};

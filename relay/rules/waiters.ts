@@ -1,0 +1,60 @@
+import { refusal } from "@/protocol/errors";
+import { RELAY_LIMITS } from "@/protocol/limits";
+import type { WakeListener } from "@/relay/store/store";
+
+const WAITS_PER_ACCOUNT = 2 * RELAY_LIMITS.devicesPerAccount;
+
+export type Waiters = ReturnType<typeof createWaiters>;
+
+/** The pulls that this process is holding open. */
+export function createWaiters() {
+  const byUser = new Map<string, Set<(isOver: boolean) => void>>();
+  let isClosed = false;
+
+  const wake: WakeListener = (userIds) => {
+    for (const userId of userIds ?? byUser.keys()) {
+      for (const ring of byUser.get(userId) ?? []) ring(false);
+    }
+  };
+
+  /** Start before the first look at the store, so that no write falls between the two. */
+  function watch(userId: string, milliseconds: number, signal: AbortSignal | undefined) {
+    const rings = byUser.get(userId) ?? new Set();
+    if (rings.size >= WAITS_PER_ACCOUNT) throw refusal("rate_limited", "Too many waiting pulls");
+
+    let isOver = isClosed || signal?.aborted === true;
+    let hasRung = false;
+    let resume = () => {};
+    const ring = (isLast: boolean) => {
+      isOver ||= isLast;
+      hasRung = true;
+      resume();
+    };
+    const end = () => ring(true);
+    const timer = setTimeout(end, milliseconds);
+    signal?.addEventListener("abort", end);
+    byUser.set(userId, rings.add(ring));
+
+    return {
+      /** True when something may have changed, false when the wait is over. */
+      async next() {
+        if (!hasRung && !isOver) await new Promise<void>((resolve) => (resume = resolve));
+        hasRung = false;
+        return !isOver;
+      },
+      stop() {
+        clearTimeout(timer);
+        signal?.removeEventListener("abort", end);
+        rings.delete(ring);
+        if (rings.size === 0) byUser.delete(userId);
+      },
+    };
+  }
+
+  function close() {
+    isClosed = true;
+    for (const rings of byUser.values()) for (const ring of rings) ring(true);
+  }
+
+  return { wake, watch, close };
+}

@@ -1,0 +1,161 @@
+import { type ColumnDataType, type Kysely, type Migration, Migrator, sql } from "kysely";
+import type { AnyDatabase } from "./sqlQueries";
+
+type Database = Kysely<AnyDatabase>;
+type BytesType = "blob" | "bytea";
+
+interface TablePlan {
+  key: string[];
+  /** A name that ends in `?` may be null. */
+  columns: Record<string, ColumnDataType>;
+  indexes?: string[][];
+}
+
+async function createTable(db: Database, name: string, { key, columns, indexes = [] }: TablePlan) {
+  let table = db.schema.createTable(name);
+  for (const [column, type] of Object.entries(columns)) {
+    table = column.endsWith("?")
+      ? table.addColumn(column.slice(0, -1), type)
+      : table.addColumn(column, type, (definition) => definition.notNull());
+  }
+  await table.addPrimaryKeyConstraint(`${name}_key`, key as never[]).execute();
+  for (const index of indexes) {
+    await db.schema
+      .createIndex([name, ...index].join("_"))
+      .on(name)
+      .columns(index)
+      .execute();
+  }
+}
+
+const firstTables = (bytes: BytesType): Record<string, TablePlan> => ({
+  accounts: {
+    key: ["userId"],
+    columns: { userId: "text", signingKey: "text", contact: "text", createdAt: "bigint" },
+  },
+  signIns: {
+    key: ["tokenHash"],
+    columns: { tokenHash: "text", contact: "text", expiresAt: "bigint" },
+  },
+  devices: {
+    key: ["tokenHash"],
+    columns: {
+      tokenHash: "text",
+      userId: "text",
+      deviceId: "text",
+      certificate: "text",
+      sealedName: "text",
+      addedAt: "bigint",
+      "lastSyncAt?": "bigint",
+    },
+    indexes: [["userId"]],
+  },
+  endedTokens: { key: ["tokenHash"], columns: { tokenHash: "text", reason: "text" } },
+  links: {
+    key: ["code"],
+    columns: {
+      code: "text",
+      userId: "text",
+      parcel: "text",
+      "fetchedBy?": "text",
+      expiresAt: "bigint",
+    },
+    indexes: [["userId"]],
+  },
+  trackers: {
+    key: ["trackerId"],
+    columns: {
+      trackerId: "text",
+      ownerId: "text",
+      ownerKey: "text",
+      generation: "integer",
+      deleted: "integer",
+      revision: "text",
+      head: "bigint",
+      tag: "text",
+      purged: "bigint",
+      size: "bigint",
+    },
+    indexes: [["ownerId"]],
+  },
+  statements: {
+    key: ["trackerId", "generation"],
+    columns: { trackerId: "text", generation: "integer", statement: "text" },
+  },
+  members: {
+    key: ["trackerId", "userId"],
+    columns: {
+      trackerId: "text",
+      userId: "text",
+      role: "text",
+      status: "text",
+      "admission?": "text",
+      "departure?": "text",
+      "keyParcel?": "text",
+      grants: "text",
+    },
+    indexes: [["userId"]],
+  },
+  invites: {
+    key: ["code"],
+    columns: {
+      code: "text",
+      trackerId: "text",
+      role: "text",
+      invite: "text",
+      preview: "text",
+      keyParcel: "text",
+      usedForSignUp: "integer",
+      expiresAt: "bigint",
+    },
+    indexes: [["trackerId"]],
+  },
+  pastHeads: {
+    key: ["trackerId", "seq"],
+    columns: { trackerId: "text", seq: "bigint", tag: "text", expiresAt: "bigint" },
+    indexes: [["expiresAt"]],
+  },
+  records: {
+    key: ["trackerId", "recordId", "kind"],
+    columns: {
+      trackerId: "text",
+      recordId: "text",
+      kind: "text",
+      seq: "bigint",
+      size: "integer",
+      keyGeneration: "integer",
+      updatedAt: "text",
+      deleted: "integer",
+      "expiresAt?": "bigint",
+      nonce: "text",
+      ciphertext: bytes,
+    },
+    indexes: [["trackerId", "seq"]],
+  },
+  blobs: {
+    key: ["trackerId", "photoId"],
+    columns: { trackerId: "text", photoId: "text", generation: "integer", size: "integer", bytes },
+  },
+});
+
+/** A migration never changes once it is released; add the next. */
+const migrations = (bytes: BytesType): Record<string, Migration> => ({
+  "0001_tables": {
+    async up(db: Database) {
+      for (const [name, plan] of Object.entries(firstTables(bytes)))
+        await createTable(db, name, plan);
+      await db.schema
+        .createIndex("records_tombstones")
+        .on("records")
+        .column("expiresAt")
+        .where(sql.ref("expiresAt"), "is not", null)
+        .execute();
+    },
+  },
+});
+
+export async function migrate(db: Database, bytes: BytesType) {
+  const provider = { getMigrations: async () => migrations(bytes) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

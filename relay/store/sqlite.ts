@@ -1,0 +1,55 @@
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+import { Kysely, SqliteDialect } from "kysely";
+import { migrate } from "./migrations";
+import type { AnyDatabase } from "./sqlQueries";
+import { createSqlStore } from "./sqlStore";
+import type { Store, WakeListener } from "./store";
+
+export const SQLITE_FILE = "relay.db";
+
+/** Kysely prepares a statement each time that it runs one. */
+function withStatementCache(file: Database.Database) {
+  const statements = new Map<string, Database.Statement>();
+  return {
+    close: () => file.close(),
+    prepare(text: string) {
+      const statement = statements.get(text) ?? file.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+export async function openSqliteStore(dataDir: string, onWake: WakeListener): Promise<Store> {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = new Database(path.join(dataDir, SQLITE_FILE));
+  const db = new Kysely<AnyDatabase>({
+    dialect: new SqliteDialect({ database: withStatementCache(file) }),
+  });
+  try {
+    file.pragma("journal_mode = WAL");
+    file.pragma("synchronous = FULL");
+    // Spent parcels and records under a revoked key must not linger in free pages.
+    file.pragma("secure_delete = ON");
+    // Kysely runs SQLite's migrations bare; a crash must not leave half a schema.
+    file.exec("begin immediate");
+    await migrate(db, "blob");
+    file.exec("commit");
+  } catch (error) {
+    file.close();
+    throw error;
+  }
+
+  return createSqlStore(
+    {
+      db,
+      beginRead: "begin",
+      beginWrite: "begin immediate",
+      isDiskFull: (error) => (error as { code?: string }).code === "SQLITE_FULL",
+      close: () => db.destroy(),
+    },
+    onWake,
+  );
+}

@@ -1,0 +1,43 @@
+import type { Column, Rows, TableName } from "./tables";
+
+/** A value to equal, a list to be in, or a range. */
+export type Condition<Value> = Value | Value[] | { above?: Value; upTo?: Value };
+export type Where<Table extends TableName> = {
+  [Name in Column<Table>]?: Condition<Extract<Rows[Table][Name], string | number>>;
+};
+
+export interface FindOptions<Table extends TableName, Picked extends Column<Table>> {
+  columns?: readonly Picked[];
+  orderBy?: Column<Table>;
+  limit?: number;
+}
+
+export interface Reader {
+  find<Table extends TableName, Picked extends Column<Table> = Column<Table>>(
+    table: Table,
+    where: Where<Table>,
+    options?: FindOptions<Table, Picked>,
+  ): Promise<Pick<Rows[Table], Picked>[]>;
+}
+
+export interface Writer extends Reader {
+  /** Waits for every other transaction that holds this name. Take accounts before trackers. */
+  lock(name: string): Promise<void>;
+  /** Inserts, or replaces by primary key. */
+  put<Table extends TableName>(table: Table, rows: Rows[Table][]): Promise<void>;
+  remove<Table extends TableName>(table: Table, where: Where<Table>): Promise<void>;
+  /** Wakes these people's waiting devices on commit, in every process. */
+  wake(userIds: string[]): void;
+}
+
+/** Called with the people to wake, or null for everyone, when wake-ups may have been missed. */
+export type WakeListener = (userIds: string[] | null) => void;
+
+/** As a `Reader` it answers single queries, outside any transaction. */
+export interface Store extends Reader {
+  /** Sees one moment throughout. */
+  read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /** All or nothing, and durable once it resolves. */
+  write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,66 @@
+import { utf8ToBytes } from "@noble/hashes/utils.js";
+import type { AxiosRequestConfig } from "axios";
+import { formatCursor } from "@/protocol/records";
+import {
+  type CallInput,
+  type CallName,
+  COMPRESS_FROM_BYTES,
+  LONG_PULL_PATH,
+  ROUTES,
+} from "@/protocol/routes";
+import { gzip } from "./gzip";
+
+/** Proxies commonly refuse an address of over 4 KiB. */
+const LONGEST_QUERY = 3000;
+const TIMEOUT_MS = 20_000;
+/** A transfer gets the time that it needs on a line of 256 kbit/s. */
+const SLOWEST_BYTES_PER_MS = 32;
+const PAGE_TIMEOUT_MS = 60_000;
+const BLOB_TIMEOUT_MS = 300_000;
+
+function withBytes(bytes: Uint8Array, headers: Record<string, string>): AxiosRequestConfig {
+  // axios sends a view's whole buffer.
+  const isWhole = bytes.byteLength === bytes.buffer.byteLength;
+  const data = (isWhole ? bytes : new Uint8Array(bytes)).buffer;
+  return { data, headers, timeout: TIMEOUT_MS + Math.round(bytes.length / SLOWEST_BYTES_PER_MS) };
+}
+
+async function withJson(body: object): Promise<AxiosRequestConfig> {
+  const text = JSON.stringify(body);
+  const headers = { "Content-Type": "application/json" };
+  if (text.length < COMPRESS_FROM_BYTES) return { data: text, headers, timeout: TIMEOUT_MS };
+  return withBytes(await gzip(utf8ToBytes(text)), { ...headers, "Content-Encoding": "gzip" });
+}
+
+async function pullRequest(input: CallInput<"pull">): Promise<AxiosRequestConfig> {
+  const since = formatCursor(input.since);
+  const timeout = PAGE_TIMEOUT_MS;
+  if (since.length > LONGEST_QUERY) {
+    return { ...(await withJson(input)), method: "POST", url: LONG_PULL_PATH, timeout };
+  }
+  return { method: "GET", url: ROUTES.pull.path, params: { ...input, since }, timeout };
+}
+
+/** Lays a call's input out as path, query and body. */
+export async function toRequest(name: CallName, input: object): Promise<AxiosRequestConfig> {
+  if (name === "pull") return pullRequest(input as CallInput<"pull">);
+  const { method, path } = ROUTES[name];
+  const rest: Record<string, unknown> = { ...input };
+  const url = path.replace(/:(\w+)/g, (_, key: string) => {
+    const value = encodeURIComponent(String(rest[key]));
+    delete rest[key];
+    return value;
+  });
+
+  if (name === "putBlob") {
+    const { bytes, ...params } = rest;
+    const body = withBytes(bytes as Uint8Array, { "Content-Type": "application/octet-stream" });
+    return { method, url, params, ...body };
+  }
+  if (name === "getBlob") {
+    return { method, url, params: rest, responseType: "arraybuffer", timeout: BLOB_TIMEOUT_MS };
+  }
+  if (method === "GET" || method === "DELETE")
+    return { method, url, params: rest, timeout: TIMEOUT_MS };
+  return { method, url, ...(await withJson(rest)) };
+}
