@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import * as ScreenCapture from "expo-screen-capture";
 import { keychain } from "expo-secure-store";
 import { AppState, Platform } from "react-native";
-import { beforeLaunch, renderApp } from "@/__tests__/helpers/renderApp";
+import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { templateTracker } from "@/__tests__/helpers/testContext";
 import { onErrand } from "@/services/device/errands";
 import { MINUTE } from "@/utils/time";
@@ -13,7 +13,6 @@ import { MINUTE } from "@/utils/time";
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
 
 const LOCKED = "Your trackers are locked";
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 const listeners = new Set();
 beforeEach(() => {

@@ -1,0 +1,98 @@
+import { File, Paths } from "expo-file-system";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { screen, waitFor } from "expo-router/testing-library";
+import { Linking } from "react-native";
+import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
+import { log, templateTracker } from "@/__tests__/helpers/testContext";
+import { putRows, selectRows } from "@/db/rows";
+import { photos } from "@/db/schema/records";
+import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
+
+// A 12-megapixel picture, whose "JPEG" says what it was drawn from and at what size.
+jest.mock("expo-image-manipulator", () => {
+  const { File, Paths } = require("expo-file-system");
+  const imageOf = (uri, size) => ({
+    ...size,
+    release() {},
+    async saveAsync({ format }) {
+      const file = new File(Paths.cache, "ImageManipulator", "out.jpg");
+      file.create({ intermediates: true });
+      file.write(`${format} of ${new File(uri).name} at ${size.width}`);
+      return { uri: file.uri, ...size };
+    },
+  });
+  const contextOf = (uri, size) => ({
+    release() {},
+    resize: (to) => contextOf(uri, to),
+    renderAsync: async () => imageOf(uri, size),
+  });
+  return {
+    SaveFormat: { JPEG: "jpeg" },
+    ImageManipulator: { manipulate: (uri) => contextOf(uri, { width: 4032, height: 3024 }) },
+  };
+});
+
+function shot() {
+  const file = new File(Paths.cache, "ImagePicker", "shot.heic");
+  file.create({ intermediates: true });
+  return { canceled: false, assets: [{ uri: file.uri }] };
+}
+
+const photoRows = (ctx) => ctx.db.read((session) => selectRows(session, photos, ""));
+
+async function openEditor(rest) {
+  const address = await beforeLaunch(async (ctx) => {
+    const car = await templateTracker(ctx, "car");
+    await log(ctx, car, { type: "reading", odometer: 100 }, undefined, { id: "reading", ...rest });
+    return `/tracker/${car.id}/entry?entryId=reading`;
+  });
+  return renderApp(address);
+}
+
+test("a photo is downscaled, stored encrypted and saved with its entry, leaving no plain copy", async () => {
+  const ctx = await openEditor();
+  launchCameraAsync.mockResolvedValueOnce(shot());
+  await press("button", "Add photo");
+  await press("button", "Camera");
+  await screen.findByRole("button", { name: "Photo 1 of 1" });
+  await press("button", "Save");
+
+  await waitFor(async () =>
+    expect(await photoRows(ctx)).toMatchObject([{ width: 2048, height: 1536 }]),
+  );
+  const [{ localPath }] = await photoRows(ctx);
+  expect(Buffer.from(await readPhoto(ctx, localPath)).toString()).toBe("jpeg of shot.heic at 2048");
+  expect(Buffer.from(await ctx.files.read(localPath)).includes("shot")).toBe(false);
+  expect(Paths.cache.list().flatMap((folder) => folder.list())).toEqual([]);
+});
+
+test("a denied camera explains itself and offers Settings", async () => {
+  await openEditor();
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await press("button", "Add photo");
+  await press("button", "Camera");
+  expect(await screen.findByText("Camera access is off")).toBeOnTheScreen();
+  await press("button", "Open Settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test("a photo taken while the app was ended is picked up", async () => {
+  getPendingResultAsync.mockImplementationOnce(async () => shot());
+  await openEditor();
+  expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
+});
+
+test("a photo that is still to be fetched says so, and shows once it is", async () => {
+  const ctx = await openEditor({ photos: [{ id: "p", localPath: null, width: 4, height: 3 }] });
+  await screen.findByRole("button", { name: /Not downloaded yet/ });
+  const [row] = await photoRows(ctx);
+  void writePhoto(ctx, Uint8Array.of(1)).then((localPath) =>
+    ctx.db.write((tx) => putRows(tx, photos, [{ ...row, localPath }])),
+  );
+  expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
+});

@@ -1,0 +1,26 @@
+import type { Page } from "@playwright/test";
+
+/** What the page's origin holds: SQLite's files and the photo files as text, and the keys' names. */
+export function storedInBrowser(page: Page) {
+  return page.evaluate(async () => {
+    const asText = (bytes: BufferSource) => new TextDecoder("latin1").decode(bytes);
+    const answer = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((done) => request.addEventListener("success", () => done(request.result)));
+
+    async function storeNamed(name: string) {
+      const known = await indexedDB.databases();
+      if (known.every((one) => one.name !== `tracker-${name}`)) return null;
+      return (await answer(indexedDB.open(`tracker-${name}`))).transaction(name).objectStore(name);
+    }
+
+    let database = "";
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+    for await (const handle of folder.values())
+      database += asText(await (await handle.getFile()).arrayBuffer());
+    const fileStore = await storeNamed("files");
+    const files = fileStore ? (await answer(fileStore.getAll())).map(asText) : [];
+    const secretStore = await storeNamed("secrets");
+    const keys = secretStore ? await answer(secretStore.getAllKeys()) : [];
+    return { database, files, keys };
+  });
+}
