@@ -38,6 +38,12 @@ jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(async () => null),
 }));
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // Nothing is laid out in a test, and a list of no size draws no rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 360, height });

@@ -4,11 +4,18 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-/** The built relay, serving the built app on a free port from an empty data folder. */
+/** The built relay and app, on a free port. Rates are unlimited, since all profiles share an address. */
 export async function startRelay(env: Record<string, string> = {}) {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), "relay-"));
   const relay = spawn(process.execPath, ["dist/relay.mjs"], {
-    env: { NODE_ENV: "production", PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...env },
+    env: {
+      NODE_ENV: "production",
+      PATH: process.env.PATH,
+      PORT: "0",
+      RATE_LIMIT: "0",
+      DATA_DIR: dataDir,
+      ...env,
+    },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exited = once(relay, "exit");
