@@ -1,0 +1,162 @@
+// From a file's bytes to its header and rows.
+import { TextDecoder } from "@exodus/bytes/encoding-browser.js";
+import { detect } from "chardet";
+import Papa from "papaparse";
+import { isUnitName } from "@/services/csv/cells/amounts";
+import { isWrittenDate } from "@/services/csv/cells/dates";
+import { keyOf } from "@/services/csv/cells/words";
+import { TIME_HEADER, unescapeText } from "@/services/csv/format";
+import { hasWord } from "@/services/csv/headers";
+import { CSV_LIMITS, CsvRefusal, MAX_CSV_BYTES } from "@/services/csv/problems";
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+
+/** The rows stay text and are parsed again on each pass, which takes a tenth of the memory. */
+export interface Table {
+  text: string;
+  delimiter: string;
+  headers: string[];
+  /** The number of the last row above the data. */
+  headerRow: number;
+  /** It has the header that export writes. */
+  isOwnFormat: boolean;
+}
+
+const DELIMITERS = [",", ";", "\t", "|"];
+/** Characters parsed at a time, and so the longest row. */
+const CHUNK = 256 * 1024;
+const HEAD_ROWS = 40;
+const SAMPLE_BYTES = 32 * 1024;
+// biome-ignore lint/suspicious/noControlCharactersInRegex: they are what tells a binary file
+const NOT_A_TABLE = /^(%PDF|\s*<[!?a-z]|\s*[{[]\s*["{[])|([\x01-\x08][^\x01-\x08]*){3}/i;
+
+function decode(bytes: Uint8Array): string {
+  // chardet takes a second a megabyte, so it gets the first stretch that is not plain ASCII.
+  const first = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 127),
+  );
+  const start = first - (first % SAMPLE_BYTES);
+  try {
+    const encoding = detect(bytes.subarray(start, start + 2 * SAMPLE_BYTES));
+    return new TextDecoder(encoding ?? undefined).decode(bytes);
+  } catch {
+    throw new CsvRefusal("notCsv");
+  }
+}
+
+const parse = (text: string, delimiter: string, isCut: boolean): Papa.ParseResult<string[]> =>
+  new Papa.Parser({ delimiter, newline: "\n" }).parse(text, 0, isCut);
+
+const cleanCell = (cell: string) =>
+  unescapeText((cell.includes("\0") ? cell.replaceAll("\0", "") : cell).trim());
+
+/** Papa Parse sees a quote only straight after the delimiter. */
+function unpadQuotes(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} "`)) return text;
+  return text.replace(new RegExp(`(^|[\\n${delimiter}]) *((?:"[^"]*")+)`, "g"), "$1$2");
+}
+
+function headRows(text: string, delimiter: string): Row[] {
+  const head = unpadQuotes(text.slice(0, CHUNK), delimiter);
+  return parse(head, delimiter, text.length > CHUNK)
+    .data.slice(0, HEAD_ROWS)
+    .map((cells, index) => ({ number: index + 1, cells: cells.map(cleanCell) }))
+    .filter(({ cells }) => cells.some(Boolean));
+}
+
+/** Papa Parse's own guess is thrown by a title, so: the most rows of one width, then the widest. */
+function findDelimiter(text: string): string {
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = headRows(text, delimiter);
+    if (rows.some(({ cells }) => cells.length > 1 && cells[0] === TIME_HEADER)) return Infinity;
+    const widths = rows.map(({ cells }) => cells.length).filter((width) => width > 1);
+    const score = (width: number) =>
+      widths.filter((other) => other === width).length + width / CHUNK;
+    return Math.max(0, ...widths.map(score));
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
+}
+
+const filled = ({ cells }: Row) => cells.filter(Boolean);
+const isDated = (row: Row) => row.cells.some(isWrittenDate);
+
+/** Of the rows above the data, the one with the most names. Titles and notes have fewer. */
+function findHeader(rows: Row[]): Row | undefined {
+  if (keyOf(rows[0]?.cells[0] ?? "") === keyOf(TIME_HEADER)) return rows[0];
+  const widest = Math.max(...rows.map((row) => filled(row).length));
+  const isData = (row?: Row) => !!row && isDated(row) && filled(row).length * 2 > widest;
+  const start = rows.findIndex((row, index) => isData(row) && isData(rows[index + 1]));
+  const above = rows.slice(0, start < 0 ? undefined : start).filter((row) => !isDated(row));
+  const scores = above.map((row) => {
+    const names = new Set(filled(row).filter((cell) => /^\P{N}*\p{L}/u.test(cell)));
+    return names.size + (row.cells.some((cell) => hasWord(cell, "when")) ? 1.5 : 0);
+  });
+  return above[scores.indexOf(Math.max(...scores))];
+}
+
+const unbracketed = (cell: string) => cell.replace(/^[([](.*)[)\]]$/, "$1");
+
+const isUnitsRow = (row: Row) =>
+  !filled(row).some((cell) => /^\d/.test(cell)) && filled(row).map(unbracketed).some(isUnitName);
+
+/** A to Z, then AA. */
+const columnLetters = (index: number): string =>
+  (index < 26 ? "" : columnLetters(Math.floor(index / 26) - 1)) +
+  String.fromCharCode(65 + (index % 26));
+
+/** `bytes` is null for a file that was too large to read. */
+export function openTable(bytes: Uint8Array | null): Table {
+  if (!bytes || bytes.length > MAX_CSV_BYTES) {
+    throw new CsvRefusal("tooLarge", { max: CSV_LIMITS.megabytes });
+  }
+  let text = decode(bytes);
+  if (NOT_A_TABLE.test(text.slice(0, 512))) throw new CsvRefusal("notCsv");
+  // Rows end at a line feed, and trimming takes the return that Windows puts before it.
+  const { linebreak } = Papa.parse(text.slice(0, CHUNK), { preview: 1 }).meta;
+  if (linebreak === "\r") text = text.replace(/\r(?!\n)/g, "\n");
+
+  const delimiter = findDelimiter(text);
+  const rows = headRows(text, delimiter);
+  if (rows.length === 0) throw new CsvRefusal(text.length > CHUNK ? "notCsv" : "noRows");
+  const header = findHeader(rows);
+  const next = header && rows[rows.indexOf(header) + 1];
+  const units = next && !isDated(next) && isUnitsRow(next) ? next : undefined;
+  const names = header?.cells ?? Array(Math.max(...rows.map(({ cells }) => cells.length))).fill("");
+  if (names.length > CSV_LIMITS.columns) {
+    throw new CsvRefusal("tooManyColumns", { max: CSV_LIMITS.columns });
+  }
+  const headers = names.map((name, index) => {
+    const unit = unbracketed(units?.cells[index] ?? "");
+    return (name || columnLetters(index)) + (isUnitName(unit) ? ` (${unit})` : "");
+  });
+  const isOwnFormat = headers.some((name) => keyOf(name) === keyOf(TIME_HEADER));
+  return {
+    text: unpadQuotes(isOwnFormat ? text : text.normalize("NFC"), delimiter),
+    delimiter,
+    headers,
+    headerRow: (units ?? header)?.number ?? 0,
+    isOwnFormat,
+  };
+}
+
+/** The rows below the header, less the empty ones. */
+export function* rowsOf({ text, delimiter, headerRow }: Table): Generator<Row> {
+  let number = 0;
+  for (let at = 0; at < text.length; ) {
+    const isCut = at + CHUNK < text.length;
+    const { data, errors, meta } = parse(text.slice(at, at + CHUNK), delimiter, isCut);
+    // A stray quote swallows the rows after it, so nothing that follows can be trusted.
+    const broken = data.length === 0 ? 0 : errors.find(({ row = 0 }) => row < data.length)?.row;
+    if (broken !== undefined) throw new CsvRefusal("brokenQuotes", { row: number + broken + 1 });
+    for (const raw of data) {
+      const cells = raw.map(cleanCell);
+      if (++number > headerRow && cells.some(Boolean)) yield { number, cells };
+    }
+    at += isCut ? meta.cursor : CHUNK;
+  }
+}
