@@ -1,11 +1,11 @@
 import type { Field } from "@/constants/model";
 import type { Region } from "@/constants/units";
 import type { Column, Sheet } from "@/services/csv/sheet";
-import type { TrackerDraft } from "@/services/trackers/draft";
+import type { Problem } from "@/services/errors";
+import { draftProblems, type TrackerDraft } from "@/services/trackers/draft";
 
 /** What a column can be besides a field. `time` goes with an `occurredAt` that holds only dates. */
 export const COLUMN_ROLES = ["occurredAt", "time", "note", "ignore"] as const;
-export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 export interface Target extends Omit<TrackerDraft, "fields"> {
   /** Null for a tracker that the import creates. */
@@ -73,3 +73,22 @@ export function withField(plan: Plan, field: Field): Plan {
 /** A tracker made from the file's columns has only the fields that are used. */
 export const isFromColumns = ({ id, templateKey }: Target): boolean =>
   id === null && templateKey === "none";
+
+export const plannedFields = ({ target, uses }: Plan): Field[] =>
+  target.fields.filter(({ id }) => !isFromColumns(target) || uses.includes(id));
+
+/** The selects that no column fills. */
+export const fixableFields = (plan: Plan): Field[] =>
+  plannedFields(plan).filter(
+    ({ id, type, archived }) => type === "select" && !archived && !plan.uses.includes(id),
+  );
+
+/** What stops a new tracker from being made. A field's problems have its id as their path. */
+export function targetProblems(plan: Plan): Problem[] {
+  if (plan.target.id !== null) return [];
+  const fields = plannedFields(plan);
+  return draftProblems({ ...plan.target, fields }).map((problem) => {
+    const field = fields[Number(problem.path.split(".")[1])];
+    return field ? { ...problem, path: field.id } : problem;
+  });
+}

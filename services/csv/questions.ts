@@ -98,9 +98,12 @@ function unitByCompany({ sheet }: Reading, own: UnitId): UnitId {
   return units.includes(own) ? own : (units[0] ?? own);
 }
 
-/** The unit in a column's header, unless that is just the field's own label. */
-export const headerUnit = ({ header }: Column, { label }: Field): string =>
-  keyword(header) === keyword(label) ? "" : splitHeader(header).unit;
+/** The unit in a column's header. An export of a field labelled Miles may well be in km. */
+export function headerUnit({ header }: Column, field: Field): string {
+  const { unit } = splitHeader(header);
+  const isLabel = keyword(header) === keyword(field.label);
+  return !isLabel || unitsNamed(unit).some((named) => named === field.unit) ? unit : "";
+}
 
 /** The unit of a column's bare numbers, for a field in `own`. Undefined if it does not convert. */
 export function bareUnitOf(reading: Reading, column: Column, field: Field, own: UnitId) {

@@ -4,7 +4,7 @@ import { cellReader, type Source } from "@/services/csv/cellReaders";
 import { momentOf, readClock, readDate } from "@/services/csv/cells/dates";
 import { NOTE_HEADER, readNoteCell } from "@/services/csv/format";
 import { addedOptionValue } from "@/services/csv/pending";
-import { columnsUsedAs, isFromColumns, type Plan } from "@/services/csv/plan";
+import { columnsUsedAs, type Plan, plannedFields } from "@/services/csv/plan";
 import { costFromPrice } from "@/services/csv/prices";
 import { type SkippedRow, Unreadable } from "@/services/csv/problems";
 import { dateOrderOf, kindOfRows, type Reading } from "@/services/csv/questions";
@@ -52,9 +52,10 @@ function momentReader(reading: Reading): (row: Row) => Moment | SkippedRow {
 export function createRowReader(sheet: Sheet, plan: Plan, now: number, importId = "preview") {
   const { target, uses } = plan;
   const reading: Reading = { sheet, plan, questions: [] };
-  const fields = target.fields
-    .filter(({ id }) => !isFromColumns(target) || uses.includes(id))
-    .map((field) => ({ ...field, optionLabels: { ...field.optionLabels } }));
+  const fields = plannedFields(plan).map((field) => ({
+    ...field,
+    optionLabels: { ...field.optionLabels },
+  }));
   const newValue = target.canAddOptions
     ? (index: number) => addedOptionValue(importId, index)
     : undefined;
@@ -129,5 +130,3 @@ export function previewImport(sheet: Sheet, plan: Plan, now: number) {
     .map((row) => ({ number: row.number, result: read(row) }));
   return { fields, questions, hasDate, isReady, rows };
 }
-
-export type Preview = ReturnType<typeof previewImport>;

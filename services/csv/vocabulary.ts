@@ -24,7 +24,6 @@ const FIELDS: Names = {
   head: "head circumference",
   temperature: "temp",
   feelings: "emotions",
-  activity: "activities",
   pulse: "heart rate",
   systolic: "sys",
   diastolic: "dia",

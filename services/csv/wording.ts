@@ -4,6 +4,7 @@ import type { Field } from "@/constants/model";
 import type csv from "@/locales/en/csv.json";
 import type { Question } from "@/services/csv/plan";
 import { CSV_LIMITS, type CsvRefusal, type SkippedRow } from "@/services/csv/problems";
+import type { ImportResult } from "@/services/csv/runImport";
 import { kindFieldOf, optionLabel } from "@/services/trackers/fields";
 
 export type CsvWords = TFunction<["csv", "errors"]>;
@@ -39,3 +40,6 @@ export function choiceText(
   // i18next reads a colon as the end of a namespace.
   return t(`choice.${choice.replace(":", "") as keyof typeof csv.choice}`);
 }
+
+export const summaryText = (t: CsvWords, { imported, skipped }: ImportResult): string =>
+  t("result.summary", { imported, skipped: skipped.length });
