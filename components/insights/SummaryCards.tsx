@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { MedicineSummary } from "@/components/insights/MedicineSummary";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -31,7 +32,10 @@ function Lead({ trackerId, figure }: { trackerId: string; figure: Figure | undef
           </Text>
         ) : null}
       </View>
-      <Touchable onPress={() => router.push(`/tracker/${trackerId}/insights`)} style={styles.open}>
+      <Touchable
+        onPress={() => router.navigate(`/tracker/${trackerId}/insights`)}
+        style={styles.open}
+      >
         <Icon name="chart-box-outline" size={18} tone="onContainer" />
         <Text variant="label" tone="onContainer" maxFontSizeMultiplier={1.2}>
           {t("title")}
@@ -71,6 +75,7 @@ export function SummaryCards({ tracker }: { tracker: StoredTracker }) {
           ))}
         </Card>
       )}
+      <MedicineSummary tracker={tracker} />
     </View>
   );
 }

@@ -20,7 +20,7 @@ export interface Amount extends Measure {
 
 /** One of the `insights` strings, with what fills it. */
 export interface Wording {
-  key: ParseKeys<"insights">;
+  key: ParseKeys<["insights", "logging"]>;
   params?: Record<string, Phrase>;
   count?: number;
 }
@@ -63,6 +63,8 @@ export interface Plot extends Span {
   /** How long a point lasts. */
   step: Step;
   points: Point[];
+  /** Whether a point is its average day, rather than its total or its mean. */
+  isPerDay?: boolean;
   /** A fixed value axis, for ratings. */
   scale?: { min: number; max: number };
 }

@@ -1,12 +1,11 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { listLogged } from "@/db/insights";
-import { moodWord } from "@/services/insights/me/summary";
 import type { Figure, Phrase } from "@/services/insights/model";
-import { amountOf, COUNT, measureOf, sayCount } from "@/services/insights/phrases";
+import { amountOf, COUNT, measureOf, moodWord, sayCount } from "@/services/insights/phrases";
 import { kindLabel } from "@/services/insights/scope";
 import { dataOf, groupBy, meanOf } from "@/services/insights/series";
-import { liveFields, ratingRange } from "@/services/trackers/fields";
+import { faceOf, liveFields, ratingRange } from "@/services/trackers/fields";
 import { monthOf } from "@/utils/months";
 import type { Day } from "@/utils/time";
 
@@ -15,6 +14,8 @@ export interface MonthDay {
   summary: Phrase;
   /** From 0 to 1: the mood's place on its scale, or the count against the month's busiest day. */
   level: number;
+  /** The icon of the day's average mood. */
+  face?: string;
   /** How many of each kind. */
   figures: Figure[];
 }
@@ -50,6 +51,7 @@ export async function loadMonthDays(
     if (mean === null) return [];
     const { min, max } = ratingRange(mood);
     const summary = [moodWord(mood, Math.round(mean)) ?? "", amountOf(measureOf(mood), mean)];
-    return { day, summary, level: Math.min(1, Math.max(0, (mean - min) / (max - min))), figures };
+    const level = Math.min(1, Math.max(0, (mean - min) / (max - min)));
+    return { day, summary, level, face: faceOf(mood, Math.round(mean))?.icon, figures };
   });
 }

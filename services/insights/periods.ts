@@ -1,5 +1,6 @@
 import type { Tracker } from "@/constants/model";
 import type { Span, Step } from "@/services/insights/model";
+import { monthOf } from "@/utils/months";
 import { DAY, type Day, dayOf, momentAt } from "@/utils/time";
 
 export const RANGES = ["week", "month", "quarter", "year", "all"] as const;
@@ -22,7 +23,7 @@ export const todayOf = ({ dayStartHour }: Pick<Tracker, "dayStartHour">, now: nu
 export const isWithin = ({ from, to }: Span, day: Day): boolean => day >= from && day <= to;
 
 /** The first day of the month that is `months` after this day's. */
-export function monthStart(day: Day, months = 0): Day {
+function monthStart(day: Day, months = 0): Day {
   const date = new Date(day * DAY);
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + months, 1) / DAY;
 }
@@ -35,8 +36,9 @@ export function spanAround(day: Day, step: Step, weekStart = 1): Span {
     const from = day - ((date.getUTCDay() - weekStart + 7) % 7);
     return { from, to: from + 6 };
   }
-  const from = monthStart(day, step === "year" ? -date.getUTCMonth() : 0);
-  return { from, to: monthStart(from, step === "year" ? 12 : 1) - 1 };
+  if (step === "month") return monthOf(day);
+  const from = monthStart(day, -date.getUTCMonth());
+  return { from, to: monthStart(from, 12) - 1 };
 }
 
 export function spansOf({ from, to, step, weekStart }: Period): Span[] {

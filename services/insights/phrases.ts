@@ -2,7 +2,7 @@ import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import type strings from "@/locales/en/insights.json";
 import type { Amount, Figure, Measure, Phrase, Wording } from "@/services/insights/model";
-import { ratingRange } from "@/services/trackers/fields";
+import { faceOf, ratingRange } from "@/services/trackers/fields";
 import { SECOND } from "@/utils/time";
 
 export const say = (key: Wording["key"], params?: Wording["params"]): Wording => ({ key, params });
@@ -30,6 +30,12 @@ export function measureOf(field: Field): Measure {
   if (field.key === "odometer") return { kind: "number", unit: field.unit, digits: 0 };
   const digits = ONE_DECIMAL.includes(field.unit ?? "") ? 1 : 2;
   return { kind: "number", unit: field.unit, digits };
+}
+
+/** The word for a step of a rating that is drawn as faces. */
+export function moodWord(mood: Field, step: number | null): Wording | null {
+  const face = step === null ? undefined : faceOf(mood, step);
+  return face ? say(`logging:faces.${face.name}`) : null;
 }
 
 export const secondsSince = (instant: number, now: number): number =>

@@ -28,6 +28,9 @@ const plainRules: TemplateRules = {
   sections: async () => [],
 };
 
+/** Tabs that show only with something on them, since a car seldom has both. */
+const OCCASIONAL_TOPICS: Topic[] = ["fuel", "charging", "more"];
+
 const RULES = { baby: babyRules, car: carRules, me: meRules, none: plainRules };
 
 export const firstRangeOf = (tracker: TrackerWithFields): Range =>
@@ -107,6 +110,8 @@ export interface InsightsView {
 export interface Insights {
   period: Period;
   hasEarlier: boolean;
+  /** The tabs, in order. */
+  topics: Topic[];
   sections: Section[];
 }
 
@@ -122,5 +127,8 @@ export async function loadInsights(
   const period =
     range === "all" ? fittedPeriod(history, calendar) : recentPeriod(range, back, calendar);
   const sections = await loadSections(session, tracker, period);
-  return { period, hasEarlier: history.from < period.from, sections };
+  const topics = [...RULES[templateOf(tracker)].topics, "more" as const].filter(
+    (tab) => !OCCASIONAL_TOPICS.includes(tab) || sections.some(({ topic }) => topic === tab),
+  );
+  return { period, hasEarlier: history.from < period.from, topics, sections };
 }

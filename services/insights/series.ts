@@ -103,6 +103,7 @@ export function plotOf(period: Period, { fold, series, ...settings }: PlotSettin
     from: spans[0]?.from ?? period.from,
     to: spans.at(-1)?.to ?? period.to,
     step: period.step,
+    isPerDay: fold === "perDay",
     series: drawn.map(({ label }) => label),
     points,
   };

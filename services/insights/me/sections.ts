@@ -2,7 +2,6 @@ import type { Field } from "@/constants/model";
 import { type Logged, listLogged } from "@/db/insights";
 import { sleepEnd } from "@/services/insights/baby/sleep";
 import { readingsContent } from "@/services/insights/fieldSections";
-import { moodWord } from "@/services/insights/me/summary";
 import type { Figure, Section } from "@/services/insights/model";
 import { isWithin, type Period, spanAround } from "@/services/insights/periods";
 import {
@@ -12,6 +11,7 @@ import {
   known,
   maybeAmount,
   measureOf,
+  moodWord,
   present,
   say,
 } from "@/services/insights/phrases";

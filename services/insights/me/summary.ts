@@ -1,7 +1,7 @@
-import type { Field, TrackerWithFields } from "@/constants/model";
+import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { type Logged, lastOfEachKind } from "@/db/insights";
-import type { Figure, Wording } from "@/services/insights/model";
+import type { Figure } from "@/services/insights/model";
 import { todayOf } from "@/services/insights/periods";
 import {
   ago,
@@ -11,6 +11,7 @@ import {
   figure,
   known,
   maybeAmount,
+  moodWord,
   present,
   say,
 } from "@/services/insights/phrases";
@@ -23,16 +24,7 @@ import {
 } from "@/services/insights/recent";
 import { kindLabel, subjectsOf } from "@/services/insights/scope";
 import { dataOf, ofKind, storedNumber, totalOf } from "@/services/insights/series";
-import { fieldByKey, ratingSteps } from "@/services/trackers/fields";
-
-const MOODS = ["moods.1", "moods.2", "moods.3", "moods.4", "moods.5"] as const;
-
-/** The word for a step of a rating that is drawn as faces. */
-export function moodWord(mood: Field, step: number | null): Wording | null {
-  const steps = ratingSteps(mood);
-  const key = mood.faces && steps.length === MOODS.length && MOODS[steps.indexOf(step ?? -1)];
-  return key ? say(key) : null;
-}
+import { fieldByKey } from "@/services/trackers/fields";
 
 function lastMood(tracker: TrackerWithFields, latest: Logged[], now: number): Figure | null {
   const mood = fieldByKey(tracker.fields, "mood");

@@ -1,0 +1,145 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Bars } from "@/components/charts/Bars";
+import { Lines } from "@/components/charts/Lines";
+import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
+import { useChartWords } from "@/components/charts/useChartWords";
+import { Text } from "@/components/ui/Text";
+import { SPACE, useAppTheme } from "@/components/ui/theme";
+import { useFormat } from "@/hooks/useFormat";
+import { useWording } from "@/hooks/useWording";
+import { placeOf, timeAxis, type ValueAxis, valueAxis } from "@/services/insights/axes";
+import type { Plot } from "@/services/insights/model";
+
+const HEIGHT = 150;
+const LINE = 16;
+const LETTER_WIDTH = 7.5;
+const TICK_WIDTH = 72;
+
+function useValueLabels({ measure }: Plot, { ticks, factor }: ValueAxis) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const labels = ticks.map((tick) => format.number(tick, 6));
+  const timeUnit = t(factor === 3600 ? "duration.hours" : "duration.minutes");
+  const unit = [measure.unit, measure.per].filter(Boolean).join("/");
+  return {
+    labels,
+    unit: measure.kind === "duration" ? timeUnit : unit,
+    gutter: Math.max(...labels.map(({ length }) => length)) * LETTER_WIDTH + SPACE.sm,
+  };
+}
+
+/** Bars or lines over time, with labelled axes and the value of the point last touched. */
+export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
+  const { t } = useTranslation("insights");
+  const theme = useAppTheme();
+  const word = useWording();
+  const words = useChartWords();
+  const [width, setWidth] = useState(0);
+  const [touched, setTouched] = useState<number | null>(null);
+
+  const { points, series } = plot;
+  const axis = valueAxis(plot);
+  const { labels, unit, gutter } = useValueLabels(plot, axis);
+  const colors =
+    series.length > 1
+      ? series.map((_, at) => theme.chartColors[at % theme.chartColors.length] ?? "")
+      : [theme.colors.mark];
+  const isBars =
+    plot.type === "bars" &&
+    axis.min === 0 &&
+    points.every(({ values }) => values.every((value) => Number(value) >= 0));
+  const Marks = isBars ? Bars : Lines;
+  const places = points.map((point, at) =>
+    isBars ? (at + 0.5) / points.length : placeOf(plot, point),
+  );
+  const nearest = (place: number) => {
+    const distances = places.map((other) => Math.abs(other - place));
+    return distances.lastIndexOf(Math.min(...distances));
+  };
+  const lastLogged = points
+    .map(({ values }) => values.some((value) => value !== null))
+    .lastIndexOf(true);
+  const chosen = touched === null ? lastLogged : nearest(touched);
+  const point = points[chosen];
+  const isShort = (step: string) =>
+    plot.to - plot.from < 7 || step === "year" || (step === "month" && plot.to - plot.from < 366);
+  const time = timeAxis(plot, (step) => Math.floor(width / (isShort(step) ? 34 : 62)));
+  const band = isBars ? width / points.length : 1;
+
+  return (
+    <View style={styles.chart}>
+      {point && (
+        <Readout
+          label={word([
+            words.span(point, plot.step),
+            plot.isPerDay && plot.step !== "day" ? t("chart.averageDay") : "",
+          ])}
+          value={words.point(plot, point)}
+        />
+      )}
+      <View accessible role="img" aria-label={t("chart.name", { title })}>
+        <Text {...AXIS_TEXT} style={styles.unit}>
+          {unit}
+        </Text>
+        <View
+          aria-hidden
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={[styles.plot, { marginLeft: gutter }]}
+        >
+          <View
+            style={[
+              styles.band,
+              { left: width * (places[chosen] ?? 0) - band / 2, width: band },
+              { backgroundColor: isBars ? theme.colors.surfaceVariant : theme.colors.outline },
+            ]}
+          />
+          {labels.map((label, at) => (
+            <View
+              key={axis.ticks[at]}
+              style={[styles.rule, { top: HEIGHT * (1 - at / (labels.length - 1)) }]}
+            >
+              <View style={[styles.hairline, { backgroundColor: theme.colors.outlineVariant }]} />
+              <Text {...AXIS_TEXT} style={[styles.value, { left: -gutter, width: gutter - 6 }]}>
+                {label}
+              </Text>
+            </View>
+          ))}
+          {width > 0 && <Marks {...{ plot, axis, width, colors, chosen }} height={HEIGHT} />}
+          {time.spans.map((span) => (
+            <Text
+              key={span.from}
+              {...AXIS_TEXT}
+              center
+              style={[styles.tick, { left: width * placeOf(plot, span) - TICK_WIDTH / 2 }]}
+            >
+              {words.tick(span, time.step, plot)}
+            </Text>
+          ))}
+          <TouchArea onTouch={(x) => setTouched(x / width)} />
+        </View>
+      </View>
+      {series.length > 1 && (
+        <Legend
+          items={series.map((label, at) => ({
+            label: word(label),
+            color: colors[at] ?? "",
+            value: words.value(plot, point?.values[at]),
+          }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACE.sm },
+  unit: { marginBottom: SPACE.sm },
+  plot: { height: HEIGHT, marginBottom: LINE + SPACE.sm, marginRight: SPACE.xs },
+  band: { position: "absolute", top: 0, bottom: 0 },
+  rule: { position: "absolute", left: 0, right: 0 },
+  hairline: { height: 1 },
+  value: { position: "absolute", top: -LINE / 2, textAlign: "right" },
+  tick: { position: "absolute", top: HEIGHT + 6, width: TICK_WIDTH },
+});

@@ -1,0 +1,149 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, G, Line, Rect } from "react-native-svg";
+import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
+import { useChartWords } from "@/components/charts/useChartWords";
+import { Text } from "@/components/ui/Text";
+import { SPACE, useAppTheme } from "@/components/ui/theme";
+import { useFormat } from "@/hooks/useFormat";
+import type { Rhythm, RhythmMark } from "@/services/insights/model";
+import { DAY, type Day, HOUR } from "@/utils/time";
+
+const GUTTER = 52;
+const HOURS = [0, 6, 12, 18, 24];
+const HOUR_WIDTH = 48;
+const SHAPES = { night: "block", nap: "block", feed: "tick", diaper: "dot" } as const;
+/** Indexes into the chart colours. Night and naps match the sleep chart. */
+const COLORS = { night: 0, nap: 6, feed: 1, diaper: 2 };
+
+/** A row for each day, from the day's start to its end: sleep as bands, feeds as ticks. */
+export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }) {
+  const { t } = useTranslation("insights");
+  const { colors, chartColors } = useAppTheme();
+  const format = useFormat();
+  const words = useChartWords();
+  const [width, setWidth] = useState(0);
+  const [touch, setTouch] = useState<{ x: number; y: number } | null>(null);
+
+  const { rows, dayStartHour } = rhythm;
+  const rowHeight = rows.length > 14 ? 22 : 32;
+  const band = rowHeight - (rows.length > 14 ? 10 : 14);
+  const colorOf = (activity: RhythmMark["activity"]) => chartColors[COLORS[activity]] ?? "";
+  const xOf = (day: Day, wall: number) => (width * (wall - day * DAY - dayStartHour * HOUR)) / DAY;
+
+  const row = touch
+    ? rows[Math.min(rows.length - 1, Math.max(0, Math.floor(touch.y / rowHeight)))]
+    : rows.find(({ marks }) => marks.length > 0);
+  const distance = ({ activity, from, to }: RhythmMark) => {
+    const x = touch?.x ?? width;
+    const outside = row ? Math.max(xOf(row.day, from) - x, x - xOf(row.day, to), 0) : 0;
+    // A band is easy to hit, so a tick or dot close to the finger wins over it.
+    return outside + (SHAPES[activity] === "block" ? 4 : 0);
+  };
+  const [chosen] = [...(row?.marks ?? [])].sort((a, b) => distance(a) - distance(b));
+
+  function draw(day: Day, mark: RhythmMark, index: number) {
+    const x = xOf(day, mark.from);
+    const paint = {
+      fill: colorOf(mark.activity),
+      ...(mark === chosen && { stroke: colors.onSurface, strokeWidth: 1.5 }),
+    };
+    if (mark.activity === "diaper")
+      return <Circle key={index} cx={x} cy={band + 6} r={rowHeight > 22 ? 2.5 : 2} {...paint} />;
+    const length = Math.max(3, xOf(day, mark.to) - x);
+    return (
+      <Rect
+        key={index}
+        x={Math.min(x, width - length)}
+        y={2}
+        width={length}
+        height={band}
+        rx={Math.min(3, length / 2)}
+        {...paint}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.chart}>
+      {row && (
+        <Readout
+          label={`${format.weekday(row.day)} ${format.shortDate(row.day)}`}
+          value={chosen ? words.mark(chosen) : t("chart.nothing")}
+        />
+      )}
+      <View accessible role="img" aria-label={t("chart.name", { title })}>
+        <View
+          aria-hidden
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.plot}
+        >
+          {HOURS.map((hours) => (
+            <Text
+              key={hours}
+              {...AXIS_TEXT}
+              center
+              style={[styles.hour, { left: (width * hours) / 24 - HOUR_WIDTH / 2 }]}
+            >
+              {format.hour((dayStartHour + hours) % 24)}
+            </Text>
+          ))}
+          {rows.map(({ day }, at) => (
+            <Text
+              key={day}
+              {...AXIS_TEXT}
+              tone={day === row?.day ? "normal" : "muted"}
+              style={[styles.day, { top: at * rowHeight + band / 2 - 6 }]}
+            >
+              {rows.length > 7 ? format.shortDate(day) : format.weekday(day)}
+            </Text>
+          ))}
+          <Svg width={width} height={rows.length * rowHeight}>
+            {HOURS.map((hours) => {
+              const x = 0.5 + ((width - 1) * hours) / 24;
+              return (
+                <Line
+                  key={hours}
+                  x1={x}
+                  x2={x}
+                  y2={rows.length * rowHeight}
+                  stroke={colors.outlineVariant}
+                />
+              );
+            })}
+            {width > 0 &&
+              rows.map(({ day, marks }, at) => (
+                <G key={day} transform={`translate(0 ${at * rowHeight})`}>
+                  <Rect
+                    y={2}
+                    width={width}
+                    height={band}
+                    rx={3}
+                    fill={colors.surfaceVariant}
+                    fillOpacity={0.7}
+                  />
+                  {marks.map((mark, index) => draw(day, mark, index))}
+                </G>
+              ))}
+          </Svg>
+          <TouchArea onTouch={(x, y) => setTouch({ x, y })} />
+        </View>
+      </View>
+      <Legend
+        items={(["night", "nap", "feed", "diaper"] as const).map((activity) => ({
+          label: t(`activities.${activity}`),
+          color: colorOf(activity),
+          shape: SHAPES[activity],
+        }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACE.sm },
+  plot: { marginLeft: GUTTER, marginTop: 22, marginRight: SPACE.sm },
+  hour: { position: "absolute", top: -20, width: HOUR_WIDTH },
+  day: { position: "absolute", left: -GUTTER, width: GUTTER - 2 },
+});

@@ -1,0 +1,137 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { useChartWords } from "@/components/charts/useChartWords";
+import { Segments, Tabs } from "@/components/insights/Choices";
+import { TopicCards } from "@/components/insights/TopicCards";
+import { IconButton } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { SPACE, useAppTheme } from "@/components/ui/theme";
+import type { StoredTracker } from "@/db/trackers";
+import { openNewEntry } from "@/hooks/navigation";
+import { useFigures } from "@/hooks/useFigures";
+import { useFormat } from "@/hooks/useFormat";
+import type { Topic } from "@/services/insights/model";
+import { RANGES, type Range } from "@/services/insights/periods";
+import { firstRangeOf, type Insights, loadInsights } from "@/services/insights/sections";
+import { canLog } from "@/services/trackers/access";
+import { HOUR, MINUTE } from "@/utils/time";
+
+interface PagerProps {
+  insights: Insights;
+  back: number;
+  onChange: (back: number) => void;
+}
+
+function Pager({ insights, back, onChange }: PagerProps) {
+  const { t } = useTranslation("insights");
+  const words = useChartWords();
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        icon="chevron-left"
+        label={t("ranges.earlier")}
+        disabled={!insights.hasEarlier}
+        onPress={() => onChange(back + 1)}
+      />
+      <Text variant="label" center aria-live="polite" style={styles.fill}>
+        {words.days(insights.period)}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={t("ranges.later")}
+        disabled={back === 0}
+        onPress={() => onChange(back - 1)}
+      />
+    </View>
+  );
+}
+
+export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
+  const { t } = useTranslation("insights");
+  const { colors } = useAppTheme();
+  const weekStart = useFormat().firstWeekday;
+  const [{ range, back }, setView] = useState({ range: firstRangeOf(tracker), back: 0 });
+  const [chosenTopic, setTopic] = useState<Topic | null>(null);
+  const view = { range, back, weekStart };
+  // A long range is too much work to do again every minute.
+  const refresh = range === "year" || range === "all" ? HOUR : MINUTE;
+  const insights = useFigures(
+    tracker,
+    (session) => loadInsights(session, tracker, view),
+    view,
+    refresh,
+  );
+  const frame = {
+    title: t("title"),
+    subtitle: tracker.name,
+    backTo: `/tracker/${tracker.id}` as const,
+  };
+  const chooseRange = (chosen: Range) => setView({ range: chosen, back: 0 });
+
+  if (!insights) {
+    return (
+      <Screen {...frame}>
+        {insights === undefined ? (
+          <ActivityIndicator aria-label={t("loading")} color={colors.primary} style={styles.wait} />
+        ) : (
+          <EmptyState
+            icon="chart-box-outline"
+            title={t("empty.title")}
+            message={t("empty.message")}
+            action={
+              canLog(tracker)
+                ? {
+                    label: t("empty.action"),
+                    icon: "plus",
+                    onPress: () => openNewEntry(tracker.id),
+                  }
+                : undefined
+            }
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  // A tab stays while it is open, though this range has nothing for it.
+  const topics = [...new Set([...insights.topics, ...(chosenTopic ? [chosenTopic] : [])])];
+  const topic = chosenTopic ?? topics[0] ?? "overview";
+  const ranges = RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }));
+  return (
+    <Screen
+      {...frame}
+      scroll={false}
+      footer={
+        <Segments label={t("ranges.label")} options={ranges} value={range} onChange={chooseRange} />
+      }
+    >
+      {topics.length > 1 && (
+        <Tabs
+          label={t("topicsLabel")}
+          options={topics.map((value) => ({ value, label: t(`topics.${value}`) }))}
+          value={topic}
+          onChange={setTopic}
+        />
+      )}
+      <Pager insights={insights} back={back} onChange={(next) => setView({ range, back: next })} />
+      <ScrollView key={topic} contentContainerStyle={styles.cards}>
+        <TopicCards
+          tracker={tracker}
+          insights={insights}
+          topic={topic}
+          onShowAll={range === "all" ? undefined : () => chooseRange("all")}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wait: { marginTop: SPACE.xl },
+  pager: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACE.sm },
+  cards: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.lg },
+});

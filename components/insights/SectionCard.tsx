@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ChartList } from "@/components/charts/ChartList";
+import { PlotChart } from "@/components/charts/PlotChart";
+import { RhythmChart } from "@/components/charts/RhythmChart";
+import { ShareBars } from "@/components/charts/ShareBars";
+import { ValueList } from "@/components/charts/ValueList";
+import { IconButton } from "@/components/ui/Button";
+import { Card, Divider } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { SPACE } from "@/components/ui/theme";
+import { useWording } from "@/hooks/useWording";
+import type { Chart, Figure, Section } from "@/services/insights/model";
+
+function Figures({ figures }: { figures: Figure[] }) {
+  const { t } = useTranslation("insights");
+  const word = useWording();
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ id, label, value, note }, index) => (
+        <View key={id} accessible style={styles.figure}>
+          <Text variant="caption" tone="muted">
+            {word(label)}
+          </Text>
+          <Text
+            variant={index === 0 ? "title" : "strong"}
+            tone={index === 0 ? "accent" : "normal"}
+            style={index < 2 && styles.firstLine}
+          >
+            {value === null ? t("unknown") : word(value)}
+          </Text>
+          {note ? (
+            <Text variant="caption" tone="muted">
+              {word(note)}
+            </Text>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Drawing({ chart, title, asList }: { chart: Chart; title: string; asList: boolean }) {
+  if (chart.type === "list") return <ValueList rows={chart.rows} />;
+  if (chart.type === "shares") return <ShareBars shares={chart} />;
+  if (asList) return <ChartList chart={chart} />;
+  if (chart.type === "rhythm") return <RhythmChart rhythm={chart} title={title} />;
+  return <PlotChart plot={chart} title={title} />;
+}
+
+/** `children` are settings of the section's own. */
+export function SectionCard({ section, children }: { section: Section; children?: ReactNode }) {
+  const { t } = useTranslation("insights");
+  const word = useWording();
+  const [asList, setAsList] = useState(false);
+  const { figures, chart, note } = section;
+  const title = word(section.title);
+  const isPicture = chart !== null && chart.type !== "list" && chart.type !== "shares";
+  return (
+    <Card
+      title={title}
+      trailing={
+        isPicture && (
+          <IconButton
+            icon={asList ? "chart-bar" : "format-list-bulleted"}
+            label={t(asList ? "chart.asChart" : "chart.asList", { title })}
+            onPress={() => setAsList(!asList)}
+            style={styles.toggle}
+          />
+        )
+      }
+    >
+      {figures.length > 0 && <Figures figures={figures} />}
+      {figures.length > 0 && chart && <Divider />}
+      {chart && <Drawing chart={chart} title={title} asList={asList} />}
+      {note ? (
+        <Text variant={chart ? "caption" : "small"} tone="muted">
+          {word(note)}
+        </Text>
+      ) : null}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { margin: -SPACE.md },
+  figures: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.sm },
+  figure: { width: "50%", paddingRight: SPACE.xs },
+  firstLine: { lineHeight: 26 },
+});

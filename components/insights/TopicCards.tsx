@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { EconomyUnitChoice } from "@/components/insights/EconomyUnitChoice";
+import { MonthCard } from "@/components/insights/MonthCard";
+import { SectionCard } from "@/components/insights/SectionCard";
+import { MedicineCards } from "@/components/medicines/MedicineCards";
+import { EmptyState } from "@/components/ui/EmptyState";
+import type { StoredTracker } from "@/db/trackers";
+import type { Topic } from "@/services/insights/model";
+import { moodFieldOf } from "@/services/insights/monthDays";
+import type { Insights } from "@/services/insights/sections";
+
+interface Props {
+  tracker: StoredTracker;
+  insights: Insights;
+  topic: Topic;
+  /** Left out when the range is already all of history. */
+  onShowAll?: () => void;
+}
+
+/** The cards of one tab. */
+export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
+  const { t } = useTranslation("insights");
+  const { period, topics } = insights;
+  const sections = insights.sections.filter((section) => section.topic === topic);
+  const mood = moodFieldOf(tracker);
+  const moodTopic = topics.includes("mood") ? "mood" : "overview";
+  const hasCalendar = topic === "overview" || (mood && topic === moodTopic);
+  const cards = sections.map((section) => (
+    <SectionCard key={section.id} section={section}>
+      {section.id === "economy" && section.chart && <EconomyUnitChoice tracker={tracker} />}
+    </SectionCard>
+  ));
+  return (
+    <>
+      {topic === "health" && <MedicineCards tracker={tracker} />}
+      {cards.slice(0, 1)}
+      {hasCalendar && (
+        <MonthCard
+          tracker={tracker}
+          today={period.today}
+          mood={topic === moodTopic ? mood : undefined}
+        />
+      )}
+      {cards.slice(1)}
+      {cards.length === 0 && (
+        <EmptyState
+          icon="calendar-search"
+          title={t("empty.range")}
+          message={t("needs.inRange")}
+          action={onShowAll && { label: t("empty.showAll"), onPress: onShowAll }}
+        />
+      )}
+    </>
+  );
+}
