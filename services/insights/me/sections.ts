@@ -14,6 +14,7 @@ import {
   moodWord,
   present,
   say,
+  sayCount,
 } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
 import { kindLabel, type Scope } from "@/services/insights/scope";
@@ -125,10 +126,10 @@ function bestLoadsSection({ tracker, entries }: Scope): Section | null {
     const best = sets.reduce((top, set) =>
       (compare(set, top, load) || compare(set, top, reps)) > 0 ? set : top,
     );
-    const weight = maybeAmount(measureOf(load), totalOf(dataOf([best], load)));
-    const count = maybeAmount(COUNT, storedNumber(best, reps));
-    const value = weight && count ? say("loadAndReps", { load: weight, reps: count }) : weight;
-    return { id, label: nameOf(best), value, note: { day: best.day } };
+    const value = maybeAmount(measureOf(load), totalOf(dataOf([best], load)));
+    const count = storedNumber(best, reps);
+    const note = present([count !== null && sayCount("reps", count), { day: best.day }]);
+    return { id, label: nameOf(best), value, note };
   });
   if (rows.length === 0) return null;
   rows.sort((a, b) => a.id.localeCompare(b.id));

@@ -1,0 +1,55 @@
+import { loadTracker, METRIC, testContext, valuesOf } from "@/__tests__/helpers/testContext";
+import { TEMPLATE_KEYS } from "@/constants/model";
+import { seedTracker } from "@/services/demo/seed";
+import { SUMMARY_ENTRIES } from "@/services/insights/recent";
+import { firstRangeOf, loadInsights } from "@/services/insights/sections";
+import { loadSummary } from "@/services/insights/summary";
+import { insertEntries } from "@/services/logging/entries";
+import { report, start } from "./helpers";
+
+test.each(TEMPLATE_KEYS)(
+  "%s's figures seek entries in an index, by kind where they name one",
+  async (key) => {
+    const ctx = await testContext();
+    const tracker = await loadTracker(
+      ctx,
+      await seedTracker(ctx, key, { days: 20 }, { language: "en", region: METRIC }),
+    );
+    const plans = new Map();
+    await ctx.db.read(async (session) => {
+      async function query(sql, params) {
+        const steps = await session.query(`explain query plan ${sql}`, params);
+        if (/from entries\s+where trackerId/.test(sql))
+          plans.set(sql, steps.map((step) => step[3]).join("\n"));
+        return session.query(sql, params);
+      }
+      await loadSummary({ ...session, query }, tracker);
+      await loadInsights({ ...session, query }, tracker, {
+        range: firstRangeOf(tracker),
+        back: 0,
+        weekStart: 1,
+      });
+    });
+    expect(plans.size).toBeGreaterThan(3);
+    for (const [sql, plan] of plans) {
+      expect(plan).toContain(
+        sql.includes("kind =")
+          ? "entries_by_kind (trackerId=? AND kind=?"
+          : "entries_by_time (trackerId=?",
+      );
+      expect(plan).not.toContain("SCAN entries");
+      if (!sql.includes("json_each")) expect(plan).not.toContain("TEMP B-TREE");
+    }
+  },
+);
+
+test("a day too full for the summary says so, and Insights adds it up", async () => {
+  const { ctx, tracker } = await start("baby");
+  const drafts = Array(SUMMARY_ENTRIES + 1).fill({
+    values: valuesOf(tracker, { type: "bottle", amount: 1 }),
+  });
+  await ctx.db.write((tx) => insertEntries(tx, tracker.id, drafts));
+  const { summary, sections } = await report(ctx, tracker);
+  expect(summary.today).toMatchObject({ text: null, note: expect.stringContaining("Insights") });
+  expect(sections["bottle.amount"].figures.total.value).toBe(SUMMARY_ENTRIES + 1);
+});
