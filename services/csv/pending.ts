@@ -47,7 +47,7 @@ export async function storeAddedOptions(tx: Transaction, pending: PendingImport,
   for (const row of (await trackerToManage(tx, pending.trackerId)).fields) {
     const labels = grown.find(({ id }) => id === row.id)?.optionLabels;
     if (labels)
-      await reviseRow(tx, fields, row, { optionLabels: { ...labels, ...row.optionLabels } });
+      await reviseRow(tx, fields, row, { optionLabels: { ...row.optionLabels, ...labels } });
   }
 }
 

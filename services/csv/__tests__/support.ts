@@ -1,0 +1,73 @@
+import { loadTracker, METRIC, templateTracker, testContext } from "@/__tests__/helpers/testContext";
+import { FIELD_DEFAULTS } from "@/constants/model";
+import { listEntries } from "@/db/entries";
+import { exportTracker, momentToIso } from "@/services/csv/export";
+import { shownValue } from "@/services/csv/format";
+import { proposePlan } from "@/services/csv/propose";
+import { previewImport } from "@/services/csv/rowReader";
+import { runImport } from "@/services/csv/runImport";
+import { openSheet } from "@/services/csv/sheet";
+import { createTracker } from "@/services/trackers/trackers";
+
+export const US = { system: "us", currency: "$" };
+
+export const sheetOf = (content, name = "log.csv") =>
+  openSheet({ name, bytes: typeof content === "string" ? Buffer.from(content) : content });
+
+export const planFor = (ctx, sheet, target = "none", region = METRIC) =>
+  proposePlan(sheet, target, { language: "en", region, newId: ctx.newId });
+
+export async function customTracker(ctx, ...fields) {
+  const drafts = fields.map((field) => ({ ...FIELD_DEFAULTS, id: ctx.newId(), ...field }));
+  const look = {
+    name: "Log",
+    icon: "star",
+    color: "#336699",
+    templateKey: "none",
+    dayStartHour: 0,
+  };
+  return loadTracker(ctx, await createTracker(ctx, { ...look, fields: drafts }));
+}
+
+export async function withTemplate(key, region = METRIC) {
+  const ctx = await testContext();
+  return { ctx, tracker: await templateTracker(ctx, key, region) };
+}
+
+/** Oldest first, with values by label as they are shown. */
+export async function shownEntries(ctx, trackerId) {
+  const tracker = trackerId && (await loadTracker(ctx, trackerId));
+  const entries = tracker ? await ctx.db.read((session) => listEntries(session, tracker)) : [];
+  return entries.reverse().map((entry) => ({
+    at: momentToIso(entry),
+    values: Object.fromEntries(
+      tracker.fields
+        .filter(({ id }) => id in entry.values)
+        .map((field) => [field.label, shownValue(field, entry.values[field.id])]),
+    ),
+    note: entry.note,
+    skipped: entry.skipped,
+  }));
+}
+
+export async function exported(ctx, trackerId, days) {
+  const { name, parts } = await exportTracker(ctx, await loadTracker(ctx, trackerId), days);
+  return { name, text: parts.join("") };
+}
+
+/** Imports with the proposed mapping. While a question is open, it only reports the questions. */
+export async function importText(content, options = {}) {
+  const { into, name, region, answers = {}, adjust = (plan) => plan } = options;
+  const ctx = options.ctx ?? (await testContext());
+  const sheet = await sheetOf(content, name);
+  const target = into?.id ? await loadTracker(ctx, into.id) : into;
+  const plan = adjust({ ...planFor(ctx, sheet, target, region), answers });
+  const { questions, isReady } = previewImport(sheet, plan, ctx.now());
+  const open = questions.filter(({ answer }) => answer === undefined);
+  if (!isReady) return { open, questions };
+  const result = await runImport(ctx, sheet, plan);
+  const entries = await shownEntries(ctx, result.trackerId);
+  const column = (label) => entries.map(({ values }) => values[label]);
+  const reasons = result.skipped.map(({ row, reason }) => [row, reason.code ?? reason]);
+  return { ...result, ctx, open, questions, entries, column, reasons };
+}
