@@ -37,16 +37,18 @@ export const SIGNAL_COLORS = { error: "#BA2F2A", warning: "#A86A00", success: "#
 
 /** By role, light then dark. Dark has no white and no strong colour, to suit a room at night. */
 export const SHADES = {
-  background: { light: [0.975, 0.007], dark: [0.175, 0.008] },
-  surface: { light: [0.995, 0.002], dark: [0.212, 0.01] },
-  raised: { light: [0.995, 0.002], dark: [0.26, 0.012] },
+  background: { light: [0.975, 0.007], dark: [0.175, 0.005] },
+  surface: { light: [0.995, 0.002], dark: [0.212, 0.005] },
+  raised: { light: [0.995, 0.002], dark: [0.26, 0.006] },
   muted: { light: [0.94, 0.012], dark: [0.275, 0.014] },
-  hairline: { light: [0.89, 0.012], dark: [0.315, 0.014] },
+  hairline: { light: [0.89, 0.012], dark: [0.315, 0.008] },
   outline: { light: [0.62, 0.018], dark: [0.54, 0.016] },
   text: { light: [0.24, 0.014], dark: [0.86, 0.01] },
   mutedText: { light: [0.46, 0.02], dark: [0.72, 0.015] },
   accent: { light: [0.485, 0.14], dark: [0.74, 0.085] },
   onAccent: { light: [0.995, 0.002], dark: [0.2, 0.03] },
+  action: { light: [0.485, 0.14], dark: [0.46, 0.09] },
+  onAction: { light: [0.995, 0.002], dark: [0.94, 0.015] },
   container: { light: [0.92, 0.033], dark: [0.305, 0.042] },
   onContainer: { light: [0.3, 0.08], dark: [0.87, 0.04] },
   inverse: { light: [0.28, 0.014], dark: [0.34, 0.016] },

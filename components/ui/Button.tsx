@@ -21,7 +21,7 @@ export function Button(props: ButtonProps) {
   const { colors } = useAppTheme();
   const accent = destructive ? colors.error : colors.primary;
   const [backgroundColor, color] = {
-    filled: [accent, destructive ? colors.onError : colors.onPrimary],
+    filled: [destructive ? colors.errorAction : colors.action, colors.onAction],
     tonal: destructive
       ? [colors.errorContainer, colors.onErrorContainer]
       : [colors.primaryContainer, colors.onPrimaryContainer],
@@ -85,11 +85,11 @@ export function Fab({ icon, label, onPress, extended }: Action & { extended?: bo
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.fab, { backgroundColor: colors.primary }]}
+      style={[styles.fab, { backgroundColor: colors.action }]}
     >
-      <Icon name={icon} color={colors.onPrimary} />
+      <Icon name={icon} color={colors.onAction} />
       {extended && (
-        <Text variant="strong" style={[styles.fabLabel, { color: colors.onPrimary }]}>
+        <Text variant="strong" style={[styles.fabLabel, { color: colors.onAction }]}>
           {label}
         </Text>
       )}
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     borderRadius: TARGET / 2,
   },
   text: { paddingHorizontal: SPACE.md },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
   label: { flexShrink: 1, fontSize: 15 },
   icon: { ...centred, width: TARGET, height: TARGET, borderRadius: RADIUS.pill },
   fab: {

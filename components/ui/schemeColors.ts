@@ -38,6 +38,10 @@ export function schemeColors(accent: string, mode: "light" | "dark") {
     inversePrimary: shade("inverseAccent"),
     error: shade("accent", error),
     onError: shade("onAccent", error),
+    /** The fill of a main button. In the dark it is deep, where the accent would glare. */
+    action: shade("action"),
+    onAction: shade("onAction"),
+    errorAction: shade("action", error),
     errorContainer: shade("container", error),
     onErrorContainer: shade("onContainer", error),
     warning: shade("accent", warning),

@@ -21,7 +21,8 @@ const PAIRS = [
   ...GROUNDS.flatMap((ground) => INKS.map((ink) => [ink, ground, 4.5])),
   ["onPrimary", "primary", 4.5],
   ["onPrimaryContainer", "primaryContainer", 4.5],
-  ["onError", "error", 4.5],
+  ["onAction", "action", 4.5],
+  ["onAction", "errorAction", 4.5],
   ["onErrorContainer", "errorContainer", 4.5],
   ["onWarningContainer", "warningContainer", 4.5],
   ["inverseOnSurface", "inverseSurface", 4.5],
@@ -61,5 +62,6 @@ test.each(OFFERED)("the dark scheme of %s has no bright area", (accent) => {
   for (const area of [...GROUNDS, "inverseSurface"]) {
     expect(luminance(colors[area])).toBeLessThan(0.05);
   }
+  expect(luminance(colors.action)).toBeLessThan(0.12);
   expect(luminance(colors.onSurface)).toBeLessThan(0.7);
 });
