@@ -29,7 +29,7 @@ export function ChartList({ chart }: { chart: Plot | Rhythm }) {
       id: `${index}`,
       label: words.span(point, chart.step),
       value: words.point(chart, point),
-      note: [isAverage ? say("chart.averageDay") : "", ...(chart.series.length > 1 ? parts : [])],
+      note: [isAverage ? say("chart.averageDay") : "", ...(chart.places ? parts : [])],
     };
   });
   return <ValueList rows={rows.reverse()} />;

@@ -5,6 +5,7 @@ import { Bars } from "@/components/charts/Bars";
 import { Lines } from "@/components/charts/Lines";
 import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
 import { useChartWords } from "@/components/charts/useChartWords";
+import { useSeriesColors } from "@/components/charts/useSeriesColors";
 import { Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -34,6 +35,7 @@ function useValueLabels({ measure }: Plot, { ticks, factor }: ValueAxis) {
 export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
   const { t } = useTranslation("insights");
   const theme = useAppTheme();
+  const colorAt = useSeriesColors();
   const word = useWording();
   const words = useChartWords();
   const [width, setWidth] = useState(0);
@@ -42,10 +44,7 @@ export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
   const { points, series } = plot;
   const axis = valueAxis(plot);
   const { labels, unit, gutter } = useValueLabels(plot, axis);
-  const colors =
-    series.length > 1
-      ? series.map((_, at) => theme.chartColors[at % theme.chartColors.length] ?? "")
-      : [theme.colors.mark];
+  const colors = plot.places?.map(colorAt) ?? [theme.colors.mark];
   const isBars =
     plot.type === "bars" &&
     axis.min === 0 &&
@@ -80,9 +79,7 @@ export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
         />
       )}
       <View accessible role="img" aria-label={t("chart.name", { title })}>
-        <Text {...AXIS_TEXT} style={styles.unit}>
-          {unit}
-        </Text>
+        {unit !== "" && <Text {...AXIS_TEXT}>{unit}</Text>}
         <View
           aria-hidden
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -120,7 +117,7 @@ export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
           <TouchArea onTouch={(x) => setTouched(x / width)} />
         </View>
       </View>
-      {series.length > 1 && (
+      {plot.places && (
         <Legend
           items={series.map((label, at) => ({
             label: word(label),
@@ -135,8 +132,7 @@ export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.sm },
-  unit: { marginBottom: SPACE.sm },
-  plot: { height: HEIGHT, marginBottom: LINE + SPACE.sm, marginRight: SPACE.xs },
+  plot: { height: HEIGHT, marginTop: 10, marginBottom: LINE + SPACE.sm, marginRight: SPACE.xs },
   band: { position: "absolute", top: 0, bottom: 0 },
   rule: { position: "absolute", left: 0, right: 0 },
   hairline: { height: 1 },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Line, Rect } from "react-native-svg";
 import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
 import { useChartWords } from "@/components/charts/useChartWords";
+import { useSeriesColors } from "@/components/charts/useSeriesColors";
 import { Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -13,23 +14,26 @@ import { DAY, type Day, HOUR } from "@/utils/time";
 const GUTTER = 52;
 const HOURS = [0, 6, 12, 18, 24];
 const HOUR_WIDTH = 48;
+const ROOMY = { rowHeight: 32, band: 18, dot: 2.5 };
+/** A month has to fit on the screen together with its readout. */
+const TIGHT = { rowHeight: 14, band: 8, dot: 1.25 };
 const SHAPES = { night: "block", nap: "block", feed: "tick", diaper: "dot" } as const;
-/** Indexes into the chart colours. Night and naps match the sleep chart. */
-const COLORS = { night: 0, nap: 6, feed: 1, diaper: 2 };
+/** Places among the series colours. Night and naps match the sleep chart. */
+const PLACES = { night: 0, nap: 1, feed: 2, diaper: 3 };
 
 /** A row for each day, from the day's start to its end: sleep as bands, feeds as ticks. */
 export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }) {
   const { t } = useTranslation("insights");
-  const { colors, chartColors } = useAppTheme();
+  const { colors } = useAppTheme();
+  const colorAt = useSeriesColors();
   const format = useFormat();
   const words = useChartWords();
   const [width, setWidth] = useState(0);
   const [touch, setTouch] = useState<{ x: number; y: number } | null>(null);
 
   const { rows, dayStartHour } = rhythm;
-  const rowHeight = rows.length > 14 ? 22 : 32;
-  const band = rowHeight - (rows.length > 14 ? 10 : 14);
-  const colorOf = (activity: RhythmMark["activity"]) => chartColors[COLORS[activity]] ?? "";
+  const { rowHeight, band, dot } = rows.length > 14 ? TIGHT : ROOMY;
+  const colorOf = (activity: RhythmMark["activity"]) => colorAt(PLACES[activity]);
   const xOf = (day: Day, wall: number) => (width * (wall - day * DAY - dayStartHour * HOUR)) / DAY;
 
   const row = touch
@@ -43,6 +47,11 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
   };
   const [chosen] = [...(row?.marks ?? [])].sort((a, b) => distance(a) - distance(b));
 
+  function dayLabel(day: Day, at: number): string {
+    if (rows.length <= 7) return format.weekday(day);
+    return rows.length <= 14 || at % 3 === 0 ? format.shortDate(day) : "";
+  }
+
   function draw(day: Day, mark: RhythmMark, index: number) {
     const x = xOf(day, mark.from);
     const paint = {
@@ -50,7 +59,7 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
       ...(mark === chosen && { stroke: colors.onSurface, strokeWidth: 1.5 }),
     };
     if (mark.activity === "diaper")
-      return <Circle key={index} cx={x} cy={band + 6} r={rowHeight > 22 ? 2.5 : 2} {...paint} />;
+      return <Circle key={index} cx={x} cy={band + 3 + dot} r={dot} {...paint} />;
     const length = Math.max(3, xOf(day, mark.to) - x);
     return (
       <Rect
@@ -96,7 +105,7 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
               tone={day === row?.day ? "normal" : "muted"}
               style={[styles.day, { top: at * rowHeight + band / 2 - 6 }]}
             >
-              {rows.length > 7 ? format.shortDate(day) : format.weekday(day)}
+              {dayLabel(day, at)}
             </Text>
           ))}
           <Svg width={width} height={rows.length * rowHeight}>

@@ -3,6 +3,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useWording } from "@/hooks/useWording";
 import type { Plot, Point, RhythmMark, Span, Step } from "@/services/insights/model";
 import { amountOf } from "@/services/insights/phrases";
+import { sum } from "@/utils/numbers";
 import { dayToIso } from "@/utils/time";
 
 const yearOf = (day: number) => dayToIso(day).slice(0, 4);
@@ -20,7 +21,7 @@ export function useChartWords() {
     days,
     span(span: Span, step: Step): string {
       if (step === "day") return `${format.weekday(span.from)} ${format.date(span.from)}`;
-      if (step === "week") return days(span);
+      if (step === "week") return `${format.shortDate(span.from)} – ${format.shortDate(span.to)}`;
       return step === "month" ? format.month(span.from) : yearOf(span.from);
     },
     tick({ from }: Span, step: Step, plot: Span): string {
@@ -37,8 +38,10 @@ export function useChartWords() {
     point({ type, measure }: Plot, { values }: Point): string {
       const logged = values.filter((value) => value !== null);
       if (logged.length === 0) return t("chart.nothing");
-      const shown = type === "bars" ? [logged.reduce((total, value) => total + value)] : logged;
-      return shown.map((value) => word(amountOf(measure, value))).join(" / ");
+      if (type === "bars") return word(amountOf(measure, sum(logged)));
+      // The unit comes once, at the end: 120 / 80 mmHg.
+      const unitAt = (at: number) => (at === logged.length - 1 ? measure.unit : null);
+      return logged.map((value, at) => word({ ...measure, unit: unitAt(at), value })).join(" / ");
     },
     mark({ activity, from, to }: RhythmMark): string {
       const [start, end] = [word({ wallClock: from }), word({ wallClock: to })];

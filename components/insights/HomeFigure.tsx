@@ -13,14 +13,14 @@ const BLANK = "\u00A0";
 export function HomeFigure({ tracker }: { tracker: TrackerWithFields }) {
   const word = useWording();
   const [lead, ...rest] = useFigures(tracker, loadHeadline) ?? [];
-  const inBrief = ({ label, value }: Figure) => (value ? `${word(label)} ${word(value)}` : "");
+  const inBrief = ({ label, value }: Figure) => (value ? `${word(label)}: ${word(value)}` : "");
   const more = lead?.value && rest.length > 0 ? rest.slice(0, 2).map(inBrief) : lead?.note;
   return (
     <View accessible>
       <Text variant="title" numberOfLines={1} style={styles.lead}>
         {lead && (
-          <Text variant="small" tone="muted">
-            {word(lead.label)}{" "}
+          <Text variant="small" tone="muted" style={styles.label}>
+            {`${word(lead.label)}  `}
           </Text>
         )}
         {lead?.value ? word(lead.value) : BLANK}
@@ -32,4 +32,7 @@ export function HomeFigure({ tracker }: { tracker: TrackerWithFields }) {
   );
 }
 
-const styles = StyleSheet.create({ lead: { fontVariant: ["tabular-nums"] } });
+const styles = StyleSheet.create({
+  lead: { fontVariant: ["tabular-nums"] },
+  label: { fontWeight: "400" },
+});

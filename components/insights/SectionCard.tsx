@@ -16,17 +16,18 @@ import type { Chart, Figure, Section } from "@/services/insights/model";
 function Figures({ figures }: { figures: Figure[] }) {
   const { t } = useTranslation("insights");
   const word = useWording();
+  const isOneRow = figures.length === 3;
   return (
     <View style={styles.figures}>
       {figures.map(({ id, label, value, note }, index) => (
-        <View key={id} accessible style={styles.figure}>
+        <View key={id} accessible style={isOneRow ? styles.third : styles.half}>
           <Text variant="caption" tone="muted">
             {word(label)}
           </Text>
           <Text
             variant={index === 0 ? "title" : "strong"}
             tone={index === 0 ? "accent" : "normal"}
-            style={index < 2 && styles.firstLine}
+            style={(isOneRow || index < 2) && styles.firstLine}
           >
             {value === null ? t("unknown") : word(value)}
           </Text>
@@ -87,6 +88,7 @@ export function SectionCard({ section, children }: { section: Section; children?
 const styles = StyleSheet.create({
   toggle: { margin: -SPACE.md },
   figures: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.sm },
-  figure: { width: "50%", paddingRight: SPACE.xs },
+  third: { flexGrow: 1, paddingRight: SPACE.sm },
+  half: { width: "50%", paddingRight: SPACE.xs },
   firstLine: { lineHeight: 26 },
 });

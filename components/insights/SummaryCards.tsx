@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MedicineSummary } from "@/components/insights/MedicineSummary";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
+import { SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { useFigures } from "@/hooks/useFigures";
 import { useWording } from "@/hooks/useWording";
@@ -46,19 +46,26 @@ function Lead({ trackerId, figure }: { trackerId: string; figure: Figure | undef
   );
 }
 
-/** A figure on one line where it fits, so that history starts on the first screen. */
-function CompactRow({ figure: { label, value, note } }: { figure: Figure }) {
+/** Three abreast, so that history starts on the first screen; fewer when the text is large. */
+function Tiles({ figures }: { figures: Figure[] }) {
   const word = useWording();
+  const { fontScale } = useWindowDimensions();
+  const width = fontScale > 1.15 || figures.length === 4 || figures.length < 3 ? "50%" : "33.33%";
   return (
-    <View accessible style={styles.row}>
-      <Text variant="small" tone="muted" style={styles.rowLabel}>
-        {word(label)}
-      </Text>
-      <Text variant="small" tone="muted" style={styles.rowValue}>
-        {value && <Text variant="label">{word(value)}</Text>}
-        {value && note ? " · " : ""}
-        {note ? word(note) : ""}
-      </Text>
+    <View style={styles.tiles}>
+      {figures.map(({ id, label, value, note }) => (
+        <View key={id} accessible style={[styles.tile, { width }]}>
+          <Text variant="caption" tone="muted">
+            {word(label)}
+          </Text>
+          {value && <Text variant="label">{word(value)}</Text>}
+          {note ? (
+            <Text variant="caption" tone="muted">
+              {word(note)}
+            </Text>
+          ) : null}
+        </View>
+      ))}
     </View>
   );
 }
@@ -67,14 +74,10 @@ export function SummaryCards({ tracker }: { tracker: StoredTracker }) {
   const [lead, ...rest] = useFigures(tracker, loadSummary) ?? [];
   return (
     <View style={styles.cards}>
-      <Lead trackerId={tracker.id} figure={lead} />
-      {rest.length > 0 && (
-        <Card style={styles.rows}>
-          {rest.map((figure) => (
-            <CompactRow key={figure.id} figure={figure} />
-          ))}
-        </Card>
-      )}
+      <Card style={styles.card}>
+        <Lead trackerId={tracker.id} figure={lead} />
+        {rest.length > 0 && <Tiles figures={rest} />}
+      </Card>
       <MedicineSummary tracker={tracker} />
     </View>
   );
@@ -82,7 +85,8 @@ export function SummaryCards({ tracker }: { tracker: StoredTracker }) {
 
 const styles = StyleSheet.create({
   cards: { gap: SPACE.sm },
-  lead: { borderRadius: RADIUS.card, paddingHorizontal: SPACE.lg, paddingVertical: 14 },
+  card: { padding: 0, gap: 0, overflow: "hidden" },
+  lead: { padding: 14, paddingBottom: 10 },
   leadLabel: { minHeight: 20, marginRight: 128 },
   big: { fontSize: 30, lineHeight: 38 },
   open: {
@@ -95,8 +99,12 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.sm,
   },
-  rows: { paddingVertical: SPACE.md, gap: 6 },
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md },
-  rowLabel: { flexShrink: 1 },
-  rowValue: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  tiles: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: 6,
+    paddingVertical: 10,
+    paddingLeft: 14,
+  },
+  tile: { paddingRight: SPACE.xs },
 });

@@ -16,6 +16,8 @@ export interface Measure {
 
 export interface Amount extends Measure {
   value: number;
+  /** A change, written with its plus sign. */
+  isSigned?: boolean;
 }
 
 /** One of the `insights` strings, with what fills it. */
@@ -60,6 +62,8 @@ export interface Plot extends Span {
   type: "bars" | "line";
   measure: Measure;
   series: Phrase[];
+  /** Where a plot can have several series, each one's place among them, so that it keeps its colour. */
+  places?: number[];
   /** How long a point lasts. */
   step: Step;
   points: Point[];

@@ -52,7 +52,7 @@ export function subjectsOf(tracker: TrackerWithFields): Subject[] {
       return kinds.map((kind) => {
         const name = field.key ?? field.id;
         const prefix = kindLabel(tracker, kind);
-        const isPlain = prefix === "" || prefix === field.label;
+        const isPlain = kinds.length === 1 || prefix === field.label;
         return {
           id: kind === null ? name : `${kind}.${name}`,
           field,

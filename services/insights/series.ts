@@ -87,7 +87,11 @@ interface PlotSettings extends Pick<Plot, "type" | "measure" | "scale"> {
 /** Null when nothing was logged in the period. */
 export function plotOf(period: Period, { fold, series, ...settings }: PlotSettings): Plot | null {
   const drawn = series
-    .map(({ label, data }) => ({ label, data: data.filter(({ day }) => isWithin(period, day)) }))
+    .map(({ label, data }, place) => ({
+      label,
+      place,
+      data: data.filter(({ day }) => isWithin(period, day)),
+    }))
     .filter(({ data }) => data.length > 0);
   if (drawn.length === 0) return null;
   const byDay = drawn.map(({ data }) => groupBy(data, ({ day }) => day));
@@ -105,6 +109,7 @@ export function plotOf(period: Period, { fold, series, ...settings }: PlotSettin
     step: period.step,
     isPerDay: fold === "perDay",
     series: drawn.map(({ label }) => label),
+    places: series.length > 1 ? drawn.map(({ place }) => place) : undefined,
     points,
   };
 }

@@ -3,6 +3,8 @@ import type { Amount, Phrase } from "@/services/insights/model";
 import type { Format } from "@/utils/format";
 import { SECOND } from "@/utils/time";
 
+const MOST_DIGITS = 6;
+
 export type Word = (phrase: Phrase) => string;
 
 /** Puts phrases into the user's language, numbers and dates. */
@@ -10,8 +12,9 @@ export function createWording(t: TFunction<"insights">, format: Format): Word {
   function amount({ kind, value, unit, digits, per, outOf }: Amount): string {
     if (kind === "duration") return format.duration(value);
     // A small reading, such as 0.004 g, must not round to nothing.
-    const shown = value === 0 ? digits : Math.max(digits, -Math.floor(Math.log10(Math.abs(value))));
-    const text = format.quantity(value, unit, kind === "number" ? Math.min(shown, 6) : digits);
+    const needed = -Math.floor(Math.log10(Math.abs(value)));
+    const isSmall = kind === "number" && needed > digits && needed <= MOST_DIGITS;
+    const text = format.quantity(value, unit, isSmall ? needed : digits);
     if (outOf !== undefined) return t("outOf", { value: text, most: outOf });
     return per ? `${text}/${per}` : text;
   }
@@ -19,7 +22,7 @@ export function createWording(t: TFunction<"insights">, format: Format): Word {
   return function word(phrase): string {
     if (typeof phrase === "string") return phrase;
     if (Array.isArray(phrase)) return phrase.map(word).filter(Boolean).join(" · ");
-    if ("value" in phrase) return amount(phrase);
+    if ("value" in phrase) return (phrase.isSigned && phrase.value > 0 ? "+" : "") + amount(phrase);
     if ("secondsAgo" in phrase) return format.relative(0, phrase.secondsAgo * SECOND);
     if ("day" in phrase) return format.date(phrase.day);
     if ("wallClock" in phrase) return format.time({ occurredAt: phrase.wallClock, utcOffset: 0 });

@@ -8,7 +8,7 @@ import {
   ongoingEntry,
   sleepsBefore,
 } from "@/services/insights/baby/summary";
-import type { Measure, Phrase, Section } from "@/services/insights/model";
+import type { Amount, Measure, Phrase, Section } from "@/services/insights/model";
 import { fittedPeriod, isWithin, type Period } from "@/services/insights/periods";
 import {
   amountOf,
@@ -171,6 +171,8 @@ function diaperSection({ period, entries }: Scope, field: Field): Section {
   });
 }
 
+const signed = (amount: Amount): Amount => ({ ...amount, isSigned: true });
+
 /** Growth shows over months, so its lines start at the first measurement whatever the range. */
 async function growthSections({ session, tracker, period }: Scope): Promise<Section[]> {
   const query = { kind: "growth", days: { to: period.to }, limit: MOST_MEASUREMENTS };
@@ -194,7 +196,7 @@ async function growthSections({ session, tracker, period }: Scope): Promise<Sect
         before &&
           figure(
             "change",
-            amountOf(measure, last.value - before.value),
+            signed(amountOf(measure, last.value - before.value)),
             say("notes.since", { day: { day: before.day } }),
           ),
       ]),

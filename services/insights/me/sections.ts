@@ -51,7 +51,7 @@ function moodSections({ period, entries }: Scope, mood: Field): Section[] {
       id: "mood",
       topic: "mood",
       title: say("sections.mood"),
-      figures: figures.slice(0, 2),
+      figures: figures.slice(0, 2).reverse(),
       chart,
     }),
     shares && {
@@ -90,15 +90,16 @@ async function workoutSections({ session, tracker, period }: Scope): Promise<Sec
   return charted.flatMap(([id, field]) => {
     const data = dataOf(workouts, field);
     if (!field || data.length === 0) return [];
+    const inRange = data.filter(({ day }) => isWithin(period, day));
     const [measure, title] = [measureOf(field), say(`sections.${id}`)];
     return {
       id,
       topic: "exercise",
       title,
-      figures: [
-        figure("total", maybeAmount(measure, totalOf(data))),
-        figure("workouts", amountOf(COUNT, data.length)),
-      ],
+      figures: known([
+        figure("total", maybeAmount(measure, totalOf(inRange))),
+        figure("workouts", amountOf(COUNT, inRange.length)),
+      ]),
       chart: plotOf(weeks, {
         type: "bars",
         fold: "total",
