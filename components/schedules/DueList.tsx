@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DueRow } from "@/components/schedules/DueRow";
 import { Card, Divider } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { SPACE } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
@@ -26,6 +27,7 @@ function DueRows({ tracker, compact }: Props) {
       {items.map((item) => (
         <DueRow key={item.schedule.id} tracker={tracker} item={item} now={now} compact={compact} />
       ))}
+      {!compact && <Divider />}
     </View>
   );
 }
@@ -40,7 +42,8 @@ export function DueList({ tracker, compact }: Props) {
     <Card style={styles.card}>
       {hasSchedules && <DueRows tracker={tracker} />}
       <Row
-        icon="calendar-clock-outline"
+        leading={<Icon name="calendar-clock-outline" size={20} tone="accent" />}
+        style={styles.link}
         label={hasSchedules ? t("title") : t(`setUp.${tracker.templateKey}`)}
         detail={hasSchedules ? t("nothingRingsShort") : undefined}
         onPress={() => router.push(`/tracker/${tracker.id}/schedules`)}
@@ -51,6 +54,7 @@ export function DueList({ tracker, compact }: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
+  link: { gap: SPACE.sm },
   rows: { gap: SPACE.sm },
   framed: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 });

@@ -58,7 +58,9 @@ export function useScheduleWords(fields: readonly Field[]) {
     if (last?.isRunning) return t("state.running");
     const state = t(`state.${status.state}`);
     const when = "dueAt" in status ? whenTimed(status, now) : whenService(schedule.rule, status);
-    return when ? t("status", { state, when }) : state;
+    if (!when) return state;
+    const isLate = "dueAt" in status && status.state === "overdue";
+    return isLate ? t("overdueSince", { when }) : t("status", { state, when });
   }
 
   function describeDose({ amount, unit }: Dose): string {

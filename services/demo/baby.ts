@@ -49,12 +49,12 @@ function* rounds({ random, words, from, today }: Setting): Generator<DemoEntry> 
     }
     wait(25, 32);
     if (random.chance(0.9)) {
-      const diaper = random.pick(["wet", "wet", "wet", "wet", "dirty", "mixed"]);
+      const diaper = random.pick(["wet", "wet", "wet", "wet", "dirty", "dirty", "mixed"]);
       yield { at, values: { type: "diaper", diaper } };
     }
     wait(4, 12);
     if (!isNight(at)) {
-      if (random.chance(0.35)) {
+      if (random.chance(0.25)) {
         yield { at, values: { type: "tummyTime", duration: random.whole(180, 720) } };
       }
       wait(25, 45 + grown * 70);

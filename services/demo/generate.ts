@@ -1,5 +1,5 @@
 import type { Field, FieldValue, TemplateKey, Values } from "@/constants/model";
-import type { Schedule } from "@/constants/schedule";
+import type { Rule, Schedule } from "@/constants/schedule";
 import { babyStory } from "@/services/demo/baby";
 import { carStory } from "@/services/demo/car";
 import { meStory } from "@/services/demo/me";
@@ -16,7 +16,16 @@ const STORIES: Record<TemplateKey, Story> = { baby: babyStory, car: carStory, me
 /** More entries than fit in this many days are dealt out as several lives side by side. */
 const LONGEST_STORY = 20 * 365;
 
-const DECIMALS: Record<string, number> = { volume: 2, cost: 2, weight: 2, odometer: 0, load: 0 };
+/** How many steps a whole unit is typed in, by field key. The rest are typed in tenths. */
+const STEPS: Record<string, number> = {
+  volume: 100,
+  cost: 100,
+  weight: 100,
+  amount: 2,
+  load: 2,
+  water: 1,
+  odometer: 1,
+};
 
 /** A span of days at the story's own pace, or an exact number of entries. */
 export type DemoSize = { days: number } | { entries: number };
@@ -38,7 +47,8 @@ function fieldFor({ fields }: Script, key: string) {
 /** Rounds as someone would have typed it, in the unit that they see. */
 function asTyped({ key, type, unit }: Script["fields"][number], value: FieldValue): FieldValue {
   if (type !== "number" || typeof value !== "number") return value;
-  return toBase(Number(fromBase(value, unit).toFixed(DECIMALS[String(key)] ?? 1)), unit);
+  const steps = STEPS[String(key)] ?? 10;
+  return toBase(Math.round(fromBase(value, unit) * steps) / steps, unit);
 }
 
 function valuesFor(script: Script, keyed: KeyedValues): Values {
@@ -81,6 +91,14 @@ export function demoEntries(script: Script, size: DemoSize) {
     });
 }
 
+function ruleFor(script: Script, rule: Rule): Rule {
+  if (rule.type !== "service" || !rule.meterFieldId) return rule;
+  const { id, unit } = fieldFor(script, rule.meterFieldId);
+  const inThousands = (base: number) =>
+    toBase(Math.round(fromBase(base, unit) / 1000) * 1000, unit);
+  return { ...rule, meterFieldId: id, distance: rule.distance && inThousands(rule.distance) };
+}
+
 export function demoSchedules(script: Script, since: number, newId: () => string): Schedule[] {
   const idOf = (key: string) => fieldFor(script, key).id;
   return STORIES[script.templateKey]
@@ -90,10 +108,7 @@ export function demoSchedules(script: Script, since: number, newId: () => string
       label,
       match: Object.entries(match).map(([key, anyOf]) => ({ fieldId: idOf(key), anyOf })),
       values: valuesFor(script, values),
-      rule:
-        rule.type === "service" && rule.meterFieldId
-          ? { ...rule, meterFieldId: idOf(rule.meterFieldId) }
-          : rule,
+      rule: ruleFor(script, rule),
       since,
     }));
 }

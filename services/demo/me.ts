@@ -30,10 +30,12 @@ function* oneDay({ random, words, from, today }: Setting, day: Day): Generator<D
   const mood = Math.round(
     Math.min(5, Math.max(1, 3.5 + Math.sin(day / 5) * 0.8 + random.between(-1.2, 1.2))),
   );
-  if (random.chance(0.92)) {
+  for (const hour of [9, 19]) {
+    if (!random.chance(0.8)) continue;
     const feelings = [random.pick(FEELINGS[mood - 1] ?? [])];
-    const note = mood === 5 && random.chance(0.5) ? random.pick(words.goodDays) : undefined;
-    yield { ...entry(random.pick([9, 13, 19]), { type: "mood", mood, feelings }), note };
+    const note =
+      mood === 5 && hour > 12 && random.chance(0.5) ? random.pick(words.goodDays) : undefined;
+    yield { ...entry(hour, { type: "mood", mood, feelings }), note };
   }
 
   // Today's are left, so that there is a dose to take.
@@ -87,7 +89,7 @@ function* oneDay({ random, words, from, today }: Setting, day: Day): Generator<D
 }
 
 export const meStory: Story = {
-  entriesPerDay: 8.5,
+  entriesPerDay: 9,
   *entries(setting) {
     for (let day = setting.from; day <= setting.today; day++) yield* oneDay(setting, day);
   },
