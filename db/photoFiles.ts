@@ -2,7 +2,10 @@ import type { Session } from "@/db/database";
 
 /** Tells whether a row, or a draft saved among the settings, names a file. */
 export async function photoFilesInUse({ query }: Session): Promise<(name: string) => boolean> {
-  const rows = await query("select localPath from photos where localPath is not null", []);
+  const rows = await query(
+    "select localPath from photos where localPath is not null union select localPath from heldPhotos",
+    [],
+  );
   const drafts = await query("select value from settings where instr(value, 'localPath')", []);
   const named = new Set(rows.flat());
   return (name) => named.has(name) || drafts.some(([draft]) => String(draft).includes(name));

@@ -17,6 +17,10 @@ export function stamp(tx: Transaction, previous?: RecordMeta): RecordMeta {
     syncedVersion,
     relayNonce: previous?.relayNonce ?? null,
     keyGeneration: previous?.keyGeneration ?? null,
+    lineage:
+      previous && previous.authorDeviceId !== tx.identity.deviceId
+        ? { ...previous.lineage, [previous.authorDeviceId]: previous.updatedAt }
+        : (previous?.lineage ?? null),
     extra: previous?.extra ?? null,
   };
 }

@@ -30,6 +30,7 @@ CREATE TABLE `entries` (
 	`syncedVersion` integer NOT NULL,
 	`relayNonce` text,
 	`keyGeneration` integer,
+	`lineage` text,
 	`extra` text,
 	PRIMARY KEY(`id`, `trackerId`),
 	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
@@ -64,6 +65,7 @@ CREATE TABLE `fields` (
 	`syncedVersion` integer NOT NULL,
 	`relayNonce` text,
 	`keyGeneration` integer,
+	`lineage` text,
 	`extra` text,
 	PRIMARY KEY(`trackerId`, `id`),
 	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
@@ -86,6 +88,7 @@ CREATE TABLE `photos` (
 	`syncedVersion` integer NOT NULL,
 	`relayNonce` text,
 	`keyGeneration` integer,
+	`lineage` text,
 	`extra` text,
 	PRIMARY KEY(`id`, `trackerId`),
 	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
@@ -93,6 +96,9 @@ CREATE TABLE `photos` (
 --> statement-breakpoint
 CREATE INDEX `photos_by_entry` ON `photos` (`entryId`);--> statement-breakpoint
 CREATE INDEX `photos_queued` ON `photos` (`trackerId`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `photos_to_send` ON `photos` (`trackerId`) WHERE deleted = 0 and uploadState != 'uploaded';--> statement-breakpoint
+CREATE INDEX `photos_to_fetch` ON `photos` (`trackerId`) WHERE deleted = 0 and localPath is null;--> statement-breakpoint
+CREATE INDEX `photos_removed` ON `photos` (`trackerId`) WHERE deleted = 1 and (dirty = 1 or localPath is not null);--> statement-breakpoint
 CREATE TABLE `timers` (
 	`id` text NOT NULL,
 	`trackerId` text NOT NULL,
@@ -111,6 +117,7 @@ CREATE TABLE `timers` (
 	`syncedVersion` integer NOT NULL,
 	`relayNonce` text,
 	`keyGeneration` integer,
+	`lineage` text,
 	`extra` text,
 	PRIMARY KEY(`id`, `trackerId`),
 	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
@@ -127,6 +134,7 @@ CREATE TABLE `trackers` (
 	`dayStartHour` integer NOT NULL,
 	`schedules` text NOT NULL,
 	`createdAt` integer NOT NULL,
+	`ownerLabel` text,
 	`sortIndex` integer NOT NULL,
 	`keyId` text,
 	`ownerUserId` text,
@@ -142,5 +150,67 @@ CREATE TABLE `trackers` (
 	`syncedVersion` integer NOT NULL,
 	`relayNonce` text,
 	`keyGeneration` integer,
+	`lineage` text,
 	`extra` text
+);
+--> statement-breakpoint
+CREATE TABLE `heldPhotos` (
+	`replacedId` text NOT NULL,
+	`photoId` text NOT NULL,
+	`localPath` text,
+	`width` integer,
+	`height` integer,
+	PRIMARY KEY(`replacedId`, `photoId`),
+	FOREIGN KEY (`replacedId`) REFERENCES `replacedVersions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `links` (
+	`trackerId` text PRIMARY KEY NOT NULL,
+	`userId` text NOT NULL,
+	`revision` text,
+	`pulled` text,
+	`written` text,
+	`state` text NOT NULL,
+	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `notices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`trackerId` text NOT NULL,
+	`trackerName` text NOT NULL,
+	`people` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`unsentCount` integer NOT NULL,
+	`unsent` text
+);
+--> statement-breakpoint
+CREATE TABLE `replacedVersions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trackerId` text NOT NULL,
+	`kind` text NOT NULL,
+	`recordId` text NOT NULL,
+	`content` text NOT NULL,
+	`editedAt` integer NOT NULL,
+	`authorDeviceId` text NOT NULL,
+	`replacedAt` integer NOT NULL,
+	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `setAside` (
+	`trackerId` text NOT NULL,
+	`kind` text NOT NULL,
+	`recordId` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	PRIMARY KEY(`trackerId`, `kind`, `recordId`),
+	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `unreadRecords` (
+	`trackerId` text NOT NULL,
+	`kind` text NOT NULL,
+	`recordId` text NOT NULL,
+	`record` text NOT NULL,
+	PRIMARY KEY(`trackerId`, `kind`, `recordId`),
+	FOREIGN KEY (`trackerId`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade
 );

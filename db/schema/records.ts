@@ -19,6 +19,8 @@ const recordColumns = () => ({
   syncedVersion: integer().notNull(),
   relayNonce: text(),
   keyGeneration: integer(),
+  /** By device, the `updatedAt` of its last edit that this version builds on; not the author's. */
+  lineage: json<Record<string, number>>(),
   /** Properties that a later release wrote, kept to be sent on. */
   extra: json<Record<string, unknown>>(),
 });
@@ -32,6 +34,8 @@ export const trackers = sqliteTable("trackers", {
   dayStartHour: integer().notNull(),
   schedules: json<Schedule[]>().notNull(),
   createdAt: integer().notNull(),
+  /** What the members call the owner. */
+  ownerLabel: text(),
   // The rest is this device's own and is not in the sealed record.
   sortIndex: integer().notNull(),
   keyId: text(),
@@ -123,6 +127,13 @@ export const photos = sqliteTable(
     primaryKey({ columns: [table.id, table.trackerId] }),
     index("photos_by_entry").on(table.entryId),
     index("photos_queued").on(table.trackerId).where(sql`dirty = 1`),
+    index("photos_to_send")
+      .on(table.trackerId)
+      .where(sql`deleted = 0 and uploadState != 'uploaded'`),
+    index("photos_to_fetch").on(table.trackerId).where(sql`deleted = 0 and localPath is null`),
+    index("photos_removed")
+      .on(table.trackerId)
+      .where(sql`deleted = 1 and (dirty = 1 or localPath is not null)`),
   ],
 );
 

@@ -4,6 +4,9 @@ import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { concatBytes, randomBytes } from "@noble/hashes/utils.js";
+import * as v from "valibot";
+import { purposeLabel } from "@/protocol/signing";
+import { Bytes32Schema } from "@/protocol/values";
 
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 24;
@@ -12,11 +15,14 @@ const SPACE = 0x20;
 
 export const newKey = (): Uint8Array => randomBytes(KEY_BYTES);
 
-/** `purpose` is a versioned label, so that no two uses of one secret give the same key. */
-export const deriveKey = (secret: Uint8Array, purpose: string): Uint8Array =>
-  hkdf(sha256, secret, undefined, utf8fromString(purpose), KEY_BYTES);
+/** Says what some bytes are for and what they belong to, so that they serve nothing else. */
+export const bindingOf = (purpose: string, ...parts: (string | number | boolean)[]): string =>
+  purposeLabel(purpose) + parts.join("|");
 
-/** JSON, padded with spaces so that its size says little. `binding` starts with a purpose label. */
+export const deriveKey = (secret: Uint8Array, purpose: string, ...parts: string[]): Uint8Array =>
+  hkdf(sha256, secret, undefined, utf8fromString(bindingOf(purpose, ...parts)), KEY_BYTES);
+
+/** JSON, padded with spaces so that its size says little. */
 export function encryptJson(key: Uint8Array, nonce: Uint8Array, value: unknown, binding: string) {
   const text = utf8fromString(JSON.stringify(value));
   const padded = new Uint8Array(Math.ceil(text.length / PADDING_BYTES) * PADDING_BYTES);
@@ -49,4 +55,18 @@ export function openValue(key: Uint8Array, sealed: string, binding: string): unk
   } catch {
     return undefined;
   }
+}
+
+export const sealKey = (key: Uint8Array, inner: Uint8Array, binding: string): string =>
+  sealValue(key, toBase64(inner), binding);
+
+export function openKey(key: Uint8Array, sealed: string, binding: string): Uint8Array | null {
+  const inner = openValue(key, sealed, binding);
+  return v.is(Bytes32Schema, inner) ? fromBase64(inner) : null;
+}
+
+/** A name that someone typed. Empty if it does not open. */
+export function openName(key: Uint8Array, sealed: string, binding: string): string {
+  const name = openValue(key, sealed, binding);
+  return typeof name === "string" ? name : "";
 }

@@ -24,13 +24,9 @@ export function sealBox(message: Uint8Array, recipientKey: Uint8Array): Uint8Arr
   return concatBytes(publicKey, boxCipher(shared, publicKey, recipientKey).encrypt(message));
 }
 
-/** Null if it was sealed to someone else or changed. It does not tell who sealed it. */
-export function openBox(box: Uint8Array, { secretKey, publicKey }: KeyPair): Uint8Array | null {
-  try {
-    const ephemeralKey = box.subarray(0, KEY_BYTES);
-    const shared = x25519.getSharedSecret(secretKey, ephemeralKey);
-    return boxCipher(shared, ephemeralKey, publicKey).decrypt(box.subarray(KEY_BYTES));
-  } catch {
-    return null;
-  }
+/** Throws if it was sealed to someone else or changed. It does not tell who sealed it. */
+export function openBox(box: Uint8Array, { secretKey, publicKey }: KeyPair): Uint8Array {
+  const ephemeralKey = box.subarray(0, KEY_BYTES);
+  const shared = x25519.getSharedSecret(secretKey, ephemeralKey);
+  return boxCipher(shared, ephemeralKey, publicKey).decrypt(box.subarray(KEY_BYTES));
 }

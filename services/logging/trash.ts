@@ -4,6 +4,8 @@ import { listPhotoRows } from "@/db/entries";
 import { findRow, reviseRow, stamp } from "@/db/records";
 import { putRows, selectRows } from "@/db/rows";
 import { type EntryRow, entries, photos, trackers } from "@/db/schema/records";
+import { findLink } from "@/db/sync/links";
+import { moveTrackerRows } from "@/db/sync/wholeTrackers";
 import { findTrackerRow } from "@/db/trackers";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
@@ -52,7 +54,7 @@ async function emptyEntry(tx: Transaction, row: EntryRow) {
 async function emptyTracker(tx: Transaction, id: string) {
   const row = await findTrackerRow(tx, id);
   if (!row?.deleted) return;
-  for (const table of ["entries", "photos", "timers", "fields"]) {
+  for (const table of ["entries", "photos", "timers", "fields", "replacedVersions"]) {
     await tx.query(`delete from ${table} where trackerId = ?`, [id]);
     tx.touch(table, id);
   }
@@ -95,11 +97,19 @@ export const restoreEntry = (ctx: Context, trackerId: string, id: string): Promi
     await savePhotos(tx, restored, copies);
   });
 
-export const restoreTracker = (ctx: Context, id: string): Promise<void> =>
+/** Returns its id, which is a new one if the relay has heard of the deletion: that is final. */
+export const restoreTracker = (ctx: Context, id: string): Promise<string> =>
   ctx.db.write(async (tx) => {
     const row = await findTrackerRow(tx, id);
     if (!row?.trashedAt) throw refusal("trackerGone");
-    await reviseRow(tx, trackers, row, { deleted: false, trashedAt: null });
+    const link = await findLink(tx, id);
+    if (!link?.trust.isEnded && !link?.isDeletionSent) {
+      await reviseRow(tx, trackers, row, { deleted: false, trashedAt: null });
+      return id;
+    }
+    const newId = tx.newId();
+    await moveTrackerRows(tx, row, newId);
+    return newId;
   });
 
 export const eraseEntry = (ctx: Context, trackerId: string, id: string): Promise<void> =>

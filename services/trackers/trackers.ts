@@ -34,6 +34,7 @@ export async function insertTracker(
       schedules,
       createdAt: tx.now,
       sortIndex: await nextSortIndex(tx),
+      ownerLabel: null,
       keyId: null,
       ownerUserId: null,
       role: "owner",

@@ -1,0 +1,98 @@
+import { integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { Entry, TrackerWithFields } from "@/constants/model";
+import { trackers } from "@/db/schema/records";
+import type { LinkState } from "@/db/sync/linkState";
+import type { RecordKind, SyncRecord } from "@/protocol/records";
+
+const json = <T>() => text({ mode: "json" }).$type<T>();
+const trackerId = () =>
+  text()
+    .notNull()
+    .references(() => trackers.id, { onDelete: "cascade" });
+const recordKey = () => ({
+  trackerId: trackerId(),
+  kind: text().$type<RecordKind>().notNull(),
+  recordId: text().notNull(),
+});
+
+/** A tracker's tie to the relay, from the moment that the relay has committed its key. */
+export const links = sqliteTable("links", {
+  trackerId: trackerId().primaryKey(),
+  /** The account that it syncs under. It rests while another is signed in. */
+  userId: text().notNull(),
+  // The cursor.
+  revision: text(),
+  pulled: text(),
+  written: text(),
+  state: json<LinkState>().notNull(),
+});
+
+/** Pulled records that did not open. They are tried again when a key arrives, and at launch. */
+export const unreadRecords = sqliteTable(
+  "unreadRecords",
+  { ...recordKey(), record: json<SyncRecord>().notNull() },
+  (table) => [primaryKey({ columns: [table.trackerId, table.kind, table.recordId] })],
+);
+
+/** Row versions that the relay would not take. A new edit of the row is sent again. */
+export const setAside = sqliteTable(
+  "setAside",
+  { ...recordKey(), updatedAt: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.trackerId, table.kind, table.recordId] })],
+);
+
+/** The losers of conflicts, until the user restores or dismisses them. */
+export const replacedVersions = sqliteTable("replacedVersions", {
+  id: text().primaryKey(),
+  ...recordKey(),
+  content: json<Record<string, unknown>>().notNull(),
+  editedAt: integer().notNull(),
+  authorDeviceId: text().notNull(),
+  replacedAt: integer().notNull(),
+});
+
+/** Keeps a replaced version's photo files. The details follow once the photo is on this device. */
+export const heldPhotos = sqliteTable(
+  "heldPhotos",
+  {
+    replacedId: text()
+      .notNull()
+      .references(() => replacedVersions.id, { onDelete: "cascade" }),
+    photoId: text().notNull(),
+    localPath: text(),
+    width: integer(),
+    height: integer(),
+  },
+  (table) => [primaryKey({ columns: [table.replacedId, table.photoId] })],
+);
+
+export type NoticeKind =
+  /** Revoked, or the owner deleted the tracker. */
+  | "lostAccess"
+  /** The user left with entries still unsent. */
+  | "left"
+  /** Someone else's tracker, which stayed with the account that the user moved from. */
+  | "leftBehind"
+  /** The user's own tracker moved without its members. */
+  | "inviteAgain"
+  /** Another of the owner's devices deleted it; it is in Recently deleted. */
+  | "deletedElsewhere";
+
+/** What a CSV export needs. */
+export interface UnsentEntries {
+  tracker: TrackerWithFields;
+  entries: Entry[];
+}
+
+/** What the user has yet to be told. It outlives the tracker that it is about. */
+export const notices = sqliteTable("notices", {
+  id: text().primaryKey(),
+  kind: text().$type<NoticeKind>().notNull(),
+  trackerId: text().notNull(),
+  trackerName: text().notNull(),
+  /** Labels: the members to invite again, or the owner of someone else's tracker. */
+  people: json<string[]>().notNull(),
+  createdAt: integer().notNull(),
+  unsentCount: integer().notNull(),
+  unsent: json<UnsentEntries>(),
+});

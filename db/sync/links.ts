@@ -1,0 +1,72 @@
+import type { Session, Transaction } from "@/db/database";
+import type { SqlValue } from "@/db/driver";
+import type { LinkState } from "@/db/sync/linkState";
+import type { TrackerCursor } from "@/protocol/records";
+
+export interface Link extends LinkState, TrackerCursor {
+  userId: string;
+}
+
+type Marks = Omit<TrackerCursor, "trackerId">;
+
+const SELECT = "select trackerId, userId, revision, pulled, written, state from links";
+
+const linkOf = ([trackerId, userId, revision, pulled, written, state]: SqlValue[]): Link => ({
+  ...JSON.parse(String(state)),
+  trackerId,
+  userId,
+  revision,
+  pulled,
+  written,
+});
+
+export const listLinks = async ({ query }: Session, userId: string): Promise<Link[]> =>
+  (await query(`${SELECT} where userId = ? order by rowid`, [userId])).map(linkOf);
+
+export const findLink = async ({ query }: Session, trackerId: string): Promise<Link | undefined> =>
+  (await query(`${SELECT} where trackerId = ?`, [trackerId])).map(linkOf)[0];
+
+export async function insertLink(
+  tx: Transaction,
+  trackerId: string,
+  userId: string,
+  state: LinkState,
+) {
+  await tx.query("insert into links (trackerId, userId, state) values (?, ?, ?)", [
+    trackerId,
+    userId,
+    JSON.stringify(state),
+  ]);
+  tx.touch("links", trackerId);
+}
+
+/** Does nothing if the tracker has gone meanwhile. */
+export async function updateLink(tx: Transaction, trackerId: string, changes: Partial<LinkState>) {
+  for (const [name, value] of Object.entries(changes)) {
+    await tx.query("update links set state = json_set(state, ?, json(?)) where trackerId = ?", [
+      `$.${name}`,
+      JSON.stringify(value),
+      trackerId,
+    ]);
+  }
+  tx.touch("links", trackerId);
+}
+
+export async function moveCursor(tx: Transaction, trackerId: string, marks: Partial<Marks>) {
+  const names = Object.keys(marks).map((name) => `${name} = ?`);
+  await tx.query(`update links set ${names} where trackerId = ?`, [
+    ...Object.values(marks),
+    trackerId,
+  ]);
+}
+
+/** The user's own trackers that the relay has never had. */
+export async function listUnpublished({ query }: Session, userId: string): Promise<string[]> {
+  const rows = await query(
+    `select id from trackers
+     where deleted = 0 and role = 'owner' and coalesce(ownerUserId, ?) = ?
+       and id not in (select trackerId from links)`,
+    [userId, userId],
+  );
+  return rows.map(([id]) => String(id));
+}

@@ -1,0 +1,53 @@
+// Records that could not go where they were meant to: pulled but unread, or refused by the relay.
+import type { Session, Transaction } from "@/db/database";
+import type { RecordKind, SyncRecord } from "@/protocol/records";
+
+export async function keepUnread(tx: Transaction, record: SyncRecord): Promise<void> {
+  await tx.query("insert or replace into unreadRecords values (?, ?, ?, ?)", [
+    record.trackerId,
+    record.kind,
+    record.recordId,
+    JSON.stringify(record),
+  ]);
+}
+
+/** Forgets those whose place a readable record has taken. */
+export async function dropUnread(
+  tx: Transaction,
+  trackerId: string,
+  kind: RecordKind,
+  ids: string[],
+) {
+  const where = "from unreadRecords where trackerId = ? and kind = ?";
+  if ((await tx.query(`select 1 ${where} limit 1`, [trackerId, kind])).length === 0) return;
+  await tx.query(`delete ${where} and recordId in (select value from json_each(?))`, [
+    trackerId,
+    kind,
+    JSON.stringify(ids),
+  ]);
+}
+
+/** The next few, in the order of their key. */
+export async function listUnread(session: Session, trackerId: string, after?: SyncRecord) {
+  const rows = await session.query(
+    `select record from unreadRecords where trackerId = ? and (kind, recordId) > (?, ?)
+     order by kind, recordId limit 200`,
+    [trackerId, after?.kind ?? "", after?.recordId ?? ""],
+  );
+  return rows.map(([record]): SyncRecord => JSON.parse(String(record)));
+}
+
+export async function putAside(tx: Transaction, record: SyncRecord): Promise<void> {
+  await tx.query("insert or replace into setAside values (?, ?, ?, ?)", [
+    record.trackerId,
+    record.kind,
+    record.recordId,
+    Date.parse(record.updatedAt),
+  ]);
+  tx.touch("setAside", record.trackerId);
+}
+
+export async function retrySetAside(tx: Transaction, trackerId: string): Promise<void> {
+  await tx.query("delete from setAside where trackerId = ?", [trackerId]);
+  tx.touch("setAside", trackerId);
+}

@@ -1,0 +1,60 @@
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
+import { randomBytes } from "@noble/hashes/utils.js";
+import type { SyncRecord } from "@/protocol/records";
+import { openChunks, sealChunks } from "@/services/crypto/chunks";
+import { bindingOf, decryptJson, encryptJson, NONCE_BYTES } from "@/services/crypto/cipher";
+
+type RecordHeader = Omit<SyncRecord, "nonce" | "ciphertext">;
+
+const NONCES_PER_DRAW = 128;
+let unusedNonces: Uint8Array = new Uint8Array();
+
+/** Drawn in bulk, since asking the system for randomness costs as much as sealing a record. */
+function freshNonce(): Uint8Array {
+  if (unusedNonces.length === 0) unusedNonces = randomBytes(NONCE_BYTES * NONCES_PER_DRAW);
+  const nonce = unusedNonces.subarray(0, NONCE_BYTES);
+  unusedNonces = unusedNonces.subarray(NONCE_BYTES);
+  return nonce;
+}
+
+const recordBinding = (header: RecordHeader) =>
+  bindingOf(
+    "record",
+    header.trackerId,
+    header.kind,
+    header.recordId,
+    header.keyGeneration,
+    header.updatedAt,
+    header.deleted,
+  );
+
+export function sealRecord(key: Uint8Array, header: RecordHeader, content: object) {
+  const nonce = freshNonce();
+  const ciphertext = encryptJson(key, nonce, content, recordBinding(header));
+  return { nonce: toBase64(nonce), ciphertext: toBase64(ciphertext) };
+}
+
+/** Undefined if anything in the record differs from what was sealed. */
+export function openRecord(key: Uint8Array, record: SyncRecord): unknown {
+  try {
+    const [nonce, ciphertext] = [fromBase64(record.nonce), fromBase64(record.ciphertext)];
+    return decryptJson(key, nonce, ciphertext, recordBinding(record));
+  } catch {
+    return undefined;
+  }
+}
+
+export interface BlobHeader {
+  trackerId: string;
+  photoId: string;
+  generation: number;
+}
+
+const blobBinding = ({ trackerId, photoId, generation }: BlobHeader) =>
+  bindingOf("photo", trackerId, photoId, generation);
+
+export const sealBlob = (key: Uint8Array, header: BlobHeader, plain: Uint8Array) =>
+  sealChunks(key, plain, blobBinding(header));
+
+export const openBlob = (key: Uint8Array, header: BlobHeader, sealed: Uint8Array) =>
+  openChunks(key, sealed, blobBinding(header));
