@@ -35,5 +35,5 @@ export async function renderApp(initialUrl = "/") {
 /** Waits for a control, presses it, and lets what it started settle. */
 export async function press(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
