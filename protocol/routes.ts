@@ -45,8 +45,8 @@ const Expiry = v.object({ expiresAt: InstantSchema });
 const contact = v.pipe(
   v.string(),
   v.trim(),
-  v.nonEmpty("Expected a contact"),
   v.maxLength(RELAY_LIMITS.contactLength),
+  v.custom<string>((text) => /^\P{Cc}+$/u.test(String(text)), "Expected one line of text"),
 );
 
 /** Every call of `RelayClient`, where each is explained. */

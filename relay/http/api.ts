@@ -15,7 +15,7 @@ import {
 } from "@/protocol/routes";
 import type { Caller, Facilities } from "@/relay/rules/call";
 import { dispatch, identify } from "@/relay/rules/dispatch";
-import { createRateLimits } from "./rateLimits";
+import { createMemoryLimit, createRateLimits } from "./rateLimits";
 
 const { blobBytes, largeBodyBytes, bodyBytes, smallBodyBytes } = RELAY_LIMITS;
 const BODY_LIMITS: Partial<Record<CallName, number>> = {
@@ -29,6 +29,13 @@ const BODY_LIMITS: Partial<Record<CallName, number>> = {
   deleteAccount: largeBodyBytes,
 };
 
+/** The memory that a call may hold, where its answer and not its body sets that. */
+const FOOTPRINTS: Partial<Record<CallName, number>> = {
+  getBlob: blobBytes,
+  pull: RELAY_LIMITS.batchSize,
+};
+
+const CHUNK_BYTES = 128 * 1024;
 const NUMERIC_PARAMETERS = ["wait", "limit", "generation"];
 
 /** Gathers a call's input from the body, the query and the path. The rules validate it. */
@@ -61,19 +68,24 @@ export async function serveApi(
 ) {
   const limits = await createRateLimits(app, rateLimit);
   await app.register(compress, {
-    encodings: ["gzip"],
+    encodings: ["br", "gzip"],
     requestEncodings: ["gzip"],
     threshold: COMPRESS_FROM_BYTES,
-    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 },
+    // Ciphertext does not shrink, only its JSON and base64: the fastest levels get all of that.
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: CHUNK_BYTES },
     customTypes: /^application\/json/,
   });
+  const reserve = createMemoryLimit();
   const callers = new WeakMap<FastifyRequest, Caller | null>();
 
   function serve(scope: FastifyInstance, name: CallName, method: string, url: string) {
+    const bodyLimit = BODY_LIMITS[name] ?? bodyBytes;
+    const footprint = FOOTPRINTS[name] ?? bodyLimit;
     scope.route({
       method,
       url,
-      bodyLimit: BODY_LIMITS[name] ?? bodyBytes,
+      bodyLimit,
       exposeHeadRoute: false,
       ...(name === "getBlob" ? { compress: false } : {}),
       async onRequest(request, reply) {
@@ -81,7 +93,10 @@ export async function serveApi(
         await limits.byAddress(name, request, reply);
         const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? "")?.[1];
         const caller = await identify(facilities, name, token);
-        if (caller?.device) await limits.byAccount(name, request, reply, caller.device.userId);
+        if (caller?.device) {
+          await limits.byAccount(name, request, reply, caller.device.userId);
+          reserve(caller.device.userId, footprint, reply);
+        }
         callers.set(request, caller);
       },
       async handler(request, reply) {

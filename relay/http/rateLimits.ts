@@ -15,6 +15,7 @@ const DOOR_CALLS: CallName[] = [
 const COSTLY_CALLS: CallName[] = ["publishTracker", "deleteAccount"];
 
 const REMEMBERED_KEYS = 50_000;
+const OPEN_BYTES_PER_ACCOUNT = 256 * 1024 * 1024;
 
 /** Counts requests a minute in this process, by address and by account, never by contact. */
 export async function createRateLimits(app: FastifyInstance, perAccount: number) {
@@ -48,5 +49,23 @@ export async function createRateLimits(app: FastifyInstance, perAccount: number)
       accounts.set(request, userId);
       await (COSTLY_CALLS.includes(name) ? costly : account)(request, reply);
     },
+  };
+}
+
+/** Bounds what one account's open requests may hold, however slowly it sends or reads. */
+export function createMemoryLimit() {
+  const held = new Map<string, number>();
+  const add = (userId: string, bytes: number) => {
+    const total = (held.get(userId) ?? 0) + bytes;
+    if (total === 0) held.delete(userId);
+    else held.set(userId, total);
+  };
+  return (userId: string, bytes: number, { raw }: FastifyReply) => {
+    if ((held.get(userId) ?? 0) + bytes > OPEN_BYTES_PER_ACCOUNT) {
+      throw refusal("rate_limited", "Too many requests at once");
+    }
+    if (raw.destroyed) return;
+    add(userId, bytes);
+    raw.once("close", () => add(userId, -bytes));
   };
 }

@@ -32,7 +32,6 @@ const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 export async function serveWebApp(app: FastifyInstance, { folder }: { folder: string }) {
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    crossOriginEmbedderPolicy: true,
     frameguard: { action: "deny" },
     strictTransportSecurity: { includeSubDomains: false },
   });

@@ -1,0 +1,205 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import Database from "better-sqlite3";
+import { DATABASES, runSql } from "./helpers/databases";
+import {
+  acceptance,
+  createTracker,
+  follower,
+  invite,
+  newCode,
+  newPerson,
+  newRecord,
+  newRecords,
+  outcomeOf,
+  registration,
+  signIn,
+  signUp,
+} from "./helpers/people";
+import { realRelay } from "./helpers/relays";
+
+let at;
+const start = async (environment = {}, database = DATABASES.SQLite) => {
+  at = await realRelay(database, environment);
+};
+const get = (url, headers = {}) => fetch(at.url() + url, { headers });
+afterEach(() => at.close());
+
+test("the routes answer plain HTTP, compressed when that pays", async () => {
+  await start();
+  const owner = await signUp(at);
+  const records = newRecords(await createTracker(owner), 100);
+  const headers = { authorization: `Bearer ${owner.token}`, "content-type": "application/json" };
+  await fetch(`${at.url()}/records`, { method: "PUT", headers, body: JSON.stringify({ records }) });
+  for (const encoding of ["gzip", "br"]) {
+    const page = await get("/records?since=", { ...headers, "accept-encoding": encoding });
+    expect(page.headers.get("content-encoding")).toBe(encoding);
+    expect(page.headers.get("cache-control")).toBe("no-store");
+    expect((await page.json()).records).toEqual(records);
+  }
+  const health = await get("/health");
+  expect([await health.json(), health.headers.get("content-encoding")]).toEqual([
+    { status: "ok" },
+    null,
+  ]);
+});
+
+test("a proof that was made for another relay is refused", async () => {
+  await start();
+  const { token, relay } = await signIn(at);
+  const passedOn = registration(newPerson(), token, { origin: "https://other.example" });
+  expect(await outcomeOf(relay.registerDevice(passedOn))).toBe("wrong_origin");
+});
+
+test("the log holds no contact, token, code, id or content, even at its fullest", async () => {
+  await start({ LOG_LEVEL: "debug" });
+  const [owner, guest] = [await signUp(at), await signUp(at)];
+  const tracker = await createTracker(owner);
+  const [record, draft, unknown] = [newRecord(tracker), await invite(tracker), newCode()];
+  await guest.relay.acceptInvite(acceptance(draft, guest));
+  await owner.relay.push({ records: [record] });
+  await outcomeOf(owner.relay.push({ records: [{ ...record, kind: "planted" }] }));
+  await get(`/invites/${unknown}/nowhere`);
+  await get(`/invites/${unknown}%`);
+  const headers = { "content-type": "application/json" };
+  await fetch(`${at.url()}/auth/signin`, { method: "POST", headers, body: "planted" });
+
+  const log = at.lines.join("");
+  expect(log).toContain('"route":"/invites/:code/accept"');
+  const secrets = [owner.token, draft.code, unknown, tracker.trackerId, record.ciphertext];
+  for (const secret of [...secrets, "pat@example.org", "planted"])
+    expect(log).not.toContain(secret);
+});
+
+describe("rate limits", () => {
+  const outcomes = async (count, call) => {
+    const all = [];
+    while (all.length < count) all.push(await outcomeOf(call(all.length)));
+    return all;
+  };
+
+  test("one account's flood leaves another's requests alone", async () => {
+    await start({ RATE_LIMIT: "200" });
+    const [noisy, quiet] = [await signUp(at), await signUp(at)];
+    expect((await outcomes(201, () => noisy.relay.listDevices({}))).indexOf("rate_limited")).toBe(
+      200,
+    );
+    const refused = await get("/devices", { authorization: `Bearer ${noisy.token}` });
+    expect([refused.status, Number(refused.headers.get("retry-after")) > 0]).toEqual([429, true]);
+    expect(await outcomeOf(quiet.relay.listDevices({}))).toBe("ok");
+  });
+
+  test("calls that check many signatures get a tenth, and one address five times as many", async () => {
+    await start({ RATE_LIMIT: "100" });
+    const owner = await signUp(at);
+    expect((await outcomes(11, () => createTracker(owner))).indexOf("rate_limited")).toBe(10);
+    const strangers = await outcomes(490, (n) => at.connect(at.origin, `t${n}`).listDevices({}));
+    expect(strangers.indexOf("rate_limited")).toBe(489);
+  });
+
+  test.each([
+    ["0", [200, 200, 429, 429]],
+    ["1", [200, 200, 429, 200]],
+  ])("sign-ins count by address, not contact; with TRUST_PROXY=%s", async (proxies, expected) => {
+    await start({ RATE_LIMIT: "100", TRUST_PROXY: proxies });
+    const statuses = [];
+    for (const [index, from] of ["192.0.2.1", "192.0.2.1", "192.0.2.1", "192.0.2.2"].entries()) {
+      const headers = {
+        "content-type": "application/json",
+        "x-forwarded-for": `192.0.2.${9 + index}, ${from}`,
+      };
+      const body = JSON.stringify({ contact: `pat${index}` });
+      statuses.push(
+        (await fetch(`${at.url()}/auth/signin`, { method: "POST", headers, body })).status,
+      );
+    }
+    expect(statuses).toEqual(expected);
+  });
+});
+
+/** Each returns a function that makes room again. */
+const FILL_DISK = {
+  async SQLite(opened) {
+    const [file] = opened.mock.contexts;
+    file.pragma(`max_page_count = ${file.pragma("page_count", { simple: true })}`);
+    return () => file.pragma("max_page_count = 1000000");
+  },
+  async PostgreSQL() {
+    const run = (...statements) => runSql(at.environment.DATABASE_URL, ...statements);
+    await run(
+      "create function fail() returns trigger language plpgsql as 'begin raise disk_full; end'",
+      "create trigger no_room before insert on records execute function fail()",
+    );
+    return () => run("drop trigger no_room on records");
+  },
+};
+
+test.each(Object.keys(DATABASES))(
+  "a full disk under %s is named, and reading goes on",
+  async (name) => {
+    const opened = jest.spyOn(Database.prototype, "pragma");
+    await start({}, DATABASES[name]);
+    const owner = await signUp(at);
+    const tracker = await createTracker(owner);
+    const [kept, ...waiting] = newRecords(tracker, 200);
+    await owner.relay.push({ records: [kept] });
+    const makeRoom = await FILL_DISK[name](opened);
+    opened.mockRestore();
+
+    await expect(owner.relay.push({ records: waiting })).rejects.toMatchObject({
+      status: 507,
+      code: "disk_full",
+    });
+    expect(at.lines.join("")).toContain("disk is full");
+    expect(await follower(owner).pullAll()).toEqual([kept]);
+    await makeRoom();
+    await owner.relay.push({ records: waiting });
+    expect(await follower(owner).pullAll()).toHaveLength(200);
+  },
+);
+
+describe("the web app", () => {
+  const root = mkdtempSync(path.join(tmpdir(), "relay-web-"));
+  const folder = path.join(root, "web");
+  const bundle = `/assets/node_modules/@scope/index-${"0a".repeat(16)}.js`;
+  beforeAll(() => {
+    mkdirSync(path.dirname(folder + bundle), { recursive: true });
+    writeFileSync(folder + bundle, "start();".repeat(1000));
+    writeFileSync(`${folder}/index.html`, "the app");
+    writeFileSync(`${folder}/sw.js`, "");
+    writeFileSync(`${root}/outside.txt`, "private");
+  });
+  beforeEach(() => start({ WEB_DIR: folder }));
+  afterAll(() => rmSync(root, { recursive: true }));
+
+  test.each(["/", "/tracker/1/entry?values=%7B%7D", "/account", "/account/link", "/join"])(
+    "%s is the app, under a strict policy",
+    async (url) => {
+      const page = await get(url, { accept: "text/html" });
+      expect(await page.text()).toBe("the app");
+      expect(page.headers.get("cache-control")).toBe("no-cache");
+      expect(page.headers.get("content-security-policy")).toMatch(
+        /script-src 'self' 'wasm-unsafe-eval';.*frame-ancestors 'none'/,
+      );
+    },
+  );
+
+  test("only a file that is named by its hash is kept for good", async () => {
+    const { headers } = await get(bundle);
+    expect([headers.get("cache-control"), headers.get("content-encoding")]).toEqual([
+      expect.stringContaining("immutable"),
+      "gzip",
+    ]);
+    expect((await get("/sw.js")).headers.get("cache-control")).toBe("no-cache");
+  });
+
+  test.each([`/gone-${"0b".repeat(16)}.js`, "/..%2foutside.txt", "/%00.js", "/nothing"])(
+    "%s is refused",
+    async (url) => {
+      const answer = await get(url);
+      expect([400, 404]).toContain(answer.status);
+      expect(answer.headers.get("cache-control") ?? "").not.toContain("immutable");
+    },
+  );
+});
