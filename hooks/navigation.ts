@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { Values } from "@/constants/model";
+import { hideSnackbar } from "@/stores/snackbar";
 
 // `navigate`, not `push`, so that a double tap opens one screen.
 
@@ -17,6 +18,7 @@ export const openEntryEditor = (trackerId: string, entryId: string) =>
 const presets = new Map<string, Values>();
 
 export function openNewEntry(trackerId: string, values: Values = {}): void {
+  hideSnackbar();
   presets.set(trackerId, values);
   router.navigate(`/tracker/${trackerId}/entry`);
 }

@@ -11,6 +11,7 @@ import { describeEntry } from "@/services/logging/describe";
 import { isLongRunning } from "@/services/timers/clock";
 import { discardTimer, listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
 import { choose, confirm } from "@/stores/dialogs";
+import { hideSnackbar } from "@/stores/snackbar";
 import { isSameJson } from "@/utils/json";
 
 export const useRunningTimers = (trackerId: string) =>
@@ -47,6 +48,8 @@ export function useTimerActions(tracker: TrackerWithFields) {
       if (answer === "discard") await attempt(discardTimer(ctx, timer));
       if (answer !== "save") return undefined;
     }
+    // It may still be offering to undo the start.
+    hideSnackbar();
     const entry = await attempt(stopTimer(ctx, timer));
     if (entry) tick();
     return entry;

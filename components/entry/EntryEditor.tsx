@@ -27,6 +27,9 @@ interface Props {
   notice?: string;
 }
 
+/** A longer list of kinds folds away once one is chosen, to leave room above the keyboard. */
+const OPEN_KINDS = 4;
+
 export function EntryEditor({ tracker, start, notice }: Props) {
   const { t } = useTranslation(["logging", "common"]);
   const wording = useEntryWording();
@@ -38,11 +41,20 @@ export function EntryEditor({ tracker, start, notice }: Props) {
 
   const { values } = readInputs(rules, form.inputs);
   const shown = shownFields(rules.fields, values);
-  const { kind } = describeEntry(wording, tracker, values);
-  // A kind that is already chosen is rarely changed, so it waits at the end.
-  const [settledKind] = useState(() => (kind ? kindFieldOf(rules.fields) : undefined));
+  const { kind, icon } = describeEntry(wording, tracker, values);
+  const kindField = kindFieldOf(rules.fields);
+  const foldedKind = kind && Number(kindField?.options.length) > OPEN_KINDS ? kindField : undefined;
+  // A kind that the editor opened with is rarely changed, so it waits at the end.
+  const [isKindLast] = useState(foldedKind !== undefined);
   const leftOver = rules.fields.filter((field) => field.id in values && !shown.includes(field));
   const inputs = { tracker, state, values, onSubmit: isAddingPhotos ? undefined : save };
+  const kindRow = foldedKind && (
+    <RowGroup>
+      <ExpandingRow key={kind} icon={icon} label={foldedKind.label} detail={kind ?? undefined}>
+        <EntryFields {...inputs} fields={[foldedKind]} />
+      </ExpandingRow>
+    </RowGroup>
+  );
 
   return (
     <Screen
@@ -75,7 +87,12 @@ export function EntryEditor({ tracker, start, notice }: Props) {
       }
     >
       {notice ? <Notice message={notice} /> : null}
-      <EntryFields {...inputs} fields={shown.filter((field) => field !== settledKind)} />
+      {!isKindLast && kindRow}
+      <EntryFields
+        key={foldedKind && kind}
+        {...inputs}
+        fields={shown.filter((field) => field !== foldedKind)}
+      />
       <EntryTime state={state} />
       <TextField
         multiline
@@ -94,18 +111,7 @@ export function EntryEditor({ tracker, start, notice }: Props) {
       {leftOver.length > 0 && (
         <ValueList title={t("entry.archived")} fields={leftOver} values={values} />
       )}
-      {settledKind && (
-        <RowGroup>
-          <ExpandingRow
-            icon="shape-outline"
-            label={settledKind.label}
-            detail={kind ?? undefined}
-            forceOpen={errors.inputs?.[settledKind.id] !== undefined}
-          >
-            <EntryFields {...inputs} fields={[settledKind]} />
-          </ExpandingRow>
-        </RowGroup>
-      )}
+      {isKindLast && kindRow}
     </Screen>
   );
 }

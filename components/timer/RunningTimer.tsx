@@ -50,7 +50,7 @@ export function TimerClock({ tracker, timer }: Props) {
         </Text>
       </View>
       {sides.length > 1 && (
-        <TileGrid role="radiogroup" label={t("timer.sides")}>
+        <TileGrid role="radiogroup" aria-label={t("timer.sides")}>
           {sides.map(({ id, label }) => {
             const isTimed = id === timer.fieldId;
             return (

@@ -28,10 +28,10 @@ export function TimerPill({ tracker, timer, grow }: Props) {
   const now = useNow(SECOND);
   const sides = durationFields(tracker.fields, timer.values);
   const side = sides.length > 1 ? sides.find(({ id }) => id === timer.fieldId)?.label : undefined;
-  const ink = { color: colors.onPrimary };
+  const ink = { color: colors.onAction };
 
   return (
-    <View style={[styles.pill, grow && styles.grow, { backgroundColor: colors.primary }]}>
+    <View style={[styles.pill, grow && styles.grow, { backgroundColor: colors.action }]}>
       <Touchable
         accessibilityHint={t("timer.open", { name: nameOf(timer) })}
         onPress={() => openTimer(tracker.id)}
@@ -50,7 +50,7 @@ export function TimerPill({ tracker, timer, grow }: Props) {
           onPress={() => stopAndEdit(timer)}
           style={styles.stop}
         >
-          <Icon name="stop-circle" size={36} color={colors.onPrimary} />
+          <Icon name="stop-circle" size={36} color={colors.onAction} />
         </Touchable>
       )}
     </View>

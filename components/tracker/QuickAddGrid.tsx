@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { Tile, TileGrid } from "@/components/ui/Tile";
+import { StyleSheet, View } from "react-native";
+import { MAX_TILE_COLUMNS, TILE_GAP, Tile, TileGrid } from "@/components/ui/Tile";
 import type { TrackerWithFields } from "@/constants/model";
 import { openNewEntry } from "@/hooks/navigation";
 import { useEntryWording } from "@/hooks/useEntryWording";
@@ -9,7 +10,6 @@ import { valueIcon, valueText } from "@/services/logging/describe";
 import { planOf, type QuickAdd, quickAddsOf } from "@/services/logging/quickAdd";
 
 const COLUMNS = 3;
-const RATING_COLUMNS = 5;
 
 const isRating = ({ choice }: QuickAdd) => choice?.field.type === "rating";
 
@@ -40,37 +40,45 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
             : t(isTimed ? "tracker.startTimer" : "quick.log")
         }
         icon={choice ? (valueIcon(choice.field, choice.value) ?? fallbackIcon) : "plus"}
-        columns={isRating(button) ? RATING_COLUMNS : columns}
+        columns={columns}
         onPress={() => log(values)}
       />
     );
   }
 
   const ratings = first.filter(isRating);
-  const firstColumns = Math.min(COLUMNS, plain.length + 1);
+  const ratingColumns = Math.min(ratings.length, MAX_TILE_COLUMNS);
+  // Four tiles share one row; three and one would leave a hole.
+  const firstColumns = plain.length < 4 ? plain.length + 1 : COLUMNS;
   return (
-    <TileGrid label={t("quick.group", { name: tracker.name })}>
-      {ratings.map((button) => tile(button, firstColumns))}
-      {plain.map((button) => tile(button, firstColumns))}
-      {others.length > 0 ? (
-        <Tile
-          quiet
-          label={t(isOpen ? "quick.fewer" : "quick.more")}
-          icon={isOpen ? "chevron-up" : "dots-horizontal"}
-          aria-expanded={isOpen}
-          columns={firstColumns}
-          onPress={() => setOpen(!isOpen)}
-        />
-      ) : (
-        <Tile
-          quiet
-          label={t("quick.details")}
-          icon="pencil-outline"
-          columns={firstColumns}
-          onPress={() => openNewEntry(tracker.id)}
-        />
+    <View role="group" aria-label={t("quick.group", { name: tracker.name })} style={styles.grids}>
+      {ratings.length > 0 && (
+        <TileGrid>{ratings.map((button) => tile(button, ratingColumns))}</TileGrid>
       )}
-      {isOpen && others.map((button) => tile(button, COLUMNS))}
-    </TileGrid>
+      <TileGrid>
+        {plain.map((button) => tile(button, firstColumns))}
+        {others.length > 0 ? (
+          <Tile
+            quiet
+            label={t(isOpen ? "quick.fewer" : "quick.more")}
+            icon={isOpen ? "chevron-up" : "dots-horizontal"}
+            aria-expanded={isOpen}
+            columns={firstColumns}
+            onPress={() => setOpen(!isOpen)}
+          />
+        ) : (
+          <Tile
+            quiet
+            label={t("quick.details")}
+            icon="pencil-outline"
+            columns={firstColumns}
+            onPress={() => openNewEntry(tracker.id)}
+          />
+        )}
+      </TileGrid>
+      {isOpen && <TileGrid>{others.map((button) => tile(button, COLUMNS))}</TileGrid>}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ grids: { gap: TILE_GAP } });

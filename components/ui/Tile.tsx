@@ -1,9 +1,12 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
+
+export const TILE_GAP = 6;
+/** More would be narrower than a thumb on a small phone. */
+export const MAX_TILE_COLUMNS = 5;
 
 interface TileProps extends Omit<TouchableProps, "children" | "style"> {
   label: string;
@@ -28,7 +31,7 @@ export function Tile({ label, icon, columns, quiet, ...touch }: TileProps) {
         {...touch}
         style={[styles.tile, { backgroundColor, borderColor }, isChosen && styles.chosen]}
       >
-        {icon && <Icon name={icon} size={columns > 3 ? 26 : 22} tone={tone} />}
+        {icon && <Icon name={icon} size={columns > 4 ? 26 : 22} tone={tone} />}
         <Text
           variant={columns > 3 ? "caption" : "label"}
           tone={tone}
@@ -43,17 +46,13 @@ export function Tile({ label, icon, columns, quiet, ...touch }: TileProps) {
   );
 }
 
-export function TileGrid(props: { label: string; role?: "radiogroup"; children: ReactNode }) {
-  return (
-    <View role={props.role ?? "group"} aria-label={props.label} style={styles.grid}>
-      {props.children}
-    </View>
-  );
+export function TileGrid(props: ViewProps) {
+  return <View {...props} style={styles.grid} />;
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
-  cell: { padding: 3 },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_GAP / 2 },
+  cell: { flexGrow: 1, padding: TILE_GAP / 2 },
   tile: {
     flexGrow: 1,
     alignItems: "center",

@@ -21,8 +21,9 @@ export interface QuickAdd {
 
 /** How far back "most used" looks. */
 const RECENT_ENTRIES = 150;
-/** A template's first buttons count as used this often, so that a one-off does not evict one. */
+/** A template's first buttons start ahead and count for more, so only one that is unused goes. */
 const HEAD_START = 2.5;
+const FIRST_WEIGHT = 4;
 /** With More, these fill two rows of three. A rating's steps take a row of their own. */
 const SLOTS = 5;
 const SLOTS_PER_RATING = 3;
@@ -98,13 +99,19 @@ export function mostUsed(tracker: TrackerWithFields, recent: Values[]): string[]
     const key = button.choice?.field.type === "rating" ? button.choice.field.id : button.id;
     const group = groups.get(key) ?? { ids: [], score: first.includes(button) ? HEAD_START : 0 };
     group.ids.push(button.id);
-    group.score += recent.filter((values) => matches(button, values)).length;
+    const uses = recent.filter((values) => matches(button, values)).length;
+    group.score += first.includes(button) ? uses * FIRST_WEIGHT : uses;
     groups.set(key, group);
   }
 
   const chosen: string[] = [];
   let free = SLOTS;
-  for (const { ids, score } of [...groups.values()].sort((a, b) => b.score - a.score)) {
+  // A rating goes first, or single buttons would leave no room for its row.
+  const isRating = ({ ids }: { ids: string[] }) => Number(ids.length > 1);
+  const ranked = [...groups.values()].sort(
+    (a, b) => isRating(b) - isRating(a) || b.score - a.score,
+  );
+  for (const { ids, score } of ranked) {
     const slots = ids.length > 1 ? SLOTS_PER_RATING : 1;
     if (score === 0 || slots > free) continue;
     chosen.push(...ids);

@@ -3,25 +3,37 @@ import { listEntries } from "@/db/entries";
 import { blankEntry, openEntry, saveEdits } from "@/services/logging/edits";
 import { saveEntry } from "@/services/logging/entries";
 import { entryOf, formOf, formProblems } from "@/services/logging/form";
+import { withEnd, withInputs, withStart } from "@/services/logging/span";
 import { suggestionsFor, valuesFromSuggestion } from "@/services/logging/suggestions";
 import { fieldByKey } from "@/services/trackers/fields";
+import { HOUR, momentAt } from "@/utils/time";
 
 let ctx;
 let baby;
 const fieldOf = (key) => fieldByKey(baby.fields, key);
 
-function editor(opened) {
-  const rules = { fields: baby.fields, opened, isNew: false, mark: "." };
+function editor(opened, isNew = false) {
+  const rules = { fields: baby.fields, opened, isNew, mark: "." };
   const form = formOf(rules);
   const type = (byKey) => {
-    for (const [key, input] of Object.entries(byKey)) form.inputs[fieldOf(key).id] = input;
+    const inputs = Object.entries(byKey).map(([key, input]) => [fieldOf(key).id, input]);
+    Object.assign(form, withInputs(rules, form, Object.fromEntries(inputs)));
   };
+  const setStart = (iso) => Object.assign(form, withStart(rules, form, momentAt(Date.parse(iso))));
+  const setEnd = (iso) => Object.assign(form, withEnd(rules, form, Date.parse(iso)));
   const save = () => saveEdits(ctx, baby.id, opened, entryOf(rules, form));
-  return { form, type, save, problems: () => formProblems(rules, form, ctx.now()) };
+  return {
+    form,
+    type,
+    setStart,
+    setEnd,
+    save,
+    problems: () => formProblems(rules, form, ctx.now()),
+  };
 }
 const editorFor = async ({ id }) =>
   editor((await ctx.db.read((session) => openEntry(session, baby.id, id))).opened);
-const newEditor = () => editor(blankEntry(ctx.newId(), ctx.now(), {}));
+const newEditor = () => editor(blankEntry(ctx.newId(), ctx.now(), {}), true);
 
 beforeEach(async () => {
   ctx = await testContext();
@@ -83,4 +95,35 @@ test("an earlier medicine is offered once, and brings its dose along", () => {
   expect(valuesFromSuggestion(baby.fields, medicine, match, current)).toEqual(
     valuesOf(baby, { medicine: "Vitamin D", dose: 1, doseUnit: "ml" }),
   );
+});
+
+describe("start, end and duration", () => {
+  const hoursOf = ({ values }) => values[fieldOf("duration").id] / 3600;
+
+  test("22:00 to 06:00 over the night when the clocks go back is 9 hours, typed in any order", async () => {
+    const { type, setStart, setEnd, save, problems } = newEditor();
+    type({ type: "sleep" });
+    setEnd("2024-10-27T06:00+01:00");
+    expect(problems()).toEqual([{ path: "end", code: "endBeforeStart" }]);
+    setStart("2024-10-26T22:00+02:00");
+    const saved = await save();
+    expect([hoursOf(saved), saved.endedAt]).toEqual([9, Date.parse("2024-10-27T06:00+01:00")]);
+  });
+
+  test("a duration typed with no time ends now", async () => {
+    const { type, save } = newEditor();
+    type({ type: "sleep", duration: ["1", "", ""] });
+    type({ duration: ["2", "", ""] });
+    expect(await save()).toMatchObject({ occurredAt: ctx.now() - 2 * HOUR, endedAt: ctx.now() });
+  });
+
+  test("a stored entry keeps its end when it starts earlier, and moves whole to another day", async () => {
+    const nap = await log(ctx, baby, { type: "sleep", duration: 3600 }, "2025-03-10T09:00+01:00");
+    const earlier = await editorFor(nap);
+    earlier.setStart("2025-03-10T08:00+01:00");
+    expect(await earlier.save()).toMatchObject({ endedAt: nap.endedAt });
+    const moved = await editorFor(nap);
+    moved.setStart("2025-03-08T08:00+01:00");
+    expect(hoursOf(await moved.save())).toBe(2);
+  });
 });

@@ -32,6 +32,14 @@ test("a habit earns a button, and a one-off does not", async () => {
   expect(offered(baby, recent)).toEqual(["bottle", "sleep", "wet", "dirty", "pump"]);
 });
 
+test("the moods keep their row when other kinds are logged more often", async () => {
+  const me = await template("me");
+  const recent = ["water", "medication", "sleep"].flatMap((type, index) =>
+    Array(30 - index).fill(valuesOf(me, { type })),
+  );
+  expect(offered(me, recent)).toEqual([1, 2, 3, 4, 5, "medication", "water"]);
+});
+
 test.each([
   ["baby", { type: "diaper", diaper: "wet" }, "save"],
   ["baby", { type: "sleep" }, "timer"],
