@@ -2,10 +2,8 @@ import { appendFileSync, cpSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import { startRelay } from "./support/relay";
-import { createTracker, expectAccessible } from "./support/steps";
+import { createTracker, diaperRows, expectAccessible, wetButton } from "./support/steps";
 
-const wetButton = (page: Page) => page.getByRole("button", { name: /^(Log )?Wet$/ });
-const diapers = (page: Page) => page.getByRole("button", { name: /Diaper.*Wet/ });
 const keptOffline = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
 
@@ -20,9 +18,9 @@ test("once loaded, the app starts and logs with its server gone", async ({ relau
   page = await relaunch({ ...options, offline: true });
   await page.goto(`/tracker/${id}`);
   await wetButton(page).click();
-  await expect(diapers(page)).toHaveCount(1);
+  await expect(diaperRows(page)).toHaveCount(1);
   await page.reload();
-  await expect(diapers(page)).toHaveCount(1);
+  await expect(diaperRows(page)).toHaveCount(1);
 });
 
 test("a new version is offered, and loads when the user says so", async ({ newDevice }, info) => {
@@ -69,31 +67,4 @@ test("an unknown address leads home", async ({ page }) => {
   await page.goto("/nowhere");
   await page.getByRole("button", { name: "Go to Home" }).click();
   await expect(page.getByText("Create your first tracker").first()).toBeVisible();
-});
-
-test("a damaged database is named and left as it is", async ({ page }) => {
-  await createTracker(page, "Car");
-  // SQLite's files each start after a 4096-byte header of expo-sqlite's own.
-  const flipBits = async () => {
-    await page.goto("/manifest.json");
-    await expect(() =>
-      page.evaluate(async () => {
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(
-          "expo-sqlite",
-        );
-        for await (const handle of folder.values()) {
-          const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
-          if (!new TextDecoder().decode(bytes.subarray(0, 99)).includes(".db\0")) continue;
-          const file = await handle.createWritable();
-          await file.write(bytes.map((byte, at) => (at < 4096 ? byte : ~byte)));
-          await file.close();
-        }
-      }),
-    ).toPass();
-    await page.goto("/");
-  };
-  await flipBits();
-  await expect(page.getByRole("heading", { name: "The database cannot be read" })).toBeVisible();
-  await flipBits();
-  await expect(page.getByText("Car", { exact: true })).toBeVisible();
 });

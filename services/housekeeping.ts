@@ -3,11 +3,16 @@ import { undoUnfinishedImports } from "@/services/csv/pending";
 import { eraseExpiredTrash } from "@/services/logging/trash";
 import { sweepPhotos } from "@/services/photos/photoFiles";
 
-/** In order. The photo sweep is last, since the others leave files for it. */
+/** Until it is emptied, SQLite's log holds old versions of rows, erased ones included. */
+const emptyLog = (ctx: Context) =>
+  ctx.db.read(({ query }) => query("pragma wal_checkpoint(truncate)", []));
+
+/** In order: the sweep and the log clear up after the others. */
 const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
   undoUnfinishedImports,
   eraseExpiredTrash,
   sweepPhotos,
+  emptyLog,
 ];
 
 const kept = new WeakSet<Context>();

@@ -20,3 +20,7 @@ export async function expectAccessible(page: Page) {
     expect(serious).toEqual([]);
   }).toPass({ timeout: 20_000 });
 }
+
+/** On a Baby tracker's screen: the quick-add button, and the entries that it makes. */
+export const wetButton = (page: Page) => page.getByRole("button", { name: /^(Log )?Wet$/ });
+export const diaperRows = (page: Page) => page.getByRole("button", { name: /Diaper.*Wet/ });

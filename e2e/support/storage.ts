@@ -13,14 +13,18 @@ export function storedInBrowser(page: Page) {
       return (await answer(indexedDB.open(`tracker-${name}`))).transaction(name).objectStore(name);
     }
 
-    let database = "";
+    const sqliteFiles: string[] = [];
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
     for await (const handle of folder.values())
-      database += asText(await (await handle.getFile()).arrayBuffer());
+      sqliteFiles.push(asText(await (await handle.getFile()).arrayBuffer()));
     const fileStore = await storeNamed("files");
     const files = fileStore ? (await answer(fileStore.getAll())).map(asText) : [];
     const secretStore = await storeNamed("secrets");
     const keys = secretStore ? await answer(secretStore.getAllKeys()) : [];
-    return { database, files, keys };
+    // Each file starts with a header of expo-sqlite's own, which holds its name.
+    const isLogEmpty = sqliteFiles.every(
+      (file) => !file.includes(".db-wal\0") || file.length === 4096,
+    );
+    return { database: sqliteFiles.join(""), isLogEmpty, files, keys };
   });
 }

@@ -5,6 +5,7 @@ import { storageName } from "@/services/device/demo";
 import { eraseFiles, files } from "@/services/device/files";
 import { eraseSecrets, secrets } from "@/services/device/secrets";
 import { StartupFailure } from "@/services/startupFailure";
+import { MINUTE } from "@/utils/time";
 
 const DATABASE = `${storageName}.db`;
 const LOCK = "database";
@@ -24,6 +25,10 @@ const takeLock = () =>
 
 export const whenStorageIsFree = (): Promise<void> => navigator.locks.request(LOCK, () => {});
 
+/** expo-sqlite waits for ever on a worker that failed to load. */
+const workerTimeout = () =>
+  new Promise<never>((_, failed) => setTimeout(failed, MINUTE, new StartupFailure("failed")));
+
 const eraseStores = () => Promise.all([eraseSecrets(), eraseFiles()]);
 
 /** Close the database first. It goes first, so that the next load finishes a broken-off erase. */
@@ -40,8 +45,8 @@ export async function openStorage(): Promise<Facilities> {
     throw new StartupFailure("noStorage");
   }
   await takeLock();
-  const driver = await openExpoDriver(DATABASE);
-  // No other tab can write, so SQLite may keep its cache and journal between transactions.
+  const driver = await Promise.race([openExpoDriver(DATABASE), workerTimeout()]);
+  // This is what lets a browser use the write-ahead log, with one flush to a commit.
   await driver.exec("pragma locking_mode = exclusive");
   const tables = await driver.query("select 1 from sqlite_master limit 1", []);
   if (tables.length === 0) await eraseStores();

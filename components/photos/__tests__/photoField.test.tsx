@@ -4,7 +4,7 @@ import {
   launchCameraAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
-import { screen, waitFor } from "expo-router/testing-library";
+import { act, screen, waitFor } from "expo-router/testing-library";
 import { Linking } from "react-native";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { log, templateTracker } from "@/__tests__/helpers/testContext";
@@ -44,10 +44,12 @@ function shot() {
 
 const photoRows = (ctx) => ctx.db.read((session) => selectRows(session, photos, ""));
 
-async function openEditor(rest) {
+async function openEditor(prepare = (_ctx, logReading) => logReading()) {
   const address = await beforeLaunch(async (ctx) => {
     const car = await templateTracker(ctx, "car");
-    await log(ctx, car, { type: "reading", odometer: 100 }, undefined, { id: "reading", ...rest });
+    await prepare(ctx, (rest) =>
+      log(ctx, car, { type: "reading", odometer: 100 }, undefined, { id: "reading", ...rest }),
+    );
     return `/tracker/${car.id}/entry?entryId=reading`;
   });
   return renderApp(address);
@@ -88,11 +90,18 @@ test("a photo taken while the app was ended is picked up", async () => {
 });
 
 test("a photo that is still to be fetched says so, and shows once it is", async () => {
-  const ctx = await openEditor({ photos: [{ id: "p", localPath: null, width: 4, height: 3 }] });
+  const setFile = (ctx, localPath) =>
+    ctx.db.write(async (tx) => {
+      const [row] = await selectRows(tx, photos, "");
+      await putRows(tx, photos, [{ ...row, localPath }]);
+    });
+  let file = "";
+  const ctx = await openEditor(async (ctx, logReading) => {
+    file = await writePhoto(ctx, Uint8Array.of(1));
+    await logReading({ photos: [{ id: "p", localPath: file, width: 4, height: 3 }] });
+    await setFile(ctx, null);
+  });
   await screen.findByRole("button", { name: /Not downloaded yet/ });
-  const [row] = await photoRows(ctx);
-  void writePhoto(ctx, Uint8Array.of(1)).then((localPath) =>
-    ctx.db.write((tx) => putRows(tx, photos, [{ ...row, localPath }])),
-  );
+  await act(() => setFile(ctx, file));
   expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
 });
