@@ -69,6 +69,7 @@ test("a week on two medicines", async ({ page }) => {
   }
 
   await openAt(page, "16T21:00", `/tracker/${id}/insights`);
+  await page.getByRole("tab", { name: "Health" }).click();
   for (const figure of [
     "12 of 14 taken",
     "Skipped: 1 · Missed: 1",

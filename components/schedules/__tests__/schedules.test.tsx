@@ -1,12 +1,9 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
-import { beforeLaunch, renderApp } from "@/__tests__/helpers/renderApp";
+import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { loadTracker, templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
 import { saveSchedule } from "@/services/schedules/save";
 import { fieldByKey } from "@/services/trackers/fields";
-
-const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 const withIronSchedule = (role) =>
   beforeLaunch(async (ctx) => {
@@ -26,14 +23,14 @@ const withIronSchedule = (role) =>
 test("the editor says what is missing, keeps what was typed, and saves a medicine", async () => {
   const me = await beforeLaunch((ctx) => templateTracker(ctx, "me"));
   const ctx = await renderApp(`/tracker/${me.id}/schedules`);
-  await press(/^Medicine/);
+  await press("button", /^Medicine/);
   fireEvent.changeText(await screen.findByLabelText("Dose"), "2,5");
-  await press("Add a time");
-  await press("Save");
+  await press("button", "Add a time");
+  await press("button", "Save");
   await screen.findByText("This is required");
 
   fireEvent.changeText(screen.getByLabelText("Medicine"), "Syrup");
-  await press("Save");
+  await press("button", "Save");
   await screen.findByText("Syrup · 2.5");
   const { schedules } = await loadTracker(ctx, me.id);
   expect(schedules).toMatchObject([{ rule: { type: "daily", times: [480, 1200] } }]);
@@ -58,8 +55,8 @@ test("a viewer sees what is due, and has no button to log or change it", async (
   await renderApp("/");
   await screen.findByText("Not logged yet");
   expect(screen.queryByRole("button", { name: /Iron/ })).toBeNull();
-  await press(/^Me/);
-  await press(/^Schedules/);
+  await press("button", /^Me/);
+  await press("button", /^Schedules/);
   await screen.findByText("Only the tracker’s owner can change its schedules.");
   expect(screen.queryByRole("button", { name: /Iron|Medicine/ })).toBeNull();
 });
