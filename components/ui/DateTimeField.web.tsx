@@ -25,14 +25,15 @@ export function DateTimeField(props: DateTimeFieldProps) {
   const { t } = useTranslation("shell");
   const { colors, dark } = useAppTheme();
   const noteId = useId();
-  // A half-typed date reads as empty, and must not be overwritten while the user is still typing.
-  const [isHalfTyped, setHalfTyped] = useState(false);
+  // While it is being typed, a date reads as empty or has a year such as 0020. Neither is passed on.
+  const [halfTyped, setHalfTyped] = useState<string | null>(null);
   const { type, from, to, before, after, max } = INPUTS[mode];
 
   function take(text: string) {
-    const picked = text ? Date.parse(before + text + after) : Number.NaN;
-    setHalfTyped(Number.isNaN(picked));
-    if (!Number.isNaN(picked)) onChange(withPicked(wall ?? startingWall(mode), picked, mode));
+    const isWhole = text !== "" && (mode === "time" || !text.startsWith("0"));
+    setHalfTyped(isWhole ? null : text);
+    if (isWhole)
+      onChange(withPicked(wall ?? startingWall(mode), Date.parse(before + text + after), mode));
   }
 
   return (
@@ -45,11 +46,11 @@ export function DateTimeField(props: DateTimeFieldProps) {
           aria-invalid={Boolean(props.error)}
           aria-describedby={props.error || props.hint ? noteId : undefined}
           disabled={disabled}
-          value={wall === null || isHalfTyped ? "" : new Date(wall).toISOString().slice(from, to)}
+          value={halfTyped ?? (wall === null ? "" : new Date(wall).toISOString().slice(from, to))}
           onChange={({ target }) => take(target.value)}
           onBlur={() => {
-            if (isHalfTyped) onClear?.();
-            setHalfTyped(false);
+            if (halfTyped === "") onClear?.();
+            setHalfTyped(null);
           }}
           style={{
             ...INPUT_STYLE,
