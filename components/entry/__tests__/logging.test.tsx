@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { AppState } from "react-native";
-import { beforeLaunch, renderApp } from "@/__tests__/helpers/renderApp";
+import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { log, templateTracker } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
 import { interruptedEditor } from "@/services/logging/edits";
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const entriesOf = (ctx, tracker) => ctx.db.read((session) => listEntries(session, tracker));
 const sql = (ctx, statement) => ctx.db.write((tx) => tx.query(statement, []));
@@ -14,22 +13,22 @@ const withBaby = () => beforeLaunch((ctx) => templateTracker(ctx, "baby"));
 test("one tap on Home logs a diaper, and Undo takes it back", async () => {
   const baby = await withBaby();
   const ctx = await renderApp();
-  await press("Wet");
+  await press("button", "Wet");
   await screen.findByText("Logged Diaper · Wet");
   expect(await entriesOf(ctx, baby)).toHaveLength(1);
-  await press("Undo");
+  await press("button", "Undo");
   await screen.findByText("No entries yet");
 });
 
 test("a timer started before a force-quit is stopped after it", async () => {
   const baby = await withBaby();
   await renderApp();
-  await press("Sleep");
+  await press("button", "Sleep");
   await screen.findByRole("button", { name: "Stop" });
   screen.unmount();
 
   const ctx = await renderApp();
-  await press("Stop");
+  await press("button", "Stop");
   await screen.findByLabelText("Duration, minutes");
   expect(await entriesOf(ctx, baby)).toMatchObject([{ kind: "sleep" }]);
 });
@@ -37,18 +36,18 @@ test("a timer started before a force-quit is stopped after it", async () => {
 test("a write that fails says so and keeps the draft", async () => {
   const baby = await withBaby();
   const ctx = await renderApp();
-  await press("Bottle");
+  await press("button", "Bottle");
   await type("Amount", "90");
   await sql(
     ctx,
     "create trigger jam before insert on entries begin select raise(abort, 'jam'); end",
   );
-  await press("Save");
+  await press("button", "Save");
   await screen.findByText(/^Not saved/);
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("90");
 
   await sql(ctx, "drop trigger jam");
-  await press("Save");
+  await press("button", "Save");
   await screen.findByText("Saved");
   expect(await entriesOf(ctx, baby)).toHaveLength(1);
 });
@@ -61,7 +60,7 @@ test("a draft is kept when the app goes out of sight, and comes back if the app 
   });
   await withBaby();
   const ctx = await renderApp();
-  await press("Bottle");
+  await press("button", "Bottle");
   await type("Note", "half typed");
   await act(async () => {
     for (const listener of [...listeners]) listener("background");
