@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   about: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+    flexBasis: 150,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,
