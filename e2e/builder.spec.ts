@@ -142,7 +142,10 @@ test("a deleted field comes back with Undo, and typing is not dropped unasked", 
   await expectAccessible(page);
   await button(page, "Keep editing").click();
   await expect(input(page, "Name")).toHaveValue("Van");
+  await expect(page).toHaveURL(/builder/);
   await button(page, "Cancel").click();
+  await button(page, "Keep editing").click();
+  await page.goBack();
   await button(page, "Discard").click();
   await expect(page.getByRole("heading", { name: "Car", level: 1 })).toBeVisible();
 });

@@ -15,7 +15,6 @@ import { TrackerTint } from "@/components/ui/TrackerTint";
 import { SPACE } from "@/components/ui/theme";
 import { LIMITS } from "@/constants/limits";
 import { FIELD_DEFAULTS, type TrackerWithFields } from "@/constants/model";
-import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useProblemResolver } from "@/hooks/useProblemResolver";
@@ -87,7 +86,7 @@ export function TrackerForm({ opened, stored }: Props) {
       if (!id) return;
       release();
       hideSnackbar();
-      if (stored) goBack(backTo);
+      if (stored) router.dismissTo(`/tracker/${id}`);
       else router.replace(`/tracker/${id}`);
     },
     // The input at fault may have scrolled out of sight.

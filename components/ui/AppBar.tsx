@@ -109,7 +109,7 @@ const column = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as
 
 const styles = StyleSheet.create({
   bar: { ...column, flexDirection: "row", alignItems: "center", minHeight: 60, padding: SPACE.xs },
-  titles: { flex: 1, paddingHorizontal: SPACE.xs },
+  titles: { flex: 1, padding: SPACE.xs },
   firstInLine: { paddingLeft: SPACE.md },
   menuColumn: {
     ...column,

@@ -1,3 +1,4 @@
+import "@/hooks/browserBack";
 import { useCalendars, useLocales } from "expo-localization";
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "expo-router";
 import { StatusBar } from "expo-status-bar";

@@ -1,10 +1,13 @@
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { loadTracker, log, templateTracker } from "@/__tests__/helpers/testContext";
 import { listTrackers } from "@/db/trackers";
 import { deleteEntry } from "@/services/logging/trash";
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
 
 test("a blank tracker is built from a name and a bounded number", async () => {
   const ctx = await renderApp("/new");
@@ -32,7 +35,8 @@ test("a screen reader can move a field, and leaving asks before dropping the cha
   const car = await beforeLaunch((ctx) => templateTracker(ctx, "car"));
   const ctx = await renderApp(`/builder?trackerId=${car.id}`);
   const handle = await screen.findByRole("button", { name: "Reorder Odometer" });
-  fireEvent(handle, "accessibilityAction", { nativeEvent: { actionName: "up" } });
+  const up = { nativeEvent: { actionName: "up" } };
+  await act(async () => fireEvent(handle, "accessibilityAction", up));
   await press("button", "Cancel");
   await press("button", "Keep editing");
   await press("button", "Save");
