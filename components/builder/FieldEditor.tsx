@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { FormProvider, useController, useForm, useWatch } from "react-hook-form";
+import { FormProvider, useController, useForm, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FacesRow, NumberSettings, RatingRange } from "@/components/builder/NumberSettings";
 import { OptionsEditor } from "@/components/builder/OptionsEditor";
@@ -34,6 +34,16 @@ interface Props extends FieldEditing {
   fieldHasValues: boolean;
 }
 
+/** One input can mend another's error: a lower minimum, a first option, another type. */
+function Revalidate() {
+  const { control, trigger } = useFormContext<FieldForm>();
+  const inputs = JSON.stringify(useWatch({ control }));
+  useEffect(() => {
+    if (inputs) void trigger();
+  }, [inputs, trigger]);
+  return null;
+}
+
 export function FieldEditor(props: Props) {
   const { field, fields, stored, onChange, trackerHasEntries, fieldHasValues } = props;
   const { t } = useTranslation(["builder", "common"]);
@@ -57,13 +67,6 @@ export function FieldEditor(props: Props) {
   const release = useDiscardGuard(formState.isDirty);
   const hasLeft = useRef(false);
 
-  // One input can mend another's error: a lower minimum, a first option, another type.
-  useEffect(() => {
-    if (!formState.isSubmitted) return;
-    const watching = form.watch(() => void form.trigger());
-    return watching.unsubscribe;
-  }, [form, formState.isSubmitted]);
-
   function leaveWith(next: FieldDraft[]) {
     // A second tap would go back once more, out of the Builder.
     if (hasLeft.current) return;
@@ -86,6 +89,7 @@ export function FieldEditor(props: Props) {
 
   return (
     <FormProvider {...form}>
+      {formState.isSubmitted && <Revalidate />}
       <Screen
         title={t(isNew || replacing ? "newField" : "editField")}
         cancel

@@ -65,12 +65,12 @@ export function Screen(props: Props) {
             {children}
           </KeyboardAvoidingView>
         )}
-        <View style={styles.floating}>
+        <KeyboardStickyView offset={{ opened: bottom }} style={styles.floating}>
           <View style={[styles.column, styles.floatingColumn]}>
             <Snackbar />
             {fab && <Fab {...fab} />}
           </View>
-        </View>
+        </KeyboardStickyView>
       </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, footerColors]}>
