@@ -1,7 +1,7 @@
 const SLICE_MS = 12;
 
 /** Awaited between small steps of long work, so that the screen stays alive. */
-export type Pace = () => Promise<void> | void;
+export type Pace = () => Promise<void> | undefined;
 
 /** Gives the thread up once the work has held it for a slice. */
 export function createPace(): Pace {

@@ -23,6 +23,11 @@ const linkOf = ([trackerId, userId, revision, pulled, written, state]: SqlValue[
 export const listLinks = async ({ query }: Session, userId: string): Promise<Link[]> =>
   (await query(`${SELECT} where userId = ? order by rowid`, [userId])).map(linkOf);
 
+export const listLinkedIds = async ({ query }: Session, userId: string): Promise<string[]> =>
+  (await query("select trackerId from links where userId = ? order by rowid", [userId])).map(
+    ([id]) => String(id),
+  );
+
 export const findLink = async ({ query }: Session, trackerId: string): Promise<Link | undefined> =>
   (await query(`${SELECT} where trackerId = ?`, [trackerId])).map(linkOf)[0];
 

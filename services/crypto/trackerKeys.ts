@@ -4,6 +4,7 @@ import type { Statement } from "@/protocol/statements";
 import {
   bindingOf,
   deriveKey,
+  newKey,
   openKey,
   openName,
   sealKey,
@@ -39,8 +40,14 @@ export function unwindKeys(chain: readonly Statement[], newest: Uint8Array): Key
   return keyring;
 }
 
-export const sealGrant = (key: Uint8Array, recipientKey: string): string =>
-  toBase64(sealBox(key, fromBase64(recipientKey)));
+/** A public key that no box can be sealed to gets noise, so that its holder cannot block a revoke. */
+export function sealGrant(key: Uint8Array, recipientKey: string): string {
+  try {
+    return toBase64(sealBox(key, fromBase64(recipientKey)));
+  } catch {
+    return toBase64(newKey());
+  }
+}
 
 /** Anyone can seal a grant, so check what comes out with `isKeyOf`. */
 export function openGrant(sealedKey: string, recipient: KeyPair): Uint8Array | null {

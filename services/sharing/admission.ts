@@ -1,0 +1,98 @@
+import { defineSetting } from "@/db/settings";
+import type { Link } from "@/db/sync/links";
+import { type Acceptance, departureNotice, readAdmission } from "@/protocol/admissions";
+import { isRefusal } from "@/protocol/errors";
+import type { Signed } from "@/protocol/signing";
+import { secretKey } from "@/services/account/store";
+import type { Context } from "@/services/context";
+import type { MasterKeys } from "@/services/crypto/masterKeys";
+import { openKeyParcel } from "@/services/sharing/parcels";
+import { takeAccess } from "@/services/sync/access";
+import type { Connection } from "@/services/sync/connection";
+import { SyncError } from "@/services/sync/errors";
+
+/** A join that the user has asked for. It is stored first, so that it finishes if it is cut off. */
+interface Joining {
+  lookup: string;
+  userId: string;
+  trackerId: string;
+  ownerKey: string;
+  acceptance: Acceptance;
+}
+
+const joiningSetting = defineSetting<Joining[]>("joining");
+const storedParcelKey = (ctx: Context, lookup: string) => secretKey(ctx, `joining.${lookup}`);
+
+const replaceJoining = (ctx: Context, lookup: string, next: Joining[]) =>
+  ctx.db.write(async (tx) => {
+    const others = ((await joiningSetting.get(tx)) ?? []).filter((one) => one.lookup !== lookup);
+    await joiningSetting.set(tx, [...others, ...next]);
+  });
+
+async function listJoining({ ctx, master }: Connection) {
+  return ((await ctx.db.read(joiningSetting.get)) ?? []).filter(
+    ({ userId }) => userId === master.userId,
+  );
+}
+
+/** The relay will give the same answer however often it is asked. */
+const isFinal = (error: unknown) =>
+  isRefusal(
+    error,
+    "gone",
+    "already_member",
+    "too_many",
+    "bad_signature",
+    "bad_request",
+    "no_access",
+  ) ||
+  (error instanceof SyncError && error.code === "inviteInvalid");
+
+async function finishJoin(conn: Connection, joining: Joining): Promise<void> {
+  const { ctx, relay, memory } = conn;
+  const { lookup, trackerId, ownerKey, acceptance } = joining;
+  const parcelKey = storedParcelKey(ctx, lookup);
+  const forget = async () => {
+    await replaceJoining(ctx, lookup, []);
+    await parcelKey.delete();
+  };
+  try {
+    const { keyParcel, tracker } = await relay.acceptInvite({ code: lookup, ...acceptance });
+    const stored = await parcelKey.get();
+    const key = keyParcel && stored ? openKeyParcel(stored, keyParcel) : null;
+    const isTaken =
+      tracker.trackerId === trackerId && (await takeAccess(conn, tracker, { key, ownerKey }));
+    if (!isTaken) throw new SyncError("inviteInvalid");
+  } catch (error) {
+    if (isFinal(error)) await forget();
+    throw error;
+  }
+  await forget();
+  memory.mustPull = true;
+}
+
+/** A second try keeps the first claim, since the relay answers only that one again. */
+export async function startJoin(conn: Connection, joining: Joining, parcelKey: Uint8Array) {
+  const earlier = (await listJoining(conn)).find(({ lookup }) => lookup === joining.lookup);
+  await storedParcelKey(conn.ctx, joining.lookup).set(parcelKey);
+  await replaceJoining(conn.ctx, joining.lookup, [earlier ?? joining]);
+  await finishJoin(conn, earlier ?? joining);
+}
+
+/** Returns whether there were any. */
+export async function resumeJoins(conn: Connection): Promise<boolean> {
+  const cutOff = await listJoining(conn);
+  for (const joining of cutOff) {
+    await finishJoin(conn, joining).catch((error: unknown) => {
+      if (!isFinal(error)) throw error;
+    });
+  }
+  return cutOff.length > 0;
+}
+
+/** Null for the owner, who was never admitted. */
+export function signDeparture(master: MasterKeys, { trackerId, trust }: Link): Signed | null {
+  const admission = trust.members.find(({ userId }) => userId === master.userId)?.admission;
+  const inviteKey = admission && readAdmission(admission)?.inviteKey;
+  return inviteKey ? departureNotice.sign({ trackerId, inviteKey }, master.signingSecret) : null;
+}

@@ -1,0 +1,106 @@
+import { findLink } from "@/db/sync/links";
+import { findTrackerRow } from "@/db/trackers";
+import { signAcceptance } from "@/protocol/admissions";
+import { isRefusal } from "@/protocol/errors";
+import type { InviteRole } from "@/protocol/values";
+import { typedCodeKeys } from "@/services/account/typedCode";
+import { codeKeys, inviteKeyPair } from "@/services/crypto/codes";
+import { sealLabel } from "@/services/crypto/trackerKeys";
+import { signDeparture, startJoin } from "@/services/sharing/admission";
+import { openPreview, type Preview, readLabel } from "@/services/sharing/parcels";
+import { type Connection, commit, readLink } from "@/services/sync/connection";
+import type { SyncEngine } from "@/services/sync/engine";
+import { SyncError } from "@/services/sync/errors";
+import { forgetKey } from "@/services/sync/keyring";
+import { giveUpTracker } from "@/services/sync/notices";
+import { sendTracker } from "@/services/sync/pass";
+import { settleMembers } from "@/services/sync/rotation";
+
+export interface InvitePreview {
+  trackerId: string;
+  trackerName: string;
+  icon: string;
+  color: string;
+  ownerLabel: string;
+  role: InviteRole;
+  expiresAt: number;
+  /** Only for `joinTracker`. */
+  sealed: { secret: Uint8Array; preview: Preview };
+}
+
+/** A tracker's owner is pinned for good, so an invite to its id from anyone else is refused. */
+async function refuseIfHeld({ ctx, master }: Connection, { trackerId, owner }: Preview) {
+  if (owner.signingKey === master.identity.signingKey) throw new SyncError("alreadyMember");
+  const [row, link] = await ctx.db.read(async (session) => [
+    await findTrackerRow(session, trackerId),
+    await findLink(session, trackerId),
+  ]);
+  const isSame = link?.userId === master.userId && link.trust.ownerKey === owner.signingKey;
+  if (row && !isSame) throw new SyncError("trackerHeld");
+}
+
+/** Gives no access and does not spend the code. */
+export async function previewInvite(sync: SyncEngine, typedCode: string): Promise<InvitePreview> {
+  const { secret, lookup, parcelKey } = await typedCodeKeys("invite", typedCode);
+  return sync.withRelay(async (conn) => {
+    const answer = await conn.relay.previewInvite({ code: lookup });
+    const preview = openPreview(parcelKey, answer.preview);
+    if (!preview) throw new SyncError("inviteInvalid");
+    await refuseIfHeld(conn, preview);
+    const { owner: _owner, labelKey: _labelKey, ...shown } = preview;
+    return { ...shown, expiresAt: Date.parse(answer.expiresAt), sealed: { secret, preview } };
+  });
+}
+
+/**
+ * Resolves once the key is here; the tracker shows when sync has brought its records. If it fails
+ * with `offline`, it finishes by itself later.
+ */
+export async function joinTracker(sync: SyncEngine, { sealed }: InvitePreview, ownLabel: string) {
+  const label = readLabel(ownLabel);
+  const { trackerId, owner, labelKey } = sealed.preview;
+  await sync.withRelay(async (conn) => {
+    const { ctx, master } = conn;
+    await refuseIfHeld(conn, sealed.preview);
+    const { lookup, parcelKey } = codeKeys(sealed.secret);
+    const { inviteSecret, inviteKey } = inviteKeyPair(sealed.secret);
+    await conn.pace();
+    const acceptance = signAcceptance(
+      {
+        trackerId,
+        inviteKey,
+        member: master.identity,
+        owner,
+        sealedLabel: sealLabel(labelKey, label),
+        addedAt: new Date(ctx.now()).toISOString(),
+      },
+      { master: master.signingSecret, invite: inviteSecret },
+    );
+    const joining = {
+      lookup,
+      userId: master.userId,
+      trackerId,
+      ownerKey: owner.signingKey,
+      acceptance,
+    };
+    await startJoin(conn, joining, parcelKey);
+    // The grants for the user's other devices are marked as due, so sync makes up for a failure.
+    await settleMembers(conn, trackerId).catch(() => {});
+  });
+}
+
+/** Needs the relay. What cannot be sent first is offered back in a notice. */
+export const leaveTracker = (sync: SyncEngine, trackerId: string): Promise<void> =>
+  sync.changeSession(async (conn) => {
+    conn.memory.mustPull = false;
+    await sendTracker(conn, trackerId).catch(() => {});
+    const link = await readLink(conn, trackerId);
+    if (!link) return;
+    const departure = signDeparture(conn.master, link);
+    if (!departure) throw new SyncError("ownerCannotLeave");
+    await conn.relay.leave({ trackerId, departure }).catch((error: unknown) => {
+      if (!isRefusal(error, "no_access", "unknown_tracker")) throw error;
+    });
+    await commit(conn, (tx) => giveUpTracker(tx, trackerId, "left"));
+    await forgetKey(conn.ctx, link);
+  });

@@ -1,0 +1,113 @@
+import type { Role } from "@/constants/model";
+import type { Session, Transaction } from "@/db/database";
+import type { MemberChange } from "@/db/sync/linkState";
+import { findLink, type Link, updateLink } from "@/db/sync/links";
+import { findTrackerRow } from "@/db/trackers";
+import type { InviteRole } from "@/protocol/values";
+import { accountSetting } from "@/services/account/store";
+import type { Context } from "@/services/context";
+import { SyncError } from "@/services/sync/errors";
+import { unseenMembers } from "@/services/sync/rotation";
+import { outstanding, stayOf } from "@/services/sync/trust";
+
+/** What the queries here depend on. */
+export const SHARING_TABLES = ["links", "trackers"];
+
+export interface MemberView {
+  userId: string;
+  /** Empty for an owner who has never invited anyone. */
+  label: string;
+  role: Role;
+  addedAt: number;
+  isMe: boolean;
+  /** A change that the relay has yet to commit. */
+  pending: "revoke" | InviteRole | null;
+  /** They joined after that change was asked for, and it waits for `confirmMembers`. */
+  isUnseen: boolean;
+}
+
+export interface Sharing {
+  /** The owner first. Empty until the tracker has synced. */
+  members: MemberView[];
+  /** Old records or photos are still to be moved to the new key. */
+  isReencrypting: boolean;
+}
+
+export async function readSharing(session: Session, trackerId: string): Promise<Sharing> {
+  const link = await findLink(session, trackerId);
+  if (!link) return { members: [], isReencrypting: false };
+  const labelOf = await readLabels(session, trackerId);
+  const unseen = unseenMembers(link);
+  const members = link.trust.members
+    .filter(({ hasLeft }) => !hasLeft)
+    .map((member): MemberView => {
+      const { userId, role } = member;
+      const change = link.changes.find((one) => one.userId === userId);
+      return {
+        userId,
+        label: labelOf(userId).label,
+        role,
+        addedAt: Date.parse(member.addedAt),
+        isMe: userId === link.userId,
+        pending: change ? (change.role ?? "revoke") : null,
+        isUnseen: unseen.includes(member),
+      };
+    });
+  const isOwner = members.some(({ isMe, role }) => isMe && role === "owner");
+  const isRekeyed = isOwner && link.trust.statements.length > 1;
+  return { members, isReencrypting: isRekeyed && (link.mustReseal || link.mustReviewBlobs) };
+}
+
+/** Tells who an entry's `loggedBy` or a timer's `startedBy` is. The label is empty if it is not known. */
+export async function readLabels(session: Session, trackerId: string) {
+  const tracker = await findTrackerRow(session, trackerId);
+  const labels = (await findLink(session, trackerId))?.labels ?? {};
+  const me = (await accountSetting.get(session))?.userId;
+  return (loggedBy: string | null): { label: string; isMe: boolean } => {
+    if (loggedBy === null || loggedBy === tracker?.ownerUserId) {
+      return { label: tracker?.ownerLabel ?? "", isMe: tracker?.role === "owner" };
+    }
+    const label = Object.hasOwn(labels, loggedBy) ? labels[loggedBy] : undefined;
+    return { label: label ?? "", isMe: loggedBy === me };
+  };
+}
+
+async function linkToManage(tx: Transaction, trackerId: string): Promise<Link> {
+  const link = await findLink(tx, trackerId);
+  if (link?.userId !== tx.identity.userId) throw new SyncError("notSynced");
+  if ((await findTrackerRow(tx, trackerId))?.role !== "owner") throw new SyncError("ownerOnly");
+  return link;
+}
+
+/** Stores the changes with the list that the owner had before them. Sync does the rest. */
+const reviseChanges = (
+  ctx: Context,
+  trackerId: string,
+  revise: (changes: MemberChange[]) => MemberChange[],
+) =>
+  ctx.db.write(async (tx) => {
+    const { trust, changes } = await linkToManage(tx, trackerId);
+    const others = trust.members.filter(({ role }) => role !== "owner");
+    await updateLink(tx, trackerId, {
+      changes: outstanding(revise(changes), others),
+      shownStays: trust.members.map(stayOf),
+    });
+  });
+
+const without = (changes: MemberChange[], userId: string) =>
+  changes.filter((change) => change.userId !== userId);
+
+/** Works offline too: it is then pending, and goes before any record. */
+export const revokeMember = (ctx: Context, trackerId: string, userId: string): Promise<void> =>
+  reviseChanges(ctx, trackerId, (changes) => [...without(changes, userId), { userId, role: null }]);
+
+/** Like a revoke, it changes the key and cancels open invites. */
+export const changeRole = (ctx: Context, trackerId: string, userId: string, role: InviteRole) =>
+  reviseChanges(ctx, trackerId, (changes) => [...without(changes, userId), { userId, role }]);
+
+export const cancelMemberChange = (ctx: Context, trackerId: string, userId: string) =>
+  reviseChanges(ctx, trackerId, (changes) => without(changes, userId));
+
+/** The owner has seen who joined meanwhile, and the pending changes may go ahead. */
+export const confirmMembers = (ctx: Context, trackerId: string) =>
+  reviseChanges(ctx, trackerId, (changes) => changes);

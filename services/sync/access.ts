@@ -1,0 +1,188 @@
+import type { Transaction } from "@/db/database";
+import { putRows } from "@/db/rows";
+import { type TrackerRow, trackers } from "@/db/schema/records";
+import type { LinkState, Trust } from "@/db/sync/linkState";
+import { findLink, insertLink, type Link, moveCursor, updateLink } from "@/db/sync/links";
+import { retrySetAside } from "@/db/sync/strays";
+import { findTrackerRow, nextSortIndex } from "@/db/trackers";
+import type { TrackerAccess } from "@/protocol/access";
+import { readAdmission, verifyAdmission } from "@/protocol/admissions";
+import { userIdOf } from "@/protocol/signing";
+import type { Statement } from "@/protocol/statements";
+import {
+  isKeyOf,
+  labelKeyOf,
+  openGrant,
+  openLabel,
+  unwindKeys,
+} from "@/services/crypto/trackerKeys";
+import { type Connection, commit, readLink } from "@/services/sync/connection";
+import { forgetKey, keyringOf, storedTrackerKey } from "@/services/sync/keyring";
+import { addNotice } from "@/services/sync/notices";
+import { retryUnread } from "@/services/sync/receive";
+import { SHAPES } from "@/services/sync/shapes";
+import { chainOf, outstanding, roleIn, type Verdict, weighAccess } from "@/services/sync/trust";
+
+/** What the caller knows first-hand, from making the key or from an invite. */
+interface Firsthand {
+  key?: Uint8Array | null;
+  ownerKey?: string;
+}
+
+const NEW_LINK = {
+  phase: "live",
+  changes: [],
+  shownStays: [],
+  isDeletionSent: false,
+  mustPublish: false,
+  mustGrant: false,
+  mustReseal: false,
+  mustReviewBlobs: false,
+} satisfies Partial<LinkState>;
+
+/** The owner that the user's own signature names: in their admission, or else themselves. */
+function ownerKeyOf({ master }: Connection, { trackerId, members }: TrackerAccess): string {
+  const admission = members.find(({ userId }) => userId === master.userId)?.admission;
+  const admitted = admission && verifyAdmission(admission, trackerId);
+  return (admitted?.userId === master.userId ? admitted.owner : master.identity).signingKey;
+}
+
+async function keyFromGrants(conn: Connection, { grants }: TrackerAccess, head: Statement) {
+  for (const [deviceId, recipient] of [
+    [conn.device.deviceId, conn.device.box],
+    [null, conn.master.box],
+  ] as const) {
+    const grant = grants.find((one) => one.deviceId === deviceId);
+    const key = grant ? openGrant(grant.sealedKey, recipient) : null;
+    if (isKeyOf(head, key)) return key;
+    await conn.pace();
+  }
+  return null;
+}
+
+function labelsOf(chain: Statement[], { trust, admitted }: Verdict, key: Uint8Array) {
+  const keyring = unwindKeys(chain, key);
+  const labels: Record<string, string> = {};
+  const open = (userId: string, generation: number, holder: string, sealed: string) => {
+    const trackerKey = keyring.get(generation);
+    const label = trackerKey && openLabel(labelKeyOf(trackerKey, holder), sealed);
+    if (label) labels[userId] = label;
+  };
+  const present = trust.members.flatMap(
+    ({ admission }) => (admission && readAdmission(admission)) ?? [],
+  );
+  for (const one of admitted) open(one.userId, one.generation, one.inviteKey, one.sealedLabel);
+  for (const { signingKey, sealedLabel } of chain.at(-1)?.members ?? []) {
+    open(userIdOf(signingKey), trust.generation, signingKey, sealedLabel);
+  }
+  for (const one of present) open(one.userId, one.generation, one.inviteKey, one.sealedLabel);
+  return labels;
+}
+
+/** Hidden until its record arrives. */
+const placeholder = async (tx: Transaction, id: string) =>
+  ({
+    ...SHAPES.tracker.usual,
+    ...SHAPES.tracker.blank,
+    ...SHAPES.tracker.own,
+    id,
+    role: "viewer",
+    sortIndex: await nextSortIndex(tx),
+    version: 0,
+    updatedAt: 0,
+    authorDeviceId: "",
+    deleted: false,
+    dirty: false,
+    syncedVersion: 0,
+    relayNonce: null,
+    keyGeneration: null,
+    lineage: null,
+    extra: null,
+  }) as TrackerRow;
+
+async function mirrorOnTracker(tx: Transaction, id: string, trust: Trust, keyId: string | null) {
+  const row = (await findTrackerRow(tx, id)) ?? (await placeholder(tx, id));
+  const role = roleIn(trust, tx.identity.userId) ?? row.role;
+  const next: TrackerRow = {
+    ...row,
+    role,
+    keyId,
+    ownerUserId: userIdOf(trust.ownerKey),
+    shared: trust.members.filter(({ hasLeft }) => !hasLeft).length > 1,
+  };
+  // A member's copy goes with the relay's 403, which offers them their unsent entries.
+  if (trust.isEnded && role === "owner" && !row.deleted) {
+    const isKnown = row.version > 0;
+    Object.assign(next, { deleted: true, trashedAt: isKnown ? tx.now : null });
+    if (isKnown) await addNotice(tx, "deletedElsewhere", row);
+  }
+  await putRows(tx, trackers, [next]);
+  if (role !== row.role) await retrySetAside(tx, id);
+}
+
+async function take(conn: Connection, access: TrackerAccess, firsthand: Firsthand) {
+  const { ctx, master, device, pace } = conn;
+  const { trackerId, revision } = access;
+  const [row, link] = await ctx.db.read(async (session) => [
+    await findTrackerRow(session, trackerId),
+    await findLink(session, trackerId),
+  ]);
+  if (link && link.userId !== master.userId) return false;
+  const ownerKey = link?.trust.ownerKey ?? firsthand.ownerKey ?? ownerKeyOf(conn, access);
+  const isOwner = ownerKey === master.identity.signingKey;
+  if (row && !link && !isOwner) return false;
+
+  const verdict = await weighAccess(access, { known: link?.trust, ownerKey, isOwner, pace });
+  const chain = verdict ? chainOf(verdict.trust) : [];
+  const head = chain.at(-1);
+  if (!verdict || !head) {
+    await commit(conn, (tx) => moveCursor(tx, trackerId, { revision }));
+    return false;
+  }
+  const { trust } = verdict;
+  const held =
+    link?.key?.keyId === head.keyId && (await keyringOf(conn, link)).get(head.generation);
+  const offered = firsthand.key ?? null;
+  const key = held || (isKeyOf(head, offered) ? offered : await keyFromGrants(conn, access, head));
+  const isMember = roleIn(trust, master.userId) !== undefined;
+  if (!link && !(isMember && (key || trust.isEnded))) return false;
+
+  const isNewKey = !!key && !held;
+  if (isNewKey) await storedTrackerKey(ctx, trackerId, head.keyId).set(key);
+  const isGranted = (id: string | null) => access.grants.some(({ deviceId }) => deviceId === id);
+  const state = {
+    trust,
+    key: key ? { keyId: head.keyId, generation: head.generation } : (link?.key ?? null),
+    labels: { ...link?.labels, ...(key && labelsOf(chain, verdict, key)) },
+    mustGrant: !!key && !trust.isEnded && !(isGranted(null) && isGranted(device.deviceId)),
+    ...(verdict.isRelayBehind && { mustPublish: true }),
+    ...(isOwner && isNewKey && chain.length > 1 && { mustReseal: true, mustReviewBlobs: true }),
+  };
+  await commit(conn, async (tx) => {
+    const current = await findLink(tx, trackerId);
+    // It was removed while the signatures were being checked.
+    if (link && !current) return;
+    await mirrorOnTracker(tx, trackerId, trust, state.key?.keyId ?? null);
+    if (current) {
+      const changes = outstanding(current.changes, trust.members);
+      await updateLink(tx, trackerId, { ...state, changes });
+    } else await insertLink(tx, trackerId, master.userId, { ...NEW_LINK, ...state });
+    await moveCursor(tx, trackerId, { revision });
+  });
+  if (!link) conn.memory.unproven.delete(trackerId);
+  if (isNewKey && link) await afterNewKey(conn, link, head.keyId);
+  return true;
+}
+
+async function afterNewKey(conn: Connection, before: Link, keyId: string) {
+  if (before.key?.keyId !== keyId) await forgetKey(conn.ctx, before);
+  const link = await readLink(conn, before.trackerId);
+  if (link) await retryUnread(conn, link);
+}
+
+/**
+ * The only way that a key, a member or a deletion gets onto this device. False if nothing proves
+ * what the relay says, or there is no key for it yet.
+ */
+export const takeAccess = (conn: Connection, access: TrackerAccess, firsthand: Firsthand = {}) =>
+  conn.memory.trusting(() => take(conn, access, firsthand));

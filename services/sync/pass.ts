@@ -1,0 +1,189 @@
+// The three jobs of a sync pass: pull, send, and move photos.
+import {
+  findLink,
+  type Link,
+  listLinkedIds,
+  listUnpublished,
+  moveCursor,
+  updateLink,
+} from "@/db/sync/links";
+import { countQueue, type Selection } from "@/db/sync/queue";
+import { retrySetAside } from "@/db/sync/strays";
+import { isRefusal, RelayError } from "@/protocol/errors";
+import { retireOldAccounts } from "@/services/account/retire";
+import { resumeJoins } from "@/services/sharing/admission";
+import { type Connection, commit, readLink, readLinks } from "@/services/sync/connection";
+import { SyncError } from "@/services/sync/errors";
+import { newestKey } from "@/services/sync/keyring";
+import { fetchPhotosOf, reviewBlobs, sendPhotosOf } from "@/services/sync/photoTransfers";
+import { loseTrackers, pull } from "@/services/sync/pull";
+import { type PushOutcome, push } from "@/services/sync/push";
+import { retryUnread } from "@/services/sync/receive";
+import { isRefetching } from "@/services/sync/refetch";
+import { settleRemovedPhotos } from "@/services/sync/removedPhotos";
+import { settleMembers } from "@/services/sync/rotation";
+import { publishNew, refreshAccess } from "@/services/sync/statements";
+import { roleIn } from "@/services/sync/trust";
+
+/** Pushes in a row that may all be refused before the relay counts as failing. */
+const FRUITLESS_ROUNDS = 5;
+/** Refusals that the next pull explains. */
+const OUT_OF_STEP = ["history_lost", "unknown_tracker", "conflict"] as const;
+
+/** Once for each launch or sign-in: gives whatever was stuck another chance. */
+export async function prepare(conn: Connection): Promise<void> {
+  if (conn.memory.isPrepared) return;
+  for (const link of await readLinks(conn)) {
+    const { trackerId } = link;
+    const lacksKey = !link.trust.isEnded && !(await newestKey(conn, link));
+    await commit(conn, async (tx) => {
+      await retrySetAside(tx, trackerId);
+      if (lacksKey) await moveCursor(tx, trackerId, { revision: null });
+    });
+    await retryUnread(conn, link);
+  }
+  conn.memory.isPrepared = true;
+}
+
+/** One tracker's trouble holds up no other. Returns whether any of the work has more to do. */
+async function forEachTracker(
+  conn: Connection,
+  job: "records" | "photos",
+  trackerIds: string[],
+  work: (trackerId: string) => Promise<boolean>,
+): Promise<boolean> {
+  let hasMore = false;
+  let failure: unknown;
+  let isOverQuota = false;
+  for (const trackerId of trackerIds) {
+    try {
+      hasMore = (await work(trackerId)) || hasMore;
+    } catch (error) {
+      const refusal = error instanceof RelayError ? error : null;
+      if (refusal ? refusal.status === 401 : !(error instanceof SyncError)) throw error;
+      const isLost =
+        refusal?.code === "no_access" && (await loseTrackers(conn, refusal.trackerIds));
+      if (refusal?.code === "over_quota") isOverQuota = true;
+      else if (isRefusal(error, ...OUT_OF_STEP)) conn.memory.mustPull = true;
+      else if (!isLost) failure ??= error;
+    }
+  }
+  conn.memory.overQuota[job] = isOverQuota;
+  if (failure) throw failure;
+  return hasMore;
+}
+
+/** Over quota, deletions still go, since they make room. */
+async function pushWithinQuota(conn: Connection, link: Link, selection: Selection) {
+  const { trackerId } = link;
+  const isQueue = selection === "queued";
+  const report = (progress: { done: number; total: number } | null) =>
+    conn.report(
+      isQueue
+        ? { upload: progress }
+        : { reencryption: progress && { ...progress, trackerId, of: "records" } },
+    );
+  let outcome: PushOutcome | null = null;
+  try {
+    outcome = await push(conn, link, selection, report);
+    return outcome;
+  } catch (error) {
+    const current = isQueue && isRefusal(error, "over_quota") && (await readLink(conn, trackerId));
+    if (current) await push(conn, current, "deletions", () => {});
+    throw error;
+  } finally {
+    if (!outcome?.isCutShort) report(null);
+  }
+}
+
+async function finishResealing(conn: Connection, trackerId: string) {
+  await commit(conn, async (tx) => {
+    const sealedBefore = (await findLink(tx, trackerId))?.trust.generation ?? 0;
+    const isDone = (await countQueue(tx, trackerId, { sealedBefore })).length === 0;
+    if (isDone) await updateLink(tx, trackerId, { mustReseal: false });
+  });
+}
+
+/** Members first, then the queue, then records that are still under an old key. */
+export async function sendTracker(conn: Connection, trackerId: string): Promise<boolean> {
+  for (let fruitless = 0; fruitless < FRUITLESS_ROUNDS; ) {
+    const link = await settleMembers(conn, trackerId);
+    if (!link || isRefetching(link) || conn.memory.mustPull) return false;
+    let outcome = await pushWithinQuota(conn, link, "queued");
+    if (!outcome) return false;
+
+    if (outcome.settled + outcome.refused === 0) {
+      const mayWrite = roleIn(link.trust, conn.master.userId) !== "viewer";
+      if (await settleRemovedPhotos(conn, trackerId, mayWrite)) continue;
+      if (!link.mustReseal) return false;
+      outcome = await pushWithinQuota(conn, link, { sealedBefore: link.trust.generation });
+      if (!outcome?.settled && !outcome?.refused) {
+        await finishResealing(conn, trackerId);
+        return false;
+      }
+    }
+    if (outcome.isKeyStale) await refreshAccess(conn, trackerId);
+    if (outcome.isCutShort || outcome.refused === 0) return true;
+    fruitless = outcome.settled > 0 ? 0 : fruitless + 1;
+  }
+  throw new SyncError("relayFailed");
+}
+
+/** Publishes a tracker unless the relay has it already. */
+export const publishOnce = (conn: Connection, trackerId: string): Promise<void> =>
+  conn.memory.signing(async () => {
+    if (!(await readLink(conn, trackerId))) await publishNew(conn, trackerId);
+  });
+
+/** Returns whether there may be more to send. */
+export async function send(conn: Connection): Promise<boolean> {
+  const { ctx, master } = conn;
+  const [unpublished, linked] = await ctx.db.read(async (session) => [
+    await listUnpublished(session, master.userId),
+    await listLinkedIds(session, master.userId),
+  ]);
+  let hasMore = false;
+  try {
+    hasMore = await forEachTracker(
+      conn,
+      "records",
+      [...linked, ...unpublished],
+      async (trackerId) => {
+        if (unpublished.includes(trackerId)) await publishOnce(conn, trackerId);
+        return sendTracker(conn, trackerId);
+      },
+    );
+  } finally {
+    if (!hasMore) await retireOldAccounts(conn);
+  }
+  return hasMore || resumeJoins(conn);
+}
+
+/** Returns whether it left records to send. */
+export async function movePhotos(conn: Connection, onEach?: () => void): Promise<boolean> {
+  const linked = await conn.ctx.db.read((session) => listLinkedIds(session, conn.master.userId));
+  return forEachTracker(conn, "photos", linked, async (trackerId) => {
+    const link = await readLink(conn, trackerId);
+    if (!link || link.trust.isEnded || isRefetching(link)) return false;
+    await fetchPhotosOf(conn, trackerId, onEach);
+    if (link.mustReviewBlobs && !link.mustReseal && link.phase === "live")
+      await reviewBlobs(conn, link);
+    return sendPhotosOf(conn, link, onEach);
+  });
+}
+
+/** Pulls, sends and moves photos, one after another, until nothing is left that can be done. */
+export async function runPass(conn: Connection): Promise<void> {
+  const { memory } = conn;
+  memory.denied.clear();
+  memory.mustPull = true;
+  await prepare(conn);
+  for (let pulls = 0, hasMore = true; hasMore || memory.mustPull; ) {
+    if (memory.mustPull) {
+      if (++pulls > FRUITLESS_ROUNDS) throw new SyncError("relayFailed");
+      await pull(conn);
+      memory.mustPull = false;
+    }
+    hasMore = (await send(conn)) || (!memory.mustPull && (await movePhotos(conn)));
+  }
+}

@@ -1,0 +1,203 @@
+import { findLink, type Link, moveCursor } from "@/db/sync/links";
+import {
+  acknowledge,
+  aimAt,
+  countQueue,
+  type Receipt,
+  type RecordRow,
+  readQueue,
+  type Selection,
+} from "@/db/sync/queue";
+import { dropUnread, putAside } from "@/db/sync/strays";
+import { isRefusal, RelayError } from "@/protocol/errors";
+import { RELAY_LIMITS } from "@/protocol/limits";
+import type { PushedRecord, PushResult, RecordKind } from "@/protocol/records";
+import { type Connection, commit, readLink } from "@/services/sync/connection";
+import { type SealingKey, sealRow } from "@/services/sync/envelope";
+import { keyringOf, writingKey } from "@/services/sync/keyring";
+import { RECORDS_PER_COMMIT, RECORDS_PER_STEP, receive } from "@/services/sync/receive";
+import type { Fraction } from "@/services/sync/state";
+
+/** So that a long upload lets pulls and other trackers have their turn. */
+const BATCHES_PER_TURN = 25;
+const TOO_LARGE = 413;
+
+interface Sealed {
+  record: PushedRecord;
+  row: Pick<RecordRow, "updatedAt" | "version">;
+}
+
+export interface PushOutcome {
+  /** Records that the relay took, or that need no more sending. */
+  settled: number;
+  /** Records that must go again. */
+  refused: number;
+  /** The relay's key is not the one that this device wrote under. */
+  isKeyStale: boolean;
+  isCutShort: boolean;
+}
+
+/** Seals the selected rows as they are asked for, a batch at a time. */
+function batchesOf(conn: Connection, key: SealingKey, kinds: RecordKind[], selection: Selection) {
+  const { trackerId } = key;
+  const left = [...kinds];
+  let after = 0;
+  let rows: RecordRow[] = [];
+  let kindOfRows: RecordKind = "entry";
+
+  return async (): Promise<Sealed[]> => {
+    const batch: Sealed[] = [];
+    let size = 0;
+    while (batch.length < RELAY_LIMITS.batchRecords && size < RELAY_LIMITS.batchSize) {
+      const row = rows.pop();
+      if (row) {
+        const record = sealRow(key, kindOfRows, row);
+        size += record.ciphertext.length;
+        if (batch.push({ record, row }) % RECORDS_PER_STEP === 0) await conn.pace();
+        continue;
+      }
+      const [kind] = left;
+      if (!kind) break;
+      const read = await conn.ctx.db.read((session) =>
+        readQueue(session, { trackerId, kind, selection }, after, RECORDS_PER_COMMIT),
+      );
+      [rows, kindOfRows, after] = [read.rows.reverse(), kind, read.next ?? 0];
+      if (read.next === null) left.shift();
+    }
+    return batch;
+  };
+}
+
+/** A batch that is refused whole is halved, until the record at fault stands alone. */
+async function deliver(
+  conn: Connection,
+  records: PushedRecord[],
+  after: string | null,
+): Promise<PushResult> {
+  try {
+    return await conn.relay.push({ records, after });
+  } catch (error) {
+    const isTheirFault =
+      isRefusal(error, "bad_request") ||
+      (error instanceof RelayError && error.status === TOO_LARGE);
+    if (!isTheirFault) throw error;
+    if (records.length === 1) {
+      const refused = records.map(
+        ({ recordId, kind }) => ({ recordId, kind, reason: "too_large", current: null }) as const,
+      );
+      return { written: after, refused };
+    }
+    const half = Math.ceil(records.length / 2);
+    const first = await deliver(conn, records.slice(0, half), after);
+    const second = await deliver(conn, records.slice(half), first.written ?? after);
+    return {
+      written: second.written ?? first.written,
+      refused: [...first.refused, ...second.refused],
+    };
+  }
+}
+
+async function settleConflicts(conn: Connection, link: Link, { refused }: PushResult) {
+  const theirs = refused.flatMap(({ current }) =>
+    current?.trackerId === link.trackerId ? current : [],
+  );
+  if (theirs.length === 0) return;
+  const keyring = await keyringOf(conn, link);
+  for (const record of await receive(conn, link, theirs)) {
+    if (keyring.has(record.keyGeneration)) await commit(conn, (tx) => aimAt(tx, record));
+  }
+}
+
+async function settle(conn: Connection, link: Link, batch: Sealed[], result: PushResult) {
+  const { trackerId } = link;
+  const reasons = new Map(result.refused.map((one) => [one.kind + one.recordId, one.reason]));
+  for (let start = 0; start < batch.length; start += RECORDS_PER_COMMIT) {
+    if (start > 0) await conn.pace();
+    const receipts = new Map<RecordKind, Receipt[]>();
+    const neverTaken: PushedRecord[] = [];
+    for (const { record, row } of batch.slice(start, start + RECORDS_PER_COMMIT)) {
+      const { kind, recordId, replaces = null, nonce } = record;
+      const reason = reasons.size > 0 && reasons.get(kind + recordId);
+      const receipt: Receipt = [recordId, row.updatedAt, row.version, replaces, nonce];
+      if (reason === "role" || reason === "too_large") neverTaken.push(record);
+      else if (!reason && !receipts.get(kind)?.push(receipt)) receipts.set(kind, [receipt]);
+    }
+    await commit(conn, async (tx) => {
+      if (!(await findLink(tx, trackerId))) return;
+      if (result.written) await moveCursor(tx, trackerId, { written: result.written });
+      for (const [kind, ofKind] of receipts) {
+        await acknowledge(tx, { trackerId, kind, generation: link.trust.generation }, ofKind);
+        await dropUnread(
+          tx,
+          trackerId,
+          kind,
+          ofKind.map(([id]) => id),
+        );
+      }
+      for (const record of neverTaken) await putAside(tx, record);
+    });
+  }
+  await settleConflicts(conn, link, result);
+}
+
+/**
+ * Sends the selected rows of one tracker, once each. While a batch is on its way, the one before
+ * is acknowledged and the next is sealed. Null if nothing may be sent now.
+ */
+export async function push(
+  conn: Connection,
+  link: Link,
+  selection: Selection,
+  onProgress: (progress: Fraction) => void,
+): Promise<PushOutcome | null> {
+  const key = await writingKey(conn, link);
+  if (!key) return null;
+  const counts = await conn.ctx.db.read((session) =>
+    countQueue(session, link.trackerId, selection),
+  );
+  const total = counts.reduce((sum, { count }) => sum + count, 0);
+  const nextBatch = batchesOf(
+    conn,
+    key,
+    counts.map(({ kind }) => kind),
+    selection,
+  );
+  const outcome: PushOutcome = { settled: 0, refused: 0, isKeyStale: false, isCutShort: false };
+
+  let { written } = link;
+  let settlePrevious: (() => Promise<void>) | undefined;
+  let batch = await nextBatch();
+  for (let turn = 1; batch.length > 0; turn++) {
+    if (total > RECORDS_PER_COMMIT) onProgress({ done: outcome.settled, total });
+    const sent = batch;
+    const answer = deliver(
+      conn,
+      sent.map(({ record }) => record),
+      written,
+    );
+    // It is awaited below, unless the work in between fails.
+    answer.catch(() => {});
+    await settlePrevious?.();
+    outcome.isCutShort = turn === BATCHES_PER_TURN;
+    batch = outcome.isCutShort ? [] : await nextBatch();
+    const result = await answer;
+    written = result.written ?? written;
+    settlePrevious = () => settle(conn, link, sent, result);
+
+    const again = result.refused.filter(
+      ({ reason }) => reason === "conflict" || reason === "generation",
+    );
+    outcome.refused += again.length;
+    outcome.settled += sent.length - again.length;
+    outcome.isKeyStale = again.some(({ reason }) => reason === "generation");
+    if (outcome.isKeyStale) break;
+    // A revoke that the user has asked for meanwhile goes before the rest.
+    const current = batch.length > 0 && (await readLink(conn, link.trackerId));
+    if (batch.length > 0 && (!current || (await writingKey(conn, current))?.key !== key.key)) {
+      outcome.isCutShort = true;
+      break;
+    }
+  }
+  await settlePrevious?.();
+  return outcome;
+}

@@ -1,0 +1,114 @@
+import type { Transaction } from "@/db/database";
+import { putRows, selectRows } from "@/db/rows";
+import type { EntryRow, TrackerRow } from "@/db/schema/records";
+import { type Link, updateLink } from "@/db/sync/links";
+import { inTracker, type RecordRow, TABLES } from "@/db/sync/queue";
+import { keepReplaced } from "@/db/sync/replaced";
+import { dropUnread, keepUnread, listUnread } from "@/db/sync/strays";
+import { findTrackerRow } from "@/db/trackers";
+import { mayWrite, RECORD_KINDS, type RecordKind, type SyncRecord } from "@/protocol/records";
+import { type Connection, commit } from "@/services/sync/connection";
+import { contentOf, openRow, type Pulled } from "@/services/sync/envelope";
+import { keyringOf } from "@/services/sync/keyring";
+import { merge, type Stored } from "@/services/sync/merge";
+import { kindOf } from "@/services/trackers/fields";
+import { refreshKindIndex } from "@/services/trackers/kindIndex";
+
+/** Records between two chances to yield, and in one transaction, which logging may wait behind. */
+export const RECORDS_PER_STEP = 25;
+export const RECORDS_PER_COMMIT = 250;
+
+interface Slice {
+  opened: Map<RecordKind, Pulled[]>;
+  unread: SyncRecord[];
+}
+
+async function mergeKind(tx: Transaction, tracker: TrackerRow, kind: RecordKind, pulled: Pulled[]) {
+  const ids = pulled.map(({ id }) => id);
+  const stored = await selectRows(
+    tx,
+    TABLES[kind],
+    `where id in (select value from json_each(?)) and ${inTracker(kind)}`,
+    [JSON.stringify(ids), tracker.id],
+  );
+  const rows = new Map(stored.map((row) => [row.id, row as Stored]));
+  const isWritable = mayWrite(tracker.role, kind);
+  for (const remote of pulled) {
+    const { row, replaced } = merge(kind, rows.get(remote.id), remote, isWritable);
+    if (kind === "entry") row.kind = kindOf(tracker.kindFieldId, row.values as EntryRow["values"]);
+    rows.set(row.id, row);
+    if (!replaced) continue;
+    const { id: recordId, updatedAt: editedAt, authorDeviceId } = replaced;
+    const content = contentOf(kind, replaced);
+    await keepReplaced(
+      tx,
+      { trackerId: tracker.id, kind, recordId, content, editedAt, authorDeviceId },
+      (replaced.photoIds as string[] | undefined) ?? [],
+    );
+  }
+  await putRows(tx, TABLES[kind], [...rows.values()] as RecordRow[]);
+  await dropUnread(tx, tracker.id, kind, ids);
+}
+
+async function store(tx: Transaction, link: Link, { opened, unread }: Slice) {
+  const { trackerId } = link;
+  let tracker = await findTrackerRow(tx, trackerId);
+  const isErased = tracker?.deleted && tracker.trashedAt === null;
+  if (!tracker || isErased) return;
+  for (const record of unread) await keepUnread(tx, record);
+  for (const kind of RECORD_KINDS) {
+    const pulled = opened.get(kind);
+    if (!pulled) continue;
+    await mergeKind(tx, tracker, kind, pulled);
+    if (kind === "field") {
+      await refreshKindIndex(tx, trackerId);
+      tracker = (await findTrackerRow(tx, trackerId)) ?? tracker;
+    }
+    const isStale = (row: Pulled) => Number(row.keyGeneration) < link.trust.generation;
+    if (tracker.role === "owner" && pulled.some(isStale)) {
+      await updateLink(tx, trackerId, { mustReseal: true });
+    }
+  }
+}
+
+/**
+ * Opens and merges one tracker's records, and returns those that did not open. Merging twice
+ * changes nothing, so they are committed in slices, and `finish` goes with the last.
+ */
+export async function receive(
+  conn: Connection,
+  link: Link,
+  records: SyncRecord[],
+  finish?: (tx: Transaction) => Promise<void>,
+): Promise<SyncRecord[]> {
+  const keyring = await keyringOf(conn, link);
+  const allUnread: SyncRecord[] = [];
+  let next = 0;
+  do {
+    const slice: Slice = { opened: new Map(), unread: [] };
+    for (const record of records.slice(next, next + RECORDS_PER_COMMIT)) {
+      const row = openRow(keyring, record);
+      if (!row) slice.unread.push(record);
+      else if (!slice.opened.get(record.kind)?.push(row)) slice.opened.set(record.kind, [row]);
+      if (++next % RECORDS_PER_STEP === 0) await conn.pace();
+    }
+    const isLast = next === records.length;
+    await commit(conn, async (tx) => {
+      await store(tx, link, slice);
+      if (isLast) await finish?.(tx);
+    });
+    allUnread.push(...slice.unread);
+  } while (next < records.length);
+  return allUnread;
+}
+
+/** For when a key has arrived, or a newer release may know more. */
+export async function retryUnread(conn: Connection, link: Link): Promise<void> {
+  for (let last: SyncRecord | undefined; ; ) {
+    const after = last;
+    const records = await conn.ctx.db.read((session) => listUnread(session, link.trackerId, after));
+    if (records.length === 0) return;
+    await receive(conn, link, records);
+    last = records.at(-1);
+  }
+}

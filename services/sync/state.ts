@@ -1,0 +1,38 @@
+import type { SyncCounts } from "@/db/sync/counts";
+import type { SyncProblem } from "@/services/sync/errors";
+
+export type SyncStatus = "off" | "syncing" | "upToDate" | "offline" | "error";
+
+export interface Fraction {
+  done: number;
+  total: number;
+}
+
+/** Long work under way, in records or photos. Null when there is none. */
+export interface Progress {
+  download: Fraction | null;
+  upload: Fraction | null;
+  /** After a revoke: first a tracker's records, then its photos. */
+  reencryption: (Fraction & { trackerId: string; of: "records" | "photos" }) | null;
+}
+
+export interface SyncState extends SyncCounts, Progress {
+  status: SyncStatus;
+  lastSyncAt: number | null;
+  /** Why the status is `error`. */
+  problem: SyncProblem | null;
+}
+
+export const NO_PROGRESS: Progress = { download: null, upload: null, reencryption: null };
+
+export const SYNC_OFF: SyncState = {
+  ...NO_PROGRESS,
+  status: "off",
+  lastSyncAt: null,
+  problem: null,
+  queued: 0,
+  photosToSend: 0,
+  photosToFetch: 0,
+  unreadable: 0,
+  setAside: 0,
+};

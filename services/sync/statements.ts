@@ -1,0 +1,167 @@
+// The owner's statements, and the grants and admissions that go to the relay with them.
+import { toBase64 } from "@exodus/bytes/base64.js";
+import type { Member } from "@/db/sync/linkState";
+import { type Link, updateLink } from "@/db/sync/links";
+import { moveTrackerRows, removeTrackerRows } from "@/db/sync/wholeTrackers";
+import { findTrackerRow } from "@/db/trackers";
+import type { Grant } from "@/protocol/access";
+import { deviceCertificate } from "@/protocol/account";
+import { isRefusal } from "@/protocol/errors";
+import type { CallOutput } from "@/protocol/routes";
+import { hashStatement, hashTrackerKey } from "@/protocol/signing";
+import { trackerStatement } from "@/protocol/statements";
+import { newKey } from "@/services/crypto/cipher";
+import { labelKeyOf, sealGrant, sealLabel, sealPreviousKey } from "@/services/crypto/trackerKeys";
+import { takeAccess } from "@/services/sync/access";
+import { type Connection, commit } from "@/services/sync/connection";
+import { SyncError } from "@/services/sync/errors";
+import { newestKey } from "@/services/sync/keyring";
+
+type Listed = Omit<Member, "admission" | "hasLeft">;
+type Devices = CallOutput<"getTracker">["devices"];
+
+export const isOwnedHere = ({ master }: Connection, { trust }: Link): boolean =>
+  trust.ownerKey === master.identity.signingKey;
+
+/** The next generation. Its key is used only once the relay has committed the statement. */
+export async function signStatement(
+  conn: Connection,
+  trackerId: string,
+  members: Listed[],
+  { after, deleted = false }: { after?: Link; deleted?: boolean } = {},
+) {
+  const key = newKey();
+  const keyId = conn.ctx.newId();
+  const previous = after?.trust.statements.at(-1);
+  const previousKey = after && !deleted && (await newestKey(conn, after))?.key;
+  const statement = trackerStatement.sign(
+    {
+      trackerId,
+      generation: Math.max(after?.trust.generation ?? 0, after?.trust.rivalGeneration ?? 0) + 1,
+      keyId,
+      keyHash: hashTrackerKey(key),
+      previousHash: previous ? hashStatement(previous) : null,
+      sealedPreviousKey: previousKey
+        ? sealPreviousKey(key, previousKey, { trackerId, keyId })
+        : null,
+      members: members.map((member) => ({
+        ...member,
+        sealedLabel: sealLabel(
+          labelKeyOf(key, member.signingKey),
+          after?.labels[member.userId] ?? "",
+        ),
+      })),
+      deleted,
+    },
+    conn.master.signingSecret,
+  );
+  return { key, statement };
+}
+
+/** To each member's master key, to this device, and to the devices that a member has certified. */
+export async function grantsFor(
+  conn: Connection,
+  key: Uint8Array,
+  members: Pick<Member, "userId" | "signingKey" | "boxKey">[],
+  devices: Devices = [],
+): Promise<Grant[]> {
+  const grants = new Map<string, Grant>();
+  async function grant(userId: string, deviceId: string | null, publicKey: string) {
+    await conn.pace();
+    const sealedKey = sealGrant(key, publicKey);
+    grants.set(`${userId}/${deviceId}`, { userId, deviceId, sealedKey });
+  }
+  for (const { userId, signingKey, boxKey } of members) {
+    await grant(userId, null, boxKey);
+    for (const { certificate } of devices.filter((device) => device.userId === userId)) {
+      await conn.pace();
+      const device = deviceCertificate.verify(certificate, signingKey);
+      if (device && device.deviceId !== conn.device.deviceId) {
+        await grant(userId, device.deviceId, device.publicKey);
+      }
+    }
+  }
+  await grant(conn.master.userId, conn.device.deviceId, toBase64(conn.device.box.publicKey));
+  return [...grants.values()];
+}
+
+export async function refreshAccess(conn: Connection, trackerId: string) {
+  const { devices, ...access } = await conn.relay.getTracker({ trackerId });
+  if (!(await takeAccess(conn, access))) throw new SyncError("relayFailed");
+  return { devices, revision: access.revision };
+}
+
+/** Gives a tracker that was made on this device its first key. */
+export async function publishNew(conn: Connection, trackerId: string): Promise<void> {
+  const { ctx, master, relay, memory } = conn;
+  const addedAt = new Date(ctx.now()).toISOString();
+  const owner = { ...master.identity, userId: master.userId, role: "owner", addedAt } as const;
+  const { key, statement } = await signStatement(conn, trackerId, [owner]);
+  const grants = await grantsFor(conn, key, [owner]);
+  try {
+    const access = await relay.publishTracker({
+      trackerId,
+      statements: [statement],
+      admissions: [],
+      grants,
+    });
+    if (!(await takeAccess(conn, access, { key }))) throw new SyncError("relayFailed");
+  } catch (error) {
+    if (isRefusal(error, "conflict")) {
+      // An earlier try got through, or another device brought the same tracker along.
+      await refreshAccess(conn, trackerId);
+      memory.mustPull = true;
+    } else if (isRefusal(error, "tracker_taken")) {
+      await commit(conn, async (tx) => {
+        const row = await findTrackerRow(tx, trackerId);
+        if (!row || row.deleted) return;
+        await moveTrackerRows(tx, row, tx.newId());
+        await removeTrackerRows(tx, trackerId);
+      });
+      throw error;
+    } else throw error;
+  }
+}
+
+/** The owner vouches for everyone, since a restored relay may have lost their grants too. */
+async function grantsToRestore(conn: Connection, link: Link): Promise<Grant[]> {
+  const newest = link.trust.isEnded ? null : await newestKey(conn, link);
+  const members = link.trust.members.filter(
+    ({ userId, hasLeft }) => !hasLeft && (isOwnedHere(conn, link) || userId === conn.master.userId),
+  );
+  return newest ? grantsFor(conn, newest.key, members) : [];
+}
+
+/** Returns the statements and admissions that the relay has lost. */
+export async function publishAgain(conn: Connection, link: Link): Promise<void> {
+  const { trackerId, trust } = link;
+  const admissions = trust.members.flatMap(({ admission, hasLeft }) =>
+    hasLeft ? [] : (admission ?? []),
+  );
+  const grants = await grantsToRestore(conn, link);
+  const access = await conn.relay
+    .publishTracker({ trackerId, statements: trust.statements, admissions, grants })
+    .catch(async (error: unknown) => {
+      if (isRefusal(error, "conflict")) return conn.relay.getTracker({ trackerId });
+      throw error;
+    })
+    .catch((error: unknown) => {
+      // Only the owner can bring a tracker back; the pull goes on asking.
+      if (isRefusal(error, "unknown_tracker") && !isOwnedHere(conn, link)) return null;
+      throw error;
+    });
+  if (access) await takeAccess(conn, access);
+  await commit(conn, (tx) => updateLink(tx, trackerId, { mustPublish: false }));
+  if (access && access.revision !== link.revision) conn.memory.mustPull = true;
+}
+
+export async function putGrants(conn: Connection, link: Link): Promise<void> {
+  const { trackerId, trust } = link;
+  const grants = await grantsToRestore(conn, link);
+  await conn.relay
+    .putGrants({ trackerId, generation: trust.generation, grants })
+    .catch((error: unknown) => {
+      if (!isRefusal(error, "conflict")) throw error;
+    });
+  await commit(conn, (tx) => updateLink(tx, trackerId, { mustGrant: false }));
+}

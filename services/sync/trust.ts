@@ -1,0 +1,206 @@
+// Weighs what the relay says of a tracker against what signatures have proved so far.
+import type { Member, MemberChange, Trust } from "@/db/sync/linkState";
+import type { TrackerAccess } from "@/protocol/access";
+import {
+  type Admission,
+  type Admitted,
+  departureNotice,
+  readAdmission,
+  verifyAdmission,
+} from "@/protocol/admissions";
+import { type Signed, userIdOf } from "@/protocol/signing";
+import { type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
+import type { Pace } from "@/utils/pace";
+
+export const chainOf = ({ statements }: Pick<Trust, "statements">): Statement[] =>
+  statements.flatMap((signed) => trackerStatement.read(signed) ?? []);
+
+export const roleIn = ({ members }: Trust, userId: string | null): Member["role"] | undefined =>
+  members.find((member) => member.userId === userId)?.role;
+
+export const stayOf = ({ userId, addedAt }: Member): string => `${userId}@${addedAt}`;
+
+/** Those of the changes that would still change something. */
+export const outstanding = (changes: MemberChange[], members: Member[]): MemberChange[] =>
+  changes.filter((change) =>
+    members.some(({ userId, role }) => userId === change.userId && role !== change.role),
+  );
+
+/** Two branches of statements are known, and the owner has yet to settle them. */
+export const isContested = (trust: Trust): boolean =>
+  trust.generation <= trust.rivalGeneration || trust.rivalChanges.length > 0;
+
+export interface Verdict {
+  trust: Trust;
+  /** The admissions that were checked just now, whether or not they add anyone. */
+  admitted: Admitted[];
+  /** The relay lacks statements or admissions that this device has. */
+  isRelayBehind: boolean;
+}
+
+interface Inquiry {
+  known: Trust | undefined;
+  ownerKey: string;
+  isOwner: boolean;
+  pace: Pace;
+}
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/** The newest statement's members, with those whom a genuine admission has added since. */
+async function weighMembers(
+  head: Statement,
+  access: TrackerAccess,
+  inquiry: Inquiry,
+  spent: string[],
+) {
+  const members = new Map<string, Member>();
+  for (const { signingKey, boxKey, role, addedAt } of head.members) {
+    const userId = userIdOf(signingKey);
+    members.set(userId, {
+      userId,
+      signingKey,
+      boxKey,
+      role,
+      addedAt,
+      admission: null,
+      hasLeft: false,
+    });
+  }
+  const spentInviteKeys = new Set(spent);
+
+  function admit(admission: Admission, admitted: Admitted, isNew: boolean, hasLeft: boolean) {
+    const { userId, member, role, addedAt, inviteKey, generation } = admitted;
+    const listed = members.get(userId);
+    if (listed?.role === "owner") return;
+    // An invite key admits once, which also keeps an earlier stay from being played again.
+    const isFresh = !isNew || !spentInviteKeys.has(inviteKey);
+    if (generation === head.generation && isFresh && !head.deleted) {
+      members.set(userId, { userId, ...member, role, addedAt, admission, hasLeft });
+      spentInviteKeys.add(inviteKey);
+    } else if (generation < head.generation && listed?.addedAt === addedAt) {
+      Object.assign(listed, { admission, hasLeft });
+    }
+  }
+
+  const knownMembers = inquiry.known?.members ?? [];
+  for (const { admission, hasLeft } of knownMembers) {
+    const admitted = admission && readAdmission(admission);
+    if (admitted) admit(admission, admitted, false, hasLeft);
+  }
+  const checked: Admitted[] = [];
+  for (const { admission, departure } of access.members) {
+    if (!admission) continue;
+    const isKnown = knownMembers.some((member) => isSame(member.admission, admission));
+    const admitted = isKnown
+      ? readAdmission(admission)
+      : verifyAdmission(admission, head.trackerId);
+    if (admitted?.owner.signingKey !== inquiry.ownerKey) continue;
+    if (!isKnown) {
+      admit(admission, admitted, true, false);
+      checked.push(admitted);
+      await inquiry.pace();
+    }
+    const member = members.get(admitted.userId);
+    if (!departure || !member || member.hasLeft || !isSame(member.admission, admission)) continue;
+    const notice = departureNotice.verify(departure, member.signingKey);
+    member.hasLeft =
+      notice?.trackerId === head.trackerId && notice.inviteKey === admitted.inviteKey;
+  }
+  return { members: [...members.values()], spentInviteKeys: [...spentInviteKeys], checked };
+}
+
+/**
+ * What our branch took from people who keep it on theirs. When theirs does not outrank ours, only
+ * the members common to both stay. When it does, it may have been settled already.
+ */
+function rivalChangesOf(ours: Trust, theirs: Statement[], members: Member[], forkedAfter: number) {
+  const later = theirs.filter(({ generation }) => generation > ours.generation);
+  return members.flatMap(({ userId, signingKey, role }): MemberChange[] => {
+    const roles = later.map((one) => one.members.find((m) => m.signingKey === signingKey)?.role);
+    const ourRole = ours.members.find((member) => member.userId === userId)?.role;
+    if (ourRole === "viewer" && role === "editor" && roles.every((one) => one === "editor")) {
+      return [{ userId, role: "viewer" }];
+    }
+    const wasRemoved = (ours.removedIn[userId] ?? 0) > forkedAfter && !roles.includes(undefined);
+    return !ourRole && (later.length === 0 || wasRemoved) ? [{ userId, role: null }] : [];
+  });
+}
+
+function sharedLength(ours: Signed[], theirs: Signed[]): number {
+  const differs = ours.findIndex((signed, index) => signed.payload !== theirs[index]?.payload);
+  return differs < 0 ? ours.length : differs;
+}
+
+/** Null if the relay's account does not hold up. */
+export async function weighAccess(
+  access: TrackerAccess,
+  inquiry: Inquiry,
+): Promise<Verdict | null> {
+  const { known, ownerKey } = inquiry;
+  const ours = known?.statements ?? [];
+  const shared = sharedLength(ours, access.statements);
+  const isFork = shared < ours.length && shared < access.statements.length;
+  if (known && shared < ours.length && !isFork) {
+    return { trust: known, admitted: [], isRelayBehind: true };
+  }
+
+  const statements = ours.slice(0, shared);
+  for (const signed of access.statements.slice(shared)) {
+    const expected = { trackerId: access.trackerId, ownerKey, previous: statements.at(-1) };
+    if (!verifyStatement(signed, expected)) return null;
+    statements.push(signed);
+    await inquiry.pace();
+  }
+  const chain = chainOf({ statements });
+  const head = chain.at(-1);
+  if (!head) return null;
+
+  const rival = isFork ? known : undefined;
+  const rivalGeneration = Math.max(known?.rivalGeneration ?? 0, rival?.generation ?? 0);
+  if (rival && !inquiry.isOwner && head.generation <= rival.generation) {
+    // Never back to an older key: a member waits for the owner's next statement.
+    return { trust: { ...rival, rivalGeneration }, admitted: [], isRelayBehind: false };
+  }
+
+  const isSameHead = known && statements.length === ours.length && !isFork;
+  const { members, spentInviteKeys, checked } = await weighMembers(
+    head,
+    access,
+    // An admission names its generation by number, which both branches may have.
+    rival ? { ...inquiry, known: undefined } : inquiry,
+    isSameHead ? known.spentInviteKeys : [],
+  );
+  const removedIn = { ...known?.removedIn };
+  for (const { userId } of known?.members ?? []) {
+    if (members.every((member) => member.userId !== userId)) removedIn[userId] = head.generation;
+  }
+  const lost = rival
+    ? rivalChangesOf(rival, chain, members, chain[shared - 1]?.generation ?? 0)
+    : [];
+  // Once a statement has made a change, a later one may undo it on purpose.
+  const unsettled = (known?.rivalChanges ?? []).filter((change) =>
+    chain
+      .slice(shared)
+      .every((one) => one.members.some((m) => userIdOf(m.signingKey) === change.userId)),
+  );
+  const isReported = ({ admission }: Member) =>
+    access.members.some((member) => isSame(member.admission, admission));
+  return {
+    trust: {
+      ownerKey,
+      statements,
+      generation: head.generation,
+      isEnded: head.deleted,
+      members,
+      spentInviteKeys,
+      removedIn,
+      rivalGeneration,
+      rivalChanges: outstanding([...unsettled, ...lost], members),
+    },
+    admitted: checked,
+    isRelayBehind: members.some(
+      (member) => member.admission && !member.hasLeft && !isReported(member),
+    ),
+  };
+}
