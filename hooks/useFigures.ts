@@ -14,7 +14,7 @@ export function useFigures<T>(
   inputs: unknown = null,
   period = MINUTE,
 ): T | undefined {
-  const tick = Math.floor(useNow(MINUTE / 4) / period);
+  const tick = Math.floor(useNow(MINUTE) / period);
   return useLiveQuery((session) => load(session, tracker), { tables, trackerId: tracker.id }, [
     tracker.fields,
     tracker.dayStartHour,

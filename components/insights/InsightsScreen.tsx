@@ -17,7 +17,7 @@ import type { Topic } from "@/services/insights/model";
 import { RANGES, type Range } from "@/services/insights/periods";
 import { firstRangeOf, type Insights, loadInsights } from "@/services/insights/sections";
 import { canLog } from "@/services/trackers/access";
-import { HOUR, MINUTE } from "@/utils/time";
+import { MINUTE } from "@/utils/time";
 
 interface PagerProps {
   insights: Insights;
@@ -57,7 +57,8 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
   const [chosenTopic, setTopic] = useState<Topic | null>(null);
   const view = { range, back, weekStart };
   // A long range is too much work to do again every minute.
-  const refresh = range === "year" || range === "all" ? HOUR : MINUTE;
+  const isLong = range !== firstRangeOf(tracker) && (range === "year" || range === "all");
+  const refresh = isLong ? 10 * MINUTE : MINUTE;
   const insights = useFigures(
     tracker,
     (session) => loadInsights(session, tracker, view),

@@ -11,7 +11,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useWording } from "@/hooks/useWording";
 import { loadMonthDays, type MonthDay } from "@/services/insights/monthDays";
 import { type Shade, shadeOf } from "@/utils/color";
-import { type Day, HOUR } from "@/utils/time";
+import type { Day } from "@/utils/time";
 
 /** From the worst mood to the best. */
 const MOOD_HUES = ["#C0392B", "#D9822B", "#B8A12E", "#6FA63C", "#1F8F6B"];
@@ -31,12 +31,10 @@ export function MonthCard({ tracker, today, mood }: Props) {
   const [month, setMonth] = useState(today);
   const [selected, setSelected] = useState<Day | null>(null);
   const days =
-    useFigures(
-      tracker,
-      (session) => loadMonthDays(session, tracker, month, mood),
-      [month, mood?.id],
-      HOUR,
-    ) ?? [];
+    useFigures(tracker, (session) => loadMonthDays(session, tracker, month, mood), [
+      month,
+      mood?.id,
+    ]) ?? [];
 
   function fillOf({ level }: MonthDay): string {
     const hue = mood && MOOD_HUES[Math.round(level * (MOOD_HUES.length - 1))];

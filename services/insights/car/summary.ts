@@ -38,7 +38,9 @@ export async function carHeadline(session: Session, tracker: TrackerWithFields):
     const charges = (await latest("charge")).reverse();
     if (charges.length > 0 && fieldByKey(fields, "energy") && fieldByKey(fields, "odometer")) {
       const use = energyUse(fields, charges);
-      return [figure("energyUse", use, use ? undefined : say("needs.charges"))];
+      const isCut = charges.length > AVERAGED_FILLS;
+      const covered = isCut ? sayCount("overLastCharges", AVERAGED_FILLS) : undefined;
+      return [figure("energyUse", use, use ? covered : say("needs.charges"))];
     }
   }
   if (!hasEconomy(fields)) return [];
