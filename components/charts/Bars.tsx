@@ -16,16 +16,17 @@ export function Bars({ plot, axis, width, height, colors }: MarksProps) {
     stacks: values.map((value, series) => ({ value: value ?? 0, color: colors[series] })),
   }));
   return (
-    <View style={styles.lifted}>
+    // The library applies its own initial spacing twice to stacked bars.
+    <View style={[styles.lifted, { left: (slot - barWidth) / 2 }]}>
       <BarChart
         stackData={stackData}
-        width={width}
+        width={width - (slot - barWidth) / 2}
         height={height}
         maxValue={axis.max}
         noOfSections={1}
         barWidth={barWidth}
         spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
+        initialSpacing={0}
         endSpacing={0}
         stackBorderTopLeftRadius={radius}
         stackBorderTopRightRadius={radius}
@@ -43,5 +44,5 @@ export function Bars({ plot, axis, width, height, colors }: MarksProps) {
 }
 
 const styles = StyleSheet.create({
-  lifted: { position: "absolute", top: -HEADROOM, left: 0, right: 0 },
+  lifted: { position: "absolute", top: -HEADROOM, right: 0 },
 });

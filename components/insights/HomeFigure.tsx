@@ -34,5 +34,5 @@ export function HomeFigure({ tracker }: { tracker: TrackerWithFields }) {
 
 const styles = StyleSheet.create({
   lead: { fontVariant: ["tabular-nums"] },
-  label: { fontWeight: "400" },
+  label: { fontWeight: "400", lineHeight: 26 },
 });

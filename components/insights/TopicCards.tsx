@@ -46,7 +46,7 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
         <EmptyState
           icon="calendar-search"
           title={t("empty.range")}
-          message={t("needs.inRange")}
+          message={t("empty.rangeMessage")}
           action={onShowAll && { label: t("empty.showAll"), onPress: onShowAll }}
         />
       )}

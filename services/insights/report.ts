@@ -57,6 +57,7 @@ function chartJson(word: Word, chart: Chart | null) {
   return {
     unit: chart.measure.unit,
     series: chart.series.map(word),
+    isAverageDay: (chart.isPerDay && chart.step !== "day") || undefined,
     points: chart.points
       .filter(({ values }) => values.some((value) => value !== null))
       .map(({ from, to, values }) => ({

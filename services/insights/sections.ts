@@ -75,10 +75,13 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
       (kind !== null && Object.hasOwn(rules.topicOfKind, kind) && rules.topicOfKind[kind]) || "more"
     );
   };
+  // A field that the user untied from its kinds is still the one that the template reads.
+  const isReplaced = ({ id, kind }: Subject) =>
+    rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
   const sections = [
     ...(await rules.sections(scope)),
     ...subjectsOf(tracker)
-      .filter(({ id }) => !rules.replaces.includes(id))
+      .filter((subject) => !isReplaced(subject))
       .flatMap((subject) => subjectSections(scope, subject, topicOf(subject))),
     ...(await overviewSections(scope)),
   ];
@@ -124,8 +127,10 @@ export async function loadInsights(
   const history = await historySpan(session, tracker);
   if (!history) return null;
   const calendar = { today: todayOf(tracker, session.now), weekStart };
+  // A history of a day or two would make one bar as wide as the chart.
+  const everything = { ...history, from: Math.min(history.from, calendar.today - 6) };
   const period =
-    range === "all" ? fittedPeriod(history, calendar) : recentPeriod(range, back, calendar);
+    range === "all" ? fittedPeriod(everything, calendar) : recentPeriod(range, back, calendar);
   const sections = await loadSections(session, tracker, period);
   const topics = [...RULES[templateOf(tracker)].topics, "more" as const].filter(
     (tab) => !OCCASIONAL_TOPICS.includes(tab) || sections.some(({ topic }) => topic === tab),

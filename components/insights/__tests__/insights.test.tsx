@@ -31,7 +31,7 @@ test("a car's economy leads its screen, and Insights draws it in the chosen unit
   await screen.findByText("12.5 km/L");
 
   await press("tab", "Costs");
-  await screen.findByText("€240.00");
+  await screen.findAllByText("€240.00");
   // Charts draw once they know their width.
   const [area] = screen.getAllByTestId("chart-touch-area", HIDDEN);
   fireEvent(area, "layout", { nativeEvent: { layout: { width: 240 } } });

@@ -1,5 +1,6 @@
 import type { Field } from "@/constants/model";
-import { type Logged, listLogged } from "@/db/insights";
+import type { Logged } from "@/db/insights";
+import { growthSections } from "@/services/insights/baby/growth";
 import { rhythmOf } from "@/services/insights/baby/rhythm";
 import { type SleepPiece, sleepData, splitSleeps } from "@/services/insights/baby/sleep";
 import {
@@ -8,16 +9,14 @@ import {
   ongoingEntry,
   sleepsBefore,
 } from "@/services/insights/baby/summary";
-import type { Amount, Measure, Phrase, Section } from "@/services/insights/model";
-import { fittedPeriod, isWithin, type Period } from "@/services/insights/periods";
+import type { Measure, Phrase, Section } from "@/services/insights/model";
+import { isWithin, type Period } from "@/services/insights/periods";
 import {
-  amountOf,
   COUNT,
   DURATION,
   figure,
   known,
   maybeAmount,
-  measureOf,
   present,
   say,
   sayCount,
@@ -30,7 +29,6 @@ import {
   dataOf,
   groupBy,
   highestOf,
-  lineThrough,
   ofKind,
   plotOf,
 } from "@/services/insights/series";
@@ -40,7 +38,6 @@ import { sum } from "@/utils/numbers";
 import { SECOND } from "@/utils/time";
 
 const RHYTHM_DAYS = 30;
-const MOST_MEASUREMENTS = 2000;
 
 /** Stacked bars of a day's total or, over longer steps, of the average day. */
 function perDay(period: Period, measure: Measure, series: { label: Phrase; data: Datum[] }[]) {
@@ -168,43 +165,6 @@ function diaperSection({ period, entries }: Scope, field: Field): Section {
     ]),
     chart,
     note: say("notes.wetAndDirty"),
-  });
-}
-
-const signed = (amount: Amount): Amount => ({ ...amount, isSigned: true });
-
-/** Growth shows over months, so its lines start at the first measurement whatever the range. */
-async function growthSections({ session, tracker, period }: Scope): Promise<Section[]> {
-  const query = { kind: "growth", days: { to: period.to }, limit: MOST_MEASUREMENTS };
-  const measurements = (await listLogged(session, tracker, query)).reverse();
-  const fields = present(
-    ["weight", "length", "head"].map((key) => fieldByKey(tracker.fields, key)),
-  );
-  return fields.flatMap((field) => {
-    const data = dataOf(measurements, field);
-    const [first, before, last] = [data[0], data.at(-2), data.at(-1)];
-    if (!first || !last) return [];
-    const measure = measureOf(field);
-    const span = { from: Math.min(first.day, period.from), to: period.to };
-    const series = [{ label: field.label, data }];
-    return {
-      id: `growth.${field.key}`,
-      topic: "health",
-      title: field.label,
-      figures: known([
-        figure("latest", amountOf(measure, last.value), { day: last.day }),
-        before &&
-          figure(
-            "change",
-            signed(amountOf(measure, last.value - before.value)),
-            say("notes.since", { day: { day: before.day } }),
-          ),
-      ]),
-      chart:
-        lineThrough(span, measure, field.label, data) ??
-        plotOf(fittedPeriod(span, period), { type: "line", fold: "mean", measure, series }),
-      note: first.day < period.from ? say("notes.allHistory") : undefined,
-    };
   });
 }
 

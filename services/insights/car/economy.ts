@@ -10,7 +10,7 @@ import type { Amount, Measure } from "@/services/insights/model";
 import { amountOf, maybeAmount } from "@/services/insights/phrases";
 import { dataOf, ratio, totalOf } from "@/services/insights/series";
 import { fieldByKey } from "@/services/trackers/fields";
-import { fromBase, isConvertible } from "@/services/trackers/units";
+import { dimensionOf, fromBase } from "@/services/trackers/units";
 
 export const ECONOMY_UNITS = ["L/100 km", "km/L", "US mpg", "UK mpg"] as const;
 export type EconomyUnit = (typeof ECONOMY_UNITS)[number];
@@ -33,9 +33,10 @@ export async function economyUnitOf(session: Session, { id, fields }: TrackerWit
   return isBritish ? "UK mpg" : "L/100 km";
 }
 
-/** Economy needs both fields, in units that convert. */
+/** Economy needs both fields, as a distance and a volume: gas sold by the kilo has none. */
 export const hasEconomy = (fields: readonly Field[]): boolean =>
-  ["odometer", "volume"].every((key) => isConvertible(fieldByKey(fields, key)?.unit ?? null));
+  dimensionOf(fieldByKey(fields, "odometer")?.unit ?? null) === "distance" &&
+  dimensionOf(fieldByKey(fields, "volume")?.unit ?? null) === "volume";
 
 export const economyMeasure = (unit: EconomyUnit): Measure => ({
   kind: "number",
