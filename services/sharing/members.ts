@@ -4,14 +4,11 @@ import type { MemberChange } from "@/db/sync/linkState";
 import { findLink, type Link, updateLink } from "@/db/sync/links";
 import { findTrackerRow } from "@/db/trackers";
 import type { InviteRole } from "@/protocol/values";
-import { accountSetting } from "@/services/account/store";
 import type { Context } from "@/services/context";
+import { readLabels } from "@/services/sharing/labels";
 import { SyncError } from "@/services/sync/errors";
 import { unseenMembers } from "@/services/sync/rotation";
 import { outstanding, stayOf } from "@/services/sync/trust";
-
-/** What the queries here depend on. */
-export const SHARING_TABLES = ["links", "trackers"];
 
 export interface MemberView {
   userId: string;
@@ -56,20 +53,6 @@ export async function readSharing(session: Session, trackerId: string): Promise<
   const isOwner = members.some(({ isMe, role }) => isMe && role === "owner");
   const isRekeyed = isOwner && link.trust.statements.length > 1;
   return { members, isReencrypting: isRekeyed && (link.mustReseal || link.mustReviewBlobs) };
-}
-
-/** Tells who an entry's `loggedBy` or a timer's `startedBy` is. The label is empty if it is not known. */
-export async function readLabels(session: Session, trackerId: string) {
-  const tracker = await findTrackerRow(session, trackerId);
-  const labels = (await findLink(session, trackerId))?.labels ?? {};
-  const me = (await accountSetting.get(session))?.userId;
-  return (loggedBy: string | null): { label: string; isMe: boolean } => {
-    if (loggedBy === null || loggedBy === tracker?.ownerUserId) {
-      return { label: tracker?.ownerLabel ?? "", isMe: tracker?.role === "owner" };
-    }
-    const label = Object.hasOwn(labels, loggedBy) ? labels[loggedBy] : undefined;
-    return { label: label ?? "", isMe: loggedBy === me };
-  };
 }
 
 async function linkToManage(tx: Transaction, trackerId: string): Promise<Link> {
