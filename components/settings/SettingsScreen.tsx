@@ -4,6 +4,7 @@ import { LanguageRow, ThemeRow } from "@/components/settings/AppearanceRows";
 import { DeleteAllRow } from "@/components/settings/DeleteAllRow";
 import { LockRow } from "@/components/settings/LockRow";
 import { PrivacyRow } from "@/components/settings/PrivacyRow";
+import { SyncRow } from "@/components/sync/SyncRow";
 import { RowGroup } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
@@ -16,7 +17,7 @@ export function SettingsScreen() {
     <Screen tab title={t("common:tabs.settings")}>
       {isDemo && <Notice message={t("demo")} />}
       <RowGroup title={t("groups.sync")}>
-        <Row icon="sync" label={t("account")} onPress={() => router.push("/account")} />
+        <SyncRow />
         <Row
           icon="account-multiple-plus-outline"
           label={t("join")}

@@ -1,0 +1,1 @@
+export { LinkCodeScreen as default } from "@/components/account/LinkCodeScreen";

@@ -1,0 +1,1 @@
+export { DeviceLinkScreen as default } from "@/components/account/DeviceLinkScreen";

@@ -1,0 +1,1 @@
+export { ReplacedScreen as default } from "@/components/sync/ReplacedScreen";

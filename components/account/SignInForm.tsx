@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { Card, RowGroup } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+import { ExpandingRow } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { TextField } from "@/components/ui/TextField";
+import { type SignInOptions, useSignIn } from "@/hooks/useSignIn";
+import type { SyncProblemCode } from "@/services/sync/errors";
+
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false, spellCheck: false } as const;
+
+const INPUT_OF: Partial<Record<SyncProblemCode, "contact" | "relayUrl" | "signUpCode">> = {
+  contactRequired: "contact",
+  labelTooLong: "contact",
+  badAddress: "relayUrl",
+  insecureAddress: "relayUrl",
+  signUpCodeNeeded: "signUpCode",
+};
+
+/** Shown in place wherever an account is needed, so that the screen keeps what led there. */
+export function SignInForm(options: SignInOptions) {
+  const { t } = useTranslation("account");
+  const flow = useSignIn(options);
+  const { task, form, attempt } = flow;
+  const faulty = task.code && INPUT_OF[task.code];
+  const input = (name: keyof typeof form) => ({
+    ...VERBATIM,
+    value: form[name],
+    error: faulty === name ? task.error : undefined,
+    onChangeText: (text: string) => flow.change({ [name]: text }),
+    onSubmitEditing: attempt ? flow.create : flow.signIn,
+  });
+
+  const aboveButtons = (
+    <>
+      {flow.needsSignUpCode && (
+        <TextField
+          label={t("signIn.signUpCode")}
+          hint={t("signIn.signUpCodeHint")}
+          {...input("signUpCode")}
+        />
+      )}
+      {task.error && !faulty ? <Notice kind="error" message={task.error} /> : null}
+    </>
+  );
+
+  if (attempt) {
+    return (
+      <Card title={t("signIn.question")}>
+        <Text tone="muted">{t("signIn.questionDetail", { contact: attempt.contact })}</Text>
+        {aboveButtons}
+        <Button label={t("signIn.create")} busy={task.isBusy} onPress={flow.create} />
+        <Button
+          mode="tonal"
+          label={t("signIn.existing")}
+          disabled={task.isBusy}
+          onPress={flow.link}
+        />
+        <Button
+          mode="text"
+          label={t("signIn.change")}
+          disabled={task.isBusy}
+          onPress={flow.restart}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <TextField
+        label={t("signIn.contact")}
+        hint={t("signIn.contactHint")}
+        inputMode="email"
+        autoComplete="email"
+        returnKeyType="go"
+        {...input("contact")}
+      />
+      <RowGroup>
+        <ExpandingRow
+          icon="server-outline"
+          label={t("signIn.relayRow")}
+          detail={form.relayUrl || t("signIn.noRelay")}
+          forceOpen={faulty === "relayUrl" || form.relayUrl === ""}
+        >
+          <TextField
+            label={t("signIn.relay")}
+            hint={t("signIn.relayHint")}
+            inputMode="url"
+            {...input("relayUrl")}
+          />
+        </ExpandingRow>
+      </RowGroup>
+      {aboveButtons}
+      <Button label={t("signIn.action")} busy={task.isBusy} onPress={flow.signIn} />
+      {flow.canResume && (
+        <Button mode="text" label={t("signIn.other")} onPress={flow.signInElsewhere} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { RowGroup } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Row";
+import type { Tracker } from "@/constants/model";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useSyncTask } from "@/hooks/useSyncTask";
+import { leaveTracker } from "@/services/sharing/join";
+import { confirm } from "@/stores/dialogs";
+import { showSnackbar } from "@/stores/snackbar";
+import { engineOf } from "@/stores/syncEngine";
+
+export function LeaveRow({ tracker: { id, name } }: { tracker: Tracker }) {
+  const ctx = useAppContext();
+  const { t } = useTranslation("sharing");
+  const task = useSyncTask();
+
+  async function leave() {
+    const isSure = await confirm({
+      title: t("leave.title", { name }),
+      message: t("leave.message"),
+      confirmLabel: t("leave.confirm"),
+      destructive: true,
+    });
+    if (!isSure) return;
+    await leaveTracker(engineOf(ctx), id);
+    router.dismissTo("/");
+    showSnackbar(t("leave.done", { name }));
+  }
+
+  return (
+    <RowGroup>
+      <Row
+        destructive
+        icon="exit-to-app"
+        label={t("leave.action")}
+        trailing={null}
+        disabled={task.isBusy}
+        onPress={() => task.runOrTell(leave)}
+      />
+    </RowGroup>
+  );
+}

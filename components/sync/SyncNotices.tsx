@@ -1,0 +1,81 @@
+import { type Href, router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { GoneNotice } from "@/components/sync/GoneNotice";
+import { Notice } from "@/components/ui/Notice";
+import { SPACE } from "@/components/ui/theme";
+import { type SyncNoticeList, useSyncNotices } from "@/hooks/useSyncNotices";
+
+const leadTo = (label: string, href: Href) => ({ label, onPress: () => router.navigate(href) });
+
+/** These come and go at any moment, so they belong below the quick-add buttons. */
+export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
+  const { t } = useTranslation(["account", "sharing"]);
+  const { gone, replaced, held, hasError, ended, needsRecoveryKey } = notices;
+  const toAccount = leadTo(t("trouble.open"), "/account");
+  const shown = [
+    ...gone.map((notice) => <GoneNotice key={notice.id} notice={notice} />),
+    ...held.map(({ trackerId, name, hasNewcomers }) => (
+      <Notice
+        key={trackerId}
+        kind="warning"
+        title={t("away.title", { name })}
+        message={t(hasNewcomers ? "trouble.newcomers" : "trouble.oldEntries")}
+        action={
+          hasNewcomers ? leadTo(t("trouble.review"), `/tracker/${trackerId}/sharing`) : toAccount
+        }
+      />
+    )),
+    hasError && (
+      <Notice
+        key="error"
+        kind="error"
+        title={t("trouble.errorTitle")}
+        message={t("status.errorDetail")}
+        action={toAccount}
+      />
+    ),
+    ended && (
+      <Notice
+        key="ended"
+        kind="warning"
+        title={t("ended.title")}
+        message={t(`ended.${ended}`)}
+        action={toAccount}
+      />
+    ),
+    replaced > 0 && (
+      <Notice
+        key="replaced"
+        icon="history"
+        message={t("replaced.notice", { count: replaced })}
+        action={leadTo(t("replaced.compare"), "/replaced")}
+      />
+    ),
+    needsRecoveryKey && (
+      <Notice
+        key="recovery"
+        icon="key-outline"
+        title={t("recovery.noticeTitle")}
+        message={t("recovery.notice")}
+        action={leadTo(t("recovery.show"), "/account/recovery")}
+      />
+    ),
+  ].filter(Boolean);
+  return shown.length > 0 && <View style={styles.notices}>{shown}</View>;
+}
+
+export const TrackerNotices = ({ trackerId }: { trackerId: string }) => (
+  <SyncNotices notices={useSyncNotices(trackerId)} />
+);
+
+/** Home's notices follow its cards, where they can be out of sight, so its bar points to them. */
+export function useHomeNotices() {
+  const { t } = useTranslation("account");
+  const notices = useSyncNotices();
+  const { count } = notices;
+  const bell = { icon: "bell-badge-outline", ...leadTo(t("trouble.bell", { count }), "/account") };
+  return { actions: count > 0 ? [bell] : [], list: <SyncNotices notices={notices} /> };
+}
+
+const styles = StyleSheet.create({ notices: { gap: SPACE.md } });

@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { goBack } from "@/hooks/goBack";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useRelayQuery } from "@/hooks/useRelayQuery";
+import { useSyncTask } from "@/hooks/useSyncTask";
+import {
+  cancelLinkCode,
+  createLinkCode,
+  type Device,
+  listDevices,
+  type ShownCode,
+} from "@/services/account/devices";
+import { showSnackbar } from "@/stores/snackbar";
+import { engineOf } from "@/stores/syncEngine";
+import { SECOND } from "@/utils/time";
+
+const isSame = (a: Device, b: Device) => a.deviceId === b.deviceId && a.addedAt === b.addedAt;
+
+/** A link code that lives while its screen does. The screen closes once a device has used it. */
+export function useLinkCode() {
+  const ctx = useAppContext();
+  const { t } = useTranslation("account");
+  const task = useSyncTask();
+  const [made, setMade] = useState<{ shown: ShownCode; known: Device[] }>();
+
+  const make = () =>
+    task.run(async () => {
+      setMade(undefined);
+      const known = await listDevices(engineOf(ctx));
+      setMade({ known, shown: await createLinkCode(engineOf(ctx)) });
+    });
+  const makeFirst = useEffectEvent(make);
+  useEffect(() => void makeFirst(), []);
+
+  useEffect(() => {
+    if (!made) return;
+    const engine = engineOf(ctx);
+    return () => void cancelLinkCode(engine, made.shown.code).catch(() => {});
+  }, [ctx, made]);
+
+  const { value: linked } = useRelayQuery(
+    async (engine) => {
+      if (!made || made.shown.expiresAt < ctx.now()) return;
+      const devices = await listDevices(engine);
+      return devices.find((device) => !made.known.some((old) => isSame(old, device)));
+    },
+    null,
+    2 * SECOND,
+  );
+  const linkedName = linked && (linked.name || t("devices.unnamed"));
+  useEffect(() => {
+    if (!linkedName) return;
+    showSnackbar(t("linkCode.linked", { name: linkedName }));
+    goBack("/account");
+  }, [linkedName, t]);
+
+  return { shown: made?.shown, error: task.error, make };
+}

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useAccountQuestions } from "@/hooks/useAccountQuestions";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useSyncTask } from "@/hooks/useSyncTask";
+import type { SignInAttempt } from "@/services/account/session";
+import { beginSignIn, createAccount, signBackIn } from "@/services/account/signIn";
+import { defaultRelayUrl } from "@/services/device/relayAddress";
+import { syncProblemOf } from "@/services/sync/errors";
+import { useSignInAttempt } from "@/stores/signIn";
+import { useSync } from "@/stores/sync";
+import { engineOf } from "@/stores/syncEngine";
+
+export interface SignInOptions {
+  /** The invite that led here. It names the relay, and stands in for a sign-up code. */
+  invite?: { code: string; relayUrl: string };
+  onCreated?: () => void;
+}
+
+export function useSignIn({ invite, onCreated }: SignInOptions) {
+  const ctx = useAppContext();
+  const account = useSync((sync) => sync.account);
+  const task = useSyncTask();
+  const { askToBring } = useAccountQuestions();
+  const [form, setForm] = useState({
+    contact: account?.contact ?? "",
+    relayUrl: invite?.relayUrl ?? account?.relayUrl ?? defaultRelayUrl(),
+    signUpCode: "",
+  });
+  const [attempt, setAttempt] = useState<SignInAttempt>();
+
+  const hasKeys = !!account && account.signedOut !== "accountDeleted";
+  const canResume =
+    hasKeys &&
+    account.contact.toLowerCase() === form.contact.trim().toLowerCase() &&
+    (!invite || invite.relayUrl === account.relayUrl);
+  const begin = async () => setAttempt(await beginSignIn(engineOf(ctx), form));
+  const resume = () =>
+    signBackIn(engineOf(ctx), form).catch((error: unknown) => {
+      if (syncProblemOf(error).code !== "unknownAccount") throw error;
+      return begin();
+    });
+
+  async function create(begun: SignInAttempt) {
+    const options = await askToBring();
+    if (!options) return;
+    const { signUpCode } = form;
+    await createAccount(engineOf(ctx), begun, { ...options, signUpCode, inviteCode: invite?.code });
+    onCreated?.();
+  }
+
+  const wasAskedForCode = task.code === "signUpCodeNeeded" || form.signUpCode !== "";
+  return {
+    task,
+    form,
+    attempt,
+    canResume,
+    needsSignUpCode: wasAskedForCode || (!!attempt?.needsSignUpCode && !invite),
+    change: (changes: Partial<typeof form>) => setForm({ ...form, ...changes }),
+    signIn: () => task.run(canResume ? resume : begin),
+    signInElsewhere: () => task.run(begin),
+    create: () => attempt && task.run(() => create(attempt)),
+    link() {
+      useSignInAttempt.setState({ attempt });
+      router.navigate("/account/link");
+    },
+    restart() {
+      task.clear();
+      setAttempt(undefined);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+// Home and the Tracker screen use this, so it reads the database and loads none of the engine.
+import type { Session } from "@/db/database";
+import { listLinks } from "@/db/sync/links";
+import { listReplacedRows } from "@/db/sync/replaced";
+import { findTrackerRow } from "@/db/trackers";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { listNotices } from "@/services/sync/notices";
+import { unseenMembers } from "@/services/sync/rotation";
+import { isSignedIn, statusOf, useSync } from "@/stores/sync";
+
+/** Trackers that send nothing until the user has answered a question. */
+async function listHeld(session: Session, userId: string) {
+  const held = [];
+  for (const link of await listLinks(session, userId)) {
+    const hasNewcomers = unseenMembers(link).length > 0;
+    const isHeld = hasNewcomers || link.phase === "asking";
+    const tracker = isHeld && (await findTrackerRow(session, link.trackerId));
+    if (tracker) held.push({ trackerId: tracker.id, name: tracker.name, hasNewcomers });
+  }
+  return held;
+}
+
+/** What sync has to tell the user, about one tracker or about everything. */
+export function useSyncNotices(trackerId?: string) {
+  const account = useSync((sync) => sync.account);
+  const hasError = useSync((sync) => statusOf(sync) === "error");
+  const isIn = isSignedIn({ account });
+  const isAbout = (notice: { trackerId: string }) => !trackerId || notice.trackerId === trackerId;
+
+  const stored = useLiveQuery(
+    async (session) =>
+      account && {
+        gone: (await listNotices(session)).filter(isAbout),
+        replaced: (await listReplacedRows(session, trackerId)).length,
+        held: isIn ? (await listHeld(session, account.userId)).filter(isAbout) : [],
+      },
+    { tables: ["notices", "replacedVersions", "links", "trackers"], trackerId },
+    [account?.userId, isIn],
+  );
+  const { gone = [], replaced = 0, held = [] } = stored ?? {};
+  const signedOut = account?.signedOut;
+  const ended = signedOut === "elsewhere" || signedOut === "relayForgot" ? signedOut : null;
+  const needsRecoveryKey = !trackerId && isIn && !!account?.hasUnconfirmedWords;
+  const flags = [hasError, ended, needsRecoveryKey, replaced].filter(Boolean);
+  const count = flags.length + gone.length + held.length;
+  return { gone, replaced, held, hasError, ended, needsRecoveryKey, count };
+}
+
+export type SyncNoticeList = ReturnType<typeof useSyncNotices>;
