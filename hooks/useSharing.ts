@@ -1,7 +1,8 @@
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useRelayQuery } from "@/hooks/useRelayQuery";
 import { listInvites } from "@/services/sharing/invites";
-import { type MemberView, readSharing, SHARING_TABLES } from "@/services/sharing/members";
+import { SHARING_TABLES } from "@/services/sharing/labels";
+import { type MemberView, readSharing } from "@/services/sharing/members";
 import { MINUTE } from "@/utils/time";
 
 export const useSharing = (trackerId: string) =>

@@ -44,7 +44,7 @@ function fieldLines(words: Words, field: Field): Lines {
 const trackerLines = ({ format, account }: Words, tracker: ContentOf<"tracker">): Lines => [
   [account("replaced.name"), tracker.name],
   [account("replaced.dayStart"), format.timeOfDay(tracker.dayStartHour * 60)],
-  [account("replaced.schedules"), tracker.schedules.map(({ label }) => label).join(", ")],
+  [account("replaced.schedules"), format.number(tracker.schedules.length)],
 ];
 
 function linesOf(
