@@ -12,7 +12,7 @@ interface Sync {
   /** Undefined while it loads, and null on a device that has never signed in. */
   account: Account | null | undefined;
   state: SyncState;
-  running: { engine: SyncEngine; stop(): void } | null;
+  running: { engine: SyncEngine; stop(): Promise<void> } | null;
 }
 
 export const useSync = create<Sync>(() => ({ account: undefined, state: SYNC_OFF, running: null }));
@@ -48,7 +48,7 @@ export function followAccount(ctx: Context): () => void {
     isFollowing = false;
     clearTimeout(starter);
     unsubscribe();
-    useSync.getState().running?.stop();
+    void useSync.getState().running?.stop();
     useSync.setState(useSync.getInitialState());
   };
 }

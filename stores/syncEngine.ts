@@ -23,7 +23,7 @@ export function engineOf(ctx: Context): SyncEngine {
     stopReporting();
     stopWatching();
     appState.remove();
-    void engine.stop();
+    return engine.stop();
   }
   useSync.setState({ running: { engine, stop } });
   return engine;
