@@ -16,7 +16,7 @@ export interface IntervalRule {
   hours: number;
 }
 
-export interface DailyRule {
+interface DailyRule {
   type: "daily";
   /** Minutes after midnight on the wall clock. */
   times: number[];
@@ -86,11 +86,17 @@ const ruleSchema = v.union([
   v.looseObject({ type: v.pipe(v.string(), v.notValues([...RULE_TYPES])) }),
 ]);
 
+// Criteria become a query. The bounds are above what the editor makes, and below SQLite's own.
+const criterionSchema = v.looseObject({
+  fieldId: v.string(),
+  anyOf: v.pipe(v.array(v.pipe(v.string(), v.maxLength(8000))), v.maxLength(80)),
+});
+
 /** Checks a schedule from another device, and keeps whatever a later release added to it. */
 export const scheduleSchema: v.GenericSchema<unknown, Schedule> = v.looseObject({
   id: v.string(),
   label: v.string(),
-  match: v.array(v.looseObject({ fieldId: v.string(), anyOf: v.array(v.string()) })),
+  match: v.pipe(v.array(criterionSchema), v.maxLength(10)),
   values: v.record(v.string(), v.union([finite, v.string(), v.array(v.string()), v.boolean()])),
   rule: ruleSchema,
   since: within(0, 1e14),

@@ -30,7 +30,7 @@ const STEPS: Record<string, number> = {
 /** A span of days at the story's own pace, or an exact number of entries. */
 export type DemoSize = { days: number } | { entries: number };
 
-export interface Script {
+interface Script {
   templateKey: TemplateKey;
   fields: readonly Pick<Field, "id" | "key" | "type" | "unit">[];
   language: string;

@@ -6,7 +6,7 @@ import { insertEntries } from "@/services/logging/entries";
 import { draftFromTemplate } from "@/services/trackers/templates";
 import { insertTracker } from "@/services/trackers/trackers";
 
-export interface DemoSettings {
+interface DemoSettings {
   language: string;
   region: Region;
   seed?: number;

@@ -10,7 +10,7 @@ export const DAILY_LOOK_BACK = 3 * DAY;
 
 const MOST_EARLY = 3 * HOUR;
 
-export interface SetTime {
+interface SetTime {
   minutes: number;
   since: number;
 }

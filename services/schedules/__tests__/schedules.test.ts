@@ -106,6 +106,18 @@ describe("saving", () => {
   });
 });
 
+test("the largest schedule that passes the check can still be worked out", async () => {
+  const me = await scheduling("me", NOON);
+  const criterion = { fieldId: me.idOf("medicine"), anyOf: Array(80).fill("a ".repeat(4000)) };
+  const match = Array(10).fill(criterion);
+  const largest = { id: "s", label: "", match, values: {}, rule: every(8), since: 0 };
+  expect(v.is(scheduleSchema, largest)).toBe(true);
+  expect(v.is(scheduleSchema, { ...largest, match: [...match, criterion] })).toBe(false);
+  await log(me.ctx, me.tracker, IRON);
+  await setColumn(me, "schedules", JSON.stringify([largest]));
+  expect(await me.readAt(NOON, listDue)).toEqual([]);
+});
+
 test("on a custom tracker with no kinds, any entry can count", async () => {
   const ctx = await testContext();
   const fields = [{ ...FIELD_DEFAULTS, id: "cups", label: "Cups", type: "number" }];
