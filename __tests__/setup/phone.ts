@@ -1,17 +1,21 @@
+import "@/services/device/randomness";
+import { Paths } from "expo-file-system";
+import { keychain } from "expo-secure-store";
+
 // Stand-ins for the native libraries. The app's own device modules run as they do on a phone.
-jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
+  jest.requireActual("react-native-keyboard-controller/jest"),
 );
 jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock"),
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-jest.mock("expo-sqlite", () => require("./natives/sqlite"));
-jest.mock("expo-secure-store", () => require("./natives/secureStore"));
+jest.mock("expo-sqlite", () => jest.requireActual("./natives/sqlite"));
+jest.mock("expo-secure-store", () => jest.requireActual("./natives/secureStore"));
 
 // jest-expo's own stand-in gives zeros.
 jest.mock("expo-crypto", () => {
-  const { webcrypto } = require("node:crypto");
+  const { webcrypto } = jest.requireActual("node:crypto");
   return {
     getRandomValues: (bytes) => webcrypto.getRandomValues(bytes),
     randomUUID: () => webcrypto.randomUUID(),
@@ -55,11 +59,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-require("@/services/device/randomness");
-
 beforeEach(() => {
   jest.clearAllMocks();
-  require("expo-secure-store").keychain.clear();
-  const { Paths } = require("expo-file-system");
+  keychain.clear();
   for (const item of [...Paths.document.list(), ...Paths.cache.list()]) item.delete();
 });

@@ -26,8 +26,7 @@ const isOutside = ({ protocol, hostname }: URL) =>
 
 export const test = base.extend<Fixtures, { relay: Relay }>({
   relay: [
-    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from it.
-    async ({}, provide) => {
+    async ({ playwright: _ }, provide) => {
       const relay = await startRelay();
       await provide(relay);
       await relay.stop();
@@ -37,8 +36,7 @@ export const test = base.extend<Fixtures, { relay: Relay }>({
 
   baseURL: ({ relay }, provide) => provide(relay.url),
 
-  // biome-ignore lint/correctness/noEmptyPattern: as above.
-  watch: async ({}, provide) => {
+  watch: async ({ playwright: _ }, provide) => {
     const faults: string[] = [];
     await provide((profile) => {
       profile.on("weberror", (thrown) => faults.push(`page error: ${thrown.error().stack}`));

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 let errands = 0;
 
 /** Android reports the app as gone while a system screen is up; that must not lock it. */
@@ -10,4 +12,5 @@ export async function onErrand<T>(systemScreen: () => Promise<T>): Promise<T> {
   }
 }
 
-export const isOnErrand = (): boolean => errands > 0;
+/** On iOS such a screen is part of the app, so there the user has really left. */
+export const isOnErrand = (): boolean => Platform.OS === "android" && errands > 0;

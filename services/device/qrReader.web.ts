@@ -1,6 +1,7 @@
+import address from "zxing-wasm/reader/zxing_reader.wasm";
+
 /** Points expo-camera's decoder at the app's own copy of its WebAssembly, in place of a CDN's. */
 export async function prepareQrReader(): Promise<void> {
   const { prepareZXingModule } = await import("barcode-detector");
-  const address: string = require("zxing-wasm/reader/zxing_reader.wasm");
   prepareZXingModule({ overrides: { locateFile: () => address } });
 }

@@ -14,7 +14,7 @@ import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 
 // A 12-megapixel picture, whose "JPEG" says what it was drawn from and at what size.
 jest.mock("expo-image-manipulator", () => {
-  const { File, Paths } = require("expo-file-system");
+  const { File, Paths } = jest.requireActual("expo-file-system");
   const imageOf = (uri, size) => ({
     ...size,
     release() {},

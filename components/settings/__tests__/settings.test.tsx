@@ -72,15 +72,21 @@ describe("the app lock", () => {
 
   test.each([
     [0.5, 0],
-    [30, 1],
+    [30, Platform.OS === "android" ? 1 : 0],
   ])("after %d minutes in a picker, asks %d times", async (minutes, prompts) => {
     await turnLockOn();
     await onErrand(async () => {
-      await moveTo("inactive", "background");
+      await moveTo(Platform.OS === "android" ? "background" : "inactive");
       jest.setSystemTime(Date.now() + minutes * MINUTE);
     });
     await moveTo("active");
     expect(authenticateAsync).toHaveBeenCalledTimes(prompts);
+  });
+
+  test("closes on iOS when the user leaves with a picker open", async () => {
+    await turnLockOn();
+    await onErrand(() => moveTo("background"));
+    expect(screen.queryByText(LOCKED) !== null).toBe(Platform.OS === "ios");
   });
 
   test("stays off unless the owner confirms", async () => {

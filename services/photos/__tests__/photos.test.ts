@@ -65,7 +65,8 @@ describe("the sweep", () => {
     const gone = await logWith(erased);
     await deleteEntry(ctx, car.id, gone);
     await eraseEntry(ctx, car.id, gone);
-    await ctx.db.write((tx) => defineSetting("draft").set(tx, { photos: [draftOf(ctx, drafted)] }));
+    const draft = { photos: [draftOf(ctx, drafted)] };
+    await ctx.db.write((tx) => defineSetting("draft").set(tx, draft));
 
     await sweepPhotos(relaunched(ctx));
     expect((await ctx.files.list()).sort()).toEqual([saved, trashed, drafted].sort());
