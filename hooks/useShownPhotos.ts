@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { findPhotoFiles } from "@/db/photoFiles";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { usePhotoFirst } from "@/hooks/usePhotoFirst";
 import type { PhotoDraft } from "@/services/logging/entries";
 import { readPhoto } from "@/services/photos/photoFiles";
 
@@ -23,6 +24,7 @@ export function useShownPhotos(trackerId: string, drafts: PhotoDraft[]): ShownPh
   const [uris, setUris] = useState<Record<string, string | null>>({});
   const photos = drafts.map(({ id, localPath }) => ({ id, file: localPath ?? fetched?.get(id) }));
   const next = photos.find(({ file }) => file && uris[file] === undefined)?.file;
+  usePhotoFirst(trackerId, photos.find(({ file }) => !file)?.id);
 
   useEffect(() => {
     if (!next) return;

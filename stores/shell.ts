@@ -10,6 +10,7 @@ import {
 import { type StartupCause, startupCauseOf } from "@/services/startupFailure";
 import { loadLock } from "@/stores/lock";
 import { keepPreferences } from "@/stores/savedPreferences";
+import { useSync } from "@/stores/sync";
 
 export type ShellFailure = StartupCause | "eraseFailed";
 
@@ -53,8 +54,10 @@ export async function launch(): Promise<void> {
 /** Takes the screens down, erases everything, and restarts so that nothing stays in memory. */
 export async function eraseAndRestart(): Promise<void> {
   const before = useShell.getState();
+  const stoppingSync = useSync.getState().running?.stop();
   enter({ phase: "erasing" });
   try {
+    await stoppingSync;
     if (before.phase === "ready") await before.ctx.db.close();
     await eraseStorage();
     await restartApp();

@@ -2,10 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteAllDialog } from "@/components/settings/DeleteAllDialog";
 import { Row } from "@/components/ui/Row";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useDeleteSynced } from "@/hooks/useSyncLifetime";
 
 export function DeleteAllRow() {
   const { t } = useTranslation("settings");
   const [isAsking, setAsking] = useState(false);
+  const deleteSynced = useDeleteSynced(useAppContext());
   return (
     <>
       <Row
@@ -15,7 +18,9 @@ export function DeleteAllRow() {
         trailing={null}
         onPress={() => setAsking(true)}
       />
-      {isAsking && <DeleteAllDialog onDismiss={() => setAsking(false)} />}
+      {isAsking && (
+        <DeleteAllDialog deleteSynced={deleteSynced} onDismiss={() => setAsking(false)} />
+      )}
     </>
   );
 }
