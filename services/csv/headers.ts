@@ -5,6 +5,7 @@ import { wordsOf } from "@/services/csv/cells/words";
 
 const MEANINGS = {
   when: "date|time|datetime|timestamp|day|when|occurredat|occurred|start|started|begin|datum|zeit|uhrzeit|zeitpunkt|beginn|fecha|hora|inicio",
+  date: "date|datetime|timestamp|datum|zeitpunkt|fecha",
   start: "start|started|begin|from|beginn|von|inicio|desde",
   end: "end|ended|stop|finish|until|to|ende|bis|fin|hasta",
   bookkeeping: "added|created|updated|modified|exported|synced|birth|due|next",
@@ -21,6 +22,11 @@ const WORDS = new Map(Object.entries(MEANINGS).map(([key, list]) => [key, list.s
 
 export const hasWord = (header: string, meaning: keyof typeof MEANINGS): boolean =>
   wordsOf(header).some((word) => WORDS.get(meaning)?.includes(word));
+
+/** Whether a number under it can be a spreadsheet's date: under `Start`, not `Start odometer`. */
+export const namesDate = (header: string): boolean =>
+  hasWord(header, "date") ||
+  wordsOf(header).every((word) => hasWord(word, "when") || hasWord(word, "end"));
 
 /** As `price per gallon` or `€/L`. */
 export const isRate = (header: string): boolean =>

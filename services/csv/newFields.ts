@@ -8,13 +8,14 @@ import {
   splitAmount,
   unitsNamed,
 } from "@/services/csv/cells/amounts";
-import { isWrittenDate } from "@/services/csv/cells/dates";
+import { isWrittenDate, readNumberDate } from "@/services/csv/cells/dates";
 import { readSpelledDuration, TWO_PARTS } from "@/services/csv/cells/durations";
 import { readBoolean } from "@/services/csv/cells/words";
 import { FIELD_MARK } from "@/services/csv/format";
-import { hasWord, splitHeader, timeUnitOf } from "@/services/csv/headers";
+import { hasWord, namesDate, splitHeader, timeUnitOf } from "@/services/csv/headers";
 import { listSeparator, splitList } from "@/services/csv/options";
 import { type Column, mostly, type Sheet, shareOf } from "@/services/csv/sheet";
+import { isReadingName } from "@/services/csv/vocabulary";
 import { hasOptions } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 
@@ -67,9 +68,12 @@ function proposeType(sheet: Sheet, column: Column): FieldType {
   if (column.filled === 0) return "text";
   const flags = new Set([...column.cells.keys()].map(readBoolean));
   const isNumeric = mostly(column, isNumber);
-  const isFlag = isNumeric ? flags.size === 2 && !sheet.isOwnFormat : true;
+  // A column of nothing but 1, or of F, is as likely a count or a unit.
+  const isTerse = isNumeric || mostly(column, (cell) => /^[a-wyz]$/i.test(cell));
+  const isFlag = !isTerse || (flags.size === 2 && !sheet.isOwnFormat);
   if (isFlag && !flags.has(undefined)) return "boolean";
-  if (mostly(column, isWrittenDate)) return "datetime";
+  const isSerial = namesDate(column.header) && mostly(column, readNumberDate);
+  if (isSerial || mostly(column, isWrittenDate)) return "datetime";
   if (isDuration(sheet, column)) return "duration";
   // A leading zero marks a code, such as a postcode.
   if (isNumeric && shareOf(column, (cell) => /^0\d+$/.test(cell)) === 0) return "number";
@@ -124,6 +128,7 @@ export function fieldsFromColumns(sheet: Sheet, newId: () => string): Field[] {
       sortIndex: column.index,
       label,
       type,
+      aggregate: isReadingName(name) ? ("reading" as const) : FIELD_DEFAULTS.aggregate,
     };
     return asType(sheet, column, field, type);
   });

@@ -4,7 +4,7 @@ import type { Field, TemplateKey, TrackerWithFields } from "@/constants/model";
 import { isWrittenDate, readClock, readDate, readNumberDate } from "@/services/csv/cells/dates";
 import { keyOf, wordsOf } from "@/services/csv/cells/words";
 import { fieldHeaders, NOTE_HEADER, TIME_HEADER } from "@/services/csv/format";
-import { hasWord, isRate, splitHeader } from "@/services/csv/headers";
+import { hasWord, isRate, namesDate, splitHeader } from "@/services/csv/headers";
 import { clip, fieldsFromColumns } from "@/services/csv/newFields";
 import { optionFinder } from "@/services/csv/options";
 import { isFromColumns, type Plan, type Target } from "@/services/csv/plan";
@@ -49,10 +49,11 @@ function whenScore({ header }: Column): number {
 }
 
 function dateScore(column: Column): number {
-  if (keyOf(column.header) === keyOf(TIME_HEADER)) return 5;
-  const isNamed = hasWord(column.header, "when");
-  const share = shareOf(column, (cell) => isWrittenDate(cell) || (isNamed && readNumberDate(cell)));
-  return share > (isNamed ? 0 : 0.5) ? whenScore(column) : 0;
+  const { header } = column;
+  if (keyOf(header) === keyOf(TIME_HEADER)) return 5;
+  const written = shareOf(column, isWrittenDate);
+  if (written > (hasWord(header, "when") ? 0 : 0.5)) return whenScore(column);
+  return namesDate(header) && mostly(column, readNumberDate) ? whenScore(column) - 0.5 : 0;
 }
 
 function findTimeColumn(sheet: Sheet, date: Column): Column | undefined {
@@ -83,7 +84,9 @@ function nameScore(column: Column, field: Field, exported: string | undefined): 
   if (isRate(header)) return 0;
   if (keys.some((key) => names.includes(key))) return 7;
   const isEnd =
-    hasWord(header, "end") && mostly(column, (cell) => isWrittenDate(cell) || readClock(cell));
+    hasWord(header, "end") &&
+    namesDate(header) &&
+    mostly(column, (cell) => readDate(cell, column.orders[0] ?? "day-first") || readClock(cell));
   if (field.key === "duration" && isEnd) return 2;
   // `partial_fuelup` and `odometer_km`, but not `fuel_type`.
   const [first = "", ...rest] = wordsOf(header);

@@ -1,6 +1,11 @@
 // One pass over a file learns what each column holds, so that changing the mapping needs no other.
 import { markProvedBy, splitAmount } from "@/services/csv/cells/amounts";
-import { DATE_ORDERS, type DateOrder, readWrittenDate } from "@/services/csv/cells/dates";
+import {
+  DATE_ORDERS,
+  type DateOrder,
+  isWrittenDate,
+  readWrittenDate,
+} from "@/services/csv/cells/dates";
 import { TWO_PARTS } from "@/services/csv/cells/durations";
 import { CsvRefusal } from "@/services/csv/problems";
 import { openTable, type Row, rowsOf, type Table } from "@/services/csv/table";
@@ -31,6 +36,10 @@ export interface Sheet extends Table {
 const DISTINCT_CELLS = 200;
 const FIRST_ROWS = 200;
 const SHORT_DATE = /^(\D{2,12} )?\d{1,2}[-/.] ?\d{1,2}[-/.]/;
+
+const isTotalsRow = ({ cells }: Row) =>
+  /^(totals?|sum|summe|gesamt|suma):?$/i.test(cells.find(Boolean) ?? "") &&
+  !cells.some(isWrittenDate);
 
 function learnDate(column: Column, cell: string) {
   const days = DATE_ORDERS.map((order) => readWrittenDate(cell, order)?.day);
@@ -75,6 +84,8 @@ export async function openSheet(file: { name: string; bytes: Uint8Array | null }
   let rowCount = 0;
   for (const row of rowsOf(table)) {
     if (rowCount++ < FIRST_ROWS) firstRows.push(row);
+    // It is skipped for having no date, and its sums say nothing of the columns.
+    if (isTotalsRow(row)) continue;
     for (const column of columns) {
       const cell = row.cells[column.index];
       if (cell) learn(column, cell);

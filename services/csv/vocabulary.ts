@@ -1,4 +1,5 @@
 // What other apps, and this one in its other languages, call the templates' fields and options.
+import { TEMPLATES } from "@/constants/templates";
 import de from "@/locales/de/templates.json";
 import en from "@/locales/en/templates.json";
 import es from "@/locales/es/templates.json";
@@ -50,3 +51,9 @@ const namesOf = (key: string, part: "fields" | "options", others: Names) =>
 
 export const fieldNames = (key: string): string[] => namesOf(key, "fields", FIELDS);
 export const optionNames = (value: string): string[] => namesOf(value, "options", OPTIONS);
+
+/** Whether the templates hold a number of that name to stand alone, as a weight does. */
+export const isReadingName = (name: string): boolean =>
+  Object.values(TEMPLATES)
+    .flatMap(({ fields }) => fields)
+    .some(({ key, aggregate }) => aggregate === "reading" && fieldNames(key).includes(keyOf(name)));
