@@ -96,6 +96,12 @@ function addedOptionFinder(fields: Field[]) {
     });
 }
 
+/** Ids that start alike share a few pages of the index. Scattered, each rewrites a page of its own. */
+function withNearbyIds(tx: Transaction, entries: ImportedEntry[]) {
+  const start = tx.newId().slice(0, 4);
+  return entries.map((entry) => ({ ...entry, id: start + tx.newId().slice(start.length) }));
+}
+
 function* batchesOf(sheet: Sheet): Generator<Row[]> {
   let batch: Row[] = [];
   for (const row of rowsOf(sheet)) {
@@ -135,7 +141,7 @@ async function writeRows(
         else entries.push(result);
       }
       await storeAddedOptions(tx, pending, addedOptionsIn(entries));
-      await insertEntries(tx, pending.trackerId, entries, pending.id);
+      await insertEntries(tx, pending.trackerId, withNearbyIds(tx, entries), pending.id);
       imported += entries.length;
     });
     controls.onProgress?.(imported + skipped.length);

@@ -35,7 +35,7 @@ const SAMPLE_BYTES = 32 * 1024;
 const NOT_A_TABLE = /^(%PDF|\s*<[!?a-z]|\s*[{[]\s*["{[])|([\x01-\x08][^\x01-\x08]*){3}/i;
 
 function decode(bytes: Uint8Array): string {
-  // chardet takes a second a megabyte, so it gets the first stretch that is not plain ASCII.
+  // chardet takes half a second a megabyte, so it gets the first stretch that is not plain ASCII.
   const first = Math.max(
     0,
     bytes.findIndex((byte) => byte > 127),

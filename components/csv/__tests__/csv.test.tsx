@@ -10,9 +10,24 @@ import { isoToDay } from "@/utils/time";
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
+// Jest cannot run the route's dynamic import.
+jest.mock("@/app/import", () => ({
+  __esModule: true,
+  default: jest.requireActual("@/components/csv/ImportScreen").ImportScreen,
+}));
+
+// A phone has no Buffer. With one, the decoder takes Expo's UTF-8-only TextDecoder for Node's.
+jest.mock("@exodus/bytes/encoding-browser.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding-browser.js");
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 async function pick(text) {
   const copy = new File(Paths.cache, "picked.csv");
-  copy.write(text);
+  copy.write(new Uint8Array(Buffer.from(`\uFEFF${text}`, "utf16le")));
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: "feeds.csv", uri: copy.uri }] });
   await press("button", "Choose a file");
 }
