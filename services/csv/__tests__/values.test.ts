@@ -1,4 +1,4 @@
-import { testContext } from "@/__tests__/helpers/testContext";
+import { loadTracker, testContext } from "@/__tests__/helpers/testContext";
 import { customTracker, importText } from "./support";
 
 /** Imports one cell a row into a tracker with that one field. */
@@ -163,4 +163,43 @@ test("booleans, ratings and lists take their usual spellings", async () => {
   expect(ratings.column("Value")).toEqual([4, 3, 2]);
   const lists = await importCells({ type: "multiselect", options: ["Tea"] }, ["tea, Cake", "cake"]);
   expect(lists.column("Value")).toEqual([["Tea", "Cake"], ["Cake"]]);
+});
+
+describe("the fields proposed for a new tracker", () => {
+  const fieldsOf = async (file) => {
+    const { ctx, trackerId } = await importText(file);
+    return (await loadTracker(ctx, trackerId)).fields;
+  };
+
+  test("follow the cells, and not a totals row", async () => {
+    const fields = await fieldsOf(`Date,Weight (lb),Nap,Walk,Wet,Scale,Zip,Room
+2025-01-13,150,1:10:00,400 m,1,F,08123,Hall
+2025-01-14,151,2h 18m,900 m,1,F,10115,Attic
+2025-01-15,149,0:20:00,1 km,0,F,20095,Porch
+Total,450,,,2,,,`);
+    expect(fields.map(({ label, type, unit }) => [label, type, unit])).toEqual([
+      ["Weight", "number", "lb"],
+      ["Nap", "duration", null],
+      ["Walk", "number", "m"],
+      ["Wet", "boolean", null],
+      ["Scale", "select", null],
+      ["Zip", "text", null],
+      ["Room", "text", null],
+    ]);
+    expect(fields.map(({ aggregate }) => aggregate).slice(0, 3)).toEqual([
+      "reading",
+      "total",
+      "total",
+    ]);
+  });
+
+  test("take a number for a spreadsheet's date only under a header that names one", async () => {
+    const { entries } = await importText("Start odometer,Date,End\n45000,45322.5,45322.75");
+    expect(entries).toMatchObject([
+      {
+        at: "2024-01-31T12:00:00+01:00",
+        values: { "Start odometer": 45_000, End: "2024-01-31T17:00:00.000Z" },
+      },
+    ]);
+  });
 });
