@@ -34,6 +34,8 @@ interface Props extends FieldEditing {
   fieldHasValues: boolean;
 }
 
+const FIELDS_IN_SIGHT = 3;
+
 /** One input can mend another's error: a lower minimum, a first option, another type. */
 function Revalidate() {
   const { control, trigger } = useFormContext<FieldForm>();
@@ -83,9 +85,13 @@ export function FieldEditor(props: Props) {
   }
 
   const finish = () =>
-    handleSubmit((inputs) =>
-      leaveWith((replacing ? replaceField : putField)(fields, fieldOf(rules, inputs), newId)),
-    )();
+    handleSubmit((inputs) => {
+      leaveWith((replacing ? replaceField : putField)(fields, fieldOf(rules, inputs), newId));
+      // It lands at the end of the list, which in a long one is out of sight.
+      if (isNew && rules.others.length >= FIELDS_IN_SIGHT) {
+        showSnackbar(t("added", { label: inputs.label.trim() }));
+      }
+    })();
 
   return (
     <FormProvider {...form}>

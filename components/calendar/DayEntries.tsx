@@ -7,6 +7,7 @@ import { RowGroup } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Row } from "@/components/ui/Row";
 import { TrackerTint } from "@/components/ui/TrackerTint";
+import { useAuthors } from "@/hooks/useAuthors";
 import { useDayEntries } from "@/hooks/useCalendar";
 import { useFormat } from "@/hooks/useFormat";
 import type { Day } from "@/utils/time";
@@ -25,6 +26,7 @@ export function DayEntries({ day, today, hasTrackers }: Props) {
   const [extended, setExtended] = useState({ day, limit: PAGE });
   const limit = extended.day === day ? extended.limit : PAGE;
   const found = useDayEntries(day, limit);
+  const authorOf = useAuthors(found?.rows.map(({ tracker }) => tracker) ?? []);
 
   if (!hasTrackers) {
     return (
@@ -42,7 +44,7 @@ export function DayEntries({ day, today, hasTrackers }: Props) {
       <RowGroup title={format.dayHeading(found.day, today)}>
         {found.rows.map(({ tracker, entry }) => (
           <TrackerTint key={`${tracker.id}/${entry.id}`} color={tracker.color}>
-            <EntryRow tracker={tracker} entry={entry} showTracker />
+            <EntryRow tracker={tracker} entry={entry} author={authorOf(entry)} showTracker />
           </TrackerTint>
         ))}
         {found.rows.length === 0 && (
