@@ -5,6 +5,7 @@ import { EntryFields } from "@/components/entry/EntryFields";
 import { EntryTime } from "@/components/entry/EntryTime";
 import { ValueList } from "@/components/entry/ValueList";
 import { PhotoField } from "@/components/photos/PhotoField";
+import { LoggedBy } from "@/components/sharing/LoggedBy";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
@@ -108,6 +109,7 @@ export function EntryEditor({ tracker, start, notice }: Props) {
         onBeforeCamera={keepDraft}
         onBusyChange={setAddingPhotos}
       />
+      <LoggedBy tracker={tracker} entryId={start.opened.id} />
       {leftOver.length > 0 && (
         <ValueList title={t("entry.archived")} fields={leftOver} values={values} />
       )}

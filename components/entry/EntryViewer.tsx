@@ -1,5 +1,6 @@
 import { ValueList } from "@/components/entry/ValueList";
 import { PhotoField } from "@/components/photos/PhotoField";
+import { LoggedBy } from "@/components/sharing/LoggedBy";
 import { Card, FigureRow } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
@@ -32,6 +33,7 @@ export function EntryViewer({ tracker, entry, notice }: Props) {
         </Card>
       ) : null}
       <PhotoField readOnly trackerId={tracker.id} value={entry.photos} onChange={() => {}} />
+      <LoggedBy tracker={tracker} entryId={entry.id} />
     </Screen>
   );
 }

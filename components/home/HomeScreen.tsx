@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TrackerCard } from "@/components/home/TrackerCard";
+import { useHomeNotices } from "@/components/sync/SyncNotices";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ReorderableList } from "@/components/ui/ReorderableList";
@@ -19,6 +20,7 @@ const addTracker = () => router.navigate("/new");
 export function HomeScreen() {
   const { t } = useTranslation("logging");
   const trackers = useTrackers();
+  const notices = useHomeNotices();
   useResumeEditor();
   const isEmpty = trackers?.length === 0;
   return (
@@ -26,9 +28,10 @@ export function HomeScreen() {
       tab
       title={t("home.title")}
       scroll={isEmpty}
-      actions={[{ icon: "plus", label: t("home.add"), onPress: addTracker }]}
+      actions={[...notices.actions, { icon: "plus", label: t("home.add"), onPress: addTracker }]}
     >
-      {isEmpty ? <Welcome /> : trackers && <Cards stored={trackers} />}
+      {isEmpty && notices.list}
+      {isEmpty ? <Welcome /> : trackers && <Cards stored={trackers} footer={notices.list} />}
     </Screen>
   );
 }
@@ -53,13 +56,14 @@ function Welcome() {
   );
 }
 
-function Cards({ stored }: { stored: StoredTracker[] }) {
+function Cards({ stored, footer }: { stored: StoredTracker[]; footer: ReactElement }) {
   const ctx = useAppContext();
   const attempt = useAttempt();
   const [dragged, setDragged] = useState<{ from: unknown; order: StoredTracker[] }>();
   return (
     <ReorderableList
       items={dragged?.from === stored ? dragged.order : stored}
+      footer={footer}
       keyOf={({ id }) => id}
       nameOf={({ name }) => name}
       onReorder={(order) => {

@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { LIST_PADDING } from "@/components/ui/Screen";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 import type { TrackerWithFields } from "@/constants/model";
+import { useAuthors } from "@/hooks/useAuthors";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { type HistoryFilter, useHistory } from "@/hooks/useHistory";
 import { groupByDay, type HistoryItem } from "@/services/logging/history";
@@ -26,6 +27,7 @@ export function HistoryList({ tracker, today, filter, header }: Props) {
   const { format, t } = useEntryWording();
   const { colors } = useAppTheme();
   const { entries, loadMore } = useHistory(tracker, useDeferredValue(filter));
+  const authorOf = useAuthors([tracker]);
   const items = useMemo(
     () => groupByDay(entries ?? [], tracker.dayStartHour),
     [entries, tracker.dayStartHour],
@@ -42,7 +44,7 @@ export function HistoryList({ tracker, today, filter, header }: Props) {
     const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
     return (
       <View style={[styles.entry, paint, item.isFirst && styles.first, item.isLast && styles.last]}>
-        <EntryRow tracker={tracker} entry={item.entry} />
+        <EntryRow tracker={tracker} entry={item.entry} author={authorOf(item.entry)} />
       </View>
     );
   }

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { TrackerNotices } from "@/components/sync/SyncNotices";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { TrackerTint } from "@/components/ui/TrackerTint";
@@ -16,6 +17,7 @@ export function TrackerScope({ children }: { children: (tracker: StoredTracker) 
   if (tracker === undefined) return null;
   return (
     <Screen title="">
+      <TrackerNotices trackerId={id} />
       <EmptyState
         icon="magnify-close"
         title={t("tracker.gone.title")}

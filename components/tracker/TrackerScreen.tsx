@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SummaryCards } from "@/components/insights/SummaryCards";
 import { DueList } from "@/components/schedules/DueList";
+import { TrackerNotices } from "@/components/sync/SyncNotices";
 import { SecondTimerNotice } from "@/components/timer/SecondTimerNotice";
 import { TimerPill } from "@/components/timer/TimerPill";
 import { HistoryFilters } from "@/components/tracker/HistoryFilters";
@@ -47,6 +48,7 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
     <View style={styles.header}>
       {isLogger && <QuickAddGrid tracker={tracker} />}
       {isLogger && secondTimer && <SecondTimerNotice tracker={tracker} timer={secondTimer} />}
+      <TrackerNotices trackerId={tracker.id} />
       <SummaryCards tracker={tracker} />
       <DueList tracker={tracker} />
       <HistoryFilters tracker={tracker} today={today} filter={filter} onChange={setFilter} />
