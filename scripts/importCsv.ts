@@ -7,6 +7,7 @@ import { listEntries } from "@/db/entries";
 import { findTracker } from "@/db/trackers";
 import { i18n } from "@/locales/index";
 import type { Context } from "@/services/context";
+import { readClock } from "@/services/csv/cells/dates";
 import { keyOf } from "@/services/csv/cells/words";
 import { momentToIso } from "@/services/csv/export";
 import { shownValue } from "@/services/csv/format";
@@ -24,7 +25,7 @@ import { CsvRefusal, MAX_CSV_BYTES } from "@/services/csv/problems";
 import { proposePlan } from "@/services/csv/propose";
 import { previewImport } from "@/services/csv/rowReader";
 import { type ImportResult, runImport } from "@/services/csv/runImport";
-import { openSheet, type Sheet } from "@/services/csv/sheet";
+import { mostly, openSheet, type Sheet } from "@/services/csv/sheet";
 import { choiceText, questionText, refusalText, skipText } from "@/services/csv/wording";
 import { Refusal } from "@/services/errors";
 import { trackerReport } from "@/services/insights/report";
@@ -86,9 +87,11 @@ const pairsOf = (flag: string, settings: string[] = []) =>
 const labelOf = ({ label }: Field) => label;
 
 function mapColumn(sheet: Sheet, plan: Plan, header: string, name: string): Plan {
-  const { index } = pick("column", header, sheet.columns, (column) => column.header);
+  const column = pick("column", header, sheet.columns, (column) => column.header);
+  const { index } = column;
   const role = COLUMN_ROLES.find((role) => keyOf(role) === keyOf(name));
-  if (role) return withUse(plan, index, role);
+  const isClock = mostly(column, (cell) => cell.includes(":") && readClock(cell));
+  if (role) return withUse(plan, index, role === "occurredAt" && isClock ? "time" : role);
   const { fields } = plan.target;
   const own = isFromColumns(plan.target) && fields[index];
   if (own) return withField(withUse(plan, index, own.id), { ...own, label: name });

@@ -23,7 +23,7 @@ import {
   unitFor,
 } from "@/services/csv/questions";
 import { type Column, mostly } from "@/services/csv/sheet";
-import { isConvertible, toBase } from "@/services/trackers/units";
+import { dimensionOf, isConvertible, toBase } from "@/services/trackers/units";
 import { DAY, type Moment, SECOND, wallClock } from "@/utils/time";
 
 /** `start` is the row's own time. */
@@ -35,6 +35,8 @@ export interface Source {
   field: Field;
   read: CellReader;
 }
+
+const POUNDS_AND_OUNCES = /^(\d+ ?lbs?)[., ]*(\d+(?:\.\d+)? ?oz)\.?$/i;
 
 /** Also gives the field of a new tracker the unit that the file is in. */
 function numberReader(reading: Reading, column: Column, field: Field) {
@@ -55,7 +57,9 @@ function numberReader(reading: Reading, column: Column, field: Field) {
       : undefined;
   }
 
-  return (cell: string): number | Unreadable => {
+  return function read(cell: string): number | Unreadable {
+    const [, pounds, ounces] = (dimensionOf(own) === "mass" && POUNDS_AND_OUNCES.exec(cell)) || [];
+    if (pounds && ounces) return Number(read(pounds)) + Number(read(ounces));
     const amount = splitAmount(cell);
     const value = amount && readDigits(amount.digits, mark);
     if (!amount || value === null) return new Unreadable("notANumber");

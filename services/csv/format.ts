@@ -54,9 +54,9 @@ export function fieldHeaders(
   return headers;
 }
 
-/** A stored value as people read it: options by label, numbers in the unit shown. */
+/** A stored value as people read it: options by label, numbers as shown and free of noise. */
 export function shownValue(field: Field, value: FieldValue): FieldValue {
   if (Array.isArray(value)) return value.map((item) => optionLabel(field, item));
-  if (typeof value === "number") return fromBase(value, field.unit);
+  if (typeof value === "number") return Number(fromBase(value, field.unit).toPrecision(15));
   return field.type === "select" ? optionLabel(field, String(value)) : value;
 }

@@ -61,13 +61,14 @@ function isDuration({ isOwnFormat }: Sheet, column: Column): boolean {
     readSpelledDuration(cell) !== null && (isNamed || splitAmount(cell)?.unit !== "m");
   const isClockTime = hasWord(column.header, "start") || hasWord(column.header, "end");
   if (isClockTime && !isNamed) return false;
-  return mostly(column, (cell) => isSpelled(cell) || (isNamed && TWO_PARTS.test(cell)));
+  const mayBeClock = !isNamed && /time|zeit|hora|wake|woke|bed/i.test(column.header);
+  return mostly(column, (cell) => isSpelled(cell) || (!mayBeClock && TWO_PARTS.test(cell)));
 }
 
 function proposeType(sheet: Sheet, column: Column): FieldType {
   if (column.filled === 0) return "text";
   const flags = new Set([...column.cells.keys()].map(readBoolean));
-  const isNumeric = mostly(column, isNumber);
+  const isNumeric = shareOf(column, isNumber) >= 0.5;
   // A column of nothing but 1, or of F, is as likely a count or a unit.
   const isTerse = isNumeric || mostly(column, (cell) => /^[a-wyz]$/i.test(cell));
   const isFlag = !isTerse || (flags.size === 2 && !sheet.isOwnFormat);

@@ -100,7 +100,7 @@ function fieldScore(column: Column, field: Field, exported: string | undefined, 
   const known = shareOf(column, optionFinder(field));
   // Another app's `type` is seldom this tracker's, and its cells say which select it is.
   if (field === kind && field.key && known === 0) return 0;
-  return score || (field.key && known > 1 / 3 ? known : 0);
+  return score || (field.key && known > 0.5 ? known : 0);
 }
 
 function matchFields(columns: Column[], fields: Field[], uses: string[]) {

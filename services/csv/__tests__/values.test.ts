@@ -91,6 +91,11 @@ describe("numbers", () => {
     expect(milligrams.reasons).toEqual([[3, "wrongUnit"]]);
   });
 
+  test("pounds and ounces add up", async () => {
+    const { column } = await importCells({ ...NUMBER, unit: "lb" }, ["7 lb 8 oz", "8lbs, 4oz"]);
+    expect(column("Value")).toEqual([7.5, 8.25]);
+  });
+
   test("a unit in the header counts for every row", async () => {
     expect((await importCells(ML, ["4"], { header: "Value (oz)" })).column("Value")).toEqual([
       118.29411825,
@@ -191,6 +196,11 @@ Total,450,,,2,,,`);
       "total",
       "total",
     ]);
+  });
+
+  test("take 11:24 for a duration, unless the header speaks of a time of day", async () => {
+    const { open } = await importText("Date,Sleep,Woke up\n2025-01-13,11:24,7:30");
+    expect(open).toMatchObject([{ topic: "twoParts", column: "Sleep" }]);
   });
 
   test("take a number for a spreadsheet's date only under a header that names one", async () => {
