@@ -2,6 +2,7 @@ import { Database, type Environment } from "@/db/database";
 import type { SqlDriver } from "@/db/driver";
 import { migrate } from "@/db/migrate";
 import { defineSetting } from "@/db/settings";
+import { newUuid } from "@/utils/ids";
 
 /** The device's keychain. Names match `[\w.-]+` and values stay under 2 KB. */
 export interface SecretStore {
@@ -40,7 +41,7 @@ export async function openContext({
   secrets,
   files,
   now = () => Date.now(),
-  newId = () => crypto.randomUUID(),
+  newId = () => newUuid(now()),
 }: Facilities): Promise<Context> {
   await migrate(driver);
   const environment: Environment = { now, newId, identity: { deviceId: newId(), userId: null } };

@@ -4,8 +4,11 @@ import { listPhotoRows } from "@/db/entries";
 import { findRow } from "@/db/records";
 import { entries } from "@/db/schema/records";
 import { RelayUnreachable } from "@/protocol/errors";
+import { openBlob, openRecord } from "@/services/crypto/records";
 import { saveEntry } from "@/services/logging/entries";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
+import { readLink } from "@/services/sync/connection";
+import { keyringOf } from "@/services/sync/keyring";
 
 /** One person's two devices, in step on a Baby tracker. */
 export async function twoDevices(options) {
@@ -80,4 +83,39 @@ export async function until(condition) {
     if (turns > 5000) throw new Error(`Never came true: ${condition}`);
     await new Promise((go) => setTimeout(go, 1));
   }
+}
+
+/** An owner and two editors, in step. */
+export async function sharedBaby(options) {
+  const world = testWorld(options);
+  const [owner, bob, cat] = [
+    await world.person("ann"),
+    await world.person("bob"),
+    await world.person("cat"),
+  ];
+  const baby = await templateTracker(owner.ctx, "baby");
+  await world.share(owner, baby.id, bob, "editor", "Bob");
+  await world.share(owner, baby.id, cat, "editor", "Cat");
+  await bob.sync();
+  return { world, owner, bob, cat, baby };
+}
+
+/** Every tracker key that a device can derive now. */
+export const keysHeldBy = ({ engine }, trackerId) =>
+  engine.withRelay(async (conn) => [
+    ...(await keyringOf(conn, await readLink(conn, trackerId))).values(),
+  ]);
+
+/** How many of the relay's records and photos one of these keys opens. */
+export async function countOpenedBy(keys, world, trackerId) {
+  let opened = 0;
+  for (const key of keys) {
+    for (const record of await storedOnRelay(world, "records", trackerId)) {
+      if (openRecord(key, record) !== undefined) opened++;
+    }
+    for (const blob of await storedOnRelay(world, "blobs", trackerId)) {
+      if (await openBlob(key, blob, blob.bytes)) opened++;
+    }
+  }
+  return opened;
 }

@@ -7,8 +7,7 @@ import type { InviteRole } from "@/protocol/values";
 import type { Context } from "@/services/context";
 import { readLabels } from "@/services/sharing/labels";
 import { SyncError } from "@/services/sync/errors";
-import { unseenMembers } from "@/services/sync/rotation";
-import { outstanding, stayOf } from "@/services/sync/trust";
+import { outstanding, stayOf, unseenMembers } from "@/services/sync/membership";
 
 export interface MemberView {
   userId: string;

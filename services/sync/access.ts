@@ -18,10 +18,11 @@ import {
 } from "@/services/crypto/trackerKeys";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { forgetKey, keyringOf, storedTrackerKey } from "@/services/sync/keyring";
+import { outstanding, roleIn } from "@/services/sync/membership";
 import { addNotice } from "@/services/sync/notices";
 import { retryUnread } from "@/services/sync/receive";
 import { SHAPES } from "@/services/sync/shapes";
-import { chainOf, outstanding, roleIn, type Verdict, weighAccess } from "@/services/sync/trust";
+import { chainOf, type Verdict, weighAccess } from "@/services/sync/trust";
 
 /** What the caller knows first-hand, from making the key or from an invite. */
 interface Firsthand {

@@ -15,6 +15,7 @@ import { resumeJoins } from "@/services/sharing/admission";
 import { type Connection, commit, readLink, readLinks } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
 import { newestKey } from "@/services/sync/keyring";
+import { roleIn } from "@/services/sync/membership";
 import { fetchPhotosOf, reviewBlobs, sendPhotosOf } from "@/services/sync/photoTransfers";
 import { loseTrackers, pull } from "@/services/sync/pull";
 import { type PushOutcome, push } from "@/services/sync/push";
@@ -23,7 +24,6 @@ import { isRefetching } from "@/services/sync/refetch";
 import { settleRemovedPhotos } from "@/services/sync/removedPhotos";
 import { settleMembers } from "@/services/sync/rotation";
 import { publishNew, refreshAccess } from "@/services/sync/statements";
-import { roleIn } from "@/services/sync/trust";
 
 /** Pushes in a row that may all be refused before the relay counts as failing. */
 const FRUITLESS_ROUNDS = 5;

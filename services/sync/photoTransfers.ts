@@ -13,7 +13,7 @@ import { openBlob, sealBlob } from "@/services/crypto/records";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
-import { roleIn } from "@/services/sync/trust";
+import { roleIn } from "@/services/sync/membership";
 
 const blobUrlOf = (trackerId: string, photoId: string) =>
   `/blobs/${photoId}?trackerId=${trackerId}`;

@@ -15,11 +15,12 @@ import type { PushedRecord, PushResult, RecordKind } from "@/protocol/records";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { type SealingKey, sealRow } from "@/services/sync/envelope";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
-import { RECORDS_PER_COMMIT, RECORDS_PER_STEP, receive } from "@/services/sync/receive";
+import { RECORDS_PER_STEP, receive } from "@/services/sync/receive";
 import type { Fraction } from "@/services/sync/state";
 
 /** So that a long upload lets pulls and other trackers have their turn. */
 const BATCHES_PER_TURN = 25;
+const ROWS_PER_READ = 250;
 const TOO_LARGE = 413;
 
 interface Sealed {
@@ -59,7 +60,7 @@ function batchesOf(conn: Connection, key: SealingKey, kinds: RecordKind[], selec
       const [kind] = left;
       if (!kind) break;
       const read = await conn.ctx.db.read((session) =>
-        readQueue(session, { trackerId, kind, selection }, after, RECORDS_PER_COMMIT),
+        readQueue(session, { trackerId, kind, selection }, after, ROWS_PER_READ),
       );
       [rows, kindOfRows, after] = [read.rows.reverse(), kind, read.next ?? 0];
       if (read.next === null) left.shift();
@@ -77,16 +78,14 @@ async function deliver(
   try {
     return await conn.relay.push({ records, after });
   } catch (error) {
-    const isTheirFault =
-      isRefusal(error, "bad_request") ||
-      (error instanceof RelayError && error.status === TOO_LARGE);
-    if (!isTheirFault) throw error;
-    if (records.length === 1) {
-      const refused = records.map(
-        ({ recordId, kind }) => ({ recordId, kind, reason: "too_large", current: null }) as const,
-      );
-      return { written: after, refused };
-    }
+    const refuseAll = (reason: "role" | "too_large") => ({
+      written: after,
+      refused: records.map(({ recordId, kind }) => ({ recordId, kind, reason, current: null })),
+    });
+    if (isRefusal(error, "wrong_role")) return refuseAll("role");
+    const isTooLarge = error instanceof RelayError && error.status === TOO_LARGE;
+    if (!isTooLarge && !isRefusal(error, "bad_request")) throw error;
+    if (records.length === 1) return refuseAll("too_large");
     const half = Math.ceil(records.length / 2);
     const first = await deliver(conn, records.slice(0, half), after);
     const second = await deliver(conn, records.slice(half), first.written ?? after);
@@ -111,32 +110,29 @@ async function settleConflicts(conn: Connection, link: Link, { refused }: PushRe
 async function settle(conn: Connection, link: Link, batch: Sealed[], result: PushResult) {
   const { trackerId } = link;
   const reasons = new Map(result.refused.map((one) => [one.kind + one.recordId, one.reason]));
-  for (let start = 0; start < batch.length; start += RECORDS_PER_COMMIT) {
-    if (start > 0) await conn.pace();
-    const receipts = new Map<RecordKind, Receipt[]>();
-    const neverTaken: PushedRecord[] = [];
-    for (const { record, row } of batch.slice(start, start + RECORDS_PER_COMMIT)) {
-      const { kind, recordId, replaces = null, nonce } = record;
-      const reason = reasons.size > 0 && reasons.get(kind + recordId);
-      const receipt: Receipt = [recordId, row.updatedAt, row.version, replaces, nonce];
-      if (reason === "role" || reason === "too_large") neverTaken.push(record);
-      else if (!reason && !receipts.get(kind)?.push(receipt)) receipts.set(kind, [receipt]);
-    }
-    await commit(conn, async (tx) => {
-      if (!(await findLink(tx, trackerId))) return;
-      if (result.written) await moveCursor(tx, trackerId, { written: result.written });
-      for (const [kind, ofKind] of receipts) {
-        await acknowledge(tx, { trackerId, kind, generation: link.trust.generation }, ofKind);
-        await dropUnread(
-          tx,
-          trackerId,
-          kind,
-          ofKind.map(([id]) => id),
-        );
-      }
-      for (const record of neverTaken) await putAside(tx, record);
-    });
+  const receipts = new Map<RecordKind, Receipt[]>();
+  const neverTaken: PushedRecord[] = [];
+  for (const { record, row } of batch) {
+    const { kind, recordId, replaces = null, nonce } = record;
+    const reason = reasons.size > 0 && reasons.get(kind + recordId);
+    const receipt: Receipt = [recordId, row.updatedAt, row.version, replaces, nonce];
+    if (reason === "role" || reason === "too_large") neverTaken.push(record);
+    else if (!reason && !receipts.get(kind)?.push(receipt)) receipts.set(kind, [receipt]);
   }
+  await commit(conn, async (tx) => {
+    if (!(await findLink(tx, trackerId))) return;
+    if (result.written) await moveCursor(tx, trackerId, { written: result.written });
+    for (const [kind, ofKind] of receipts) {
+      await acknowledge(tx, { trackerId, kind, generation: link.trust.generation }, ofKind);
+      await dropUnread(
+        tx,
+        trackerId,
+        kind,
+        ofKind.map(([id]) => id),
+      );
+    }
+    for (const record of neverTaken) await putAside(tx, record);
+  });
   await settleConflicts(conn, link, result);
 }
 
@@ -168,7 +164,7 @@ export async function push(
   let settlePrevious: (() => Promise<void>) | undefined;
   let batch = await nextBatch();
   for (let turn = 1; batch.length > 0; turn++) {
-    if (total > RECORDS_PER_COMMIT) onProgress({ done: outcome.settled, total });
+    if (total > ROWS_PER_READ) onProgress({ done: outcome.settled, total });
     const sent = batch;
     const answer = deliver(
       conn,

@@ -14,9 +14,10 @@ import { merge, type Stored } from "@/services/sync/merge";
 import { kindOf } from "@/services/trackers/fields";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
-/** Records between two chances to yield, and in one transaction, which logging may wait behind. */
+/** Records between two chances to yield. */
 export const RECORDS_PER_STEP = 25;
-export const RECORDS_PER_COMMIT = 250;
+/** Logging may wait behind a commit, so one holds only what this device opens in a few slices. */
+const YIELDS_PER_COMMIT = 2;
 
 interface Slice {
   opened: Map<RecordKind, Pulled[]>;
@@ -86,11 +87,15 @@ export async function receive(
   let next = 0;
   do {
     const slice: Slice = { opened: new Map(), unread: [] };
-    for (const record of records.slice(next, next + RECORDS_PER_COMMIT)) {
+    let yields = 0;
+    for (const record of records.slice(next)) {
       const row = openRow(keyring, record);
       if (!row) slice.unread.push(record);
       else if (!slice.opened.get(record.kind)?.push(row)) slice.opened.set(record.kind, [row]);
-      if (++next % RECORDS_PER_STEP === 0) await conn.pace();
+      const pause = ++next % RECORDS_PER_STEP === 0 && conn.pace();
+      if (!pause) continue;
+      await pause;
+      if (++yields === YIELDS_PER_COMMIT) break;
     }
     const isLast = next === records.length;
     await commit(conn, async (tx) => {
@@ -98,6 +103,7 @@ export async function receive(
       if (isLast) await finish?.(tx);
     });
     allUnread.push(...slice.unread);
+    if (next > RECORDS_PER_STEP) await conn.pace();
   } while (next < records.length);
   return allUnread;
 }

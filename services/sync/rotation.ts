@@ -6,6 +6,7 @@ import { takeAccess } from "@/services/sync/access";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
 import { newestKey } from "@/services/sync/keyring";
+import { unseenMembers } from "@/services/sync/membership";
 import { fetchPhotosOf } from "@/services/sync/photoTransfers";
 import {
   grantsFor,
@@ -15,7 +16,7 @@ import {
   refreshAccess,
   signStatement,
 } from "@/services/sync/statements";
-import { isContested, stayOf } from "@/services/sync/trust";
+import { isContested } from "@/services/sync/trust";
 
 const TRIES = 5;
 
@@ -28,12 +29,6 @@ function nextMembers({ trust, changes }: LinkState): Member[] {
     return { ...member, role: own[0]?.role ?? member.role };
   });
 }
-
-/** People who joined after the owner asked for a change. It waits until the owner has seen them. */
-export const unseenMembers = ({ trust, changes, shownStays }: LinkState): Member[] =>
-  changes.length === 0
-    ? []
-    : trust.members.filter((member) => !member.hasLeft && !shownStays.includes(stayOf(member)));
 
 const isRotationDue = (link: LinkState) =>
   !link.trust.isEnded &&

@@ -10,21 +10,11 @@ import {
 } from "@/protocol/admissions";
 import { type Signed, userIdOf } from "@/protocol/signing";
 import { type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
+import { outstanding } from "@/services/sync/membership";
 import type { Pace } from "@/utils/pace";
 
 export const chainOf = ({ statements }: Pick<Trust, "statements">): Statement[] =>
   statements.flatMap((signed) => trackerStatement.read(signed) ?? []);
-
-export const roleIn = ({ members }: Trust, userId: string | null): Member["role"] | undefined =>
-  members.find((member) => member.userId === userId)?.role;
-
-export const stayOf = ({ userId, addedAt }: Member): string => `${userId}@${addedAt}`;
-
-/** Those of the changes that would still change something. */
-export const outstanding = (changes: MemberChange[], members: Member[]): MemberChange[] =>
-  changes.filter((change) =>
-    members.some(({ userId, role }) => userId === change.userId && role !== change.role),
-  );
 
 /** Two branches of statements are known, and the owner has yet to settle them. */
 export const isContested = (trust: Trust): boolean =>

@@ -1,0 +1,137 @@
+import {
+  jot,
+  newPhoto,
+  photosOn,
+  sharedBaby,
+  twoDevices,
+  until,
+} from "@/__tests__/helpers/syncScenes";
+import { loadTracker } from "@/__tests__/helpers/testContext";
+import { notesOn } from "@/__tests__/helpers/testWorld";
+import { RelayError, RelayUnreachable, refusal } from "@/protocol/errors";
+import { signOutDevice } from "@/services/account/devices";
+import { createInvite } from "@/services/sharing/invites";
+import { joinTracker, previewInvite } from "@/services/sharing/join";
+import { readSharing, revokeMember } from "@/services/sharing/members";
+import { SECOND } from "@/utils/time";
+
+const started = [];
+afterEach(() => Promise.all(started.splice(0).map(({ engine }) => engine.stop())));
+
+const reaches = (device, status) => until(() => device.engine.getState().status === status);
+const shows = (device, { id }, note) =>
+  until(async () => (await notesOn(device, id)).includes(note));
+
+async function start(...devices) {
+  for (const device of devices) {
+    started.push(device);
+    await device.engine.start();
+    await reaches(device, "upToDate");
+  }
+}
+
+test("an entry and its photo reach the other device unasked, the entry in one request", async () => {
+  const { a, b, baby } = await twoDevices();
+  await start(a, b);
+  const calls = [];
+  a.intercept = (name, _input, forward) => calls.push(name) && forward();
+  const entry = await jot(a, baby, "live", { photos: [await newPhoto(a, "bath")] });
+  await shows(b, baby, "live");
+  await until(async () => (await photosOn(b, entry))[0] === "bath");
+  await Promise.all([reaches(a, "upToDate"), reaches(b, "upToDate")]);
+  expect(calls[0]).toBe("push");
+});
+
+test("offline, changes queue; they go when the connection returns", async () => {
+  const { a, b, baby } = await twoDevices();
+  await start(a, b);
+  a.engine.setOnline(false);
+  await until(() => a.engine.getState().status === "offline");
+  await jot(a, baby, "queued");
+  a.timers.fire(SECOND);
+  await until(() => a.engine.getState().queued === 1);
+  a.engine.setOnline(true);
+  await shows(b, baby, "queued");
+});
+
+test.each([
+  ["errors", () => refusal("internal"), ["syncing", "error"]],
+  ["a proxy's bare 403", () => new RelayError(403, "unexpected"), ["syncing", "error"]],
+  ["no answer", () => new RelayUnreachable(), ["offline", "offline"]],
+])("%s: retries back off from 2 s to 5 min", async (_what, failure, [early, fromFifth]) => {
+  const { a, b, baby } = await twoDevices();
+  await start(b);
+  await jot(a, baby, "waiting");
+  a.intercept = () => Promise.reject(failure());
+  started.push(a);
+  await a.engine.start();
+
+  const statuses = [];
+  for (const seconds of [2, 4, 8, 16, 32, 64, 128, 256, 300, 300]) {
+    await until(() => a.timers.delays().includes(seconds * SECOND));
+    statuses.push(a.engine.getState().status);
+    a.timers.fire(seconds * SECOND);
+  }
+  expect(statuses).toEqual([...Array(4).fill(early), ...Array(6).fill(fromFifth)]);
+
+  a.intercept = null;
+  a.engine.setForeground(false);
+  a.engine.setForeground(true);
+  await shows(b, baby, "waiting");
+  await reaches(a, "upToDate");
+});
+
+test("in the background the long poll ends without a failure, and a last entry still goes", async () => {
+  const { a, b, baby } = await twoDevices();
+  await start(a, b);
+  a.engine.setForeground(false);
+  await jot(a, baby, "pocketed");
+  await shows(b, baby, "pocketed");
+  await jot(b, baby, "meanwhile");
+  await Promise.all([reaches(a, "upToDate"), reaches(b, "upToDate")]);
+  expect(await notesOn(a, baby.id)).toEqual(["pocketed"]);
+  a.engine.setForeground(true);
+  await shows(a, baby, "meanwhile");
+});
+
+test("a device that is signed out from another turns Off", async () => {
+  const { a, b } = await twoDevices();
+  await start(b);
+  await signOutDevice(a.engine, b.ctx.identity.deviceId);
+  await reaches(b, "off");
+});
+
+test("a join and a revoke run their course while everyone is online", async () => {
+  const { world, owner, bob, cat, baby } = await sharedBaby();
+  const dan = await world.person("dan");
+  await jot(owner, baby, "history", { photos: [await newPhoto(owner, "bath")] });
+  await start(owner, bob, cat, dan);
+  const { code } = await createInvite(owner.engine, baby.id, {
+    role: "editor",
+    ownerLabel: "Owner",
+  });
+  await joinTracker(dan.engine, await previewInvite(dan.engine, code), "Dan");
+  await shows(dan, baby, "history");
+  const sharing = () => owner.ctx.db.read((session) => readSharing(session, baby.id));
+  await until(async () => (await sharing()).members.length === 4);
+
+  await revokeMember(owner.ctx, baby.id, bob.userId);
+  await jot(dan, baby, "during");
+  await until(async () => (await loadTracker(bob.ctx, baby.id)) === null);
+  await shows(cat, baby, "during");
+  await until(async () => !(await sharing()).isReencrypting);
+  for (const device of [owner, bob, cat, dan]) await reaches(device, "upToDate");
+});
+
+test("a restore under a running device is noticed at its next push", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  await start(a);
+  const backup = await world.relay.backup();
+  await jot(a, baby, "lost");
+  await reaches(a, "upToDate");
+  await world.relay.restore(backup);
+  await jot(a, baby, "next");
+  await start(b);
+  await shows(b, baby, "lost");
+  await shows(b, baby, "next");
+});
