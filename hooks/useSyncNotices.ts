@@ -4,8 +4,8 @@ import { listLinks } from "@/db/sync/links";
 import { listReplacedRows } from "@/db/sync/replaced";
 import { findTrackerRow } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { unseenMembers } from "@/services/sync/membership";
 import { listNotices } from "@/services/sync/notices";
-import { unseenMembers } from "@/services/sync/rotation";
 import { isSignedIn, statusOf, useSync } from "@/stores/sync";
 
 /** Trackers that send nothing until the user has answered a question. */
