@@ -3,7 +3,7 @@ import { getCalendars } from "expo-localization";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
-import { IconButton } from "@/components/ui/Button";
+import { ClearTimeButton } from "@/components/ui/ClearTimeButton";
 import { type DateTimeFieldProps, startingWall, withPicked } from "@/components/ui/dateTime";
 import { Icon } from "@/components/ui/Icon";
 import { Labelled } from "@/components/ui/Labelled";
@@ -17,7 +17,7 @@ type Part = "date" | "time";
 
 /** Date and time are picked apart, since Android has no picker for both. iOS opens its in place. */
 export function DateTimeField(props: DateTimeFieldProps) {
-  const { wall, onChange, onClear, mode = "datetime", disabled, ...labelled } = props;
+  const { wall, onChange, mode = "datetime", disabled, ...labelled } = props;
   const { t } = useTranslation("shell");
   const { colors, dark } = useAppTheme();
   const format = useFormat();
@@ -74,13 +74,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
             <Text tone={wall === null ? "muted" : "normal"}>{textOf(part)}</Text>
           </Touchable>
         ))}
-        {onClear && wall !== null && !disabled && (
-          <IconButton
-            icon="close"
-            label={t("dateTime.clear", { label: props.label })}
-            onPress={onClear}
-          />
-        )}
+        <ClearTimeButton {...props} />
       </View>
       {openPart && wall !== null && (
         <DateTimePicker

@@ -1,7 +1,6 @@
 import { useId, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "@/components/ui/Button";
+import { ClearTimeButton } from "@/components/ui/ClearTimeButton";
 import { type DateTimeFieldProps, startingWall, withPicked } from "@/components/ui/dateTime";
 import { Labelled } from "@/components/ui/Labelled";
 import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
@@ -22,7 +21,6 @@ const INPUTS = {
 
 export function DateTimeField(props: DateTimeFieldProps) {
   const { wall, onChange, onClear, mode = "datetime", disabled, ...labelled } = props;
-  const { t } = useTranslation("shell");
   const { colors, dark } = useAppTheme();
   const noteId = useId();
   // While it is being typed, a date reads as empty or has a year such as 0020. Neither is passed on.
@@ -61,13 +59,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
             colorScheme: dark ? "dark" : "light",
           }}
         />
-        {onClear && wall !== null && !disabled && (
-          <IconButton
-            icon="close"
-            label={t("dateTime.clear", { label: props.label })}
-            onPress={onClear}
-          />
-        )}
+        <ClearTimeButton {...props} />
       </View>
     </Labelled>
   );

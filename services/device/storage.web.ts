@@ -48,6 +48,10 @@ export async function openStorage(): Promise<Facilities> {
   const driver = await Promise.race([openExpoDriver(DATABASE), workerTimeout()]);
   // This is what lets a browser use the write-ahead log, with one flush to a commit.
   await driver.exec("pragma locking_mode = exclusive");
+  // A browser is slow per write more than per byte. The cache and the log are sized to match.
+  await driver.exec(
+    "pragma page_size = 32768; pragma cache_size = 512; pragma wal_autocheckpoint = 256",
+  );
   const tables = await driver.query("select 1 from sqlite_master limit 1", []);
   if (tables.length === 0) await eraseStores();
   return { driver, secrets, files };
