@@ -21,7 +21,8 @@ const phone = (platform) => ({
 // Rules (*.test.ts) run once, on Node. Screens (*.test.tsx) run under each phone's preset.
 module.exports = {
   globalSetup: "<rootDir>/__tests__/setup/timeZone.js",
-  testTimeout: 60_000,
+  // With a cold cache, a file's first screen test also compiles the app.
+  testTimeout: 180_000,
   projects: [
     {
       ...shared,

@@ -18,7 +18,10 @@ export async function startRelay(env: Record<string, string> = {}) {
     },
     stdio: ["ignore", "pipe", "inherit"],
   });
-  const exited = once(relay, "exit");
+  // A test that fails never reaches `stop`.
+  const kill = () => relay.kill("SIGKILL");
+  process.once("exit", kill);
+  const exited = once(relay, "exit").finally(() => process.off("exit", kill));
   const url = await new Promise<string>((started, failed) => {
     relay.stdout.on("data", (line) => {
       const address = String(line).match(/http:\/\/localhost:\d+/);
@@ -30,7 +33,7 @@ export async function startRelay(env: Record<string, string> = {}) {
     url,
     dataDir,
     async stop() {
-      relay.kill("SIGKILL");
+      kill();
       await exited;
       if (!env.DATA_DIR) rmSync(dataDir, { recursive: true, force: true });
     },

@@ -1,7 +1,6 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
-/** What the page's origin holds: SQLite's files and the photo files as text, and the keys' names. */
-export function storedInBrowser(page: Page) {
+function readStorage(page: Page) {
   return page.evaluate(async () => {
     const asText = (bytes: BufferSource) => new TextDecoder("latin1").decode(bytes);
     const answer = <T>(request: IDBRequest<T>) =>
@@ -27,4 +26,14 @@ export function storedInBrowser(page: Page) {
     );
     return { database: sqliteFiles.join(""), isLogEmpty, files, keys };
   });
+}
+
+/** What the page's origin holds: SQLite's files and the photo files as text, and the keys' names. */
+export async function storedInBrowser(page: Page) {
+  let stored: Awaited<ReturnType<typeof readStorage>>;
+  // A read fails if the app writes to the file meanwhile.
+  await expect(async () => {
+    stored = await readStorage(page);
+  }).toPass({ timeout: 20_000 });
+  return stored;
 }
