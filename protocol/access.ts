@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { AdmissionSchema } from "./admissions";
-import { SignedSchema } from "./signing";
+import { SignedSchema, SignedStatementSchema } from "./signing";
 import {
   base64UpTo,
   InstantSchema,
@@ -38,7 +38,7 @@ export const TrackerAccessSchema = v.object({
   /** Changes whenever anything else here does. */
   revision: MarkSchema,
   /** The whole chain, oldest first. */
-  statements: v.array(SignedSchema),
+  statements: v.array(SignedStatementSchema),
   members: v.array(MemberInfoSchema),
   /** The caller's own, for the newest generation. */
   grants: v.array(GrantSchema),

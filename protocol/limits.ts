@@ -22,12 +22,16 @@ export const RELAY_LIMITS = {
   blobsPerPage: 5000,
   parcelSize: 4 * KIB,
   sealedLabelSize: KIB,
-  signedPayloadSize: 80 * KIB,
+  statementSize: 80 * KIB,
+  /** The payload of any other signed document. */
+  signedPayloadSize: 4 * KIB,
   contactLength: 254,
   devicesPerAccount: 30,
   /** Owned or joined; a deleted tracker's last statement stays, and counts. */
   trackersPerAccount: 2000,
   membersPerTracker: 50,
+  /** Counting those who have left or were removed. */
+  membersEverPerTracker: 500,
   invitesPerTracker: 20,
   statementsPerTracker: 500,
   waitSeconds: 25,

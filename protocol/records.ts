@@ -11,6 +11,7 @@ import {
   UuidSchema,
 } from "./values";
 
+/** A relay stores a kind's place in this list, so add only at the end. */
 export const RECORD_KINDS = ["tracker", "field", "entry", "photoMeta", "timer"] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 

@@ -9,7 +9,7 @@ import {
   PushResultSchema,
   TrackerCursorSchema,
 } from "./records";
-import { SignedSchema } from "./signing";
+import { SignedSchema, SignedStatementSchema } from "./signing";
 import {
   Bytes32Schema,
   GenerationSchema,
@@ -91,7 +91,7 @@ export const ROUTES = {
     "/trackers/:trackerId",
     {
       trackerId,
-      statements: listOf(SignedSchema, RELAY_LIMITS.statementsPerTracker, 1),
+      statements: listOf(SignedStatementSchema, RELAY_LIMITS.statementsPerTracker, 1),
       admissions: listOf(AdmissionSchema, membersPerTracker),
       grants,
     },
@@ -115,14 +115,14 @@ export const ROUTES = {
   revoke: route(
     "POST",
     "/trackers/:trackerId/revoke",
-    { trackerId, revision: MarkSchema, statement: SignedSchema, grants },
+    { trackerId, revision: MarkSchema, statement: SignedStatementSchema, grants },
     TrackerAccessSchema,
   ),
   leave: route("POST", "/trackers/:trackerId/leave", { trackerId, departure: SignedSchema }, Done),
   deleteTracker: route(
     "POST",
     "/trackers/:trackerId/delete",
-    { trackerId, statement: SignedSchema },
+    { trackerId, statement: SignedStatementSchema },
     TrackerAccessSchema,
   ),
 

@@ -7,10 +7,11 @@ import { RELAY_LIMITS } from "./limits";
 import { SignatureSchema } from "./values";
 
 /** `payload` is JSON, stored and sent as the very text that was signed. */
-export const SignedSchema = v.object({
-  payload: v.pipe(v.string(), v.maxLength(RELAY_LIMITS.signedPayloadSize)),
-  signature: SignatureSchema,
-});
+const signedUpTo = (size: number) =>
+  v.object({ payload: v.pipe(v.string(), v.maxLength(size)), signature: SignatureSchema });
+
+export const SignedStatementSchema = signedUpTo(RELAY_LIMITS.statementSize);
+export const SignedSchema = signedUpTo(RELAY_LIMITS.signedPayloadSize);
 export type Signed = v.InferOutput<typeof SignedSchema>;
 
 /** Starts all signed, hashed or derived bytes, so that none can serve another purpose. */

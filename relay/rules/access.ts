@@ -66,6 +66,14 @@ export async function requireRoomForTracker(reader: Reader, userId: string) {
     throw refusal("too_many", "Too many trackers");
 }
 
+export function requireRoomForMembers(members: Member[]) {
+  const { membersPerTracker, membersEverPerTracker } = RELAY_LIMITS;
+  const active = members.filter((member) => member.status === "active");
+  if (active.length > membersPerTracker || members.length > membersEverPerTracker) {
+    throw refusal("too_many", "Too many members");
+  }
+}
+
 /** Work that does not grow a tracker always passes, so an account over quota can still delete. */
 export async function requireQuota(
   reader: Reader,

@@ -1,5 +1,6 @@
 import { refusal } from "@/protocol/errors";
 import { RELAY_LIMITS } from "@/protocol/limits";
+import { recordKey } from "@/relay/store/tables";
 import { changeTracker, requireGeneration, requireQuota, takeSeat } from "./access";
 import type { Rule } from "./call";
 import { advanceHead } from "./history";
@@ -9,11 +10,8 @@ export const putBlob: Rule<"putBlob"> = (call, { trackerId, photoId, generation,
   changeTracker(call, trackerId, "editor", async (writer, seat) => {
     if (bytes.length > RELAY_LIMITS.blobBytes) throw refusal("too_large", "The photo is too large");
     requireGeneration(seat.tracker, generation);
-    const [photo] = await writer.find("records", {
-      trackerId,
-      recordId: photoId,
-      kind: "photoMeta",
-    });
+    const key = recordKey({ trackerId, recordId: photoId, kind: "photoMeta" });
+    const [photo] = await writer.find("records", { key }, { columns: ["deleted"] });
     if (photo?.deleted) throw refusal("gone", "The photo is deleted");
 
     const columns = ["generation", "size"] as const;

@@ -7,6 +7,7 @@ import {
   changeTracker,
   describeAccess,
   requireGeneration,
+  requireRoomForMembers,
   requireRoomForTracker,
   saveAccess,
   takeSeat,
@@ -119,14 +120,13 @@ export const acceptInvite: Rule<"acceptInvite"> = (call, input) =>
     const members = await writer.find("members", { trackerId });
     if (members.some((member) => admittedAs(member)?.inviteKey === admitted.inviteKey))
       throw gone();
-    const active = members.filter((member) => member.status === "active");
-    if (active.some((member) => member.userId === userId)) throw refusal("already_member");
-    if (active.length >= RELAY_LIMITS.membersPerTracker)
-      throw refusal("too_many", "Too many members");
+    const earlier = members.find((member) => member.userId === userId);
+    if (earlier?.status === "active") throw refusal("already_member");
+    const member = { ...newMember(admitted, admission), keyParcel };
+    requireRoomForMembers([...members.filter((other) => other !== earlier), member]);
     await requireRoomForTracker(writer, userId);
 
     await writer.remove("invites", { code });
-    const member = { ...newMember(admitted, admission), keyParcel };
     const saved = await saveAccess(writer, call, tracker, [member]);
     return { keyParcel, tracker: await describeAccess(writer, saved, userId) };
   });

@@ -9,6 +9,7 @@ import {
   loadChain,
   type Member,
   noAccess,
+  requireRoomForMembers,
   requireRoomForTracker,
   saveAccess,
   type Tracker,
@@ -109,6 +110,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     if (isFork) throw refusal("conflict", "The relay holds another statement for a generation");
     if (!own) throw refusal("unknown_tracker");
     if (own.status !== "active") throw noAccess([trackerId]);
+    requireRoomForMembers(readmitted);
 
     const isCurrent = links.length >= chain.length;
     const members = await withGrants(writer, readmitted, isCurrent ? grants : []);

@@ -2,7 +2,7 @@ import { refusal } from "@/protocol/errors";
 import { LIFETIMES, RELAY_LIMITS } from "@/protocol/limits";
 import { mayWrite, type PushedRecord, type RefusedRecord } from "@/protocol/records";
 import type { Reader, Writer } from "@/relay/store/store";
-import type { Rows } from "@/relay/store/tables";
+import { type Rows, recordKey } from "@/relay/store/tables";
 import { changeTracker, requireQuota, type Seat } from "./access";
 import type { Rule } from "./call";
 import { advanceHead, formatWritten, parseWritten, recognise } from "./history";
@@ -21,19 +21,17 @@ export const WIRE_COLUMNS = [
   "deleted",
 ] as const;
 
-type Stored = Pick<Rows["records"], "recordId" | "kind" | "nonce" | "seq" | "size">;
+type Stored = Pick<Rows["records"], "key" | "nonce" | "size">;
+type Batch = Map<string, PushedRecord>;
 
-const keyOf = (record: Pick<Stored, "recordId" | "kind">) => record.kind + record.recordId;
-
-function requireOneTracker(records: PushedRecord[]) {
+function toBatch(records: PushedRecord[]) {
   const trackerId = records[0]?.trackerId;
   if (!trackerId || records.some((record) => record.trackerId !== trackerId)) {
     throw refusal("bad_request", "A push holds records of one tracker");
   }
-  if (new Set(records.map(keyOf)).size < records.length) {
-    throw refusal("bad_request", "A push holds each record once");
-  }
-  return trackerId;
+  const batch: Batch = new Map(records.map((record) => [recordKey(record), record]));
+  if (batch.size < records.length) throw refusal("bad_request", "A push holds each record once");
+  return { trackerId, batch };
 }
 
 function reasonToRefuse(record: PushedRecord, stored: Stored | undefined, { tracker, role }: Seat) {
@@ -53,10 +51,51 @@ export function takeUpTo<Row extends { size: number }>(rows: Row[], budget: numb
   });
 }
 
-async function loadRivals(reader: Reader, trackerId: string, rivals: Stored[]) {
-  const seq = takeUpTo(rivals, RELAY_LIMITS.batchSize).map((rival) => rival.seq);
-  const rows = await reader.find("records", { trackerId, seq }, { columns: WIRE_COLUMNS });
-  return new Map(rows.map((row) => [keyOf(row), row]));
+/** Splits a batch into rows to store and refusals. A repeat of a stored record is neither. */
+async function sortOut(reader: Reader, seat: Seat, batch: Batch, now: number) {
+  const columns = ["key", "nonce", "size"] as const;
+  const found = await reader.find("records", { key: [...batch.keys()] }, { columns });
+  const storedByKey = new Map(found.map((row) => [row.key, row]));
+  const accepted: Rows["records"][] = [];
+  const refused = new Map<string, RefusedRecord>();
+  const rivals: Stored[] = [];
+  let growth = 0;
+
+  for (const [key, record] of batch) {
+    const { trackerId, recordId, kind, keyGeneration, nonce, ciphertext, updatedAt, deleted } =
+      record;
+    const stored = storedByKey.get(key);
+    if (stored?.nonce === nonce) continue;
+    const reason = reasonToRefuse(record, stored, seat);
+    if (reason) {
+      refused.set(key, { recordId, kind, reason, current: null });
+      if (stored && reason === "conflict") rivals.push(stored);
+      continue;
+    }
+    const size = ciphertext.length + ROW_OVERHEAD;
+    growth += size - (stored?.size ?? 0);
+    accepted.push({
+      key,
+      trackerId,
+      recordId,
+      kind,
+      keyGeneration,
+      nonce,
+      ciphertext,
+      updatedAt,
+      deleted,
+      size,
+      seq: seat.tracker.head + accepted.length + 1,
+      expiresAt: deleted ? now + LIFETIMES.tombstone : null,
+    });
+  }
+
+  const key = takeUpTo(rivals, RELAY_LIMITS.batchSize).map((rival) => rival.key);
+  for (const current of await reader.find("records", { key }, { columns: WIRE_COLUMNS })) {
+    const { recordId, kind } = current;
+    refused.set(recordKey(current), { recordId, kind, reason: "conflict", current });
+  }
+  return { accepted, refused: [...refused.values()], growth };
 }
 
 /** Returns the bytes that this frees. */
@@ -69,60 +108,18 @@ async function removeBlobsOf(writer: Writer, trackerId: string, records: Rows["r
 }
 
 export const push: Rule<"push"> = async (call, { records, after }) => {
-  const trackerId = requireOneTracker(records);
+  const { trackerId, batch } = toBatch(records);
   return changeTracker(call, trackerId, "editor", async (writer, seat) => {
     const { tracker } = seat;
     const last = after ? parseWritten(after) : null;
     // A new acknowledgement would hide that the last one was lost.
-    if (last && (await recognise(writer, tracker, last)) === "restored")
-      throw refusal("history_lost");
+    const isLost = last && (await recognise(writer, tracker, last)) === "restored";
+    if (isLost) throw refusal("history_lost");
 
-    const found = await writer.find(
-      "records",
-      { trackerId, recordId: records.map((record) => record.recordId) },
-      { columns: ["recordId", "kind", "nonce", "seq", "size"] },
-    );
-    const storedByKey = new Map(found.map((row) => [keyOf(row), row]));
-    const tombstoneExpiry = call.now() + LIFETIMES.tombstone;
-    const accepted: Rows["records"][] = [];
-    const refused: RefusedRecord[] = [];
-    const rivals: Stored[] = [];
-    let growth = 0;
+    const { accepted, refused, ...sorted } = await sortOut(writer, seat, batch, call.now());
+    if (refused.length === records.length) return { written: after ?? null, refused };
 
-    for (const record of records) {
-      const { recordId, kind, keyGeneration, nonce, ciphertext, updatedAt, deleted } = record;
-      const stored = storedByKey.get(keyOf(record));
-      if (stored?.nonce === nonce) continue;
-      const reason = reasonToRefuse(record, stored, seat);
-      if (reason) {
-        refused.push({ recordId, kind, reason, current: null });
-        if (stored && reason === "conflict") rivals.push(stored);
-        continue;
-      }
-      const size = ciphertext.length + ROW_OVERHEAD;
-      growth += size - (stored?.size ?? 0);
-      accepted.push({
-        trackerId,
-        recordId,
-        kind,
-        keyGeneration,
-        nonce,
-        ciphertext,
-        updatedAt,
-        deleted,
-        size,
-        seq: tracker.head + accepted.length + 1,
-        expiresAt: deleted ? tombstoneExpiry : null,
-      });
-    }
-
-    const current = await loadRivals(writer, trackerId, rivals);
-    for (const record of refused) record.current = current.get(keyOf(record)) ?? null;
-    if (accepted.length === 0 && refused.length === records.length) {
-      return { written: after ?? null, refused };
-    }
-
-    growth -= await removeBlobsOf(writer, trackerId, accepted);
+    const growth = sorted.growth - (await removeBlobsOf(writer, trackerId, accepted));
     await requireQuota(writer, tracker, growth, call.policy.quotaBytes);
     await writer.put("records", accepted);
     const change = { writes: accepted.length, growth };

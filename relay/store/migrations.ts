@@ -116,8 +116,9 @@ const firstTables = (bytes: BytesType): Record<string, TablePlan> => ({
     indexes: [["expiresAt"]],
   },
   records: {
-    key: ["trackerId", "recordId", "kind"],
+    key: ["key"],
     columns: {
+      key: bytes,
       trackerId: "text",
       recordId: "text",
       kind: "text",

@@ -5,10 +5,10 @@ interface Codec {
 
 const json: Codec = { encode: JSON.stringify, decode: JSON.parse };
 const flag: Codec = { encode: Number, decode: Boolean };
-const binary: Codec = {
-  encode: (text: string) => Buffer.from(text, "base64"),
-  decode: (bytes: Buffer) => bytes.toString("base64"),
-};
+const binary = (encoding: "base64" | "hex"): Codec => ({
+  encode: (text: string) => Buffer.from(text, encoding),
+  decode: (bytes: Buffer) => bytes.toString(encoding),
+});
 
 /** Columns that SQL holds in another form than the rules do. A name means the same in any table. */
 const CODECS: Record<string, Codec | undefined> = {
@@ -20,7 +20,8 @@ const CODECS: Record<string, Codec | undefined> = {
   statement: json,
   deleted: flag,
   usedForSignUp: flag,
-  ciphertext: binary,
+  ciphertext: binary("base64"),
+  key: binary("hex"),
 };
 
 export function encodeValue(column: string, value: unknown): unknown {

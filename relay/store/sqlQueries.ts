@@ -35,7 +35,12 @@ const shapeOf = (comparisons: Comparison[]) =>
     ([column, operator, value]) => column + operator + (Array.isArray(value) ? value.length : ""),
   );
 
-const valuesOf = (comparisons: Comparison[]) => comparisons.flatMap(([, , value]) => value);
+const valuesOf = (comparisons: Comparison[]) =>
+  comparisons.flatMap(([column, , value]) =>
+    Array.isArray(value)
+      ? value.map((item) => encodeValue(column, item))
+      : [encodeValue(column, value)],
+  );
 
 const allOf = (comparisons: Comparison[]) => (eb: ExpressionBuilder<AnyDatabase, string>) =>
   eb.and(comparisons.map(([column, operator, value]) => eb(column, operator, value)));

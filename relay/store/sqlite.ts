@@ -31,8 +31,11 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
   try {
     file.pragma("journal_mode = WAL");
     file.pragma("synchronous = FULL");
-    // Spent parcels and records under a revoked key must not linger in free pages.
-    file.pragma("secure_delete = ON");
+    // Overwrites spent parcels and replaced records in the pages that are written anyway.
+    file.pragma("secure_delete = FAST");
+    // A batch touches index pages all over: journal its statements in memory, and checkpoint seldom.
+    file.pragma("temp_store = MEMORY");
+    file.pragma("wal_autocheckpoint = 8000");
     // Kysely runs SQLite's migrations bare; a crash must not leave half a schema.
     file.exec("begin immediate");
     await migrate(db, "blob");

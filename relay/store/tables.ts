@@ -1,5 +1,5 @@
 import type { Grant, MemberInfo } from "@/protocol/access";
-import type { SyncRecord } from "@/protocol/records";
+import { RECORD_KINDS, type SyncRecord } from "@/protocol/records";
 import type { Signed } from "@/protocol/signing";
 import type { InviteRole } from "@/protocol/values";
 
@@ -54,7 +54,7 @@ export interface Rows {
   };
   /** A tracker's earlier heads, each kept as long as the tombstones written after it. */
   pastHeads: { trackerId: string; seq: number; tag: string; expiresAt: number };
-  records: SyncRecord & { seq: number; size: number; expiresAt: number | null };
+  records: SyncRecord & { key: string; seq: number; size: number; expiresAt: number | null };
   blobs: {
     trackerId: string;
     photoId: string;
@@ -78,6 +78,13 @@ export const PRIMARY_KEYS: { [Table in TableName]: [Column<Table>, ...Column<Tab
   members: ["trackerId", "userId"],
   invites: ["code"],
   pastHeads: ["trackerId", "seq"],
-  records: ["trackerId", "recordId", "kind"],
+  records: ["key"],
   blobs: ["trackerId", "photoId"],
 };
+
+/**
+ * A record's tracker, id and kind as one value, in hex. Given three columns, PostgreSQL looks up a
+ * batch by reading the whole tracker whenever its statistics are behind, as in a first sync.
+ */
+export const recordKey = (record: Pick<SyncRecord, "trackerId" | "recordId" | "kind">) =>
+  `${record.trackerId}${record.recordId}0${RECORD_KINDS.indexOf(record.kind)}`.replaceAll("-", "");

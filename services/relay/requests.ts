@@ -1,4 +1,3 @@
-import { utf8ToBytes } from "@noble/hashes/utils.js";
 import type { AxiosRequestConfig } from "axios";
 import { formatCursor } from "@/protocol/records";
 import {
@@ -8,7 +7,7 @@ import {
   LONG_PULL_PATH,
   ROUTES,
 } from "@/protocol/routes";
-import { gzip } from "./gzip";
+import { toGzipBody } from "./gzip";
 
 /** Proxies commonly refuse an address of over 4 KiB. */
 const LONGEST_QUERY = 3000;
@@ -18,18 +17,26 @@ const SLOWEST_BYTES_PER_MS = 32;
 const PAGE_TIMEOUT_MS = 60_000;
 const BLOB_TIMEOUT_MS = 300_000;
 
-function withBytes(bytes: Uint8Array, headers: Record<string, string>): AxiosRequestConfig {
+const timeToSend = (bytes: number) => TIMEOUT_MS + Math.round(bytes / SLOWEST_BYTES_PER_MS);
+
+function withBytes(bytes: Uint8Array): AxiosRequestConfig {
   // axios sends a view's whole buffer.
   const isWhole = bytes.byteLength === bytes.buffer.byteLength;
   const data = (isWhole ? bytes : new Uint8Array(bytes)).buffer;
-  return { data, headers, timeout: TIMEOUT_MS + Math.round(bytes.length / SLOWEST_BYTES_PER_MS) };
+  const headers = { "Content-Type": "application/octet-stream" };
+  return { data, headers, timeout: timeToSend(bytes.length) };
 }
 
 async function withJson(body: object): Promise<AxiosRequestConfig> {
   const text = JSON.stringify(body);
   const headers = { "Content-Type": "application/json" };
-  if (text.length < COMPRESS_FROM_BYTES) return { data: text, headers, timeout: TIMEOUT_MS };
-  return withBytes(await gzip(utf8ToBytes(text)), { ...headers, "Content-Encoding": "gzip" });
+  const timeout = timeToSend(text.length);
+  if (text.length < COMPRESS_FROM_BYTES) return { data: text, headers, timeout };
+  return {
+    data: await toGzipBody(text),
+    headers: { ...headers, "Content-Encoding": "gzip" },
+    timeout,
+  };
 }
 
 async function pullRequest(input: CallInput<"pull">): Promise<AxiosRequestConfig> {
@@ -54,8 +61,7 @@ export async function toRequest(name: CallName, input: object): Promise<AxiosReq
 
   if (name === "putBlob") {
     const { bytes, ...params } = rest;
-    const body = withBytes(bytes as Uint8Array, { "Content-Type": "application/octet-stream" });
-    return { method, url, params, ...body };
+    return { method, url, params, ...withBytes(bytes as Uint8Array) };
   }
   if (name === "getBlob") {
     return { method, url, params: rest, responseType: "arraybuffer", timeout: BLOB_TIMEOUT_MS };
