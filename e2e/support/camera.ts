@@ -14,5 +14,6 @@ export async function deviceFacing(shower: Page, baseURL?: string) {
     ],
   });
   shower.once("close", () => browser.close());
-  return browser.newPage({ ...PHONE, baseURL, permissions: ["camera"] });
+  const profile = await browser.newContext({ ...PHONE, baseURL, permissions: ["camera"] });
+  return profile.newPage();
 }
