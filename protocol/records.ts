@@ -25,8 +25,8 @@ const SyncRecordSchema = v.object({
   trackerId: UuidSchema,
   keyGeneration: GenerationSchema,
   nonce: NonceSchema,
-  // A push refuses an oversized record by itself, so that it does not block the rest.
-  ciphertext: base64UpTo(RELAY_LIMITS.largeBodyBytes),
+  // Decryption checks it, so a mangled one costs a device that record and not the page.
+  ciphertext: v.string(),
   updatedAt: InstantSchema,
   deleted: v.boolean(),
 });
@@ -34,6 +34,8 @@ export type SyncRecord = v.InferOutput<typeof SyncRecordSchema>;
 
 export const PushedRecordSchema = v.object({
   ...SyncRecordSchema.entries,
+  // A push refuses an oversized record by itself, so that it does not block the rest.
+  ciphertext: base64UpTo(RELAY_LIMITS.largeBodyBytes),
   /** The nonce of the relay's copy that this replaces; null for a new record. */
   replaces: v.nullish(NonceSchema),
 });
