@@ -3,11 +3,17 @@ import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Backdrop } from "@/components/ui/Backdrop";
-import { type Action, IconButton } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/Button";
 import { Overlay } from "@/components/ui/Overlay";
 import { Row } from "@/components/ui/Row";
 import { Heading, Text } from "@/components/ui/Text";
 import { COLUMN_WIDTH, RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
+
+interface Action {
+  icon: string;
+  label: string;
+  onPress: () => void;
+}
 
 export interface MenuItem extends Action {
   destructive?: boolean;

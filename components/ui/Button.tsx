@@ -72,31 +72,6 @@ export function IconButton({ icon, label, tone, tonal, style, ...rest }: IconBut
   );
 }
 
-export interface Action {
-  icon: string;
-  label: string;
-  onPress: () => void;
-}
-
-/** A screen's floating main action. Hand it to `Screen`, which places it. */
-export function Fab({ icon, label, onPress, extended }: Action & { extended?: boolean }) {
-  const { colors } = useAppTheme();
-  return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.fab, { backgroundColor: colors.action }]}
-    >
-      <Icon name={icon} color={colors.onAction} />
-      {extended && (
-        <Text variant="strong" style={[styles.fabLabel, { color: colors.onAction }]}>
-          {label}
-        </Text>
-      )}
-    </Touchable>
-  );
-}
-
 const centred = { flexDirection: "row", alignItems: "center", justifyContent: "center" } as const;
 
 const styles = StyleSheet.create({
@@ -113,14 +88,4 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
   label: { flexShrink: 1, fontSize: 15 },
   icon: { ...centred, width: TARGET, height: TARGET, borderRadius: RADIUS.pill },
-  fab: {
-    ...centred,
-    alignSelf: "flex-end",
-    gap: SPACE.sm,
-    minHeight: 56,
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.card,
-    boxShadow: "0 2px 8px rgba(0, 0, 0, 0.22)",
-  },
-  fabLabel: { flexShrink: 1, paddingRight: SPACE.xs },
 });

@@ -3,21 +3,20 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppBar, type AppBarProps } from "@/components/ui/AppBar";
-import { type Action, Fab } from "@/components/ui/Button";
 import { KeyboardAvoidingView, KeyboardStickyView } from "@/components/ui/keyboard";
 import { ScrollingBody } from "@/components/ui/ScrollingBody";
 import { Snackbar } from "@/components/ui/Snackbar";
 import { COLUMN_WIDTH, SPACE, useAppTheme } from "@/components/ui/theme";
 import { goBack } from "@/hooks/goBack";
 
-/** Room under the last row for a floating button. */
-const FAB_CLEARANCE = 88;
+/** Room under the last row for a snackbar. */
+const SNACKBAR_CLEARANCE = 88;
 
 /** The `contentContainerStyle` of a list inside `<Screen scroll={false}>`. */
 export const LIST_PADDING = {
   paddingHorizontal: SPACE.lg,
   paddingTop: SPACE.xs,
-  paddingBottom: FAB_CLEARANCE,
+  paddingBottom: SNACKBAR_CLEARANCE,
 } as const;
 
 interface Props extends AppBarProps {
@@ -31,12 +30,11 @@ interface Props extends AppBarProps {
   scroll?: boolean;
   /** A row of buttons that stays in reach, above the keyboard too. Give them `grow`. */
   footer?: ReactNode;
-  fab?: (Action & { extended?: boolean }) | false;
   children?: ReactNode;
 }
 
 export function Screen(props: Props) {
-  const { tab, backTo, onBack, scroll = true, footer, fab, children, ...bar } = props;
+  const { tab, backTo, onBack, scroll = true, footer, children, ...bar } = props;
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const bottom = tab ? 0 : insets.bottom;
@@ -53,9 +51,7 @@ export function Screen(props: Props) {
       <AppBar {...bar} onBack={tab ? undefined : (onBack ?? (() => goBack(backTo)))} />
       <View style={styles.fill}>
         {scroll ? (
-          <ScrollingBody contentStyle={[styles.column, styles.content, fab && styles.aboveFab]}>
-            {children}
-          </ScrollingBody>
+          <ScrollingBody contentStyle={[styles.column, styles.content]}>{children}</ScrollingBody>
         ) : (
           <KeyboardAvoidingView
             behavior="padding"
@@ -68,7 +64,6 @@ export function Screen(props: Props) {
         <KeyboardStickyView offset={{ opened: bottom }} style={styles.floating}>
           <View style={[styles.column, styles.floatingColumn]}>
             <Snackbar />
-            {fab && <Fab {...fab} />}
           </View>
         </KeyboardStickyView>
       </View>
@@ -85,9 +80,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
   content: { padding: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl, gap: SPACE.lg },
-  aboveFab: { paddingBottom: FAB_CLEARANCE },
   floating: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
-  floatingColumn: { padding: SPACE.lg, gap: SPACE.md, pointerEvents: "box-none" },
+  floatingColumn: { padding: SPACE.lg, pointerEvents: "box-none" },
   footer: { borderTopWidth: 1 },
   footerRow: {
     flexDirection: "row",

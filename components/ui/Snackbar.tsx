@@ -58,7 +58,7 @@ function Bar({ message }: { message: SnackbarMessage }) {
   );
 }
 
-/** Each screen has one above its own footer and floating button; the one in front shows. */
+/** Each screen has one above its own footer or the tabs; the one in front shows. */
 export function Snackbar() {
   const focused = useIsFocused();
   const message = useSnackbar((state) => (focused ? state.message : null));

@@ -37,7 +37,6 @@ export function schemeColors(accent: string, mode: "light" | "dark") {
     inverseOnSurface: shade("onInverse"),
     inversePrimary: shade("inverseAccent"),
     error: shade("accent", error),
-    onError: shade("onAccent", error),
     /** The fill of a main button. In the dark it is deep, where the accent would glare. */
     action: shade("action"),
     onAction: shade("onAction"),
