@@ -15,7 +15,7 @@ ${Object.entries(SETTINGS_HELP)
   .join("\n")}`;
 
 function findWebApp(): string | undefined {
-  const { WEB_DIR } = process.env;
+  const WEB_DIR = process.env.WEB_DIR;
   const folder = WEB_DIR || fileURLToPath(new URL("web", import.meta.url));
   if (existsSync(path.join(folder, "index.html"))) return folder;
   if (WEB_DIR) throw new SettingsError("WEB_DIR must be a folder that holds index.html.");

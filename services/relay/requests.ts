@@ -1,4 +1,6 @@
 import type { AxiosRequestConfig } from "axios";
+import { refusal } from "@/protocol/errors";
+import { RELAY_LIMITS } from "@/protocol/limits";
 import { formatCursor } from "@/protocol/records";
 import {
   type CallInput,
@@ -20,6 +22,8 @@ const BLOB_TIMEOUT_MS = 300_000;
 const timeToSend = (bytes: number) => TIMEOUT_MS + Math.round(bytes / SLOWEST_BYTES_PER_MS);
 
 function withBytes(bytes: Uint8Array): AxiosRequestConfig {
+  // The relay would hang up in mid-upload, which can look like being offline.
+  if (bytes.length > RELAY_LIMITS.blobBytes) throw refusal("too_large", "The photo is too large");
   // axios sends a view's whole buffer.
   const isWhole = bytes.byteLength === bytes.buffer.byteLength;
   const data = (isWhole ? bytes : new Uint8Array(bytes)).buffer;

@@ -9,7 +9,7 @@ import { trackerStatement } from "@/protocol/statements";
 // Signatures are real. Whatever the relay cannot open is random bytes.
 export const noise = (bytes = 32) => randomBytes(bytes).toString("base64");
 export const newCode = () => randomBytes(16).toString("hex");
-export const INSTANT = "2027-01-01T00:00:00.000Z";
+const INSTANT = "2027-01-01T00:00:00.000Z";
 
 export interface Address {
   origin: string;
