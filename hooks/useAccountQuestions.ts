@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { listTrackers } from "@/db/trackers";
 import { useAppContext } from "@/hooks/useAppContext";
 import { readRelayAddress } from "@/services/account/address";
 import { hasTrackersToBring } from "@/services/account/move";
@@ -14,7 +15,17 @@ export function useAccountQuestions() {
   const { t } = useTranslation("account");
 
   async function askToBring(): Promise<EntryOptions | null> {
-    if (!(await ctx.db.read(hasTrackersToBring))) return {};
+    if (!(await ctx.db.read(hasTrackersToBring))) {
+      const hasOthers = (await ctx.db.read(listTrackers)).some(({ role }) => role !== "owner");
+      const isSure =
+        !hasOthers ||
+        (await confirm({
+          title: t("bring.othersTitle"),
+          message: t("bring.others"),
+          confirmLabel: t("bring.goOn"),
+        }));
+      return isSure ? {} : null;
+    }
     const answer = await choose({
       title: t("bring.title"),
       message: t("bring.message"),

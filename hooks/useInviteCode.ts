@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useAccountQuestions } from "@/hooks/useAccountQuestions";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import { signOut } from "@/services/account/signIn";
 import { formatCode, readCode, readQr } from "@/services/crypto/codes";
 import { defaultRelayUrl } from "@/services/device/relayAddress";
 import { type InvitePreview, previewInvite } from "@/services/sharing/join";
@@ -30,7 +29,6 @@ export function useInviteCode() {
     setTyped(formatCode(code));
     setPreview(undefined);
     if (isIn && relayUrl === ownRelay) return open(code);
-    if (isIn) await signOut(engineOf(ctx));
     setWaiting({ code, relayUrl });
   }
   async function takeQr(text: string) {
@@ -60,14 +58,16 @@ export function useInviteCode() {
   useEffect(() => {
     if (!waiting) return;
     return useSync.subscribe((sync, before) => {
-      if (isSignedIn(sync) && !isSignedIn(before)) openWaiting(waiting.code);
+      const isNewSession =
+        !isSignedIn(before) || sync.account?.relayUrl !== before.account?.relayUrl;
+      if (isSignedIn(sync) && isNewSession) openWaiting(waiting.code);
     });
   }, [waiting]);
 
   return {
     task,
     typed,
-    /** Until the user has signed in. */
+    /** Until the user has signed in on the invite's relay. */
     waiting,
     preview,
     scan,

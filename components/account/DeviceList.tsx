@@ -34,10 +34,11 @@ export function DeviceList() {
     refresh();
   }
 
-  function detailOf({ isThisDevice, lastSyncAt }: Device) {
+  function detailOf({ isThisDevice, lastSyncAt, addedAt }: Device) {
     if (isThisDevice) return t("devices.thisOne");
-    if (lastSyncAt === null) return t("status.never");
-    return t("status.lastSync", { when: format.relative(Math.min(lastSyncAt, now), now) });
+    // The relay's clock may be ahead of this one.
+    const when = format.relative(Math.min(lastSyncAt ?? addedAt, now), now);
+    return t(lastSyncAt === null ? "devices.linked" : "status.lastSync", { when });
   }
 
   return (

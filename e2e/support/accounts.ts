@@ -56,6 +56,9 @@ export async function linkDevice(first: Page, second: Page) {
   await field(second, "Link code").fill(code);
   await button(second, "Link device").click();
   await expect(shown(second, "Up to date")).toBeVisible();
+  // The code's screen closes by itself, which would cut across the test's next step.
+  await expect(button(first, /^Link a device/)).toBeVisible();
+  return code;
 }
 
 /** Ends with the invite on show, and returns its code. */

@@ -16,14 +16,13 @@ function inflated({ headers }: IncomingMessage, body: Buffer): Buffer {
 
 /**
  * The real relay in this process, behind a proxy that keeps all that devices send it and all its
- * answers but the app's own files. A test can move its clock, cut it off, and read what it holds.
+ * answers but the app's own files. A test can move its clock and read what it holds.
  */
 export async function startWatchedRelay(settings: Record<string, string> = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "relay-"));
   const log: string[] = [];
   const traffic: Buffer[] = [];
   let clockShift = 0;
-  let isCutOff = false;
 
   const relay = await startRelay(
     { PORT: "0", DATA_DIR: dataDir, WEB_DIR: resolve("dist/web"), LOG_LEVEL: "debug", ...settings },
@@ -37,7 +36,6 @@ export async function startWatchedRelay(settings: Record<string, string> = {}) {
     try {
       const { method, url: path, headers } = asked;
       const isAppFile = method === "GET" && !headers.authorization;
-      if (isCutOff && !isAppFile) return reply.destroy();
       const sent = await buffer(asked);
       keep(asked, sent);
       const passed = request({ host: "127.0.0.1", port, method, path, headers }).end(sent);
@@ -60,10 +58,6 @@ export async function startWatchedRelay(settings: Record<string, string> = {}) {
     files: () => readdirSync(dataDir).map((name) => readFileSync(join(dataDir, name))),
     moveClock(ms: number) {
       clockShift += ms;
-    },
-    setReachable(isReachable: boolean) {
-      isCutOff = !isReachable;
-      if (isCutOff) proxy.closeAllConnections();
     },
     async stop() {
       proxy.close().closeAllConnections();
