@@ -102,7 +102,7 @@ export async function sharedBaby(options) {
 
 /** Every tracker key that a device can derive now. */
 export const keysHeldBy = ({ engine }, trackerId) =>
-  engine.withRelay(async (conn) => [
+  engine.ask(async (conn) => [
     ...(await keyringOf(conn, await readLink(conn, trackerId))).values(),
   ]);
 

@@ -1,7 +1,6 @@
 import type { Session } from "@/db/database";
 import { PHOTOS_TO_FETCH, PHOTOS_TO_SEND } from "@/db/sync/photos";
-import { inTracker, tableOf } from "@/db/sync/queue";
-import { RECORD_KINDS } from "@/protocol/records";
+import { inTracker, KINDS, tableOf } from "@/db/sync/queue";
 
 export interface SyncCounts {
   /** Changes that wait to be sent. */
@@ -17,12 +16,12 @@ export interface SyncCounts {
 const SYNCED = `in (select t.id from trackers t left join links l on l.trackerId = t.id
   where t.deleted = 0 and coalesce(l.userId, t.ownerUserId, (select id from me)) = (select id from me))`;
 
-const queued = RECORD_KINDS.map(
+const queued = KINDS.map(
   (kind) => `(select count(*) from ${tableOf(kind)}
     where dirty = 1 and ${inTracker(kind).replace("= ?", SYNCED)}
     ${kind === "photoMeta" ? "and deleted = 0" : ""})`,
 );
-const refused = RECORD_KINDS.map(
+const refused = KINDS.map(
   (kind) => `(select count(*) from setAside s cross join ${tableOf(kind)} r
     where s.kind = '${kind}' and s.trackerId ${SYNCED}
       and r.id = s.recordId and r.${inTracker(kind).replace("?", "s.trackerId")}

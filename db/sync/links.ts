@@ -1,5 +1,6 @@
 import type { Session, Transaction } from "@/db/database";
 import type { SqlValue } from "@/db/driver";
+import { defineSetting } from "@/db/settings";
 import type { LinkState } from "@/db/sync/linkState";
 import type { TrackerCursor } from "@/protocol/records";
 
@@ -30,6 +31,18 @@ export const listLinkedIds = async ({ query }: Session, userId: string): Promise
 
 export const findLink = async ({ query }: Session, trackerId: string): Promise<Link | undefined> =>
   (await query(`${SELECT} where trackerId = ?`, [trackerId])).map(linkOf)[0];
+
+export async function generationOf({ query }: Session, trackerId: string): Promise<number> {
+  const [row] = await query(
+    "select state ->> '$.trust.generation' from links where trackerId = ?",
+    [trackerId],
+  );
+  return Number(row?.[0] ?? 0);
+}
+
+/** By tracker and owner, the newest generation seen of trackers that have left this device. */
+export const formerGenerations = defineSetting<Record<string, number>>("formerGenerations");
+export const formerKey = (trackerId: string, ownerKey: string) => `${trackerId}/${ownerKey}`;
 
 export async function insertLink(
   tx: Transaction,

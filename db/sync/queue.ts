@@ -16,6 +16,9 @@ export const TABLES: Record<RecordKind, RecordTable> = {
   timer: timers,
 };
 
+// Not the protocol's own list, whose module would bring the signing code to the start-up path.
+export const KINDS = Object.keys(TABLES) as RecordKind[];
+
 export const tableOf = (kind: RecordKind): string => getTableName(TABLES[kind]);
 
 /** Matches the rows of one tracker, whose id is the parameter. */
@@ -68,17 +71,16 @@ export async function readQueue(
 
 /** How many rows of each kind are selected, in the order of sending. */
 export async function countQueue(session: Session, trackerId: string, selection: Selection) {
-  const kinds = Object.keys(TABLES) as RecordKind[];
-  const counts = kinds.map(
+  const counts = KINDS.map(
     (kind) => `(select count(*) from ${tableOf(kind)} ${whereOf(kind, selection)})`,
   );
   const [row] = await session.query(
     `select ${counts}`,
-    kinds.map(() => trackerId),
+    KINDS.map(() => trackerId),
   );
-  return kinds
-    .map((kind, index) => ({ kind, count: Number(row?.[index]) }))
-    .filter(({ count }) => count > 0);
+  return KINDS.map((kind, index) => ({ kind, count: Number(row?.[index]) })).filter(
+    ({ count }) => count > 0,
+  );
 }
 
 /** A row as it was sent: id, updatedAt, version, the nonce that it replaced, and its own. */

@@ -2,8 +2,8 @@
 import type { Session, Transaction } from "@/db/database";
 import { putRows } from "@/db/rows";
 import { type TrackerRow, trackers } from "@/db/schema/records";
-import { inTracker, tableOf } from "@/db/sync/queue";
-import { RECORD_KINDS, type RecordKind } from "@/protocol/records";
+import { inTracker, KINDS, tableOf } from "@/db/sync/queue";
+import type { RecordKind } from "@/protocol/records";
 
 const CHILD_TABLES = ["fields", "entries", "photos", "timers"];
 const UNSENT = { dirty: true, relayNonce: null, keyGeneration: null };
@@ -54,7 +54,7 @@ export async function moveTrackerRows(tx: Transaction, old: TrackerRow, id: stri
 
 /** From here on, a clean row without a nonce is one that the relay has not shown again. */
 export async function forgetRelayCopies(tx: Transaction, trackerId: string): Promise<void> {
-  for (const kind of RECORD_KINDS) {
+  for (const kind of KINDS) {
     await tx.query(
       `update ${tableOf(kind)} set relayNonce = null, keyGeneration = null where ${inTracker(kind)}`,
       [trackerId],

@@ -30,7 +30,7 @@ export const openLinkParcel = (parcelKey: Uint8Array, parcel: string) =>
 
 /** Whoever enters the code within ten minutes gets the account. It replaces any earlier one. */
 export const createLinkCode = (sync: SyncEngine): Promise<ShownCode> =>
-  sync.withRelay(async ({ ctx, relay, master, account: { relayUrl } }) => {
+  sync.ask(async ({ ctx, relay, master, account: { relayUrl } }) => {
     const code = newCode("link");
     const { lookup, parcelKey } = await typedCodeKeys("link", code);
     const expiresAt = ctx.now() + LIFETIMES.link;
@@ -39,13 +39,13 @@ export const createLinkCode = (sync: SyncEngine): Promise<ShownCode> =>
   });
 
 export const cancelLinkCode = (sync: SyncEngine, code: string): Promise<void> =>
-  sync.withRelay(async ({ relay }) => {
+  sync.ask(async ({ relay }) => {
     await relay.cancelLink({ code: (await typedCodeKeys("link", code)).lookup });
   });
 
 /** Those that the master key has certified, this one first. */
 export const listDevices = (sync: SyncEngine): Promise<Device[]> =>
-  sync.withRelay(async ({ relay, master, device, pace }) => {
+  sync.ask(async ({ relay, master, device, pace }) => {
     const listed: Device[] = [];
     for (const info of (await relay.listDevices({})).devices) {
       const { deviceId, lastSyncAt } = info;
@@ -67,4 +67,4 @@ export const listDevices = (sync: SyncEngine): Promise<Device[]> =>
 
 /** That device keeps its data and its keys. For one that is stolen, see `replaceKeys`. */
 export const signOutDevice = (sync: SyncEngine, deviceId: string): Promise<void> =>
-  sync.withRelay(async ({ relay }) => void (await relay.removeDevice({ deviceId })));
+  sync.ask(async ({ relay }) => void (await relay.removeDevice({ deviceId })));

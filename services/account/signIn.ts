@@ -108,7 +108,7 @@ export async function signBackIn(
 
 /** Keeps the data and the keys. It works offline too; the relay then lists the device until it is removed. */
 export async function signOut(sync: SyncEngine): Promise<void> {
-  const { relay } = await sync.withRelay(async (conn) => conn);
+  const { relay } = await sync.ask(async (conn) => conn);
   await sync.changeAccount(() => endSession(sync.ctx, "here"));
   await relay.signOut({}).catch(() => {});
 }

@@ -94,7 +94,7 @@ export async function createInvite(
 
 /** Asks the relay. Ask again when the members change: a join spends an invite, a revoke cancels all. */
 export const listInvites = (sync: SyncEngine, trackerId: string): Promise<OpenInvite[]> =>
-  sync.withRelay(async (conn) => {
+  sync.ask(async (conn) => {
     if (!(await readLink(conn, trackerId))) return [];
     const { invites } = await conn.relay.listInvites({ trackerId });
     return invites.map(({ code, role, expiresAt }) => ({
@@ -105,4 +105,4 @@ export const listInvites = (sync: SyncEngine, trackerId: string): Promise<OpenIn
   });
 
 export const cancelInvite = (sync: SyncEngine, trackerId: string, id: string): Promise<void> =>
-  sync.withRelay(async ({ relay }) => void (await relay.cancelInvite({ trackerId, code: id })));
+  sync.ask(async ({ relay }) => void (await relay.cancelInvite({ trackerId, code: id })));

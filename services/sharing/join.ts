@@ -42,7 +42,7 @@ async function refuseIfHeld({ ctx, master }: Connection, { trackerId, owner }: P
 /** Gives no access and does not spend the code. */
 export async function previewInvite(sync: SyncEngine, typedCode: string): Promise<InvitePreview> {
   const { secret, lookup, parcelKey } = await typedCodeKeys("invite", typedCode);
-  return sync.withRelay(async (conn) => {
+  return sync.ask(async (conn) => {
     const answer = await conn.relay.previewInvite({ code: lookup });
     const preview = openPreview(parcelKey, answer.preview);
     if (!preview) throw new SyncError("inviteInvalid");

@@ -2,7 +2,15 @@ import type { Transaction } from "@/db/database";
 import { putRows } from "@/db/rows";
 import { type TrackerRow, trackers } from "@/db/schema/records";
 import type { LinkState, Trust } from "@/db/sync/linkState";
-import { findLink, insertLink, type Link, moveCursor, updateLink } from "@/db/sync/links";
+import {
+  findLink,
+  formerGenerations,
+  formerKey,
+  insertLink,
+  type Link,
+  moveCursor,
+  updateLink,
+} from "@/db/sync/links";
 import { retrySetAside } from "@/db/sync/strays";
 import { findTrackerRow, nextSortIndex } from "@/db/trackers";
 import type { TrackerAccess } from "@/protocol/access";
@@ -147,6 +155,12 @@ async function take(conn: Connection, access: TrackerAccess, firsthand: Firsthan
   const key = held || (isKeyOf(head, offered) ? offered : await keyFromGrants(conn, access, head));
   const isMember = roleIn(trust, master.userId) !== undefined;
   if (!link && !(isMember && (key || trust.isEnded))) return false;
+
+  if (!link) {
+    // A made-up 403 must not be the way back to a key that someone was revoked from.
+    const seen = (await ctx.db.read(formerGenerations.get))?.[formerKey(trackerId, ownerKey)] ?? 0;
+    if (trust.generation < seen) trust.rivalGeneration = seen - 1;
+  }
 
   const isNewKey = !!key && !held;
   if (isNewKey) await storedTrackerKey(ctx, trackerId, head.keyId).set(key);

@@ -48,6 +48,8 @@ const emptyMemory = () => ({
   absentPhotos: new Map<string, Set<string>>(),
   unreadablePhotos: new Set<string>(),
   photoFetches: new Map<string, Promise<string | null>>(),
+  /** By upload, the records that its earlier turns have sent. */
+  sentSoFar: new Map<string, number>(),
   isPrepared: false,
   /** The next pull should not wait, and nothing should be pushed before it. */
   mustPull: true,

@@ -1,19 +1,18 @@
 import type { Change } from "@/db/database";
-import { countPending } from "@/db/sync/counts";
 import { isRefusal } from "@/protocol/errors";
 import type { Dialer } from "@/services/account/session";
-import { type Account, endSession, lastSyncSetting } from "@/services/account/store";
+import { type Account, endSession } from "@/services/account/store";
 import type { Context } from "@/services/context";
 import { cleanUpTombstones } from "@/services/sync/cleanUp";
-import { type Connection, commit, openConnection, SYNC_WRITE } from "@/services/sync/connection";
+import { type Connection, openConnection, SYNC_WRITE } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
 import { type Schedule, Tally } from "@/services/sync/lane";
 import { Loop } from "@/services/sync/loop";
 import { runPass } from "@/services/sync/pass";
 import { fetchPhoto } from "@/services/sync/photoTransfers";
 import { politePace } from "@/services/sync/politePace";
-import { NO_PROGRESS, SYNC_OFF, type SyncState } from "@/services/sync/state";
-import { statusOf } from "@/services/sync/status";
+import { NO_PROGRESS, type SyncState } from "@/services/sync/state";
+import { StatusBoard } from "@/services/sync/status";
 import type { Pace } from "@/utils/pace";
 import { createQueue } from "@/utils/queue";
 import { MINUTE, SECOND } from "@/utils/time";
@@ -44,8 +43,7 @@ const isLocalEdit = (changes: Change[]) =>
 
 /** One device's sync. It does nothing until it is started or asked, and nothing when signed out. */
 export class SyncEngine {
-  private state = SYNC_OFF;
-  private readonly listeners = new Set<() => void>();
+  private readonly board: StatusBoard;
   private readonly inTurn = createQueue();
   private readonly schedule: Schedule;
   private readonly pacing: { pace: Pace; giveWay(): void };
@@ -53,28 +51,27 @@ export class SyncEngine {
   private conn: Connection | null | undefined;
   private loop: Loop | null = null;
   private readonly passes = new Tally();
-  private savedSyncAt = 0;
   private isOnline = true;
   private isForeground = true;
   private unsubscribe: (() => void) | null = null;
   private cancelRound: (() => void) | null = null;
-  private cancelRecount: (() => void) | null = null;
 
   constructor(
     readonly ctx: Context,
     readonly dialer: SyncOptions,
   ) {
     this.schedule = dialer.schedule ?? withTimeout;
+    this.board = new StatusBoard(this.schedule, () => ({
+      isOnline: this.isOnline,
+      isBusy: !!this.loop?.isBusy,
+      tallies: this.loop?.lanes.map(({ tally }) => tally) ?? [this.passes],
+    }));
     this.pacing = dialer.pace ? { pace: dialer.pace, giveWay() {} } : politePace(ctx.db);
   }
 
   /** A new object after each change. */
-  readonly getState = (): SyncState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  readonly getState = (): SyncState => this.board.state;
+  readonly subscribe = (listener: () => void): (() => void) => this.board.subscribe(listener);
 
   start(): Promise<void> {
     this.unsubscribe ??= this.ctx.db.subscribe((changes) => {
@@ -88,16 +85,17 @@ export class SyncEngine {
 
   /** Resolves once nothing more will touch the database or the relay. */
   stop(): Promise<void> {
-    for (const cancel of [this.unsubscribe, this.cancelRound, this.cancelRecount]) cancel?.();
-    this.unsubscribe = this.cancelRound = this.cancelRecount = null;
+    this.unsubscribe?.();
+    this.cancelRound?.();
+    this.unsubscribe = this.cancelRound = null;
     return this.inTurn(() => this.halt());
   }
 
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    this.update();
-    if (this.unsubscribe) this.whilePaused(async () => {}).catch(() => {});
+    this.board.update();
+    this.restart();
   }
 
   setForeground(isForeground: boolean): void {
@@ -109,8 +107,10 @@ export class SyncEngine {
 
   /** Tries at once, whatever the backoff. */
   syncNow(): void {
-    this.loop?.hurry();
-    this.update();
+    // With no loop, starting may have failed, as it does while the secure store is locked.
+    if (this.loop) this.loop.hurry();
+    else this.restart();
+    this.board.update();
   }
 
   /** One whole pass, with nothing running beside it. Rejects if the pass fails. */
@@ -123,20 +123,23 @@ export class SyncEngine {
 
   /** Fetches a photo ahead of the others. Resolves to its `localPath`, or null if it is not there yet. */
   fetchPhoto(trackerId: string, photoId: string): Promise<string | null> {
-    return this.withRelay((conn) => fetchPhoto(conn, trackerId, photoId));
+    return this.ask((conn) => fetchPhoto(conn, trackerId, photoId));
   }
 
   /** For a request of the user's, beside the loop. */
-  async withRelay<T>(work: (conn: Connection) => Promise<T>): Promise<T> {
+  async ask<T>(work: (conn: Connection) => Promise<T>): Promise<T> {
     const conn = await this.inTurn(() => this.signedIn());
     try {
       return await work(conn);
     } catch (error) {
       await this.heed(conn, error);
       throw error;
-    } finally {
-      this.wake();
     }
+  }
+
+  /** The same, for one that may leave the loop something to do. */
+  withRelay<T>(work: (conn: Connection) => Promise<T>): Promise<T> {
+    return this.ask(work).finally(() => this.wake());
   }
 
   /** For work after which the device may be in another account, or in none. */
@@ -149,9 +152,12 @@ export class SyncEngine {
     return this.changeAccount(() => this.guarded((conn) => work(conn, () => this.pass(conn))));
   }
 
+  private restart() {
+    if (this.unsubscribe) this.whilePaused(async () => {}).catch(() => {});
+  }
+
   private disconnect() {
     this.conn = undefined;
-    this.savedSyncAt = 0;
     this.passes.clear();
   }
 
@@ -159,11 +165,10 @@ export class SyncEngine {
     if (this.conn !== undefined) return this.conn;
     const conn = await openConnection(this.ctx, this.dialer, {
       pace: this.pacing.pace,
-      report: (progress) => this.update(progress),
+      report: (progress) => this.board.update(progress),
     });
-    const lastSyncAt = (await this.ctx.db.read(lastSyncSetting.get)) ?? null;
+    await this.board.follow(conn);
     this.conn = conn;
-    this.update({ ...SYNC_OFF, lastSyncAt });
     return conn;
   }
 
@@ -199,7 +204,7 @@ export class SyncEngine {
   private async pass(conn: Connection) {
     try {
       await runPass(conn);
-      await this.noteSynced(conn);
+      await this.board.noteSynced();
       this.passes.clear();
     } catch (error) {
       this.passes.fail(error);
@@ -222,7 +227,8 @@ export class SyncEngine {
     const { loop } = this;
     this.loop = null;
     await loop?.stop();
-    this.update(NO_PROGRESS);
+    this.board.cancelRecount();
+    this.board.update(NO_PROGRESS);
   }
 
   private async resume() {
@@ -231,21 +237,21 @@ export class SyncEngine {
       this.loop = new Loop(conn, {
         schedule: this.schedule,
         isForeground: () => this.isForeground,
-        onCaughtUp: () => this.noteSynced(conn),
-        recount: (soon) => (soon ? this.recountSoon() : this.recount()),
+        onCaughtUp: () => this.board.noteSynced(),
+        recount: (soon) => (soon ? this.board.recountSoon() : this.board.recount()),
         onRest: (error) => {
-          this.update();
+          this.board.update();
           this.heed(conn, error).catch(() => {});
         },
       });
     }
-    await this.recount();
+    await this.board.recount();
   }
 
   private wake() {
     this.loop?.wake();
-    this.recountSoon();
-    this.update();
+    if (this.unsubscribe) this.board.recountSoon();
+    this.board.update();
   }
 
   /** What failed quietly, such as work over quota, gets another try in each round. */
@@ -255,43 +261,5 @@ export class SyncEngine {
       cleanUpTombstones(this.ctx).catch(() => {});
       if (delay === ROUND) this.loop?.revisit();
     }, delay);
-  }
-
-  private async noteSynced(conn: Connection) {
-    const now = this.ctx.now();
-    if (Math.abs(now - this.savedSyncAt) >= MINUTE) {
-      await commit(conn, (tx) => lastSyncSetting.set(tx, now));
-      this.savedSyncAt = now;
-    }
-    this.update({ lastSyncAt: now });
-  }
-
-  private async recount() {
-    const { conn } = this;
-    if (!conn) return;
-    const counts = await this.ctx.db.read((session) => countPending(session, conn.master.userId));
-    const unreadable = counts.unreadable + conn.memory.unreadablePhotos.size;
-    if (conn === this.conn) this.update({ ...counts, unreadable });
-  }
-
-  private recountSoon() {
-    if (!this.unsubscribe) return;
-    this.cancelRecount ??= this.schedule(() => {
-      this.cancelRecount = null;
-      this.recount().catch(() => {});
-    }, SECOND);
-  }
-
-  private update(changes: Partial<SyncState> = {}) {
-    const { conn, loop, isOnline } = this;
-    const next = { ...this.state, ...changes };
-    if (conn) {
-      const isBusy = !!loop?.isBusy || next.queued > 0 || next.download !== null;
-      const tallies = loop?.lanes.map(({ tally }) => tally) ?? [this.passes];
-      Object.assign(next, statusOf({ memory: conn.memory, isOnline, isBusy, tallies }));
-    }
-    if (JSON.stringify(next) === JSON.stringify(this.state)) return;
-    this.state = next;
-    for (const listener of [...this.listeners]) listener();
   }
 }

@@ -166,11 +166,11 @@ export class Loop {
     if (conn.memory.mustPull) return;
     let hasMoved = false;
     try {
-      const hasSent = await movePhotos(conn, () => {
+      const hasMore = await movePhotos(conn, () => {
         hasMoved = true;
         void hooks.recount("soon");
       });
-      if (hasSent) this.sender.wake();
+      if (hasMore) this.sender.wake();
     } finally {
       this.followMemory();
       if (hasMoved) await hooks.recount();

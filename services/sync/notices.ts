@@ -4,6 +4,7 @@ import type { Session, Transaction } from "@/db/database";
 import { selectRows } from "@/db/rows";
 import { entries, type TrackerRow } from "@/db/schema/records";
 import { type NoticeKind, notices, type UnsentEntries } from "@/db/schema/sync";
+import { findLink, formerGenerations, formerKey } from "@/db/sync/links";
 import { listReplacedRows } from "@/db/sync/replaced";
 import { removeTrackerRows } from "@/db/sync/wholeTrackers";
 import { findTracker } from "@/db/trackers";
@@ -75,6 +76,14 @@ export async function giveUpTracker(
     await addNotice(tx, why, tracker, {
       people: tracker.ownerLabel ? [tracker.ownerLabel] : [],
       unsent: kept.length > 0 ? { tracker, entries: kept } : null,
+    });
+  }
+  const trust = (await findLink(tx, trackerId))?.trust;
+  if (trust) {
+    const seen = Math.max(trust.generation, trust.rivalGeneration);
+    await formerGenerations.set(tx, {
+      ...(await formerGenerations.get(tx)),
+      [formerKey(trackerId, trust.ownerKey)]: seen,
     });
   }
   await removeTrackerRows(tx, trackerId);

@@ -1,6 +1,6 @@
 // The three jobs of a sync pass: pull, send, and move photos.
 import {
-  findLink,
+  generationOf,
   type Link,
   listLinkedIds,
   listUnpublished,
@@ -23,10 +23,13 @@ import { retryUnread } from "@/services/sync/receive";
 import { isRefetching } from "@/services/sync/refetch";
 import { settleRemovedPhotos } from "@/services/sync/removedPhotos";
 import { settleMembers } from "@/services/sync/rotation";
+import type { Fraction } from "@/services/sync/state";
 import { publishNew, refreshAccess } from "@/services/sync/statements";
 
 /** Pushes in a row that may all be refused before the relay counts as failing. */
 const FRUITLESS_ROUNDS = 5;
+/** So that a new photo need not wait for a whole album to come down. */
+const FETCHES_PER_TURN = 20;
 /** Refusals that the next pull explains. */
 const OUT_OF_STEP = ["history_lost", "unknown_tracker", "conflict"] as const;
 
@@ -77,12 +80,14 @@ async function forEachTracker(
 async function pushWithinQuota(conn: Connection, link: Link, selection: Selection) {
   const { trackerId } = link;
   const isQueue = selection === "queued";
-  const report = (progress: { done: number; total: number } | null) =>
-    conn.report(
-      isQueue
-        ? { upload: progress }
-        : { reencryption: progress && { ...progress, trackerId, of: "records" } },
-    );
+  const { sentSoFar } = conn.memory;
+  const name = `${trackerId}/${isQueue}`;
+  const before = sentSoFar.get(name) ?? 0;
+  function report(turn: Fraction | null) {
+    const progress = turn && { done: before + turn.done, total: before + turn.total };
+    if (isQueue) conn.report({ upload: progress });
+    else conn.report({ reencryption: progress && { ...progress, trackerId, of: "records" } });
+  }
   let outcome: PushOutcome | null = null;
   try {
     outcome = await push(conn, link, selection, report);
@@ -92,13 +97,15 @@ async function pushWithinQuota(conn: Connection, link: Link, selection: Selectio
     if (current) await push(conn, current, "deletions", () => {});
     throw error;
   } finally {
-    if (!outcome?.isCutShort) report(null);
+    const goesOn = outcome?.isCutShort && outcome.settled > 0;
+    sentSoFar.set(name, goesOn ? before + (outcome?.settled ?? 0) : 0);
+    if (!goesOn) report(null);
   }
 }
 
 async function finishResealing(conn: Connection, trackerId: string) {
   await commit(conn, async (tx) => {
-    const sealedBefore = (await findLink(tx, trackerId))?.trust.generation ?? 0;
+    const sealedBefore = await generationOf(tx, trackerId);
     const isDone = (await countQueue(tx, trackerId, { sealedBefore })).length === 0;
     if (isDone) await updateLink(tx, trackerId, { mustReseal: false });
   });
@@ -159,16 +166,23 @@ export async function send(conn: Connection): Promise<boolean> {
   return hasMore || resumeJoins(conn);
 }
 
-/** Returns whether it left records to send. */
+/** Returns whether there may be more to send or to fetch. */
 export async function movePhotos(conn: Connection, onEach?: () => void): Promise<boolean> {
   const linked = await conn.ctx.db.read((session) => listLinkedIds(session, conn.master.userId));
   return forEachTracker(conn, "photos", linked, async (trackerId) => {
     const link = await readLink(conn, trackerId);
     if (!link || link.trust.isEnded || isRefetching(link)) return false;
-    await fetchPhotosOf(conn, trackerId, onEach);
-    if (link.mustReviewBlobs && !link.mustReseal && link.phase === "live")
-      await reviewBlobs(conn, link);
-    return sendPhotosOf(conn, link, onEach);
+    let hasMore = false;
+    try {
+      // Sending comes first, since this device may hold the only copy.
+      hasMore = await sendPhotosOf(conn, link, onEach);
+      if (link.mustReviewBlobs && !link.mustReseal && link.phase === "live") {
+        hasMore = (await reviewBlobs(conn, link)) || hasMore;
+      }
+    } finally {
+      hasMore = (await fetchPhotosOf(conn, trackerId, FETCHES_PER_TURN, onEach)) || hasMore;
+    }
+    return hasMore;
   });
 }
 

@@ -84,19 +84,27 @@ export function fetchPhoto(conn: Connection, trackerId: string, photoId: string)
   return fetching;
 }
 
-export async function fetchPhotosOf(conn: Connection, trackerId: string, onEach?: () => void) {
+/** Returns whether it stopped at the limit. */
+export async function fetchPhotosOf(
+  conn: Connection,
+  trackerId: string,
+  limit = Infinity,
+  onEach?: () => void,
+) {
   const { absentPhotos, photoFetches } = conn.memory;
   const absent = absentPhotos.get(trackerId) ?? new Set();
   absentPhotos.set(trackerId, absent);
-  for (const photoId of await conn.ctx.db.read((session) =>
-    listPhotosToFetch(session, trackerId),
-  )) {
-    if (absent.has(photoId)) continue;
+  const wanted = await conn.ctx.db.read((session) => listPhotosToFetch(session, trackerId));
+  let fetched = 0;
+  for (const photoId of wanted.filter((id) => !absent.has(id))) {
     // A photo that is on screen has the line to itself.
     await Promise.allSettled(photoFetches.values());
-    if (!(await fetchPhoto(conn, trackerId, photoId))) absent.add(photoId);
+    if (await fetchPhoto(conn, trackerId, photoId)) fetched++;
+    else absent.add(photoId);
     onEach?.();
+    if (fetched === limit) return true;
   }
+  return false;
 }
 
 /** Returns whether any went up. */
@@ -140,15 +148,19 @@ async function listBlobs({ relay }: Connection, trackerId: string) {
   }
 }
 
-/** Queues the photos that the relay has lost, and for the owner re-encrypts those under an old key. */
-export async function reviewBlobs(conn: Connection, { trackerId, trust }: Link) {
+/**
+ * For the owner, re-encrypts the photos that are under an old key. Queues those that the relay has
+ * lost, and returns whether there were any.
+ */
+export async function reviewBlobs(conn: Connection, link: Link) {
+  const { trackerId, trust } = link;
+  if (!(await writingKey(conn, link))) return false;
   const role = roleIn(trust, conn.master.userId);
   const uploaded = await conn.ctx.db.read((session) => listUploadedPhotos(session, trackerId));
   const blobs = await listBlobs(conn, trackerId);
+  const lost = role === "viewer" ? [] : uploaded.filter((photoId) => !blobs.has(photoId));
   await commit(conn, async (tx) => {
-    for (const photoId of role === "viewer" ? [] : uploaded) {
-      if (!blobs.has(photoId)) await notePhoto(tx, trackerId, photoId, { uploadState: "local" });
-    }
+    for (const photoId of lost) await notePhoto(tx, trackerId, photoId, { uploadState: "local" });
   });
 
   const stale = [...blobs].filter(
@@ -170,4 +182,5 @@ export async function reviewBlobs(conn: Connection, { trackerId, trust }: Link) 
     const isSameGround = now?.trust.generation === trust.generation && now.phase === "live";
     if (isComplete && isSameGround) await updateLink(tx, trackerId, { mustReviewBlobs: false });
   });
+  return lost.length > 0;
 }

@@ -1,32 +1,19 @@
 import { findLink, type Link, moveCursor } from "@/db/sync/links";
-import {
-  acknowledge,
-  aimAt,
-  countQueue,
-  type Receipt,
-  type RecordRow,
-  readQueue,
-  type Selection,
-} from "@/db/sync/queue";
+import { acknowledge, aimAt, countQueue, type Receipt, type Selection } from "@/db/sync/queue";
 import { dropUnread, putAside } from "@/db/sync/strays";
 import { isRefusal, RelayError } from "@/protocol/errors";
-import { RELAY_LIMITS } from "@/protocol/limits";
 import type { PushedRecord, PushResult, RecordKind } from "@/protocol/records";
+import { batchesOf, type Sealed } from "@/services/sync/batches";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
-import { type SealingKey, sealRow } from "@/services/sync/envelope";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
-import { RECORDS_PER_STEP, receive } from "@/services/sync/receive";
+import { receive } from "@/services/sync/receive";
 import type { Fraction } from "@/services/sync/state";
 
 /** So that a long upload lets pulls and other trackers have their turn. */
 const BATCHES_PER_TURN = 25;
-const ROWS_PER_READ = 250;
+/** An upload of more shows its progress. */
+const SHORT_UPLOAD = 250;
 const TOO_LARGE = 413;
-
-interface Sealed {
-  record: PushedRecord;
-  row: Pick<RecordRow, "updatedAt" | "version">;
-}
 
 export interface PushOutcome {
   /** Records that the relay took, or that need no more sending. */
@@ -36,37 +23,6 @@ export interface PushOutcome {
   /** The relay's key is not the one that this device wrote under. */
   isKeyStale: boolean;
   isCutShort: boolean;
-}
-
-/** Seals the selected rows as they are asked for, a batch at a time. */
-function batchesOf(conn: Connection, key: SealingKey, kinds: RecordKind[], selection: Selection) {
-  const { trackerId } = key;
-  const left = [...kinds];
-  let after = 0;
-  let rows: RecordRow[] = [];
-  let kindOfRows: RecordKind = "entry";
-
-  return async (): Promise<Sealed[]> => {
-    const batch: Sealed[] = [];
-    let size = 0;
-    while (batch.length < RELAY_LIMITS.batchRecords && size < RELAY_LIMITS.batchSize) {
-      const row = rows.pop();
-      if (row) {
-        const record = sealRow(key, kindOfRows, row);
-        size += record.ciphertext.length;
-        if (batch.push({ record, row }) % RECORDS_PER_STEP === 0) await conn.pace();
-        continue;
-      }
-      const [kind] = left;
-      if (!kind) break;
-      const read = await conn.ctx.db.read((session) =>
-        readQueue(session, { trackerId, kind, selection }, after, ROWS_PER_READ),
-      );
-      [rows, kindOfRows, after] = [read.rows.reverse(), kind, read.next ?? 0];
-      if (read.next === null) left.shift();
-    }
-    return batch;
-  };
 }
 
 /** A batch that is refused whole is halved, until the record at fault stands alone. */
@@ -164,7 +120,12 @@ export async function push(
   let settlePrevious: (() => Promise<void>) | undefined;
   let batch = await nextBatch();
   for (let turn = 1; batch.length > 0; turn++) {
-    if (total > ROWS_PER_READ) onProgress({ done: outcome.settled, total });
+    // Checked after sealing: a revoke that was asked for meanwhile goes before any of these rows.
+    const current = await readLink(conn, link.trackerId);
+    outcome.isCutShort =
+      !current || (await writingKey(conn, current))?.generation !== key.generation;
+    if (outcome.isCutShort) break;
+    if (total > SHORT_UPLOAD) onProgress({ done: outcome.settled, total });
     const sent = batch;
     const answer = deliver(
       conn,
@@ -187,12 +148,6 @@ export async function push(
     outcome.settled += sent.length - again.length;
     outcome.isKeyStale = again.some(({ reason }) => reason === "generation");
     if (outcome.isKeyStale) break;
-    // A revoke that the user has asked for meanwhile goes before the rest.
-    const current = batch.length > 0 && (await readLink(conn, link.trackerId));
-    if (batch.length > 0 && (!current || (await writingKey(conn, current))?.key !== key.key)) {
-      outcome.isCutShort = true;
-      break;
-    }
   }
   await settlePrevious?.();
   return outcome;

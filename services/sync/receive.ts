@@ -1,7 +1,7 @@
 import type { Transaction } from "@/db/database";
 import { putRows, selectRows } from "@/db/rows";
 import type { EntryRow, TrackerRow } from "@/db/schema/records";
-import { type Link, updateLink } from "@/db/sync/links";
+import { generationOf, type Link, updateLink } from "@/db/sync/links";
 import { inTracker, type RecordRow, TABLES } from "@/db/sync/queue";
 import { keepReplaced } from "@/db/sync/replaced";
 import { dropUnread, keepUnread, listUnread } from "@/db/sync/strays";
@@ -51,8 +51,7 @@ async function mergeKind(tx: Transaction, tracker: TrackerRow, kind: RecordKind,
   await dropUnread(tx, tracker.id, kind, ids);
 }
 
-async function store(tx: Transaction, link: Link, { opened, unread }: Slice) {
-  const { trackerId } = link;
+async function store(tx: Transaction, trackerId: string, { opened, unread }: Slice) {
   let tracker = await findTrackerRow(tx, trackerId);
   const isErased = tracker?.deleted && tracker.trashedAt === null;
   if (!tracker || isErased) return;
@@ -65,10 +64,12 @@ async function store(tx: Transaction, link: Link, { opened, unread }: Slice) {
       await refreshKindIndex(tx, trackerId);
       tracker = (await findTrackerRow(tx, trackerId)) ?? tracker;
     }
-    const isStale = (row: Pulled) => Number(row.keyGeneration) < link.trust.generation;
-    if (tracker.role === "owner" && pulled.some(isStale)) {
-      await updateLink(tx, trackerId, { mustReseal: true });
-    }
+  }
+  // Read afresh, since a revoke may have come between the request and its answer.
+  const generation = tracker.role === "owner" ? await generationOf(tx, trackerId) : 0;
+  const isStale = (row: Pulled) => Number(row.keyGeneration) < generation;
+  if ([...opened.values()].some((pulled) => pulled.some(isStale))) {
+    await updateLink(tx, trackerId, { mustReseal: true });
   }
 }
 
@@ -99,7 +100,7 @@ export async function receive(
     }
     const isLast = next === records.length;
     await commit(conn, async (tx) => {
-      await store(tx, link, slice);
+      await store(tx, link.trackerId, slice);
       if (isLast) await finish?.(tx);
     });
     allUnread.push(...slice.unread);

@@ -127,6 +127,22 @@ test("two statements for one generation are settled with the members common to b
   ]).toEqual([null, 0]);
 });
 
+test("a member is not led back to an old key by a 403 and an old copy of the tracker", async () => {
+  const { world, owner, bob, cat, baby } = await sharedBaby();
+  const backup = await world.relay.backup();
+  await revokeMember(owner.ctx, baby.id, bob.userId);
+  await world.sync(owner, cat);
+  world.relay.faults.forbidden = [baby.id];
+  await world.relay.restore(backup);
+  await cat.sync();
+  world.relay.faults.forbidden = [];
+  await jot(cat, baby, "not for bob");
+  await world.sync(cat, bob);
+  expect(await notesOn(bob, baby.id)).toEqual([]);
+  await world.sync(owner, cat, owner);
+  expect(await notesOn(owner, baby.id)).toEqual(["not for bob"]);
+});
+
 test("a deleted tracker does not come back with a restore", async () => {
   const { world, owner, bob, baby } = await sharedBaby();
   const backup = await world.relay.backup();

@@ -18,7 +18,7 @@ async function rewrite(world, writer, { trackerId, id }, changes, headerChanges 
   const plain = openRecord(key, stored);
   const header = { ...stored, ...headerChanges, replaces: stored.nonce };
   const record = { ...header, ...sealRecord(key, header, { ...plain, version: 5, ...changes }) };
-  await writer.engine.withRelay(({ relay }) => relay.push({ records: [record] }));
+  await writer.engine.ask(({ relay }) => relay.push({ records: [record] }));
   return () =>
     storedOnRelay(world, "records", trackerId).then((all) =>
       openRecord(
