@@ -32,4 +32,3 @@ export const DeviceInfoSchema = v.object({
   /** Right to within five minutes. */
   lastSyncAt: v.nullable(InstantSchema),
 });
-export type DeviceInfo = v.InferOutput<typeof DeviceInfoSchema>;

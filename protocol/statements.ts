@@ -19,7 +19,6 @@ const StatementMemberSchema = v.object({
   sealedLabel: SealedLabelSchema,
   addedAt: InstantSchema,
 });
-export type StatementMember = v.InferOutput<typeof StatementMemberSchema>;
 
 const StatementSchema = v.object({
   trackerId: UuidSchema,
