@@ -15,7 +15,7 @@ export interface Logged
 }
 
 /** Give days or instants, not both: of two bounds on one side, SQLite seeks by the first. */
-export interface LoggedQuery {
+interface LoggedQuery {
   kind?: string;
   days?: DayRange;
   /** Instants, both included. */

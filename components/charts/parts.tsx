@@ -22,7 +22,7 @@ export function Readout({ label, value }: { label: string; value: string }) {
   );
 }
 
-export interface LegendItem {
+interface LegendItem {
   label: string;
   color: string;
   value?: string;

@@ -6,6 +6,7 @@ import { PlotChart } from "@/components/charts/PlotChart";
 import { RhythmChart } from "@/components/charts/RhythmChart";
 import { ShareBars } from "@/components/charts/ShareBars";
 import { ValueList } from "@/components/charts/ValueList";
+import { FigureTile } from "@/components/insights/FigureTile";
 import { IconButton } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -14,29 +15,20 @@ import { useWording } from "@/hooks/useWording";
 import type { Chart, Figure, Section } from "@/services/insights/model";
 
 function Figures({ figures }: { figures: Figure[] }) {
-  const { t } = useTranslation("insights");
-  const word = useWording();
   const isOneRow = figures.length === 3;
   return (
     <View style={styles.figures}>
-      {figures.map(({ id, label, value, note }, index) => (
-        <View key={id} accessible style={isOneRow ? styles.third : styles.half}>
-          <Text variant="caption" tone="muted">
-            {word(label)}
-          </Text>
-          <Text
-            variant={index === 0 ? "title" : "strong"}
-            tone={index === 0 ? "accent" : "normal"}
-            style={(isOneRow || index < 2) && styles.firstLine}
-          >
-            {value === null ? t("unknown") : word(value)}
-          </Text>
-          {note ? (
-            <Text variant="caption" tone="muted">
-              {word(note)}
-            </Text>
-          ) : null}
-        </View>
+      {figures.map((figure, index) => (
+        <FigureTile
+          key={figure.id}
+          figure={figure}
+          style={isOneRow ? styles.third : styles.half}
+          valueLook={
+            index === 0
+              ? { variant: "title", tone: "accent" }
+              : { variant: "strong", style: (isOneRow || index === 1) && styles.firstLine }
+          }
+        />
       ))}
     </View>
   );

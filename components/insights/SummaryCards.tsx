@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { FigureTile } from "@/components/insights/FigureTile";
 import { MedicineSummary } from "@/components/insights/MedicineSummary";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -48,23 +49,17 @@ function Lead({ trackerId, figure }: { trackerId: string; figure: Figure | undef
 
 /** Three abreast, so that history starts on the first screen; fewer when the text is large. */
 function Tiles({ figures }: { figures: Figure[] }) {
-  const word = useWording();
   const { fontScale } = useWindowDimensions();
   const width = fontScale > 1.15 || figures.length === 4 || figures.length < 3 ? "50%" : "33.33%";
   return (
     <View style={styles.tiles}>
-      {figures.map(({ id, label, value, note }) => (
-        <View key={id} accessible style={[styles.tile, { width }]}>
-          <Text variant="caption" tone="muted">
-            {word(label)}
-          </Text>
-          {value && <Text variant="label">{word(value)}</Text>}
-          {note ? (
-            <Text variant="caption" tone="muted">
-              {word(note)}
-            </Text>
-          ) : null}
-        </View>
+      {figures.map((figure) => (
+        <FigureTile
+          key={figure.id}
+          figure={figure}
+          style={[styles.tile, { width }]}
+          valueLook={{ variant: "label" }}
+        />
       ))}
     </View>
   );

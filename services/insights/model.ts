@@ -93,7 +93,7 @@ export interface Rhythm {
   rows: { day: Day; marks: RhythmMark[] }[];
 }
 
-export interface FigureList {
+interface FigureList {
   type: "list";
   rows: Figure[];
 }

@@ -24,7 +24,7 @@ export function kindLabel({ fields }: TrackerWithFields, kind: string | null): s
 }
 
 /** The kinds that a field is tied to, through any selects between; null if it belongs to all. */
-export function kindsOf(fields: readonly Field[], field: Field): string[] | null {
+function kindsOf(fields: readonly Field[], field: Field): string[] | null {
   const kindFieldId = kindFieldOf(fields)?.id;
   let tied: Field | undefined = field;
   for (let steps = 0; tied?.showWhen && steps < fields.length; steps++) {

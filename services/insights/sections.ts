@@ -103,7 +103,7 @@ export async function historySpan(
   return { from: Math.min(today, ...ends), to: Math.max(today, ...ends) };
 }
 
-export interface InsightsView {
+interface InsightsView {
   range: Range;
   /** How many ranges before the one that ends today. */
   back: number;

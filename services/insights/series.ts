@@ -77,7 +77,7 @@ export function dailyAverages(series: readonly Datum[][], today: Day): (number |
 }
 
 /** How a week's or a month's data become one bar or point. */
-export type Fold = "total" | "mean" | "perDay";
+type Fold = "total" | "mean" | "perDay";
 
 interface PlotSettings extends Pick<Plot, "type" | "measure" | "scale"> {
   fold: Fold;

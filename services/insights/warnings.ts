@@ -12,7 +12,7 @@ import { fromBase } from "@/services/trackers/units";
 import { dayOf } from "@/utils/time";
 
 /** Something that is probably a slip, though the entry may still be saved. */
-export interface EntryWarning {
+interface EntryWarning {
   code: "odometerBelowEarlier" | "odometerAboveLater" | "repeatedFill";
   /** The field to look at again. */
   fieldId: string;
