@@ -1,4 +1,5 @@
-const esmPackages = "@noble|@scure|@exodus|@shopify|gifted-charts-core|standard-navigation";
+const esmPackages =
+  "@noble|@scure|@exodus|@shopify|gifted-charts-core|jschardet/dist|standard-navigation";
 
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
@@ -9,6 +10,11 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The build that Metro gives a phone.
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    "^jschardet$": "<rootDir>/node_modules/jschardet/dist/jschardet.esm.min.js",
+  },
   // expo-router fakes the timers. They still run, so that work done in slices ends.
   fakeTimers: { advanceTimers: true },
   testMatch: ["**/__tests__/**/*.test.tsx"],

@@ -9,7 +9,6 @@ export async function migrate(driver: SqlDriver): Promise<void> {
     if (applied > migrations.length) {
       throw new StorageError("newerVersion", `format ${applied} is newer than this app`);
     }
-    // A browser has no WAL and keeps its own journal mode.
     await driver.exec("pragma journal_mode = wal; pragma synchronous = full;");
     for (const [index, statements] of migrations.entries()) {
       if (index < applied) continue;

@@ -64,3 +64,14 @@ beforeEach(() => {
   keychain.clear();
   for (const item of [...Paths.document.list(), ...Paths.cache.list()]) item.delete();
 });
+
+// A phone has no Buffer. With one, @exodus/bytes takes Expo's UTF-8-only TextDecoder for Node's.
+jest.mock("../../node_modules/@exodus/bytes/fallback/platform.native.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const platform = jest.requireActual(
+    "../../node_modules/@exodus/bytes/fallback/platform.native.js",
+  );
+  globalThis.Buffer = Buffer;
+  return platform;
+});

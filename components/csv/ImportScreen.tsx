@@ -1,3 +1,4 @@
+import "@/services/device/textDecoder";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { MappingStep } from "@/components/csv/MappingStep";

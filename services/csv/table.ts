@@ -1,6 +1,6 @@
 // From a file's bytes to its header and rows.
-import { TextDecoder } from "@exodus/bytes/encoding-browser.js";
-import { detect } from "chardet";
+import { legacyHookDecode } from "@exodus/bytes/encoding-browser.js";
+import { detect } from "jschardet";
 import Papa from "papaparse";
 import { isUnitName } from "@/services/csv/cells/amounts";
 import { isWrittenDate } from "@/services/csv/cells/dates";
@@ -30,23 +30,20 @@ const DELIMITERS = [",", ";", "\t", "|"];
 /** Characters parsed at a time, and so the longest row. */
 const CHUNK = 256 * 1024;
 const HEAD_ROWS = 40;
-const SAMPLE_BYTES = 32 * 1024;
+const SAMPLE_LEAD = 1024;
 // biome-ignore lint/suspicious/noControlCharactersInRegex: they are what tells a binary file
 const NOT_A_TABLE = /^(%PDF|\s*<[!?a-z]|\s*[{[]\s*["{[])|([\x01-\x08][^\x01-\x08]*){3}/i;
 
+/** What Excel saves in the app's languages. Offered more, a detector mistakes a lone `ñ`. */
+const ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "windows-1252"];
+
 function decode(bytes: Uint8Array): string {
-  // chardet takes half a second a megabyte, so it gets the first stretch that is not plain ASCII.
-  const first = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 127),
-  );
-  const start = first - (first % SAMPLE_BYTES);
-  try {
-    const encoding = detect(bytes.subarray(start, start + 2 * SAMPLE_BYTES));
-    return new TextDecoder(encoding ?? undefined).decode(bytes);
-  } catch {
-    throw new CsvRefusal("notCsv");
-  }
+  // The detector reads only the start of what it is given, and plain ASCII tells it nothing.
+  const telling = bytes.findIndex((byte) => byte > 127);
+  const sample = bytes.subarray(Math.max(0, telling - SAMPLE_LEAD));
+  const { encoding } = detect(sample, { detectEncodings: ENCODINGS });
+  if (!encoding) throw new CsvRefusal("notCsv");
+  return legacyHookDecode(bytes, encoding);
 }
 
 const parse = (text: string, delimiter: string, isCut: boolean): Papa.ParseResult<string[]> =>

@@ -16,15 +16,6 @@ jest.mock("@/app/import", () => ({
   default: jest.requireActual("@/components/csv/ImportScreen").ImportScreen,
 }));
 
-// A phone has no Buffer. With one, the decoder takes Expo's UTF-8-only TextDecoder for Node's.
-jest.mock("@exodus/bytes/encoding-browser.js", () => {
-  const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
-  const library = jest.requireActual("@exodus/bytes/encoding-browser.js");
-  globalThis.Buffer = Buffer;
-  return library;
-});
-
 async function pick(text) {
   const copy = new File(Paths.cache, "picked.csv");
   copy.write(new Uint8Array(Buffer.from(`\uFEFF${text}`, "utf16le")));

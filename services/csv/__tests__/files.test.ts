@@ -1,4 +1,5 @@
 import { MAX_CSV_BYTES } from "@/services/csv/problems";
+import { openTable, rowsOf } from "@/services/csv/table";
 import { importText, sheetOf } from "./support";
 
 const CLEAN = [
@@ -54,6 +55,16 @@ test.each([
       skipped: false,
     })),
   );
+});
+
+test.each([
+  ["utf8", "Müde", 30],
+  ["utf8", "🍼", 12_000],
+  ["latin1", "pañal", 1],
+  ["latin1", "£5", 12_000],
+])("in %s, a lone “%s” after %d plain rows is read right", async (encoding, note, plainRows) => {
+  const text = `date,note\n${"2025-01-13,all is well\n".repeat(plainRows)}2025-01-14,${note}\n`;
+  expect([...rowsOf(openTable(Buffer.from(text, encoding)))].at(-1).cells[1]).toBe(note);
 });
 
 test("a file with no header keeps its first row", async () => {
