@@ -1,9 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
 import { createTracker, expectAccessible } from "./support/steps";
-
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 /** Sets the clock to a time in Berlin, in March 2025 by default, and opens a screen afresh. */
 async function openAt(page: Page, time: string, path = "/") {
@@ -125,6 +123,6 @@ test("a feed interval can be set, changed and deleted", async ({ page }) => {
   await openAt(page, "10T07:40", `/tracker/${id}/schedules`);
   await button(page, /Under way/).click();
   await button(page, "Delete schedule").click();
-  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await button(page, "Delete").click();
   await expect(shown(page, "No schedules yet")).toBeVisible();
 });

@@ -1,9 +1,12 @@
+import type { Page } from "@playwright/test";
+
 // Screens stay mounted under the one on top, so each locator takes only what shows.
 const VISIBLE = { visible: true };
 
-export const button = (page, name) =>
+export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true }).filter(VISIBLE);
 
-export const field = (page, label) => page.getByLabel(label, { exact: true }).filter(VISIBLE);
+export const field = (page: Page, label: string | RegExp) =>
+  page.getByLabel(label, { exact: true }).filter(VISIBLE);
 
-export const shown = (page, text) => page.getByText(text).filter(VISIBLE);
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter(VISIBLE);
