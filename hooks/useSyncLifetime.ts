@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import type { Context } from "@/services/context";
-import { followAccount, isSignedIn, useSync } from "@/stores/sync";
+import { followAccount, isSignedIn, loadEngine, useSync } from "@/stores/sync";
 
 export function useSyncLifetime(ctx: Context): void {
   useEffect(() => followAccount(ctx), [ctx]);
@@ -9,9 +9,8 @@ export function useSyncLifetime(ctx: Context): void {
 /** Undefined unless the device is signed in. Resolves once the relay has acknowledged it. */
 export function useDeleteSynced(ctx: Context): (() => Promise<void>) | undefined {
   async function deleteSynced() {
-    const { engineOf } = await import("@/stores/syncEngine");
     const { deleteSyncedData } = await import("@/services/account/deletion");
-    await deleteSyncedData(engineOf(ctx));
+    await deleteSyncedData(loadEngine(ctx));
   }
   return useSync(isSignedIn) ? deleteSynced : undefined;
 }

@@ -24,20 +24,23 @@ export function statusOf(sync: Sync): SyncStatus {
   return sync.state.status === "off" ? "syncing" : sync.state.status;
 }
 
+/** The engine's code first runs here. It is in the same bundle, so this works offline too. */
+export function loadEngine(ctx: Context): SyncEngine {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { engineOf }: typeof import("@/stores/syncEngine") = require("@/stores/syncEngine");
+  return engineOf(ctx);
+}
+
 /** Keeps `account` current, and loads the engine once someone is signed in. Returns how to stop. */
 export function followAccount(ctx: Context): () => void {
   let isFollowing = true;
   let starter: ReturnType<typeof setTimeout> | undefined;
 
-  async function start() {
-    const { engineOf } = await import("@/stores/syncEngine");
-    if (isFollowing) engineOf(ctx);
-  }
   async function read() {
     const account = (await ctx.db.read(accountSetting.get)) ?? null;
     if (!isFollowing) return;
     useSync.setState({ account });
-    if (isSignedIn({ account })) starter ??= setTimeout(start, START_DELAY_MS);
+    if (isSignedIn({ account })) starter ??= setTimeout(() => loadEngine(ctx), START_DELAY_MS);
   }
 
   void read();

@@ -79,7 +79,7 @@ export async function enterInvite(page: Page, code: string) {
 
 /** From the sign-in form that a code leads to, through a new account, into the tracker. */
 export async function joinAsNewcomer(page: Page, name: string) {
-  await enterContact(page, `${name}@example.org`);
+  await enterContact(page, "newcomer@example.org");
   await button(page, "Create account").click();
   await field(page, "Your name").fill(name);
   await button(page, "Join").click();
