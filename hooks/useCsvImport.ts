@@ -21,7 +21,7 @@ export function useCsvImport(firstTarget: TargetChoice) {
   const t = useCsvWords();
   const { language } = useTranslation().i18n;
   const problemText = useProblemText();
-  const [draft, setDraft] = useState<{ sheet: Sheet; plan: Plan } | null>(null);
+  const [draft, setDraft] = useState<{ sheet: Sheet; plan: Plan; isEdited?: true } | null>(null);
   const [isReading, setIsReading] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
@@ -75,7 +75,7 @@ export function useCsvImport(firstTarget: TargetChoice) {
     error,
     pick,
     start,
-    setPlan: (plan: Plan) => setDraft(draft && { ...draft, plan }),
+    setPlan: (plan: Plan) => setDraft(draft && { ...draft, plan, isEdited: true }),
     setTarget: (choice: TargetChoice) => draft && propose(draft.sheet, choice),
   };
 }

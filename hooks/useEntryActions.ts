@@ -78,13 +78,15 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
 
   /** Saves this entry first, so that nothing typed is lost. */
   const logAgain = () =>
-    methods.handleSubmit((form) => {
+    methods.handleSubmit(async (form) => {
       const { values } = entryOf(rules, form);
       const live = shownFields(rules.fields, values).map(({ id }) => id);
-      const again = Object.entries(values).filter(([id]) => live.includes(id));
+      const again = Object.fromEntries(Object.entries(values).filter(([id]) => live.includes(id)));
+      // The same odometer or the same fill again is a slip, so that repeat goes to the editor.
+      const edit = (await warningsOf({ values: again, occurredAt: ctx.now() })).length > 0;
       return finish(
         () => write(form),
-        () => quickLog(Object.fromEntries(again)),
+        () => quickLog(again, { edit }),
       );
     })();
 

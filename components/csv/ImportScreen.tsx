@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useCsvImport, useCsvWords } from "@/hooks/useCsvImport";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useTrackers } from "@/hooks/useTracker";
 import { CSV_LIMITS } from "@/services/csv/problems";
 import { canLog } from "@/services/trackers/access";
@@ -25,6 +26,7 @@ export function ImportScreen() {
   );
   const { progress, result } = useImportJob();
   const [isPreviewing, setIsPreviewing] = useState(false);
+  useDiscardGuard(Boolean(draft?.isEdited) && !progress && !result);
 
   function pickFile() {
     setIsPreviewing(false);

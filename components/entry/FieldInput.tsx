@@ -6,7 +6,7 @@ import { DateTimeField } from "@/components/ui/DateTimeField";
 import { ErrorText, Labelled } from "@/components/ui/Labelled";
 import { SwitchRow } from "@/components/ui/Row";
 import { TextField } from "@/components/ui/TextField";
-import { MAX_TILE_COLUMNS, Tile, TileGrid } from "@/components/ui/Tile";
+import { Tile, TileGrid, tileColumns } from "@/components/ui/Tile";
 import { TARGET } from "@/components/ui/theme";
 import type { Field } from "@/constants/model";
 import { useEntryWording } from "@/hooks/useEntryWording";
@@ -146,7 +146,7 @@ function RatingInput({ field, value, onChange, error, required }: FieldInputProp
               quiet={!isLit}
               icon={face?.icon ?? (isLit ? "star" : "star-outline")}
               label={face ? text : wording.format.number(step)}
-              columns={Math.min(steps.length, MAX_TILE_COLUMNS)}
+              columns={tileColumns(steps.length)}
               onPress={() => onChange(step === value && !required ? null : step)}
             />
           );

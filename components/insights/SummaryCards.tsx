@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingLeft: 14,
   },
-  tile: { paddingRight: SPACE.xs },
+  tile: { paddingRight: SPACE.sm },
 });

@@ -1,20 +1,19 @@
 import { useTranslation } from "react-i18next";
 import type { Field, Values } from "@/constants/model";
 import type { Rule } from "@/constants/schedule";
-import { useFormat } from "@/hooks/useFormat";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import { doseText } from "@/services/logging/describe";
 import { type Dose, doseOf } from "@/services/medicines/dose";
 import type { DueItem } from "@/services/schedules/due";
 import type { ServiceStatus, TimedStatus } from "@/services/schedules/status";
 import { fromBase } from "@/services/trackers/units";
 import { dayOf, HOUR, momentAt, SECOND } from "@/utils/time";
 
-/** The templates' dose units whose labels are plurals. */
-const COUNTED_UNITS = ["tablets", "drops", "puffs"] as const;
-
 /** Says a schedule's rule and standing in the user's language and units. */
 export function useScheduleWords(fields: readonly Field[]) {
-  const { t } = useTranslation(["schedules", "templates"]);
-  const format = useFormat();
+  const { t } = useTranslation("schedules");
+  const wording = useEntryWording();
+  const { format } = wording;
 
   const either = (first: string | null, second: string | null) =>
     first && second ? t("or", { first, second }) : (first ?? second);
@@ -63,15 +62,8 @@ export function useScheduleWords(fields: readonly Field[]) {
     return isLate ? t("overdueSince", { when }) : t("status", { state, when });
   }
 
-  function describeDose({ amount, unit }: Dose): string {
-    const counted = COUNTED_UNITS.find(
-      (key) => amount === 1 && t(`templates:options.${key}`) === unit,
-    );
-    return format.quantity(amount, counted ? t(`justOne.${counted}`) : unit, 4);
-  }
-
   return {
-    dose: describeDose,
+    dose: (dose: Dose) => doseText(wording, dose),
     rule: describeRule,
     status: describeStatus,
     /** The meter's reading at which a service falls due. */
@@ -82,7 +74,7 @@ export function useScheduleWords(fields: readonly Field[]) {
     /** `Ibuprofen · 200 mg` */
     withDose(name: string, values: Values): string {
       const dose = doseOf(fields, values);
-      return dose ? `${name} · ${describeDose(dose)}` : name;
+      return dose ? `${name} · ${doseText(wording, dose)}` : name;
     },
   };
 }

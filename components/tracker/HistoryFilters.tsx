@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Button, IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChipGrid } from "@/components/ui/ChipGrid";
@@ -21,10 +21,17 @@ interface Props {
 
 const RECENT_DAYS = [1, 7, 30];
 
-export function HistoryFilters(props: Props) {
+interface BarProps extends Props {
+  /** Whether history shows without the figures above it. `onBegin` asks for that. */
+  isAlone: boolean;
+  onBegin: () => void;
+}
+
+export function HistoryFilters({ isAlone, onBegin, ...props }: BarProps) {
   const { tracker, filter, onChange } = props;
   const { format, t } = useEntryWording();
-  const [isOpen, setOpen] = useState(false);
+  const [wasOpened, setOpen] = useState(false);
+  const isOpen = wasOpened && isAlone;
   const kindField = kindFieldOf(tracker.fields);
   const { kind, days } = filter;
   const dates =
@@ -45,7 +52,12 @@ export function HistoryFilters(props: Props) {
             label={t("history.search")}
             placeholder={t("history.search")}
             value={filter.search}
-            onChangeText={(search) => onChange({ ...filter, search })}
+            // In a browser, the Tab key passes through here on its way to the entries.
+            onFocus={Platform.OS === "web" ? undefined : onBegin}
+            onChangeText={(search) => {
+              onChange({ ...filter, search });
+              onBegin();
+            }}
           />
         </View>
         <IconButton
@@ -53,7 +65,10 @@ export function HistoryFilters(props: Props) {
           label={t("history.filter")}
           tonal={isOpen || active.length > 0}
           aria-expanded={isOpen}
-          onPress={() => setOpen(!isOpen)}
+          onPress={() => {
+            setOpen(!isOpen);
+            onBegin();
+          }}
         />
       </View>
       {isOpen && <Panel {...props} />}

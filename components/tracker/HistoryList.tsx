@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useDeferredValue, useMemo } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type Ref, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { EntryRow } from "@/components/entry/EntryRow";
 import { SectionTitle } from "@/components/ui/Card";
@@ -19,11 +19,12 @@ interface Props {
   today: Day;
   filter: HistoryFilter;
   header: ReactElement;
+  ref: Ref<FlashListRef<HistoryItem>>;
 }
 
 const NO_ANCHORING = { disabled: true };
 
-export function HistoryList({ tracker, today, filter, header }: Props) {
+export function HistoryList({ tracker, today, filter, header, ref }: Props) {
   const { format, t } = useEntryWording();
   const { colors } = useAppTheme();
   const { entries, loadMore } = useHistory(tracker, useDeferredValue(filter));
@@ -63,6 +64,7 @@ export function HistoryList({ tracker, today, filter, header }: Props) {
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}

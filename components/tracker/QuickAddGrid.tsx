@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { MAX_TILE_COLUMNS, TILE_GAP, Tile, TileGrid } from "@/components/ui/Tile";
+import { TILE_GAP, Tile, TileGrid, tileColumns } from "@/components/ui/Tile";
 import type { TrackerWithFields } from "@/constants/model";
 import { openNewEntry } from "@/hooks/navigation";
 import { useEntryWording } from "@/hooks/useEntryWording";
@@ -47,7 +47,7 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
   }
 
   const ratings = first.filter(isRating);
-  const ratingColumns = Math.min(ratings.length, MAX_TILE_COLUMNS);
+  const ratingColumns = tileColumns(ratings.length);
   // Four tiles share one row; three and one would leave a hole.
   const firstColumns = plain.length < 4 ? plain.length + 1 : COLUMNS;
   return (

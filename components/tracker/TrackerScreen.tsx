@@ -1,6 +1,7 @@
-import { useState } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { SummaryCards } from "@/components/insights/SummaryCards";
 import { DueList } from "@/components/schedules/DueList";
 import { TrackerNotices } from "@/components/sync/SyncNotices";
@@ -18,6 +19,7 @@ import { NO_FILTER } from "@/hooks/useHistory";
 import { useNow } from "@/hooks/useNow";
 import { useRunningTimers, useTimerActions } from "@/hooks/useTimers";
 import { useTrackerMenu } from "@/hooks/useTrackerMenu";
+import type { HistoryItem } from "@/services/logging/history";
 import { timerChoices } from "@/services/timers/choices";
 import { canLog } from "@/services/trackers/access";
 import { dayOf, MINUTE, momentAt } from "@/utils/time";
@@ -43,15 +45,40 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
   const today = dayOf(momentAt(useNow(MINUTE)), tracker.dayStartHour);
   const isLogger = canLog(tracker);
 
+  // History alone leaves room for what a search finds, above the keyboard.
+  const [isHistoryAlone, setHistoryAlone] = useState(false);
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  function showHistoryAlone() {
+    setHistoryAlone(true);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  function showAll() {
+    Keyboard.dismiss();
+    setHistoryAlone(false);
+    setFilter(NO_FILTER);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   // The buttons come first: the figures below them grow as entries are logged.
   const header = (
     <View style={styles.header}>
-      {isLogger && <QuickAddGrid tracker={tracker} />}
-      {isLogger && secondTimer && <SecondTimerNotice tracker={tracker} timer={secondTimer} />}
-      <TrackerNotices trackerId={tracker.id} />
-      <SummaryCards tracker={tracker} />
-      <DueList tracker={tracker} />
-      <HistoryFilters tracker={tracker} today={today} filter={filter} onChange={setFilter} />
+      {!isHistoryAlone && (
+        <>
+          {isLogger && <QuickAddGrid tracker={tracker} />}
+          {isLogger && secondTimer && <SecondTimerNotice tracker={tracker} timer={secondTimer} />}
+          <TrackerNotices trackerId={tracker.id} />
+          <SummaryCards tracker={tracker} />
+          <DueList tracker={tracker} />
+        </>
+      )}
+      <HistoryFilters
+        isAlone={isHistoryAlone}
+        onBegin={showHistoryAlone}
+        tracker={tracker}
+        today={today}
+        filter={filter}
+        onChange={setFilter}
+      />
     </View>
   );
   const footer = (isLogger || timer) && (
@@ -75,8 +102,20 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
   const subtitle = tracker.shared ? t(isLogger ? "home.shared" : "home.viewOnly") : undefined;
 
   return (
-    <Screen title={tracker.name} subtitle={subtitle} menu={menu} scroll={false} footer={footer}>
-      <HistoryList tracker={tracker} today={today} filter={filter} header={header} />
+    <Screen
+      title={tracker.name}
+      subtitle={isHistoryAlone ? t("history.title") : subtitle}
+      actions={
+        isHistoryAlone
+          ? []
+          : [{ icon: "format-list-bulleted", label: t("history.title"), onPress: showHistoryAlone }]
+      }
+      onBack={isHistoryAlone ? showAll : undefined}
+      menu={menu}
+      scroll={false}
+      footer={footer}
+    >
+      <HistoryList ref={list} tracker={tracker} today={today} filter={filter} header={header} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { evenColumns } from "@/components/ui/columns";
 import { Icon } from "@/components/ui/Icon";
 import { Labelled, type LabelledProps } from "@/components/ui/Labelled";
 import { Text } from "@/components/ui/Text";
@@ -61,9 +62,7 @@ function useColumns(options: readonly { label: string }[]): number {
   // A long label wraps onto a second line before it gets a row to itself.
   const letters = longest > 28 ? longest : Math.min(longest, 14);
   const fit = Math.floor(room / (letters * LETTER_WIDTH * fontScale + CHIP_CHROME));
-  const most = Math.max(1, Math.min(fit, 5));
-  // The fewest columns that need no more rows, so that four chips make two rows of two.
-  return Math.max(1, Math.ceil(options.length / Math.ceil(options.length / most)) || 1);
+  return evenColumns(options.length, Math.max(1, Math.min(fit, 5)));
 }
 
 function Grid<Value extends string | number>(

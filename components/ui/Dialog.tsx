@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Backdrop } from "@/components/ui/Backdrop";
 import { Button } from "@/components/ui/Button";
+import { useFrontTheme } from "@/components/ui/InFront";
 import { Overlay } from "@/components/ui/Overlay";
 import { Heading, Text } from "@/components/ui/Text";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
@@ -39,10 +41,12 @@ export function Dialog({ title, message, onDismiss, actions, children }: Props) 
   );
 }
 
-/** Shows the question that `confirm` or `choose` asked. */
+/** Shows the question that `confirm` or `choose` asked, in the colour of the screen under it. */
 export function QuestionDialog() {
   const { t } = useTranslation();
   const question = useQuestion();
+  const ownTheme = useAppTheme();
+  const theme = useFrontTheme() ?? ownTheme;
   if (!question) return null;
   const { title, message, choices, cancelLabel, answer } = question;
   const stacked = choices.length > 1;
@@ -57,19 +61,21 @@ export function QuestionDialog() {
     />
   ));
   return (
-    <Dialog
-      title={title}
-      message={message}
-      onDismiss={() => answer(null)}
-      actions={
-        <>
-          <Button mode="text" label={cancelLabel ?? t("cancel")} onPress={() => answer(null)} />
-          {!stacked && buttons}
-        </>
-      }
-    >
-      {stacked && <View style={styles.choices}>{buttons}</View>}
-    </Dialog>
+    <ThemeProvider theme={theme}>
+      <Dialog
+        title={title}
+        message={message}
+        onDismiss={() => answer(null)}
+        actions={
+          <>
+            <Button mode="text" label={cancelLabel ?? t("cancel")} onPress={() => answer(null)} />
+            {!stacked && buttons}
+          </>
+        }
+      >
+        {stacked && <View style={styles.choices}>{buttons}</View>}
+      </Dialog>
+    </ThemeProvider>
   );
 }
 

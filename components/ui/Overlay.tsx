@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { holdOverlay } from "@/stores/dialogs";
 
 export interface OverlayProps {
@@ -17,13 +18,7 @@ export interface OverlayProps {
 export function Overlay({ label, onDismiss, children }: OverlayProps) {
   useEffect(holdOverlay, []);
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      onDismiss();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onDismiss]);
+  useHardwareBack(onDismiss);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>

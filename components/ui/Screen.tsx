@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppBar, type AppBarProps } from "@/components/ui/AppBar";
+import { InFront } from "@/components/ui/InFront";
 import { KeyboardAvoidingView, KeyboardStickyView } from "@/components/ui/keyboard";
 import { ScrollingBody } from "@/components/ui/ScrollingBody";
 import { Snackbar } from "@/components/ui/Snackbar";
@@ -24,7 +25,7 @@ interface Props extends AppBarProps {
   tab?: boolean;
   /** Where Back leads when there is no history. Home by default. */
   backTo?: Href;
-  /** Replaces going back. */
+  /** Replaces going back, for Android's back button too. */
   onBack?: () => void;
   /** Pass false when the child is a list that scrolls itself. */
   scroll?: boolean;
@@ -48,6 +49,7 @@ export function Screen(props: Props) {
   const footerColors = { backgroundColor: colors.background, borderColor: colors.outlineVariant };
   return (
     <View role="main" style={[styles.fill, frame]}>
+      <InFront onBack={onBack} />
       <AppBar {...bar} onBack={tab ? undefined : (onBack ?? (() => goBack(backTo)))} />
       <View style={styles.fill}>
         {scroll ? (

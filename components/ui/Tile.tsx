@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { evenColumns } from "@/components/ui/columns";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
@@ -6,7 +7,9 @@ import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 
 export const TILE_GAP = 6;
 /** More would be narrower than a thumb on a small phone. */
-export const MAX_TILE_COLUMNS = 5;
+const MAX_COLUMNS = 5;
+
+export const tileColumns = (count: number) => evenColumns(count, MAX_COLUMNS);
 
 interface TileProps extends Omit<TouchableProps, "children" | "style"> {
   label: string;

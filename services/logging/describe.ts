@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { KIND_ICONS } from "@/constants/kindIcons";
 import type { Field, FieldValue, TrackerWithFields, Values } from "@/constants/model";
+import { type Dose, doseOf } from "@/services/medicines/dose";
 import { LAST_SIDE_KEY } from "@/services/timers/sides";
 import {
   faceOf,
@@ -41,6 +42,16 @@ export function valueText({ format, t }: Wording, field: Field, value: FieldValu
   return format.quantity(shown, field.unit, isAsTyped ? decimalsFor(shown) : 2);
 }
 
+/** The templates' dose units whose labels are plurals. */
+const COUNTED_UNITS = ["tablets", "drops", "puffs"] as const;
+
+export function doseText({ format, t }: Wording, { amount, unit }: Dose): string {
+  const counted = COUNTED_UNITS.find(
+    (key) => amount === 1 && t(`options.${key}`, { ns: "templates" }) === unit,
+  );
+  return format.quantity(amount, counted ? t(`value.justOne.${counted}`) : unit, 4);
+}
+
 /** The icon of a template's option or of a face. */
 export const valueIcon = (field: Field, value: FieldValue | undefined): string | undefined =>
   faceOf(field, value)?.icon ?? (field.key ? KIND_ICONS.get(value) : undefined);
@@ -64,15 +75,14 @@ export function describeEntry(wording: Wording, tracker: TrackerWithFields, valu
     (field) => field !== kindField && values[field.id] !== undefined,
   );
   const shown = shownFields(tracker.fields, values);
-  const doseUnit = filled.find(({ key }) => key === "doseUnit");
-  const joinsDose = filled.some(({ key }) => key === "dose") ? doseUnit : undefined;
+  const dose = doseOf(tracker.fields, values);
   const textOf = (field: Field) => valueText(wording, field, values[field.id] ?? "");
 
   const details = filled.flatMap((field) => {
     const value = values[field.id] ?? false;
-    if (value === false || field === joinsDose) return [];
+    if (value === false || (dose && field.key === "doseUnit")) return [];
     if (value === true) return [field.label];
-    if (field.key === "dose" && joinsDose) return [`${textOf(field)} ${textOf(joinsDose)}`];
+    if (field.key === "dose" && dose?.unit) return [doseText(wording, dose)];
     return [needsLabel(field, value, shown) ? `${field.label} ${textOf(field)}` : textOf(field)];
   });
   const icons = [

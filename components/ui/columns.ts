@@ -1,0 +1,3 @@
+/** The fewest columns that need no more rows than `most` would: 11 make 4, 4 and 3, not 5, 5 and 1. */
+export const evenColumns = (count: number, most: number): number =>
+  Math.ceil(count / Math.ceil(count / most)) || 1;
