@@ -2,7 +2,7 @@
 import type { Session } from "@/db/database";
 import { listLinks } from "@/db/sync/links";
 import { listReplacedRows } from "@/db/sync/replaced";
-import { findTrackerRow } from "@/db/trackers";
+import { findTrackerRow, listTrackers } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { unseenMembers } from "@/services/sync/membership";
 import { listNotices } from "@/services/sync/notices";
@@ -20,6 +20,13 @@ async function listHeld(session: Session, userId: string) {
   return held;
 }
 
+/** Those of a tracker in Recently deleted wait until it is restored. */
+async function countReplaced(session: Session, trackerId?: string) {
+  const versions = await listReplacedRows(session, trackerId);
+  const live = versions.length > 0 ? await listTrackers(session) : [];
+  return versions.filter((version) => live.some(({ id }) => id === version.trackerId)).length;
+}
+
 /** What sync has to tell the user, about one tracker or about everything. */
 export function useSyncNotices(trackerId?: string) {
   const account = useSync((sync) => sync.account);
@@ -31,7 +38,7 @@ export function useSyncNotices(trackerId?: string) {
     async (session) =>
       account && {
         gone: (await listNotices(session)).filter(isAbout),
-        replaced: (await listReplacedRows(session, trackerId)).length,
+        replaced: await countReplaced(session, trackerId),
         held: isIn ? (await listHeld(session, account.userId)).filter(isAbout) : [],
       },
     { tables: ["notices", "replacedVersions", "links", "trackers"], trackerId },
