@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { Timer, TrackerWithFields, Values } from "@/constants/model";
 import { entryHref, openNewEntry, openTimer } from "@/hooks/navigation";
@@ -26,6 +27,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
   const attempt = useAttempt();
   const wording = useEntryWording();
   const { t } = useTranslation("logging");
+  const isStarting = useRef(false);
 
   const nameOf = ({ values, fieldId }: { values: Values; fieldId?: string }): string =>
     describeEntry(wording, tracker, values).kind ??
@@ -61,8 +63,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
     if (entry) open(entryHref(tracker.id, entry.id));
   }
 
-  /** Resolves to the new timer, or to nothing if another was running and stays. */
-  async function start(values: Values, fieldId?: string) {
+  async function startOrAsk(values: Values, fieldId?: string) {
     const [running] = await ctx.db.read((session) => listRunningTimers(session, tracker.id));
     if (running && isSameJson(running.values, values)) return void openTimer(tracker.id);
     if (running) {
@@ -81,6 +82,15 @@ export function useTimerActions(tracker: TrackerWithFields) {
     const timer = await attempt(startTimer(ctx, tracker.id, values, fieldId));
     if (timer) tick();
     return timer;
+  }
+
+  /** Resolves to the new timer, or to nothing if another stays or this was a double tap. */
+  async function start(values: Values, fieldId?: string) {
+    if (isStarting.current) return undefined;
+    isStarting.current = true;
+    return startOrAsk(values, fieldId).finally(() => {
+      isStarting.current = false;
+    });
   }
 
   async function discard(timer: Timer): Promise<boolean> {

@@ -39,7 +39,8 @@ export function Tile({ label, icon, columns, quiet, ...touch }: TileProps) {
           variant={columns > 3 ? "caption" : "label"}
           tone={tone}
           center
-          numberOfLines={2}
+          numberOfLines={3}
+          style={columns <= 3 && styles.roomy}
           maxFontSizeMultiplier={1.4}
         >
           {label}
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
+  roomy: { paddingHorizontal: SPACE.xs },
   chosen: { borderWidth: 3, paddingVertical: 2 },
 });

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, Ref } from "react";
+import { type KeyboardEvent, type Ref, useId } from "react";
 import {
   type GestureResponderEvent,
   Platform,
@@ -9,6 +9,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
+import { isStrayTap } from "@/components/ui/strayTap";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -19,6 +20,7 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
 
 /** Anything that can be tapped: a button by default, dimmed while pressed or disabled. */
 export function Touchable({ role = "button", style, ...rest }: TouchableProps) {
+  const id = useId();
   // react-native-web presses only buttons with the space bar; checkboxes and radios expect it too.
   const keys = Platform.OS === "web" &&
     role !== "button" && {
@@ -33,6 +35,7 @@ export function Touchable({ role = "button", style, ...rest }: TouchableProps) {
       role={role}
       {...keys}
       {...rest}
+      onPress={(event) => (event?.nativeEvent && isStrayTap(id, event)) || rest.onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );

@@ -9,16 +9,22 @@ export async function createTracker(page: Page, template: "Baby" | "Car" | "Me")
   return new URL(page.url()).pathname.split("/")[2];
 }
 
-/** Fails on any serious or critical finding of axe. */
-export async function expectAccessible(page: Page) {
-  // Half-faded text would be reported for its contrast, so a finding has to last.
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+// Half-faded text would be reported for its contrast, so a finding has to last.
+const expectNoFindings = (axe: AxeBuilder) =>
+  expect(async () => {
+    const { violations } = await axe.analyze();
     const serious = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
     expect(serious).toEqual([]);
   }).toPass({ timeout: 20_000 });
+
+/** Fails on any serious or critical finding of axe, in dark or in light. Ends in light. */
+export async function expectAccessible(page: Page) {
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expectNoFindings(new AxeBuilder({ page }).withRules("color-contrast"));
+  await page.emulateMedia({ colorScheme: "light" });
+  await expectNoFindings(new AxeBuilder({ page }));
 }
 
 /** On a Baby tracker's screen: the quick-add button, and the entries that it makes. */

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { screen, waitFor } from "expo-router/testing-library";
+import { act, screen, waitFor } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
+import { BackHandler } from "react-native";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { log, templateTracker } from "@/__tests__/helpers/testContext";
 import { shownEntries } from "@/services/csv/__tests__/support";
@@ -44,6 +45,16 @@ test("an import refuses, asks, previews, and explains what it skipped", async ()
   expect(await shownEntries(ctx, tracker.id)).toMatchObject([
     { at: "2025-02-01T00:00:00+01:00", values: { Type: "Bottle", Amount: 90 } },
   ]);
+});
+
+test("Android's back button leads from the preview to the mapping", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await renderApp(`/import?trackerId=${(await babyTracker()).id}`);
+  await pick("Date,Amount (ml)\n2025-02-01,90\n");
+  await press("button", "Preview");
+  await screen.findByRole("button", { name: "Import 1 row" });
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+  await screen.findByRole("button", { name: "Preview" });
 });
 
 test("a viewer is not offered an import", async () => {
