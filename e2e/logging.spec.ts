@@ -2,11 +2,12 @@ import { expect, test } from "./support/fixtures";
 import { button, field, shown } from "./support/locators";
 import { createTracker, expectAccessible } from "./support/steps";
 
-test("check 1: a Car entry is logged offline, with no sign-in", async ({ page, context }) => {
+test("check 1: a Car entry is logged offline, with no sign-in", async ({ newDevice }) => {
+  const page = await newDevice({ serviceWorkers: "allow" });
   await page.goto("/");
   await expect(button(page, "Create your first tracker")).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
-  await context.setOffline(true);
+  await page.context().setOffline(true);
   await page.reload();
 
   await button(page, "Create your first tracker").click();
