@@ -17,7 +17,7 @@ import { engineOf } from "@/stores/syncEngine";
 
 type Step = "signOut" | "replace" | "erase";
 
-const showRecoveryKey = () => router.navigate("/account/recovery");
+export const showRecoveryKey = () => router.navigate("/account/recovery");
 
 export function AccountRows({ account }: { account: Account }) {
   const { t } = useTranslation("account");

@@ -1,6 +1,5 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { AccountRows } from "@/components/account/AccountRows";
+import { AccountRows, showRecoveryKey } from "@/components/account/AccountRows";
 import { DeviceList } from "@/components/account/DeviceList";
 import { SignInForm } from "@/components/account/SignInForm";
 import { StatusCard } from "@/components/account/StatusCard";
@@ -13,8 +12,6 @@ import { useAttempt } from "@/hooks/useProblemText";
 import { useSyncNotices } from "@/hooks/useSyncNotices";
 import { endSession } from "@/services/account/store";
 import { useSync } from "@/stores/sync";
-
-const showRecoveryKey = () => router.navigate("/account/recovery");
 
 export function AccountScreen() {
   const { t } = useTranslation(["account", "sharing"]);

@@ -14,7 +14,8 @@ import { statusOf, useSync } from "@/stores/sync";
 import { engineOf } from "@/stores/syncEngine";
 import { MINUTE } from "@/utils/time";
 
-const WAITING = ["queued", "photosToSend", "photosToFetch"] as const;
+const PHOTOS_WAITING = ["photosToSend", "photosToFetch"] as const;
+const WAITING = ["queued", ...PHOTOS_WAITING] as const;
 const STRAYS = ["unreadable", "setAside"] as const;
 
 export function StatusCard() {
@@ -50,7 +51,7 @@ export function StatusCard() {
         )}
         {state.download && <Progress label={t("status.download")} {...state.download} />}
         {state.upload && <Progress label={t("status.upload")} {...state.upload} />}
-        {present(WAITING).map((name) => (
+        {present(state.upload ? PHOTOS_WAITING : WAITING).map((name) => (
           <Text key={name} variant="label" tone="onContainer">
             {t(`status.${name}`, { count: state[name] })}
           </Text>

@@ -2,6 +2,7 @@ import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GoneNotice } from "@/components/sync/GoneNotice";
+import { STATUS_ICONS } from "@/components/sync/statusIcons";
 import { Notice } from "@/components/ui/Notice";
 import { SPACE } from "@/components/ui/theme";
 import { type SyncNoticeList, useSyncNotices } from "@/hooks/useSyncNotices";
@@ -73,8 +74,9 @@ export const TrackerNotices = ({ trackerId }: { trackerId: string }) => (
 export function useHomeNotices() {
   const { t } = useTranslation("account");
   const notices = useSyncNotices();
-  const { count } = notices;
-  const bell = { icon: "bell-badge-outline", ...leadTo(t("trouble.bell", { count }), "/account") };
+  const { count, hasError } = notices;
+  const icon = hasError ? STATUS_ICONS.error : "bell-badge-outline";
+  const bell = { icon, ...leadTo(t("trouble.bell", { count }), "/account") };
   return { actions: count > 0 ? [bell] : [], list: <SyncNotices notices={notices} /> };
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 
-/** For a lead card. `fraction` runs from 0 to 1. */
+/** `fraction` runs from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
   const { colors } = useAppTheme();
   const percent = Math.floor(100 * Math.min(1, fraction));
@@ -13,7 +13,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.surface }]}
+      style={[styles.bar, { backgroundColor: `${colors.primary}40` }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
     </View>
