@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Working } from "@/components/account/Working";
 import { NameField } from "@/components/sharing/NameField";
+import { Progress } from "@/components/sync/Progress";
 import { Button } from "@/components/ui/Button";
 import { Card, FigureRow } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,15 +13,17 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { useTracker } from "@/hooks/useTracker";
 import { type InvitePreview, joinTracker } from "@/services/sharing/join";
 import { showSnackbar } from "@/stores/snackbar";
+import { useSync } from "@/stores/sync";
 import { engineOf } from "@/stores/syncEngine";
 
 export function JoinPreview({ preview, onBack }: { preview: InvitePreview; onBack: () => void }) {
   const ctx = useAppContext();
-  const { t } = useTranslation("sharing");
+  const { t } = useTranslation(["sharing", "account"]);
   const task = useSyncTask();
   const { trackerId, trackerName: name, icon, ownerLabel, role } = preview;
   const [label, setLabel] = useState("");
   const [hasJoined, setJoined] = useState(false);
+  const download = useSync(({ state }) => state.download);
   const tracker = useTracker(trackerId);
   // A join that lost its connection finishes by itself.
   const hasArrived = !!tracker && (hasJoined || task.code === "offline");
@@ -35,6 +38,7 @@ export function JoinPreview({ preview, onBack }: { preview: InvitePreview; onBac
     return (
       <Screen title={t("join.title")}>
         <Working label={t("join.fetching", { name })} />
+        {download && <Progress label={t("account:status.download")} {...download} />}
       </Screen>
     );
   }
