@@ -89,6 +89,11 @@ async function readRecords(
     if (seq >= own.from) seq = own.head;
   }
   seq = await readRange(reader, page, budget, { trackerId, above: seq, upTo: head });
+  if (start.seq === 0 && seq < head) {
+    // A tracker shows once its own record is there, and a rename puts that last. It comes twice.
+    const late = { trackerId, recordId: trackerId, kind: "tracker", seq: { above: seq } } as const;
+    page.records.push(...(await reader.find("records", late, { columns: WIRE_COLUMNS })));
+  }
   page.remaining += Math.max(0, head - seq);
   page.more ||= seq < head;
   return formatPulled({ head, tag, seq, base });

@@ -1,5 +1,11 @@
-/** The body to send under `Content-Encoding: gzip`, in a browser or in Node. */
-export function toGzipBody(text: string): Promise<string | ArrayBuffer> {
-  const stream = new Blob([text]).stream().pipeThrough(new CompressionStream("gzip"));
-  return new Response(stream).arrayBuffer();
+import { promisify } from "node:util";
+import { constants, gzip } from "node:zlib";
+
+/**
+ * For Node; phones and browsers have their own twins. One chunk, since each further one would wait
+ * for this thread. Ciphertext does not shrink, so the fastest level gets all that there is.
+ */
+export async function toGzipBody(text: string): Promise<string | ArrayBuffer> {
+  const options = { level: constants.Z_BEST_SPEED, chunkSize: text.length };
+  return new Uint8Array(await promisify(gzip)(text, options)).buffer;
 }

@@ -82,6 +82,21 @@ test("several pages arrive whole, with progress, and the sender gets no echo", a
   expect(progress.at(-1)).toBeNull();
 });
 
+test("a renamed tracker shows with the first page of a long download", async () => {
+  const { world, a, baby } = await twoDevices();
+  const drafts = Array.from({ length: 1100 }, () => ({ values: wet(baby) }));
+  await a.ctx.db.write((tx) => insertEntries(tx, baby.id, drafts));
+  await a.sync();
+  await updateTracker(a.ctx, baby.id, { ...baby, name: "Mia" });
+  await a.sync();
+  const c = await world.link(a);
+  let pages = 0;
+  c.intercept = (_name, _input, forward) =>
+    ++pages > 1 ? Promise.reject(new Error("cut")) : forward();
+  await expect(c.sync()).rejects.toThrow("cut");
+  expect((await loadTracker(c.ctx, baby.id)).name).toBe("Mia");
+});
+
 describe("conflicts", () => {
   test.each(["earlier", "later"])(
     "the later edit wins when the %s one syncs first",
