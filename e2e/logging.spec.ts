@@ -260,3 +260,15 @@ test("a fill that is logged again opens the editor, and a question takes the tra
   await button(page, "Save").click();
   await expect(button(page, "Save anyway")).toHaveCSS("background-color", fill);
 });
+
+test("Undo runs out on time, however many screens it follows onto", async ({ page }) => {
+  await page.clock.install();
+  await createTracker(page, "Baby");
+  await button(page, "Wet").click();
+  await expect(button(page, "Undo")).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await button(page, "Back").click();
+  await expect(shown(page, "Trackers")).toBeVisible();
+  await page.clock.runFor(3500);
+  await expect(button(page, "Undo")).toHaveCount(0);
+});

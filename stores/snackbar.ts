@@ -8,6 +8,8 @@ interface SnackbarAction {
 export interface SnackbarMessage {
   text: string;
   actions: SnackbarAction[];
+  /** By `performance.now()`. Its time runs from here, across any screens that it follows onto. */
+  shownAt: number;
 }
 
 export const useSnackbar = create<{ message: SnackbarMessage | null }>(() => ({ message: null }));
@@ -17,7 +19,8 @@ export function showSnackbar(
   text: string,
   ...actions: [first?: SnackbarAction, second?: SnackbarAction]
 ): void {
-  useSnackbar.setState({ message: { text, actions: actions.filter((action) => !!action) } });
+  const offered = actions.filter((action) => !!action);
+  useSnackbar.setState({ message: { text, actions: offered, shownAt: performance.now() } });
 }
 
 export const hideSnackbar = (): void => useSnackbar.setState({ message: null });

@@ -12,7 +12,9 @@ const SCREEN_READER_MS = 30_000;
 
 function useExpiry(message: SnackbarMessage) {
   useEffect(() => {
-    let timer = setTimeout(hideSnackbar, message.actions.length ? WITH_ACTIONS_MS : PLAIN_MS);
+    const hideAfter = (ms: number) =>
+      setTimeout(hideSnackbar, message.shownAt + ms - performance.now());
+    let timer = hideAfter(message.actions.length ? WITH_ACTIONS_MS : PLAIN_MS);
     let shown = true;
     // A browser cannot tell whether a screen reader is on, and reads the live region itself.
     if (Platform.OS !== "web") {
@@ -20,7 +22,7 @@ function useExpiry(message: SnackbarMessage) {
       void AccessibilityInfo.isScreenReaderEnabled().then((enabled) => {
         if (!enabled || !shown) return;
         clearTimeout(timer);
-        timer = setTimeout(hideSnackbar, SCREEN_READER_MS);
+        timer = hideAfter(SCREEN_READER_MS);
       });
     }
     return () => {
