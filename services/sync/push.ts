@@ -134,7 +134,7 @@ export async function push(
     );
     // It is awaited below, unless the work in between fails.
     answer.catch(() => {});
-    await settlePrevious?.();
+    await settlePrevious?.().then(conn.pace);
     outcome.isCutShort = turn === BATCHES_PER_TURN;
     batch = outcome.isCutShort ? [] : await nextBatch();
     const result = await answer;
