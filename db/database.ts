@@ -2,6 +2,7 @@ import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { SqlDriver, SqlValue } from "@/db/driver";
 import { asStorageError } from "@/db/storageError";
+import { createQueue } from "@/utils/queue";
 
 export interface Identity {
   deviceId: string;
@@ -28,6 +29,8 @@ export interface Session {
   /** For hot paths, where building the query would cost more than running it. */
   query: SqlDriver["query"];
   now: number;
+  /** Lets waiting work go first, in a long read. It may commit. A transaction never gives way. */
+  giveWay(): Promise<void>;
 }
 
 export interface Transaction extends Session {
@@ -42,7 +45,7 @@ export interface Transaction extends Session {
  * Work inside `read` or `write` must use the session it is given, never the database again.
  */
 export class Database {
-  private tail: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
   private readonly listeners = new Set<(changes: Change[]) => void>();
   private readonly orm: SqliteRemoteDatabase;
 
@@ -57,7 +60,7 @@ export class Database {
   }
 
   read<T>(work: (session: Session) => Promise<T>): Promise<T> {
-    return this.enqueue(() => work(this.session()));
+    return this.enqueue((giveWay) => work(this.session(giveWay)));
   }
 
   /** All or nothing, and durable once the promise resolves. */
@@ -67,7 +70,7 @@ export class Database {
       await this.query("begin immediate", []);
       try {
         const result = await work({
-          ...this.session(),
+          ...this.session(async () => {}),
           identity: this.environment.identity,
           newId: this.environment.newId,
           touch: (table, trackerId) =>
@@ -101,16 +104,27 @@ export class Database {
       throw asStorageError(error);
     });
 
-  private session(): Session {
-    return { orm: this.orm, query: this.query, now: this.environment.now() };
+  private session(giveWay: Session["giveWay"]): Session {
+    return { orm: this.orm, query: this.query, now: this.environment.now(), giveWay };
   }
 
-  private enqueue<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.tail.then(work).catch((error: unknown) => {
+  /** Resolves, once all earlier turns have ended, to the function that ends this one. */
+  private takeTurn(): Promise<() => void> {
+    return new Promise((begin) => void this.inTurn(() => new Promise<void>(begin)));
+  }
+
+  private async enqueue<T>(work: (giveWay: Session["giveWay"]) => Promise<T>): Promise<T> {
+    let endTurn = await this.takeTurn();
+    try {
+      return await work(async () => {
+        endTurn();
+        endTurn = await this.takeTurn();
+      });
+    } catch (error) {
       // Drizzle wraps a driver's error in one that quotes the bound values.
       throw error instanceof DrizzleQueryError ? error.cause : error;
-    });
-    this.tail = result.catch(() => {});
-    return result;
+    } finally {
+      endTurn();
+    }
   }
 }

@@ -25,7 +25,9 @@ interface LoggedQuery {
   oldestFirst?: boolean;
 }
 
-const SELECT = `select id, occurredAt, utcOffset, endedAt, kind, "values" from entries`;
+const SELECT = `select id, occurredAt, utcOffset, endedAt, kind, "values", rowid from entries`;
+/** Rows read at a stretch: as long as a tap on a quick-add button ever waits. */
+export const LOGGED_PAGE = 1000;
 
 function toLogged(tracker: TrackerDays, cells: SqlValue[]): Logged {
   const entry = {
@@ -41,21 +43,31 @@ function toLogged(tracker: TrackerDays, cells: SqlValue[]): Logged {
   return entry;
 }
 
-/** Newest first, unless asked otherwise. */
+/** Newest first, unless asked otherwise. Other work goes on between the pages of a long list. */
 export async function listLogged(
   session: Session,
   tracker: TrackerDays,
-  { since, until, limit = -1, oldestFirst, ...filter }: LoggedQuery,
+  { since, until, limit = Infinity, oldestFirst, ...filter }: LoggedQuery,
 ): Promise<Logged[]> {
   const { sql, params } = entryCondition(tracker, filter);
   const bounds = `${since === undefined ? "" : "and occurredAt >= ?"} ${until === undefined ? "" : "and occurredAt <= ?"}`;
-  const order = oldestFirst ? "asc" : "desc";
-  const rows = await session.query(
-    `${SELECT} where ${sql} ${bounds} and skipped = 0
-     order by occurredAt ${order}, rowid ${order} limit ?`,
-    [...params, ...[since, until].filter((bound) => bound !== undefined), limit],
-  );
-  return rows.map((cells) => toLogged(tracker, cells));
+  const instants = [since, until].filter((bound) => bound !== undefined);
+  const [order, past] = oldestFirst ? ["asc", ">"] : ["desc", "<"];
+  const afterLast = `occurredAt ${past}= ? and (occurredAt ${past} ? or rowid ${past} ?) and `;
+  const logged: Logged[] = [];
+  let position: SqlValue[] = [];
+  for (;;) {
+    const rows = await session.query(
+      `${SELECT} where ${position.length > 0 ? afterLast : ""}${sql} ${bounds} and skipped = 0
+       order by occurredAt ${order}, rowid ${order} limit ?`,
+      [...position, ...params, ...instants, Math.min(LOGGED_PAGE, limit - logged.length)],
+    );
+    for (const cells of rows) logged.push(toLogged(tracker, cells));
+    const last = rows[LOGGED_PAGE - 1];
+    if (!last || logged.length >= limit) return logged;
+    position = [last[1], last[1], last[6]] as SqlValue[];
+    await session.giveWay();
+  }
 }
 
 /** The last entry of each of these kinds that is not in the future, newest first. */

@@ -28,6 +28,19 @@ test("a failed write changes nothing, tells no watcher and leaves the queue work
   expect(heard).toEqual([{ table: greeting.table, trackerId: null }]);
 });
 
+test.each([
+  ["read", "saved meanwhile"],
+  ["write", undefined],
+])("a %s that gives way then finds %s", async (method, expected) => {
+  const { db } = await testContext();
+  const long = db[method](async (session) => {
+    await session.giveWay();
+    return greeting.get(session);
+  });
+  await db.write((tx) => greeting.set(tx, "saved meanwhile"));
+  expect(await long).toBe(expected);
+});
+
 test("an error never quotes a bound value", async () => {
   const { db } = await testContext();
   const insert = (tx) => tx.orm.insert(settings).values({ key: "k", value: "a private note" });

@@ -19,6 +19,7 @@ import { type Scope, type Subject, subjectsOf, templateOf } from "@/services/ins
 import { countsOf } from "@/services/insights/series";
 import { standing, type TemplateRules } from "@/services/insights/templateRules";
 import { kindFieldOf } from "@/services/trackers/fields";
+import { createPace } from "@/utils/pace";
 
 const plainRules: TemplateRules = {
   topics: ["overview"],
@@ -78,13 +79,20 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
   // A field that the user untied from its kinds is still the one that the template reads.
   const isReplaced = ({ id, kind }: Subject) =>
     rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
-  const sections = [
-    ...(await rules.sections(scope)),
+  const parts = [
+    () => rules.sections(scope),
     ...subjectsOf(tracker)
       .filter((subject) => !isReplaced(subject))
-      .flatMap((subject) => subjectSections(scope, subject, topicOf(subject))),
-    ...(await overviewSections(scope)),
+      .map((subject) => () => subjectSections(scope, subject, topicOf(subject))),
+    () => overviewSections(scope),
   ];
+  const sections: Section[] = [];
+  const pace = createPace();
+  for (const part of parts) {
+    await pace();
+    await session.giveWay();
+    sections.push(...(await part()));
+  }
   return [...rules.topics, "more"].flatMap((tab) => sections.filter(({ topic }) => topic === tab));
 }
 
