@@ -6,6 +6,7 @@ import { discardPicked, toJpeg } from "@/services/device/jpeg";
 import { choosePhotos, pendingPhotos, takePhoto } from "@/services/device/photoPicker";
 import type { PhotoDraft } from "@/services/logging/entries";
 import { type IntakeTrouble, keepPictures } from "@/services/photos/intake";
+import { holdFiles } from "@/services/photos/sweep";
 
 export interface PhotoIntakeOptions {
   value: PhotoDraft[];
@@ -27,6 +28,12 @@ export function usePhotoIntake(options: PhotoIntakeOptions) {
   useEffect(() => {
     latest.current = options;
   });
+
+  const { value } = options;
+  useEffect(() => {
+    const names = value.flatMap(({ localPath }) => localPath ?? []);
+    return holdFiles(ctx, names);
+  }, [ctx, value]);
 
   const room = () => LIMITS.photosPerEntry - latest.current.value.length;
 

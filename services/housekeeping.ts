@@ -1,7 +1,7 @@
 import type { Context } from "@/services/context";
 import { undoUnfinishedImports } from "@/services/csv/pending";
 import { eraseExpiredTrash } from "@/services/logging/trash";
-import { sweepPhotos } from "@/services/photos/photoFiles";
+import { sweepAfterChanges, sweepPhotos } from "@/services/photos/sweep";
 
 /** Until it is emptied, SQLite's log holds old versions of rows, erased ones included. */
 const emptyLog = (ctx: Context) =>
@@ -22,5 +22,6 @@ export async function keepHouse(ctx: Context): Promise<void> {
   // The screens can mount again, and a second round would undo an import that is still running.
   if (kept.has(ctx)) return;
   kept.add(ctx);
+  sweepAfterChanges(ctx);
   for (const chore of CHORES) await chore(ctx).catch(() => {});
 }

@@ -1,12 +1,11 @@
 import { bytesToHex, hexToBytes, randomBytes } from "@noble/hashes/utils.js";
-import { photoFilesInUse } from "@/db/photoFiles";
-import type { Context, FileStore } from "@/services/context";
+import type { Context } from "@/services/context";
 import { openChunks, sealChunks } from "@/services/crypto/chunks";
+import { spareNewFile } from "@/services/photos/sweep";
 import { createQueue } from "@/utils/queue";
 
 const KEY = "photos.key";
 const inTurn = createQueue();
-const writtenSinceLaunch = new WeakMap<FileStore, Set<string>>();
 
 const bindingOf = (localPath: string) => `photo-file/v1|${localPath}`;
 
@@ -24,10 +23,7 @@ const writingKey = (ctx: Context) =>
 export async function writePhoto(ctx: Context, plain: Uint8Array): Promise<string> {
   const localPath = ctx.newId();
   const sealed = await sealChunks(await writingKey(ctx), plain, bindingOf(localPath));
-  writtenSinceLaunch.set(
-    ctx.files,
-    (writtenSinceLaunch.get(ctx.files) ?? new Set()).add(localPath),
-  );
+  spareNewFile(ctx, localPath);
   await ctx.files.write(localPath, sealed);
   return localPath;
 }
@@ -36,18 +32,4 @@ export async function writePhoto(ctx: Context, plain: Uint8Array): Promise<strin
 export async function readPhoto(ctx: Context, localPath: string): Promise<Uint8Array | null> {
   const [key, sealed] = await Promise.all([ctx.secrets.get(KEY), ctx.files.read(localPath)]);
   return key && sealed ? openChunks(hexToBytes(key), sealed, bindingOf(localPath)) : null;
-}
-
-/**
- * Deletes the files that nothing refers to. Those written since launch wait for the next one,
- * since an open editor or a download may hold them without a row yet.
- */
-export async function sweepPhotos(ctx: Context): Promise<void> {
-  const names = await ctx.files.list();
-  if (names.length === 0) return;
-  const isInUse = await ctx.db.read(photoFilesInUse);
-  for (const name of names) {
-    if (!isInUse(name) && !writtenSinceLaunch.get(ctx.files)?.has(name))
-      await ctx.files.delete(name);
-  }
 }

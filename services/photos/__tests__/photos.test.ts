@@ -1,12 +1,14 @@
 import { templateTracker, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { LIMITS } from "@/constants/limits";
 import { defineSetting } from "@/db/settings";
+import { keepHouse } from "@/services/housekeeping";
 import { saveEntry } from "@/services/logging/entries";
 import { deleteEntry, eraseEntry } from "@/services/logging/trash";
 import { memoryStore } from "@/services/nodeContext";
 import { keepPictures } from "@/services/photos/intake";
-import { readPhoto, sweepPhotos, writePhoto } from "@/services/photos/photoFiles";
+import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { keptSize } from "@/services/photos/size";
+import { holdFiles, SWEEP_DELAY_MS, sweepPhotos } from "@/services/photos/sweep";
 
 const picture = (text) => new TextEncoder().encode(text.repeat(100));
 const draftOf = (ctx, localPath) => ({ id: ctx.newId(), localPath, width: 4, height: 3 });
@@ -72,11 +74,48 @@ describe("the sweep", () => {
     expect((await ctx.files.list()).sort()).toEqual([saved, trashed, drafted].sort());
   });
 
-  test("leaves a file that an open editor may hold", async () => {
+  test("leaves a new file that has no row or editor yet", async () => {
     const ctx = await testContext();
     const name = await writePhoto(ctx, picture("a"));
     await sweepPhotos(ctx);
     expect(await ctx.files.list()).toEqual([name]);
+  });
+});
+
+describe("while the app runs", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function withSavedPhoto() {
+    const ctx = await testContext();
+    await keepHouse(ctx);
+    const car = await templateTracker(ctx, "car");
+    const name = await writePhoto(ctx, picture("a"));
+    const draft = { id: ctx.newId(), values: valuesOf(car, { type: "reading", odometer: 1 }) };
+    await saveEntry(ctx, car.id, { ...draft, photos: [draftOf(ctx, name)] });
+    expect(await filesSoon(ctx)).toEqual([name]);
+    return { ctx, name, removePhoto: () => saveEntry(ctx, car.id, { ...draft, photos: [] }) };
+  }
+
+  async function filesSoon(ctx) {
+    await jest.advanceTimersByTimeAsync(SWEEP_DELAY_MS);
+    return ctx.files.list();
+  }
+
+  test("a removed photo's file goes", async () => {
+    const { ctx, removePhoto } = await withSavedPhoto();
+    await removePhoto();
+    expect(await filesSoon(ctx)).toEqual([]);
+  });
+
+  test("an editor keeps its files, saved or not, until it closes", async () => {
+    const { ctx, name, removePhoto } = await withSavedPhoto();
+    const names = [name, await writePhoto(ctx, picture("unsaved"))];
+    const close = holdFiles(ctx, names);
+    await removePhoto();
+    expect(await filesSoon(ctx)).toEqual(names);
+    close();
+    expect(await filesSoon(ctx)).toEqual([]);
   });
 });
 
