@@ -23,6 +23,9 @@ export interface Template {
 
 export const KIND_FIELD_KEY = "type";
 
+/** Baby's milk feeds. Solids come beside them, and do not put off the next one. */
+export const FEED_KINDS = ["breastfeed", "bottle"];
+
 const kindField = (...options: string[]): TemplateField => ({
   key: KIND_FIELD_KEY,
   type: "select",

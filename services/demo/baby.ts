@@ -1,3 +1,4 @@
+import { FEED_KINDS } from "@/constants/templates";
 import type { Random } from "@/services/demo/random";
 import {
   atHour,
@@ -103,7 +104,7 @@ export const babyStory: Story = {
   schedules: (words): DemoSchedule[] => [
     {
       label: words.feed,
-      match: { type: ["breastfeed", "bottle"] },
+      match: { type: FEED_KINDS },
       rule: { type: "interval", hours: 3 },
     },
     {

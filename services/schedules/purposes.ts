@@ -1,5 +1,6 @@
 import type { Field } from "@/constants/model";
 import type { Criterion, Rule, Schedule } from "@/constants/schedule";
+import { FEED_KINDS } from "@/constants/templates";
 import { medicineFields } from "@/services/medicines/fields";
 import { fieldByKey, kindFieldOf } from "@/services/trackers/fields";
 
@@ -13,8 +14,6 @@ export interface Purpose {
   /** The first is the default. */
   ruleTypes: [Rule["type"], ...Rule["type"][]];
 }
-
-const FEED_KINDS = ["breastfeed", "bottle"];
 
 const OTHER: Purpose = {
   key: "other",

@@ -60,6 +60,20 @@ describe("feeds", () => {
     expect(sections["pump.amount"].figures.total.value).toBe(100);
   });
 
+  test("solids have their own figures, and are no feed", async () => {
+    const { ctx, tracker } = await start("baby");
+    await log(ctx, tracker, { type: "bottle", amount: 60 }, at("06:00"));
+    await log(ctx, tracker, { type: "bottle", amount: 60 }, at("09:00"));
+    await log(ctx, tracker, { type: "solids", food: "Pear" }, at("10:00"));
+    const { summary, sections } = await report(ctx, tracker);
+    expect(summary.lastFeed.value).toBe(hours(3));
+    expect(summary.feedsToday.value).toBe(2);
+    expect(sections.feeds.figures.betweenFeeds.value).toBe(hours(3));
+    expect(summary["since.solids"].value).toBe(hours(2));
+    expect(sections.solids.title).toBe("Solids per day");
+    expect(pointsOf(sections.solids)).toEqual({ "2025-03-10": [1] });
+  });
+
   test("a feed dated tomorrow is not the last feed", async () => {
     const { ctx, tracker } = await start("baby");
     await log(ctx, tracker, { type: "bottle", amount: 60 }, at("08:00", "11"));

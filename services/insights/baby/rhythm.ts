@@ -1,6 +1,6 @@
+import { FEED_KINDS } from "@/constants/templates";
 import type { Logged } from "@/db/insights";
 import type { SleepPiece } from "@/services/insights/baby/sleep";
-import { FEED_KINDS } from "@/services/insights/baby/summary";
 import type { Rhythm, RhythmMark, Span } from "@/services/insights/model";
 import { isWithin } from "@/services/insights/periods";
 import { groupBy, ofKind } from "@/services/insights/series";

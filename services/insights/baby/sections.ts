@@ -1,14 +1,10 @@
 import type { Field } from "@/constants/model";
+import { FEED_KINDS } from "@/constants/templates";
 import type { Logged } from "@/db/insights";
 import { growthSections } from "@/services/insights/baby/growth";
 import { rhythmOf } from "@/services/insights/baby/rhythm";
 import { type SleepPiece, sleepData, splitSleeps } from "@/services/insights/baby/sleep";
-import {
-  diapersThatAre,
-  FEED_KINDS,
-  ongoingEntry,
-  sleepsBefore,
-} from "@/services/insights/baby/summary";
+import { diapersThatAre, ongoingEntry, sleepsBefore } from "@/services/insights/baby/summary";
 import type { Measure, Phrase, Section } from "@/services/insights/model";
 import { isWithin, type Period } from "@/services/insights/periods";
 import {
@@ -118,6 +114,10 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
     label,
     value: nursing.averages[at] ?? null,
   }));
+  const solidsLabel = kindLabel(tracker, "solids");
+  const solids = perDay(period, COUNT, [
+    { label: solidsLabel, data: countsOf(ofKind(entries, "solids")) },
+  ]);
   return present<Section>([
     standing({
       id: "feeds",
@@ -132,6 +132,13 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
       title: say("sections.nursing"),
       figures: known([nursing.overall, ...bySide]),
       chart: nursing.chart,
+    },
+    solids.chart && {
+      id: "solids",
+      topic: "feeding",
+      title: say("sections.perDay", { what: solidsLabel }),
+      figures: known([solids.overall]),
+      chart: solids.chart,
     },
   ]);
 }

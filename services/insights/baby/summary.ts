@@ -1,4 +1,5 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
+import { FEED_KINDS } from "@/constants/templates";
 import type { Session } from "@/db/database";
 import { type Logged, lastOfEachKind, listLogged } from "@/db/insights";
 import { sleepData, sleepEnd, splitSleeps } from "@/services/insights/baby/sleep";
@@ -17,7 +18,13 @@ import {
   say,
   secondsSince,
 } from "@/services/insights/phrases";
-import { entriesToday, LOOK_BACK, latestEntries, tooMany } from "@/services/insights/recent";
+import {
+  entriesToday,
+  LOOK_BACK,
+  latestEntries,
+  sinceEachKind,
+  tooMany,
+} from "@/services/insights/recent";
 import { kindLabel } from "@/services/insights/scope";
 import { dataOf, ofKind, totalOf } from "@/services/insights/series";
 import { elapsedSeconds, isPaused } from "@/services/timers/clock";
@@ -25,8 +32,6 @@ import { lastSideValues, nextSideField } from "@/services/timers/sides";
 import { listRunningTimers } from "@/services/timers/timers";
 import { fieldByKey, kindFieldOf, kindOf } from "@/services/trackers/fields";
 import { DAY, type Day, dayOf, wallClock } from "@/utils/time";
-
-export const FEED_KINDS = ["breastfeed", "bottle", "solids"];
 
 interface Ongoing extends Logged {
   isPaused: boolean;
@@ -148,5 +153,6 @@ export const babyHeadline = async (session: Session, tracker: TrackerWithFields)
 export async function babySummary(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
   const ongoing = await ongoingEntry(session, tracker);
   const status = await statusOf(session, tracker, ongoing);
-  return [...status, ...(await totalsToday(session, tracker, ongoing))];
+  const solids = await sinceEachKind(session, tracker, ["solids"]);
+  return [...status, ...solids, ...(await totalsToday(session, tracker, ongoing))];
 }
