@@ -1,28 +1,8 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/locators";
 import { createTracker, expectAccessible } from "./support/steps";
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-const input = (page: Page, name: string | RegExp) =>
-  page.getByRole("textbox", { name, exact: true });
-
-async function startBlank(page: Page, name: string) {
-  await page.goto("/new");
-  await button(page, /^Blank/).click();
-  await input(page, "Name").fill(name);
-}
-
-async function startField(page: Page, label: string, type: string) {
-  await button(page, "Add field").click();
-  await input(page, "Label").fill(label);
-  await page.getByRole("radio", { name: type, exact: true }).click();
-}
-
-async function openBuilder(page: Page) {
-  await button(page, "More options").click();
-  await page.getByRole("menuitem", { name: "Edit tracker" }).click();
-}
+import { fromMenu, input, startBlank, startField } from "./support/trackers";
 
 const firstHandles = (page: Page, count: number) =>
   button(page, /^Reorder /)
@@ -80,7 +60,7 @@ test("with entries, a rename reaches history and a type changes only by archivin
 }) => {
   await createTracker(page, "Baby");
   await button(page, "Wet").click();
-  await openBuilder(page);
+  await fromMenu(page, "Edit tracker");
   await button(page, /^Diaper\s*Select/).click();
   await expect(button(page, "Delete field")).toBeHidden();
   await input(page, "Option 1").fill("Damp");
@@ -88,7 +68,7 @@ test("with entries, a rename reaches history and a type changes only by archivin
   await button(page, "Save").click();
   await expect(button(page, /^Diaper\s*Damp/)).toBeVisible();
 
-  await openBuilder(page);
+  await fromMenu(page, "Edit tracker");
   await button(page, /^Diaper\s*Select/).click();
   await button(page, /^Type/).click();
   await expect(page.getByRole("radio", { name: "Text" })).toBeHidden();
@@ -102,7 +82,7 @@ test("with entries, a rename reaches history and a type changes only by archivin
 
 test("fields move by dragging and by the arrow keys", async ({ page }) => {
   await createTracker(page, "Baby");
-  await openBuilder(page);
+  await fromMenu(page, "Edit tracker");
   await button(page, "Reorder Left").press("ArrowDown");
   await expect(button(page, "Reorder Left")).toBeFocused();
   await expect
@@ -122,7 +102,7 @@ test("fields move by dragging and by the arrow keys", async ({ page }) => {
   await expect.poll(() => firstHandles(page, 2)).toEqual(["Reorder Right", "Reorder Type"]);
 
   await button(page, "Save").click();
-  await openBuilder(page);
+  await fromMenu(page, "Edit tracker");
   await expect.poll(() => firstHandles(page, 2)).toEqual(["Reorder Right", "Reorder Type"]);
 });
 
@@ -130,7 +110,7 @@ test("a deleted field comes back with Undo, and typing is not dropped unasked", 
   page,
 }) => {
   await createTracker(page, "Car");
-  await openBuilder(page);
+  await fromMenu(page, "Edit tracker");
   await button(page, /^Odometer/).click();
   await button(page, "Delete field").click();
   await expect(button(page, /^Odometer/)).toBeHidden();

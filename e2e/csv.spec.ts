@@ -1,20 +1,14 @@
 import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/locators";
 import { createTracker, expectAccessible } from "./support/steps";
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
+import { fromMenu } from "./support/trackers";
 
 async function pickFile(page: Page, name: string, text: string) {
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Choose a file").click();
   await (await chooser).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(text) });
-}
-
-async function fromMenu(page: Page, item: string) {
-  await button(page, "More options").click();
-  await page.getByRole("menuitem", { name: item }).click();
 }
 
 async function exportFile(page: Page) {

@@ -1,10 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
 import { createTracker, expectAccessible } from "./support/steps";
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first();
 
 test.use({ locale: "en-IE" });
 
@@ -22,26 +19,26 @@ test("fills give an economy that can be read by touch, as a list and in another 
   page,
 }) => {
   await createTracker(page, "Car");
-  await expect(shown(page, "Needs two full fills in a row.")).toBeVisible();
+  await expect(shown(page, "Needs two full fills in a row.").first()).toBeVisible();
   await addFill(page, "2024-06-01", "10000", "40");
   await addFill(page, "2024-06-20", "10500", "35");
   await addFill(page, "2025-03-01", "11000", "45");
-  await expect(shown(page, "8 L/100 km")).toBeVisible();
+  await expect(shown(page, "8 L/100 km").first()).toBeVisible();
 
   await button(page, "Insights").click();
   const chart = page.getByRole("img", { name: "Chart of Fuel economy" });
-  await expect(shown(page, "Sat 1 Mar 2025")).toBeVisible();
+  await expect(shown(page, "Sat 1 Mar 2025").first()).toBeVisible();
   await chart.tap({ position: { x: 110, y: 80 } });
-  await expect(shown(page, "Thu 20 Jun 2024")).toBeVisible();
+  await expect(shown(page, "Thu 20 Jun 2024").first()).toBeVisible();
   await expectAccessible(page);
 
   await button(page, "Show Fuel economy as a list").click();
   await expect(chart).toBeHidden();
-  await expect(shown(page, "Sat 1 Mar 2025")).toBeVisible();
+  await expect(shown(page, "Sat 1 Mar 2025").first()).toBeVisible();
   await page.getByRole("radio", { name: "km/L" }).click();
-  await expect(shown(page, "12.5 km/L")).toBeVisible();
+  await expect(shown(page, "12.5 km/L").first()).toBeVisible();
   await page.goto("/");
-  await expect(shown(page, "12.5 km/L")).toBeVisible();
+  await expect(shown(page, "12.5 km/L").first()).toBeVisible();
 });
 
 test("an odometer that runs backwards is questioned before it is saved", async ({ page }) => {
@@ -54,13 +51,13 @@ test("an odometer that runs backwards is questioned before it is saved", async (
 test("a baby's figures follow each tap and the clock, and ranges page back", async ({ page }) => {
   await createTracker(page, "Baby");
   await button(page, "Wet").click();
-  await expect(shown(page, "1 wet · 0 dirty")).toBeVisible();
+  await expect(shown(page, "1 wet · 0 dirty").first()).toBeVisible();
   await page.clock.fastForward(8 * 24 * 3600 * 1000);
-  await expect(shown(page, "8 days ago")).toBeVisible();
+  await expect(shown(page, "8 days ago").first()).toBeVisible();
   await expect(page.getByText("1 wet · 0 dirty").filter({ visible: true })).toBeHidden();
 
   await button(page, "Insights").click();
-  await expect(shown(page, /Nothing logged in this range/)).toBeVisible();
+  await expect(shown(page, /Nothing logged in this range/).first()).toBeVisible();
   await expect(button(page, "Later")).toBeDisabled();
   await button(page, "Earlier").click();
   await expect(page.getByRole("img", { name: "Chart of Daily rhythm" })).toBeVisible();

@@ -1,7 +1,6 @@
 import type { FormatSettings } from "@/utils/format";
+import { twoDigits } from "@/utils/numbers";
 import { DAY, MINUTE, SECOND } from "@/utils/time";
-
-const twoDigits = (value: number) => String(value).padStart(2, "0");
 
 function partsOf(seconds: number) {
   const whole = Math.max(0, Math.floor(seconds));

@@ -36,3 +36,15 @@ export const numberToTyped = (value: number, decimalMark: DecimalMark): string =
 
 export const sum = (values: readonly number[]): number =>
   values.reduce((total, value) => total + value, 0);
+
+/** The value that a `share` of them lie below, between neighbours if need be. Null for none. */
+export function percentile(values: readonly number[], share: number): number | null {
+  const sorted = [...values].sort((a, b) => a - b);
+  const place = (sorted.length - 1) * share;
+  const [below, above] = [sorted[Math.floor(place)], sorted[Math.ceil(place)]];
+  return below === undefined || above === undefined ? null : below + (above - below) * (place % 1);
+}
+
+export const median = (values: readonly number[]): number | null => percentile(values, 0.5);
+
+export const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, "0");

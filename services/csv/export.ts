@@ -12,6 +12,7 @@ import {
   TIME_HEADER,
 } from "@/services/csv/format";
 import { isConvertible } from "@/services/trackers/units";
+import { twoDigits } from "@/utils/numbers";
 import { createPace } from "@/utils/pace";
 import { type DayRange, dayOf, dayToIso, type Moment, momentAt, wallClock } from "@/utils/time";
 
@@ -22,8 +23,6 @@ export const CSV_DOCUMENT = { mimeType: "text/csv", uti: "public.comma-separated
 const PAGE = 500;
 /** Without it, Excel reads UTF-8 as the local code page. */
 const BYTE_ORDER_MARK = "\uFEFF";
-
-const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, "0");
 
 /** As `2024-10-26T22:00:00+02:00`: the clock as it read where the entry was logged. */
 export function momentToIso(moment: Moment): string {

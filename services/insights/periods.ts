@@ -1,6 +1,6 @@
 import type { Tracker } from "@/constants/model";
 import type { Span, Step } from "@/services/insights/model";
-import { monthOf } from "@/utils/months";
+import { monthOf, monthStart } from "@/utils/months";
 import { DAY, type Day, dayOf, momentAt } from "@/utils/time";
 
 export const RANGES = ["week", "month", "quarter", "year", "all"] as const;
@@ -21,12 +21,6 @@ export const todayOf = ({ dayStartHour }: Pick<Tracker, "dayStartHour">, now: nu
   dayOf(momentAt(now), dayStartHour);
 
 export const isWithin = ({ from, to }: Span, day: Day): boolean => day >= from && day <= to;
-
-/** The first day of the month that is `months` after this day's. */
-function monthStart(day: Day, months = 0): Day {
-  const date = new Date(day * DAY);
-  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + months, 1) / DAY;
-}
 
 /** The whole week, month or year that holds a day. */
 export function spanAround(day: Day, step: Step, weekStart = 1): Span {

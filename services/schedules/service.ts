@@ -5,19 +5,13 @@ import type { StoredTracker } from "@/db/trackers";
 import { type Occurrence, upToNow } from "@/services/schedules/history";
 import { liveField } from "@/services/schedules/match";
 import type { DueState, ServiceStatus } from "@/services/schedules/status";
-import { DAY, type Day, dayOf, momentAt, startOfDay } from "@/utils/time";
+import { monthsAfter } from "@/utils/months";
+import { dayOf, momentAt, startOfDay } from "@/utils/time";
 
 const SOON_DAYS = 30;
 const SOON_SHARE = 1 / 10;
 /** Distances are stored converted, so two equal readings can differ by this much. */
 const NOISE = 1e-6;
-
-/** 31 January and a month is the last day of February. */
-function monthsAfter(day: Day, months: number): Day {
-  const date = new Date(day * DAY);
-  const [year, month] = [date.getUTCFullYear(), date.getUTCMonth() + months];
-  return Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)) / DAY;
-}
 
 function stateOf(daysLeft: number, soonDays: number, left: number, soonLeft: number): DueState {
   if (daysLeft < 0 || left < -NOISE) return "overdue";

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { decimalMarkOf, numberToTyped, parseNumber } from "@/utils/numbers";
+import { decimalMarkOf, numberToTyped, parseNumber, percentile } from "@/utils/numbers";
 
 test.each([
   ["2,7", "en-US", 2.7],
@@ -34,4 +34,13 @@ test("a number written for typing reads back the same", () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  [[], 0.5, null],
+  [[10, 9, 100], 0.5, 10],
+  [[4, 1, 2, 3], 0.5, 2.5],
+  [[0, 100], 0.95, 95],
+])("of %j, the percentile at %d is %p", (values, share, expected) => {
+  expect(percentile(values, share)).toBe(expected);
 });

@@ -30,7 +30,7 @@ import {
 } from "@/services/insights/series";
 import { standing, type TemplateRules } from "@/services/insights/templateRules";
 import { fieldByKey, optionLabel } from "@/services/trackers/fields";
-import { sum } from "@/utils/numbers";
+import { median, sum } from "@/utils/numbers";
 import { SECOND } from "@/utils/time";
 
 const RHYTHM_DAYS = 30;
@@ -86,10 +86,8 @@ function sleepSection({ period, entries }: Scope, sleep: SleepPiece[], duration:
 function usualGap(feeds: readonly Logged[]): number | null {
   const gaps = feeds
     .slice(1)
-    .map(({ occurredAt }, index) => (occurredAt - (feeds[index]?.occurredAt ?? 0)) / SECOND)
-    .sort((a, b) => a - b);
-  const middle = gaps.slice(Math.floor((gaps.length - 1) / 2), Math.floor(gaps.length / 2) + 1);
-  return gaps.length > 0 ? sum(middle) / middle.length : null;
+    .map(({ occurredAt }, index) => (occurredAt - (feeds[index]?.occurredAt ?? 0)) / SECOND);
+  return median(gaps);
 }
 
 function feedingSections({ period, tracker, entries }: Scope): Section[] {

@@ -1,17 +1,7 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { storedNumber } from "@/services/insights/series";
-import {
-  DAY,
-  type Day,
-  HOUR,
-  type Moment,
-  momentAt,
-  offsetAt,
-  SECOND,
-  wallClock,
-  withWallClock,
-} from "@/utils/time";
+import { DAY, type Day, HOUR, SECOND, sameZoneAt, wallClock, withWallClock } from "@/utils/time";
 
 const NAP_HOURS = { from: 6, before: 18 };
 
@@ -30,12 +20,6 @@ export function sleepEnd(sleep: Logged, duration: Field): number | null {
   const seconds = storedNumber(sleep, duration);
   if (seconds === null) return sleep.endedAt;
   return Math.max(sleep.endedAt ?? -Infinity, sleep.occurredAt + seconds * SECOND);
-}
-
-/** The clock follows the device's changes of time only for an entry logged in its zone. */
-function clockAt(start: Moment, instant: number): number {
-  const isLocal = start.utcOffset === offsetAt(start.occurredAt);
-  return wallClock(isLocal ? momentAt(instant) : { ...start, occurredAt: instant });
 }
 
 /**
@@ -62,8 +46,8 @@ export function splitSleeps(
       const dayEnd = (day + 1) * DAY + dayStartHour * HOUR;
       const until = Math.min(end, withWallClock(sleep, dayEnd).occurredAt);
       if (until <= start) continue;
-      const from = clockAt(sleep, start);
-      const to = Math.max(from, Math.min(dayEnd, clockAt(sleep, until)));
+      const from = wallClock(sameZoneAt(sleep, start));
+      const to = Math.max(from, Math.min(dayEnd, wallClock(sameZoneAt(sleep, until))));
       pieces.push({ day, isNap, seconds: (asleep * (until - start)) / length, from, to });
       start = until;
     }
