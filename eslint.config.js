@@ -1,4 +1,4 @@
-// Biome formats and lints. This pass adds Expo's and React's rules, and the project's own two.
+// Biome formats and lints. This pass adds Expo's and React's rules, and the project's own.
 const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
@@ -17,21 +17,44 @@ const LAYERS = [
 ];
 const OUTSIDE_THE_APP = ["relay", "scripts", "bench", "e2e", "__tests__"];
 
-const forbidImports = (folder, forbidden) => ({
-  files: [`${folder}/**`],
-  ignores: ["**/__tests__/**"],
-  rules: {
-    "no-restricted-imports": [
-      "error",
-      {
-        patterns: [
-          { group: forbidden.map((name) => `@/${name}/**`), message: "Imports run one way." },
-          { group: ["../**"], message: "Use the @/ alias." },
-        ],
-      },
-    ],
-  },
-});
+const NO_CONTEXT_IN_SESSION = {
+  selector:
+    "CallExpression[callee.object.property.name='db'][callee.property.name=/^(read|write)$/] > :function Identifier[name='ctx']",
+  message: "Use the session here: a call through ctx would wait on this one for ever.",
+};
+
+const NO_PHONE = {
+  regex: "^(@/services/device/|@?react-native|@?expo)",
+  message: "Rules load in plain Node. Take facilities from the Context.",
+};
+
+function forbidImports(folder, forbidden, morePatterns = []) {
+  const message = "Imports run one way.";
+  return {
+    files: [`${folder}/**`],
+    ignores: ["**/__tests__/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            { group: forbidden.map((name) => `@/${name}/**`), message },
+            { group: ["../**"], message: "Use the @/ alias." },
+            ...morePatterns,
+          ],
+        },
+      ],
+      // That rule does not see import().
+      "no-restricted-syntax": [
+        "error",
+        NO_CONTEXT_IN_SESSION,
+        { selector: `ImportExpression[source.value=/^@.(${forbidden.join("|")})/]`, message },
+      ],
+    },
+  };
+}
+
+const above = (layer) => [...LAYERS.slice(0, LAYERS.indexOf(layer)), ...OUTSIDE_THE_APP];
 
 module.exports = defineConfig([
   expo,
@@ -48,18 +71,13 @@ module.exports = defineConfig([
       "import/no-unresolved": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector:
-            "CallExpression[callee.object.property.name='db'][callee.property.name=/^(read|write)$/] > :function Identifier[name='ctx']",
-          message: "Use the session here: a call through ctx would wait on this one for ever.",
-        },
-      ],
+      "no-restricted-syntax": ["error", NO_CONTEXT_IN_SESSION],
     },
   },
-  ...LAYERS.map((folder, index) =>
-    forbidImports(folder, [...LAYERS.slice(0, index), ...OUTSIDE_THE_APP]),
-  ),
+  ...LAYERS.map((layer) => forbidImports(layer, above(layer))),
+  {
+    ...forbidImports("services", above("services"), [NO_PHONE]),
+    ignores: ["**/__tests__/**", "services/device/**"],
+  },
   forbidImports("relay", [...LAYERS.slice(0, -1), ...OUTSIDE_THE_APP.slice(1)]),
 ]);

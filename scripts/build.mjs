@@ -12,12 +12,16 @@ const APP = [
   ...["app.json", "index.ts", "babel.config.js", "metro.config.js"],
 ];
 
+/** @type {(path: string) => string[]} */
 function filesIn(path) {
   if (!existsSync(fromRoot(path)) || path.endsWith("__tests__")) return [];
   if (!statSync(fromRoot(path)).isDirectory()) return [path];
   return readdirSync(fromRoot(path)).flatMap((name) => filesIn(`${path}/${name}`));
 }
 
+/**
+ * @param {{ label: string, output: string, sources: string[], build(output: string): Promise<void> }} target
+ */
 async function buildIfChanged({ label, output, sources, build }) {
   const hash = createHash("sha256");
   for (const file of sources.flatMap(filesIn))
@@ -32,6 +36,7 @@ async function buildIfChanged({ label, output, sources, build }) {
   writeFileSync(stamp, fingerprint);
 }
 
+/** @param {string} output */
 async function buildWeb(output) {
   runExpo(["export", "--platform", "web", "--output-dir", output]);
   // The service worker, which keeps every file so that the page reloads offline.
@@ -51,6 +56,7 @@ async function buildWeb(output) {
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
 }
 
+/** @param {string} output */
 async function buildRelay(output) {
   const { build } = await import("esbuild");
   await build({

@@ -19,4 +19,4 @@ function prepareDemo() {
 
 if (process.argv.includes("--demo")) prepareDemo();
 process.argv = process.argv.filter((argument) => argument !== "--demo");
-await import("../dist/relay.mjs");
+await import(new URL("../dist/relay.mjs", import.meta.url).href);

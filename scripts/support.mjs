@@ -4,23 +4,31 @@ import { fileURLToPath } from "node:url";
 
 const root = fileURLToPath(new URL("..", import.meta.url));
 
+/** @param {string[]} parts */
 export const fromRoot = (...parts) => join(root, ...parts);
 
-/** Runs a program in the project's root, showing its output, and ends this one if it fails. */
-export function run(program, args, { env, ...options } = {}) {
+/**
+ * Runs a program in the project's root, showing its output, and ends this one if it fails.
+ * @param {string} program
+ * @param {string[]} args
+ * @param {{ env: Record<string, string>, shell?: boolean }} options
+ */
+export function run(program, args, { env, shell }) {
   const { status, error } = spawnSync(program, args, {
     cwd: root,
     stdio: "inherit",
     env: { ...process.env, ...env },
-    ...options,
+    shell,
   });
   if (error) console.error(`Could not run ${program}: ${error.message}`);
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Expo's command line, kept from calling home. */
-export const runExpo = (args, options) =>
+/**
+ * Expo's command line, kept from calling home.
+ * @param {string[]} args
+ */
+export const runExpo = (args) =>
   run(process.execPath, [fromRoot("node_modules/expo/bin/cli"), ...args], {
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    ...options,
   });
