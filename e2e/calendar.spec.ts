@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { createTracker, expectAccessible } from "./support/steps";
+import { fromMenu } from "./support/trackers";
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: new Date("2025-03-10T12:00:00+01:00") });
@@ -27,8 +28,7 @@ test("the calendar marks a day with entries and lists them", async ({ page }) =>
 test("a deleted tracker is restored with its entries, or deleted for good", async ({ page }) => {
   const tracker = page.url();
   async function deleteTracker() {
-    await page.getByRole("button", { name: "More options" }).click();
-    await page.getByRole("menuitem", { name: "Delete tracker" }).click();
+    await fromMenu(page, "Delete tracker");
     await page
       .getByRole("dialog")
       .getByRole("button", { name: /^Delete/ })

@@ -1,22 +1,13 @@
-import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import { button } from "./support/locators";
 import { createTracker, expectAccessible } from "./support/steps";
-import { fromMenu } from "./support/trackers";
+import { exportFile, fromMenu } from "./support/trackers";
 
 async function pickFile(page: Page, name: string, text: string) {
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Choose a file").click();
   await (await chooser).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(text) });
-}
-
-async function exportFile(page: Page) {
-  await fromMenu(page, "Export CSV");
-  const downloading = page.waitForEvent("download");
-  await button(page, "Export").click();
-  const download = await downloading;
-  return { name: download.suggestedFilename(), text: readFileSync(await download.path(), "utf8") };
 }
 
 const fills = (count: number) =>

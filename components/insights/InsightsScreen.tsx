@@ -123,7 +123,7 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
           tracker={tracker}
           insights={insights}
           topic={topic}
-          onShowAll={range === "all" ? undefined : () => chooseRange("all")}
+          onShowAll={insights.hasEarlier || back > 0 ? () => chooseRange("all") : undefined}
         />
       </ScrollView>
     </Screen>

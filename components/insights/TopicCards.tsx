@@ -13,7 +13,7 @@ interface Props {
   tracker: StoredTracker;
   insights: Insights;
   topic: Topic;
-  /** Left out when the range is already all of history. */
+  /** Left out when the range already holds all of history. */
   onShowAll?: () => void;
 }
 

@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { button } from "./locators";
 
@@ -19,4 +20,12 @@ export async function startField(page: Page, label: string, type: string) {
 export async function fromMenu(page: Page, item: string) {
   await button(page, "More options").click();
   await page.getByRole("menuitem", { name: item }).click();
+}
+
+export async function exportFile(page: Page) {
+  await fromMenu(page, "Export CSV");
+  const downloading = page.waitForEvent("download");
+  await button(page, "Export").click();
+  const download = await downloading;
+  return { name: download.suggestedFilename(), text: readFileSync(await download.path(), "utf8") };
 }
