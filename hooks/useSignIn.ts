@@ -56,7 +56,11 @@ export function useSignIn({ invite, onCreated }: SignInOptions) {
     attempt,
     canResume,
     needsSignUpCode: wasAskedForCode || (!!attempt?.needsSignUpCode && !invite),
-    change: (changes: Partial<typeof form>) => setForm({ ...form, ...changes }),
+    change(changes: Partial<typeof form>) {
+      // That refusal is what keeps the sign-up code's field on the screen.
+      if (task.code !== "signUpCodeNeeded") task.clear();
+      setForm({ ...form, ...changes });
+    },
     signIn: () => task.run(canResume ? resume : begin),
     signInElsewhere: () => task.run(begin),
     create: () => attempt && task.run(() => create(attempt)),
