@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Divider as PaperDivider } from "react-native-paper";
 import { Heading, Text, type Tone } from "@/components/ui/Text";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 
@@ -30,10 +31,7 @@ export function Card({ title, trailing, style, children }: CardProps) {
   );
 }
 
-export function Divider() {
-  const { colors } = useAppTheme();
-  return <View style={[styles.divider, { backgroundColor: colors.outlineVariant }]} />;
-}
+export const Divider = () => <PaperDivider bold />;
 
 /** An outlined card of rows, with a hairline between each two and its title above it. */
 export function RowGroup({ title, children }: Pick<CardProps, "title" | "children">) {
@@ -118,7 +116,6 @@ const styles = StyleSheet.create({
   group: { gap: SPACE.sm },
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   grow: { flex: 1 },
-  divider: { height: 1 },
   lead: { borderRadius: RADIUS.card, padding: 20, gap: SPACE.md },
   figure: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.lg },
   figureLabel: { flex: 1 },

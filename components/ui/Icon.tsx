@@ -1,5 +1,5 @@
 import Glyph from "@expo/vector-icons/MaterialCommunityIcons";
-import { StyleSheet, View } from "react-native";
+import { Avatar } from "react-native-paper";
 import { type Tone, useToneColor } from "@/components/ui/Text";
 import { useAppTheme } from "@/components/ui/theme";
 
@@ -34,12 +34,12 @@ export function Icon({ name, size = 24, tone = "muted", color }: Props) {
 /** An icon on a disc of the accent, as a tracker is shown everywhere. */
 export function IconBadge({ name, size = 44 }: Pick<Props, "name" | "size">) {
   const { colors } = useAppTheme();
-  const disc = { width: size, height: size, borderRadius: size / 2 };
   return (
-    <View style={[styles.badge, disc, { backgroundColor: colors.primaryContainer }]}>
-      <Icon name={name} size={Math.round(size * 0.55)} tone="accent" />
-    </View>
+    <Avatar.Icon
+      size={size}
+      color={colors.primary}
+      icon={() => <Icon name={name} size={Math.round(size * 0.55)} tone="accent" />}
+      style={{ backgroundColor: colors.primaryContainer }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ badge: { alignItems: "center", justifyContent: "center" } });

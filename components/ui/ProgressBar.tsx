@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { ProgressBar as PaperProgressBar } from "react-native-paper";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 
 /** `fraction` runs from 0 to 1. */
@@ -6,16 +7,16 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   const { colors } = useAppTheme();
   const percent = Math.floor(100 * Math.min(1, fraction));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: `${colors.primary}40` }]}
-    >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+    // In a browser, Paper's bar takes its parent's height.
+    <View style={styles.bar}>
+      <PaperProgressBar
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        progress={percent / 100}
+        style={[styles.bar, { backgroundColor: `${colors.primary}40` }]}
+      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { StyleSheet, type TextProps } from "react-native";
+import { Text as PaperText } from "react-native-paper";
 import { useAppTheme } from "@/components/ui/theme";
 
 const TONES = {
@@ -21,10 +22,19 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-export function Text({ variant = "body", tone = "normal", center, style, ...rest }: Props) {
+export function Text({
+  variant = "body",
+  tone = "normal",
+  center,
+  style,
+  children,
+  ...rest
+}: Props) {
   const color = useToneColor(tone);
   return (
-    <NativeText {...rest} style={[variants[variant], { color }, center && styles.center, style]} />
+    <PaperText {...rest} style={[variants[variant], { color }, center && styles.center, style]}>
+      {children}
+    </PaperText>
   );
 }
 

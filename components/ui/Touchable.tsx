@@ -1,25 +1,26 @@
-import { type KeyboardEvent, type Ref, useId } from "react";
+import { type ComponentProps, type KeyboardEvent, type ReactNode, type Ref, useId } from "react";
 import {
   type GestureResponderEvent,
   Platform,
-  Pressable,
-  type PressableProps,
   type StyleProp,
   StyleSheet,
   type View,
   type ViewStyle,
 } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 import { isStrayTap } from "@/components/ui/strayTap";
 
-export interface TouchableProps extends Omit<PressableProps, "style"> {
+export interface TouchableProps
+  extends Omit<ComponentProps<typeof TouchableRipple>, "style" | "children" | "ref"> {
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
   /** Browser only. */
   onKeyDown?: (event: KeyboardEvent) => void;
 }
 
-/** Anything that can be tapped: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ role = "button", style, ...rest }: TouchableProps) {
+/** Anything that can be tapped: a button by default, with a ripple, and dimmed when disabled. */
+export function Touchable({ role = "button", style, children, ...rest }: TouchableProps) {
   const id = useId();
   // react-native-web presses only buttons with the space bar; checkboxes and radios expect it too.
   const keys = Platform.OS === "web" &&
@@ -31,14 +32,20 @@ export function Touchable({ role = "button", style, ...rest }: TouchableProps) {
       },
     };
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       role={role}
       {...keys}
       {...rest}
-      onPress={(event) => (event?.nativeEvent && isStrayTap(id, event)) || rest.onPress?.(event)}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
-    />
+      onPress={(event) => {
+        if (!(event?.nativeEvent && isStrayTap(id, event))) rest.onPress?.(event);
+      }}
+      style={[style, rest.disabled && styles.disabled]}
+    >
+      {/* biome-ignore lint/complexity/noUselessFragments: TouchableRipple takes one child. */}
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });
