@@ -272,3 +272,14 @@ test("Undo runs out on time, however many screens it follows onto", async ({ pag
   await page.clock.runFor(3500);
   await expect(button(page, "Undo")).toHaveCount(0);
 });
+
+test("the browser's Back takes a question away with its screen", async ({ page }) => {
+  await createTracker(page, "Baby");
+  await button(page, "Wet").click();
+  await button(page, "Edit").click();
+  await button(page, "Delete").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(button(page, /^Diaper Wet/)).toBeVisible();
+});

@@ -26,11 +26,13 @@ const useDialogs = create<{ question: Question | null; overlays: number }>(() =>
 
 export const useQuestion = () => useDialogs((state) => state.question);
 
+export const dismissQuestion = (): void => useDialogs.getState().question?.answer(null);
+
 /** Asks in a dialog. Resolves to the chosen value, or to null if the user backs out. */
 export function choose<const Value extends string>(
   question: Wording & { choices: Choice<Value>[] },
 ): Promise<Value | null> {
-  useDialogs.getState().question?.answer(null);
+  dismissQuestion();
   return new Promise((resolve) => {
     const answer = (value: string | null) => {
       useDialogs.setState({ question: null });

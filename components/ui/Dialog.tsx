@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
@@ -9,7 +9,8 @@ import { useFrontTheme } from "@/components/ui/InFront";
 import { Overlay } from "@/components/ui/Overlay";
 import { Heading, Text } from "@/components/ui/Text";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
-import { useQuestion } from "@/stores/dialogs";
+import { interceptBrowserBack } from "@/hooks/browserBack";
+import { dismissQuestion, useQuestion } from "@/stores/dialogs";
 
 interface Props {
   title: string;
@@ -47,6 +48,8 @@ export function QuestionDialog() {
   const question = useQuestion();
   const ownTheme = useAppTheme();
   const theme = useFrontTheme() ?? ownTheme;
+  // Its answer would act on a screen that has gone.
+  useEffect(() => interceptBrowserBack(dismissQuestion), []);
   if (!question) return null;
   const { title, message, choices, cancelLabel, answer } = question;
   const stacked = choices.length > 1;

@@ -1,6 +1,6 @@
 import { type ComponentRef, createContext, type ReactNode, useCallback, useRef } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView } from "@/components/ui/keyboard";
+import { KeyboardAwareScrollView, keyboardTop } from "@/components/ui/keyboard";
 import { SPACE } from "@/components/ui/theme";
 
 /** Room between the keyboard and the focused field, for the footer and the field's error. */
@@ -37,7 +37,9 @@ export function ScrollingBody({ contentStyle, children }: Props) {
       const [first] = errors.sort((a, b) => a.top - b.top);
       if (!sight || !first) return;
       const above = Math.min(0, first.top - INPUT_CLEARANCE - sight.top);
-      const by = above || Math.max(0, first.bottom + SPACE.lg - sight.bottom);
+      // The keyboard lies over the frame and does not shorten it.
+      const floor = Math.min(sight.bottom - SPACE.lg, keyboardTop() - KEYBOARD_CLEARANCE);
+      const by = above || Math.max(0, first.bottom - floor);
       if (by) scroller.current?.scrollTo({ y: Math.max(0, offset.current + by), animated: false });
     });
   }, []);

@@ -5,3 +5,5 @@ export {
   View as KeyboardAvoidingView,
   View as KeyboardStickyView,
 } from "react-native";
+
+export const keyboardTop = (): number => Number.POSITIVE_INFINITY;
