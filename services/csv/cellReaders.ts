@@ -1,4 +1,5 @@
 // From a cell to the value that a field stores.
+
 import type { Field, FieldValue } from "@/constants/model";
 import { isCurrency, isUnitName, readDigits, splitAmount } from "@/services/csv/cells/amounts";
 import {
@@ -10,6 +11,7 @@ import {
 } from "@/services/csv/cells/dates";
 import { readSpelledDuration, SECONDS_IN, TWO_PARTS } from "@/services/csv/cells/durations";
 import { keyword, readBoolean, readMood } from "@/services/csv/cells/words";
+import { marksFullFills } from "@/services/csv/fullFills";
 import { hasWord, timeUnitOf } from "@/services/csv/headers";
 import { listSeparator, optionFinder, optionReader, splitList } from "@/services/csv/options";
 import { Unreadable } from "@/services/csv/problems";
@@ -161,9 +163,7 @@ export function cellReader(
     case "multiselect":
       return listReader(reading, column, field, newValue);
     case "boolean": {
-      // Some fuel logs mark the full fills, where a Car tracker marks the partial ones.
-      const isOpposite =
-        field.key === "partial" && hasWord(column.header, "full") && !hasWord(column.header, "not");
+      const isOpposite = marksFullFills({ column, field });
       return (cell) => {
         const flag = readBoolean(cell);
         return flag === undefined ? new Unreadable("notYesOrNo") : flag !== isOpposite;

@@ -1,8 +1,10 @@
 // From a row to an entry, or to the reason why it is skipped.
+
 import type { Entry, Values } from "@/constants/model";
 import { cellReader, type Source } from "@/services/csv/cellReaders";
 import { momentOf, readClock, readDate } from "@/services/csv/cells/dates";
 import { NOTE_HEADER, readNoteCell } from "@/services/csv/format";
+import { partialFromBlank } from "@/services/csv/fullFills";
 import { addedOptionValue } from "@/services/csv/pending";
 import { columnsUsedAs, type Plan, plannedFields } from "@/services/csv/plan";
 import { costFromPrice } from "@/services/csv/prices";
@@ -67,6 +69,7 @@ export function createRowReader(sheet: Sheet, plan: Plan, now: number, importId 
     ),
   );
   const settleCost = costFromPrice(reading, sources);
+  const settlePartial = partialFromBlank(fields, sources);
   const fixed: Values = { ...plan.fixed };
   const kindField = kindFieldOf(fields);
   const hasKinds = fields.some(({ showWhen }) => showWhen && showWhen.fieldId === kindField?.id);
@@ -99,6 +102,7 @@ export function createRowReader(sheet: Sheet, plan: Plan, now: number, importId 
       if (!isEmptyValue(value)) values[field.id] = value;
     }
     settleCost(values);
+    settlePartial(values);
     const mark = readNoteCell((marked && cells[marked.index]) ?? "");
     const parts = notes.map((column) => (column === marked ? mark.note : cells[column.index]));
     const entry = {

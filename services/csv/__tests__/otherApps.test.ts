@@ -57,6 +57,19 @@ describe("a fuel log", () => {
     expect(column("Partial fill")).toEqual([false, true]);
   });
 
+  test.each([
+    ["x", [false, true, undefined, false]],
+    ["no", [false, undefined, undefined, true]],
+  ])(
+    "an empty Full is a partial fill unless the file says no: last is %s",
+    async (last, partial) => {
+      const rows = ["Fuel,100,40,x", "Fuel,400,20,", "Reading,500,,", `Fuel,700,25,${last}`];
+      const dated = rows.map((row, index) => `2024-03-1${index},${row}`);
+      const file = ["Date,Type,Odo,Litres,Full", ...dated].join("\n");
+      expect((await importText(file, { into: "car" })).column("Partial fill")).toEqual(partial);
+    },
+  );
+
   test("a price that could be either is asked about", async () => {
     const file = "Date,Odo,Litres,Price\n2024-03-01,100,40,170\n2024-03-14,400,20,171";
     expect((await importText(file, { into: "car" })).open).toMatchObject([{ topic: "price" }]);

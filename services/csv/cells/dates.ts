@@ -120,8 +120,10 @@ function writtenDate(text: string, order: DateOrder): Stamp | null {
 /** A date as people write it, with its time if it has one. */
 export function readWrittenDate(cell: string, order: DateOrder): Stamp | null {
   const text = tidy(cell);
-  const stamp = writtenDate(text, order);
-  return stamp || !WEEKDAY.test(text) ? stamp : writtenDate(text.replace(WEEKDAY, ""), order);
+  const afterWeekday = text.replace(WEEKDAY, "");
+  // Before a whole date, `mar` is Spanish for Tuesday and not a month.
+  if (afterWeekday === text || NUMERIC.test(afterWeekday)) return writtenDate(afterWeekday, order);
+  return writtenDate(text, order) ?? writtenDate(afterWeekday, order);
 }
 
 /** A date that could pass for a number: `20240131`, a spreadsheet's serial, or Unix time. */
