@@ -15,6 +15,7 @@ import { withInputs } from "@/services/logging/span";
 import {
   SUGGESTION_ENTRIES,
   type Suggestion,
+  sourcesFor,
   suggestionsFor,
   valuesFromSuggestion,
 } from "@/services/logging/suggestions";
@@ -66,7 +67,8 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
       recent && recent.kind === kind && (rules.isNew || !rules.opened.values[field.id]);
     if (!isOffered) return [];
     const typed = field.type === "text" && typeof input === "string" ? input : "";
-    return suggestionsFor(field, recent.values, typed).map((suggestion) => {
+    const sources = sourcesFor(rules.fields, field, recent.values, values);
+    return suggestionsFor(field, sources, typed).map((suggestion) => {
       const value = valueText(wording, field, suggestion.value);
       return {
         label: field.type === "number" ? wording.t("entry.last", { value }) : value,

@@ -12,6 +12,22 @@ export interface Suggestion {
   source: Values;
 }
 
+/** The templates' texts that say what an entry's numbers are of. */
+const SUBJECT_KEYS = ["medicine", "exercise"];
+
+/** The entries that a field draws on. One medicine's dose is never offered for another. */
+export function sourcesFor(
+  fields: readonly Field[],
+  field: Field,
+  recent: Values[],
+  current: Values,
+): Values[] {
+  const subject = shownFields(fields, current).find(({ key }) => key && SUBJECT_KEYS.includes(key));
+  if (!subject || field.type !== "number") return recent;
+  const nameIn = (values: Values) => foldText(String(values[subject.id] ?? ""));
+  return recent.filter((values) => nameIn(values) === nameIn(current));
+}
+
 /** The last value of a number, or the earlier values of a text that fit what is typed so far. */
 export function suggestionsFor(field: Field, recent: Values[], typed = ""): Suggestion[] {
   const seen = new Set([foldText(typed)]);

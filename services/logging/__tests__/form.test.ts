@@ -4,7 +4,7 @@ import { blankEntry, openEntry, saveEdits } from "@/services/logging/edits";
 import { saveEntry } from "@/services/logging/entries";
 import { entryOf, formOf, formProblems } from "@/services/logging/form";
 import { withEnd, withInputs, withStart } from "@/services/logging/span";
-import { suggestionsFor, valuesFromSuggestion } from "@/services/logging/suggestions";
+import { sourcesFor, suggestionsFor, valuesFromSuggestion } from "@/services/logging/suggestions";
 import { fieldByKey } from "@/services/trackers/fields";
 import { HOUR, momentAt } from "@/utils/time";
 
@@ -95,6 +95,18 @@ test("an earlier medicine is offered once, and brings its dose along", () => {
   expect(valuesFromSuggestion(baby.fields, medicine, match, current)).toEqual(
     valuesOf(baby, { medicine: "Vitamin D", dose: 1, doseUnit: "ml" }),
   );
+});
+
+test.each([
+  ["vitamin d ", [1]],
+  ["Paracetamol", []],
+  ["", []],
+])("the last dose offered for %j is that medicine's own", (name, doses) => {
+  const entry = (medicine, dose) => valuesOf(baby, { type: "medicine", medicine, dose });
+  const recent = [entry("Ibuprofen", 5), entry("Vitamin D", 1)];
+  const current = valuesOf(baby, { type: "medicine", medicine: name });
+  const sources = sourcesFor(baby.fields, fieldOf("dose"), recent, current);
+  expect(suggestionsFor(fieldOf("dose"), sources).map(({ value }) => value)).toEqual(doses);
 });
 
 describe("start, end and duration", () => {
