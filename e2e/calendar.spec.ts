@@ -50,3 +50,16 @@ test("a deleted tracker is restored with its entries, or deleted for good", asyn
   await page.getByRole("button", { name: "Delete for good", exact: true }).click();
   await expect(page.getByText("Nothing deleted")).toBeVisible();
 });
+
+test("with a day that starts at 03:00, the calendar at 01:00 opens on the day before", async ({
+  page,
+}) => {
+  await fromMenu(page, "Edit tracker");
+  await page.getByRole("button", { name: /^Day starts at/ }).click();
+  await page.getByRole("radio", { name: /^3\sAM/ }).click();
+  await page.getByRole("button", { name: "Save" }).click();
+  await page.waitForURL(/\/tracker\//);
+  await page.clock.setSystemTime(new Date("2025-03-11T01:00:00+01:00"));
+  await page.goto("/calendar");
+  await expect(page.getByRole("button", { name: /^Baby · Diaper/ })).toBeVisible();
+});

@@ -9,13 +9,16 @@ import { SPACE, themeFor, useAppTheme } from "@/components/ui/theme";
 import type { Tracker } from "@/constants/model";
 import { useMonthCounts } from "@/hooks/useCalendar";
 import { useNow } from "@/hooks/useNow";
+import { useTrackers } from "@/hooks/useTracker";
 import { monthOf } from "@/utils/months";
 import { type Day, dayOf, MINUTE, momentAt } from "@/utils/time";
 
 export function CalendarScreen() {
   const { t } = useTranslation("calendar");
   const { dark } = useAppTheme();
-  const today = dayOf(momentAt(useNow(MINUTE)));
+  // In the small hours it is still yesterday, if it is so for every tracker.
+  const dayStarts = useTrackers()?.map(({ dayStartHour }) => dayStartHour);
+  const today = dayOf(momentAt(useNow(MINUTE)), dayStarts?.length ? Math.min(...dayStarts) : 0);
   // Null follows today, also past midnight.
   const [chosen, setChosen] = useState<Day | null>(null);
   const day = chosen ?? today;

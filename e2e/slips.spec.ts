@@ -1,0 +1,66 @@
+// Double taps, stale offers and a Back at the wrong moment.
+import { expect, test } from "./support/fixtures";
+import { button, field, shown } from "./support/locators";
+import { createTracker } from "./support/steps";
+
+test("the second half of a double tap presses nothing on the next screen", async ({ page }) => {
+  await createTracker(page, "Baby");
+  await button(page, "Sleep").dblclick();
+  await expect(shown(page, "Sleep timer started")).toBeVisible();
+
+  await page.goto(page.url().replace("/timer", ""));
+  await button(page, "Bottle").click();
+  await field(page, "Amount").fill("4");
+  await button(page, "Save").click({ position: { x: 250, y: 24 } });
+  await expect(button(page, "Add entry")).toBeVisible();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await button(page, "History").click();
+  await expect(button(page, /^Bottle 4/)).toBeInViewport();
+  await expect(button(page, "Wet")).toHaveCount(0);
+  await button(page, "Back").click();
+  await expect(button(page, "Wet")).toBeVisible();
+});
+
+test("a fill that is logged again opens the editor, and a question takes the tracker's colour", async ({
+  page,
+}) => {
+  await createTracker(page, "Car");
+  await button(page, "Fuel").click();
+  await field(page, "Odometer").fill("1000");
+  await field(page, "Volume").fill("10");
+  await button(page, "Save").click();
+  await button(page, /^Fuel 1,000/).click();
+  await button(page, "Log again").click();
+  await expect(button(page, "Log again")).toHaveCount(0);
+  await expect(field(page, "Odometer")).toHaveValue("1000");
+
+  const fill = await button(page, "Save").evaluate(
+    (save) => getComputedStyle(save).backgroundColor,
+  );
+  await button(page, "Save").click();
+  await expect(button(page, "Save anyway")).toHaveCSS("background-color", fill);
+});
+
+test("Undo runs out on time, however many screens it follows onto", async ({ page }) => {
+  await page.clock.install();
+  await createTracker(page, "Baby");
+  await button(page, "Wet").click();
+  await expect(button(page, "Undo")).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await button(page, "Back").click();
+  await expect(shown(page, "Trackers")).toBeVisible();
+  await page.clock.runFor(3500);
+  await expect(button(page, "Undo")).toHaveCount(0);
+});
+
+test("the browser's Back takes a question away with its screen", async ({ page }) => {
+  await createTracker(page, "Baby");
+  await button(page, "Wet").click();
+  await button(page, "Edit").click();
+  await button(page, "Delete").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(button(page, /^Diaper Wet/)).toBeVisible();
+});
