@@ -1,4 +1,5 @@
-import { useIsFocused } from "expo-router";
+import { dequal } from "dequal";
+import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { Change, Session } from "@/db/database";
 import { useAppContext } from "@/hooks/useAppContext";
@@ -12,6 +13,8 @@ export interface Watch {
 
 /** A query rests this many times as long as it took, so that a bulk write keeps the connection. */
 const REST_FACTOR = 3;
+
+const rest = (ms: number) => new Promise((wake) => setTimeout(wake, ms));
 
 const touches = ({ tables, trackerId }: Watch, change: Change) =>
   tables.includes(change.table) &&
@@ -28,10 +31,12 @@ export function useLiveQuery<T>(
   inputs: unknown = null,
 ): T | undefined {
   const { db } = useAppContext();
-  const isFocused = useIsFocused();
+  // Asked and not watched: a change of focus must not render every screen again.
+  const navigation = useNavigation();
   const [answer, setAnswer] = useState<{ value?: T; error?: unknown }>({});
   const key = JSON.stringify([watch, inputs]);
   const answeredKey = useRef<string | null>(null);
+  const latest = useRef<unknown>(answer);
   const run = useEffectEvent(() => db.read(query));
   const isWatched = useEffectEvent((change: Change) => touches(watch, change));
 
@@ -41,7 +46,7 @@ export function useLiveQuery<T>(
     let commits = 0;
 
     async function refresh() {
-      if (isBusy || !isFocused) return;
+      if (isBusy || !navigation.isFocused()) return;
       isBusy = true;
       while (isActive && answeredKey.current !== key) {
         const [seen, started] = [commits, performance.now()];
@@ -50,12 +55,11 @@ export function useLiveQuery<T>(
           (error: unknown) => ({ error }),
         );
         if (!isActive) return;
-        setAnswer(next);
+        const isNews = !dequal(next, latest.current);
+        latest.current = next;
+        if (isNews) setAnswer(next);
         if (commits === seen) answeredKey.current = key;
-        else
-          await new Promise((wake) =>
-            setTimeout(wake, (performance.now() - started) * REST_FACTOR),
-          );
+        else await rest((performance.now() - started) * REST_FACTOR);
       }
       isBusy = false;
     }
@@ -67,11 +71,13 @@ export function useLiveQuery<T>(
       answeredKey.current = null;
       void refresh();
     });
+    const stopListening = navigation.addListener("focus", refresh);
     return () => {
       isActive = false;
+      stopListening();
       unsubscribe();
     };
-  }, [db, key, isFocused]);
+  }, [db, key, navigation]);
 
   if ("error" in answer) throw answer.error;
   return answer.value;

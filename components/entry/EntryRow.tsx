@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, IconBadge } from "@/components/ui/Icon";
@@ -18,7 +19,7 @@ interface Props {
   author?: string;
 }
 
-/** One entry in a list. It opens the editor. */
+/** One entry in a list. It opens the editor. A list that is read again redraws only changed rows. */
 export const EntryRow = memo(function EntryRow({ tracker, entry, showTracker, author }: Props) {
   const wording = useEntryWording();
   const { format, t } = wording;
@@ -63,7 +64,7 @@ export const EntryRow = memo(function EntryRow({ tracker, entry, showTracker, au
       </View>
     </Touchable>
   );
-});
+}, dequal);
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type Ref, useDeferredValue, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { EntryRow } from "@/components/entry/EntryRow";
 import { SectionTitle } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -76,6 +76,8 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
       // Anchored to a row, the list would scroll the buttons away when a new entry goes above it.
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      // A browser takes any scroll for a drag, also the one that a shorter list of results causes.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={LIST_PADDING}
     />
   );

@@ -15,8 +15,9 @@ import {
 import type { Sheet } from "@/services/csv/sheet";
 import { type Row, rowsOf } from "@/services/csv/table";
 import { insertEntries } from "@/services/logging/entries";
+import { politePace } from "@/services/sync/politePace";
 import { hasOptions } from "@/services/trackers/fields";
-import { createPace } from "@/utils/pace";
+import type { Pace } from "@/utils/pace";
 
 export interface ImportResult {
   /** Null if the tracker was to be new and no row could be imported. */
@@ -34,6 +35,8 @@ export interface ImportControls {
 
 /** Rows in one transaction: as long as a tap on a quick-add button ever waits. */
 const BATCH = 250;
+/** Marks the import's own commits, to tell them from the user's. */
+const IMPORT_WRITE = "import";
 
 /** Equal for entries that an export would write alike. */
 const fingerprint = (fields: Field[], { occurredAt, values, note, skipped }: ImportedEntry) =>
@@ -96,12 +99,6 @@ function addedOptionFinder(fields: Field[]) {
     });
 }
 
-/** Ids that start alike share a few pages of the index. Scattered, each rewrites a page of its own. */
-function withNearbyIds(tx: Transaction, entries: ImportedEntry[]) {
-  const start = tx.newId().slice(0, 4);
-  return entries.map((entry) => ({ ...entry, id: start + tx.newId().slice(start.length) }));
-}
-
 function* batchesOf(sheet: Sheet): Generator<Row[]> {
   let batch: Row[] = [];
   for (const row of rowsOf(sheet)) {
@@ -117,12 +114,11 @@ async function writeRows(
   sheet: Sheet,
   plan: Plan,
   pending: PendingImport,
-  controls: ImportControls,
+  controls: ImportControls & { pace: Pace },
 ) {
   const { fields, read } = createRowReader(sheet, plan, ctx.now(), pending.id);
   const duplicates = plan.target.id === null ? null : duplicateFinder(pending.trackerId, fields);
   const addedOptionsIn = addedOptionFinder(fields);
-  const pace = createPace();
   const skipped: SkippedRow[] = [];
   let imported = 0;
 
@@ -130,6 +126,7 @@ async function writeRows(
     if (controls.signal?.aborted) break;
     const results = rows.map((row) => ({ row: row.number, result: read(row) }));
     await ctx.db.write(async (tx) => {
+      tx.touch(IMPORT_WRITE);
       await duplicates?.lookUp(
         tx,
         results.flatMap(({ result }) => (isSkipped(result) ? [] : result)),
@@ -141,11 +138,11 @@ async function writeRows(
         else entries.push(result);
       }
       await storeAddedOptions(tx, pending, addedOptionsIn(entries));
-      await insertEntries(tx, pending.trackerId, withNearbyIds(tx, entries), pending.id);
+      await insertEntries(tx, pending.trackerId, entries, pending.id);
       imported += entries.length;
     });
     controls.onProgress?.(imported + skipped.length);
-    await pace();
+    await controls.pace();
   }
   return { imported, skipped };
 }
@@ -168,15 +165,20 @@ export async function runImport(
     fields: fields.map((field) => ({ ...field, optionLabels: labelsOf(field.id) })),
   };
   const pending = await beginImport(ctx, target.id ?? draft);
+  const { pace, giveWay } = politePace(ctx.db);
+  const unsubscribe = ctx.db.subscribe((changes) => {
+    if (changes.every(({ table }) => table !== IMPORT_WRITE)) giveWay();
+  });
   let isKept = false;
   try {
-    const result = await writeRows(ctx, sheet, plan, pending, controls);
+    const result = await writeRows(ctx, sheet, plan, pending, { ...controls, pace });
     if (controls.signal?.aborted) return null;
     if (result.imported === 0) return { ...result, trackerId: target.id };
     await finishImport(ctx, pending);
     isKept = true;
     return { ...result, trackerId: pending.trackerId };
   } finally {
+    unsubscribe();
     if (!isKept) await undoImport(ctx, pending);
   }
 }
