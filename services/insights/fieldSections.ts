@@ -29,7 +29,7 @@ import {
 import { kindFieldOf, optionLabel, ratingRange } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 
-export type Content = Pick<Section, "figures" | "chart" | "note">;
+type Content = Pick<Section, "figures" | "chart" | "note">;
 
 export function totalsContent(
   period: Period,

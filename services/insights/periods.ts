@@ -6,7 +6,7 @@ import { DAY, type Day, dayOf, momentAt } from "@/utils/time";
 export const RANGES = ["week", "month", "quarter", "year", "all"] as const;
 export type Range = (typeof RANGES)[number];
 
-export interface Calendar {
+interface Calendar {
   today: Day;
   /** 0 is Sunday. */
   weekStart: number;

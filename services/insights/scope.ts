@@ -2,6 +2,7 @@ import type { Field, TemplateKey, TrackerWithFields } from "@/constants/model";
 import { KIND_FIELD_KEY } from "@/constants/templates";
 import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
+import type { Section } from "@/services/insights/model";
 import type { Period } from "@/services/insights/periods";
 import { kindFieldOf, optionLabel } from "@/services/trackers/fields";
 
@@ -12,6 +13,20 @@ export interface Scope {
   period: Period;
   /** The period's entries, oldest first. */
   entries: Logged[];
+  /** Awaited between passes over the entries, so that a tap and its save wait for one at most. */
+  pause(): Promise<void>;
+}
+
+type Found = Section | Section[] | null | undefined | false;
+
+/** The sections that the steps give, with a pause before each. */
+export async function stepByStep({ pause }: Scope, steps: (() => Found | Promise<Found>)[]) {
+  const sections: Section[] = [];
+  for (const step of steps) {
+    await pause();
+    sections.push(...[(await step()) || []].flat());
+  }
+  return sections;
 }
 
 /** A template's rules tell entries apart by Type. Without it, the tracker is like any other. */

@@ -15,7 +15,13 @@ import {
 } from "@/services/insights/periods";
 import { COUNT, present, say } from "@/services/insights/phrases";
 import { sinceEachKind } from "@/services/insights/recent";
-import { type Scope, type Subject, subjectsOf, templateOf } from "@/services/insights/scope";
+import {
+  type Scope,
+  type Subject,
+  stepByStep,
+  subjectsOf,
+  templateOf,
+} from "@/services/insights/scope";
 import { countsOf } from "@/services/insights/series";
 import { standing, type TemplateRules } from "@/services/insights/templateRules";
 import { kindFieldOf } from "@/services/trackers/fields";
@@ -69,7 +75,12 @@ async function overviewSections({ session, tracker, period, entries }: Scope): P
 export async function loadSections(session: Session, tracker: TrackerWithFields, period: Period) {
   const rules = RULES[templateOf(tracker)];
   const entries = await listLogged(session, tracker, { days: period, oldestFirst: true });
-  const scope: Scope = { session, tracker, period, entries };
+  const pace = createPace();
+  async function pause() {
+    await pace();
+    await session.giveWay();
+  }
+  const scope: Scope = { session, tracker, period, entries, pause };
   const topicOf = ({ kind }: Subject): Topic => {
     if (rules === plainRules) return "overview";
     return (
@@ -79,20 +90,13 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
   // A field that the user untied from its kinds is still the one that the template reads.
   const isReplaced = ({ id, kind }: Subject) =>
     rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
-  const parts = [
+  const sections = await stepByStep(scope, [
     () => rules.sections(scope),
     ...subjectsOf(tracker)
       .filter((subject) => !isReplaced(subject))
       .map((subject) => () => subjectSections(scope, subject, topicOf(subject))),
     () => overviewSections(scope),
-  ];
-  const sections: Section[] = [];
-  const pace = createPace();
-  for (const part of parts) {
-    await pace();
-    await session.giveWay();
-    sections.push(...(await part()));
-  }
+  ]);
   return [...rules.topics, "more"].flatMap((tab) => sections.filter(({ topic }) => topic === tab));
 }
 

@@ -186,6 +186,13 @@ describe("sleep", () => {
     expect([paused.awake.value, paused.sleepToday.value]).toEqual([600, 5400]);
   });
 
+  test("time awake is in whole minutes", async () => {
+    const { ctx, tracker } = await start("baby");
+    await log(ctx, tracker, sleep(1), at("10:55"));
+    ctx.clock.advance(40_000);
+    expect((await report(ctx, tracker)).summary.awake.text).toBe("5 min");
+  });
+
   test("a sleep with no duration gives no time awake and no total", async () => {
     const { ctx, tracker } = await start("baby");
     await log(ctx, tracker, { type: "sleep" }, at("11:00"));

@@ -17,7 +17,7 @@ import {
   say,
   sayCount,
 } from "@/services/insights/phrases";
-import { kindLabel, type Scope } from "@/services/insights/scope";
+import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
 import {
   countsOf,
   type Datum,
@@ -182,12 +182,12 @@ async function babySections(scope: Scope): Promise<Section[]> {
   const sleep = (duration ? splitSleeps(sleeps, duration, tracker.dayStartHour) : []).filter(
     ({ day }) => isWithin(period, day),
   );
-  return present([
-    rhythmSection(scope, sleep),
-    ...feedingSections(scope),
-    duration && sleepSection(scope, sleep, duration),
-    diaper && diaperSection(scope, diaper),
-    ...(await growthSections(scope)),
+  return stepByStep(scope, [
+    () => rhythmSection(scope, sleep),
+    () => feedingSections(scope),
+    () => duration && sleepSection(scope, sleep, duration),
+    () => diaper && diaperSection(scope, diaper),
+    () => growthSections(scope),
   ]);
 }
 

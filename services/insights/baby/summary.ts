@@ -70,8 +70,11 @@ export const diapersThatAre = (state: "wet" | "dirty", entries: readonly Logged[
     [state, "mixed"].includes(`${values[field.id]}`),
   );
 
+/** Figures follow the clock by the minute, so seconds would stand still. */
+const wholeMinutes = (seconds: number) => amountOf(DURATION, seconds - (seconds % 60));
+
 function sleepState(sleeps: Logged[], ongoing: Ongoing | null, duration: Field, now: number) {
-  const asleepFor = (seconds: number) => figure("asleep", amountOf(DURATION, seconds));
+  const asleepFor = (seconds: number) => figure("asleep", wholeMinutes(seconds));
   if (ongoing?.kind === "sleep" && !ongoing.isPaused) {
     return asleepFor(Number(ongoing.values[duration.id] ?? 0));
   }
@@ -82,7 +85,7 @@ function sleepState(sleeps: Logged[], ongoing: Ongoing | null, duration: Field, 
   const end = sleepEnd(last, duration);
   if (end === null) return figure("lastSleep", ago(last, now));
   if (end > now) return asleepFor(secondsSince(last.occurredAt, now));
-  return figure("awake", amountOf(DURATION, secondsSince(end, now)));
+  return figure("awake", wholeMinutes(secondsSince(end, now)));
 }
 
 async function statusOf(session: Session, tracker: TrackerWithFields, ongoing: Ongoing | null) {
@@ -154,5 +157,5 @@ export async function babySummary(session: Session, tracker: TrackerWithFields):
   const ongoing = await ongoingEntry(session, tracker);
   const status = await statusOf(session, tracker, ongoing);
   const solids = await sinceEachKind(session, tracker, ["solids"]);
-  return [...status, ...solids, ...(await totalsToday(session, tracker, ongoing))];
+  return [...status, ...(await totalsToday(session, tracker, ongoing)), ...solids];
 }

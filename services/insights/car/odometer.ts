@@ -3,7 +3,7 @@ import type { Logged } from "@/db/insights";
 import type { Span } from "@/services/insights/model";
 import { type Datum, storedNumber } from "@/services/insights/series";
 
-export interface Stop {
+interface Stop {
   entry: Logged;
   /** In km. */
   odometer: number | null;

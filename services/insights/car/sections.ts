@@ -23,11 +23,10 @@ import {
   known,
   maybeAmount,
   measureOf,
-  present,
   say,
   sayCount,
 } from "@/services/insights/phrases";
-import { kindLabel, type Scope } from "@/services/insights/scope";
+import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
 import {
   type Datum,
   dataOf,
@@ -168,7 +167,7 @@ async function serviceSections(
 }
 
 async function carSections(whole: Scope): Promise<Section[]> {
-  const { session, tracker, period } = whole;
+  const { session, tracker, period, pause } = whole;
   const { fields } = tracker;
   const [odometer, volume, energy, cost, work] = [
     "odometer",
@@ -185,11 +184,14 @@ async function carSections(whole: Scope): Promise<Section[]> {
     "fuel",
   );
   const fills = analyseFills(fields, fuel).filter(({ entry }) => isWithin(period, entry.day));
+  await pause();
   const scope = { ...whole, entries: withoutRepeats(whole.entries, fills) };
+  await pause();
   const stops = inDrivingOrder(
     await withNeighbours(session, tracker, period, scope.entries),
     odometer,
   );
+  await pause();
   const driven = dailyDistances(stops, period).map(({ day, value }) => ({
     day,
     value: fromBase(value, odometer?.unit ?? null),
@@ -197,16 +199,16 @@ async function carSections(whole: Scope): Promise<Section[]> {
   const unit = await economyUnitOf(session, tracker);
   const [bought, charges] = [ofKind(scope.entries, "fuel"), ofKind(scope.entries, "charge")];
   const showsEconomy = hasEconomy(fields) && (fuel.length > 0 || charges.length === 0);
-  return present([
-    showsEconomy && economySection(scope, fills, unit),
-    priceSection(scope, "fuel", bought, volume),
-    showsEconomy && fillsSection(scope, fills, unit),
-    chargingSection(scope),
-    priceSection(scope, "charging", charges, energy),
-    cost && costsSection(scope, cost, fills, driven),
-    cost && categoriesSection(scope, cost),
-    odometer && distanceSection(scope, odometer, driven),
-    ...(work ? await serviceSections(scope, work) : []),
+  return stepByStep(scope, [
+    () => showsEconomy && economySection(scope, fills, unit),
+    () => priceSection(scope, "fuel", bought, volume),
+    () => showsEconomy && fillsSection(scope, fills, unit),
+    () => chargingSection(scope),
+    () => priceSection(scope, "charging", charges, energy),
+    () => cost && costsSection(scope, cost, fills, driven),
+    () => cost && categoriesSection(scope, cost),
+    () => odometer && distanceSection(scope, odometer, driven),
+    () => work && serviceSections(scope, work),
   ]);
 }
 

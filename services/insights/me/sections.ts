@@ -17,7 +17,7 @@ import {
   sayCount,
 } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
-import { kindLabel, type Scope } from "@/services/insights/scope";
+import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
 import {
   dataOf,
   groupBy,
@@ -195,12 +195,12 @@ function pressureSection({ tracker, period, entries }: Scope): Section | null {
 
 async function meSections(scope: Scope): Promise<Section[]> {
   const [mood, duration] = ["mood", "duration"].map((key) => fieldByKey(scope.tracker.fields, key));
-  return present<Section>([
-    ...(mood ? moodSections(scope, mood) : []),
-    ...(await workoutSections(scope)),
-    bestLoadsSection(scope),
-    duration && (await sleepSection(scope, duration)),
-    pressureSection(scope),
+  return stepByStep(scope, [
+    () => mood && moodSections(scope, mood),
+    () => workoutSections(scope),
+    () => bestLoadsSection(scope),
+    () => duration && sleepSection(scope, duration),
+    () => pressureSection(scope),
   ]);
 }
 
