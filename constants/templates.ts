@@ -13,7 +13,7 @@ export interface TemplateField
   optionalFor?: string[];
 }
 
-export interface Template {
+interface Template {
   icon: string;
   color: string;
   fields: TemplateField[];

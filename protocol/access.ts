@@ -50,4 +50,3 @@ export const OpenInviteSchema = v.object({
   role: InviteRoleSchema,
   expiresAt: InstantSchema,
 });
-export type OpenInvite = v.InferOutput<typeof OpenInviteSchema>;

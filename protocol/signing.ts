@@ -47,7 +47,7 @@ export function isSignedBy(purpose: string, signed: Signed, publicKey: string): 
   );
 }
 
-export interface SignedDocument<Content> {
+interface SignedDocument<Content> {
   sign(content: Content, secretKey: Uint8Array): Signed;
   /** The content if it is well formed and `publicKey` (base64) signed it; else null. */
   verify(signed: Signed, publicKey: string): Content | null;

@@ -13,7 +13,7 @@ const CLEAN_UP_EVERY_MS = 60_000;
 const DRAIN_MS = 10_000;
 const IDLE_SWEEP_MS = 50;
 
-export interface RunningRelay {
+interface RunningRelay {
   url: string;
   /** Answers the waiting devices, lets requests finish, and closes the database. */
   close(): Promise<void>;

@@ -66,5 +66,3 @@ export async function startWatchedRelay(settings: Record<string, string> = {}) {
     },
   };
 }
-
-export type WatchedRelay = Awaited<ReturnType<typeof startWatchedRelay>>;

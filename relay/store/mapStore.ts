@@ -6,7 +6,7 @@ type Row = Record<string, unknown>;
 type Conditions = Record<string, Condition<Value> | undefined>;
 
 /** Rows are replaced and never changed, so a backup can share them. */
-export type MapBackup = ReadonlyMap<TableName, ReadonlyMap<string, Row>>;
+type MapBackup = ReadonlyMap<TableName, ReadonlyMap<string, Row>>;
 
 function toTest(condition: Condition<Value> | undefined): (value: Value | null) => boolean {
   if (Array.isArray(condition)) {

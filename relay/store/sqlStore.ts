@@ -5,7 +5,7 @@ import { type AnyDatabase, createQueries } from "./sqlQueries";
 import type { Reader, Store, Writer } from "./store";
 
 /** The little that SQLite and PostgreSQL do differently. */
-export interface SqlEngine {
+interface SqlEngine {
   db: Kysely<AnyDatabase>;
   beginRead: string;
   beginWrite: string;

@@ -27,7 +27,7 @@ export interface ImportResult {
   skipped: SkippedRow[];
 }
 
-export interface ImportControls {
+interface ImportControls {
   /** With the number of rows read so far. */
   onProgress?(rows: number): void;
   signal?: AbortSignal;

@@ -1,6 +1,6 @@
 import { LIMITS } from "@/constants/limits";
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }

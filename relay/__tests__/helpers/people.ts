@@ -11,7 +11,7 @@ export const noise = (bytes = 32) => randomBytes(bytes).toString("base64");
 export const newCode = () => randomBytes(16).toString("hex");
 const INSTANT = "2027-01-01T00:00:00.000Z";
 
-export interface Address {
+interface Address {
   origin: string;
   connect: ConnectRelay;
 }

@@ -38,7 +38,7 @@ export const isCurrency = (name: string): boolean => CURRENCY.test(keyword(name)
 export const isUnitName = (name: string): boolean =>
   unitsNamed(name).length > 0 || isCurrency(name) || OTHER_UNIT.test(keyword(name));
 
-export interface Amount {
+interface Amount {
   /** With its sign, marks and exponent. */
   digits: string;
   /** Whatever stands beside the number, or empty. */

@@ -17,14 +17,14 @@ import {
 export const DATE_ORDERS = ["day-first", "month-first", "year-first"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export interface Clock {
+interface Clock {
   /** Since midnight. */
   ms: number;
   /** Minutes east of UTC, or `utc` for an instant that says nothing of where it happened. */
   zone?: number | "utc";
 }
 
-export interface Stamp {
+interface Stamp {
   day: Day;
   clock?: Clock;
 }
