@@ -1,5 +1,6 @@
 // The shapes that every layer shares. Instants are epoch milliseconds; durations are seconds.
 import type { Schedule } from "@/constants/schedule";
+import type { Role } from "@/protocol/values";
 
 export const FIELD_TYPES = [
   "number",
@@ -16,7 +17,7 @@ export type FieldType = (typeof FIELD_TYPES)[number];
 export const TEMPLATE_KEYS = ["baby", "car", "me"] as const;
 export type TemplateKey = (typeof TEMPLATE_KEYS)[number];
 
-export type Role = "owner" | "editor" | "viewer";
+export type { Role };
 
 /**
  * number, rating and duration hold a number; a convertible number is in its base unit.

@@ -1,5 +1,5 @@
+import { FigureRows } from "@/components/charts/FigureRows";
 import { useChartWords } from "@/components/charts/useChartWords";
-import { ValueList } from "@/components/charts/ValueList";
 import { useWording } from "@/hooks/useWording";
 import type { Figure, Plot, Rhythm } from "@/services/insights/model";
 import { say } from "@/services/insights/phrases";
@@ -17,7 +17,7 @@ export function ChartList({ chart }: { chart: Plot | Rhythm }) {
         note: [...marks].sort((a, b) => a.from - b.from).map(words.mark),
       }),
     );
-    return <ValueList rows={rows} />;
+    return <FigureRows rows={rows} />;
   }
   const rows = chart.points.flatMap((point, index): Figure | [] => {
     if (point.values.every((value) => value === null)) return [];
@@ -32,5 +32,5 @@ export function ChartList({ chart }: { chart: Plot | Rhythm }) {
       note: [isAverage ? say("chart.averageDay") : "", ...(chart.places ? parts : [])],
     };
   });
-  return <ValueList rows={rows.reverse()} />;
+  return <FigureRows rows={rows.reverse()} />;
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ValueList } from "@/components/charts/ValueList";
+import { FigureRows } from "@/components/charts/FigureRows";
 import { Card } from "@/components/ui/Card";
 import { MonthCalendar } from "@/components/ui/MonthCalendar";
 import { Text } from "@/components/ui/Text";
@@ -67,7 +67,7 @@ export function MonthCard({ tracker, today, mood }: Props) {
           <Text tone="muted" aria-live="polite">
             {chosen ? word(chosen.summary) : t("chart.nothing")}
           </Text>
-          {chosen && chosen.figures.length > 0 && <ValueList rows={chosen.figures} />}
+          {chosen && chosen.figures.length > 0 && <FigureRows rows={chosen.figures} />}
         </Card>
       )}
     </>

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChartList } from "@/components/charts/ChartList";
+import { FigureRows } from "@/components/charts/FigureRows";
 import { PlotChart } from "@/components/charts/PlotChart";
 import { RhythmChart } from "@/components/charts/RhythmChart";
 import { ShareBars } from "@/components/charts/ShareBars";
-import { ValueList } from "@/components/charts/ValueList";
 import { FigureTile } from "@/components/insights/FigureTile";
 import { IconButton } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
@@ -35,7 +35,7 @@ function Figures({ figures }: { figures: Figure[] }) {
 }
 
 function Drawing({ chart, title, asList }: { chart: Chart; title: string; asList: boolean }) {
-  if (chart.type === "list") return <ValueList rows={chart.rows} />;
+  if (chart.type === "list") return <FigureRows rows={chart.rows} />;
   if (chart.type === "shares") return <ShareBars shares={chart} />;
   if (asList) return <ChartList chart={chart} />;
   if (chart.type === "rhythm") return <RhythmChart rhythm={chart} title={title} />;

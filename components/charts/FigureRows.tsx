@@ -12,7 +12,7 @@ const FIRST_ROWS = 12;
 const MORE_ROWS = 50;
 
 /** Figures as rows: a list in its own right, or a chart's text equivalent. */
-export function ValueList({ rows }: { rows: Figure[] }) {
+export function FigureRows({ rows }: { rows: Figure[] }) {
   const { t } = useTranslation("insights");
   const word = useWording();
   const [shown, setShown] = useState(FIRST_ROWS);
