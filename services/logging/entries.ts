@@ -92,8 +92,16 @@ export function entryRow(
   };
 }
 
-/** Makes an entry's photo rows match the list. One with no file is another device's to write. */
-export async function savePhotos(tx: Transaction, entry: EntryRow, drafts: PhotoDraft[]) {
+/**
+ * Makes an entry's photo rows match the list. One with no file is another device's to write, and
+ * one that the entry did not list `before` belongs to an edit that this one never saw.
+ */
+export async function savePhotos(
+  tx: Transaction,
+  entry: EntryRow,
+  drafts: PhotoDraft[],
+  before?: EntryRow,
+) {
   const stored = await listPhotoRows(tx, entry.trackerId, entry.id);
   const added = drafts
     .filter(
@@ -117,7 +125,8 @@ export async function savePhotos(tx: Transaction, entry: EntryRow, drafts: Photo
       }),
     );
   const removed = stored
-    .filter((photo) => !photo.deleted && drafts.every(({ id }) => id !== photo.id))
+    .filter(({ id, deleted }) => !deleted && before?.photoIds.includes(id))
+    .filter((photo) => drafts.every(({ id }) => id !== photo.id))
     .map((photo) => ({ ...photo, ...stamp(tx, photo), deleted: true, localPath: null }));
   await putRows(tx, photos, [...added, ...removed]);
 }
@@ -128,7 +137,7 @@ export async function writeEntry(tx: Transaction, trackerId: string, draft: Entr
   const row = entryRow(tx, tracker, draft, before);
   refuseIfAny(entryProblems(tracker.fields, row, tx.now));
   await putRows(tx, entries, [row]);
-  if (draft.photos) await savePhotos(tx, row, draft.photos);
+  if (draft.photos) await savePhotos(tx, row, draft.photos, before);
   return row;
 }
 

@@ -28,7 +28,9 @@ async function trashEntry(tx: Transaction, trackerId: string, id: string) {
   const row = await findRow(tx, entries, trackerId, id);
   if (!row || row.deleted) return;
   // The files stay, for a restore.
-  const attached = (await listPhotoRows(tx, trackerId, id)).filter((photo) => !photo.deleted);
+  const attached = (await listPhotoRows(tx, trackerId, id)).filter(
+    (photo) => !photo.deleted && row.photoIds.includes(photo.id),
+  );
   await putRows(
     tx,
     photos,

@@ -62,7 +62,7 @@ async function restoreEntry(tx: Transaction, version: ReplacedRow) {
     trashedAt: null,
   };
   await putRows(tx, entries, [restored]);
-  await savePhotos(tx, restored, drafts);
+  await savePhotos(tx, restored, drafts, row);
 }
 
 async function restoreField(tx: Transaction, { trackerId, recordId, content }: ReplacedRow) {
