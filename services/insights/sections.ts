@@ -100,6 +100,9 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
   return [...rules.topics, "more"].flatMap((tab) => sections.filter(({ topic }) => topic === tab));
 }
 
+const LONGEST_HISTORY_DAYS = 130 * 366;
+const FURTHEST_AHEAD_DAYS = 366;
+
 /** From the first entry to today, or to the last entry if that is later. Null with no entries. */
 export async function historySpan(
   session: Session,
@@ -112,7 +115,11 @@ export async function historySpan(
   ].map(({ day }) => day);
   if (ends.length === 0) return null;
   const today = todayOf(tracker, session.now);
-  return { from: Math.min(today, ...ends), to: Math.max(today, ...ends) };
+  // Another member's clock may say anything, and thousands of years would take minutes to chart.
+  return {
+    from: Math.max(today - LONGEST_HISTORY_DAYS, Math.min(today, ...ends)),
+    to: Math.min(today + FURTHEST_AHEAD_DAYS, Math.max(today, ...ends)),
+  };
 }
 
 interface InsightsView {

@@ -9,6 +9,7 @@ import {
   isContent,
   isInstant,
   isLineage,
+  isShallow,
   isVersion,
   SHAPES,
 } from "@/services/sync/shapes";
@@ -103,5 +104,7 @@ export function openRow(keyring: Keyring, record: SyncRecord): Pulled | null {
     if (Object.hasOwn(checks, name) || STAMPS.includes(name)) continue;
     row.extra = { ...row.extra, [name]: plain[name] };
   }
+  // A plain entry's checks have bounded it already.
+  if ((row.extra || record.kind !== "entry") && !isShallow(plain)) return null;
   return !isCoherent || isCoherent(row) ? row : null;
 }

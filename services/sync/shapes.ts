@@ -48,6 +48,12 @@ export const isInstant: Check = (value) =>
 export const isLineage = orNull(mapOf(number));
 export const isVersion = whole(0, Number.MAX_VALUE);
 
+/** Unknown properties are kept, and one that nests deep enough would overflow the stack when stored. */
+export const isShallow = (value: unknown, levels = 16): boolean =>
+  typeof value !== "object" ||
+  value === null ||
+  (levels > 0 && Object.values(value).every((inner) => isShallow(inner, levels - 1)));
+
 const texts = listOf(text);
 const offset = whole(-24 * 60, 24 * 60);
 const values = mapOf((value) => text(value) || number(value) || flag(value) || texts(value));

@@ -1,3 +1,4 @@
+import { LIMITS } from "@/constants/limits";
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { storedNumber } from "@/services/insights/series";
@@ -18,8 +19,12 @@ export interface SleepPiece {
 /** Null for a sleep that was saved with no length. */
 export function sleepEnd(sleep: Logged, duration: Field): number | null {
   const seconds = storedNumber(sleep, duration);
-  if (seconds === null) return sleep.endedAt;
-  return Math.max(sleep.endedAt ?? -Infinity, sleep.occurredAt + seconds * SECOND);
+  const end =
+    seconds === null
+      ? sleep.endedAt
+      : Math.max(sleep.endedAt ?? -Infinity, sleep.occurredAt + seconds * SECOND);
+  // A synced entry may break the form's limit, and each of its days costs a piece.
+  return end && Math.min(end, sleep.occurredAt + LIMITS.durationSeconds * SECOND);
 }
 
 /**
