@@ -43,13 +43,16 @@ export interface RelayClient {
   /**
    * Creates a tracker, brings a deleted one back under a newer statement, or returns what a restored
    * relay has lost. Send the whole chain and the admissions of the present members. Only the owner
-   * can create; any member can return statements and admissions, and their own grants. A chain that
+   * can create; any member can return statements and admissions, and grants as below. A chain that
    * is behind the relay's changes nothing; one that forks from it gets `conflict`.
    */
   publishTracker: Call<"publishTracker">;
   /** The access that a pull brings and, for the owner, the members' device certificates. */
   getTracker: Call<"getTracker">;
-  /** Adds grants of the newest generation, else `conflict`: the caller's own, or any by the owner. */
+  /**
+   * Adds grants of the newest generation, else `conflict`. The owner adds anyone's. A member adds
+   * their own, and the owner's if the owner has none.
+   */
   putGrants: Call<"putGrants">;
   /**
    * Starts a generation with the statement's members and roles, and cancels open invites: a revoke,

@@ -202,7 +202,11 @@ onEveryRelay((at) => {
     expect((await owner.relay.getTracker({ trackerId })).devices).toHaveLength(2);
     const put = (generation, to) =>
       outcomeOf(guest.relay.putGrants({ trackerId, generation, grants: grantsFor([to]) }));
-    expect([await put(2, owner), await put(1, guest)]).toEqual(["wrong_role", "conflict"]);
+    const stranger = { ...guest, userId: "0".repeat(40) };
+    expect([await put(2, stranger), await put(1, guest)]).toEqual(["wrong_role", "conflict"]);
+    const { grants } = await owner.relay.getTracker({ trackerId });
+    await put(2, owner);
+    expect((await owner.relay.getTracker({ trackerId })).grants).toEqual(grants);
   });
 
   test("a statement does not add someone who never accepted", async () => {

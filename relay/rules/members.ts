@@ -10,7 +10,6 @@ import {
   type Member,
   requireGeneration,
   saveAccess,
-  type Tracker,
   takeSeat,
 } from "./access";
 import type { DeviceCall, Rule } from "./call";
@@ -68,18 +67,22 @@ export async function withGrants(reader: Reader, members: Member[], grants: Gran
   });
 }
 
-export function requireOwnGrants({ userId }: DeviceCall, tracker: Tracker, grants: Grant[]) {
-  if (userId !== tracker.ownerId && grants.some((grant) => grant.userId !== userId)) {
-    throw refusal("wrong_role", "Only the owner grants keys to others");
+/** A member grants to themselves, and to an owner whom a restore has left with no grant. */
+export function allowedGrants({ userId }: DeviceCall, members: Member[], grants: Grant[]) {
+  const owner = members.find(({ role }) => role === "owner");
+  if (userId === owner?.userId) return grants;
+  if (grants.some((grant) => grant.userId !== userId && grant.userId !== owner?.userId)) {
+    throw refusal("wrong_role", "Only the owner grants keys to other members");
   }
+  return grants.filter((grant) => grant.userId === userId || owner?.grants.length === 0);
 }
 
 export const putGrants: Rule<"putGrants"> = (call, { trackerId, generation, grants }) =>
   changeTracker(call, trackerId, "viewer", async (writer, { tracker }) => {
-    requireOwnGrants(call, tracker, grants);
-    requireGeneration(tracker, generation);
     const members = await writer.find("members", { trackerId, status: "active" });
-    await saveAccess(writer, call, tracker, await withGrants(writer, members, grants));
+    const allowed = allowedGrants(call, members, grants);
+    requireGeneration(tracker, generation);
+    await saveAccess(writer, call, tracker, await withGrants(writer, members, allowed));
     return {};
   });
 

@@ -16,7 +16,7 @@ import {
 } from "./access";
 import { type DeviceCall, lockAccount, type Rule } from "./call";
 import { appendStatements, emptyHistory, type Link, requireSoleMember } from "./generations";
-import { admittedAs, newMember, requireOwnGrants, settleMember, withGrants } from "./members";
+import { admittedAs, allowedGrants, newMember, settleMember, withGrants } from "./members";
 
 interface Entrant {
   admission: Admission;
@@ -105,7 +105,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     const newest = signedHead && trackerStatement.read(signedHead);
     const readmitted = newest ? readmit(next.members, entrants, newest) : next.members;
     const own = readmitted.find((member) => member.userId === call.userId);
-    if (own?.status === "active") requireOwnGrants(call, tracker, grants);
+    const allowed = own?.status === "active" ? allowedGrants(call, readmitted, grants) : [];
     // On a fork the caller may be a member on the other branch, which is no reason for a 403.
     if (isFork) throw refusal("conflict", "The relay holds another statement for a generation");
     if (!own) throw refusal("unknown_tracker");
@@ -113,7 +113,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     requireRoomForMembers(readmitted);
 
     const isCurrent = links.length >= chain.length;
-    const members = await withGrants(writer, readmitted, isCurrent ? grants : []);
+    const members = await withGrants(writer, readmitted, isCurrent ? allowed : []);
     const isChanged = added.length > 0 || JSON.stringify(members) !== JSON.stringify(before);
     const saved = isChanged ? await saveAccess(writer, call, next.tracker, members) : tracker;
     await spendInvites(writer, trackerId, members);

@@ -102,7 +102,7 @@ export function sessionClient(
     try {
       return await call(used, name, input, signal);
     } catch (error) {
-      if (!isRefusal(error, "unknown_token") || name === "signOut") throw error;
+      if (!isRefusal(error, "unknown_token", "device_required") || name === "signOut") throw error;
       if (relay === used) {
         renewal ??= renew().finally(() => {
           renewal = null;

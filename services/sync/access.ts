@@ -29,6 +29,7 @@ import { forgetKey, keyringOf, storedTrackerKey } from "@/services/sync/keyring"
 import { outstanding, roleIn } from "@/services/sync/membership";
 import { addNotice } from "@/services/sync/notices";
 import { retryUnread } from "@/services/sync/receive";
+import { resume } from "@/services/sync/refetch";
 import { SHAPES } from "@/services/sync/shapes";
 import { chainOf, type Verdict, weighAccess } from "@/services/sync/trust";
 
@@ -126,7 +127,8 @@ async function mirrorOnTracker(tx: Transaction, id: string, trust: Trust, keyId:
     if (isKnown) await addNotice(tx, "deletedElsewhere", row);
   }
   await putRows(tx, trackers, [next]);
-  if (role !== row.role) await retrySetAside(tx, id);
+  // A viewer could not send back what the relay lacks.
+  if (role !== row.role && (await findLink(tx, id))?.phase === "live") await resume(tx, id);
 }
 
 async function take(conn: Connection, access: TrackerAccess, firsthand: Firsthand) {
@@ -182,6 +184,8 @@ async function take(conn: Connection, access: TrackerAccess, firsthand: Firsthan
       const changes = outstanding(current.changes, trust.members);
       await updateLink(tx, trackerId, { ...state, changes });
     } else await insertLink(tx, trackerId, master.userId, { ...NEW_LINK, ...state });
+    // The role that the relay went by may have been one that this device never saw.
+    if (current?.revision !== revision) await retrySetAside(tx, trackerId);
     await moveCursor(tx, trackerId, { revision });
   });
   if (!link) conn.memory.unproven.delete(trackerId);

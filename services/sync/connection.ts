@@ -50,6 +50,8 @@ const emptyMemory = () => ({
   photoFetches: new Map<string, Promise<string | null>>(),
   /** By upload, the records that its earlier turns have sent. */
   sentSoFar: new Map<string, number>(),
+  /** How often the relay has lost this device's place, and with it perhaps blobs. */
+  refetches: 0,
   isPrepared: false,
   /** The next pull should not wait, and nothing should be pushed before it. */
   mustPull: true,

@@ -58,18 +58,25 @@ function adopt(kind: RecordKind, local: Stored, remote: Pulled): Stored {
   return kind === "entry" ? { ...row, trashedAt: null, importId: null } : row;
 }
 
-/** The one rule for every record from the relay. `mayWrite` is false for a role that cannot push it. */
+interface Merger {
+  deviceId: string;
+  /** False for a role that cannot push this kind. */
+  mayWrite: boolean;
+}
+
+/** The one rule for every record from the relay. */
 export function merge(
   kind: RecordKind,
   local: Stored | undefined,
   remote: Pulled,
-  mayWrite: boolean,
+  { deviceId, mayWrite }: Merger,
 ): Merged {
   if (!local) return { row: Object.assign(remote, SHAPES[kind].own) };
   const order = compare(local, remote);
   if (order <= 0) {
     // A clean row that the relay holds was weighed by whoever replaced it there.
-    const isUnweighed = local.dirty || (mayWrite && local.relayNonce === null);
+    const isOurs = mayWrite || local.authorDeviceId === deviceId;
+    const isUnweighed = local.dirty || (isOurs && local.relayNonce === null);
     const isLost = order < 0 && isUnweighed && isLostEdit(kind, remote, local);
     return { row: adopt(kind, local, remote), replaced: isLost ? local : undefined };
   }
@@ -78,7 +85,8 @@ export function merge(
       ...local,
       dirty: local.dirty || mayWrite,
       syncedVersion: Math.max(local.syncedVersion, remote.version),
-      relayNonce: remote.relayNonce,
+      // Without a nonce it counts as missing from the relay, and is sent once the role allows.
+      relayNonce: local.dirty || mayWrite ? remote.relayNonce : null,
       keyGeneration: remote.keyGeneration,
     },
     replaced: mayWrite && isLostEdit(kind, local, remote) ? remote : undefined,

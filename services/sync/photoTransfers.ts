@@ -157,6 +157,7 @@ export async function reviewBlobs(conn: Connection, link: Link) {
   if (!(await writingKey(conn, link))) return false;
   const role = roleIn(trust, conn.master.userId);
   const uploaded = await conn.ctx.db.read((session) => listUploadedPhotos(session, trackerId));
+  const { refetches } = conn.memory;
   const blobs = await listBlobs(conn, trackerId);
   const lost = role === "viewer" ? [] : uploaded.filter((photoId) => !blobs.has(photoId));
   await commit(conn, async (tx) => {
@@ -179,7 +180,8 @@ export async function reviewBlobs(conn: Connection, link: Link) {
   }
   await commit(conn, async (tx) => {
     const now = await findLink(tx, trackerId);
-    const isSameGround = now?.trust.generation === trust.generation && now.phase === "live";
+    const isSameGround =
+      now?.trust.generation === trust.generation && conn.memory.refetches === refetches;
     if (isComplete && isSameGround) await updateLink(tx, trackerId, { mustReviewBlobs: false });
   });
   return lost.length > 0;

@@ -76,7 +76,8 @@ async function settle(conn: Connection, link: Link, batch: Sealed[], result: Pus
     else if (!reason && !receipts.get(kind)?.push(receipt)) receipts.set(kind, [receipt]);
   }
   await commit(conn, async (tx) => {
-    if (!(await findLink(tx, trackerId))) return;
+    const current = await findLink(tx, trackerId);
+    if (!current) return;
     if (result.written) await moveCursor(tx, trackerId, { written: result.written });
     for (const [kind, ofKind] of receipts) {
       await acknowledge(tx, { trackerId, kind, generation: link.trust.generation }, ofKind);
@@ -87,7 +88,9 @@ async function settle(conn: Connection, link: Link, batch: Sealed[], result: Pus
         ofKind.map(([id]) => id),
       );
     }
-    for (const record of neverTaken) await putAside(tx, record);
+    // If the roles have changed since it was sent, it gets another try.
+    for (const record of current.revision === link.revision ? neverTaken : [])
+      await putAside(tx, record);
   });
   await settleConflicts(conn, link, result);
 }

@@ -33,9 +33,9 @@ async function mergeKind(tx: Transaction, tracker: TrackerRow, kind: RecordKind,
     [JSON.stringify(ids), tracker.id],
   );
   const rows = new Map(stored.map((row) => [row.id, row as Stored]));
-  const isWritable = mayWrite(tracker.role, kind);
+  const merger = { deviceId: tx.identity.deviceId, mayWrite: mayWrite(tracker.role, kind) };
   for (const remote of pulled) {
-    const { row, replaced } = merge(kind, rows.get(remote.id), remote, isWritable);
+    const { row, replaced } = merge(kind, rows.get(remote.id), remote, merger);
     if (kind === "entry") row.kind = kindOf(tracker.kindFieldId, row.values as EntryRow["values"]);
     rows.set(row.id, row);
     if (!replaced) continue;

@@ -28,6 +28,7 @@ async function startRefetch(tx: Transaction, link: Link, hasExpired: boolean) {
 }
 
 export async function startRefetches(conn: Connection, { resets, unknown }: PullPage) {
+  conn.memory.refetches += resets.length + unknown.length;
   for (const { trackerId, reason } of resets) {
     const link = await readLink(conn, trackerId);
     if (link) await commit(conn, (tx) => startRefetch(tx, link, reason === "expired"));
@@ -53,7 +54,8 @@ async function sendBack(tx: Transaction, trackerId: string, kinds: readonly Reco
   );
 }
 
-async function resume(tx: Transaction, trackerId: string) {
+/** Queues whatever the relay lacks and the user's role may send. */
+export async function resume(tx: Transaction, trackerId: string) {
   await sendBack(tx, trackerId, RECORD_KINDS);
   await updateLink(tx, trackerId, { phase: "live", mustReviewBlobs: true });
 }

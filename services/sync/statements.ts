@@ -123,11 +123,15 @@ export async function publishNew(conn: Connection, trackerId: string): Promise<v
   }
 }
 
-/** The owner vouches for everyone, since a restored relay may have lost their grants too. */
+/**
+ * A restored relay may have lost the others' grants too. The owner returns everyone's, and a member
+ * the owner's, since no device of the owner's may have heard that this key was committed.
+ */
 async function grantsToRestore(conn: Connection, link: Link): Promise<Grant[]> {
   const newest = link.trust.isEnded ? null : await newestKey(conn, link);
   const members = link.trust.members.filter(
-    ({ userId, hasLeft }) => !hasLeft && (isOwnedHere(conn, link) || userId === conn.master.userId),
+    ({ userId, role, hasLeft }) =>
+      !hasLeft && (isOwnedHere(conn, link) || userId === conn.master.userId || role === "owner"),
   );
   return newest ? grantsFor(conn, newest.key, members) : [];
 }

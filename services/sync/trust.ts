@@ -92,7 +92,10 @@ async function weighMembers(
       await inquiry.pace();
     }
     const member = members.get(admitted.userId);
-    if (!departure || !member || member.hasLeft || !isSame(member.admission, admission)) continue;
+    if (!member || !isSame(member.admission, admission)) continue;
+    // A restore can lose a departure. The owner then acts on it; to the others it never happened.
+    if (!departure && !inquiry.isOwner) member.hasLeft = false;
+    if (!departure || member.hasLeft) continue;
     const notice = departureNotice.verify(departure, member.signingKey);
     member.hasLeft =
       notice?.trackerId === head.trackerId && notice.inviteKey === admitted.inviteKey;
