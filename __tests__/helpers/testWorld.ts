@@ -32,14 +32,14 @@ export function testTimers() {
 }
 
 /**
- * People and devices around the stand-in relay, on one clock. Nothing syncs until `sync` is called
+ * People and devices around the stand-in or another relay, on one clock. Nothing syncs until `sync` is called
  * or a device's engine is started.
  *
  * A device is `{ ctx, engine, timers, userId, sync(), restart(), intercept }`. Set `intercept` to
  * `(name, input, forward) => answer` to watch, cut or falsify that device's calls.
  */
-export function testWorld({ clock = testClock(), ...relayOptions } = {}) {
-  const relay = createStandIn({ now: clock.now, people: "several", ...relayOptions });
+export function testWorld({ clock = testClock(), relay: realRelay, ...relayOptions } = {}) {
+  const relay = realRelay ?? createStandIn({ now: clock.now, people: "several", ...relayOptions });
 
   async function device(name = "Phone", facilities = {}) {
     const parts = {

@@ -1,0 +1,58 @@
+// What happens to devices and to the relay.
+import { DAY, HOUR, MINUTE } from "@/utils/time";
+import { versionOf } from "./world";
+
+const CLOCK_ERRORS = [
+  0,
+  0,
+  MINUTE,
+  -MINUTE,
+  3 * HOUR,
+  -3 * HOUR,
+  2 * DAY,
+  -2 * DAY,
+  400 * DAY,
+  -400 * DAY,
+];
+
+/** No request or reply is under way for that long. */
+async function wait(world, milliseconds) {
+  world.network.loseAll();
+  world.clock.advance(milliseconds);
+  await world.relay.cleanUp();
+  await world.passTime(0);
+}
+
+export const MISHAPS = {
+  goOffline: (_world, device) => device.setOnline(false),
+  goOnline: (world) => world.dice.pick(world.devices.filter((d) => !d.isOnline))?.setOnline(true),
+  toggleBackground: ({ dice }, device) => device.engine.setForeground(dice.chance(0.4)),
+  setClock(world, device) {
+    device.clockError = world.dice.pick(CLOCK_ERRORS);
+    world.say(`  off by ${device.clockError}`);
+    if (Math.abs(device.clockError) > 90 * DAY) world.ledger.mayForgetDeletions = true;
+  },
+  restart: (_world, device) => device.launch(),
+  crashSoon: ({ dice }, device) => device.crashAfter(1 + dice.below(8)),
+  waitMinutes: (world) => wait(world, 6 * MINUTE),
+  waitDays: (world) => wait(world, 3 * DAY),
+  async stayAway(world, device) {
+    world.ledger.mayForgetDeletions = true;
+    device.setOnline(false);
+    await wait(world, 91 * DAY);
+  },
+
+  async backUp({ relay, backups }) {
+    backups.push(await relay.backup());
+  },
+  async restoreRelay(world) {
+    const { relay, ledger, dice, backups } = world;
+    const index = dice.chance(0.8) ? backups.length - 1 : dice.below(backups.length);
+    world.say(`  to backup ${index}`);
+    if (dice.chance(0.7)) for (const device of world.devices) device.cutConnections();
+    await relay.restore(backups[index]);
+    const kept = new Set((await relay.store.find("records", {})).map(versionOf));
+    for (const version of ledger.stored) if (!kept.has(version)) ledger.erased.add(version);
+    ledger.restoredAt = ++ledger.moment;
+  },
+};

@@ -1,0 +1,234 @@
+// Judges a world that has come to rest, from the ledger and from what each device would show.
+// It knows nothing of how conflicts are settled: any winner will do, if no edit vanishes.
+import { findLink } from "@/db/sync/links";
+import { readPhoto } from "@/services/photos/photoFiles";
+import { readSharing } from "@/services/sharing/members";
+import { listNotices, unsentEntriesOf } from "@/services/sync/notices";
+import { listReplacedVersions } from "@/services/sync/replaced";
+import { listRunningTimers } from "@/services/timers/timers";
+import { isVersionIn, keyOfRow, recordKey, TEXT_OF } from "./ledger";
+import { rowsOn } from "./writing";
+
+const SHOWN = {
+  tracker: ["name", "ownerLabel"],
+  field: ["label"],
+  entry: ["note", "occurredAt", "endedAt", "values", "photoIds", "loggedBy"],
+  timer: ["startedAt", "segments"],
+};
+
+function check(holds, kind, detail) {
+  if (!holds) throw new Error(`${kind}: ${detail}`);
+}
+
+async function viewOf(world, device) {
+  const trackers = new Map((await world.trackersOn(device)).map((one) => [one.id, one]));
+  const rows = new Map();
+  for (const kind of Object.keys(TEXT_OF)) {
+    for (const row of await rowsOn(device, kind)) rows.set(keyOfRow(kind, row), { ...row, kind });
+  }
+  for (const id of trackers.keys()) {
+    for (const row of await device.read((session) => listRunningTimers(session, id))) {
+      rows.set(keyOfRow("timer", row), { ...row, kind: "timer" });
+    }
+  }
+  const kept = (await device.read(listReplacedVersions)).map(
+    ({ id, trackerId, kind, recordId, content }) => ({
+      key: recordKey(trackerId, kind, recordId),
+      text: content[TEXT_OF[kind]],
+      photoIds: content.photoIds ?? [],
+      replacedId: id,
+    }),
+  );
+  for (const { id } of await device.read(listNotices)) {
+    const unsent = await device.read((session) => unsentEntriesOf(session, id));
+    for (const entry of unsent?.entries ?? []) {
+      kept.push({ key: keyOfRow("entry", entry), text: entry.note });
+    }
+  }
+  return { device, trackers, rows, kept };
+}
+
+const shownOf = (row) =>
+  row && !row.deleted ? JSON.stringify(SHOWN[row.kind].map((name) => row[name])) : "nothing";
+
+const since = (times, device, { trackerId, moment }) =>
+  (times.get(`${device.name}/${trackerId}`) ?? 0) > moment;
+
+/** A viewer sends nothing, so they alone may show what the relay never got or no longer has. */
+function mayDiffer({ ledger }, { device, trackers, rows }, trackerId, key) {
+  if (trackers.get(trackerId).role !== "viewer") return false;
+  const row = rows.get(key);
+  const isAfterMishap = ledger.restoredAt > 0 || ledger.keptOld.has(`${device.name}/${trackerId}`);
+  // A timer that is hidden was stopped or discarded, and its row is not in the view.
+  if (!row && key.includes("/timer/")) return true;
+  if (!row || row.deleted) {
+    if (ledger.mayForgetDeletions || !row) return ledger.mayForgetDeletions;
+  }
+  const version = `${key}@${row.updatedAt}`;
+  const isUnsent = row.dirty;
+  const isKeptOld = ledger.keptOld.has(`${device.name}/${trackerId}`);
+  return isUnsent || isKeptOld || (isAfterMishap && ledger.erased.has(version));
+}
+
+async function checkMembers(world, trackerId, holders, views) {
+  const lists = [];
+  for (const { device } of holders) {
+    const { members } = await device.read((session) => readSharing(session, trackerId));
+    check(!members.some(({ pending }) => pending), "A change of members is stuck", trackerId);
+    lists.push(members.map(({ userId, role }) => `${userId} ${role}`).sort());
+  }
+  check(new Set(lists.map(String)).size === 1, "Member lists differ", lists.join(" and "));
+  for (const { device, trackers } of views) {
+    const listed = lists[0].find((line) => line.startsWith(device.ctx.identity.userId));
+    const role = trackers.get(trackerId)?.role;
+    const seat = `${device.person}/${trackerId}`;
+    check(
+      role === listed?.split(" ")[1],
+      "Access differs from the list",
+      `${device.name} ${trackerId}`,
+    );
+    const isRevoked = world.ledger.revokedAt.get(seat) > (world.ledger.joinedAt.get(seat) ?? 0);
+    check(!(role && isRevoked), "A revoke was undone", seat);
+  }
+}
+
+async function checkNewestKey({ relay }, trackerId, { device }) {
+  const { trust } = await device.read((session) => findLink(session, trackerId));
+  for (const { recordId, kind, keyGeneration, deleted } of await relay.store.find("records", {
+    trackerId,
+  })) {
+    check(
+      deleted || keyGeneration === trust.generation,
+      "Left under an old key",
+      `${kind} ${recordId}`,
+    );
+  }
+}
+
+function checkAgreement(world, trackerId, holders, owner) {
+  const keys = new Set(holders.flatMap(({ rows }) => [...rows.keys()]));
+  for (const key of [...keys].filter((one) => one.startsWith(trackerId))) {
+    for (const view of holders) {
+      const [theirs, owners] = [view, owner].map(({ rows }) => shownOf(rows.get(key)));
+      const detail = `${key} is ${theirs} on ${view.device.name}, ${owners} on ${owner.device.name}`;
+      check(
+        theirs === owners || mayDiffer(world, view, trackerId, key),
+        "Devices disagree",
+        detail,
+      );
+    }
+  }
+}
+
+/** The relay took it and then lost it, and its author was shut out before they could send it again. */
+const isBeyondRescue = ({ ledger }, edit) =>
+  ledger.erased.has(`${edit.key}@${edit.updatedAt}`) && since(ledger.lostAt, edit.device, edit);
+
+function checkEdits(world, views, edits, isTrackerLive) {
+  const { ledger } = world;
+  const copies = views.flatMap(({ rows, kept }) => {
+    const row = rows.get(edits[0].key);
+    const present =
+      row && (!row.deleted || row.trashedAt) ? [{ text: row[TEXT_OF[row.kind]] }] : [];
+    return [...present, ...kept.filter(({ key }) => key === edits[0].key)];
+  });
+  for (const edit of edits) {
+    const isSuperseded =
+      edit.next.length > 0 || edit.isDecided || (edit.isStop && edits.some((one) => !one.isStop));
+    if (edit.isDeletion || isSuperseded || copies.some(({ text }) => text === edit.text)) continue;
+    // The owner deleted what had reached the relay, and all that was on their own devices.
+
+    const wasSent = edits.some(
+      (one) => one.text === edit.text && ledger.stored.has(`${one.key}@${one.updatedAt}`),
+    );
+    if (!isTrackerLive && (edit.isByOwner || wasSent)) continue;
+    const isExcused = edits.some((one) => one.text === edit.text && isBeyondRescue(world, one));
+    check(isExcused, "An edit was lost", `${edit.key} "${edit.text}" by ${edit.device.name}`);
+    world.beyondRescue++;
+  }
+}
+
+/** What everyone shows has no later edit, but for one that its author could no longer send. */
+function checkNoStepBack({ ledger }, row, edits) {
+  if (!row || row.deleted) return;
+  const couldNotSend = (edit) =>
+    since(ledger.lostAt, edit.device, edit) || since(ledger.silencedAt, edit.device, edit);
+  const isForgotten = (edit) =>
+    edit.isOnlyHere ||
+    (edit.isDeletion && ledger.mayForgetDeletions) ||
+    edit.next.some(isForgotten);
+  for (const later of edits.filter((edit) => isVersionIn(edit, row)).flatMap(({ next }) => next)) {
+    const detail = `${later.key} at ${later.updatedAt} by ${later.device.name}`;
+    check(couldNotSend(later) || isForgotten(later), "An edit was undone", detail);
+  }
+}
+
+async function checkPhoto({ ledger }, { device }, trackerId, id, paths) {
+  const photo = ledger.photos.get(id);
+  const at = { trackerId, moment: photo.moment };
+  const isCutOff =
+    since(ledger.lostAt, photo.device, at) || since(ledger.silencedAt, photo.device, at);
+  const bytes = paths.get(id) && (await readPhoto(device, paths.get(id)));
+  if (!bytes && (photo.isRemoved || isCutOff || ledger.copiedTrackers.has(trackerId))) return;
+  check(
+    bytes && new TextDecoder().decode(bytes) === photo.text,
+    "A photo was lost",
+    `${id} on ${device.name}`,
+  );
+}
+
+async function checkPhotos(world, view, trackerId, owner) {
+  const pathsOf = async (sql, value) =>
+    new Map(await view.device.read(({ query }) => query(sql, [value])));
+  const live = await pathsOf(
+    "select id, localPath from photos where deleted = 0 and trackerId = ?",
+    trackerId,
+  );
+  for (const [key, row] of view.rows) {
+    if (row.trackerId !== trackerId || row.deleted || shownOf(row) !== shownOf(owner.rows.get(key)))
+      continue;
+    for (const id of row.photoIds ?? []) await checkPhoto(world, view, trackerId, id, live);
+  }
+  for (const { key, replacedId, photoIds } of view.kept) {
+    if (!replacedId || !key.startsWith(trackerId)) continue;
+    const held = await pathsOf(
+      "select photoId, localPath from heldPhotos where replacedId = ?",
+      replacedId,
+    );
+    for (const id of photoIds) await checkPhoto(world, view, trackerId, id, held);
+  }
+}
+
+export async function judge(world) {
+  const { ledger } = world;
+  const views = [];
+  for (const device of world.devices) {
+    const { status, unreadable } = device.engine.getState();
+    check(status === "upToDate", "A device is not up to date", `${device.name} is ${status}`);
+    check(unreadable === 0, "Records do not open", device.name);
+    views.push(await viewOf(world, device));
+  }
+
+  const live = new Set(views.flatMap(({ trackers }) => [...trackers.keys()]));
+  for (const trackerId of live) {
+    const holders = views.filter(({ trackers }) => trackers.has(trackerId));
+    const owner = holders.find(({ trackers }) => trackers.get(trackerId).role === "owner");
+    check(owner, "A tracker outlived its owner's", trackerId);
+    await checkMembers(world, trackerId, holders, views);
+    checkAgreement(world, trackerId, holders, owner);
+    await checkNewestKey(world, trackerId, owner);
+    for (const view of holders) await checkPhotos(world, view, trackerId, owner);
+    for (const [key, edits] of ledger.edits) {
+      if (key.startsWith(trackerId)) checkNoStepBack(world, owner.rows.get(key), edits);
+    }
+  }
+  for (const edits of ledger.edits.values()) {
+    const { trackerId } = edits[0];
+    check(
+      live.has(trackerId) || ledger.deletedTrackers.has(trackerId),
+      "A tracker was lost",
+      trackerId,
+    );
+    checkEdits(world, views, edits, live.has(trackerId));
+  }
+}

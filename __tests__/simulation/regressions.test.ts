@@ -1,0 +1,137 @@
+// The shortest form of each fault that the simulation has found.
+import {
+  cutAt,
+  edit,
+  entryOn,
+  jot,
+  justBefore,
+  newPhoto,
+  photosOn,
+  sharedBaby,
+  storedOnRelay,
+  twoDevices,
+} from "@/__tests__/helpers/syncScenes";
+import { templateTracker } from "@/__tests__/helpers/testContext";
+import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { createAccount } from "@/services/account/signIn";
+import { deleteEntry } from "@/services/logging/trash";
+import { leaveTracker } from "@/services/sharing/join";
+import { changeRole, readSharing, revokeMember } from "@/services/sharing/members";
+import { listReplacedVersions, restoreReplacedVersion } from "@/services/sync/replaced";
+
+/** Returns the way back to the relay as it is now. */
+async function backUp({ relay }) {
+  const backup = await relay.backup();
+  return () => relay.restore(backup);
+}
+
+async function setRole({ owner, baby }, member, role) {
+  await changeRole(owner.ctx, baby.id, member.userId, role);
+  await owner.sync();
+}
+
+test("a device signs in again when a restore has made its token provisional", async () => {
+  const world = testWorld();
+  const phone = await world.device();
+  const attempt = await world.signIn(phone);
+  const restore = await backUp(world);
+  await createAccount(phone.engine, attempt);
+  await restore();
+  const baby = await templateTracker(phone.ctx, "baby");
+  await phone.sync();
+  expect(await storedOnRelay(world, "trackers", baby.id)).toHaveLength(1);
+});
+
+test.each([
+  [
+    "adding a photo",
+    async (b, entry) => edit(b, entry, { photos: [await newPhoto(b, "another")] }),
+  ],
+  ["deleting the entry", (b, entry) => deleteEntry(b.ctx, entry.trackerId, entry.id)],
+])("%s does not delete a photo that only a replaced version lists", async (_, act) => {
+  const { world, a, b, baby } = await twoDevices();
+  const entry = await jot(a, baby, "first");
+  await world.sync(a, b);
+  await edit(a, entry, { photos: [await newPhoto(a, "the loser's")] });
+  await edit(b, entry, { note: "the winner" });
+  await a.sync();
+  cutAt(b, "getBlob");
+  await b.sync().catch(() => {});
+  await act(b, entry);
+  b.intercept = null;
+  await b.sync();
+  await restoreReplacedVersion(b.ctx, (await b.ctx.db.read(listReplacedVersions))[0].id);
+  expect(await photosOn(b, entry)).toEqual(["the loser's"]);
+});
+
+test("a viewer who becomes an editor sends back what a restore lost", async () => {
+  const scene = await sharedBaby();
+  const { world, owner, bob, baby } = scene;
+  const entry = await jot(owner, baby, "old");
+  await world.sync(owner, bob);
+  const restore = await backUp(world);
+  await edit(bob, entry, { note: "edited" });
+  await jot(bob, baby, "new");
+  await bob.sync();
+  await restore();
+  await setRole(scene, bob, "viewer");
+  await bob.sync();
+  await setRole(scene, bob, "editor");
+  await world.sync(bob, owner);
+  expect(await notesOn(owner, baby.id)).toEqual(["edited", "new"]);
+});
+
+test("a viewer keeps their own edit that a restore lost and another has overtaken", async () => {
+  const scene = await sharedBaby();
+  const { world, owner, bob, baby } = scene;
+  const entry = await jot(owner, baby, "old");
+  await world.sync(owner, bob);
+  const restore = await backUp(world);
+  await edit(bob, entry, { note: "Bob's" });
+  await bob.sync();
+  await restore();
+  await edit(owner, entry, { note: "the owner's" });
+  await setRole(scene, bob, "viewer");
+  await bob.sync();
+  const replaced = await bob.ctx.db.read(listReplacedVersions);
+  expect(replaced.map(({ content }) => content.note)).toEqual(["Bob's"]);
+});
+
+test("an entry refused during a spell as viewer that the device never saw is sent afterwards", async () => {
+  const scene = await sharedBaby();
+  const { world, owner, bob, baby } = scene;
+  const entry = await jot(bob, baby, "refused once");
+  justBefore(bob, "push", () => setRole(scene, bob, "viewer"));
+  await bob.sync();
+  await setRole(scene, bob, "editor");
+  await world.sync(bob, owner);
+  expect((await entryOn(owner, entry)).note).toBe("refused once");
+});
+
+test("a member returns a key that the owner never heard was committed", async () => {
+  const { world, owner, bob, cat, baby } = await sharedBaby();
+  const restore = await backUp(world);
+  await revokeMember(owner.ctx, baby.id, cat.userId);
+  cutAt(owner, "revoke", "after");
+  await owner.sync().catch(() => {});
+  owner.intercept = null;
+  await bob.sync();
+  await restore();
+  await jot(owner, baby, "under the new key");
+  await world.sync(bob, owner, bob);
+  expect(await notesOn(bob, baby.id)).toEqual(["under the new key"]);
+});
+
+test("members list the same people after a restore has lost a departure", async () => {
+  const { world, owner, bob, cat, baby } = await sharedBaby();
+  const restore = await backUp(world);
+  await leaveTracker(cat.engine, baby.id);
+  await bob.sync();
+  await restore();
+  await world.sync(owner, bob);
+  const listOn = async ({ ctx }) =>
+    (await ctx.db.read((session) => readSharing(session, baby.id))).members
+      .map((m) => m.userId)
+      .sort();
+  expect(await listOn(bob)).toEqual(await listOn(owner));
+});

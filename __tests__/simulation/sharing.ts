@@ -1,0 +1,93 @@
+// What people do with accounts and members. Calls to the relay run on while the story continues.
+import { RELAY_URL } from "@/__tests__/helpers/testWorld";
+import { createLinkCode } from "@/services/account/devices";
+import {
+  beginSignIn,
+  createAccount,
+  joinWithLinkCode,
+  signBackIn,
+  signOut,
+} from "@/services/account/signIn";
+import { accountSetting } from "@/services/account/store";
+import { createInvite } from "@/services/sharing/invites";
+import { joinTracker, leaveTracker, previewInvite } from "@/services/sharing/join";
+import { changeRole, confirmMembers, readSharing, revokeMember } from "@/services/sharing/members";
+import { pickOwned } from "./writing";
+
+const ROLES = ["editor", "editor", "editor", "viewer"];
+
+const firstDeviceOf = ({ devices }, person) => devices.find((one) => one.person === person);
+
+/** Makes the person's account, links their second device to it, or signs back in. */
+export async function signIn(world, device) {
+  const { engine, person } = device;
+  const account = await device.read(accountSetting.get);
+  if (account && !account.signedOut) return;
+  if (device.signingIn === engine) return;
+  device.signingIn = engine;
+  const work = async () => {
+    if (account) return signBackIn(engine);
+    const first = firstDeviceOf(world, person);
+    const attempt = await beginSignIn(engine, { relayUrl: RELAY_URL, contact: person });
+    if (first === device) return createAccount(engine, attempt);
+    await joinWithLinkCode(engine, attempt, (await createLinkCode(first.engine)).code);
+  };
+  void world.attempt(work).then(() => {
+    if (device.signingIn === engine) device.signingIn = null;
+  });
+}
+
+export async function invite(world, device, guest, role = world.dice.pick(ROLES)) {
+  const tracker = await pickOwned(world, device);
+  if (!tracker) return;
+  world.say(`  invites ${guest.name} to ${tracker.id} as ${role}`);
+  void world.attempt(async () => {
+    const { code } = await createInvite(device.engine, tracker.id, { role, ownerLabel: "Owner" });
+    await joinTracker(guest.engine, await previewInvite(guest.engine, code), guest.person);
+  });
+}
+
+const withMember = (act) => async (world, device) => {
+  const tracker = await pickOwned(world, device);
+  const { members = [] } = tracker ? await device.read((s) => readSharing(s, tracker.id)) : {};
+  const member = world.dice.pick(members.filter(({ isMe, pending }) => !isMe && !pending));
+  if (!member) return;
+  const { person } = world.devices.find(({ ctx }) => ctx.identity.userId === member.userId);
+  world.say(`  ${person} in ${tracker.id}`);
+  await world.attempt(() => act(world, device.ctx, tracker.id, { ...member, person }));
+};
+
+export async function confirmNewcomers(world, device) {
+  for (const { id } of await world.trackersOn(device)) {
+    const { members } = await device.read((session) => readSharing(session, id));
+    if (members.some(({ isUnseen }) => isUnseen)) {
+      await world.attempt(() => confirmMembers(device.ctx, id));
+    }
+  }
+}
+
+export const SHARING = {
+  signIn,
+  confirmNewcomers,
+  signOut(world, device) {
+    // A signed-out device cannot tell a relay that lost its account from one that deleted it.
+    const { userId } = device.ctx.identity;
+    const hasAccount = (backup) => backup.get("accounts")?.has(userId);
+    if (!world.backups.every(hasAccount)) return;
+    void world.attempt(() => signOut(device.engine));
+  },
+  invite: (world, device) =>
+    invite(world, device, world.dice.pick(world.devices.filter((d) => d.person !== device.person))),
+  revoke: withMember(async ({ ledger }, ctx, trackerId, { userId, person }) => {
+    await revokeMember(ctx, trackerId, userId);
+    ledger.stamp(ledger.revokedAt, person, trackerId);
+  }),
+  changeRole: withMember((_world, ctx, trackerId, { userId, role }) =>
+    changeRole(ctx, trackerId, userId, role === "viewer" ? "editor" : "viewer"),
+  ),
+  async leave(world, device) {
+    const joined = (await world.trackersOn(device)).filter(({ role }) => role !== "owner");
+    const tracker = world.dice.pick(joined);
+    if (tracker) void world.attempt(() => leaveTracker(device.engine, tracker.id));
+  },
+};

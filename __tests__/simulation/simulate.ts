@@ -1,0 +1,138 @@
+import { MINUTE, SECOND } from "@/utils/time";
+import { createDice } from "./dice";
+import { MISHAPS } from "./mishaps";
+import { judge } from "./oracle";
+import { rest, withSeededRuntime } from "./runtime";
+import { confirmNewcomers, invite, SHARING, signIn } from "./sharing";
+import { createWorld } from "./world";
+import { answerQuestions, newTracker, WRITING } from "./writing";
+
+const STEPS = 40;
+const ROUNDS_TO_REST = 12;
+const ACTIONS = { ...WRITING, ...SHARING, ...MISHAPS };
+const ALWAYS = { log: 6, edit: 10, goOffline: 4, goOnline: 4, signIn: 2 };
+/** Each story leaves out half of these, so that the rest meet often. */
+const SOMETIMES = {
+  addPhoto: 5,
+  removePhoto: 2,
+  delete: 4,
+  undelete: 4,
+  restoreReplaced: 3,
+  dismissReplaced: 1,
+  useTimer: 6,
+  rename: 3,
+  newTracker: 0.5,
+  deleteTracker: 0.5,
+  undeleteTracker: 2,
+  answerQuestions: 3,
+  invite: 6,
+  revoke: 4,
+  changeRole: 5,
+  leave: 1,
+  confirmNewcomers: 3,
+  signOut: 1,
+  toggleBackground: 3,
+  setClock: 4,
+  restart: 2,
+  crashSoon: 6,
+  waitMinutes: 1,
+  waitDays: 0.5,
+  stayAway: 1.5,
+  backUp: 3,
+  restoreRelay: 3,
+};
+
+/** Mostly a shared tracker with everyone signed in. What is left out happens under fire. */
+async function begin(world) {
+  const { dice, devices, network } = world;
+  const [owner] = devices;
+  await newTracker(world, owner);
+  await WRITING.log(world, owner);
+  for (const device of devices.filter((one) => one === owner || dice.chance(0.9))) {
+    await signIn(world, device);
+    await network.deliverAll();
+  }
+  for (const guest of devices.filter(({ name }) => /(bob|cat)1/.test(name) && dice.chance(0.85))) {
+    await invite(world, owner, guest);
+    await network.deliverAll();
+  }
+  await MISHAPS.backUp(world);
+}
+
+async function relaunchCrashed({ devices, say }) {
+  for (const device of devices.filter(({ hasCrashed }) => hasCrashed)) {
+    say(`${device.name} has crashed`);
+    await device.launch();
+  }
+}
+
+async function tellStory(world) {
+  const { dice, network } = world;
+  const chosen = Object.entries(SOMETIMES).filter(() => dice.chance(0.5));
+  const weights = { ...ALWAYS, ...Object.fromEntries(chosen) };
+  const messagesPerStep = dice.pick([3, 8, 20]);
+  network.lossRate = dice.pick([0, 0.03, 0.15]);
+  for (let step = 0; step < STEPS; step++) {
+    const [action, device] = [dice.weighted(weights), dice.pick(world.devices)];
+    world.say(`${step} ${device.name} ${action}`);
+    await ACTIONS[action](world, device);
+    await network.deliver(dice.below(messagesPerStep));
+    await world.passTime(dice.pick([0, 1, 300, SECOND]));
+    await relaunchCrashed(world);
+    await rest();
+  }
+}
+
+/** Nothing more goes wrong. People come online and answer what they are asked, and time passes. */
+async function comeToRest(world) {
+  const { devices, network, relay } = world;
+  network.lossRate = 0;
+  for (const device of devices) {
+    device.crashAfter(Infinity);
+    device.setOnline(true);
+    device.engine.setForeground(true);
+  }
+  await relaunchCrashed(world);
+  const describe = async () =>
+    JSON.stringify([
+      await relay.store.find("trackers", {}),
+      devices.map(({ engine }) => engine.getState().status),
+    ]);
+  for (let round = 0, before = null; round < ROUNDS_TO_REST; round++) {
+    world.say(`round ${round}`);
+    await network.deliverAll();
+    for (const device of devices) {
+      await signIn(world, device);
+      await answerQuestions(world, device);
+      await confirmNewcomers(world, device);
+      await network.deliverAll();
+    }
+    const now = await describe();
+    if (now === before) return;
+    before = now;
+    for (const device of devices) device.isWatched = true;
+    await world.passTime(5 * MINUTE);
+  }
+  throw new Error("Sync never comes to rest");
+}
+
+/** Plays the story that a seed stands for, and rejects if a promise of sync was broken. */
+export function simulate(seed, trace) {
+  const dice = createDice(`story ${seed}`);
+  return withSeededRuntime(createDice(`keys ${seed}`), async () => {
+    const world = await createWorld(dice, trace);
+    world.beyondRescue = 0;
+    try {
+      await begin(world);
+      await tellStory(world);
+      await comeToRest(world);
+      if (world.surprise) throw world.surprise;
+      await judge(world);
+      return { fingerprint: world.fingerprint(), beyondRescue: world.beyondRescue };
+    } finally {
+      for (const device of world.devices) device.stop();
+      world.network.loseAll();
+      await rest();
+    }
+  });
+}
