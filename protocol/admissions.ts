@@ -84,6 +84,16 @@ export function verifyAdmission(admission: Admission, trackerId: string): Admitt
   return isGenuine ? admitted : null;
 }
 
+/**
+ * Orders one person's admissions. After a restore the relay and a device can each hold another, and
+ * both settle on the later.
+ */
+export const isLaterStay = (one: Admitted, other: Admitted): boolean =>
+  one.userId === other.userId &&
+  (one.generation === other.generation
+    ? one.addedAt + one.inviteKey > other.addedAt + other.inviteKey
+    : one.generation > other.generation);
+
 /** A member's master key says that they left. The invite key tells this stay from a later one. */
 export const departureNotice = signedDocument(
   "departure",

@@ -15,7 +15,8 @@ import { templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
 import { createAccount } from "@/services/account/signIn";
 import { deleteEntry } from "@/services/logging/trash";
-import { leaveTracker } from "@/services/sharing/join";
+import { createInvite } from "@/services/sharing/invites";
+import { joinTracker, leaveTracker, previewInvite } from "@/services/sharing/join";
 import { changeRole, readSharing, revokeMember } from "@/services/sharing/members";
 import { listReplacedVersions, restoreReplacedVersion } from "@/services/sync/replaced";
 
@@ -134,4 +135,59 @@ test("members list the same people after a restore has lost a departure", async 
       .map((m) => m.userId)
       .sort();
   expect(await listOn(bob)).toEqual(await listOn(owner));
+});
+
+test("a member follows an owner who signs a generation again", async () => {
+  const { world, owner, bob, cat, baby } = await sharedBaby();
+  const restore = await backUp(world);
+  await revokeMember(owner.ctx, baby.id, cat.userId);
+  cutAt(owner, "revoke", "after");
+  await owner.sync().catch(() => {});
+  owner.intercept = null;
+  await bob.sync();
+  await restore();
+  await jot(bob, baby, "from Bob");
+  await world.sync(owner, bob, owner);
+  expect(await notesOn(owner, baby.id)).toEqual(["from Bob"]);
+});
+
+describe("invites that a restore has opened again", () => {
+  const invite = async ({ owner, baby }, role) =>
+    (await createInvite(owner.engine, baby.id, { role, ownerLabel: "Owner" })).code;
+  const join = async ({ engine }, code) =>
+    joinTracker(engine, await previewInvite(engine, code), "Guest");
+
+  test("someone who has joined by two ends up with the later one everywhere", async () => {
+    const scene = await sharedBaby();
+    const { world, owner, bob, baby } = scene;
+    const dan = await world.person("dan");
+    const [first, second] = [await invite(scene, "viewer"), await invite(scene, "editor")];
+    await join(dan, first);
+    await bob.sync();
+    const restore = await backUp(world);
+    await leaveTracker(dan.engine, baby.id);
+    world.clock.advance(1000);
+    await join(dan, second);
+    await bob.sync();
+    await restore();
+    await world.sync(owner, bob, dan);
+    await jot(dan, baby, "as an editor");
+    await world.sync(dan, owner);
+    expect(await notesOn(owner, baby.id)).toEqual(["as an editor"]);
+  });
+
+  test("a second person who uses one is shut out", async () => {
+    const scene = await sharedBaby();
+    const { world, owner, baby } = scene;
+    const [dan, eve] = [await world.person("dan"), await world.person("eve")];
+    const code = await invite(scene, "editor");
+    const restore = await backUp(world);
+    await join(dan, code);
+    await owner.sync();
+    await restore();
+    await join(eve, code);
+    await jot(owner, baby, "for Dan");
+    await world.sync(owner, dan, eve);
+    expect([await notesOn(dan, baby.id), await notesOn(eve, baby.id)]).toEqual([["for Dan"], []]);
+  });
 });

@@ -7,7 +7,7 @@ import { confirmNewcomers, invite, SHARING, signIn } from "./sharing";
 import { createWorld } from "./world";
 import { answerQuestions, newTracker, WRITING } from "./writing";
 
-const STEPS = 40;
+const LENGTHS = [20, 30, 45];
 const ROUNDS_TO_REST = 12;
 const ACTIONS = { ...WRITING, ...SHARING, ...MISHAPS };
 const ALWAYS = { log: 6, edit: 10, goOffline: 4, goOnline: 4, signIn: 2 };
@@ -46,6 +46,8 @@ const SOMETIMES = {
 async function begin(world) {
   const { dice, devices, network } = world;
   const [owner] = devices;
+  // In the background they do not each wake for every step of the others.
+  for (const { engine } of devices) engine.setForeground(false);
   await newTracker(world, owner);
   await WRITING.log(world, owner);
   for (const device of devices.filter((one) => one === owner || dice.chance(0.9))) {
@@ -56,6 +58,8 @@ async function begin(world) {
     await invite(world, owner, guest);
     await network.deliverAll();
   }
+  for (const { engine } of devices) engine.setForeground(true);
+  await network.deliverAll();
   await MISHAPS.backUp(world);
 }
 
@@ -72,7 +76,7 @@ async function tellStory(world) {
   const weights = { ...ALWAYS, ...Object.fromEntries(chosen) };
   const messagesPerStep = dice.pick([3, 8, 20]);
   network.lossRate = dice.pick([0, 0.03, 0.15]);
-  for (let step = 0; step < STEPS; step++) {
+  for (let step = 0, steps = dice.pick(LENGTHS); step < steps; step++) {
     const [action, device] = [dice.weighted(weights), dice.pick(world.devices)];
     world.say(`${step} ${device.name} ${action}`);
     await ACTIONS[action](world, device);

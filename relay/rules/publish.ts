@@ -1,4 +1,4 @@
-import { type Admission, type Admitted, verifyAdmission } from "@/protocol/admissions";
+import { type Admission, type Admitted, isLaterStay, verifyAdmission } from "@/protocol/admissions";
 import { refusal } from "@/protocol/errors";
 import type { CallInput } from "@/protocol/routes";
 import { userIdOf } from "@/protocol/signing";
@@ -73,9 +73,12 @@ function readmit(members: Member[], entrants: Entrant[], newest: Statement): Mem
   const spentKeys = new Set(members.map((member) => admittedAs(member)?.inviteKey));
   for (const { admission, admitted } of entrants) {
     const known = byUser.get(admitted.userId);
-    const knownSince = known ? (admittedAs(known)?.generation ?? Number.POSITIVE_INFINITY) : 0;
-    const isNews = admitted.generation > knownSince && admitted.generation <= newest.generation;
-    if (!isNews || spentKeys.has(admitted.inviteKey)) continue;
+    const stay = known && admittedAs(known);
+    const isLater = stay ? isLaterStay(admitted, stay) : !known;
+    const isNews = isLater && admitted.generation <= newest.generation;
+    // If two people used one invite, the owner's statement says which of them belongs.
+    const isListed = newest.members.some((one) => one.signingKey === admitted.member.signingKey);
+    if (!isNews || (spentKeys.has(admitted.inviteKey) && !isListed)) continue;
     spentKeys.add(admitted.inviteKey);
     byUser.set(admitted.userId, settleMember(newMember(admitted, admission), newest));
   }

@@ -5,12 +5,14 @@ import {
   type Admission,
   type Admitted,
   departureNotice,
+  isLaterStay,
   readAdmission,
   verifyAdmission,
 } from "@/protocol/admissions";
 import { type Signed, userIdOf } from "@/protocol/signing";
 import { type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
-import { outstanding } from "@/services/sync/membership";
+import { outstanding, roleIn } from "@/services/sync/membership";
+import { isSameJson } from "@/utils/json";
 import type { Pace } from "@/utils/pace";
 
 export const chainOf = ({ statements }: Pick<Trust, "statements">): Statement[] =>
@@ -34,8 +36,6 @@ interface Inquiry {
   isOwner: boolean;
   pace: Pace;
 }
-
-const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
 /** The newest statement's members, with those whom a genuine admission has added since. */
 async function weighMembers(
@@ -64,7 +64,9 @@ async function weighMembers(
     const listed = members.get(userId);
     if (listed?.role === "owner") return;
     // An invite key admits once, which also keeps an earlier stay from being played again.
-    const isFresh = !isNew || !spentInviteKeys.has(inviteKey);
+    const stay = listed?.admission && readAdmission(listed.admission);
+    const isFresh =
+      !isNew || !spentInviteKeys.has(inviteKey) || (stay && isLaterStay(admitted, stay));
     if (generation === head.generation && isFresh && !head.deleted) {
       members.set(userId, { userId, ...member, role, addedAt, admission, hasLeft });
       spentInviteKeys.add(inviteKey);
@@ -81,7 +83,7 @@ async function weighMembers(
   const checked: Admitted[] = [];
   for (const { admission, departure } of access.members) {
     if (!admission) continue;
-    const isKnown = knownMembers.some((member) => isSame(member.admission, admission));
+    const isKnown = knownMembers.some((member) => isSameJson(member.admission, admission));
     const admitted = isKnown
       ? readAdmission(admission)
       : verifyAdmission(admission, head.trackerId);
@@ -92,7 +94,7 @@ async function weighMembers(
       await inquiry.pace();
     }
     const member = members.get(admitted.userId);
-    if (!member || !isSame(member.admission, admission)) continue;
+    if (!member || !isSameJson(member.admission, admission)) continue;
     // A restore can lose a departure. The owner then acts on it; to the others it never happened.
     if (!departure && !inquiry.isOwner) member.hasLeft = false;
     if (!departure || member.hasLeft) continue;
@@ -117,6 +119,17 @@ function rivalChangesOf(ours: Trust, theirs: Statement[], members: Member[], for
     }
     const wasRemoved = (ours.removedIn[userId] ?? 0) > forkedAfter && !roles.includes(undefined);
     return !ourRole && (later.length === 0 || wasRemoved) ? [{ userId, role: null }] : [];
+  });
+}
+
+/** Only one that the relay would take back counts, or the device would offer it for ever. */
+function isAdmissionLost({ admission, hasLeft }: Member, access: TrackerAccess, head: Statement) {
+  const ours = admission && !hasLeft && readAdmission(admission);
+  if (!ours) return false;
+  return access.members.every((member) => {
+    const theirs = member.admission && readAdmission(member.admission);
+    if (theirs?.userId === ours.userId) return isLaterStay(ours, theirs);
+    return theirs?.inviteKey !== ours.inviteKey || ours.generation < head.generation;
   });
 }
 
@@ -150,8 +163,15 @@ export async function weighAccess(
   if (!head) return null;
 
   const rival = isFork ? known : undefined;
-  const rivalGeneration = Math.max(known?.rivalGeneration ?? 0, rival?.generation ?? 0);
-  if (rival && !inquiry.isOwner && head.generation <= rival.generation) {
+  // An owner who never heard that a statement was committed signs its generation again, and knows of
+  // no fork to settle. A member can follow if the new key reaches nobody whom theirs shuts out.
+  const isSignedAgain =
+    !inquiry.isOwner &&
+    head.generation === rival?.generation &&
+    head.members.every(({ signingKey }) => roleIn(rival, userIdOf(signingKey)));
+  let rivalGeneration = Math.max(known?.rivalGeneration ?? 0, rival?.generation ?? 0);
+  if (isSignedAgain) rivalGeneration = 0;
+  else if (rival && !inquiry.isOwner && head.generation <= rival.generation) {
     // Never back to an older key: a member waits for the owner's next statement.
     return { trust: { ...rival, rivalGeneration }, admitted: [], isRelayBehind: false };
   }
@@ -168,17 +188,22 @@ export async function weighAccess(
   for (const { userId } of known?.members ?? []) {
     if (members.every((member) => member.userId !== userId)) removedIn[userId] = head.generation;
   }
-  const lost = rival
-    ? rivalChangesOf(rival, chain, members, chain[shared - 1]?.generation ?? 0)
-    : [];
+  const lost =
+    rival && !isSignedAgain
+      ? rivalChangesOf(rival, chain, members, chain[shared - 1]?.generation ?? 0)
+      : [];
   // Once a statement has made a change, a later one may undo it on purpose.
   const unsettled = (known?.rivalChanges ?? []).filter((change) =>
     chain
       .slice(shared)
       .every((one) => one.members.some((m) => userIdOf(m.signingKey) === change.userId)),
   );
-  const isReported = ({ admission }: Member) =>
-    access.members.some((member) => isSame(member.admission, admission));
+  // A restore lets a used code in again, for someone whom no device lists. A new key shuts them out.
+  const hasStowaway = checked.some(
+    ({ userId, generation }) =>
+      generation === head.generation && members.every((member) => member.userId !== userId),
+  );
+  if (hasStowaway && inquiry.isOwner) rivalGeneration = Math.max(rivalGeneration, head.generation);
   return {
     trust: {
       ownerKey,
@@ -192,8 +217,6 @@ export async function weighAccess(
       rivalChanges: outstanding([...unsettled, ...lost], members),
     },
     admitted: checked,
-    isRelayBehind: members.some(
-      (member) => member.admission && !member.hasLeft && !isReported(member),
-    ),
+    isRelayBehind: members.some((member) => isAdmissionLost(member, access, head)),
   };
 }
