@@ -22,7 +22,7 @@ test("the second half of a double tap presses nothing on the next screen", async
   await expect(button(page, "Wet")).toBeVisible();
 });
 
-test("a fill that is logged again opens the editor, and a question takes the tracker's colour", async ({
+test("a fill gives a service its odometer, and a repeat of it is questioned in the car's colour", async ({
   page,
 }) => {
   await createTracker(page, "Car");
@@ -30,6 +30,9 @@ test("a fill that is logged again opens the editor, and a question takes the tra
   await field(page, "Odometer").fill("1000");
   await field(page, "Volume").fill("10");
   await button(page, "Save").click();
+  await button(page, "Service").click();
+  await expect(button(page, /^Last: 1,000/)).toBeVisible();
+  await button(page, "Cancel").click();
   await button(page, /^Fuel 1,000/).click();
   await button(page, "Log again").click();
   await expect(button(page, "Log again")).toHaveCount(0);

@@ -13,6 +13,7 @@ import { valueText } from "@/services/logging/describe";
 import { type InputValue, toInput } from "@/services/logging/inputs";
 import { withInputs } from "@/services/logging/span";
 import {
+  isSharedMeter,
   SUGGESTION_ENTRIES,
   type Suggestion,
   sourcesFor,
@@ -41,6 +42,9 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
     async (session) => ({
       kind,
       values: await recentValues(session, tracker, { kind, limit: SUGGESTION_ENTRIES }),
+      ofAnyKind: rules.fields.some(isSharedMeter)
+        ? await recentValues(session, tracker, { limit: SUGGESTION_ENTRIES })
+        : [],
     }),
     { tables: [] },
     kind,
@@ -67,7 +71,9 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
       recent && recent.kind === kind && (rules.isNew || !rules.opened.values[field.id]);
     if (!isOffered) return [];
     const typed = field.type === "text" && typeof input === "string" ? input : "";
-    const sources = sourcesFor(rules.fields, field, recent.values, values);
+    const sources = isSharedMeter(field)
+      ? recent.ofAnyKind
+      : sourcesFor(rules.fields, field, recent.values, values);
     return suggestionsFor(field, sources, typed).map((suggestion) => {
       const value = valueText(wording, field, suggestion.value);
       return {

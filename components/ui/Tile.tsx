@@ -28,6 +28,8 @@ export function Tile({ label, icon, columns, quiet, ...touch }: TileProps) {
   const restingBorder = quiet ? colors.outlineVariant : backgroundColor;
   const isChosen = touch["aria-checked"] === true;
   const borderColor = isChosen ? colors.primary : restingBorder;
+  // With large text a word shrinks to fit, where it would otherwise break in two.
+  const isOneWord = /^\S{1,12}$/.test(label);
   return (
     <View style={[styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` }]}>
       <Touchable
@@ -39,8 +41,9 @@ export function Tile({ label, icon, columns, quiet, ...touch }: TileProps) {
           variant={columns > 3 ? "caption" : "label"}
           tone={tone}
           center
-          numberOfLines={3}
-          style={columns <= 3 && styles.roomy}
+          numberOfLines={isOneWord ? 1 : 3}
+          adjustsFontSizeToFit={isOneWord}
+          style={!isOneWord && columns <= 3 && styles.roomy}
           maxFontSizeMultiplier={1.4}
         >
           {label}

@@ -12,6 +12,10 @@ export interface Suggestion {
   source: Values;
 }
 
+/** A meter that several kinds read, such as an odometer: its last value may be any kind's. */
+export const isSharedMeter = ({ type, aggregate, showWhen }: Field): boolean =>
+  type === "number" && aggregate === "reading" && Number(showWhen?.options.length) > 1;
+
 /** The templates' texts that say what an entry's numbers are of. */
 const SUBJECT_KEYS = ["medicine", "exercise"];
 
