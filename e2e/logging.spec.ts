@@ -221,3 +221,18 @@ test("a deleted tracker leaves Home", async ({ page }) => {
   await button(page, "Delete").click();
   await expect(button(page, "Create your first tracker")).toBeVisible();
 });
+
+test("history keeps its place while an entry is open", async ({ page }) => {
+  await createTracker(page, "Baby");
+  await button(page, "Dirty").click();
+  for (let count = 0; count < 20; count++) await button(page, "Wet").click();
+  const oldest = button(page, /^Diaper Dirty/);
+  await page.mouse.move(180, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(oldest).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await oldest.click();
+  await button(page, "Cancel").click();
+  await expect(oldest).toBeInViewport();
+});

@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { stackProps } from "@/components/shell/stackProps";
 import { AppContext } from "@/hooks/useAppContext";
 import { useHousekeeping } from "@/hooks/useHousekeeping";
 import { useSyncLifetime } from "@/hooks/useSyncLifetime";
@@ -10,7 +11,7 @@ export function OpenApp({ ctx }: { ctx: Context }) {
   useSyncLifetime(ctx);
   return (
     <AppContext value={ctx}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack {...stackProps} />
     </AppContext>
   );
 }

@@ -71,6 +71,7 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
+      drawDistance={200}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       // Anchored to a row, the list would scroll the buttons away when a new entry goes above it.

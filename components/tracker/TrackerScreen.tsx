@@ -5,8 +5,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { SummaryCards } from "@/components/insights/SummaryCards";
 import { DueList } from "@/components/schedules/DueList";
 import { TrackerNotices } from "@/components/sync/SyncNotices";
-import { SecondTimerNotice } from "@/components/timer/SecondTimerNotice";
-import { TimerPill } from "@/components/timer/TimerPill";
+import { SecondTimer, TimerControl } from "@/components/timer/TimerControl";
 import { HistoryFilters } from "@/components/tracker/HistoryFilters";
 import { HistoryList } from "@/components/tracker/HistoryList";
 import { QuickAddGrid } from "@/components/tracker/QuickAddGrid";
@@ -14,33 +13,17 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { SPACE } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
-import { openNewEntry, openTimer } from "@/hooks/navigation";
+import { openNewEntry } from "@/hooks/navigation";
 import { NO_FILTER } from "@/hooks/useHistory";
 import { useNow } from "@/hooks/useNow";
-import { useRunningTimers, useTimerActions } from "@/hooks/useTimers";
 import { useTrackerMenu } from "@/hooks/useTrackerMenu";
 import type { HistoryItem } from "@/services/logging/history";
-import { timerChoices } from "@/services/timers/choices";
 import { canLog } from "@/services/trackers/access";
 import { dayOf, MINUTE, momentAt } from "@/utils/time";
-
-function StartTimer({ tracker }: { tracker: StoredTracker }) {
-  const { t } = useTranslation("logging");
-  const { start } = useTimerActions(tracker);
-  const [first, another] = timerChoices(tracker.fields);
-  if (!first) return null;
-  const open = async () => {
-    if (another || (await start(first.values, first.fieldId))) openTimer(tracker.id);
-  };
-  return (
-    <Button grow mode="tonal" icon="timer-outline" label={t("tracker.startTimer")} onPress={open} />
-  );
-}
 
 export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("logging");
   const [filter, setFilter] = useState(NO_FILTER);
-  const [timer, secondTimer] = useRunningTimers(tracker.id) ?? [];
   const menu = useTrackerMenu(tracker, filter.days);
   const today = dayOf(momentAt(useNow(MINUTE)), tracker.dayStartHour);
   const isLogger = canLog(tracker);
@@ -65,7 +48,8 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
       {!isHistoryAlone && (
         <>
           {isLogger && <QuickAddGrid tracker={tracker} />}
-          {isLogger && secondTimer && <SecondTimerNotice tracker={tracker} timer={secondTimer} />}
+          {isLogger && <SecondTimer tracker={tracker} />}
+          {!isLogger && <TimerControl tracker={tracker} />}
           <TrackerNotices trackerId={tracker.id} />
           <SummaryCards tracker={tracker} />
           <DueList tracker={tracker} />
@@ -81,24 +65,6 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
       />
     </View>
   );
-  const footer = (isLogger || timer) && (
-    <>
-      {timer ? (
-        <TimerPill grow tracker={tracker} timer={timer} />
-      ) : (
-        <StartTimer tracker={tracker} />
-      )}
-      {isLogger && (
-        <Button
-          grow
-          mode={timer ? "tonal" : "filled"}
-          icon="plus"
-          label={t("tracker.add")}
-          onPress={() => openNewEntry(tracker.id)}
-        />
-      )}
-    </>
-  );
   const subtitle = tracker.shared ? t(isLogger ? "home.shared" : "home.viewOnly") : undefined;
 
   return (
@@ -113,7 +79,19 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
       onBack={isHistoryAlone ? showAll : undefined}
       menu={menu}
       scroll={false}
-      footer={footer}
+      footer={
+        isLogger && (
+          <>
+            <TimerControl tracker={tracker} />
+            <Button
+              grow
+              icon="plus"
+              label={t("tracker.add")}
+              onPress={() => openNewEntry(tracker.id)}
+            />
+          </>
+        )
+      }
     >
       <HistoryList ref={list} tracker={tracker} today={today} filter={filter} header={header} />
     </Screen>
