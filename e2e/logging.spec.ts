@@ -112,6 +112,7 @@ test("nursing switches sides and pauses, and a second timer asks", async ({ page
   await button(page, "Stop Breastfeed, start Sleep").click();
   await expect(button(page, /Left 4 min · Right 6 min · Last side Right/)).toBeVisible();
 
+  await expect(button(page, /^Sleep 00:00/)).toBeVisible();
   await at(26 * 60);
   await button(page, "Stop").click();
   await expect(shown(page, "This timer has run for over a day")).toBeVisible();
