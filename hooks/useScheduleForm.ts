@@ -5,6 +5,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useProblemText } from "@/hooks/useProblemText";
 import { readForm, type ScheduleForm } from "@/services/schedules/form";
 import type { ScheduleInput } from "@/services/schedules/save";
+import { isSameJson } from "@/utils/json";
 
 /** What each part of the schedule editor is given. */
 export interface ScheduleFormState {
@@ -33,7 +34,7 @@ export function useScheduleForm({ fields }: TrackerWithFields, initial: () => Sc
   };
   return {
     state,
-    isDirty: JSON.stringify(form) !== JSON.stringify(opened),
+    isDirty: !isSameJson(form, opened),
     /** The schedule to save, or null once its faults are on show. */
     submit(): ScheduleInput | null {
       setWasTried(true);

@@ -19,6 +19,8 @@ async function addressIn(output: NodeJS.ReadableStream): Promise<string> {
 
 async function shoot(page: Page, name: string, colorScheme: "light" | "dark") {
   await page.emulateMedia({ colorScheme });
+  // Away from anything that would show as hovered.
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
