@@ -1,4 +1,3 @@
-// What reaches a device from outside: sealed records, a member's plaintext, codes and QR contents.
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import fc from "fast-check";
@@ -6,9 +5,7 @@ import { edit, jot, newPhoto, sharedBaby, storedOnRelay } from "@/__tests__/help
 import { loadTracker, log, valuesOf } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
 import { countEntriesByDay } from "@/db/calendar";
-import { readRelayAddress } from "@/services/account/address";
 import { bindingOf } from "@/services/crypto/cipher";
-import { formatCode, formatQr, readCode, readQr } from "@/services/crypto/codes";
 import { openRecord } from "@/services/crypto/records";
 import { exportTracker } from "@/services/csv/export";
 import { RANGES } from "@/services/insights/periods";
@@ -18,12 +15,9 @@ import { loadMostUsed } from "@/services/logging/quickAdd";
 import { listDue } from "@/services/schedules/due";
 import { saveSchedule } from "@/services/schedules/save";
 import { openRow } from "@/services/sync/envelope";
-import { SyncError } from "@/services/sync/errors";
 import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
+import { MANY_RUNS, RUNS, spliced, splices } from "./fuzzing";
 import { newestKeyOf, recordOf, syncWith } from "./lies";
-
-const RUNS = { seed: 1, numRuns: Number(process.env.FUZZ_RUNS ?? 30) };
-const MANY_RUNS = { ...RUNS, numRuns: RUNS.numRuns * 30 };
 
 let world, owner, bob, baby, key, records;
 beforeAll(async () => {
@@ -49,10 +43,6 @@ beforeAll(async () => {
   key = await newestKeyOf(bob, baby.id);
   records = await storedOnRelay(world, "records", baby.id);
 });
-
-const spliced = (text, at, removed, inserted) =>
-  text.slice(0, at % (text.length + 1)) + inserted + text.slice((at % (text.length + 1)) + removed);
-const splices = (unit) => fc.tuple(fc.nat(), fc.nat(3), fc.string({ unit, maxLength: 4 }));
 
 test("a sealed record opens only exactly as it was sealed", () => {
   const parts = ["recordId", "trackerId", "kind", "nonce", "ciphertext", "updatedAt"];
@@ -222,54 +212,5 @@ describe("whatever a member seals", () => {
         expect(openRow(new Map([[1, key]]), stopped)).not.toBeNull();
       }),
       RUNS,
-    ));
-});
-
-describe("codes and QR contents", () => {
-  const LENGTHS = { invite: 12, link: 20 };
-  const CANONICAL = "[0-9A-HJKMNP-TV-Z]";
-  const unit = fc.constantFrom(..."0123456789ABCDEFGHJKMNPQRSTVWXYZ");
-  const codes = fc.oneof(
-    ...Object.entries(LENGTHS).map(([kind, length]) =>
-      fc.tuple(fc.constant(kind), fc.string({ unit, minLength: length, maxLength: length })),
-    ),
-  );
-
-  test("a mistyped code is named as such, or reads as a code of the right form", () =>
-    fc.assert(
-      fc.property(codes, splices("binary"), ([kind, code], splice) => {
-        const reading = readCode(kind, spliced(formatCode(code), ...splice));
-        if ("fault" in reading) expect(reading.fault).toMatch(/^code(Length|Character)$/);
-        else expect(reading.code).toMatch(RegExp(`^${CANONICAL}{${LENGTHS[kind]}}$`));
-      }),
-      MANY_RUNS,
-    ));
-
-  test("a changed QR code is refused, or names a bare origin that is safe to call", () =>
-    fc.assert(
-      fc.property(
-        codes,
-        fc.oneof(
-          fc.webUrl({ authoritySettings: { withUserInfo: true, withPort: true, withIPv4: true } }),
-          fc.string(),
-        ),
-        splices("grapheme-ascii"),
-        ([kind, code], relayUrl, splice) => {
-          const content = readQr(spliced(formatQr({ kind, relayUrl, code }), ...splice));
-          if (!content) return;
-          expect(readCode(kind, content.code)).toEqual({ code: content.code });
-          let origin;
-          try {
-            origin = readRelayAddress(content.relayUrl);
-          } catch (error) {
-            return expect(error).toBeInstanceOf(SyncError);
-          }
-          expect(new URL(origin).origin).toBe(origin);
-          expect(origin).toMatch(
-            /^https:|^http:\/\/((10|127|172|192)\.[\d.]+|.*local(host)?)(:\d+)?$/,
-          );
-        },
-      ),
-      MANY_RUNS,
     ));
 });
