@@ -36,7 +36,7 @@ async function main() {
       print(`Seed ${seed}: ${count === 1 ? error.stack : error.message}`);
     }
     const done = seed - from + 1;
-    if (done % 250 === 0 && done < count) print(`${done} played, ${failed} failed`);
+    if (done % 100 === 0 && done < count) print(`${done} played, ${failed} failed`);
   }
   print(`${count - failed} of ${count} seeds passed.`);
   print(`In ${beyondRescue}, a restore erased an edit whose author then lost access.`);

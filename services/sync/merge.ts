@@ -85,8 +85,8 @@ export function merge(
       ...local,
       dirty: local.dirty || mayWrite,
       syncedVersion: Math.max(local.syncedVersion, remote.version),
-      // Without a nonce it counts as missing from the relay, and is sent once the role allows.
-      relayNonce: local.dirty || mayWrite ? remote.relayNonce : null,
+      // Without a nonce it is sent once the role allows, and meets the relay's copy again then.
+      relayNonce: mayWrite ? remote.relayNonce : null,
       keyGeneration: remote.keyGeneration,
     },
     replaced: mayWrite && isLostEdit(kind, local, remote) ? remote : undefined,
