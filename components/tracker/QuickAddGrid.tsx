@@ -48,6 +48,8 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
 
   const ratings = first.filter(isRating);
   const ratingColumns = tileColumns(ratings.length);
+  const opensEditorAlready =
+    all.some(({ choice }) => !choice) && planOf(tracker.fields, {}) === "editor";
   // Four tiles share one row; three and one would leave a hole.
   const firstColumns = plain.length < 4 ? plain.length + 1 : COLUMNS;
   return (
@@ -66,7 +68,7 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
             columns={firstColumns}
             onPress={() => setOpen(!isOpen)}
           />
-        ) : (
+        ) : opensEditorAlready ? null : (
           <Tile
             quiet
             label={t("quick.details")}

@@ -63,8 +63,9 @@ export function readInputs({ fields, opened, mark }: FormRules, inputs: EntryFor
   }
   const shown = shownFields(fields, values);
   // A value that the entry came with stays, even if its field has since moved to another kind.
+  const applied = applicableValues(fields, opened.values);
   const wasHidden = Object.entries(opened.values).filter(
-    ([id]) => !(id in applicableValues(fields, opened.values)) && !shown.some((f) => f.id === id),
+    ([id]) => !(id in applied) && !shown.some((f) => f.id === id),
   );
   return {
     values: { ...Object.fromEntries(wasHidden), ...applicableValues(fields, values) },
