@@ -38,7 +38,7 @@ module.exports = {
       setupFilesAfterEnv: ["<rootDir>/__tests__/setup/hermes.ts"],
       transform: { "\\.[jt]sx?$": ["babel-jest", { caller: { isServer: true, platform: "web" } }] },
       transformIgnorePatterns: [
-        `node_modules/(?!(${esmPackages}|expo/virtual|content-disposition|cookie/))`,
+        `node_modules/(?!(${esmPackages}|expo/virtual|content-disposition))`,
       ],
     },
     phone("ios"),
