@@ -66,5 +66,5 @@ test("a plain-HTTP address says that it needs HTTPS", async ({ page, relay }) =>
 test("an unknown address leads home", async ({ page }) => {
   await page.goto("/nowhere");
   await page.getByRole("button", { name: "Go to Home" }).click();
-  await expect(page.getByText("Create your first tracker").first()).toBeVisible();
+  await expect(page.getByText("Create your first tracker")).toBeVisible();
 });

@@ -11,7 +11,7 @@ export function NotFoundScreen() {
         icon="map-marker-question-outline"
         title={t("notFound.title")}
         message={t("notFound.message")}
-        action={{ label: t("notFound.home"), onPress: () => router.replace("/") }}
+        action={{ label: t("notFound.home"), onPress: () => router.dismissTo("/") }}
       />
     </FullPage>
   );
