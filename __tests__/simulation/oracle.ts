@@ -124,6 +124,8 @@ function checkAgreement(world, trackerId, holders, owner) {
 const isBeyondRescue = ({ ledger }, edit) =>
   ledger.erased.has(`${edit.key}@${edit.updatedAt}`) && since(ledger.lostAt, edit.device, edit);
 
+const leadsTo = (edit, later) => edit.next.some((one) => one === later || leadsTo(one, later));
+
 function checkEdits(world, views, edits, isTrackerLive) {
   const { ledger } = world;
   const copies = views.flatMap(({ rows, kept }) => {
@@ -133,8 +135,13 @@ function checkEdits(world, views, edits, isTrackerLive) {
     return [...present, ...kept.filter(({ key }) => key === edits[0].key)];
   });
   for (const edit of edits) {
+    // Two people can bring the same content back, and either copy then stands for both.
+    const twins = edits.filter(
+      (one) => one.text === edit.text && !one.isDeletion && !leadsTo(one, edit),
+    );
     const isSuperseded =
-      edit.next.length > 0 || edit.isDecided || (edit.isStop && edits.some((one) => !one.isStop));
+      twins.some(({ next, isDecided }) => next.length > 0 || isDecided) ||
+      (edit.isStop && edits.some((one) => !one.isStop));
     if (edit.isDeletion || isSuperseded || copies.some(({ text }) => text === edit.text)) continue;
     // The owner deleted what had reached the relay, and all that was on their own devices.
 

@@ -38,6 +38,7 @@ async function save(world, device, kinds, work, marks) {
       if (kind === "tracker" && row.deleted) continue;
       const what = row.deleted ? "deleted" : `"${row[TEXT_OF[kind]]}" ${row.photoIds ?? ""}`;
       world.say(`  saved ${keyOfRow(kind, row)} ${what} v${row.version} at ${row.updatedAt}`);
+      if (row.deleted) noteRemoved(world, old?.photoIds ?? []);
       world.ledger.noteEdit(device, kind, row, old, marks);
     }
   }
@@ -151,11 +152,8 @@ export const WRITING = {
   addPhoto: inEditor(async (world, device, photos) => [...photos, await takePhoto(world, device)]),
   removePhoto: inEditor((_world, _device, photos) => photos.slice(1)),
 
-  delete: withEntry(undefined, (world, device, { trackerId, id, photoIds }) =>
-    save(world, device, ["entry"], async () => {
-      await deleteEntry(device.ctx, trackerId, id);
-      noteRemoved(world, photoIds);
-    }),
+  delete: withEntry(undefined, (world, device, { trackerId, id }) =>
+    save(world, device, ["entry"], () => deleteEntry(device.ctx, trackerId, id)),
   ),
   undelete: withEntry("where trashedAt is not null", (world, device, { trackerId, id }) =>
     followPhotos(world, device, () =>
