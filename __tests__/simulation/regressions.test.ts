@@ -10,9 +10,11 @@ import {
   sharedBaby,
   storedOnRelay,
   twoDevices,
+  until,
 } from "@/__tests__/helpers/syncScenes";
 import { templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { refusal } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
 import { deleteEntry } from "@/services/logging/trash";
 import { createInvite } from "@/services/sharing/invites";
@@ -205,4 +207,39 @@ describe("invites that a restore has opened again", () => {
     await world.sync(owner, dan, eve);
     expect([await notesOn(dan, baby.id), await notesOn(eve, baby.id)]).toEqual([["for Dan"], []]);
   });
+});
+
+test("a tracker that goes and comes back while a push is under way arrives whole", async () => {
+  const { bob, baby } = await sharedBaby();
+  await jot(bob, baby, "in flight");
+  let isPushed = false;
+  let isRefused = false;
+  let isBack = false;
+  bob.intercept = async (name, input, forward) => {
+    if (name === "push") {
+      const answer = await forward();
+      isPushed = true;
+      await until(() => isBack);
+      return answer;
+    }
+    if (name !== "pull" || isBack) return forward();
+    if (input.wait && !isRefused) {
+      await until(() => isPushed);
+      isRefused = true;
+      throw refusal("no_access", "", [baby.id]);
+    }
+    if (!isRefused) return forward();
+    // Only the key arrives at first, and the push's answer overtakes the records.
+    if (input.since.length === 0) {
+      return { ...(await forward()), records: [], cursor: [], more: true };
+    }
+    isBack = true;
+    await until(() => bob.engine.getState().queued === 0);
+    throw refusal("internal");
+  };
+  await bob.engine.start();
+  await until(() => isBack);
+  await bob.engine.stop();
+  await bob.sync();
+  expect(await notesOn(bob, baby.id)).toEqual(["in flight"]);
 });

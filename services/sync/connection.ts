@@ -52,6 +52,8 @@ const emptyMemory = () => ({
   sentSoFar: new Map<string, number>(),
   /** How often the relay has lost this device's place, and with it perhaps blobs. */
   refetches: 0,
+  /** How many trackers a 403 has taken off this device. */
+  losses: 0,
   isPrepared: false,
   /** The next pull should not wait, and nothing should be pushed before it. */
   mustPull: true,

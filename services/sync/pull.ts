@@ -34,6 +34,7 @@ export async function loseTrackers(conn: Connection, trackerIds: string[]): Prom
       memory.denied.add(trackerId);
     } else {
       await commit(conn, (tx) => giveUpTracker(tx, trackerId, "lostAccess"));
+      memory.losses++;
       await forgetKey(conn.ctx, link);
       isNews = true;
     }

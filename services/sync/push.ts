@@ -120,6 +120,7 @@ export async function push(
   const outcome: PushOutcome = { settled: 0, refused: 0, isKeyStale: false, isCutShort: false };
 
   let { written } = link;
+  const { losses } = conn.memory;
   let settlePrevious: (() => Promise<void>) | undefined;
   let batch = await nextBatch();
   for (let turn = 1; batch.length > 0; turn++) {
@@ -142,7 +143,10 @@ export async function push(
     batch = outcome.isCutShort ? [] : await nextBatch();
     const result = await answer;
     written = result.written ?? written;
-    settlePrevious = () => settle(conn, link, sent, result);
+    // A tracker that went and came back meanwhile lacks the records that `written` says it has.
+    settlePrevious = async () => {
+      if (conn.memory.losses === losses) await settle(conn, link, sent, result);
+    };
 
     const again = result.refused.filter(
       ({ reason }) => reason === "conflict" || reason === "generation",
