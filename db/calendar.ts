@@ -6,7 +6,7 @@ import { DAY, type Day, HOUR, MINUTE } from "@/utils/time";
 
 // Both queries seek in each tracker's time index, so they cost what the days hold and no more.
 
-export interface DayCount {
+interface DayCount {
   tracker: StoredTracker;
   count: number;
 }

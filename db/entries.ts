@@ -11,14 +11,14 @@ export interface Condition {
   params: SqlValue[];
 }
 
-export interface EntryFilter {
+interface EntryFilter {
   /** Days as each entry's own clock read, from the tracker's day start. */
   days?: DayRange;
   kind?: string;
   also?: Condition;
 }
 
-export interface EntryPage extends EntryFilter {
+interface EntryPage extends EntryFilter {
   limit?: number;
   /** Continues after this entry. */
   after?: Pick<EntryRow, "id" | "occurredAt">;

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { Values } from "@/constants/model";
+import type { EditorStart } from "@/services/logging/edits";
 import { hideSnackbar } from "@/stores/snackbar";
 
 // `navigate`, not `push`, so that a double tap opens one screen.
@@ -24,3 +25,13 @@ export function openNewEntry(trackerId: string, values: Values = {}): void {
 }
 
 export const presetFor = (trackerId: string): Values => presets.get(trackerId) ?? {};
+
+// Held here since the stored copy goes when any editor closes, also one that this replaces.
+const interrupted = new Map<string, EditorStart>();
+
+export function resumeEditor(trackerId: string, start: EditorStart): void {
+  interrupted.set(trackerId, start);
+  router.navigate(`/tracker/${trackerId}/entry?resume=1`);
+}
+
+export const interruptedIn = (trackerId: string) => interrupted.get(trackerId);

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { Change, Session } from "@/db/database";
 import { useAppContext } from "@/hooks/useAppContext";
 
-export interface Watch {
+interface Watch {
   /** Table names, or a setting's `table`. */
   tables: string[];
   /** Narrows to one tracker's rows. */

@@ -6,10 +6,10 @@ import { EntryViewer } from "@/components/entry/EntryViewer";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import type { TrackerWithFields } from "@/constants/model";
-import { presetFor } from "@/hooks/navigation";
+import { interruptedIn, presetFor } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
-import { blankEntry, interruptedEditor, openEntry } from "@/services/logging/edits";
+import { blankEntry, openEntry } from "@/services/logging/edits";
 import { canLog } from "@/services/trackers/access";
 
 interface Props {
@@ -18,24 +18,17 @@ interface Props {
 
 export function EntryScreen({ tracker }: Props) {
   const { entryId, resume } = useLocalSearchParams<{ entryId?: string; resume?: string }>();
+  const interrupted = resume && interruptedIn(tracker.id);
+  if (interrupted) return <EntryEditor tracker={tracker} start={interrupted} />;
   if (entryId) return <StoredEntry key={entryId} tracker={tracker} entryId={entryId} />;
   if (!canLog(tracker)) return <NoEntry tracker={tracker} reason="errors:viewOnly" />;
-  return resume ? <ResumedEntry tracker={tracker} /> : <NewEntry tracker={tracker} />;
+  return <NewEntry tracker={tracker} />;
 }
 
 function NewEntry({ tracker }: Props) {
   const { newId, now } = useAppContext();
   const [opened] = useState(() => blankEntry(newId(), now(), presetFor(tracker.id)));
   return <EntryEditor tracker={tracker} start={{ opened, isNew: true }} />;
-}
-
-function ResumedEntry({ tracker }: Props) {
-  const start = useLiveQuery(async (session) => (await interruptedEditor.get(session)) ?? null, {
-    tables: [],
-  });
-  if (start === undefined) return null;
-  if (start?.trackerId !== tracker.id) return <NewEntry tracker={tracker} />;
-  return <EntryEditor tracker={tracker} start={start} />;
 }
 
 function StoredEntry({ tracker, entryId }: Props & { entryId: string }) {

@@ -15,7 +15,7 @@ import type { InputValue } from "@/services/logging/inputs";
 import { faceOf, optionLabel, ratingSteps } from "@/services/trackers/fields";
 import { instantOfWallClock, momentAt, wallClock } from "@/utils/time";
 
-export interface FieldInputProps {
+interface FieldInputProps {
   field: Field;
   /** From `toInput`; `fromInput` reads it back. */
   value: InputValue | undefined;

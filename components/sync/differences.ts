@@ -8,7 +8,7 @@ type ContentOf<Kind> = Extract<ReplacedVersion, { kind: Kind }>["content"];
 /** A version as labelled lines. Two versions of one record have the same lines in the same order. */
 type Lines = [label: string, text: string][];
 
-export interface Words extends Wording {
+interface Words extends Wording {
   account: TFunction<"account">;
 }
 

@@ -38,7 +38,7 @@ export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
   );
 }
 
-export interface ChipOption<Value> {
+interface ChipOption<Value> {
   value: Value;
   label: string;
   icon?: string;

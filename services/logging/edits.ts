@@ -4,9 +4,11 @@ import { listPhotoRows } from "@/db/entries";
 import { findRow } from "@/db/records";
 import { type EntryRow, entries } from "@/db/schema/records";
 import { defineSetting } from "@/db/settings";
+import { findTracker } from "@/db/trackers";
 import type { Context } from "@/services/context";
 import { type PhotoDraft, writeEntry } from "@/services/logging/entries";
 import type { EditedEntry, EntryForm } from "@/services/logging/form";
+import { canLog } from "@/services/trackers/access";
 import { isSameJson } from "@/utils/json";
 import { momentAt } from "@/utils/time";
 
@@ -21,6 +23,13 @@ export interface EditorStart {
 export const interruptedEditor = defineSetting<Required<EditorStart> & { trackerId: string }>(
   "interruptedEditor",
 );
+
+/** None if the user can no longer log in its tracker. */
+export async function findInterruptedEditor(session: Session) {
+  const editor = await interruptedEditor.get(session);
+  const tracker = editor && (await findTracker(session, editor.trackerId));
+  return tracker && canLog(tracker) ? editor : undefined;
+}
 
 /** In the entry's order. One whose record has not synced yet has no size. */
 async function photosOf(session: Session, entry: EntryRow): Promise<PhotoDraft[]> {

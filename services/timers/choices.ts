@@ -1,7 +1,7 @@
 import type { Field, Values } from "@/constants/model";
 import { durationFields, liveFields, optionLabel } from "@/services/trackers/fields";
 
-export interface TimerChoice {
+interface TimerChoice {
   label: string;
   values: Values;
   /** Left out where the kind decides. */

@@ -12,7 +12,7 @@ export function lastSideValues(fields: readonly Field[], timer: Timer): Values {
 }
 
 /** The duration field that an entry ended on: the one it names, or the only one it filled. */
-export function lastSideField(fields: readonly Field[], values: Values): Field | undefined {
+function lastSideField(fields: readonly Field[], values: Values): Field | undefined {
   const sides = durationFields(fields, values);
   const lastSide = fieldByKey(fields, LAST_SIDE_KEY);
   const named = lastSide && sides.find(({ key }) => key === values[lastSide.id]);

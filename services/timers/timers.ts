@@ -14,7 +14,7 @@ import { trackerToLogIn } from "@/services/trackers/access";
 import { durationFields, kindOf } from "@/services/trackers/fields";
 import { offsetAt } from "@/utils/time";
 
-export type TimerRef = Pick<Timer, "id" | "trackerId">;
+type TimerRef = Pick<Timer, "id" | "trackerId">;
 
 /**
  * Earliest first. The first is the tracker's timer; any other was started on another device

@@ -52,7 +52,7 @@ export const createTracker = (ctx: Context, draft: TrackerDraft): Promise<string
   ctx.db.write((tx) => insertTracker(tx, draft));
 
 /** A field left out of the draft is archived if it has values, and removed if not. */
-export async function reviseTracker(tx: Transaction, id: string, draft: TrackerDraft) {
+async function reviseTracker(tx: Transaction, id: string, draft: TrackerDraft) {
   refuseIfAny(draftProblems(draft));
   const { fields, ...row } = await trackerToManage(tx, id);
   if (!isSameJson(looksOf(row), looksOf(draft))) {

@@ -52,13 +52,16 @@ test("a write that fails says so and keeps the draft", async () => {
   expect(await entriesOf(ctx, baby)).toHaveLength(1);
 });
 
-test("a draft is kept when the app goes out of sight, and comes back if the app was ended", async () => {
+test.each([
+  ["Home", () => "/"],
+  ["the editor's own address", ({ id }) => `/tracker/${id}/entry`],
+])("a draft comes back after the app was ended and opens at %s", async (_place, address) => {
   const listeners = new Set();
   AppState.addEventListener.mockImplementation((_, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
-  await withBaby();
+  const baby = await withBaby();
   const ctx = await renderApp();
   await press("button", "Bottle");
   await type("Note", "half typed");
@@ -70,8 +73,8 @@ test("a draft is kept when the app goes out of sight, and comes back if the app 
   await ctx.db.close();
   screen.unmount();
 
-  await renderApp();
-  expect(await screen.findByLabelText("Note")).toHaveDisplayValue("half typed");
+  await renderApp(address(baby));
+  await waitFor(() => expect(screen.getByLabelText("Note")).toHaveDisplayValue("half typed"));
 });
 
 test("a viewer reads entries and has nothing to log with", async () => {
