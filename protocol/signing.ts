@@ -6,6 +6,10 @@ import * as v from "valibot";
 import { RELAY_LIMITS } from "./limits";
 import { SignatureSchema } from "./values";
 
+// The first signature and the first check each build a table in one go. This window makes that
+// three times as quick as the default, and the later ones barely slower.
+ed25519.Point.BASE.precompute(4);
+
 /** `payload` is JSON, stored and sent as the very text that was signed. */
 const signedUpTo = (size: number) =>
   v.object({ payload: v.pipe(v.string(), v.maxLength(size)), signature: SignatureSchema });
