@@ -17,6 +17,8 @@ export async function migrate(driver: SqlDriver): Promise<void> {
       );
     }
     await driver.exec("pragma foreign_keys = on; pragma secure_delete = fast;");
+    // A statement that writes many rows keeps a journal of its own, which needs no file.
+    await driver.exec("pragma temp_store = memory");
   } catch (error) {
     await driver.exec("rollback").catch(() => {});
     throw asStorageError(error);

@@ -18,6 +18,8 @@ const BATCH_SIZES = [250, 50, 10, 1];
 interface Plan {
   name: string;
   columns: SQLiteColumn[];
+  /** Copied for each row: an object that gains this many keys one by one becomes a slow map. */
+  blank: Record<string, unknown>;
   select: string;
   upserts: Map<number, string>;
 }
@@ -40,6 +42,7 @@ function planOf(table: RecordTable): Plan {
   const plan = {
     name,
     columns,
+    blank: Object.fromEntries(columns.map((column) => [column.name, null])),
     select: `select ${quoted} from ${name}`,
     upserts: new Map(BATCH_SIZES.map((size) => [size, upsert(size)])),
   };
@@ -54,12 +57,12 @@ export async function selectRows<Table extends RecordTable>(
   clause: string,
   params: SqlValue[] = [],
 ): Promise<RowOf<Table>[]> {
-  const { select, columns } = planOf(table);
+  const { select, columns, blank } = planOf(table);
   return (await session.query(`${select} ${clause}`, params)).map((cells) => {
-    const row: Record<string, unknown> = {};
+    const row = { ...blank };
     columns.forEach((column, index) => {
       const cell = cells[index];
-      row[column.name] = cell === null ? null : column.mapFromDriverValue(cell);
+      if (cell !== null) row[column.name] = column.mapFromDriverValue(cell);
     });
     return row as RowOf<Table>;
   });

@@ -12,6 +12,7 @@ export const KEY_BYTES = 32;
 export const NONCE_BYTES = 24;
 const PADDING_BYTES = 64;
 const SPACE = 0x20;
+const MOST_BYTES_PER_CHARACTER = 3;
 
 export const newKey = (): Uint8Array => randomBytes(KEY_BYTES);
 
@@ -22,24 +23,44 @@ export const bindingOf = (purpose: string, ...parts: (string | number | boolean)
 export const deriveKey = (secret: Uint8Array, purpose: string, ...parts: string[]): Uint8Array =>
   hkdf(sha256, secret, undefined, utf8fromString(bindingOf(purpose, ...parts)), KEY_BYTES);
 
+/** A buffer that the next call overwrites: a fresh one for each record costs as much as the cipher. */
+function createScratch() {
+  let bytes = new Uint8Array();
+  return (leastLength: number) => {
+    if (bytes.length < leastLength) bytes = new Uint8Array(leastLength);
+    return bytes;
+  };
+}
+
+const [bindingScratch, plainScratch] = [createScratch(), createScratch()];
+const encoder = new TextEncoder();
+
+function cipherOf(key: Uint8Array, nonce: Uint8Array, binding: string) {
+  const bytes = bindingScratch(binding.length * MOST_BYTES_PER_CHARACTER);
+  const { written } = encoder.encodeInto(binding, bytes);
+  return xchacha20poly1305(key, nonce, bytes.subarray(0, written));
+}
+
 /** JSON, padded with spaces so that its size says little. */
 export function encryptJson(key: Uint8Array, nonce: Uint8Array, value: unknown, binding: string) {
-  const text = utf8fromString(JSON.stringify(value));
-  const padded = new Uint8Array(Math.ceil(text.length / PADDING_BYTES) * PADDING_BYTES);
-  padded.fill(SPACE, text.length).set(text);
-  return xchacha20poly1305(key, nonce, utf8fromString(binding)).encrypt(padded);
+  const text = JSON.stringify(value);
+  const bytes = plainScratch(text.length * MOST_BYTES_PER_CHARACTER + PADDING_BYTES);
+  const { written } = encoder.encodeInto(text, bytes);
+  const padded = bytes.subarray(0, Math.ceil(written / PADDING_BYTES) * PADDING_BYTES);
+  return cipherOf(key, nonce, binding).encrypt(padded.fill(SPACE, written));
 }
 
 /** Throws unless this key sealed exactly these bytes under this binding. */
-export const decryptJson = (
+export function decryptJson(
   key: Uint8Array,
   nonce: Uint8Array,
   ciphertext: Uint8Array,
   binding: string,
-): unknown =>
-  JSON.parse(
-    utf8toString(xchacha20poly1305(key, nonce, utf8fromString(binding)).decrypt(ciphertext)),
-  );
+): unknown {
+  const length = ciphertext.length - xchacha20poly1305.tagLength;
+  const plain = plainScratch(length).subarray(0, length);
+  return JSON.parse(utf8toString(cipherOf(key, nonce, binding).decrypt(ciphertext, plain)));
+}
 
 /** A small value as one base64 string that starts with its nonce. */
 export function sealValue(key: Uint8Array, value: unknown, binding: string): string {

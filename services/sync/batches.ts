@@ -33,7 +33,9 @@ export function batchesOf(
       if (row) {
         const record = sealRow(key, kindOfRows, row);
         size += record.ciphertext.length;
-        if (batch.push({ record, row }) % RECORDS_PER_STEP === 0) await conn.pace();
+        batch.push({ record, row: { updatedAt: row.updatedAt, version: row.version } });
+        const pause = batch.length % RECORDS_PER_STEP === 0 && conn.pace();
+        if (pause) await pause;
         continue;
       }
       const [kind] = left;
