@@ -47,7 +47,8 @@ export class Loop {
         return conn.pace();
       },
       report: (progress) => {
-        if (progress.upload || progress.reencryption) this.isUploading = true;
+        const upload = progress.upload ?? progress.reencryption;
+        if (upload) this.noteLongUpload(upload.done);
         conn.report(progress);
       },
     };
@@ -95,6 +96,15 @@ export class Loop {
     this.stopping.abort();
     this.poll?.abort();
     await Promise.all(closing);
+  }
+
+  /** A request that the relay is holding would bring the first batch straight back. */
+  private noteLongUpload(done: number) {
+    if (!this.isUploading && done === 0 && this.isWaiting) {
+      this.poll?.abort();
+      this.puller.wake();
+    }
+    this.isUploading = true;
   }
 
   private followMemory() {
