@@ -15,9 +15,9 @@ import { kindOf } from "@/services/trackers/fields";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
 /** Records between two chances to yield. */
-export const RECORDS_PER_STEP = 25;
+export const RECORDS_PER_STEP = 5;
 /** Logging may wait behind a commit, so one holds only what this device opens in a few slices. */
-const YIELDS_PER_COMMIT = 2;
+const YIELDS_PER_COMMIT = 6;
 
 interface Slice {
   opened: Map<RecordKind, Pulled[]>;
