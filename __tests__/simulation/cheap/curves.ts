@@ -21,6 +21,7 @@ const publicBytes = (crv, secret) =>
   new Uint8Array(Buffer.from(secretOf(crv, secret).export({ format: "jwk" }).x, "base64url"));
 
 export const ed25519 = {
+  Point: { BASE: { precompute() {} } },
   getPublicKey: (secret) => publicBytes("Ed25519", secret),
   sign: (message, secret) => new Uint8Array(sign(null, message, secretOf("Ed25519", secret))),
   verify: (signature, message, key) =>
