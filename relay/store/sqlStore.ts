@@ -1,5 +1,6 @@
 import { CompiledQuery, type Kysely } from "kysely";
 import { refusal } from "@/protocol/errors";
+import { groupCommits } from "./groupCommit";
 import { decodeRows } from "./sqlColumns";
 import { type AnyDatabase, createQueries } from "./sqlQueries";
 import type { Reader, Store, Writer } from "./store";
@@ -18,6 +19,9 @@ interface SqlEngine {
 }
 
 type Connection = Kysely<AnyDatabase>;
+
+const run = (connection: Connection, text: string) =>
+  connection.executeQuery(CompiledQuery.raw(text));
 
 export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) => void): Store {
   const { db } = engine;
@@ -51,26 +55,31 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
 
   function transact<Result>(begin: string, work: (connection: Connection) => Promise<Result>) {
     return db.connection().execute(async (connection) => {
-      const run = (text: string) => connection.executeQuery(CompiledQuery.raw(text));
-      await run(begin);
+      await run(connection, begin);
       try {
         const result = await work(connection);
-        await run("commit");
+        await run(connection, "commit");
         return result;
       } catch (error) {
         // After a full disk or a lost connection there is nothing left to roll back.
-        await run("rollback").catch(() => undefined);
+        await run(connection, "rollback").catch(() => undefined);
         throw engine.isDiskFull(error) ? refusal("disk_full", "The relay's disk is full") : error;
       }
     });
   }
+
+  const alone = <Result>(work: (connection: Connection) => Promise<Result>) =>
+    transact(engine.beginWrite, work);
+  const commit = engine.lock
+    ? alone
+    : groupCommits<Connection>({ transact: alone, run, isFatal: engine.isDiskFull });
 
   return {
     ...readerOn(db),
     read: (work) => transact(engine.beginRead, (connection) => work(readerOn(connection))),
     async write(work) {
       const woken = new Set<string>();
-      const result = await transact(engine.beginWrite, async (connection) => {
+      const result = await commit(async (connection) => {
         const outcome = await work(writerOn(connection, woken));
         for (const query of engine.announce?.([...woken]) ?? [])
           await connection.executeQuery(query);
