@@ -48,11 +48,7 @@ export async function loseTrackers(conn: Connection, trackerIds: string[]): Prom
  */
 async function takeHeadings(conn: Connection, page: PullPage, since: TrackerCursor[]) {
   const { unproven, denied } = conn.memory;
-  for (const access of page.trackers) {
-    // Reading the page has taken a slice already, and a signature takes another.
-    await conn.pace();
-    await takeAccess(conn, access);
-  }
+  for (const access of page.trackers) await takeAccess(conn, access);
   await startRefetches(conn, page);
   const links = await readLinks(conn);
   const moves: PullPage["cursor"] = [];

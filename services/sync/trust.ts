@@ -154,6 +154,8 @@ export async function weighAccess(
   const statements = ours.slice(0, shared);
   for (const signed of access.statements.slice(shared)) {
     const expected = { trackerId: access.trackerId, ownerKey, previous: statements.at(-1) };
+    // Reading a page, or signing, has taken a slice already.
+    await inquiry.pace();
     if (!verifyStatement(signed, expected)) return null;
     statements.push(signed);
     await inquiry.pace();
