@@ -1,8 +1,8 @@
 import { ed25519, x25519 } from "./cheap/curves";
 import { simulate } from "./simulate";
 
-jest.mock("@noble/curves/ed25519.js", () => require("./cheap/curves"));
-jest.mock("@noble/hashes/scrypt.js", () => require("./cheap/scrypt"));
+jest.mock("@noble/curves/ed25519.js", () => jest.requireActual("./cheap/curves"));
+jest.mock("@noble/hashes/scrypt.js", () => jest.requireActual("./cheap/scrypt"));
 
 let mockSabotage = null;
 jest.mock("@/services/sync/merge", () => {
