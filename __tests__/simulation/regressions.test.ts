@@ -243,3 +243,18 @@ test("a tracker that goes and comes back while a push is under way arrives whole
   await bob.sync();
   expect(await notesOn(bob, baby.id)).toEqual(["in flight"]);
 });
+
+test("a blob that a restore loses before its record has followed is sent again", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  const entry = await jot(a, baby, "with a photo", { photos: [await newPhoto(a, "jpeg")] });
+  let restore;
+  justBefore(a, "putBlob", async () => {
+    restore = await backUp(world);
+    cutAt(a, "push");
+  });
+  await a.sync().catch(() => {});
+  a.intercept = null;
+  await restore();
+  await world.sync(a, b);
+  expect(await photosOn(b, entry)).toEqual(["jpeg"]);
+});

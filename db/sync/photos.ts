@@ -28,6 +28,15 @@ export const listPhotosToFetch = (session: Session, trackerId: string) =>
 export const listUploadedPhotos = (session: Session, trackerId: string) =>
   idsOf(session, "deleted = 0 and uploadState = 'uploaded' and localPath is not null", trackerId);
 
+/** Trackers with a photo that went up and whose record has yet to follow it. */
+export const listUnconfirmedUploads = async ({ query }: Session) =>
+  (
+    await query(
+      "select distinct trackerId from photos where dirty = 1 and deleted = 0 and uploadState = 'uploaded'",
+      [],
+    )
+  ).map(([trackerId]) => String(trackerId));
+
 /** Deleted photos that still hold a file, or whose tombstone is unsent. */
 export const listRemovedPhotos = (session: Session, trackerId: string) =>
   selectRows(

@@ -8,7 +8,7 @@ import { type Connection, commit, readLink, readLinks } from "@/services/sync/co
 import { forgetKey } from "@/services/sync/keyring";
 import { giveUpTracker } from "@/services/sync/notices";
 import { receive } from "@/services/sync/receive";
-import { finishRefetches, startRefetches } from "@/services/sync/refetch";
+import { doubtUploads, finishRefetches, startRefetches } from "@/services/sync/refetch";
 
 /** The device's position in each tracker, as it will be once `moved` is stored. */
 function cursorOf({ memory }: Connection, links: Link[], moved: PullPage["cursor"] = []) {
@@ -99,6 +99,7 @@ export async function pull(conn: Connection, { wait, signal }: PullOptions = {})
     return { since, answer };
   }
 
+  if (!wait) await doubtUploads(conn);
   let next = request(cursorOf(conn, await readLinks(conn)), wait ? RELAY_LIMITS.waitSeconds : 0);
   let hasNews = false;
   let done = 0;

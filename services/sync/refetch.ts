@@ -2,6 +2,7 @@
 // and what never comes is sent back.
 import type { Session, Transaction } from "@/db/database";
 import { findLink, type Link, listLinks, moveCursor, updateLink } from "@/db/sync/links";
+import { listUnconfirmedUploads } from "@/db/sync/photos";
 import {
   countMissingEntries,
   forgetRelayCopies,
@@ -42,6 +43,13 @@ export async function startRefetches(conn: Connection, { resets, unknown }: Pull
       await moveCursor(tx, trackerId, { revision: null });
       await updateLink(tx, trackerId, { mustPublish: true });
     });
+  }
+}
+
+/** A restore between a blob's upload and its record loses no write that this device knows of. */
+export async function doubtUploads(conn: Connection): Promise<void> {
+  for (const trackerId of await conn.ctx.db.read(listUnconfirmedUploads)) {
+    await commit(conn, (tx) => updateLink(tx, trackerId, { mustReviewBlobs: true }));
   }
 }
 
