@@ -12,7 +12,7 @@ import {
   twoDevices,
   until,
 } from "@/__tests__/helpers/syncScenes";
-import { templateTracker } from "@/__tests__/helpers/testContext";
+import { templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
 import { refusal } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
@@ -20,7 +20,10 @@ import { deleteEntry } from "@/services/logging/trash";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, leaveTracker, previewInvite } from "@/services/sharing/join";
 import { changeRole, readSharing, revokeMember } from "@/services/sharing/members";
+import { answerOldEntries } from "@/services/sync/refetch";
 import { listReplacedVersions, restoreReplacedVersion } from "@/services/sync/replaced";
+import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
+import { DAY } from "@/utils/time";
 
 /** Returns the way back to the relay as it is now. */
 async function backUp({ relay }) {
@@ -257,4 +260,21 @@ test("a blob that a restore loses before its record has followed is sent again",
   await restore();
   await world.sync(a, b);
   expect(await photosOn(b, entry)).toEqual(["jpeg"]);
+});
+
+test("an entry removed after a long absence does not hide a timer that the others show", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  const timer = await startTimer(a.ctx, baby.id, valuesOf(baby, { type: "sleep" }));
+  await world.sync(a, b);
+  const restore = await backUp(world);
+  await stopTimer(a.ctx, timer);
+  await a.sync();
+  await restore();
+  world.clock.advance(91 * DAY);
+  await a.sync();
+  await answerOldEntries(a.ctx, baby.id, "remove");
+  await world.sync(a, b);
+  for (const { ctx } of [a, b]) {
+    expect(await ctx.db.read((session) => listRunningTimers(session, baby.id))).toHaveLength(1);
+  }
 });

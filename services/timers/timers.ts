@@ -18,14 +18,16 @@ type TimerRef = Pick<Timer, "id" | "trackerId">;
 
 /**
  * Earliest first. The first is the tracker's timer; any other was started on another device
- * while offline. One whose entry exists has been stopped, whatever a late pause says.
+ * while offline. One whose entry exists has been stopped, whatever a late pause says, unless
+ * that entry is a deleted one that the other devices will never hear of.
  */
 export const listRunningTimers = (session: Session, trackerId: string): Promise<TimerRow[]> =>
   selectRows(
     session,
     timers,
     `where trackerId = ? and deleted = 0 and not exists
-       (select 1 from entries where entries.id = timers.id and entries.trackerId = timers.trackerId)
+       (select 1 from entries e where e.id = timers.id and e.trackerId = timers.trackerId
+          and not (e.deleted = 1 and e.dirty = 0 and e.relayNonce is null))
      order by startedAt, id`,
     [trackerId],
   );
