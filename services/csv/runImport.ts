@@ -34,7 +34,7 @@ interface ImportControls {
 }
 
 /** Rows in one transaction: as long as a tap on a quick-add button ever waits. */
-const BATCH = 250;
+const BATCH = 100;
 /** Marks the import's own commits, to tell them from the user's. */
 const IMPORT_WRITE = "import";
 
