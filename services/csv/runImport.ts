@@ -34,9 +34,7 @@ interface ImportControls {
 }
 
 /** Rows in one transaction: as long as a tap on a quick-add button ever waits. */
-const BATCH = 100;
-/** Marks the import's own commits, to tell them from the user's. */
-const IMPORT_WRITE = "import";
+const BATCH = 250;
 
 /** Equal for entries that an export would write alike. */
 const fingerprint = (fields: Field[], { occurredAt, values, note, skipped }: ImportedEntry) =>
@@ -126,7 +124,6 @@ async function writeRows(
     if (controls.signal?.aborted) break;
     const results = rows.map((row) => ({ row: row.number, result: read(row) }));
     await ctx.db.write(async (tx) => {
-      tx.touch(IMPORT_WRITE);
       await duplicates?.lookUp(
         tx,
         results.flatMap(({ result }) => (isSkipped(result) ? [] : result)),
@@ -138,7 +135,8 @@ async function writeRows(
         else entries.push(result);
       }
       await storeAddedOptions(tx, pending, addedOptionsIn(entries));
-      await insertEntries(tx, pending.trackerId, entries, pending.id);
+      // Screens hear of them at the end; asking after each batch would hold up logging.
+      await insertEntries({ ...tx, touch() {} }, pending.trackerId, entries, pending.id);
       imported += entries.length;
     });
     controls.onProgress?.(imported + skipped.length);
@@ -166,9 +164,7 @@ export async function runImport(
   };
   const pending = await beginImport(ctx, target.id ?? draft);
   const { pace, giveWay } = politePace(ctx.db);
-  const unsubscribe = ctx.db.subscribe((changes) => {
-    if (changes.every(({ table }) => table !== IMPORT_WRITE)) giveWay();
-  });
+  const unsubscribe = ctx.db.subscribe(giveWay);
   let isKept = false;
   try {
     const result = await writeRows(ctx, sheet, plan, pending, { ...controls, pace });
