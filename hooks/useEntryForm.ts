@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { AppState } from "react-native";
@@ -9,7 +10,6 @@ import { useProblemResolver } from "@/hooks/useProblemResolver";
 import { useAttempt } from "@/hooks/useProblemText";
 import { type EditorStart, interruptedEditor } from "@/services/logging/edits";
 import { type EntryForm, type FormRules, formOf, formProblems } from "@/services/logging/form";
-import { isSameJson } from "@/utils/json";
 
 /** The editor's form: its rules, the question before it is dropped, and its copy on disk. */
 export function useEntryForm(tracker: TrackerWithFields, start: EditorStart) {
@@ -23,7 +23,7 @@ export function useEntryForm(tracker: TrackerWithFields, start: EditorStart) {
   const resolver = useProblemResolver<EntryForm>((form) => formProblems(rules, form, now()));
   const methods = useForm<EntryForm>({ defaultValues: start.form ?? pristine, resolver });
   const form = useWatch({ control: methods.control }) as EntryForm;
-  const isDirty = !isSameJson(form, pristine);
+  const isDirty = !dequal(form, pristine);
   const release = useDiscardGuard(isDirty);
   const { isSubmitted } = methods.formState;
 

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { useState } from "react";
 import type { TrackerWithFields } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
@@ -5,7 +6,6 @@ import { useFormat } from "@/hooks/useFormat";
 import { useProblemText } from "@/hooks/useProblemText";
 import { readForm, type ScheduleForm } from "@/services/schedules/form";
 import type { ScheduleInput } from "@/services/schedules/save";
-import { isSameJson } from "@/utils/json";
 
 /** What each part of the schedule editor is given. */
 export interface ScheduleFormState {
@@ -34,7 +34,7 @@ export function useScheduleForm({ fields }: TrackerWithFields, initial: () => Sc
   };
   return {
     state,
-    isDirty: !isSameJson(form, opened),
+    isDirty: !dequal(form, opened),
     /** The schedule to save, or null once its faults are on show. */
     submit(): ScheduleInput | null {
       setWasTried(true);

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { router } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +14,6 @@ import { isLongRunning } from "@/services/timers/clock";
 import { discardTimer, listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
 import { choose, confirm } from "@/stores/dialogs";
 import { hideSnackbar } from "@/stores/snackbar";
-import { isSameJson } from "@/utils/json";
 
 export const useRunningTimers = (trackerId: string) =>
   useLiveQuery((session) => listRunningTimers(session, trackerId), {
@@ -65,7 +65,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
 
   async function startOrAsk(values: Values, fieldId?: string) {
     const [running] = await ctx.db.read((session) => listRunningTimers(session, tracker.id));
-    if (running && isSameJson(running.values, values)) return void openTimer(tracker.id);
+    if (running && dequal(running.values, values)) return void openTimer(tracker.id);
     if (running) {
       const names = { running: nameOf(running), next: nameOf({ values, fieldId }) };
       const answer = await choose({

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import type { Values } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { listPhotoRows } from "@/db/entries";
@@ -9,7 +10,6 @@ import type { Context } from "@/services/context";
 import { type PhotoDraft, writeEntry } from "@/services/logging/entries";
 import type { EditedEntry, EntryForm } from "@/services/logging/form";
 import { canLog } from "@/services/trackers/access";
-import { isSameJson } from "@/utils/json";
 import { momentAt } from "@/utils/time";
 
 export interface EditorStart {
@@ -73,7 +73,7 @@ export const saveEdits = (
     if (!stored || stored.deleted) return writeEntry(tx, trackerId, edited);
 
     const changedIds = Object.keys({ ...opened.values, ...edited.values }).filter(
-      (id) => !isSameJson(opened.values[id], edited.values[id]),
+      (id) => !dequal(opened.values[id], edited.values[id]),
     );
     const values = { ...stored.values };
     for (const id of changedIds) {
@@ -94,7 +94,7 @@ export const saveEdits = (
     const changes = {
       ...(isMoved && { occurredAt: edited.occurredAt, utcOffset: edited.utcOffset }),
       ...(opened.note !== edited.note && { note: edited.note }),
-      ...(!isSameJson(opened.photos, edited.photos) && { photos }),
+      ...(!dequal(opened.photos, edited.photos) && { photos }),
     };
     if (changedIds.length === 0 && Object.keys(changes).length === 0) return stored;
     return writeEntry(tx, trackerId, { id: edited.id, values, ...changes });

@@ -1,10 +1,10 @@
+import { dequal } from "dequal";
 import type { Field, Values } from "@/constants/model";
 import type { Problem } from "@/services/errors";
 import { applicableValues, type PhotoDraft } from "@/services/logging/entries";
 import { fromInput, type InputValue, toInput } from "@/services/logging/inputs";
 import { entryProblems } from "@/services/logging/validate";
 import { durationFields, isEmptyValue, shownFields } from "@/services/trackers/fields";
-import { isSameJson } from "@/utils/json";
 import type { DecimalMark } from "@/utils/numbers";
 import type { Moment } from "@/utils/time";
 
@@ -55,7 +55,7 @@ export function readInputs({ fields, opened, mark }: FormRules, inputs: EntryFor
   const unreadable: Problem[] = [];
   for (const field of fields) {
     const input = inputs[field.id];
-    if (isSameJson(input, toInput(field, opened.values[field.id], mark))) continue;
+    if (dequal(input ?? null, toInput(field, opened.values[field.id], mark))) continue;
     const { value, problem } = fromInput(field, input, mark);
     if (value === undefined || isEmptyValue(value)) delete values[field.id];
     else values[field.id] = value;

@@ -1,4 +1,6 @@
 // Weighs what the relay says of a tracker against what signatures have proved so far.
+
+import { dequal } from "dequal";
 import type { Member, MemberChange, Trust } from "@/db/sync/linkState";
 import type { TrackerAccess } from "@/protocol/access";
 import {
@@ -12,7 +14,6 @@ import {
 import { type Signed, userIdOf } from "@/protocol/signing";
 import { type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
 import { outstanding, roleIn } from "@/services/sync/membership";
-import { isSameJson } from "@/utils/json";
 import type { Pace } from "@/utils/pace";
 
 export const chainOf = ({ statements }: Pick<Trust, "statements">): Statement[] =>
@@ -83,7 +84,7 @@ async function weighMembers(
   const checked: Admitted[] = [];
   for (const { admission, departure } of access.members) {
     if (!admission) continue;
-    const isKnown = knownMembers.some((member) => isSameJson(member.admission, admission));
+    const isKnown = knownMembers.some((member) => dequal(member.admission, admission));
     const admitted = isKnown
       ? readAdmission(admission)
       : verifyAdmission(admission, head.trackerId);
@@ -94,7 +95,7 @@ async function weighMembers(
       await inquiry.pace();
     }
     const member = members.get(admitted.userId);
-    if (!member || !isSameJson(member.admission, admission)) continue;
+    if (!member || !dequal(member.admission, admission)) continue;
     // A restore can lose a departure. The owner then acts on it; to the others it never happened.
     if (!departure && !inquiry.isOwner) member.hasLeft = false;
     if (!departure || member.hasLeft) continue;

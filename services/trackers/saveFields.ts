@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import type { Transaction } from "@/db/database";
 import { hasEntries } from "@/db/entries";
 import { stamp } from "@/db/records";
@@ -8,7 +9,6 @@ import type { FieldDraft } from "@/services/trackers/draft";
 import { hasOptions } from "@/services/trackers/fields";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 import { dimensionOf } from "@/services/trackers/units";
-import { isSameJson } from "@/utils/json";
 
 /** Whether values stored under `before` would read as something else under `after`. */
 export const changesMeaning = (before: FieldDraft, after: FieldDraft): boolean =>
@@ -37,7 +37,7 @@ function tidy(field: FieldDraft): FieldDraft {
 }
 
 const isUnchanged = (before: FieldRow, after: FieldDraft, sortIndex: number) =>
-  before.sortIndex === sortIndex && isSameJson(tidy(before), after);
+  before.sortIndex === sortIndex && dequal(tidy(before), after);
 
 /** Makes a tracker's fields match the drafts, without changing what any stored value means. */
 export async function saveFields(

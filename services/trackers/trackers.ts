@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import type { Schedule } from "@/constants/schedule";
 import type { Transaction } from "@/db/database";
 import { reviseRow, stamp } from "@/db/records";
@@ -9,7 +10,6 @@ import { refuseIfAny } from "@/services/errors";
 import { trackerToManage } from "@/services/trackers/access";
 import { draftProblems, type TrackerDraft } from "@/services/trackers/draft";
 import { saveFields } from "@/services/trackers/saveFields";
-import { isSameJson } from "@/utils/json";
 
 const looksOf = ({ name, icon, color, dayStartHour }: Omit<TrackerDraft, "fields">) => ({
   name: name.trim(),
@@ -55,7 +55,7 @@ export const createTracker = (ctx: Context, draft: TrackerDraft): Promise<string
 async function reviseTracker(tx: Transaction, id: string, draft: TrackerDraft) {
   refuseIfAny(draftProblems(draft));
   const { fields, ...row } = await trackerToManage(tx, id);
-  if (!isSameJson(looksOf(row), looksOf(draft))) {
+  if (!dequal(looksOf(row), looksOf(draft))) {
     await reviseRow(tx, trackers, row, looksOf(draft));
   }
   await saveFields(tx, id, fields, draft.fields);
