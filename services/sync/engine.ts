@@ -1,11 +1,9 @@
 import type { Change } from "@/db/database";
-import { isRefusal } from "@/protocol/errors";
 import type { Dialer } from "@/services/account/session";
-import { type Account, endSession } from "@/services/account/store";
 import type { Context } from "@/services/context";
 import { cleanUpTombstones } from "@/services/sync/cleanUp";
 import { type Connection, openConnection, SYNC_WRITE } from "@/services/sync/connection";
-import { SyncError } from "@/services/sync/errors";
+import { Connector, sessionEndOf } from "@/services/sync/connector";
 import { type Schedule, Tally } from "@/services/sync/lane";
 import { Loop } from "@/services/sync/loop";
 import { runPass } from "@/services/sync/pass";
@@ -31,12 +29,6 @@ const withTimeout: Schedule = (action, delay) => {
   return () => clearTimeout(timer);
 };
 
-function sessionEndOf(error: unknown): Account["signedOut"] {
-  if (isRefusal(error, "signed_out")) return "elsewhere";
-  if (isRefusal(error, "account_deleted")) return "accountDeleted";
-  return isRefusal(error, "signup_closed") ? "relayForgot" : null;
-}
-
 const isLocalEdit = (changes: Change[]) =>
   changes.every(({ table }) => table !== SYNC_WRITE) &&
   changes.some(({ table }) => !table.startsWith("settings:"));
@@ -47,8 +39,7 @@ export class SyncEngine {
   private readonly inTurn = createQueue();
   private readonly schedule: Schedule;
   private readonly pacing: { pace: Pace; giveWay(): void };
-  /** Undefined until it has been opened; null when signed out. */
-  private conn: Connection | null | undefined;
+  private readonly connector: Connector;
   private loop: Loop | null = null;
   private readonly passes = new Tally();
   private isOnline = true;
@@ -61,6 +52,10 @@ export class SyncEngine {
     readonly dialer: SyncOptions,
   ) {
     this.schedule = dialer.schedule ?? withTimeout;
+    this.connector = new Connector(ctx, {
+      open: () => this.connect(),
+      onDrop: () => this.passes.clear(),
+    });
     this.board = new StatusBoard(this.schedule, () => ({
       isOnline: this.isOnline,
       isBusy: !!this.loop?.isBusy,
@@ -75,7 +70,7 @@ export class SyncEngine {
 
   start(): Promise<void> {
     this.unsubscribe ??= this.ctx.db.subscribe((changes) => {
-      if (!this.conn || !isLocalEdit(changes)) return;
+      if (!this.connector.current || !isLocalEdit(changes)) return;
       this.pacing.giveWay();
       this.wake();
     });
@@ -117,7 +112,7 @@ export class SyncEngine {
   syncOnce(): Promise<void> {
     return this.whilePaused(async () => {
       await cleanUpTombstones(this.ctx);
-      if (await this.connection()) await this.guarded((conn) => this.pass(conn));
+      if (await this.connector.open()) await this.connector.guarded((conn) => this.pass(conn));
     });
   }
 
@@ -128,7 +123,7 @@ export class SyncEngine {
 
   /** For a request of the user's, beside the loop. */
   async ask<T>(work: (conn: Connection) => Promise<T>): Promise<T> {
-    const conn = await this.inTurn(() => this.signedIn());
+    const conn = await this.inTurn(() => this.connector.signedIn());
     try {
       return await work(conn);
     } catch (error) {
@@ -144,60 +139,33 @@ export class SyncEngine {
 
   /** For work after which the device may be in another account, or in none. */
   changeAccount<T>(work: () => Promise<T>): Promise<T> {
-    return this.whilePaused(() => work().finally(() => this.disconnect()));
+    return this.whilePaused(() => work().finally(() => this.connector.drop()));
   }
 
   /** The same, for work that needs the present account. It may run a whole pass first. */
   changeSession<T>(work: (conn: Connection, pass: () => Promise<void>) => Promise<T>): Promise<T> {
-    return this.changeAccount(() => this.guarded((conn) => work(conn, () => this.pass(conn))));
+    return this.changeAccount(() =>
+      this.connector.guarded((conn) => work(conn, () => this.pass(conn))),
+    );
   }
 
   private restart() {
     if (this.unsubscribe) this.whilePaused(async () => {}).catch(() => {});
   }
 
-  private disconnect() {
-    this.conn = undefined;
-    this.passes.clear();
-  }
-
-  private async connection(): Promise<Connection | null> {
-    if (this.conn !== undefined) return this.conn;
+  private async connect(): Promise<Connection | null> {
     const conn = await openConnection(this.ctx, this.dialer, {
       pace: this.pacing.pace,
       report: (progress) => this.board.update(progress),
     });
     await this.board.follow(conn);
-    this.conn = conn;
     return conn;
-  }
-
-  private async signedIn(): Promise<Connection> {
-    const conn = await this.connection();
-    if (!conn) throw new SyncError("signedOut");
-    return conn;
-  }
-
-  private async guarded<T>(work: (conn: Connection) => Promise<T>): Promise<T> {
-    try {
-      return await work(await this.signedIn());
-    } catch (error) {
-      await this.endSessionFor(error);
-      throw error;
-    }
-  }
-
-  private async endSessionFor(error: unknown) {
-    const reason = sessionEndOf(error);
-    if (!reason) return;
-    await endSession(this.ctx, reason);
-    this.disconnect();
   }
 
   private async heed(conn: Connection, error: unknown) {
     if (!sessionEndOf(error)) return;
     await this.whilePaused(async () => {
-      if (this.conn === conn) await this.endSessionFor(error);
+      if (this.connector.current === conn) await this.connector.endSessionFor(error);
     });
   }
 
@@ -232,7 +200,7 @@ export class SyncEngine {
   }
 
   private async resume() {
-    const conn = await this.connection();
+    const conn = await this.connector.open();
     if (conn && this.unsubscribe && this.isOnline) {
       this.loop = new Loop(conn, {
         schedule: this.schedule,
