@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useController, useForm, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ArchivedFields } from "@/components/builder/ArchivedFields";
@@ -16,35 +16,23 @@ import { SPACE } from "@/components/ui/theme";
 import { LIMITS } from "@/constants/limits";
 import { FIELD_DEFAULTS, type TrackerWithFields } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useProblemResolver } from "@/hooks/useProblemResolver";
-import { useAttempt, useProblemText } from "@/hooks/useProblemText";
-import { draftProblems, type FieldDraft, type TrackerDraft } from "@/services/trackers/draft";
-import { reorderLive, setArchived, withArrivals } from "@/services/trackers/fieldList";
-import { createTracker, updateTracker } from "@/services/trackers/trackers";
+import { useProblemText } from "@/hooks/useProblemText";
+import { useTrackerForm } from "@/hooks/useTrackerForm";
+import { type FieldDraft, fieldListProblems } from "@/services/trackers/draft";
+import { reorderLive, setArchived } from "@/services/trackers/fieldList";
 import { useFieldEditing } from "@/stores/fieldEditing";
 import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 
-interface Props {
-  opened: TrackerDraft;
-  /** The tracker as it is saved now; none while a new one is being built. */
-  stored?: TrackerWithFields;
-}
-
-export function TrackerForm({ opened, stored }: Props) {
+/** `stored` is the tracker as it is saved now; none while a new one is being built. */
+export function TrackerForm({ stored }: { stored?: TrackerWithFields }) {
   const { t } = useTranslation(["builder", "common"]);
   const ctx = useAppContext();
   const word = useProblemText();
-  const attempt = useAttempt();
-  const { control, handleSubmit, formState } = useForm<TrackerDraft>({
-    defaultValues: opened,
-    resolver: useProblemResolver(draftProblems),
-  });
+  const { control, isSaving, save } = useTrackerForm(stored);
   const color = useWatch({ control, name: "color" });
   const { value: fields, onChange } = useController({ control, name: "fields" }).field;
-  const release = useDiscardGuard(formState.isDirty);
   const live = fields.filter((field) => !field.archived);
-  const problems = draftProblems({ ...opened, fields }).filter(({ path }) => path !== "name");
+  const problems = fieldListProblems(fields);
   const backTo = stored ? (`/tracker/${stored.id}` as const) : "/";
 
   function errorOf(field: FieldDraft) {
@@ -73,29 +61,6 @@ export function TrackerForm({ opened, stored }: Props) {
     else showSnackbar(word({ path: "fields", code: "tooManyFields", params: { max } }));
   }
 
-  async function write(draft: TrackerDraft) {
-    if (!stored) return createTracker(ctx, draft);
-    const all = withArrivals(draft.fields, opened.fields, stored.fields);
-    await updateTracker(ctx, stored.id, { ...draft, fields: all });
-    return stored.id;
-  }
-
-  const save = handleSubmit(
-    async (draft) => {
-      const id = await attempt(write(draft));
-      if (!id) return;
-      release();
-      hideSnackbar();
-      if (stored) router.dismissTo(`/tracker/${id}`);
-      else router.replace(`/tracker/${id}`);
-    },
-    // The input at fault may have scrolled out of sight.
-    (errors) => {
-      const [first] = problems;
-      if (first && !errors.name) showSnackbar(word(first));
-    },
-  );
-
   return (
     <TrackerTint color={color}>
       <Screen
@@ -106,7 +71,7 @@ export function TrackerForm({ opened, stored }: Props) {
         footer={
           <>
             <Button grow mode="tonal" icon="plus" label={t("addField")} onPress={add} />
-            <Button grow label={t("common:save")} busy={formState.isSubmitting} onPress={save} />
+            <Button grow label={t("common:save")} busy={isSaving} onPress={save} />
           </>
         }
       >

@@ -12,6 +12,12 @@ export interface TrackerDraft
   fields: FieldDraft[];
 }
 
+/** Leaves out the rest of a stored tracker. */
+export function draftOf(tracker: TrackerDraft): TrackerDraft {
+  const { name, icon, color, templateKey, dayStartHour, fields } = tracker;
+  return { name, icon, color, templateKey, dayStartHour, fields };
+}
+
 /** Everything wrong with a draft that can be told without the database. */
 export function draftProblems(draft: TrackerDraft): Problem[] {
   const problems = lengthProblems("name", draft.name, LIMITS.trackerName);
@@ -19,7 +25,12 @@ export function draftProblems(draft: TrackerDraft): Problem[] {
   if (!Number.isInteger(draft.dayStartHour) || draft.dayStartHour < 0 || draft.dayStartHour > 23) {
     problems.push({ path: "dayStartHour", code: "invalid" });
   }
-  const live = draft.fields.filter((field) => !field.archived);
+  return [...problems, ...fieldListProblems(draft.fields)];
+}
+
+export function fieldListProblems(fields: FieldDraft[]): Problem[] {
+  const problems: Problem[] = [];
+  const live = fields.filter((field) => !field.archived);
   if (live.length > LIMITS.fieldsPerTracker) {
     problems.push({
       path: "fields",
@@ -27,7 +38,7 @@ export function draftProblems(draft: TrackerDraft): Problem[] {
       params: { max: LIMITS.fieldsPerTracker },
     });
   }
-  draft.fields.forEach((field, index) => {
+  fields.forEach((field, index) => {
     if (field.archived) return;
     for (const problem of fieldProblems(field, live)) {
       problems.push({ ...problem, path: `fields.${index}.${problem.path}` });

@@ -44,9 +44,3 @@ export function reorderLive(fields: FieldDraft[], live: FieldDraft[]): FieldDraf
   const queue = [...live];
   return fields.map((field) => (field.archived ? field : (queue.shift() ?? field)));
 }
-
-/** Keeps fields that arrived from another device while the draft was open. */
-export function withArrivals(fields: FieldDraft[], opened: FieldDraft[], stored: FieldDraft[]) {
-  const seen = new Set([...opened, ...fields].map(({ id }) => id));
-  return [...fields, ...stored.filter(({ id }) => !seen.has(id))];
-}

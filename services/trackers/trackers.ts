@@ -9,6 +9,7 @@ import type { Context } from "@/services/context";
 import { refuseIfAny } from "@/services/errors";
 import { trackerToManage } from "@/services/trackers/access";
 import { draftProblems, type TrackerDraft } from "@/services/trackers/draft";
+import { rebaseDraft } from "@/services/trackers/rebase";
 import { saveFields } from "@/services/trackers/saveFields";
 
 const looksOf = ({ name, icon, color, dayStartHour }: Omit<TrackerDraft, "fields">) => ({
@@ -51,18 +52,26 @@ export async function insertTracker(
 export const createTracker = (ctx: Context, draft: TrackerDraft): Promise<string> =>
   ctx.db.write((tx) => insertTracker(tx, draft));
 
-/** A field left out of the draft is archived if it has values, and removed if not. */
-async function reviseTracker(tx: Transaction, id: string, draft: TrackerDraft) {
-  refuseIfAny(draftProblems(draft));
-  const { fields, ...row } = await trackerToManage(tx, id);
-  if (!dequal(looksOf(row), looksOf(draft))) {
-    await reviseRow(tx, trackers, row, looksOf(draft));
-  }
-  await saveFields(tx, id, fields, draft.fields);
-}
-
-export const updateTracker = (ctx: Context, id: string, draft: TrackerDraft): Promise<void> =>
-  ctx.db.write((tx) => reviseTracker(tx, id, draft));
+/**
+ * A field left out of the draft is archived if it has values, and removed if not. Given the draft
+ * as it was `opened`, only what differs from that is saved, and what synced in since is kept.
+ */
+export const updateTracker = (
+  ctx: Context,
+  id: string,
+  edited: TrackerDraft,
+  opened?: TrackerDraft,
+): Promise<void> =>
+  ctx.db.write(async (tx) => {
+    const stored = await trackerToManage(tx, id);
+    const draft = opened ? rebaseDraft(opened, edited, stored) : edited;
+    refuseIfAny(draftProblems(draft));
+    const { fields, ...row } = stored;
+    if (!dequal(looksOf(row), looksOf(draft))) {
+      await reviseRow(tx, trackers, row, looksOf(draft));
+    }
+    await saveFields(tx, id, fields, draft.fields);
+  });
 
 /** Moves it to Recently deleted. */
 export const deleteTracker = (ctx: Context, id: string): Promise<void> =>

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { loadTracker, log, templateTracker } from "@/__tests__/helpers/testContext";
+import { FIELD_DEFAULTS } from "@/constants/model";
 import { listTrackers } from "@/db/trackers";
 import { deleteEntry } from "@/services/logging/trash";
+import { updateTracker } from "@/services/trackers/trackers";
 
 async function type(label, text) {
   const input = await screen.findByLabelText(label);
@@ -61,4 +63,27 @@ test("an entry restored from Recently deleted is back in the calendar", async ()
 
   expect(await screen.findByRole("button", { name: /^Today.*Baby: 1 entry$/ })).toBeOnTheScreen();
   expect(await screen.findByText("Baby · Diaper")).toBeOnTheScreen();
+});
+
+test("a field that arrives under a label just added here is shown, and both are saved", async () => {
+  const car = await beforeLaunch((ctx) => templateTracker(ctx, "car"));
+  const ctx = await renderApp(`/builder?trackerId=${car.id}`);
+  await press("button", "Add field");
+  await type("Label", "Tread");
+  await press("button", "Done");
+  const arrived = { ...FIELD_DEFAULTS, id: "arrived", label: "Tread", type: "text" };
+  await act(() => updateTracker(ctx, car.id, { ...car, name: "Van", fields: [arrived] }));
+  await press("button", "Save");
+  await screen.findByText(/^This tracker was also changed on another device/);
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Van");
+
+  await press("button", /Tread.*Number/);
+  await type("Label", "Depth");
+  await press("button", "Done");
+  await press("button", "Save");
+  await waitFor(() => expect(screen.getPathname()).toBe(`/tracker/${car.id}`));
+  expect(await loadTracker(ctx, car.id)).toMatchObject({
+    name: "Van",
+    fields: [{ label: "Tread" }, { label: "Depth" }],
+  });
 });

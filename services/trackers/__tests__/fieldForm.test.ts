@@ -6,13 +6,7 @@ import {
   fieldFormProblems,
   fieldOf,
 } from "@/services/trackers/fieldForm";
-import {
-  putField,
-  removeField,
-  reorderLive,
-  replaceField,
-  withArrivals,
-} from "@/services/trackers/fieldList";
+import { putField, removeField, reorderLive, replaceField } from "@/services/trackers/fieldList";
 import { fieldByKey, ratingRange } from "@/services/trackers/fields";
 import { updateTracker } from "@/services/trackers/trackers";
 
@@ -123,11 +117,6 @@ describe("the list of fields", () => {
   test("reordering leaves archived fields where they were", () => {
     const archived = field({ id: "old", archived: true });
     expect(reorderLive([kind, archived, tied], [tied, kind])).toEqual([tied, archived, kind]);
-  });
-
-  test("a field from another device is kept, and one deleted here is not", () => {
-    const arrived = field({ id: "arrived" });
-    expect(withArrivals([kind], [kind, tied], [kind, tied, arrived])).toEqual([kind, arrived]);
   });
 
   test("a field whose type is locked can be replaced under the same label", async () => {

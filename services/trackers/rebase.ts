@@ -1,0 +1,62 @@
+// A draft stays open while other devices change its tracker. Only what the user changed is theirs.
+import { dequal } from "dequal";
+import type { ShowWhen } from "@/constants/model";
+import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
+
+type Rebase<T> = (opened: T, edited: T, stored: T) => T;
+
+const whole = <T>(opened: T, edited: T, stored: T): T => (dequal(opened, edited) ? stored : edited);
+
+function byKey<T extends object>(opened: T, edited: T, stored: T): T {
+  const changed = Object.entries(edited).filter(
+    ([key, value]) => !dequal(value, opened[key as keyof T]),
+  );
+  return { ...stored, ...Object.fromEntries(changed) };
+}
+
+/** Both sides' additions and removals count. The order is the user's, if they changed it. */
+const byItem: Rebase<string[]> = (opened, edited, stored) => {
+  if (dequal(opened, stored)) return edited;
+  const left = opened.filter((item) => edited.includes(item));
+  const isReordered = left.some((item, index) => item !== edited[index]);
+  const all = new Set(isReordered ? [...edited, ...stored] : [...stored, ...edited]);
+  return [...all].filter(
+    (item) => !opened.includes(item) || (edited.includes(item) && stored.includes(item)),
+  );
+};
+
+const rebaseTie: Rebase<ShowWhen | null> = (opened, edited, stored) =>
+  opened && edited?.fieldId === opened.fieldId && stored?.fieldId === opened.fieldId
+    ? {
+        fieldId: opened.fieldId,
+        options: byItem(opened.options, edited.options, stored.options),
+        optionalFor: byItem(opened.optionalFor, edited.optionalFor, stored.optionalFor),
+      }
+    : whole(opened, edited, stored);
+
+/** One side's minimum may be above the other's maximum, so a scale goes whole. */
+const scaleOf = ({ min, max, faces }: FieldDraft) => ({ min, max, faces });
+
+const rebaseField: Rebase<FieldDraft> = (opened, edited, stored) => ({
+  ...byKey(opened, edited, stored),
+  ...whole(scaleOf(opened), scaleOf(edited), scaleOf(stored)),
+  options: byItem(opened.options, edited.options, stored.options),
+  optionLabels: byKey(opened.optionLabels, edited.optionLabels, stored.optionLabels),
+  showWhen: rebaseTie(opened.showWhen, edited.showWhen, stored.showWhen),
+});
+
+const rebaseFields: Rebase<FieldDraft[]> = (opened, edited, stored) => {
+  const idsOf = (fields: FieldDraft[]) => fields.map(({ id }) => id);
+  return byItem(idsOf(opened), idsOf(edited), idsOf(stored)).flatMap((id) => {
+    const [was, mine, theirs] = [opened, edited, stored].map((fields) =>
+      fields.find((field) => field.id === id),
+    );
+    return was && mine && theirs ? rebaseField(was, mine, theirs) : (mine ?? theirs ?? []);
+  });
+};
+
+/** The tracker as it is `stored` now, with the changes that made `edited` out of `opened`. */
+export const rebaseDraft: Rebase<TrackerDraft> = (opened, edited, stored) => ({
+  ...byKey(opened, edited, stored),
+  fields: rebaseFields(opened.fields, edited.fields, stored.fields),
+});
