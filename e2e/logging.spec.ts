@@ -226,7 +226,8 @@ test("a deleted tracker leaves Home", async ({ page }) => {
 test("history keeps its place while an entry is open", async ({ page }) => {
   await createTracker(page, "Baby");
   await button(page, "Dirty").click();
-  for (let count = 0; count < 20; count++) await button(page, "Wet").click();
+  await button(page, "More").click();
+  for (let count = 0; count < 20; count++) await button(page, count % 2 ? "Wet" : "Dry").click();
   const oldest = button(page, /^Diaper Dirty/);
   await page.mouse.move(180, 400);
   await expect(async () => {

@@ -22,6 +22,19 @@ test("the second half of a double tap presses nothing on the next screen", async
   await expect(button(page, "Wet")).toBeVisible();
 });
 
+test("a double tap logs one entry; another button, or the same a moment later, logs its own", async ({
+  page,
+}) => {
+  await createTracker(page, "Baby");
+  await button(page, "Wet").dblclick();
+  await button(page, "Dirty").click();
+  await expect(button(page, /^Diaper Dirty/)).toHaveCount(1);
+  await expect(button(page, /^Diaper Wet/)).toHaveCount(1);
+  await page.waitForTimeout(700);
+  await button(page, "Dirty").click();
+  await expect(button(page, /^Diaper Dirty/)).toHaveCount(2);
+});
+
 test("a fill gives a service its odometer, and a repeat of it is questioned in the car's colour", async ({
   page,
 }) => {

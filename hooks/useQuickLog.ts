@@ -1,3 +1,5 @@
+import { dequal } from "dequal";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { TrackerWithFields, Values } from "@/constants/model";
 import { openEntryEditor, openNewEntry, openTimer } from "@/hooks/navigation";
@@ -23,6 +25,9 @@ interface QuickLogOptions {
   edit?: boolean;
 }
 
+/** The same button again within this time is a double tap, and no second entry. */
+const DOUBLE_TAP_MS = 600;
+
 /** One tap: saves at once with Undo and Edit, or starts the timer, or opens the editor. */
 export function useQuickLog(tracker: TrackerWithFields) {
   const ctx = useAppContext();
@@ -30,6 +35,15 @@ export function useQuickLog(tracker: TrackerWithFields) {
   const timers = useTimerActions(tracker);
   const wording = useEntryWording();
   const { t } = useTranslation(["logging", "common"]);
+  const lastTap = useRef<{ values: Values; at: number }>(null);
+
+  const undo = (write: () => Promise<unknown>) => ({
+    label: t("common:undo"),
+    onPress() {
+      lastTap.current = null;
+      void attempt(write());
+    },
+  });
 
   async function save(values: Values, { label, skipped }: QuickLogOptions) {
     const occurredAt = ctx.now() - (durationOf(tracker.fields, values) ?? 0) * SECOND;
@@ -40,7 +54,7 @@ export function useQuickLog(tracker: TrackerWithFields) {
     const name = label ?? ([kind, details[0]].filter(Boolean).join(" · ") || tracker.name);
     showSnackbar(
       t(skipped ? "quick.skipped" : "quick.logged", { name }),
-      { label: t("common:undo"), onPress: () => attempt(undoEntry(ctx, tracker.id, entry.id)) },
+      undo(() => undoEntry(ctx, tracker.id, entry.id)),
       { label: t("common:edit"), onPress: () => openEntryEditor(tracker.id, entry.id) },
     );
   }
@@ -52,14 +66,17 @@ export function useQuickLog(tracker: TrackerWithFields) {
     if (durationFields(tracker.fields, values).length > 1) return openTimer(tracker.id);
     showSnackbar(
       t("quick.started", { name: timers.nameOf(timer) }),
-      { label: t("common:undo"), onPress: () => attempt(discardTimer(ctx, timer)) },
+      undo(() => discardTimer(ctx, timer)),
       { label: t("common:edit"), onPress: () => openTimer(tracker.id) },
     );
   }
 
   return async function log(values: Values, options: QuickLogOptions = {}): Promise<void> {
     const plan = options.skipped ? "save" : planOf(tracker.fields, values);
-    if (options.edit || plan === "editor") openNewEntry(tracker.id, values);
-    else await (plan === "timer" ? time(values) : save(values, options));
+    if (options.edit || plan === "editor") return openNewEntry(tracker.id, values);
+    const [last, at] = [lastTap.current, performance.now()];
+    if (last && at - last.at < DOUBLE_TAP_MS && dequal(last.values, values)) return;
+    lastTap.current = { values, at };
+    await (plan === "timer" ? time(values) : save(values, options));
   };
 }

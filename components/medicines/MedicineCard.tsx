@@ -4,8 +4,8 @@ import { useScheduleWords } from "@/components/schedules/useScheduleWords";
 import { Button } from "@/components/ui/Button";
 import { Card, FigureRow } from "@/components/ui/Card";
 import type { StoredTracker } from "@/db/trackers";
-import { useDoseLog } from "@/hooks/useDoseLog";
 import { useFormat } from "@/hooks/useFormat";
+import { useQuickLog } from "@/hooks/useQuickLog";
 import type { MedicineSummary } from "@/services/medicines/summaries";
 import { canLog } from "@/services/trackers/access";
 import { dayOf, momentAt } from "@/utils/time";
@@ -20,7 +20,7 @@ export function MedicineCard({ tracker, medicine, now }: Props) {
   const { t } = useTranslation("schedules");
   const format = useFormat();
   const words = useScheduleWords(tracker.fields);
-  const log = useDoseLog(tracker);
+  const log = useQuickLog(tracker);
   const { name, last, past24Hours, outcomes } = medicine;
   const { count, totals, withoutAmount } = past24Hours;
 

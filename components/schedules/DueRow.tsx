@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text, type Tone } from "@/components/ui/Text";
 import { SPACE, TARGET } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
-import { useDoseLog } from "@/hooks/useDoseLog";
+import { useQuickLog } from "@/hooks/useQuickLog";
 import { medicineOf } from "@/services/medicines/fields";
 import { type DueItem, needsDoing } from "@/services/schedules/due";
 import type { DueState } from "@/services/schedules/status";
@@ -30,7 +30,7 @@ interface Props {
 export function DueRow({ tracker, item, now, compact }: Props) {
   const { t } = useTranslation("schedules");
   const words = useScheduleWords(tracker.fields);
-  const log = useDoseLog(tracker);
+  const log = useQuickLog(tracker);
   const { name, values } = item;
   const { icon, tone } = LOOKS[item.status.state];
   const label = words.withDose(name, values);
