@@ -1,7 +1,9 @@
 import type { Entry, Tracker } from "@/constants/model";
+import { cellReader } from "@/db/cells";
 import type { Session } from "@/db/database";
 import type { SqlValue } from "@/db/driver";
 import { entryCondition } from "@/db/entries";
+import { entries } from "@/db/schema/records";
 import { type Day, type DayRange, dayOf } from "@/utils/time";
 
 type TrackerDays = Pick<Tracker, "id" | "dayStartHour">;
@@ -25,7 +27,15 @@ interface LoggedQuery {
   oldestFirst?: boolean;
 }
 
-const SELECT = `select id, occurredAt, utcOffset, endedAt, kind, "values", rowid from entries`;
+const readCells = cellReader("entries", [
+  entries.id,
+  entries.occurredAt,
+  entries.utcOffset,
+  entries.endedAt,
+  entries.kind,
+  entries.values,
+  { name: "rowid", columnType: "SQLiteInteger" },
+]);
 /** Rows read at a stretch: as long as a tap on a quick-add button ever waits. */
 export const LOGGED_PAGE = 1000;
 
@@ -57,8 +67,9 @@ export async function listLogged(
   const logged: Logged[] = [];
   let position: SqlValue[] = [];
   for (;;) {
-    const rows = await session.query(
-      `${SELECT} where ${position.length > 0 ? afterLast : ""}${sql} ${bounds} and skipped = 0
+    const rows = await readCells(
+      session,
+      `where ${position.length > 0 ? afterLast : ""}${sql} ${bounds} and skipped = 0
        order by occurredAt ${order}, rowid ${order} limit ?`,
       [...position, ...params, ...instants, Math.min(LOGGED_PAGE, limit - logged.length)],
     );
@@ -76,8 +87,9 @@ export async function lastOfEachKind(
   tracker: TrackerDays,
   kinds: readonly string[],
 ): Promise<Logged[]> {
-  const rows = await session.query(
-    `${SELECT} where rowid in (
+  const rows = await readCells(
+    session,
+    `where rowid in (
        select (select rowid from entries
          where trackerId = ? and deleted = 0 and kind = wanted.value and occurredAt <= ? and skipped = 0
          order by occurredAt desc, rowid desc limit 1)

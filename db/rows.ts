@@ -1,5 +1,6 @@
 import { getTableColumns, getTableName } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import { cellReader } from "@/db/cells";
 import type { Session, Transaction } from "@/db/database";
 import type { SqlValue } from "@/db/driver";
 import type { entries, fields, photos, timers, trackers } from "@/db/schema/records";
@@ -20,7 +21,7 @@ interface Plan {
   columns: SQLiteColumn[];
   /** Copied for each row: an object that gains this many keys one by one becomes a slow map. */
   blank: Record<string, unknown>;
-  select: string;
+  readCells: ReturnType<typeof cellReader>;
   upserts: Map<number, string>;
 }
 
@@ -43,7 +44,7 @@ function planOf(table: RecordTable): Plan {
     name,
     columns,
     blank: Object.fromEntries(columns.map((column) => [column.name, null])),
-    select: `select ${quoted} from ${name}`,
+    readCells: cellReader(name, columns),
     upserts: new Map(BATCH_SIZES.map((size) => [size, upsert(size)])),
   };
   plans.set(table, plan);
@@ -57,8 +58,8 @@ export async function selectRows<Table extends RecordTable>(
   clause: string,
   params: SqlValue[] = [],
 ): Promise<RowOf<Table>[]> {
-  const { select, columns, blank } = planOf(table);
-  return (await session.query(`${select} ${clause}`, params)).map((cells) => {
+  const { readCells, columns, blank } = planOf(table);
+  return (await readCells(session, clause, params)).map((cells) => {
     const row = { ...blank };
     columns.forEach((column, index) => {
       const cell = cells[index];

@@ -45,7 +45,7 @@ test.each([
   await ctx.db.read((session) => {
     const query = async (sql, params) => {
       plan = JSON.stringify(await session.query(`explain query plan ${sql}`, params));
-      return [];
+      return session.query(sql, params);
     };
     return listEntries({ ...session, query }, { id: "t", dayStartHour: 0 }, filter);
   });
