@@ -5,6 +5,15 @@ import { createPace, type Pace } from "@/utils/pace";
 const SLICE_MS = 4;
 /** Long enough for the screen to show what the user has just saved. */
 const RIGHT_OF_WAY_MS = 100;
+/** From a finger landing until it has lifted and its save has begun. */
+const TAP_MS = 200;
+
+let touchedAt = -Infinity;
+
+/** Called as a finger lands, so that the connection is free by the time that it lifts. */
+export function expectTap(): void {
+  touchedAt = performance.now();
+}
 
 /** Yields like any long work, and then also lets the user's own reads and writes finish first. */
 export function politePace(db: Database): { pace: Pace; giveWay(): void } {
@@ -12,7 +21,7 @@ export function politePace(db: Database): { pace: Pace; giveWay(): void } {
   let givesWayUntil = 0;
   async function standBack() {
     await db.read(async () => {});
-    const left = givesWayUntil - performance.now();
+    const left = Math.max(givesWayUntil, touchedAt + TAP_MS) - performance.now();
     if (left > 0) await new Promise((resume) => setTimeout(resume, left));
   }
   return {

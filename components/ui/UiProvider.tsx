@@ -13,6 +13,7 @@ import { COLOR_THEMES } from "@/constants/themes";
 import { FormatContext } from "@/hooks/useFormat";
 import { i18n } from "@/locales/index";
 import { firstSupportedLanguage } from "@/locales/languages";
+import { expectTap } from "@/services/politePace";
 import { useIsCovered } from "@/stores/dialogs";
 import { usePreferences } from "@/stores/preferences";
 import { createFormat } from "@/utils/format";
@@ -65,10 +66,21 @@ function navigationThemeOf({ dark, colors }: AppTheme) {
   };
 }
 
+/** Hears of every touch and claims none. */
+function noteTouch() {
+  expectTap();
+  return false;
+}
+
 /** Keeps a screen reader inside an open dialog. */
 function Screens({ children }: { children: ReactNode }) {
   return (
-    <View aria-hidden={useIsCovered()} collapsable={false} style={styles.fill}>
+    <View
+      aria-hidden={useIsCovered()}
+      collapsable={false}
+      onStartShouldSetResponderCapture={noteTouch}
+      style={styles.fill}
+    >
       {children}
     </View>
   );

@@ -15,7 +15,7 @@ import {
 import type { Sheet } from "@/services/csv/sheet";
 import { type Row, rowsOf } from "@/services/csv/table";
 import { insertEntries } from "@/services/logging/entries";
-import { politePace } from "@/services/sync/politePace";
+import { politePace } from "@/services/politePace";
 import { hasOptions } from "@/services/trackers/fields";
 import type { Pace } from "@/utils/pace";
 
@@ -122,7 +122,11 @@ async function writeRows(
 
   for (const rows of batchesOf(sheet)) {
     if (controls.signal?.aborted) break;
-    const results = rows.map((row) => ({ row: row.number, result: read(row) }));
+    const results: { row: number; result: ReturnType<typeof read> }[] = [];
+    for (const row of rows) {
+      results.push({ row: row.number, result: read(row) });
+      await controls.pace();
+    }
     await ctx.db.write(async (tx) => {
       await duplicates?.lookUp(
         tx,
@@ -140,7 +144,6 @@ async function writeRows(
       imported += entries.length;
     });
     controls.onProgress?.(imported + skipped.length);
-    await controls.pace();
   }
   return { imported, skipped };
 }

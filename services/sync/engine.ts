@@ -1,6 +1,7 @@
 import type { Change } from "@/db/database";
 import type { Dialer } from "@/services/account/session";
 import type { Context } from "@/services/context";
+import { politePace } from "@/services/politePace";
 import { cleanUpTombstones } from "@/services/sync/cleanUp";
 import { type Connection, openConnection, SYNC_WRITE } from "@/services/sync/connection";
 import { Connector, sessionEndOf } from "@/services/sync/connector";
@@ -8,7 +9,6 @@ import { type Schedule, Tally } from "@/services/sync/lane";
 import { Loop } from "@/services/sync/loop";
 import { runPass } from "@/services/sync/pass";
 import { fetchPhoto } from "@/services/sync/photoTransfers";
-import { politePace } from "@/services/sync/politePace";
 import { NO_PROGRESS, type SyncState } from "@/services/sync/state";
 import { StatusBoard } from "@/services/sync/status";
 import type { Pace } from "@/utils/pace";
