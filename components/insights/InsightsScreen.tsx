@@ -1,8 +1,10 @@
+import { dequal } from "dequal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 import { useChartWords } from "@/components/charts/useChartWords";
 import { Segments, Tabs } from "@/components/insights/Choices";
+import { IfSlow } from "@/components/insights/later";
 import { TopicCards } from "@/components/insights/TopicCards";
 import { IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -59,11 +61,15 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
   // A long range is too much work to do again every minute.
   const isLong = range !== firstRangeOf(tracker) && (range === "year" || range === "all");
   const refresh = isLong ? 10 * MINUTE : MINUTE;
-  const insights = useFigures(
+  const loaded = useFigures(
     tracker,
-    (session) => loadInsights(session, tracker, view),
+    async (session) => ({ view, insights: await loadInsights(session, tracker, view) }),
     view,
     refresh,
+  );
+  const insights = loaded?.insights;
+  const spinner = (
+    <ActivityIndicator aria-label={t("loading")} color={colors.primary} style={styles.wait} />
   );
   const frame = {
     title: t("title"),
@@ -76,7 +82,7 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
     return (
       <Screen {...frame}>
         {insights === undefined ? (
-          <ActivityIndicator aria-label={t("loading")} color={colors.primary} style={styles.wait} />
+          spinner
         ) : (
           <EmptyState
             icon="chart-box-outline"
@@ -118,14 +124,23 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
         />
       )}
       <Pager insights={insights} back={back} onChange={(next) => setView({ range, back: next })} />
-      <ScrollView key={topic} contentContainerStyle={styles.cards}>
-        <TopicCards
-          tracker={tracker}
-          insights={insights}
-          topic={topic}
-          onShowAll={insights.hasEarlier || back > 0 ? () => chooseRange("all") : undefined}
-        />
-      </ScrollView>
+      <View style={styles.fill}>
+        <ScrollView key={topic} contentContainerStyle={styles.cards}>
+          <TopicCards
+            tracker={tracker}
+            insights={insights}
+            topic={topic}
+            onShowAll={insights.hasEarlier || back > 0 ? () => chooseRange("all") : undefined}
+          />
+        </ScrollView>
+        {!dequal(loaded.view, view) && (
+          <IfSlow>
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+              {spinner}
+            </View>
+          </IfSlow>
+        )}
+      </View>
     </Screen>
   );
 }

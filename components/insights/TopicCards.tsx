@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { EconomyUnitChoice } from "@/components/insights/EconomyUnitChoice";
+import { Afterwards } from "@/components/insights/later";
 import { MonthCard } from "@/components/insights/MonthCard";
 import { SectionCard } from "@/components/insights/SectionCard";
 import { MedicineCards } from "@/components/medicines/MedicineCards";
@@ -8,6 +9,9 @@ import type { StoredTracker } from "@/db/trackers";
 import type { Topic } from "@/services/insights/model";
 import { moodFieldOf } from "@/services/insights/monthDays";
 import type { Insights } from "@/services/insights/sections";
+
+/** As many cards as a phone shows before any scrolling. */
+const IN_SIGHT = 3;
 
 interface Props {
   tracker: StoredTracker;
@@ -41,7 +45,8 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
           mood={topic === moodTopic ? mood : undefined}
         />
       )}
-      {cards.slice(1)}
+      {cards.slice(1, IN_SIGHT)}
+      <Afterwards>{cards.slice(IN_SIGHT)}</Afterwards>
       {cards.length === 0 && (
         <EmptyState
           icon="calendar-search"

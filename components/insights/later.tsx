@@ -1,0 +1,19 @@
+import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
+
+/** Anything quicker than this needs no spinner, and one would only flash. */
+const NOTICEABLE_MS = 250;
+
+/** For what is out of sight: draws after the rest has been painted, and gives way to taps. */
+export function Afterwards({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(children, null);
+}
+
+/** Shows its children once it has been on screen for a noticeable time. */
+export function IfSlow({ children }: { children: ReactNode }): ReactNode {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setIsSlow, NOTICEABLE_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow && children;
+}
