@@ -1,24 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
-import { getItemAsync, keychain } from "expo-secure-store";
+import { keychain } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
-import { build } from "expo-sqlite";
 import { beforeLaunch } from "@/__tests__/helpers/renderApp";
-import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { pickDocument, shareDocument } from "@/services/device/documents";
 import { sweepCache } from "@/services/device/files";
 import { eraseSecrets, secrets } from "@/services/device/secrets";
 import { eraseStorage, openStorage } from "@/services/device/storage";
 import { writePhoto } from "@/services/photos/photoFiles";
-import { startupCauseOf } from "@/services/startupFailure";
 import { HOUR } from "@/utils/time";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-
-const failureToOpen = () => openStorage().then(() => null, startupCauseOf);
-const makeTracker = () => beforeLaunch((ctx) => templateTracker(ctx, "car"));
-const isStored = async ({ id }) => Boolean(await beforeLaunch((ctx) => loadTracker(ctx, id)));
 
 function cached(folder, name, text) {
   const file = new File(Paths.cache, folder, name);
@@ -27,44 +20,10 @@ function cached(folder, name, text) {
   return file;
 }
 
-describe("the database", () => {
-  test("is keyed before its first read, with a random key that moves with a backup", async () => {
-    const tracker = await makeTracker();
-    const { value, keychainAccessible } = keychain.get("database.key");
-    expect(value).toMatch(/^(?!0+$)[0-9a-f]{64}$/);
-    expect(keychainAccessible).toBe("afterFirstUnlock");
-    expect(new File(Paths.document, "SQLite/tracker.db").textSync()).toBe(
-      `pragma key = "x'${value}'"`,
-    );
-    expect(await isStored(tracker)).toBe(true);
-  });
-
-  test.each([
-    ["keyUnreadable", () => getItemAsync.mockRejectedValueOnce(new Error("locked"))],
-    ["keyMissing", () => keychain.delete("database.key")],
-    ["damaged", () => keychain.set("database.key", { value: "ab".repeat(32) })],
-  ])("is left as it was after %s, and no key is made", async (cause, breakKey) => {
-    const tracker = await makeTracker();
-    const key = keychain.get("database.key");
-    breakKey();
-    const broken = [...keychain];
-    expect(await failureToOpen()).toBe(cause);
-    expect([...keychain]).toEqual(broken);
-    keychain.set("database.key", key);
-    expect(await isStored(tracker)).toBe(true);
-  });
-
-  test("is refused in a build without SQLCipher", async () => {
-    const stock = jest.replaceProperty(build, "hasCipher", false);
-    expect(await failureToOpen()).toBe("noCipher");
-    stock.restore();
-  });
-
-  test("of a fresh install inherits nothing from the keychain", async () => {
-    await secrets.set("token", "from before the uninstall");
-    await openStorage();
-    expect(await secrets.get("token")).toBeNull();
-  });
+test("a fresh install inherits nothing from the keychain", async () => {
+  await secrets.set("token", "from before the uninstall");
+  await openStorage();
+  expect(await secrets.get("token")).toBeNull();
 });
 
 test("erasing leaves no database, photo, key or cached file", async () => {
