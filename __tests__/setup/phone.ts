@@ -59,6 +59,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// React Native's preset leaves it out.
+globalThis.requestIdleCallback = (action) => setTimeout(action);
+
 beforeEach(() => {
   jest.clearAllMocks();
   keychain.clear();
