@@ -1,1 +1,1 @@
-export { ReplacedScreen as default } from "@/components/sync/ReplacedScreen";
+export { ReplacedScreen as default } from "@/components/replaced/ReplacedScreen";

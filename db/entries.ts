@@ -70,6 +70,12 @@ export function listEntries(
   );
 }
 
+export async function countEntries(session: Session, tracker: TrackerDays, filter: EntryFilter) {
+  const { sql, params } = entryCondition(tracker, filter);
+  const [row] = await session.query(`select count(*) from entries where ${sql}`, params);
+  return Number(row?.[0]);
+}
+
 /** Only the values of the newest entries, less skipped doses. */
 export async function recentValues(
   session: Session,

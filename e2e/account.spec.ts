@@ -29,7 +29,7 @@ test("a refused sign-in says why and leaves local use alone; the sign-up code ge
     await enterContact(page);
     await field(page, "Sign-up code").fill("a guess");
     await button(page, "Create account").click();
-    await expect(shown(page, "The relay did not accept this code")).toBeVisible();
+    await expect(shown(page, "This relay needs its sign-up code")).toBeVisible();
     await expectAccessible(page);
 
     await page.goto(`/tracker/${id}`);

@@ -250,6 +250,12 @@ test("a role can be changed, and a member can leave", async ({ page: owner, newD
 
   await button(owner, /^Ben/).click();
   await button(owner, "Make editor").click();
+  await expect(shown(owner, "Make Ben an editor?")).toBeVisible();
+  await button(owner, "Cancel").click();
+  await button(owner, /^Ben.*Viewer/).click();
+  await button(owner, "Make editor").click();
+  await expect(shown(owner, /open invites are cancelled/)).toBeVisible();
+  await button(owner, "Make editor").click();
   await logNote(guest, "now I can");
 
   await guest.goto(`/tracker/${id}/sharing`);

@@ -28,7 +28,7 @@ export function useAccountQuestions() {
     }
     const answer = await choose({
       title: t("bring.title"),
-      message: t("bring.message"),
+      message: `${t("bring.message")}\n\n${t("bring.othersLeave")}`,
       choices: [
         { value: "bring", label: t("bring.yes") },
         { value: "leave", label: t("bring.no") },

@@ -36,7 +36,9 @@ export function useInviteCode() {
     if (content) await take(content.code, content.relayUrl);
   }
   async function takeTyped() {
-    if (readQr(typed)) return takeQr(typed);
+    // A pasted message has the invite's link among its words.
+    const pasted = typed.split(/\s/).find((word) => readQr(word));
+    if (pasted) return takeQr(pasted);
     const reading = readCode("invite", typed);
     if ("fault" in reading) throw typingError(reading);
     await take(reading.code, ownRelay);

@@ -9,17 +9,18 @@ interface TrackersState {
   /** A commit may have added one that is not listed yet. */
   isBehind: boolean;
   error?: unknown;
+  refresh(): Promise<void>;
 }
 
 const stores = new WeakMap<Database, StoreApi<TrackersState>>();
 
 function follow(db: Database): StoreApi<TrackersState> {
-  const store = createStore<TrackersState>(() => ({ isBehind: true }));
+  const store = createStore<TrackersState>(() => ({ isBehind: true, refresh }));
   let reads = 0;
 
   async function refresh() {
     const read = ++reads;
-    store.setState({ isBehind: true });
+    store.setState({ isBehind: true, error: undefined });
     try {
       const fresh = await db.read(listTrackers);
       const known = store.getState().trackers;

@@ -1,11 +1,14 @@
+import { useReducer } from "react";
 import { useTranslation } from "react-i18next";
 import { AccountRows, showRecoveryKey } from "@/components/account/AccountRows";
 import { DeviceList } from "@/components/account/DeviceList";
+import { LeftBehind } from "@/components/account/LeftBehind";
+import { OldEntriesQuestions } from "@/components/account/OldEntriesQuestions";
 import { SignInForm } from "@/components/account/SignInForm";
 import { StatusCard } from "@/components/account/StatusCard";
-import { LeftBehind, OldEntriesQuestions } from "@/components/account/Undecided";
+import { Strays } from "@/components/account/Strays";
 import { SyncNotices } from "@/components/sync/SyncNotices";
-import { Notice } from "@/components/ui/Notice";
+import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
@@ -14,39 +17,43 @@ import { endSession } from "@/services/account/store";
 import { useSync } from "@/stores/sync";
 
 export function AccountScreen() {
-  const { t } = useTranslation(["account", "sharing"]);
+  const { t } = useTranslation("account");
   const ctx = useAppContext();
   const attempt = useAttempt();
   const account = useSync((sync) => sync.account);
   const notices = useSyncNotices();
+  const [visit, startFromTop] = useReducer((count: number) => count + 1, 0);
   if (account === undefined) return null;
   // What the other notices lead to is on this screen.
   const held = notices.held.filter(({ hasNewcomers }) => hasNewcomers);
-  const dismiss = {
-    label: t("sharing:notices.dismiss"),
-    onPress: () => attempt(endSession(ctx, "here")),
-  };
   const signedOut = account?.signedOut;
   return (
-    <Screen title={t("title")} backTo="/settings">
-      <StatusCard />
-      {signedOut && signedOut !== "here" && (
-        <Notice
-          kind={signedOut === "accountDeleted" ? "info" : "warning"}
-          message={t(`ended.${signedOut}`)}
-          action={signedOut === "elsewhere" ? dismiss : undefined}
-        />
+    <Screen key={visit} title={t("title")} backTo="/settings">
+      <StatusCard
+        offReason={signedOut && signedOut !== "here" ? t(`ended.${signedOut}`) : undefined}
+      />
+      {account && !signedOut && (
+        <>
+          <OldEntriesQuestions />
+          <Strays />
+        </>
       )}
       <SyncNotices notices={{ ...notices, hasError: false, ended: null, held }} />
       {account && !signedOut ? (
         <>
-          <OldEntriesQuestions />
-          <DeviceList key={account.userId} />
           <LeftBehind />
-          <AccountRows account={account} />
+          <DeviceList key={account.userId} />
+          <AccountRows account={account} onChanged={startFromTop} />
         </>
       ) : (
         <SignInForm onCreated={showRecoveryKey} />
+      )}
+      {signedOut === "elsewhere" && (
+        <Button
+          mode="text"
+          label={t("ended.stayOut")}
+          onPress={() => attempt(endSession(ctx, "here"))}
+        />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
@@ -19,8 +20,15 @@ const QR_SIZE = 232;
 /** Dark on light in both modes, since scanners look for that. */
 const QR_COLORS = { color: "#000000", backgroundColor: "#FFFFFF" };
 
+interface Props {
+  shown: ShownCode;
+  onRenew: () => void;
+  /** Another way to pass it on. */
+  children?: ReactNode;
+}
+
 /** A code to scan, read out or copy, for as long as it lasts. */
-export function CodeCard({ shown, onRenew }: { shown: ShownCode; onRenew: () => void }) {
+export function CodeCard({ shown, onRenew, children }: Props) {
   const { t } = useTranslation("account");
   const format = useFormat();
   const relayUrl = useSync((sync) => sync.account?.relayUrl);
@@ -54,7 +62,10 @@ export function CodeCard({ shown, onRenew }: { shown: ShownCode; onRenew: () => 
           {t("code.relay", { relay: relayUrl })}
         </Text>
       </View>
-      <Button mode="tonal" icon="content-copy" label={t("code.copy")} onPress={copy} />
+      <View style={styles.buttons}>
+        <Button mode="tonal" icon="content-copy" label={t("code.copy")} onPress={copy} />
+        {children}
+      </View>
     </Card>
   );
 }
@@ -63,5 +74,6 @@ const styles = StyleSheet.create({
   card: { alignItems: "center", paddingHorizontal: SPACE.sm },
   qr: { borderRadius: RADIUS.field, overflow: "hidden" },
   text: { alignSelf: "stretch", gap: 2 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACE.sm },
   code: { fontFamily: CODE_FONT },
 });

@@ -52,6 +52,7 @@ function LinkForm({ attempt }: { attempt: SignInAttempt }) {
       {way === "code" ? (
         <CodeField
           label={t("link.code")}
+          placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
           hint={t("link.codeHint")}
           error={task.error}
           value={code}

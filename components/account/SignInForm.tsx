@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { Card, RowGroup } from "@/components/ui/Card";
+import { Card, Divider, RowGroup } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
-import { ExpandingRow } from "@/components/ui/Row";
+import { ExpandingRow, Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { type SignInOptions, useSignIn } from "@/hooks/useSignIn";
@@ -47,23 +48,36 @@ export function SignInForm(options: SignInOptions) {
 
   if (attempt) {
     return (
-      <Card title={t("signIn.question")}>
-        <Text tone="muted">{t("signIn.questionDetail", { contact: attempt.contact })}</Text>
-        {aboveButtons}
-        <Button label={t("signIn.create")} busy={task.isBusy} onPress={flow.create} />
-        <Button
-          mode="tonal"
-          label={t("signIn.existing")}
-          disabled={task.isBusy}
-          onPress={flow.link}
-        />
-        <Button
-          mode="text"
-          label={t("signIn.change")}
-          disabled={task.isBusy}
-          onPress={flow.restart}
-        />
-      </Card>
+      <>
+        <RowGroup>
+          <Row
+            icon="account-outline"
+            label={attempt.contact}
+            detail={attempt.relayUrl}
+            aria-label={`${attempt.contact}. ${t("signIn.change")}`}
+            trailing={<Icon name="pencil-outline" />}
+            disabled={task.isBusy}
+            onPress={flow.restart}
+          />
+        </RowGroup>
+        <Card title={t("signIn.question")}>
+          <Text variant="small" tone="muted">
+            {t("signIn.createDetail")}
+          </Text>
+          {aboveButtons}
+          <Button label={t("signIn.create")} busy={task.isBusy} onPress={flow.create} />
+          <Divider />
+          <Text variant="small" tone="muted">
+            {t("signIn.existingDetail")}
+          </Text>
+          <Button
+            mode="tonal"
+            label={t("signIn.existing")}
+            disabled={task.isBusy}
+            onPress={flow.link}
+          />
+        </Card>
+      </>
     );
   }
   return (

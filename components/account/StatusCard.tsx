@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Progress } from "@/components/sync/Progress";
+import { STATUS_ICONS } from "@/components/sync/statusIcons";
 import { Button } from "@/components/ui/Button";
-import { LeadCard } from "@/components/ui/Card";
-import { Notice } from "@/components/ui/Notice";
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
@@ -14,54 +16,83 @@ import { statusOf, useSync } from "@/stores/sync";
 import { engineOf } from "@/stores/syncEngine";
 import { MINUTE } from "@/utils/time";
 
+const LOOKS = {
+  off: { fill: "surfaceVariant", ink: "onSurface" },
+  syncing: { fill: "primaryContainer", ink: "onPrimaryContainer" },
+  upToDate: { fill: "primaryContainer", ink: "onPrimaryContainer" },
+  offline: { fill: "surfaceVariant", ink: "onSurface" },
+  error: { fill: "errorContainer", ink: "onErrorContainer" },
+} as const;
+
 const PHOTOS_WAITING = ["photosToSend", "photosToFetch"] as const;
 const WAITING = ["queued", ...PHOTOS_WAITING] as const;
-const STRAYS = ["unreadable", "setAside"] as const;
 
-export function StatusCard() {
-  const ctx = useAppContext();
+function useLastSync(isOn: boolean): string | undefined {
   const { t } = useTranslation("account");
   const format = useFormat();
-  const word = useSyncProblemText();
   const now = useNow(MINUTE / 4);
+  const latest = useSync(({ state }) => state.lastSyncAt);
+  const stored = useLiveQuery(lastSyncSetting.get, { tables: [lastSyncSetting.table] });
+  const lastSyncAt = (isOn && latest) || stored;
+  if (lastSyncAt) return t("status.lastSync", { when: format.relative(lastSyncAt, now) });
+  return isOn ? t("status.never") : undefined;
+}
+
+/** `offReason` says why sync is off, where the user did not turn it off. */
+export function StatusCard({ offReason }: { offReason?: string }) {
+  const ctx = useAppContext();
+  const { t } = useTranslation("account");
+  const { colors } = useAppTheme();
+  const word = useSyncProblemText();
   const status = useSync(statusOf);
   const state = useSync((sync) => sync.state);
-  const stored = useLiveQuery(lastSyncSetting.get, { tables: [lastSyncSetting.table] });
-
   const isOn = status !== "off";
   const isStuck = status === "offline" || status === "error";
-  const lastSyncAt = (isOn && state.lastSyncAt) || stored;
-  const never = isOn ? t("status.never") : undefined;
-  const present = <Name extends keyof typeof state>(names: readonly Name[]) =>
-    names.filter((name) => isOn && state[name] !== 0);
+  const lastSync = useLastSync(isOn);
+  const { fill, ink } = LOOKS[status];
+  const inked = { color: colors[ink] };
+  const explanations = [
+    !isOn && (offReason ?? t("status.offDetail")),
+    isOn && state.problem && word(state.problem),
+    isStuck && t(`status.${status}Detail`),
+  ].filter((text) => typeof text === "string");
+  const waiting = (state.upload ? PHOTOS_WAITING : WAITING).filter((name) => state[name] > 0);
 
   return (
-    <>
-      <LeadCard
-        label={t("status.label")}
-        value={t(`status.${status}`)}
-        detail={
-          lastSyncAt ? t("status.lastSync", { when: format.relative(lastSyncAt, now) }) : never
-        }
-      >
-        {(isStuck || !isOn) && (
-          <Text variant="small" tone="onContainer">
-            {t(`status.${status}Detail`)}
+    <View style={[styles.card, { backgroundColor: colors[fill] }]}>
+      <View style={styles.line}>
+        <Icon name={STATUS_ICONS[status]} size={40} color={inked.color} />
+        <View accessible style={styles.grow}>
+          <Text variant="headline" style={inked}>
+            {t(`status.${status}`)}
           </Text>
-        )}
-        {state.download && <Progress label={t("status.download")} {...state.download} />}
-        {state.upload && <Progress label={t("status.upload")} {...state.upload} />}
-        {present(state.upload ? PHOTOS_WAITING : WAITING).map((name) => (
-          <Text key={name} variant="label" tone="onContainer">
+          {lastSync ? (
+            <Text variant="small" style={inked}>
+              {lastSync}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {explanations.map((text) => (
+        <Text key={text} variant="small" style={inked}>
+          {text}
+        </Text>
+      ))}
+      {state.download && <Progress label={t("status.download")} {...state.download} />}
+      {state.upload && <Progress label={t("status.upload")} {...state.upload} />}
+      {isOn &&
+        waiting.map((name) => (
+          <Text key={name} variant="label" style={inked}>
             {t(`status.${name}`, { count: state[name] })}
           </Text>
         ))}
-        {isStuck && <Button label={t("status.syncNow")} onPress={() => engineOf(ctx).syncNow()} />}
-      </LeadCard>
-      {isOn && state.problem && <Notice kind="error" message={word(state.problem)} />}
-      {present(STRAYS).map((name) => (
-        <Notice key={name} kind="warning" message={t(`trouble.${name}`, { count: state[name] })} />
-      ))}
-    </>
+      {isStuck && <Button label={t("status.syncNow")} onPress={() => engineOf(ctx).syncNow()} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.card, padding: SPACE.lg, gap: SPACE.md },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.lg },
+  grow: { flex: 1 },
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { FIELD_ICONS } from "@/components/builder/fieldIcons";
 import { ChipGrid } from "@/components/ui/ChipGrid";
 import { ExpandingRow } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -23,7 +24,7 @@ const ROLE_ICONS: Record<string, string> = {
   occurredAt: "calendar-outline",
   time: "clock-outline",
   note: "note-text-outline",
-  ignore: "minus",
+  ignore: "cancel",
 };
 
 /** One column of the file, and what it becomes. */
@@ -43,16 +44,18 @@ export function ColumnRow({ sheet, column, plan, error, onChange }: Props) {
         }))),
   ];
   const newField = own?.id === use ? own : undefined;
-  const detail = newField
+  const field = fields.find(({ id }) => id === use);
+  const chosen = options.find(({ value }) => value === use)?.label;
+  const fieldDetail = newField
     ? t("columns.newFieldOfType", { type: builder(`types.${newField.type}`) })
-    : options.find(({ value }) => value === use)?.label;
+    : t("columns.intoField", { label: chosen });
   const cells = [...column.cells.keys()].slice(0, EXAMPLES).join(" · ");
 
   return (
     <ExpandingRow
-      icon={ROLE_ICONS[use] ?? "arrow-right"}
+      icon={field ? FIELD_ICONS[field.type] : ROLE_ICONS[use]}
       label={column.header}
-      detail={detail}
+      detail={field ? fieldDetail : chosen}
       forceOpen={!!error}
     >
       {cells ? (

@@ -2,14 +2,16 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { Card, FigureRow } from "@/components/ui/Card";
+import { FigureRow, LeadCard, RowGroup } from "@/components/ui/Card";
 import { ChipGrid } from "@/components/ui/ChipGrid";
 import { Notice } from "@/components/ui/Notice";
+import { ExpandingRow } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
 import type { TrackerWithFields } from "@/constants/model";
+import { countEntries } from "@/db/entries";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { exportTracker } from "@/services/csv/export";
 import { shareDocument } from "@/services/device/documents";
 import type { Day, DayRange } from "@/utils/time";
@@ -34,12 +36,18 @@ export function ExportScreen({ tracker }: { tracker: TrackerWithFields }) {
   const rangeLabel = useRangeLabel(range);
   const [scope, setScope] = useState<"range" | "all" | null>(null);
   const [state, setState] = useState<"idle" | "busy" | "failed">("idle");
+  const days = scope === "range" ? range : undefined;
+  const count = useLiveQuery(
+    (session) => countEntries(session, tracker, { days }),
+    { tables: ["entries"], trackerId: tracker.id },
+    days,
+  );
   const measured = tracker.fields.filter(({ unit, type }) => unit || type === "duration");
 
   async function share() {
     setState("busy");
     try {
-      await shareDocument(await exportTracker(ctx, tracker, scope === "range" ? range : undefined));
+      await shareDocument(await exportTracker(ctx, tracker, days));
       setState("idle");
     } catch {
       setState("failed");
@@ -63,7 +71,11 @@ export function ExportScreen({ tracker }: { tracker: TrackerWithFields }) {
       }
     >
       {state === "failed" && <Notice kind="error" message={t("export.failed")} />}
-      <Text>{t("export.about")}</Text>
+      <LeadCard
+        label={t("export.inFile")}
+        value={count === undefined ? "\u00A0" : t("export.entries", { count })}
+        detail={t("export.about")}
+      />
       {rangeLabel && (
         <ChipGrid
           label={t("export.scope")}
@@ -78,11 +90,13 @@ export function ExportScreen({ tracker }: { tracker: TrackerWithFields }) {
       )}
       <Notice icon="lock-open-variant-outline" message={t("export.unencrypted")} />
       {measured.length > 0 && (
-        <Card title={t("export.units")}>
-          {measured.map(({ id, label, unit }) => (
-            <FigureRow key={id} label={label} value={unit ?? t("export.seconds")} />
-          ))}
-        </Card>
+        <RowGroup>
+          <ExpandingRow icon="ruler" label={t("export.units")}>
+            {measured.map(({ id, label, unit }) => (
+              <FigureRow key={id} label={label} value={unit ?? t("export.seconds")} />
+            ))}
+          </ExpandingRow>
+        </RowGroup>
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ColumnRow } from "@/components/csv/ColumnRow";
+import { FixedValues } from "@/components/csv/FixedValues";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { ChipGrid } from "@/components/ui/ChipGrid";
@@ -10,10 +11,9 @@ import { TextField } from "@/components/ui/TextField";
 import { TEMPLATE_KEYS, type TrackerWithFields } from "@/constants/model";
 import { useCsvWords } from "@/hooks/useCsvImport";
 import { useProblemText } from "@/hooks/useProblemText";
-import { fixableFields, type Plan, targetProblems, withFixed } from "@/services/csv/plan";
+import { type Plan, targetProblems } from "@/services/csv/plan";
 import type { TargetChoice } from "@/services/csv/propose";
 import type { Sheet } from "@/services/csv/sheet";
-import { optionLabel } from "@/services/trackers/fields";
 
 interface Props {
   sheet: Sheet;
@@ -67,7 +67,6 @@ export function MappingStep({ sheet, plan, trackers, onChange, onTarget, onPick,
     problems.filter((problem) => problem.path === path).map(problemText)[0];
   const hasDate = plan.uses.includes("occurredAt");
   const blocker = hasDate ? errorAt("fields") : t("preview.needsDate");
-  const fixable = fixableFields(plan);
 
   return (
     <Screen
@@ -107,32 +106,7 @@ export function MappingStep({ sheet, plan, trackers, onChange, onTarget, onPick,
           />
         ))}
       </RowGroup>
-      {fixable.length > 0 && (
-        <RowGroup title={t("fixed.title")}>
-          {fixable.map((field) => {
-            const value = plan.fixed[field.id];
-            return (
-              <ExpandingRow
-                key={field.id}
-                label={field.label}
-                detail={value && optionLabel(field, value)}
-              >
-                <ChipGrid
-                  hideLabel
-                  label={field.label}
-                  options={field.options.map((value) => ({
-                    value,
-                    label: optionLabel(field, value),
-                  }))}
-                  value={value}
-                  onChange={(option) => onChange(withFixed(plan, field.id, option))}
-                  onClear={() => onChange(withFixed(plan, field.id, null))}
-                />
-              </ExpandingRow>
-            );
-          })}
-        </RowGroup>
-      )}
+      <FixedValues plan={plan} onChange={onChange} />
     </Screen>
   );
 }

@@ -1,15 +1,13 @@
 import { dequal } from "dequal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
-import { useChartWords } from "@/components/charts/useChartWords";
+import { ActivityIndicator, ScrollView, StyleSheet } from "react-native";
 import { Segments, Tabs } from "@/components/insights/Choices";
 import { IfSlow } from "@/components/insights/later";
+import { Pager } from "@/components/insights/Pager";
 import { TopicCards } from "@/components/insights/TopicCards";
-import { IconButton } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { openNewEntry } from "@/hooks/navigation";
@@ -17,39 +15,9 @@ import { useFigures } from "@/hooks/useFigures";
 import { useFormat } from "@/hooks/useFormat";
 import type { Topic } from "@/services/insights/model";
 import { RANGES, type Range } from "@/services/insights/periods";
-import { firstRangeOf, type Insights, loadInsights } from "@/services/insights/sections";
+import { firstRangeOf, loadInsights } from "@/services/insights/sections";
 import { canLog } from "@/services/trackers/access";
 import { MINUTE } from "@/utils/time";
-
-interface PagerProps {
-  insights: Insights;
-  back: number;
-  onChange: (back: number) => void;
-}
-
-function Pager({ insights, back, onChange }: PagerProps) {
-  const { t } = useTranslation("insights");
-  const words = useChartWords();
-  return (
-    <View style={styles.pager}>
-      <IconButton
-        icon="chevron-left"
-        label={t("ranges.earlier")}
-        disabled={!insights.hasEarlier}
-        onPress={() => onChange(back + 1)}
-      />
-      <Text variant="label" center aria-live="polite" style={styles.fill}>
-        {words.days(insights.period)}
-      </Text>
-      <IconButton
-        icon="chevron-right"
-        label={t("ranges.later")}
-        disabled={back === 0}
-        onPress={() => onChange(back - 1)}
-      />
-    </View>
-  );
-}
 
 export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("insights");
@@ -146,8 +114,6 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   wait: { marginTop: SPACE.xl },
-  pager: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACE.sm },
   cards: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.lg },
 });

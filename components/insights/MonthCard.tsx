@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { FigureRows } from "@/components/charts/FigureRows";
 import { Card } from "@/components/ui/Card";
 import { MonthCalendar } from "@/components/ui/MonthCalendar";
 import { Text } from "@/components/ui/Text";
-import { useAppTheme } from "@/components/ui/theme";
+import { SPACE, useAppTheme } from "@/components/ui/theme";
 import type { Field, TrackerWithFields } from "@/constants/model";
 import { useFigures } from "@/hooks/useFigures";
 import { useFormat } from "@/hooks/useFormat";
@@ -19,16 +20,18 @@ const MOOD_HUES = ["#C0392B", "#D9822B", "#B8A12E", "#6FA63C", "#1F8F6B"];
 interface Props {
   tracker: TrackerWithFields;
   today: Day;
+  /** A day of the month that it opens on. */
+  firstMonth: Day;
   /** Shows each day's mood, not how much was logged. */
   mood?: Field;
 }
 
-export function MonthCard({ tracker, today, mood }: Props) {
+export function MonthCard({ tracker, today, firstMonth, mood }: Props) {
   const { t } = useTranslation("insights");
   const { dark } = useAppTheme();
   const format = useFormat();
   const word = useWording();
-  const [month, setMonth] = useState(today);
+  const [month, setMonth] = useState(firstMonth);
   const [selected, setSelected] = useState<Day | null>(null);
   const days =
     useFigures(tracker, (session) => loadMonthDays(session, tracker, month, mood), [
@@ -62,7 +65,11 @@ export function MonthCard({ tracker, today, mood }: Props) {
         onSelect={setSelected}
         marks={marks}
       />
-      {selected !== null && (
+      {selected === null ? (
+        <Text center variant="caption" tone="muted" style={styles.hint}>
+          {t(mood ? "calendar.moodHint" : "calendar.hint")}
+        </Text>
+      ) : (
         <Card title={format.dayHeading(selected, today)}>
           <Text tone="muted" aria-live="polite">
             {chosen ? word(chosen.summary) : t("chart.nothing")}
@@ -73,3 +80,5 @@ export function MonthCard({ tracker, today, mood }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginTop: -SPACE.sm } });

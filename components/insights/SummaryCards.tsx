@@ -47,10 +47,17 @@ function Lead({ trackerId, figure }: { trackerId: string; figure: Figure | undef
   );
 }
 
-/** Three abreast, so that history starts on the first screen; fewer when the text is large. */
+/** About as many letters as a third of a small phone's card holds, at the usual text size. */
+const LETTERS_IN_A_THIRD = 15;
+
+/** Three abreast, so that history starts on the first screen; two where a value would break. */
 function Tiles({ figures }: { figures: Figure[] }) {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > 1.15 || figures.length === 4 || figures.length < 3 ? "50%" : "33.33%";
+  const { fontScale, width: screen } = useWindowDimensions();
+  const word = useWording();
+  // A value changes with the clock, so the longest that it gets decides and the tiles stay put.
+  const longest = word({ secondsAgo: 11 * 3600 + 59 * 60 }).length * fontScale;
+  const isRoomy = longest <= (LETTERS_IN_A_THIRD * screen) / 360;
+  const width = isRoomy && figures.length >= 3 && figures.length !== 4 ? "33.33%" : "50%";
   return (
     <View style={styles.tiles}>
       {figures.map((figure) => (

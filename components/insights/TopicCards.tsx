@@ -4,6 +4,7 @@ import { Afterwards } from "@/components/insights/later";
 import { MonthCard } from "@/components/insights/MonthCard";
 import { SectionCard } from "@/components/insights/SectionCard";
 import { MedicineCards } from "@/components/medicines/MedicineCards";
+import { DueList } from "@/components/schedules/DueList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { StoredTracker } from "@/db/trackers";
 import type { Topic } from "@/services/insights/model";
@@ -37,11 +38,14 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
   return (
     <>
       {topic === "health" && <MedicineCards tracker={tracker} />}
+      {topic === "service" && <DueList tracker={tracker} />}
       {cards.slice(0, 1)}
       {hasCalendar && (
         <MonthCard
+          key={period.to}
           tracker={tracker}
           today={period.today}
+          firstMonth={Math.min(period.to, period.today)}
           mood={topic === moodTopic ? mood : undefined}
         />
       )}

@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { AppState, BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { FullPage } from "@/components/shell/FullPage";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { IconBadge } from "@/components/ui/Icon";
+import { Heading } from "@/components/ui/Text";
+import { SPACE } from "@/components/ui/theme";
 import { useChosenTheme } from "@/components/ui/UiProvider";
 import { isOnErrand } from "@/services/device/errands";
 import { unlock } from "@/stores/lock";
@@ -41,14 +44,21 @@ export function LockScreen() {
   return (
     <ThemeProvider theme={useChosenTheme()}>
       <View style={StyleSheet.absoluteFill}>
-        <FullPage>
-          <EmptyState
-            icon="lock-outline"
-            title={t("lock.locked")}
-            action={{ label: t("lock.unlock"), onPress: unlock }}
-          />
+        <FullPage
+          footer={
+            <Button icon="lock-open-variant-outline" label={t("lock.unlock")} onPress={unlock} />
+          }
+        >
+          <View style={styles.centred}>
+            <IconBadge name="lock-outline" size={96} />
+            <Heading aria-level={1} variant="title" center>
+              {t("lock.locked")}
+            </Heading>
+          </View>
         </FullPage>
       </View>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({ centred: { alignItems: "center", gap: SPACE.xl } });

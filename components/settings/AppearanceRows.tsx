@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { ChipGrid } from "@/components/ui/ChipGrid";
+import { Labelled } from "@/components/ui/Labelled";
 import { ExpandingRow } from "@/components/ui/Row";
+import { Swatch, SwatchGroup } from "@/components/ui/Swatch";
 import { COLOR_THEMES, type ColorTheme } from "@/constants/themes";
 import { LANGUAGES } from "@/locales/languages";
 import { APPEARANCES, type Preferences, usePreferences } from "@/stores/preferences";
@@ -40,12 +42,19 @@ export function ThemeRow() {
         value={appearance}
         onChange={(chosen) => usePreferences.setState({ appearance: chosen })}
       />
-      <ChipGrid
-        label={t("theme.color")}
-        options={themes.map((value) => ({ value, label: t(`common:themes.${value}`) }))}
-        value={colorTheme}
-        onChange={(chosen) => usePreferences.setState({ colorTheme: chosen })}
-      />
+      <Labelled label={t("theme.color")}>
+        <SwatchGroup label={t("theme.color")}>
+          {themes.map((name) => (
+            <Swatch
+              key={name}
+              label={t(`common:themes.${name}`)}
+              color={COLOR_THEMES[name]}
+              selected={name === colorTheme}
+              onPress={() => usePreferences.setState({ colorTheme: name })}
+            />
+          ))}
+        </SwatchGroup>
+      </Labelled>
     </ExpandingRow>
   );
 }

@@ -14,15 +14,18 @@ const WORD = "DELETE";
 interface Props {
   /** Given when there is an account. Resolves once the relay has acknowledged the deletion. */
   deleteSynced?: () => Promise<void>;
+  /** What someone who counts on the relay's copy should know first. */
+  warning?: string;
   onDismiss: () => void;
 }
 
-export function DeleteAllDialog({ deleteSynced, onDismiss }: Props) {
+export function DeleteAllDialog({ deleteSynced, warning, onDismiss }: Props) {
   const { t } = useTranslation(["settings", "common"]);
   const [typed, setTyped] = useState("");
   const [alsoSynced, setAlsoSynced] = useState(false);
   const [progress, setProgress] = useState<"asking" | "deleting" | "relayFailed">("asking");
   const isDeleting = progress === "deleting";
+  const isConfirmed = typed.trim() === WORD;
 
   async function deleteAll() {
     setProgress("deleting");
@@ -51,13 +54,14 @@ export function DeleteAllDialog({ deleteSynced, onDismiss }: Props) {
           <Button
             destructive
             label={t("deleteAll.confirm")}
-            disabled={typed.trim() !== WORD}
+            disabled={!isConfirmed}
             busy={isDeleting}
             onPress={deleteAll}
           />
         </>
       }
     >
+      {warning && !alsoSynced ? <Notice kind="warning" message={warning} /> : null}
       {deleteSynced && (
         <SwitchRow
           label={t("deleteAll.synced")}
@@ -74,6 +78,7 @@ export function DeleteAllDialog({ deleteSynced, onDismiss }: Props) {
         onChangeText={setTyped}
         autoCapitalize="characters"
         autoCorrect={false}
+        onSubmitEditing={() => isConfirmed && !isDeleting && deleteAll()}
       />
       {progress === "relayFailed" && <Notice kind="error" message={t("deleteAll.relayFailed")} />}
     </Dialog>

@@ -2,13 +2,45 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteAllDialog } from "@/components/settings/DeleteAllDialog";
 import { Row } from "@/components/ui/Row";
+import { countPending } from "@/db/sync/counts";
 import { useAppContext } from "@/hooks/useAppContext";
-import { useDeleteSynced } from "@/hooks/useSyncLifetime";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { isSignedIn, loadEngine, useSync } from "@/stores/sync";
+
+/** With an account, it says what the relay's copy would not bring back. */
+function SyncAwareDialog({ onDismiss }: { onDismiss: () => void }) {
+  const ctx = useAppContext();
+  const { t } = useTranslation("settings");
+  const account = useSync((sync) => sync.account);
+  const userId = account?.signedOut === "accountDeleted" ? undefined : account?.userId;
+  const pending = useLiveQuery(
+    async (session) => (userId ? countPending(session, userId) : undefined),
+    { tables: [] },
+    [userId, useSync(({ state }) => state.queued + state.photosToSend)],
+  );
+  const unsent = pending ? pending.queued + pending.setAside + pending.photosToSend : 0;
+  const warnings = [
+    unsent > 0 && t("deleteAll.unsent", { count: unsent }),
+    userId && account?.hasUnconfirmedWords && t("deleteAll.keyUnsaved"),
+  ];
+
+  async function deleteSynced() {
+    const { deleteSyncedData } = await import("@/services/account/deletion");
+    await deleteSyncedData(loadEngine(ctx));
+  }
+
+  return (
+    <DeleteAllDialog
+      deleteSynced={isSignedIn({ account }) ? deleteSynced : undefined}
+      warning={warnings.filter(Boolean).join(" ")}
+      onDismiss={onDismiss}
+    />
+  );
+}
 
 export function DeleteAllRow() {
   const { t } = useTranslation("settings");
   const [isAsking, setAsking] = useState(false);
-  const deleteSynced = useDeleteSynced(useAppContext());
   return (
     <>
       <Row
@@ -18,9 +50,7 @@ export function DeleteAllRow() {
         trailing={null}
         onPress={() => setAsking(true)}
       />
-      {isAsking && (
-        <DeleteAllDialog deleteSynced={deleteSynced} onDismiss={() => setAsking(false)} />
-      )}
+      {isAsking && <SyncAwareDialog onDismiss={() => setAsking(false)} />}
     </>
   );
 }

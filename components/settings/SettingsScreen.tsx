@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { LanguageRow, ThemeRow } from "@/components/settings/AppearanceRows";
@@ -9,6 +10,7 @@ import { RowGroup } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
 import { isDemo } from "@/services/device/demo";
 
 export function SettingsScreen() {
@@ -21,7 +23,7 @@ export function SettingsScreen() {
         <Row
           icon="account-multiple-plus-outline"
           label={t("join")}
-          onPress={() => router.push("/join")}
+          onPress={() => router.navigate("/join")}
         />
       </RowGroup>
       <RowGroup title={t("groups.app")}>
@@ -33,12 +35,15 @@ export function SettingsScreen() {
         <Row
           icon="file-import-outline"
           label={t("import")}
-          onPress={() => router.push("/import")}
+          onPress={() => router.navigate("/import")}
         />
-        <Row icon="delete-restore" label={t("trash")} onPress={() => router.push("/trash")} />
+        <Row icon="delete-restore" label={t("trash")} onPress={() => router.navigate("/trash")} />
         <PrivacyRow />
         <DeleteAllRow />
       </RowGroup>
+      <Text center variant="caption" tone="muted">
+        {t("version", { version: Constants.expoConfig?.version })}
+      </Text>
     </Screen>
   );
 }

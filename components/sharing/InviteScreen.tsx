@@ -1,28 +1,20 @@
 import { Redirect } from "expo-router";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { CodeCard } from "@/components/account/CodeCard";
 import { NameField } from "@/components/sharing/NameField";
 import { ROLE_ICONS } from "@/components/sharing/roleIcons";
+import { type Invite, ShownInvite, sharingOf } from "@/components/sharing/ShownInvite";
 import { Button } from "@/components/ui/Button";
 import { ChipGrid } from "@/components/ui/ChipGrid";
 import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
 import type { StoredTracker } from "@/db/trackers";
-import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
-import { useOpenInvites, useSharing } from "@/hooks/useSharing";
+import { useSharing } from "@/hooks/useSharing";
 import { useSyncTask } from "@/hooks/useSyncTask";
 import type { InviteRole } from "@/protocol/values";
 import { createInvite } from "@/services/sharing/invites";
-import type { MemberView } from "@/services/sharing/members";
 import { canManage } from "@/services/trackers/access";
-import { showSnackbar } from "@/stores/snackbar";
 import { engineOf } from "@/stores/syncEngine";
-
-type Invite = Awaited<ReturnType<typeof createInvite>>;
-
-const sharingOf = (trackerId: string) => `/tracker/${trackerId}/sharing` as const;
 
 export function InviteScreen({ tracker }: { tracker: StoredTracker }) {
   const ctx = useAppContext();
@@ -67,40 +59,6 @@ export function InviteScreen({ tracker }: { tracker: StoredTracker }) {
         onChangeText={setOwnerLabel}
         onSubmitEditing={create}
       />
-    </Screen>
-  );
-}
-
-interface ShownProps {
-  tracker: StoredTracker;
-  invite: Invite;
-  members: MemberView[];
-  onRenew: () => void;
-}
-
-/** Closes by itself once this invite has let someone in. */
-function ShownInvite({ tracker: { id, name }, invite, members, onRenew }: ShownProps) {
-  const { t } = useTranslation(["sharing", "common"]);
-  const [known] = useState(() => members.map(({ userId }) => userId));
-  const isSpent = useOpenInvites(id, members).value?.every((open) => open.id !== invite.id);
-  const newcomer = members.filter(({ userId }) => !known.includes(userId)).at(-1);
-  const joined = isSpent && newcomer && (newcomer.label || t("members.unnamed"));
-
-  useEffect(() => {
-    if (!joined) return;
-    showSnackbar(t("invite.joined", { name: joined }));
-    goBack(sharingOf(id));
-  }, [joined, id, t]);
-
-  return (
-    <Screen
-      title={t("invite.title")}
-      subtitle={`${name} · ${t(`roles.${invite.role}`)}`}
-      backTo={sharingOf(id)}
-      footer={<Button grow label={t("common:done")} onPress={() => goBack(sharingOf(id))} />}
-    >
-      <CodeCard shown={invite} onRenew={onRenew} />
-      <Text tone="muted">{t("invite.steps")}</Text>
     </Screen>
   );
 }

@@ -5,15 +5,10 @@ import { IconBadge } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useMemberChanges } from "@/hooks/useMemberChanges";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import {
-  cancelMemberChange,
-  changeRole,
-  confirmMembers,
-  type MemberView,
-  revokeMember,
-} from "@/services/sharing/members";
-import { choose, confirm } from "@/stores/dialogs";
+import { cancelMemberChange, confirmMembers, type MemberView } from "@/services/sharing/members";
+import { choose } from "@/stores/dialogs";
 
 interface Props {
   trackerId: string;
@@ -25,6 +20,7 @@ export function MemberList({ trackerId, members, isOwner }: Props) {
   const ctx = useAppContext();
   const { t } = useTranslation("sharing");
   const task = useSyncTask();
+  const { giveRole, revoke } = useMemberChanges(trackerId);
   const nameOf = ({ label }: MemberView) => label || t("members.unnamed");
   const newcomers = members.filter(({ isUnseen }) => isUnseen);
 
@@ -40,7 +36,7 @@ export function MemberList({ trackerId, members, isOwner }: Props) {
     const role = member.role === "viewer" ? "editor" : "viewer";
     const answer = await choose({
       title: name,
-      message: pending ? detailOf(member) : t("members.changeHint"),
+      message: detailOf(member),
       choices: [
         pending
           ? { value: "undo", label: t("members.undo"), icon: "undo" }
@@ -54,15 +50,8 @@ export function MemberList({ trackerId, members, isOwner }: Props) {
       ],
     });
     if (answer === "undo") await cancelMemberChange(ctx, trackerId, userId);
-    if (answer === "role") await changeRole(ctx, trackerId, userId, role);
-    if (answer !== "revoke") return;
-    const isSure = await confirm({
-      title: t("revoke.title", { name }),
-      message: t("revoke.message"),
-      confirmLabel: t("revoke.action"),
-      destructive: true,
-    });
-    if (isSure) await revokeMember(ctx, trackerId, userId);
+    if (answer === "role") await giveRole(userId, name, role);
+    if (answer === "revoke") await revoke(userId, name);
   }
 
   return (

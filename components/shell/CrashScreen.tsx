@@ -1,36 +1,27 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { LockGate } from "@/components/lock/LockGate";
-import { FullPage } from "@/components/shell/FullPage";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { FailureScreen } from "@/components/shell/FailureScreen";
 import { UiProvider } from "@/components/ui/UiProvider";
 import { StorageError } from "@/db/storageError";
-import { restartApp } from "@/services/device/storage";
-
-function Explanation({ error, retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation(["shell", "common"]);
-  // Only a database fault is named: another error's text could quote what the user logged.
-  const cause = error instanceof StorageError ? (`failure.${error.fault}` as const) : "crash";
-  return (
-    <FullPage>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t(`${cause}.title`)}
-        message={t(`${cause}.message`)}
-        action={{ label: t("common:retry"), onPress: retry }}
-      />
-      <Button mode="text" label={t("crash.restart")} onPress={restartApp} />
-    </FullPage>
-  );
-}
+import { useShell } from "@/stores/shell";
+import { trackersStore } from "@/stores/trackers";
 
 /** Stands in for the whole shell when a screen throws, so it brings its own lock and theme. */
-export function CrashScreen(props: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const shell = useShell();
+  // Only a database fault is named: another error's text could quote what the user logged.
+  const cause = error instanceof StorageError ? error.fault : "crash";
+
+  function showAgain() {
+    // The list of trackers outlives the screens, and so would its failed read.
+    if (shell.phase === "ready") void trackersStore(shell.ctx.db).getState().refresh();
+    void retry();
+  }
+
   return (
     <LockGate>
       <UiProvider>
-        <Explanation {...props} />
+        <FailureScreen cause={shell.phase === "failed" ? shell.cause : cause} onRetry={showAgain} />
       </UiProvider>
     </LockGate>
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
 
 /** One centred thing, in place of the screens. It needs no navigator and no database. */
-export function FullPage({ children }: { children: ReactNode }) {
+export function FullPage({ children, footer }: { children: ReactNode; footer?: ReactNode }) {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -14,7 +14,8 @@ export function FullPage({ children }: { children: ReactNode }) {
       style={{ backgroundColor: colors.background }}
       contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: bottom }]}
     >
-      <View style={styles.column}>{children}</View>
+      <View style={[styles.column, styles.centred]}>{children}</View>
+      {footer && <View style={styles.column}>{footer}</View>}
     </ScrollView>
   );
 }
@@ -30,6 +31,7 @@ export function Waiting() {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: "center", alignItems: "center" },
+  page: { flexGrow: 1, alignItems: "center" },
+  centred: { flexGrow: 1, justifyContent: "center" },
   column: { width: "100%", maxWidth: 480, padding: SPACE.lg, gap: SPACE.lg },
 });

@@ -1,9 +1,9 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { LockGate } from "@/components/lock/LockGate";
+import { FailureScreen } from "@/components/shell/FailureScreen";
 import { Waiting } from "@/components/shell/FullPage";
 import { OpenApp } from "@/components/shell/OpenApp";
-import { StartupFailureScreen } from "@/components/shell/StartupFailureScreen";
 import { UiProvider } from "@/components/ui/UiProvider";
 import { launch, useShell } from "@/stores/shell";
 
@@ -23,7 +23,7 @@ export function Shell() {
     <LockGate>
       <UiProvider>
         {shell.phase === "ready" && <OpenApp ctx={shell.ctx} />}
-        {shell.phase === "failed" && <StartupFailureScreen cause={shell.cause} />}
+        {shell.phase === "failed" && <FailureScreen cause={shell.cause} />}
         {(isStarting || shell.phase === "erasing") && <Waiting />}
       </UiProvider>
     </LockGate>

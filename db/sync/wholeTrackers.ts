@@ -1,7 +1,7 @@
 // Changes to all of a tracker's rows at once.
 import type { Session, Transaction } from "@/db/database";
-import { putRows } from "@/db/rows";
-import { type TrackerRow, trackers } from "@/db/schema/records";
+import { putRows, selectRows } from "@/db/rows";
+import { entries, type TrackerRow, trackers } from "@/db/schema/records";
 import { inTracker, KINDS, tableOf } from "@/db/sync/queue";
 import type { RecordKind } from "@/protocol/records";
 
@@ -72,6 +72,14 @@ export async function countMissingEntries({ query }: Session, trackerId: string)
   );
   return Number(row?.[0]);
 }
+
+export const latestMissingEntries = (session: Session, trackerId: string) =>
+  selectRows(
+    session,
+    entries,
+    `where trackerId = ? and deleted = 0 and ${MISSING} order by occurredAt desc limit 3`,
+    [trackerId],
+  );
 
 export async function queueMissing(tx: Transaction, trackerId: string, kinds: RecordKind[]) {
   for (const kind of kinds) {

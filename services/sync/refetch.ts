@@ -1,11 +1,13 @@
 // Absence never deletes: when the relay has lost this device's place, everything is pulled again
 // and what never comes is sent back.
+import type { Entry } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
 import { findLink, type Link, listLinks, moveCursor, updateLink } from "@/db/sync/links";
 import { listUnconfirmedUploads } from "@/db/sync/photos";
 import {
   countMissingEntries,
   forgetRelayCopies,
+  latestMissingEntries,
   queueMissing,
   trashMissing,
 } from "@/db/sync/wholeTrackers";
@@ -87,6 +89,8 @@ export interface OldEntriesQuestion {
   trackerId: string;
   trackerName: string;
   count: number;
+  /** A few of them, to show. */
+  latest: Entry[];
 }
 
 /** Watch `links`. */
@@ -97,7 +101,8 @@ export async function listOldEntriesQuestions(session: Session): Promise<OldEntr
     const tracker = phase === "asking" && (await findTracker(session, trackerId));
     if (!tracker) continue;
     const count = await countMissingEntries(session, trackerId);
-    questions.push({ trackerId, trackerName: tracker.name, count });
+    const latest = await latestMissingEntries(session, trackerId);
+    questions.push({ trackerId, trackerName: tracker.name, count, latest });
   }
   return questions;
 }

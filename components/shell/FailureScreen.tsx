@@ -7,8 +7,10 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { restartApp } from "@/services/device/storage";
 import type { ShellFailure } from "@/stores/shell";
 
+type Cause = ShellFailure | "crash";
+
 /** `retry` is left out where trying again cannot help; `erase` is offered where nothing else can. */
-const CAUSES: Record<ShellFailure, { icon: string; retry?: true; erase?: true }> = {
+const CAUSES: Record<Cause, { icon: string; retry?: true; erase?: true }> = {
   otherTab: { icon: "tab" },
   plainHttp: { icon: "lock-open-alert-outline" },
   noStorage: { icon: "database-off-outline", retry: true },
@@ -20,9 +22,17 @@ const CAUSES: Record<ShellFailure, { icon: string; retry?: true; erase?: true }>
   newerVersion: { icon: "update", retry: true },
   failed: { icon: "database-alert-outline", retry: true },
   eraseFailed: { icon: "delete-alert-outline", erase: true },
+  crash: { icon: "alert-circle-outline", retry: true },
 };
 
-export function StartupFailureScreen({ cause }: { cause: ShellFailure }) {
+interface Props {
+  cause: Cause;
+  /** A way to try again without restarting the app. */
+  onRetry?: () => void;
+}
+
+/** Says why the screens cannot be shown, and offers what can help. */
+export function FailureScreen({ cause, onRetry }: Props) {
   const { t } = useTranslation(["shell", "common", "settings"]);
   const [isErasing, setErasing] = useState(false);
   const { icon, retry, erase } = CAUSES[cause];
@@ -32,8 +42,9 @@ export function StartupFailureScreen({ cause }: { cause: ShellFailure }) {
         icon={icon}
         title={t(`failure.${cause}.title`)}
         message={t(`failure.${cause}.message`)}
-        action={retry && { label: t("common:retry"), onPress: restartApp }}
+        action={retry && { label: t("common:retry"), onPress: onRetry ?? restartApp }}
       />
+      {onRetry && <Button mode="text" label={t("restart")} onPress={restartApp} />}
       {erase && (
         <Button
           mode="text"

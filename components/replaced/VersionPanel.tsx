@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { PhotoField } from "@/components/photos/PhotoField";
+import type { Line } from "@/components/replaced/useDifferences";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { RADIUS, SPACE, themeFor, useAppTheme } from "@/components/ui/theme";
+
+function Value({ label, text, icon, color }: Line) {
+  const { t } = useTranslation("account");
+  const { dark } = useAppTheme();
+  return (
+    <View accessible>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <View style={styles.line}>
+        {icon && <Icon name={icon} size={20} tone="accent" />}
+        {color && <Icon name="circle" size={20} color={themeFor(color, dark).colors.mark} />}
+        <Text tone={text ? "normal" : "muted"} style={styles.text}>
+          {text || t("replaced.none")}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  trackerId: string;
+  icon: string;
+  title: string;
+  lines: Line[];
+}
+
+/** One of two versions, with only what sets it apart. */
+export function VersionPanel({ trackerId, icon, title, lines }: Props) {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      style={[styles.panel, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <View style={styles.line}>
+        <Icon name={icon} size={20} tone="accent" />
+        <Text variant="strong" tone="accent" style={styles.text}>
+          {title}
+        </Text>
+      </View>
+      {lines.map((line) =>
+        line.photos ? (
+          <PhotoField
+            key={line.id}
+            readOnly
+            trackerId={trackerId}
+            value={line.photos}
+            onChange={() => {}}
+          />
+        ) : (
+          <Value key={line.id} {...line} />
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.field },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,126 @@
+import { dequal } from "dequal";
+import { useTranslation } from "react-i18next";
+import type { Comparison, EntryVersion, TrackerVersion } from "@/components/replaced/comparisons";
+import { useScheduleWords } from "@/components/schedules/useScheduleWords";
+import type { Field } from "@/constants/model";
+import type { Schedule } from "@/constants/schedule";
+import { TRACKER_COLORS } from "@/constants/themes";
+import { TRACKER_ICONS } from "@/constants/trackerIcons";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import { valueText } from "@/services/logging/describe";
+import type { PhotoDraft } from "@/services/logging/entries";
+import { isKnown, scheduleName } from "@/services/schedules/match";
+import { optionLabel } from "@/services/trackers/fields";
+
+export interface Line {
+  id: string;
+  label: string;
+  /** Empty where the version has no value. */
+  text: string;
+  icon?: string;
+  color?: string;
+  photos?: PhotoDraft[];
+}
+
+const nameIn = <Name extends string>(table: Record<Name, string>, value: string) =>
+  (Object.keys(table) as Name[]).find((name) => table[name] === value);
+
+/** The lines in which two versions differ, in the same order for each. */
+export function useDifferences(comparison: Comparison): Record<"replaced" | "current", Line[]> {
+  const { tracker } = comparison;
+  const { fields } = tracker;
+  const { t } = useTranslation(["account", "builder", "logging", "photos"]);
+  const wording = useEntryWording();
+  const scheduleWords = useScheduleWords(fields);
+  const { format } = wording;
+  const line = (label: string, text: string, more?: Partial<Line>): Line => ({
+    id: label,
+    label,
+    text,
+    ...more,
+  });
+  const yesOrNo = (value: boolean) => t(value ? "logging:value.yes" : "logging:value.no");
+
+  function entryLines(entry: EntryVersion): Line[] {
+    const { values, endedAt, photos } = entry;
+    const end = endedAt === null ? "" : format.dateTime({ ...entry, occurredAt: endedAt });
+    return [
+      line(t("logging:entry.time"), format.dateTime(entry)),
+      line(t("logging:entry.end"), end),
+      line(t("logging:entry.skipped"), entry.skipped ? yesOrNo(true) : ""),
+      ...fields.map((field) => {
+        const value = values[field.id];
+        const text = value === undefined ? "" : valueText(wording, field, value);
+        return line(field.label, text, { id: field.id });
+      }),
+      line(t("logging:entry.note"), entry.note),
+      line(t("photos:title"), "", photos.length > 0 ? { photos } : undefined),
+    ];
+  }
+
+  function fieldLines(field: Field): Line[] {
+    const bound = (value: number | null) =>
+      value === null ? "" : valueText(wording, field, value);
+    const listed = (of: Field | undefined, options: string[] = []) =>
+      of ? options.map((option) => optionLabel(of, option)).join(", ") : "";
+    const controller = fields.find(({ id }) => id === field.showWhen?.fieldId);
+    const shownFor = listed(controller, field.showWhen?.options);
+    const isNumber = field.type === "number";
+    return [
+      line(t("builder:label"), field.label),
+      line(t("builder:number.unit"), field.unit ?? ""),
+      line(t("builder:options.title"), listed(field, field.options)),
+      line(t("builder:number.min"), bound(field.min)),
+      line(t("builder:number.max"), bound(field.max)),
+      line(t("builder:number.aggregate"), isNumber ? t(`builder:number.${field.aggregate}`) : ""),
+      line(t("builder:rating.faces"), field.type === "rating" ? yesOrNo(field.faces) : ""),
+      line(t("builder:required"), yesOrNo(field.required)),
+      line(
+        t("builder:tie.title"),
+        shownFor ? t("builder:tie.onlyFor", { options: shownFor }) : t("builder:tie.always"),
+      ),
+      line(t("builder:tie.optionalFor"), listed(controller, field.showWhen?.optionalFor)),
+      line(t("replaced.position"), format.number(field.sortIndex + 1)),
+      line(t("replaced.archived"), yesOrNo(field.archived)),
+    ];
+  }
+
+  function scheduleLine(schedule: Schedule): Line {
+    const subject = scheduleName(tracker, { ...schedule, label: "" });
+    const parts = [
+      schedule.label,
+      scheduleWords.withDose(subject, schedule.values),
+      isKnown(schedule) && scheduleWords.rule(schedule.rule),
+    ];
+    return line(t("replaced.schedule"), parts.filter(Boolean).join(" · "), { id: schedule.id });
+  }
+
+  function trackerLines({ name, icon, color, dayStartHour, schedules }: TrackerVersion): Line[] {
+    const [iconName, colorName] = [nameIn(TRACKER_ICONS, icon), nameIn(TRACKER_COLORS, color)];
+    return [
+      line(t("builder:name"), name),
+      line(t("builder:icon"), iconName ? t(`builder:icons.${iconName}`) : icon, { icon }),
+      line(t("builder:color"), colorName ? t(`builder:colors.${colorName}`) : color, { color }),
+      line(t("builder:dayStart.label"), format.timeOfDay(dayStartHour * 60)),
+      ...schedules.map(scheduleLine),
+    ];
+  }
+
+  if (comparison.kind === "entry") return differing(comparison, entryLines);
+  if (comparison.kind === "field") return differing(comparison, fieldLines);
+  return differing(comparison, trackerLines);
+}
+
+function differing<Version>(
+  versions: { replaced: Version; current?: Version },
+  linesOf: (version: Version) => Line[],
+) {
+  const replaced = linesOf(versions.replaced);
+  const current = versions.current ? linesOf(versions.current) : [];
+  const within = (lines: Line[], { id, label }: Line): Line =>
+    lines.find((line) => line.id === id) ?? { id, label, text: "" };
+  const changed = [...new Map([...replaced, ...current].map((line) => [line.id, line])).values()]
+    .map((line) => [within(replaced, line), within(current, line)] as const)
+    .filter(([before, now]) => !dequal(before, now));
+  return { replaced: changed.map(([before]) => before), current: changed.map(([, now]) => now) };
+}
