@@ -1,7 +1,7 @@
 import { dequal } from "dequal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, ScrollView, StyleSheet } from "react-native";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 import { Segments, Tabs } from "@/components/insights/Choices";
 import { IfSlow } from "@/components/insights/later";
 import { Pager } from "@/components/insights/Pager";
@@ -114,6 +114,7 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   wait: { marginTop: SPACE.xl },
   cards: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.lg },
 });
