@@ -44,6 +44,8 @@ export const ERROR_STATUS = {
   too_large: 413,
   rate_limited: 429,
   internal: 500,
+  /** The relay cannot reach its database, as when PostgreSQL stops on a full disk. */
+  database_down: 503,
   /** The tracker's owner has used up their bytes. Deleting still works. */
   over_quota: 507,
   disk_full: 507,

@@ -114,15 +114,23 @@ export async function describeAccess(
   };
 }
 
+/**
+ * The part of a revision that stays while only grants change. A revoke depends on nothing more, or
+ * a member could put off their own for ever by sending grants.
+ */
+export const membersPartOf = (revision: string) => revision.split(".")[0];
+
 /** Stores changed members under a new revision, and wakes everyone whom that concerns. */
 export async function saveAccess(
   writer: Writer,
   call: DeviceCall,
   tracker: Tracker,
   changed: Member[],
+  { isGrantsOnly = false } = {},
 ): Promise<Tracker> {
   const { trackerId } = tracker;
-  const revised = { ...tracker, revision: call.randomHex(6) };
+  const kept = isGrantsOnly ? `${membersPartOf(tracker.revision)}.` : "";
+  const revised = { ...tracker, revision: kept + call.randomHex(6) };
   await writer.put("members", changed);
   await writer.put("trackers", [revised]);
   const active = await writer.find(

@@ -8,6 +8,7 @@ import {
   describeAccess,
   loadChain,
   type Member,
+  membersPartOf,
   requireQuota,
   saveAccess,
   type Tracker,
@@ -101,7 +102,8 @@ function advanceGeneration(
     const previous = chain.at(-1);
     const claimed = trackerStatement.verify(signed, tracker.ownerKey);
     const isStale = claimed && previous && claimed.previousHash !== hashStatement(previous);
-    if (isStale || (revision ?? tracker.revision) !== tracker.revision) {
+    const hasMoved = revision && membersPartOf(revision) !== membersPartOf(tracker.revision);
+    if (isStale || hasMoved) {
       throw refusal("conflict", "The members or the generation changed first");
     }
     const statement = verifyStatement(signed, { trackerId, ownerKey: tracker.ownerKey, previous });

@@ -82,7 +82,8 @@ export const putGrants: Rule<"putGrants"> = (call, { trackerId, generation, gran
     const members = await writer.find("members", { trackerId, status: "active" });
     const allowed = allowedGrants(call, members, grants);
     requireGeneration(tracker, generation);
-    await saveAccess(writer, call, tracker, await withGrants(writer, members, allowed));
+    const granted = await withGrants(writer, members, allowed);
+    await saveAccess(writer, call, tracker, granted, { isGrantsOnly: true });
     return {};
   });
 

@@ -118,7 +118,10 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     const isCurrent = links.length >= chain.length;
     const members = await withGrants(writer, readmitted, isCurrent ? allowed : []);
     const isChanged = added.length > 0 || JSON.stringify(members) !== JSON.stringify(before);
-    const saved = isChanged ? await saveAccess(writer, call, next.tracker, members) : tracker;
+    const isGrantsOnly = added.length === 0 && readmitted.every((one) => before.includes(one));
+    const saved = isChanged
+      ? await saveAccess(writer, call, next.tracker, members, { isGrantsOnly })
+      : tracker;
     await spendInvites(writer, trackerId, members);
     return describeAccess(writer, saved, call.userId);
   });
