@@ -3,7 +3,9 @@ import type { Session } from "@/db/database";
 /** Tells whether a row, or a draft saved among the settings, names a file. */
 export async function photoFilesInUse({ query }: Session): Promise<(name: string) => boolean> {
   const rows = await query(
-    "select localPath from photos where localPath is not null union select localPath from heldPhotos",
+    `select localPath from photos where localPath is not null union select localPath from heldPhotos
+     union select value ->> 'localPath' from offeredEntries o, json_each(o.photos)
+       where o.photos != '[]'`,
     [],
   );
   const drafts = await query("select value from settings where instr(value, 'localPath')", []);

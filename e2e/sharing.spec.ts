@@ -15,22 +15,9 @@ import {
 import { deviceFacing } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { button, field, shown } from "./support/locators";
+import { ownBaby, share } from "./support/sharing";
 import { createTracker, expectAccessible } from "./support/steps";
 import { startWatchedRelay } from "./support/watchedRelay";
-
-async function ownBaby(owner: Page, photo?: string) {
-  const id = await createTracker(owner, "Baby");
-  await logNote(owner, "first diaper", photo);
-  await createAccount(owner);
-  return id;
-}
-
-async function share(owner: Page, id: string, role: "Editor" | "Viewer", guest: Page) {
-  await enterInvite(guest, await invite(owner, id, role));
-  await joinAsNewcomer(guest, "Ben");
-  await expect(entry(guest, "first diaper")).toBeVisible();
-  await expect(button(owner, /^Ben/)).toBeVisible();
-}
 
 async function askToRevoke(owner: Page) {
   await button(owner, /^Ben/).click();

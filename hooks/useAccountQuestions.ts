@@ -37,6 +37,16 @@ export function useAccountQuestions() {
     return answer && { bringTrackers: answer === "bring" };
   }
 
+  const askToPutBack = () =>
+    choose({
+      title: t("putBack.title"),
+      message: t("putBack.message"),
+      choices: [
+        { value: "putBack", label: t("putBack.yes") },
+        { value: "afresh", label: t("putBack.no") },
+      ],
+    });
+
   /** Reads a QR code's text. A relay other than `current` needs the user's word first. */
   async function acceptQr(
     text: string,
@@ -62,5 +72,5 @@ export function useAccountQuestions() {
     return isAccepted ? { ...content, relayUrl } : null;
   }
 
-  return { askToBring, acceptQr };
+  return { askToBring, askToPutBack, acceptQr };
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useAccountQuestions } from "@/hooks/useAccountQuestions";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useSyncTask } from "@/hooks/useSyncTask";
+import { readRelayAddress } from "@/services/account/address";
 import type { SignInAttempt } from "@/services/account/session";
 import { beginSignIn, createAccount, signBackIn } from "@/services/account/signIn";
 import { defaultRelayUrl } from "@/services/device/relayAddress";
@@ -21,7 +22,7 @@ export function useSignIn({ invite, onCreated }: SignInOptions) {
   const ctx = useAppContext();
   const account = useSync((sync) => sync.account);
   const task = useSyncTask();
-  const { askToBring } = useAccountQuestions();
+  const { askToBring, askToPutBack } = useAccountQuestions();
   const [form, setForm] = useState({
     contact: account?.contact ?? "",
     relayUrl: invite?.relayUrl ?? account?.relayUrl ?? defaultRelayUrl(),
@@ -36,9 +37,12 @@ export function useSignIn({ invite, onCreated }: SignInOptions) {
     (!invite || invite.relayUrl === account.relayUrl);
   const begin = async () => setAttempt(await beginSignIn(engineOf(ctx), form));
   const resume = () =>
-    signBackIn(engineOf(ctx), form).catch((error: unknown) => {
+    signBackIn(engineOf(ctx), form).catch(async (error: unknown) => {
       if (syncProblemOf(error).code !== "unknownAccount") throw error;
-      return begin();
+      const isSameRelay = readRelayAddress(form.relayUrl) === account?.relayUrl;
+      const answer = isSameRelay ? await askToPutBack() : "afresh";
+      if (answer === "afresh") await begin();
+      else if (answer) await signBackIn(engineOf(ctx), { ...form, putsAccountBack: true });
     });
 
   async function create(begun: SignInAttempt) {
@@ -50,12 +54,13 @@ export function useSignIn({ invite, onCreated }: SignInOptions) {
   }
 
   const wasAskedForCode = task.code === "signUpCodeNeeded" || form.signUpCode !== "";
+  const isForgotten = canResume && account.signedOut === "relayForgot";
   return {
     task,
     form,
     attempt,
     canResume,
-    needsSignUpCode: wasAskedForCode || (!!attempt?.needsSignUpCode && !invite),
+    needsSignUpCode: wasAskedForCode || isForgotten || (!!attempt?.needsSignUpCode && !invite),
     change(changes: Partial<typeof form>) {
       // That refusal is what keeps the sign-up code's field on the screen.
       if (task.code !== "signUpCodeNeeded") task.clear();

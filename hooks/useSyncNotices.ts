@@ -4,18 +4,19 @@ import { listLinks } from "@/db/sync/links";
 import { listReplacedRows } from "@/db/sync/replaced";
 import { findTrackerRow, listTrackers } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
-import { unseenMembers } from "@/services/sync/membership";
+import { asksAboutOldEntries, differsFromOthers, unseenMembers } from "@/services/sync/membership";
 import { listNotices } from "@/services/sync/notices";
 import { isSignedIn, statusOf, useSync } from "@/stores/sync";
 
-/** Trackers that send nothing until the user has answered a question. */
+/** Trackers that are out of step until the user has answered a question. */
 async function listHeld(session: Session, userId: string) {
   const held = [];
   for (const link of await listLinks(session, userId)) {
     const hasNewcomers = unseenMembers(link).length > 0;
-    const isHeld = hasNewcomers || link.phase === "asking";
+    const differs = differsFromOthers(link);
+    const isHeld = hasNewcomers || differs || asksAboutOldEntries(link);
     const tracker = isHeld && (await findTrackerRow(session, link.trackerId));
-    if (tracker) held.push({ trackerId: tracker.id, name: tracker.name, hasNewcomers });
+    if (tracker) held.push({ trackerId: tracker.id, name: tracker.name, hasNewcomers, differs });
   }
   return held;
 }

@@ -3,12 +3,14 @@ import { testWorld } from "@/__tests__/helpers/testWorld";
 import { listPhotoRows } from "@/db/entries";
 import { findRow } from "@/db/records";
 import { entries } from "@/db/schema/records";
+import { listOffered } from "@/db/sync/offers";
 import { RelayUnreachable } from "@/protocol/errors";
 import { openBlob, openRecord } from "@/services/crypto/records";
 import { saveEntry } from "@/services/logging/entries";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { readLink } from "@/services/sync/connection";
 import { keyringOf } from "@/services/sync/keyring";
+import { listNotices } from "@/services/sync/notices";
 
 /** One person's two devices, in step on a Baby tracker. */
 export async function twoDevices(options) {
@@ -50,6 +52,18 @@ export async function photosOn(device, entry) {
     texts.push(bytes ? new TextDecoder().decode(bytes) : null);
   }
   return texts;
+}
+
+/** Each entry that a device's notices offer back, as its note and what its photos hold. */
+export async function offersOn({ ctx }) {
+  const offers = [];
+  for (const { id } of await ctx.db.read(listNotices)) {
+    for (const { entry, photos } of await ctx.db.read((session) => listOffered(session, id))) {
+      const files = await Promise.all(photos.map(({ localPath }) => readPhoto(ctx, localPath)));
+      offers.push([entry.note, ...files.map((bytes) => new TextDecoder().decode(bytes))]);
+    }
+  }
+  return offers.sort();
 }
 
 /** Cuts a device off at one call, before it reaches the relay or after. */

@@ -1,12 +1,13 @@
 import { edit, entryOn, jot, newPhoto, photosOn, sharedBaby } from "@/__tests__/helpers/syncScenes";
-import { templateTracker } from "@/__tests__/helpers/testContext";
+import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
 import { newKey } from "@/services/crypto/cipher";
-import { sealBlob, sealRecord } from "@/services/crypto/records";
+import { openRecord, sealBlob, sealRecord } from "@/services/crypto/records";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
+import { changeRole } from "@/services/sharing/members";
 import { listOldEntriesQuestions } from "@/services/sync/refetch";
 import { listReplacedVersions } from "@/services/sync/replaced";
-import { falsify, recordOf, stateOf, syncWith } from "./lies";
+import { falsify, newestKeyOf, recordOf, stateOf, syncWith } from "./lies";
 
 let world, owner, bob, baby, car;
 beforeAll(async () => {
@@ -126,6 +127,40 @@ test.each([
   const tablet = await world.link(owner);
   await tablet.sync();
   expect(await notesOn(tablet, baby.id)).toEqual(["kept"]);
+});
+
+test("an editor who is made a viewer is not led to a version before the last synced one", async () => {
+  const { world, owner, bob, baby } = await sharedBaby();
+  const entry = await jot(owner, baby, "first");
+  await owner.sync();
+  const old = await recordOf(world, entry);
+  await edit(owner, entry, { note: "second" });
+  await world.sync(owner, bob);
+  await edit(bob, entry, { note: "unsent" });
+  await changeRole(owner.ctx, baby.id, bob.userId, "viewer");
+  await owner.sync();
+  const second = await recordOf(world, entry);
+
+  falsify(bob, "pull", (page) => ({ ...page, records: [old] }));
+  await bob.sync();
+  expect(await notesOn(bob, baby.id)).toEqual(["unsent"]);
+  await syncWith(bob, { records: [second] });
+  const resets = [{ trackerId: baby.id, reason: "restored" }];
+  falsify(bob, "pull", (page) => ({ ...page, resets, records: [old] }));
+  await bob.sync();
+  expect(await notesOn(bob, baby.id)).toEqual(["second"]);
+});
+
+test("a field that comes with another type keeps the one that it had", async () => {
+  const { world, owner, bob, baby } = await sharedBaby();
+  const field = baby.fields.find(({ type }) => type === "number");
+  const [real, key] = [await recordOf(world, field, "field"), await newestKeyOf(bob, baby.id)];
+  const content = { ...openRecord(key, real), type: "text", version: 2 };
+  await syncWith(owner, { records: [{ ...real, ...sealRecord(key, real, content) }] });
+  expect((await loadTracker(owner.ctx, baby.id)).fields).toContainEqual(
+    expect.objectContaining({ id: field.id, type: "number", version: 1 }),
+  );
+  expect(owner.engine.getState().unreadable).toBe(1);
 });
 
 describe("a blob", () => {

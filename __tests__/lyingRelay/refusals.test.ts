@@ -1,9 +1,10 @@
-import { edit, jot, sharedBaby } from "@/__tests__/helpers/syncScenes";
+import { edit, jot, newPhoto, offersOn, sharedBaby } from "@/__tests__/helpers/syncScenes";
 import { templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
 import { ERROR_STATUS, RelayError, refusal } from "@/protocol/errors";
 import { createLinkCode } from "@/services/account/devices";
 import { joinWithLinkCode, signBackIn } from "@/services/account/signIn";
+import { sweepPhotos } from "@/services/photos/sweep";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { listNotices, unsentEntriesOf } from "@/services/sync/notices";
@@ -40,7 +41,7 @@ describe.each(["pull", "push"])("a made-up refusal of a %s", (callName) => {
     const edited = await jot(owner, baby, "the owner's");
     await world.sync(owner, bob);
     await edit(bob, edited, { note: "unsent edit" });
-    await jot(bob, baby, "unsent entry");
+    await jot(bob, baby, "unsent entry", { photos: [await newPhoto(bob, "unsent photo")] });
     const me = await templateTracker(bob.ctx, "me");
 
     refuse(bob, callName, refusal("no_access", "", [baby.id, car.id, me.id]));
@@ -49,6 +50,8 @@ describe.each(["pull", "push"])("a made-up refusal of a %s", (callName) => {
     const [notice] = await bob.ctx.db.read(listNotices);
     const { entries } = await bob.ctx.db.read((session) => unsentEntriesOf(session, notice.id));
     expect(entries.map(({ note }) => note).sort()).toEqual(["unsent edit", "unsent entry"]);
+    await sweepPhotos(bob.ctx);
+    expect(await offersOn(bob)).toEqual([["unsent edit"], ["unsent entry", "unsent photo"]]);
   });
 
   test("as a proxy's bare 403 takes nothing", async () => {
@@ -59,6 +62,17 @@ describe.each(["pull", "push"])("a made-up refusal of a %s", (callName) => {
     await expect(bob.sync()).rejects.toThrow("unexpected");
     expect(await stateOf(bob)).toEqual(before);
   });
+});
+
+test("a push that is acknowledged and dropped, and then a 403, costs no entry", async () => {
+  const { bob, baby } = await sharedBaby();
+  await jot(bob, baby, "swallowed");
+  bob.intercept = async (name, input, forward) =>
+    name === "push" ? { written: input.after, refused: [] } : forward();
+  await bob.sync();
+  refuse(bob, "pull", refusal("no_access", "", [baby.id]));
+  await bob.sync().catch(() => {});
+  expect(await offersOn(bob)).toEqual([["swallowed"]]);
 });
 
 describe("a swapped parcel", () => {

@@ -19,23 +19,20 @@ export function createLedger() {
     edits: new Map(),
     /** By id: what it shows, who added it, and whether anyone removed it on purpose. */
     photos: new Map(),
-    /** Record versions, as `key@updatedAt`, that the relay took, and that a restore then erased. */
+    /** Record versions, as `key@updatedAt`, that the relay took. */
     stored: new Set(),
-    erased: new Set(),
     /** By `device name/tracker`, when the device was last seen to lose the tracker, or its pen. */
     lostAt: new Map(),
     silencedAt: new Map(),
-    /** `device name/tracker` where the user kept entries after more than 90 days away. */
-    keptOld: new Set(),
     /** By `person/tracker`. */
     joinedAt: new Map(),
     revokedAt: new Map(),
+    leftAt: new Map(),
     deletedTrackers: new Set(),
     /** Those that came back from Recently deleted under a new id. */
     copiedTrackers: new Set(),
     /** A long absence or a clock that is months off lets tombstones expire. */
     mayForgetDeletions: false,
-    restoredAt: 0,
 
     stamp(times, ...names) {
       times.set(names.join("/"), ++ledger.moment);

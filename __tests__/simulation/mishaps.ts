@@ -1,6 +1,5 @@
 // What happens to devices and to the relay.
 import { DAY, HOUR, MINUTE } from "@/utils/time";
-import { versionOf } from "./world";
 
 const CLOCK_ERRORS = [
   0,
@@ -46,13 +45,10 @@ export const MISHAPS = {
     backups.push(await relay.backup());
   },
   async restoreRelay(world) {
-    const { relay, ledger, dice, backups } = world;
+    const { relay, dice, backups } = world;
     const index = dice.chance(0.8) ? backups.length - 1 : dice.below(backups.length);
     world.say(`  to backup ${index}`);
     if (dice.chance(0.7)) for (const device of world.devices) device.cutConnections();
     await relay.restore(backups[index]);
-    const kept = new Set((await relay.store.find("records", {})).map(versionOf));
-    for (const version of ledger.stored) if (!kept.has(version)) ledger.erased.add(version);
-    ledger.restoredAt = ++ledger.moment;
   },
 };

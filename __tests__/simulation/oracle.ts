@@ -1,9 +1,10 @@
 // Judges a world that has come to rest, from the ledger and from what each device would show.
 // It knows nothing of how conflicts are settled: any winner will do, if no edit vanishes.
 import { findLink } from "@/db/sync/links";
+import { listOffered } from "@/db/sync/offers";
 import { readPhoto } from "@/services/photos/photoFiles";
 import { readSharing } from "@/services/sharing/members";
-import { listNotices, unsentEntriesOf } from "@/services/sync/notices";
+import { listNotices } from "@/services/sync/notices";
 import { listReplacedVersions } from "@/services/sync/replaced";
 import { listRunningTimers } from "@/services/timers/timers";
 import { isVersionIn, keyOfRow, recordKey, TEXT_OF } from "./ledger";
@@ -18,6 +19,11 @@ const SHOWN = {
 
 function check(holds, kind, detail) {
   if (!holds) throw new Error(`${kind}: ${detail}`);
+}
+
+async function textOf(device, localPath) {
+  const bytes = localPath && (await readPhoto(device, localPath));
+  return bytes && new TextDecoder().decode(bytes);
 }
 
 async function viewOf(world, device) {
@@ -39,13 +45,17 @@ async function viewOf(world, device) {
       replacedId: id,
     }),
   );
+  const allPhotos = new Set();
+  for (const { localPath } of await rowsOn(device, "photoMeta", "where deleted = 0")) {
+    allPhotos.add(await textOf(device, localPath));
+  }
   for (const { id } of await device.read(listNotices)) {
-    const unsent = await device.read((session) => unsentEntriesOf(session, id));
-    for (const entry of unsent?.entries ?? []) {
+    for (const { entry, photos } of await device.read((session) => listOffered(session, id))) {
       kept.push({ key: keyOfRow("entry", entry), text: entry.note });
+      for (const { localPath } of photos) allPhotos.add(await textOf(device, localPath));
     }
   }
-  return { device, trackers, rows, kept };
+  return { device, trackers, rows, kept, allPhotos };
 }
 
 const shownOf = (row) =>
@@ -53,22 +63,6 @@ const shownOf = (row) =>
 
 const since = (times, device, { trackerId, moment }) =>
   (times.get(`${device.name}/${trackerId}`) ?? 0) > moment;
-
-/** A viewer sends nothing, so they alone may show what the relay never got or no longer has. */
-function mayDiffer({ ledger }, { device, trackers, rows }, trackerId, key) {
-  if (trackers.get(trackerId).role !== "viewer") return false;
-  const row = rows.get(key);
-  const isAfterMishap = ledger.restoredAt > 0 || ledger.keptOld.has(`${device.name}/${trackerId}`);
-  // A timer that is hidden was stopped or discarded, and its row is not in the view.
-  if (!row && key.includes("/timer/")) return true;
-  if (!row || row.deleted) {
-    if (ledger.mayForgetDeletions || !row) return ledger.mayForgetDeletions;
-  }
-  const version = `${key}@${row.updatedAt}`;
-  const isUnsent = row.dirty;
-  const isKeptOld = ledger.keptOld.has(`${device.name}/${trackerId}`);
-  return isUnsent || isKeptOld || (isAfterMishap && ledger.erased.has(version));
-}
 
 async function checkMembers(world, trackerId, holders, views) {
   const lists = [];
@@ -87,8 +81,10 @@ async function checkMembers(world, trackerId, holders, views) {
       "Access differs from the list",
       `${device.name} ${trackerId}`,
     );
-    const isRevoked = world.ledger.revokedAt.get(seat) > (world.ledger.joinedAt.get(seat) ?? 0);
-    check(!(role && isRevoked), "A revoke was undone", seat);
+    const { joinedAt, revokedAt, leftAt } = world.ledger;
+    const hasEnded = (times) => times.get(seat) > (joinedAt.get(seat) ?? 0);
+    check(!(role && hasEnded(revokedAt)), "A revoke was undone", seat);
+    check(!(role && hasEnded(leftAt)), "A departure was undone", seat);
   }
 }
 
@@ -105,24 +101,16 @@ async function checkNewestKey({ relay }, trackerId, { device }) {
   }
 }
 
-function checkAgreement(world, trackerId, holders, owner) {
+function checkAgreement(trackerId, holders, owner) {
   const keys = new Set(holders.flatMap(({ rows }) => [...rows.keys()]));
   for (const key of [...keys].filter((one) => one.startsWith(trackerId))) {
     for (const view of holders) {
       const [theirs, owners] = [view, owner].map(({ rows }) => shownOf(rows.get(key)));
       const detail = `${key} is ${theirs} on ${view.device.name}, ${owners} on ${owner.device.name}`;
-      check(
-        theirs === owners || mayDiffer(world, view, trackerId, key),
-        "Devices disagree",
-        detail,
-      );
+      check(theirs === owners, "Devices disagree", detail);
     }
   }
 }
-
-/** The relay took it and then lost it, and its author was shut out before they could send it again. */
-const isBeyondRescue = ({ ledger }, edit) =>
-  ledger.erased.has(`${edit.key}@${edit.updatedAt}`) && since(ledger.lostAt, edit.device, edit);
 
 const leadsTo = (edit, later) => edit.next.some((one) => one === later || leadsTo(one, later));
 
@@ -144,14 +132,14 @@ function checkEdits(world, views, edits, isTrackerLive) {
       (edit.isStop && edits.some((one) => !one.isStop));
     if (edit.isDeletion || isSuperseded || copies.some(({ text }) => text === edit.text)) continue;
     // The owner deleted what had reached the relay, and all that was on their own devices.
-
     const wasSent = edits.some(
       (one) => one.text === edit.text && ledger.stored.has(`${one.key}@${one.updatedAt}`),
     );
-    if (!isTrackerLive && (edit.isByOwner || wasSent)) continue;
-    const isExcused = edits.some((one) => one.text === edit.text && isBeyondRescue(world, one));
-    check(isExcused, "An edit was lost", `${edit.key} "${edit.text}" by ${edit.device.name}`);
-    world.beyondRescue++;
+    check(
+      !isTrackerLive && (edit.isByOwner || wasSent),
+      "An edit was lost",
+      `${edit.key} "${edit.text}" by ${edit.device.name}`,
+    );
   }
 }
 
@@ -170,18 +158,16 @@ function checkNoStepBack({ ledger }, row, edits) {
   }
 }
 
-async function checkPhoto({ ledger }, { device }, trackerId, id, paths) {
+/** Only one that its author could no longer send may be missing, and they must still have it. */
+async function checkPhoto({ ledger, views }, { device }, trackerId, id, paths) {
   const photo = ledger.photos.get(id);
+  const text = await textOf(device, paths.get(id));
   const at = { trackerId, moment: photo.moment };
   const isCutOff =
     since(ledger.lostAt, photo.device, at) || since(ledger.silencedAt, photo.device, at);
-  const bytes = paths.get(id) && (await readPhoto(device, paths.get(id)));
-  if (!bytes && (photo.isRemoved || isCutOff || ledger.copiedTrackers.has(trackerId))) return;
-  check(
-    bytes && new TextDecoder().decode(bytes) === photo.text,
-    "A photo was lost",
-    `${id} on ${device.name}`,
-  );
+  const isWithAuthor = isCutOff && views.some(({ allPhotos }) => allPhotos.has(photo.text));
+  if (!text && (photo.isRemoved || isWithAuthor || ledger.copiedTrackers.has(trackerId))) return;
+  check(text === photo.text, "A photo was lost", `${id} on ${device.name}`);
 }
 
 async function checkPhotos(world, view, trackerId, owner) {
@@ -206,6 +192,19 @@ async function checkPhotos(world, view, trackerId, owner) {
   }
 }
 
+/** A photo that nobody removed is on some device, unless it went with its author's own tracker. */
+function checkPhotosExist({ ledger }, views, edits, isTrackerLive) {
+  const removed = [...ledger.photos.values()].filter(({ isRemoved }) => isRemoved);
+  for (const { photoIds, device, isByOwner } of edits) {
+    for (const id of photoIds) {
+      const { text, device: author } = ledger.photos.get(id);
+      if (author !== device || (isByOwner && !isTrackerLive)) continue;
+      const isKept = views.some(({ allPhotos }) => allPhotos.has(text));
+      check(isKept || removed.some((one) => one.text === text), "A photo is nowhere", id);
+    }
+  }
+}
+
 export async function judge(world) {
   const { ledger } = world;
   const views = [];
@@ -222,9 +221,9 @@ export async function judge(world) {
     const owner = holders.find(({ trackers }) => trackers.get(trackerId).role === "owner");
     check(owner, "A tracker outlived its owner's", trackerId);
     await checkMembers(world, trackerId, holders, views);
-    checkAgreement(world, trackerId, holders, owner);
+    checkAgreement(trackerId, holders, owner);
     await checkNewestKey(world, trackerId, owner);
-    for (const view of holders) await checkPhotos(world, view, trackerId, owner);
+    for (const view of holders) await checkPhotos({ ledger, views }, view, trackerId, owner);
     for (const [key, edits] of ledger.edits) {
       if (key.startsWith(trackerId)) checkNoStepBack(world, owner.rows.get(key), edits);
     }
@@ -237,5 +236,6 @@ export async function judge(world) {
       trackerId,
     );
     checkEdits(world, views, edits, live.has(trackerId));
+    checkPhotosExist(world, views, edits, live.has(trackerId));
   }
 }

@@ -26,11 +26,9 @@ const printStep = (line, ...messages) =>
 
 async function main() {
   let failed = 0;
-  let beyondRescue = 0;
   for (let seed = from; seed < from + count; seed++) {
     try {
-      const outcome = await simulate(seed, count === 1 ? printStep : undefined);
-      if (outcome.beyondRescue > 0) beyondRescue++;
+      await simulate(seed, count === 1 ? printStep : undefined);
     } catch (error) {
       failed++;
       print(`Seed ${seed}: ${count === 1 ? error.stack : error.message}`);
@@ -39,7 +37,6 @@ async function main() {
     if (done % 100 === 0 && done < count) print(`${done} played, ${failed} failed`);
   }
   print(`${count - failed} of ${count} seeds passed.`);
-  print(`In ${beyondRescue}, a restore erased an edit whose author then lost access.`);
   process.exitCode = failed > 0 ? 1 : 0;
 }
 

@@ -1,5 +1,6 @@
 // What people do with accounts and members. Calls to the relay run on while the story continues.
 import { RELAY_URL } from "@/__tests__/helpers/testWorld";
+import { isRefusal } from "@/protocol/errors";
 import { createLinkCode } from "@/services/account/devices";
 import {
   beginSignIn,
@@ -26,7 +27,13 @@ export async function signIn(world, device) {
   if (device.signingIn === engine) return;
   device.signingIn = engine;
   const work = async () => {
-    if (account) return signBackIn(engine);
+    if (account) {
+      return signBackIn(engine).catch((error) => {
+        if (!isRefusal(error, "unknown_account")) throw error;
+        world.say(`  ${device.name} puts the account back`);
+        return signBackIn(engine, { putsAccountBack: true });
+      });
+    }
     const first = firstDeviceOf(world, person);
     const attempt = await beginSignIn(engine, { relayUrl: RELAY_URL, contact: person });
     if (first === device) return createAccount(engine, attempt);
@@ -69,13 +76,7 @@ export async function confirmNewcomers(world, device) {
 export const SHARING = {
   signIn,
   confirmNewcomers,
-  signOut(world, device) {
-    // A signed-out device cannot tell a relay that lost its account from one that deleted it.
-    const { userId } = device.ctx.identity;
-    const hasAccount = (backup) => backup.get("accounts")?.has(userId);
-    if (!world.backups.every(hasAccount)) return;
-    void world.attempt(() => signOut(device.engine));
-  },
+  signOut: (world, device) => void world.attempt(() => signOut(device.engine)),
   invite: (world, device) =>
     invite(world, device, world.dice.pick(world.devices.filter((d) => d.person !== device.person))),
   revoke: withMember(async ({ ledger }, ctx, trackerId, { userId, person }) => {
@@ -88,6 +89,11 @@ export const SHARING = {
   async leave(world, device) {
     const joined = (await world.trackersOn(device)).filter(({ role }) => role !== "owner");
     const tracker = world.dice.pick(joined);
-    if (tracker) void world.attempt(() => leaveTracker(device.engine, tracker.id));
+    if (!tracker) return;
+    const askedAt = ++world.ledger.moment;
+    void world.attempt(async () => {
+      await leaveTracker(device.engine, tracker.id);
+      world.ledger.leftAt.set(`${device.person}/${tracker.id}`, askedAt);
+    });
   },
 };

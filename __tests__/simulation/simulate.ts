@@ -125,14 +125,13 @@ export function simulate(seed, trace) {
   const dice = createDice(`story ${seed}`);
   return withSeededRuntime(createDice(`keys ${seed}`), async () => {
     const world = await createWorld(dice, trace);
-    world.beyondRescue = 0;
     try {
       await begin(world);
       await tellStory(world);
       await comeToRest(world);
       if (world.surprise) throw world.surprise;
       await judge(world);
-      return { fingerprint: world.fingerprint(), beyondRescue: world.beyondRescue };
+      return { fingerprint: world.fingerprint() };
     } finally {
       for (const device of world.devices) device.stop();
       world.network.loseAll();

@@ -19,7 +19,7 @@ const CASTS = [
   ["ann1", "ann2", "bob1", "bob2", "cat1"],
 ];
 
-export const versionOf = ({ trackerId, kind, recordId, updatedAt }) =>
+const versionOf = ({ trackerId, kind, recordId, updatedAt }) =>
   `${recordKey(trackerId, kind, recordId)}@${Date.parse(updatedAt)}`;
 
 /** Two or three people's devices, the relay's real rules and the network between them. */

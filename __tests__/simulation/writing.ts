@@ -12,6 +12,7 @@ import {
   listReplacedVersions,
   restoreReplacedVersion,
 } from "@/services/sync/replaced";
+import { listDiffering, matchOthers } from "@/services/sync/viewers";
 import {
   discardTimer,
   listRunningTimers,
@@ -123,10 +124,13 @@ export async function answerQuestions(world, device) {
   for (const { trackerId } of await device.read(listOldEntriesQuestions)) {
     const answer = world.dice.pick(["keep", "remove"]);
     world.say(`  ${device.name} answers ${answer}`);
-    if (answer === "keep") world.ledger.keptOld.add(`${device.name}/${trackerId}`);
     await save(world, device, ["entry"], () => answerOldEntries(device.ctx, trackerId, answer), {
       isOnlyHere: true,
     });
+  }
+  for (const { id } of await device.read(listDiffering)) {
+    world.say(`  ${device.name} matches the others in ${id}`);
+    void world.attempt(() => matchOthers(device.engine, id));
   }
 }
 

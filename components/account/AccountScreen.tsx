@@ -2,6 +2,7 @@ import { useReducer } from "react";
 import { useTranslation } from "react-i18next";
 import { AccountRows, showRecoveryKey } from "@/components/account/AccountRows";
 import { DeviceList } from "@/components/account/DeviceList";
+import { Differing } from "@/components/account/Differing";
 import { LeftBehind } from "@/components/account/LeftBehind";
 import { OldEntriesQuestions } from "@/components/account/OldEntriesQuestions";
 import { SignInForm } from "@/components/account/SignInForm";
@@ -35,6 +36,7 @@ export function AccountScreen() {
       {account && !signedOut && (
         <>
           <OldEntriesQuestions />
+          <Differing />
           <Strays />
         </>
       )}

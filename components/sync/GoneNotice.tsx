@@ -1,64 +1,45 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { CardActions } from "@/components/sync/CardActions";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
-import { useAppContext } from "@/hooks/useAppContext";
-import { useAttempt } from "@/hooks/useProblemText";
-import { shareDocument } from "@/services/device/documents";
-import { dismissNotice, type Notice, unsentEntriesOf } from "@/services/sync/notices";
-import { confirm } from "@/stores/dialogs";
+import { useNoticeActions } from "@/hooks/useNoticeActions";
+import type { Notice } from "@/services/sync/notices";
 
-/** Says why a tracker went or moved, and offers the entries that could not be sent. */
+/** Says why a tracker went, moved or changed, and offers back what the user would lose by it. */
 export function GoneNotice({ notice }: { notice: Notice }) {
-  const ctx = useAppContext();
-  const attempt = useAttempt();
-  const { t } = useTranslation(["sharing", "common"]);
-  const { id, kind, trackerName: name, people, unsentCount: count } = notice;
+  const { t } = useTranslation("sharing");
+  const { save, keep, dismiss } = useNoticeActions(notice);
+  const { kind, trackerId, trackerName: name, people, unsentCount, offeredCount } = notice;
   const names = people.map((label) => label || t("members.unnamed"));
-
-  async function save() {
-    const { CSV_DOCUMENT, csvFileName, entriesToCsv } = await import("@/services/csv/export");
-    const unsent = await ctx.db.read((session) => unsentEntriesOf(session, id));
-    if (!unsent) return;
-    const { tracker, entries } = unsent;
-    await shareDocument({
-      ...CSV_DOCUMENT,
-      name: csvFileName(tracker, ctx.now()),
-      parts: [entriesToCsv(tracker.fields, entries)],
-    });
-  }
-
-  async function dismiss() {
-    const isSure =
-      count === 0 ||
-      (await confirm({
-        title: t("notices.dropTitle"),
-        message: t("notices.drop"),
-        confirmLabel: t("common:discard.confirm"),
-        destructive: true,
-      }));
-    if (isSure) await attempt(dismissNotice(ctx, id));
-  }
+  const unsent = kind === "matchedOthers" ? "notices.setAside" : "notices.unsent";
+  const keepable = offeredCount > unsentCount ? "notices.keepAll" : "notices.keepUnsent";
+  const invite = () => router.navigate(`/tracker/${trackerId}/invite`);
 
   return (
     <Card title={t(`notices.${kind}.title`, { name })} style={styles.card}>
       <Text variant="small" tone="muted">
         {t(`notices.${kind}.message`, { people: names.join(", ") || t("roles.owner") })}
       </Text>
-      {count > 0 && <Text variant="label">{t("notices.unsent", { count })}</Text>}
-      <View style={styles.actions}>
+      {unsentCount > 0 && <Text variant="label">{t(unsent, { count: unsentCount })}</Text>}
+      {offeredCount > 0 && (
+        <Text variant="small" tone="muted">
+          {t(keepable, { count: offeredCount })}
+        </Text>
+      )}
+      <CardActions>
         <Button mode="text" label={t("notices.dismiss")} onPress={dismiss} />
-        {count > 0 && (
-          <Button mode="tonal" label={t("notices.save")} onPress={() => attempt(save())} />
+        {unsentCount > 0 && <Button mode="text" label={t("notices.save")} onPress={save} />}
+        {offeredCount > 0 && <Button mode="tonal" label={t("notices.keep")} onPress={keep} />}
+        {kind === "inviteAgain" && (
+          <Button mode="tonal" label={t("notices.invite")} onPress={invite} />
         )}
-      </View>
+      </CardActions>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, paddingBottom: SPACE.md },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: SPACE.sm },
-});
+const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingBottom: SPACE.md } });

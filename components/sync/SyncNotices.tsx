@@ -16,12 +16,16 @@ export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
   const toAccount = leadTo(t("trouble.open"), "/account");
   const shown = [
     ...gone.map((notice) => <GoneNotice key={notice.id} notice={notice} />),
-    ...held.map(({ trackerId, name, hasNewcomers }) => (
+    ...held.map(({ trackerId, name, hasNewcomers, differs }) => (
       <Notice
         key={trackerId}
         kind="warning"
-        title={t("away.title", { name })}
-        message={t(hasNewcomers ? "trouble.newcomers" : "trouble.oldEntries")}
+        title={t(differs ? "differs.title" : "away.title", { name })}
+        message={
+          differs
+            ? t("differs.notice")
+            : t(hasNewcomers ? "trouble.newcomers" : "trouble.oldEntries")
+        }
         action={
           hasNewcomers ? leadTo(t("trouble.review"), `/tracker/${trackerId}/sharing`) : toAccount
         }

@@ -1,4 +1,4 @@
-import { integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { Entry, TrackerWithFields } from "@/constants/model";
 import { trackers } from "@/db/schema/records";
 import type { LinkState } from "@/db/sync/linkState";
@@ -69,8 +69,12 @@ export const heldPhotos = sqliteTable(
 export type NoticeKind =
   /** Revoked, or the owner deleted the tracker. */
   | "lostAccess"
-  /** The user left with entries still unsent. */
+  /** The user left a tracker that they had written in. */
   | "left"
+  /** The user was made a viewer with entries still unsent. */
+  | "madeViewer"
+  /** As a viewer, the user gave up versions that the relay lacks. */
+  | "matchedOthers"
   /** Someone else's tracker, which stayed with the account that the user moved from. */
   | "leftBehind"
   /** The user's own tracker moved without its members. */
@@ -95,4 +99,26 @@ export const notices = sqliteTable("notices", {
   createdAt: integer().notNull(),
   unsentCount: integer().notNull(),
   unsent: json<UnsentEntries>(),
+  offeredCount: integer().notNull().default(0),
 });
+
+export interface OfferedPhoto {
+  localPath: string;
+  width: number;
+  height: number;
+}
+
+/** What a notice offers as a tracker of the user's own. It keeps the photos' files. */
+export const offeredEntries = sqliteTable(
+  "offeredEntries",
+  {
+    noticeId: text()
+      .notNull()
+      .references(() => notices.id, { onDelete: "cascade" }),
+    photos: json<OfferedPhoto[]>().notNull(),
+    entry: json<Entry>().notNull(),
+  },
+  (table) => [index("offered_by_notice").on(table.noticeId)],
+);
+
+export type OfferedEntry = Omit<typeof offeredEntries.$inferSelect, "noticeId">;

@@ -31,7 +31,8 @@ const refused = KINDS.map(
 const COUNTS = `with me(id) as (select ?) select
   ${queued.join("+")},
   ${refused.join("+")},
-  (select count(*) from photos where ${PHOTOS_TO_SEND} and trackerId ${SYNCED}),
+  (select count(*) from photos where ${PHOTOS_TO_SEND} and trackerId ${SYNCED}
+    and trackerId not in (select id from trackers where role = 'viewer')),
   (select count(*) from photos where ${PHOTOS_TO_FETCH} and trackerId ${SYNCED}),
   (select count(*) from unreadRecords where trackerId ${SYNCED})`;
 

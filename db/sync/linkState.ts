@@ -59,6 +59,8 @@ export interface LinkState {
   shownStays: string[];
   /** A last statement has left this device, whatever the answer was. */
   isDeletionSent: boolean;
+  /** As a viewer, this device holds versions that the relay lacks. */
+  hasUnshared?: boolean;
   // Work that is due. Each mark outlives a restart.
   mustPublish: boolean;
   mustGrant: boolean;

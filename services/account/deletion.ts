@@ -3,7 +3,7 @@ import { enterAccount, keysForNewAccount } from "@/services/account/enter";
 import { deleteOnRelay, type Retiring, retiringSetting } from "@/services/account/retire";
 import { requestToken } from "@/services/account/session";
 import { endSession, updateAccount } from "@/services/account/store";
-import { signDeparture } from "@/services/sharing/admission";
+import { signDeparture } from "@/services/sharing/departures";
 import { type Connection, readLinks } from "@/services/sync/connection";
 import type { SyncEngine } from "@/services/sync/engine";
 import { SyncError } from "@/services/sync/errors";

@@ -7,7 +7,8 @@ import { moveTrackerRows, removeTrackerRows } from "@/db/sync/wholeTrackers";
 import { findTrackerRow } from "@/db/trackers";
 import { accountSetting } from "@/services/account/store";
 import { type MasterKeys, movedTrackerId } from "@/services/crypto/masterKeys";
-import { addNotice, giveUpTracker } from "@/services/sync/notices";
+import { addNotice } from "@/services/sync/notices";
+import { giveUpTracker } from "@/services/sync/offers";
 
 /** Whether signing in to another account should ask about bringing trackers along. */
 export async function hasTrackersToBring(session: Session): Promise<boolean> {

@@ -93,16 +93,24 @@ export async function joinWithRecoveryKey(
   await enter(sync, attempt, reading.seed, { intent: "join" }, options);
 }
 
-/** With the keys that signing out left on this device. `relayUrl` is for a relay that has moved. */
+interface ReturnOptions {
+  /** For a relay that has moved. */
+  relayUrl?: string;
+  signUpCode?: string;
+  /** After `unknownAccount`. A lost account looks like a deleted one, so the user must choose this. */
+  putsAccountBack?: boolean;
+}
+
+/** With the keys that signing out left on this device. */
 export async function signBackIn(
   sync: SyncEngine,
-  { relayUrl, signUpCode }: { relayUrl?: string; signUpCode?: string } = {},
+  { relayUrl, signUpCode, putsAccountBack }: ReturnOptions = {},
 ): Promise<void> {
   const account = await sync.ctx.db.read(accountSetting.get);
   const seed = account && (await storedSeed(sync.ctx, account.userId).get());
   if (!seed) throw new SyncError("unknownAccount");
   const attempt = await beginSignIn(sync, { ...account, relayUrl: relayUrl ?? account.relayUrl });
-  const intent = account.signedOut === "relayForgot" ? "create" : "join";
+  const intent = putsAccountBack || account.signedOut === "relayForgot" ? "create" : "join";
   await enter(sync, attempt, seed, { intent, signUpCode: signUpCode?.trim() || undefined });
 }
 

@@ -4,7 +4,7 @@ import type { Context, FileStore } from "@/services/context";
 
 /** A run of commits, such as a download of many photos, leads to one sweep. */
 export const SWEEP_DELAY_MS = 2000;
-const NAMING_TABLES = ["photos", "replacedVersions"];
+const NAMING_TABLES = ["photos", "replacedVersions", "notices"];
 
 /** What needs files that the database may not name. */
 interface Claims {

@@ -1,11 +1,8 @@
 import { defineSetting } from "@/db/settings";
-import type { Link } from "@/db/sync/links";
-import { type Acceptance, departureNotice, readAdmission } from "@/protocol/admissions";
+import type { Acceptance } from "@/protocol/admissions";
 import { isRefusal } from "@/protocol/errors";
-import type { Signed } from "@/protocol/signing";
 import { secretKey } from "@/services/account/store";
 import type { Context } from "@/services/context";
-import type { MasterKeys } from "@/services/crypto/masterKeys";
 import { openKeyParcel } from "@/services/sharing/parcels";
 import { takeAccess } from "@/services/sync/access";
 import type { Connection } from "@/services/sync/connection";
@@ -88,11 +85,4 @@ export async function resumeJoins(conn: Connection): Promise<boolean> {
     });
   }
   return cutOff.length > 0;
-}
-
-/** Null for the owner, who was never admitted. */
-export function signDeparture(master: MasterKeys, { trackerId, trust }: Link): Signed | null {
-  const admission = trust.members.find(({ userId }) => userId === master.userId)?.admission;
-  const inviteKey = admission && readAdmission(admission)?.inviteKey;
-  return inviteKey ? departureNotice.sign({ trackerId, inviteKey }, master.signingSecret) : null;
 }

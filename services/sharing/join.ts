@@ -1,18 +1,18 @@
 import { findLink } from "@/db/sync/links";
 import { findTrackerRow } from "@/db/trackers";
 import { signAcceptance } from "@/protocol/admissions";
-import { isRefusal } from "@/protocol/errors";
 import type { InviteRole } from "@/protocol/values";
 import { typedCodeKeys } from "@/services/account/typedCode";
 import { codeKeys, inviteKeyPair } from "@/services/crypto/codes";
 import { sealLabel } from "@/services/crypto/trackerKeys";
-import { signDeparture, startJoin } from "@/services/sharing/admission";
+import { startJoin } from "@/services/sharing/admission";
+import { rememberDeparture, sendDeparture, signDeparture } from "@/services/sharing/departures";
 import { openPreview, type Preview, readLabel } from "@/services/sharing/parcels";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import type { SyncEngine } from "@/services/sync/engine";
 import { SyncError } from "@/services/sync/errors";
 import { forgetKey } from "@/services/sync/keyring";
-import { giveUpTracker } from "@/services/sync/notices";
+import { giveUpTracker } from "@/services/sync/offers";
 import { sendTracker } from "@/services/sync/pass";
 import { settleMembers } from "@/services/sync/rotation";
 
@@ -89,7 +89,7 @@ export async function joinTracker(sync: SyncEngine, { sealed }: InvitePreview, o
   });
 }
 
-/** Needs the relay. What cannot be sent first is offered back in a notice. */
+/** Needs the relay. What the user wrote is offered back in a notice. */
 export const leaveTracker = (sync: SyncEngine, trackerId: string): Promise<void> =>
   sync.changeSession(async (conn) => {
     conn.memory.mustPull = false;
@@ -98,9 +98,10 @@ export const leaveTracker = (sync: SyncEngine, trackerId: string): Promise<void>
     if (!link) return;
     const departure = signDeparture(conn.master, link);
     if (!departure) throw new SyncError("ownerCannotLeave");
-    await conn.relay.leave({ trackerId, departure }).catch((error: unknown) => {
-      if (!isRefusal(error, "no_access", "unknown_tracker")) throw error;
+    await sendDeparture(conn, trackerId, departure);
+    await commit(conn, async (tx) => {
+      await rememberDeparture(tx, conn.master, link);
+      await giveUpTracker(tx, trackerId, "left");
     });
-    await commit(conn, (tx) => giveUpTracker(tx, trackerId, "left"));
     await forgetKey(conn.ctx, link);
   });

@@ -32,6 +32,7 @@ import { retryUnread } from "@/services/sync/receive";
 import { resume } from "@/services/sync/refetch";
 import { SHAPES } from "@/services/sync/shapes";
 import { chainOf, type Verdict, weighAccess } from "@/services/sync/trust";
+import { withdrawUnsent } from "@/services/sync/viewers";
 
 /** What the caller knows first-hand, from making the key or from an invite. */
 interface Firsthand {
@@ -127,6 +128,7 @@ async function mirrorOnTracker(tx: Transaction, id: string, trust: Trust, keyId:
     if (isKnown) await addNotice(tx, "deletedElsewhere", row);
   }
   await putRows(tx, trackers, [next]);
+  if (role === "viewer" && row.role === "editor") await withdrawUnsent(tx, id);
   // A viewer could not send back what the relay lacks.
   if (role !== row.role && (await findLink(tx, id))?.phase === "live") await resume(tx, id);
 }

@@ -44,6 +44,8 @@ const emptyMemory = () => ({
   unproven: new Map<string, TrackerCursor>(),
   /** The user's own trackers that the relay says they have lost. */
   denied: new Set<string>(),
+  /** Others' trackers that cannot sync until their owner's device has. */
+  awaitingOwner: new Set<string>(),
   /** By tracker, photos that the relay did not have when last asked, and those that did not open. */
   absentPhotos: new Map<string, Set<string>>(),
   unreadablePhotos: new Set<string>(),

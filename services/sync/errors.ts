@@ -38,6 +38,7 @@ export type SyncProblemCode =
   | "trackerGone"
   | "notSynced"
   | "membersChanging"
+  | "awaitingOwner"
   // This device
   | "storageFull"
   | "failed";
@@ -75,6 +76,7 @@ const RELAY_PROBLEMS: Partial<Record<RelayErrorCode | "unexpected", SyncProblemC
   rate_limited: "rateLimited",
   over_quota: "overQuota",
   disk_full: "relayFull",
+  database_down: "relayFull",
 };
 
 /** What to tell the user about any failure of account, sync or sharing. */

@@ -1,7 +1,21 @@
 import type { LinkState, Member, MemberChange, Trust } from "@/db/sync/linkState";
+import type { Link } from "@/db/sync/links";
 
 export const roleIn = ({ members }: Trust, userId: string | null): Member["role"] | undefined =>
   members.find((member) => member.userId === userId)?.role;
+
+export const isViewing = ({ trust, userId }: Link): boolean => roleIn(trust, userId) === "viewer";
+
+export const isRefetching = ({ phase }: Link): boolean =>
+  phase === "refetching" || phase === "refetchingOld";
+
+/** The user is asked about entries that others may have deleted during a long absence. */
+export const asksAboutOldEntries = (link: Link): boolean =>
+  link.phase === "asking" && !isViewing(link);
+
+/** The user is asked about versions that a viewer cannot send back. */
+export const differsFromOthers = (link: Link): boolean =>
+  !!link.hasUnshared && isViewing(link) && !isRefetching(link);
 
 export const stayOf = ({ userId, addedAt }: Member): string => `${userId}@${addedAt}`;
 

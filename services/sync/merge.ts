@@ -58,6 +58,10 @@ function adopt(kind: RecordKind, local: Stored, remote: Pulled): Stored {
   return kind === "entry" ? { ...row, trashedAt: null, importId: null } : row;
 }
 
+/** An edit that was offered back when its author became a viewer. It undoes nothing that was synced. */
+const givesWay = (local: Stored, remote: Pulled) =>
+  !local.dirty && local.version > local.syncedVersion && remote.version >= local.syncedVersion;
+
 interface Merger {
   deviceId: string;
   /** False for a role that cannot push this kind. */
@@ -72,6 +76,7 @@ export function merge(
   { deviceId, mayWrite }: Merger,
 ): Merged {
   if (!local) return { row: Object.assign(remote, SHAPES[kind].own) };
+  if (givesWay(local, remote)) return { row: adopt(kind, local, remote) };
   const order = compare(local, remote);
   if (order <= 0) {
     // A clean row that the relay holds was weighed by whoever replaced it there.

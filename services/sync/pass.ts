@@ -15,16 +15,17 @@ import { resumeJoins } from "@/services/sharing/admission";
 import { type Connection, commit, readLink, readLinks } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
 import { newestKey } from "@/services/sync/keyring";
-import { roleIn } from "@/services/sync/membership";
+import { isRefetching, isViewing } from "@/services/sync/membership";
 import { fetchPhotosOf, reviewBlobs, sendPhotosOf } from "@/services/sync/photoTransfers";
 import { loseTrackers, pull } from "@/services/sync/pull";
 import { type PushOutcome, push } from "@/services/sync/push";
 import { retryUnread } from "@/services/sync/receive";
-import { isRefetching } from "@/services/sync/refetch";
 import { settleRemovedPhotos } from "@/services/sync/removedPhotos";
+import { resealUnread } from "@/services/sync/resealUnread";
 import { settleMembers } from "@/services/sync/rotation";
 import type { Fraction } from "@/services/sync/state";
-import { publishNew, refreshAccess } from "@/services/sync/statements";
+import { isOwnedHere, publishNew, refreshAccess } from "@/services/sync/statements";
+import { isContested } from "@/services/sync/trust";
 
 /** Pushes in a row that may all be refused before the relay counts as failing. */
 const FRUITLESS_ROUNDS = 5;
@@ -111,20 +112,30 @@ async function finishResealing(conn: Connection, trackerId: string) {
   });
 }
 
+/** A fork to settle, a key to grant or a lost tracker to publish: only the owner's device can. */
+function awaitsOwner(conn: Connection, link: Link) {
+  const { trust, key, revision } = link;
+  const isLost = revision === null && isRefetching(link);
+  const isStuck = isContested(trust) || key?.generation !== trust.generation || isLost;
+  return isStuck && !trust.isEnded && !isOwnedHere(conn, link);
+}
+
 /** Members first, then the queue, then records that are still under an old key. */
 export async function sendTracker(conn: Connection, trackerId: string): Promise<boolean> {
   for (let fruitless = 0; fruitless < FRUITLESS_ROUNDS; ) {
     const link = await settleMembers(conn, trackerId);
+    const isWaiting = !!link && awaitsOwner(conn, link);
+    conn.memory.awaitingOwner[isWaiting ? "add" : "delete"](trackerId);
     if (!link || isRefetching(link) || conn.memory.mustPull) return false;
     let outcome = await pushWithinQuota(conn, link, "queued");
     if (!outcome) return false;
 
     if (outcome.settled + outcome.refused === 0) {
-      const mayWrite = roleIn(link.trust, conn.master.userId) !== "viewer";
-      if (await settleRemovedPhotos(conn, trackerId, mayWrite)) continue;
+      if (await settleRemovedPhotos(conn, trackerId, !isViewing(link))) continue;
       if (!link.mustReseal) return false;
       outcome = await pushWithinQuota(conn, link, { sealedBefore: link.trust.generation });
       if (!outcome?.settled && !outcome?.refused) {
+        await resealUnread(conn, link);
         await finishResealing(conn, trackerId);
         return false;
       }

@@ -13,7 +13,7 @@ import { openBlob, sealBlob } from "@/services/crypto/records";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
-import { roleIn } from "@/services/sync/membership";
+import { isViewing, roleIn } from "@/services/sync/membership";
 
 const blobUrlOf = (trackerId: string, photoId: string) =>
   `/blobs/${photoId}?trackerId=${trackerId}`;
@@ -110,8 +110,7 @@ export async function fetchPhotosOf(
 /** Returns whether any went up. */
 export async function sendPhotosOf(conn: Connection, link: Link, onEach?: () => void) {
   const { trackerId } = link;
-  if (roleIn(link.trust, conn.master.userId) === "viewer" || !(await writingKey(conn, link)))
-    return false;
+  if (isViewing(link) || !(await writingKey(conn, link))) return false;
   let hasSent = false;
   for (const photoId of await conn.ctx.db.read((session) => listPhotosToSend(session, trackerId))) {
     const note = (state: Parameters<typeof notePhoto>[3]) =>

@@ -3,12 +3,15 @@ import { moveCursor } from "@/db/sync/links";
 import { isRefusal } from "@/protocol/errors";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import type { PullPage, TrackerCursor } from "@/protocol/records";
+import { leaveAgain } from "@/services/sharing/departures";
 import { takeAccess } from "@/services/sync/access";
 import { type Connection, commit, readLink, readLinks } from "@/services/sync/connection";
 import { forgetKey } from "@/services/sync/keyring";
-import { giveUpTracker } from "@/services/sync/notices";
+import { isViewing } from "@/services/sync/membership";
+import { giveUpTracker } from "@/services/sync/offers";
 import { receive } from "@/services/sync/receive";
 import { doubtUploads, finishRefetches, startRefetches } from "@/services/sync/refetch";
+import { reviewUnshared } from "@/services/sync/viewers";
 
 /** The device's position in each tracker, as it will be once `moved` is stored. */
 function cursorOf({ memory }: Connection, links: Link[], moved: PullPage["cursor"] = []) {
@@ -35,6 +38,7 @@ export async function loseTrackers(conn: Connection, trackerIds: string[]): Prom
     } else {
       await commit(conn, (tx) => giveUpTracker(tx, trackerId, "lostAccess"));
       memory.losses++;
+      memory.awaitingOwner.delete(trackerId);
       await forgetKey(conn.ctx, link);
       isNews = true;
     }
@@ -48,7 +52,10 @@ export async function loseTrackers(conn: Connection, trackerIds: string[]): Prom
  */
 async function takeHeadings(conn: Connection, page: PullPage, since: TrackerCursor[]) {
   const { unproven, denied } = conn.memory;
-  for (const access of page.trackers) await takeAccess(conn, access);
+  for (const access of page.trackers) {
+    const hasLeft = !(await readLink(conn, access.trackerId)) && (await leaveAgain(conn, access));
+    if (!hasLeft) await takeAccess(conn, access);
+  }
   await startRefetches(conn, page);
   const links = await readLinks(conn);
   const moves: PullPage["cursor"] = [];
@@ -126,7 +133,9 @@ export async function pull(conn: Connection, { wait, signal }: PullOptions = {})
       await takeRecords(conn, page, links, moves);
       done += page.records.length;
       hasNews ||= page.cursor.length + page.trackers.length + page.unknown.length > 0;
-      if (!goesOn) return (await finishRefetches(conn, links, page.unknown)) || hasNews;
+      if (goesOn) continue;
+      if (hasNews && links.some(isViewing)) await reviewUnshared(conn);
+      return (await finishRefetches(conn, links, page.unknown)) || hasNews;
     }
   } finally {
     conn.report({ download: null });

@@ -26,7 +26,7 @@ export interface PushOutcome {
 }
 
 /** A batch that is refused whole is halved, until the record at fault stands alone. */
-async function deliver(
+export async function deliver(
   conn: Connection,
   records: PushedRecord[],
   after: string | null,

@@ -5,7 +5,7 @@ import { generationOf, type Link, updateLink } from "@/db/sync/links";
 import { inTracker, type RecordRow, TABLES } from "@/db/sync/queue";
 import { keepReplaced } from "@/db/sync/replaced";
 import { dropUnread, keepUnread, listUnread } from "@/db/sync/strays";
-import { findTrackerRow } from "@/db/trackers";
+import { findTrackerRow, listFields } from "@/db/trackers";
 import { mayWrite, RECORD_KINDS, type RecordKind, type SyncRecord } from "@/protocol/records";
 import { type Connection, commit } from "@/services/sync/connection";
 import { contentOf, openRow, type Pulled } from "@/services/sync/envelope";
@@ -49,6 +49,10 @@ async function mergeKind(tx: Transaction, tracker: TrackerRow, kind: RecordKind,
   }
   await putRows(tx, TABLES[kind], [...rows.values()] as RecordRow[]);
   await dropUnread(tx, tracker.id, kind, ids);
+  const isUnshared = (row: Stored) => row.relayNonce === null;
+  if (tracker.role === "viewer" && [...rows.values()].some(isUnshared)) {
+    await updateLink(tx, tracker.id, { hasUnshared: true });
+  }
 }
 
 async function store(tx: Transaction, trackerId: string, { opened, unread }: Slice) {
@@ -67,10 +71,23 @@ async function store(tx: Transaction, trackerId: string, { opened, unread }: Sli
   }
   // Read afresh, since a revoke may have come between the request and its answer.
   const generation = tracker.role === "owner" ? await generationOf(tx, trackerId) : 0;
-  const isStale = (row: Pulled) => Number(row.keyGeneration) < generation;
-  if ([...opened.values()].some((pulled) => pulled.some(isStale))) {
+  const isStale = (row: Pulled | SyncRecord) => Number(row.keyGeneration) < generation;
+  if ([unread, ...opened.values()].some((pulled) => pulled.some(isStale))) {
     await updateLink(tx, trackerId, { mustReseal: true });
   }
+}
+
+async function fieldTypesFor({ ctx }: Connection, { trackerId }: Link, records: SyncRecord[]) {
+  const hasFields = records.some(({ kind }) => kind === "field");
+  const fields = hasFields ? await ctx.db.read((session) => listFields(session, trackerId)) : [];
+  return new Map<string, unknown>(fields.map(({ id, type }) => [id, type]));
+}
+
+/** A field's id keeps its first type, or the values stored under it would read as something else. */
+function isRetyped(types: Map<string, unknown>, { id, type, deleted }: Pulled) {
+  if (deleted) return false;
+  if (!types.has(id)) types.set(id, type);
+  return types.get(id) !== type;
 }
 
 /**
@@ -84,6 +101,7 @@ export async function receive(
   finish?: (tx: Transaction) => Promise<void>,
 ): Promise<SyncRecord[]> {
   const keyring = await keyringOf(conn, link);
+  const types = await fieldTypesFor(conn, link, records);
   const allUnread: SyncRecord[] = [];
   let next = 0;
   do {
@@ -91,7 +109,7 @@ export async function receive(
     let yields = 0;
     for (const record of records.slice(next)) {
       const row = openRow(keyring, record);
-      if (!row) slice.unread.push(record);
+      if (!row || (record.kind === "field" && isRetyped(types, row))) slice.unread.push(record);
       else if (!slice.opened.get(record.kind)?.push(row)) slice.opened.set(record.kind, [row]);
       const pause = ++next % RECORDS_PER_STEP === 0 && conn.pace();
       if (!pause) continue;

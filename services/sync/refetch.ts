@@ -4,6 +4,7 @@ import type { Entry } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
 import { findLink, type Link, listLinks, moveCursor, updateLink } from "@/db/sync/links";
 import { listUnconfirmedUploads } from "@/db/sync/photos";
+import { hasUnsharedRows } from "@/db/sync/unshared";
 import {
   countMissingEntries,
   forgetRelayCopies,
@@ -17,11 +18,9 @@ import { mayWrite, type PullPage, RECORD_KINDS, type RecordKind } from "@/protoc
 import { accountSetting, lastSyncSetting } from "@/services/account/store";
 import type { Context } from "@/services/context";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
+import { asksAboutOldEntries, isRefetching } from "@/services/sync/membership";
 
-export const isRefetching = ({ phase }: Link): boolean =>
-  phase === "refetching" || phase === "refetchingOld";
-
-async function startRefetch(tx: Transaction, link: Link, hasExpired: boolean) {
+export async function startRefetch(tx: Transaction, link: Link, hasExpired: boolean) {
   const away = tx.now - ((await lastSyncSetting.get(tx)) ?? tx.now);
   const wasOld = link.phase === "refetchingOld" || link.phase === "asking";
   const isOld = hasExpired || wasOld || away > LIFETIMES.tombstone;
@@ -62,6 +61,8 @@ async function sendBack(tx: Transaction, trackerId: string, kinds: readonly Reco
     trackerId,
     kinds.filter((kind) => mayWrite(role, kind)),
   );
+  const hasUnshared = role === "viewer" && (await hasUnsharedRows(tx, trackerId));
+  await updateLink(tx, trackerId, { hasUnshared });
 }
 
 /** Queues whatever the relay lacks and the user's role may send. */
@@ -97,8 +98,9 @@ export interface OldEntriesQuestion {
 export async function listOldEntriesQuestions(session: Session): Promise<OldEntriesQuestion[]> {
   const account = await accountSetting.get(session);
   const questions: OldEntriesQuestion[] = [];
-  for (const { trackerId, phase } of account ? await listLinks(session, account.userId) : []) {
-    const tracker = phase === "asking" && (await findTracker(session, trackerId));
+  const links = account ? await listLinks(session, account.userId) : [];
+  for (const { trackerId } of links.filter(asksAboutOldEntries)) {
+    const tracker = await findTracker(session, trackerId);
     if (!tracker) continue;
     const count = await countMissingEntries(session, trackerId);
     const latest = await latestMissingEntries(session, trackerId);

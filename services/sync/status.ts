@@ -27,6 +27,7 @@ function statusOf({ memory }: Connection, signs: Signs): Pick<SyncState, "status
     return { status: "error", problem: { code: "overQuota" } };
   }
   if (memory.denied.size > 0) return { status: "error", problem: { code: "relayFailed" } };
+  if (memory.awaitingOwner.size > 0) return { status: "error", problem: { code: "awaitingOwner" } };
   const isBehind = signs.isBusy || memory.mustPull || tallies.some(({ failures }) => failures > 0);
   return { status: isBehind ? "syncing" : "upToDate", problem: null };
 }

@@ -174,9 +174,9 @@ test("leaving sends what is queued, and the owner's next sync changes the key", 
   await jot(bob, baby, "last words");
   await leaveTracker(bob.engine, baby.id);
   await world.sync(bob, owner);
-  expect([await loadTracker(bob.ctx, baby.id), await bob.ctx.db.read(listNotices)]).toEqual([
+  expect([await loadTracker(bob.ctx, baby.id), await bob.ctx.db.read(listNotices)]).toMatchObject([
     null,
-    [],
+    [{ kind: "left", unsentCount: 0, offeredCount: 1 }],
   ]);
   expect(await membersOn(owner, baby)).toEqual(["Owner: owner", "Cat: editor"]);
   expect((await loadTracker(owner.ctx, baby.id)).keyId).not.toBe(before);

@@ -10,12 +10,16 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { signBackIn, signOut } from "@/services/account/signIn";
 import { deleteEntry, eraseExpiredTrash, listTrash } from "@/services/logging/trash";
+import { leaveTracker } from "@/services/sharing/join";
 import { readSharing, revokeMember } from "@/services/sharing/members";
 import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/refetch";
 import { listReplacedVersions } from "@/services/sync/replaced";
 import { deleteTracker } from "@/services/trackers/trackers";
 import { DAY } from "@/utils/time";
+
+const AWAITING_OWNER = { status: "error", problem: { code: "awaitingOwner" } };
 
 const labelsOn = async ({ ctx }, { id }) =>
   (await ctx.db.read((session) => readSharing(session, id))).members.map(({ label }) => label);
@@ -66,7 +70,9 @@ test("a relay that has lost everything gets the accounts, the tracker and its me
   await bob.sync();
   await world.relay.restore(empty);
 
-  await world.sync(bob, owner, bob, owner);
+  await bob.sync();
+  expect(bob.engine.getState()).toMatchObject(AWAITING_OWNER);
+  await world.sync(owner, bob, owner);
   expect([await notesOn(owner, baby.id), await labelsOn(bob, baby)]).toEqual([
     ["only bob has this"],
     ["Owner", "Bob"],
@@ -113,8 +119,10 @@ test("two statements for one generation are settled with the members common to b
   await jot(dan, baby, "not for bob");
   await world.sync(dan, bob);
   expect(await notesOn(bob, baby.id)).toEqual([]);
+  expect(dan.engine.getState()).toMatchObject(AWAITING_OWNER);
 
   await world.sync(owner, dan, tablet, owner, bob);
+  expect(dan.engine.getState().status).toBe("upToDate");
   for (const device of [owner, tablet, dan]) {
     expect([await labelsOn(device, baby), await notesOn(device, baby.id)]).toEqual([
       ["Owner", "Dan"],
@@ -141,6 +149,32 @@ test("a member is not led back to an old key by a 403 and an old copy of the tra
   expect(await notesOn(bob, baby.id)).toEqual([]);
   await world.sync(owner, cat, owner);
   expect(await notesOn(owner, baby.id)).toEqual(["not for bob"]);
+});
+
+test("someone who left does not come back with a restore, but can be invited again", async () => {
+  const { world, owner, bob, baby } = await sharedBaby();
+  const backup = await world.relay.backup();
+  await leaveTracker(bob.engine, baby.id);
+  await world.relay.restore(backup);
+  await world.sync(bob, owner);
+  expect([await loadTracker(bob.ctx, baby.id), await labelsOn(owner, baby)]).toEqual([
+    null,
+    ["Owner", "Cat"],
+  ]);
+  await world.share(owner, baby.id, bob, "viewer", "Bob");
+  expect(await loadTracker(bob.ctx, baby.id)).toMatchObject({ role: "viewer" });
+});
+
+test("a signed-out device puts back an account that the relay has lost, if it is told to", async () => {
+  const empty = await testWorld().relay.backup();
+  const { world, a, b, baby } = await twoDevices();
+  await jot(a, baby, "kept");
+  await signOut(a.engine);
+  await world.relay.restore(empty);
+  await expect(signBackIn(a.engine)).rejects.toMatchObject({ code: "unknown_account" });
+  await signBackIn(a.engine, { putsAccountBack: true });
+  await world.sync(a, b);
+  expect(await notesOn(b, baby.id)).toEqual(["kept"]);
 });
 
 test("a deleted tracker does not come back with a restore", async () => {

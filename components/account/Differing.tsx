@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useSyncTask } from "@/hooks/useSyncTask";
+import { listDiffering, matchOthers } from "@/services/sync/viewers";
+import { engineOf } from "@/stores/syncEngine";
+
+/** Trackers of which this device, as a viewer's, shows more than the relay has. */
+export function Differing() {
+  const ctx = useAppContext();
+  const { t } = useTranslation("account");
+  const task = useSyncTask();
+  const trackers = useLiveQuery(listDiffering, { tables: ["links"] });
+  return trackers?.map(({ id, name }) => (
+    <Card key={id} title={t("differs.title", { name })}>
+      <Text tone="muted">{t("differs.message")}</Text>
+      <Button
+        mode="tonal"
+        label={t("differs.match")}
+        onPress={() => task.runOrTell(() => matchOthers(engineOf(ctx), id))}
+      />
+    </Card>
+  ));
+}

@@ -1,0 +1,44 @@
+// Rows that a viewer's device holds and the relay does not.
+import type { Session, Transaction } from "@/db/database";
+
+const LOGGED_TABLES = ["entries", "photos", "timers"];
+
+/** A tombstone with no copy on the relay differs in nothing that shows. */
+export const UNSHARED =
+  "(dirty = 1 or (relayNonce is null and (deleted = 0 or keyGeneration is not null)))";
+
+const NEVER_SYNCED = "syncedVersion = 0 and relayNonce is null";
+/** Edits of this device's that the relay has never acknowledged. */
+export const UNSENT_EDITS = `dirty = 1 and (version > syncedVersion or (${NEVER_SYNCED}))`;
+
+export async function hasUnsharedRows({ query }: Session, trackerId: string): Promise<boolean> {
+  for (const table of LOGGED_TABLES) {
+    const sql = `select 1 from ${table} where trackerId = ? and ${UNSHARED} limit 1`;
+    if ((await query(sql, [trackerId])).length > 0) return true;
+  }
+  return false;
+}
+
+async function dropRows(tx: Transaction, trackerId: string, which: string) {
+  for (const table of LOGGED_TABLES) {
+    await tx.query(`delete from ${table} where trackerId = ? and ${which}`, [trackerId]);
+    tx.touch(table, trackerId);
+  }
+}
+
+export const dropUnsharedRows = (tx: Transaction, trackerId: string): Promise<void> =>
+  dropRows(tx, trackerId, UNSHARED);
+
+/**
+ * New records go. An edit leaves the queue, and a row that is above its synced version without
+ * being queued gives way to the relay's copy when that comes.
+ */
+export async function withdrawEdits(tx: Transaction, trackerId: string): Promise<void> {
+  await dropRows(tx, trackerId, `dirty = 1 and ${NEVER_SYNCED}`);
+  for (const table of LOGGED_TABLES) {
+    await tx.query(
+      `update ${table} set dirty = 0, relayNonce = null where trackerId = ? and ${UNSENT_EDITS}`,
+      [trackerId],
+    );
+  }
+}

@@ -1,0 +1,72 @@
+import { createAccount, entry, expectStatus, logNote } from "./support/accounts";
+import { expect, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
+import { ownBaby, share } from "./support/sharing";
+import { expectAccessible } from "./support/steps";
+
+const PULLS = /\/records\?/;
+
+test("an editor who is made a viewer keeps an unsent entry and its photo as their own", async ({
+  page: owner,
+  newDevice,
+}) => {
+  const id = await ownBaby(owner);
+  const guest = await newDevice();
+  await share(owner, id, "Editor", guest);
+  await guest.route("**/records*", (route) => route.abort());
+  await logNote(guest, "never sent", "public/icon.png");
+  await button(owner, /^Ben/).click();
+  await button(owner, "Make viewer").click();
+  await expect(shown(owner, /open invites are cancelled/)).toBeVisible();
+  await button(owner, "Make viewer").click();
+  await expect(button(owner, /^Ben.*Viewer/)).toBeVisible();
+
+  await guest.unrouteAll();
+  await guest.reload();
+  await expect(shown(guest, "You can now only view Baby")).toBeVisible();
+  await expect(entry(guest, "never sent")).toHaveCount(0);
+  await expectAccessible(guest);
+  await button(guest, "Keep as my tracker").click();
+  await expect(shown(guest, "Baby (kept)")).toBeVisible();
+  await entry(guest, "never sent").click();
+  await expect(button(guest, "Photo 1 of 1").locator("img")).toBeVisible();
+});
+
+test("a viewer keeps what the relay has lost until they choose to match the others", async ({
+  page: owner,
+  newDevice,
+}) => {
+  const trackerId = await ownBaby(owner);
+  const guest = await newDevice();
+  await share(owner, trackerId, "Viewer", guest);
+  let resets = [{ trackerId, reason: "restored" }];
+  await guest.goto("about:blank");
+  await guest.route(PULLS, async (route) => {
+    if (resets.length === 0) return route.continue();
+    const json = { ...(await (await route.fetch()).json()), resets };
+    resets = [];
+    await route.fulfill({ json });
+  });
+  await guest.goto(`/tracker/${trackerId}`);
+  await expect(shown(guest, "Baby looks different to the others")).toBeVisible();
+  await expect(entry(guest, "first diaper")).toBeVisible();
+
+  await guest.goto("/account");
+  await expectAccessible(guest);
+  await button(guest, "Show what the others see").click();
+  await expect(shown(guest, "1 entry was set aside.")).toBeVisible();
+});
+
+test("a signed-out device offers to put back an account that the relay has lost", async ({
+  page,
+}) => {
+  await createAccount(page);
+  await expectStatus(page, "Up to date");
+  await button(page, "Sign out").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  const json = { code: "unknown_account", message: "" };
+  await page.route("**/devices", (route) => route.fulfill({ status: 401, json }), { times: 1 });
+  await button(page, "Sign in").click();
+  await button(page, "Put my account back").click();
+  await expect(shown(page, "Up to date")).toBeVisible();
+});

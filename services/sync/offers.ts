@@ -1,0 +1,119 @@
+// Entries that can no longer go to their tracker are offered back to the user, with their photos.
+import type { Entry } from "@/constants/model";
+import type { Session, Transaction } from "@/db/database";
+import { findRow } from "@/db/records";
+import { selectRows } from "@/db/rows";
+import { type EntryRow, entries, type PhotoRow, photos } from "@/db/schema/records";
+import type { OfferedPhoto } from "@/db/schema/sync";
+import { findLink, formerGenerations, formerKey } from "@/db/sync/links";
+import { listHeldPhotos, listReplacedRows } from "@/db/sync/replaced";
+import { removeTrackerRows } from "@/db/sync/wholeTrackers";
+import { findTracker } from "@/db/trackers";
+import { addNotice, type Offered } from "@/services/sync/notices";
+import { momentAt } from "@/utils/time";
+
+type PhotoFile = { [Name in keyof OfferedPhoto]: OfferedPhoto[Name] | null };
+
+const filesOf = (found: (PhotoFile | undefined)[]): OfferedPhoto[] =>
+  found.flatMap((photo) =>
+    photo?.localPath
+      ? { localPath: photo.localPath, width: photo.width ?? 0, height: photo.height ?? 0 }
+      : [],
+  );
+
+function plainEntry(row: Entry): Entry {
+  const { id, trackerId, occurredAt, endedAt, utcOffset, values, note, photoIds, skipped } = row;
+  const content = { occurredAt, endedAt, utcOffset, values, note, photoIds, skipped };
+  return { id, trackerId, ...content, loggedBy: null };
+}
+
+/** For a photo whose entry has been deleted under it. */
+const bareEntry = ({ entryId: id, trackerId, updatedAt }: PhotoRow): Entry => ({
+  id,
+  trackerId,
+  ...momentAt(updatedAt),
+  endedAt: null,
+  values: {},
+  note: "",
+  photoIds: [],
+  skipped: false,
+  loggedBy: null,
+});
+
+const isOffRelay = (row: EntryRow | PhotoRow) => row.dirty || row.relayNonce === null;
+
+/** The entries and photos that match a condition on their sync columns, and all unsent photos. */
+export async function collectOffer(
+  session: Session,
+  trackerId: string,
+  which: string,
+  params: string[] = [],
+): Promise<Offered[]> {
+  const inTracker = [trackerId, ...params];
+  const withFile = "where trackerId = ? and localPath is not null";
+  const files = new Map(
+    (await selectRows(session, photos, withFile, [trackerId])).map((row) => [row.id, row]),
+  );
+  const offered = new Map<string, Offered>();
+  const offer = (entry: Entry, isUnsent: boolean): Offered => {
+    const listed = filesOf(entry.photoIds.map((id) => files.get(id)));
+    const one = { entry: plainEntry(entry), photos: listed, isUnsent };
+    offered.set(entry.id, one);
+    return one;
+  };
+
+  const clause = `where trackerId = ? and deleted = 0 and (${which}) order by occurredAt`;
+  for (const row of await selectRows(session, entries, clause, inTracker)) {
+    offer(row, isOffRelay(row));
+  }
+  const photoClause = `${withFile} and deleted = 0 and (uploadState != 'uploaded' or (${which}))`;
+  for (const photo of await selectRows(session, photos, photoClause, inTracker)) {
+    const row = await findRow(session, entries, trackerId, photo.entryId);
+    const one =
+      offered.get(photo.entryId) ?? offer(row && !row.deleted ? row : bareEntry(photo), false);
+    // It may belong to an edit that lost a conflict on another device.
+    if (!one.entry.photoIds.includes(photo.id)) one.photos.push(...filesOf([photo]));
+    one.isUnsent ||= isOffRelay(photo) || photo.uploadState !== "uploaded";
+  }
+  return [...offered.values()];
+}
+
+async function collectReplaced(session: Session, trackerId: string): Promise<Offered[]> {
+  const offered: Offered[] = [];
+  for (const { id, kind, recordId, content } of await listReplacedRows(session, trackerId)) {
+    if (kind !== "entry") continue;
+    const entry = plainEntry({ ...content, id: recordId, trackerId } as Entry);
+    offered.push({ entry, photos: filesOf(await listHeldPhotos(session, id)), isUnsent: true });
+  }
+  return offered;
+}
+
+/**
+ * Takes someone else's tracker off this device. All that was written here is offered, sent or not:
+ * a restore may have erased it or may yet, and only the relay could say otherwise.
+ */
+export async function giveUpTracker(
+  tx: Transaction,
+  trackerId: string,
+  why: "lostAccess" | "left" | "leftBehind",
+): Promise<void> {
+  const tracker = await findTracker(tx, trackerId);
+  const own = "dirty = 1 or authorDeviceId = ?";
+  const offered = [
+    ...(await collectOffer(tx, trackerId, own, [tx.identity.deviceId])),
+    ...(await collectReplaced(tx, trackerId)),
+  ];
+  if (tracker && (offered.length > 0 || why !== "left")) {
+    const people = tracker.ownerLabel ? [tracker.ownerLabel] : [];
+    await addNotice(tx, why, tracker, { people, offer: { tracker, offered } });
+  }
+  const trust = (await findLink(tx, trackerId))?.trust;
+  if (trust) {
+    const seen = Math.max(trust.generation, trust.rivalGeneration);
+    await formerGenerations.set(tx, {
+      ...(await formerGenerations.get(tx)),
+      [formerKey(trackerId, trust.ownerKey)]: seen,
+    });
+  }
+  await removeTrackerRows(tx, trackerId);
+}

@@ -1,0 +1,35 @@
+import type { Link } from "@/db/sync/links";
+import { listUnread } from "@/db/sync/strays";
+import type { PushedRecord, SyncRecord } from "@/protocol/records";
+import { openRecord, sealRecord } from "@/services/crypto/records";
+import type { Connection } from "@/services/sync/connection";
+import { keyringOf, writingKey } from "@/services/sync/keyring";
+import { deliver } from "@/services/sync/push";
+import { isContent, isShallow } from "@/services/sync/shapes";
+
+/**
+ * Moves records that decrypt, but that this release cannot show, to the newest key as they are.
+ * A later release may have written them, and a revoked member's key must not go on opening them.
+ */
+export async function resealUnread(conn: Connection, link: Link): Promise<void> {
+  const newest = await writingKey(conn, link);
+  if (!newest) return;
+  const keyring = await keyringOf(conn, link);
+  for (let last: SyncRecord | undefined; ; ) {
+    const after = last;
+    const unread = await conn.ctx.db.read((session) => listUnread(session, link.trackerId, after));
+    if (unread.length === 0) return;
+    const records: PushedRecord[] = [];
+    for (const record of unread) {
+      const key = record.keyGeneration < newest.generation && keyring.get(record.keyGeneration);
+      const content = key && openRecord(key, record);
+      if (!isContent(content) || !isShallow(content)) continue;
+      const header = { ...record, keyGeneration: newest.generation, replaces: record.nonce };
+      records.push({ ...header, ...sealRecord(newest.key, header, content) });
+      await conn.pace();
+    }
+    // The acknowledgement is not stored, so the next pull brings them back under the new key.
+    if (records.length > 0) await deliver(conn, records, link.written);
+    last = unread.at(-1);
+  }
+}
