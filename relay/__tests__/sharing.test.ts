@@ -188,6 +188,14 @@ onEveryRelay((at) => {
     expect((await guest.relay.getTracker({ trackerId })).statements).toHaveLength(1);
   });
 
+  test("a revoke goes through although a member has left since it was signed", async () => {
+    const { owner, guest, tracker, trackerId } = await ownerAndGuest(at);
+    const { departure } = await join(tracker, guest);
+    const request = await rotation(tracker, [[guest, "viewer"]]);
+    await guest.relay.leave({ trackerId, departure });
+    expect(memberOf(await owner.relay.revoke(request), guest).status).toBe("left");
+  });
+
   test("a role change takes effect with its generation, and each sees only their own grants", async () => {
     const { owner, guest, tracker, trackerId } = await ownerAndGuest(at);
     await join(tracker, guest);

@@ -115,8 +115,8 @@ export async function describeAccess(
 }
 
 /**
- * The part of a revision that stays while only grants change. A revoke depends on nothing more, or
- * a member could put off their own for ever by sending grants.
+ * The part of a revision that changes only with the statement, or when someone joins. A revoke
+ * depends on nothing that a member can change at will, or they could put off their own for ever.
  */
 export const membersPartOf = (revision: string) => revision.split(".")[0];
 
@@ -126,10 +126,10 @@ export async function saveAccess(
   call: DeviceCall,
   tracker: Tracker,
   changed: Member[],
-  { isGrantsOnly = false } = {},
+  { isNobodyNew = false } = {},
 ): Promise<Tracker> {
   const { trackerId } = tracker;
-  const kept = isGrantsOnly ? `${membersPartOf(tracker.revision)}.` : "";
+  const kept = isNobodyNew ? `${membersPartOf(tracker.revision)}.` : "";
   const revised = { ...tracker, revision: kept + call.randomHex(6) };
   await writer.put("members", changed);
   await writer.put("trackers", [revised]);

@@ -83,7 +83,7 @@ export const putGrants: Rule<"putGrants"> = (call, { trackerId, generation, gran
     const allowed = allowedGrants(call, members, grants);
     requireGeneration(tracker, generation);
     const granted = await withGrants(writer, members, allowed);
-    await saveAccess(writer, call, tracker, granted, { isGrantsOnly: true });
+    await saveAccess(writer, call, tracker, granted, { isNobodyNew: true });
     return {};
   });
 
@@ -110,6 +110,7 @@ export const leave: Rule<"leave"> = (call, { trackerId, departure }) =>
     if (!member || !isDepartureOf(member, departure)) {
       throw refusal("bad_signature", "The departure is not this member's");
     }
-    await saveAccess(writer, call, tracker, [withoutAccess({ ...member, departure }, "left")]);
+    const gone = withoutAccess({ ...member, departure }, "left");
+    await saveAccess(writer, call, tracker, [gone], { isNobodyNew: true });
     return {};
   });

@@ -85,6 +85,9 @@ function readmit(members: Member[], entrants: Entrant[], newest: Statement): Mem
   return [...byUser.values()];
 }
 
+const countSeats = (members: Member[]) =>
+  members.filter(({ status }) => status !== "removed").length;
+
 export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
   const { trackerId, grants } = input;
   const { ownerKey, links, entrants } = await verifyAll(input);
@@ -118,9 +121,9 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     const isCurrent = links.length >= chain.length;
     const members = await withGrants(writer, readmitted, isCurrent ? allowed : []);
     const isChanged = added.length > 0 || JSON.stringify(members) !== JSON.stringify(before);
-    const isGrantsOnly = added.length === 0 && readmitted.every((one) => before.includes(one));
+    const isNobodyNew = added.length === 0 && countSeats(readmitted) === countSeats(before);
     const saved = isChanged
-      ? await saveAccess(writer, call, next.tracker, members, { isGrantsOnly })
+      ? await saveAccess(writer, call, next.tracker, members, { isNobodyNew })
       : tracker;
     await spendInvites(writer, trackerId, members);
     return describeAccess(writer, saved, call.userId);
