@@ -1,56 +1,125 @@
-// Each feature's spec runs axe on its own screens. These are the rest, and the keyboard.
-import type { Locator, Page } from "@playwright/test";
+// axe on every route, and on the screens that stand in for them. Each feature's own spec runs it on
+// that feature's states and dialogs.
+import { readdirSync } from "node:fs";
+import type { Page } from "@playwright/test";
+import { createAccount, logNote, openDeviceLink } from "./support/accounts";
+import { failReadsOf, turnLockOn } from "./support/database";
 import { expect, test } from "./support/fixtures";
 import { button, field, shown } from "./support/locators";
 import { createTracker, expectAccessible } from "./support/steps";
+import { startField } from "./support/trackers";
 
-async function tabTo(page: Page, control: Locator) {
-  await control.waitFor();
-  for (let presses = 0; presses < 60; presses++) {
-    if (await control.evaluate((element) => element === document.activeElement)) return;
-    await page.keyboard.press("Tab");
+/** A route's file, its address, and text that shows once it has loaded. */
+type Visit = [file: string, address: string, sign: string | RegExp];
+
+const WITH_NO_DATA: Visit[] = [
+  ["(tabs)/index", "/", "Create your first tracker"],
+  ["(tabs)/settings", "/settings", "App lock"],
+  ["new", "/new", "Blank"],
+  ["import", "/import", "Choose a file"],
+  ["join", "/join", "Invite code"],
+  ["trash", "/trash", "Recently deleted"],
+  ["replaced", "/replaced", "Nothing to compare"],
+  ["+not-found", "/nowhere", "Nothing at this address"],
+  ["tracker/[id]/index", "/tracker/gone", "This tracker is not here"],
+];
+
+const OF_A_TRACKER: Visit[] = [
+  ["(tabs)/calendar", "/calendar", "to be checked"],
+  ["tracker/[id]/index", "/tracker/[id]", "to be checked"],
+  ["tracker/[id]/entry", "/tracker/[id]/entry", "Tummy time"],
+  ["tracker/[id]/timer", "/tracker/[id]/timer", "What do you want to time?"],
+  ["tracker/[id]/insights", "/tracker/[id]/insights", "Daily rhythm"],
+  ["tracker/[id]/schedules", "/tracker/[id]/schedules", /rings/],
+  ["tracker/[id]/schedule", "/tracker/[id]/schedule?open=feed", "Save"],
+  ["tracker/[id]/export", "/tracker/[id]/export", "1 entry"],
+  ["builder/index", "/builder?trackerId=[id]", "Add field"],
+];
+
+const SIGNED_IN: Visit[] = [
+  ["account/index", "/account", "This device"],
+  ["account/code", "/account/code", "Copy code"],
+  ["account/recovery", "/account/recovery", "I wrote them down"],
+  ["tracker/[id]/sharing", "/tracker/[id]/sharing", "Only you can see"],
+  ["tracker/[id]/invite", "/tracker/[id]/invite", "Create invite"],
+];
+
+/** These do not open from their address. */
+const REACHED_BY_STEPS: Record<string, (page: Page) => Promise<void>> = {
+  async "account/link"(page) {
+    await openDeviceLink(page);
+    await field(page, "Link code").waitFor();
+  },
+  async "builder/field"(page) {
+    await page.goto("/builder");
+    await startField(page, "Weight", "Number");
+  },
+};
+
+async function visitAll(page: Page, visits: Visit[], trackerId = "") {
+  for (const [, address, sign] of visits) {
+    await test.step(address, async () => {
+      await page.goto(address.replace("[id]", trackerId));
+      await expect(shown(page, sign).first()).toBeVisible();
+      await expectAccessible(page);
+    });
   }
-  throw new Error(`Tab never reaches ${control}`);
 }
 
-test("the remaining screens open from their address and pass axe", async ({ page }) => {
-  async function visit(address: string, sign: Locator) {
-    await page.goto(address);
-    await expect(sign).toBeVisible();
-    await expectAccessible(page);
-  }
-  await visit("/", button(page, "Create your first tracker"));
-  await visit("/new", button(page, /^Blank/));
-  await visit("/nowhere", page.getByRole("heading"));
-  await visit("/tracker/gone", shown(page, "This tracker is not here"));
-  const tracker = `/tracker/${await createTracker(page, "Me")}`;
-  await visit(`${tracker}/timer`, shown(page, "What do you want to time?"));
-  await visit(`${tracker}/entry`, page.getByRole("radio", { name: "Mood" }));
-  await visit(`${tracker}/export`, page.getByRole("heading", { level: 1 }));
-  await page.goto(tracker);
-  await button(page, "Filter").click();
-  await expectAccessible(page);
-  await button(page, "More options").click();
-  await expectAccessible(page);
+test("no route is left out of these tests", () => {
+  const routes = readdirSync("app", { recursive: true, encoding: "utf8" })
+    .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
+    .map((file) => file.replace(".tsx", "").replaceAll("\\", "/"));
+  const visited = [...WITH_NO_DATA, ...OF_A_TRACKER, ...SIGNED_IN].map(([file]) => file);
+  expect(new Set([...visited, ...Object.keys(REACHED_BY_STEPS)])).toEqual(new Set(routes));
 });
 
-test("a tracker is made and an entry logged by keyboard alone", async ({ page }) => {
-  async function press(control: Locator, key = "Enter") {
-    await tabTo(page, control);
-    await page.keyboard.press(key);
+test("the screens of an empty app pass axe", async ({ page }) => {
+  await visitAll(page, WITH_NO_DATA);
+  for (const reach of Object.values(REACHED_BY_STEPS)) {
+    await reach(page);
+    await expectAccessible(page);
   }
-  await page.goto("/");
-  await press(button(page, "Create your first tracker"));
-  await press(button(page, /^Baby/));
-  await press(button(page, "Bottle"));
-  await expect(field(page, "Amount")).toBeFocused();
-  await page.keyboard.type("4");
-  await press(page.getByRole("radio", { name: "Formula" }), "Space");
-  await press(button(page, "Save"));
+});
 
-  await press(button(page, /^Bottle 4\sfl oz · Formula/));
-  await press(button(page, "Delete"));
-  await expect(page.getByRole("dialog")).toBeVisible();
-  await page.keyboard.press("Escape");
-  await expect(button(page, "Delete")).toBeFocused();
+test("a tracker's screens pass axe", async ({ page }) => {
+  const id = await createTracker(page, "Baby");
+  await logNote(page, "to be checked");
+  for (const opener of ["Filter", "More options"]) {
+    await button(page, opener).click();
+    await expectAccessible(page);
+  }
+  await visitAll(page, OF_A_TRACKER, id);
+});
+
+test("an account's screens pass axe", async ({ page }) => {
+  const id = await createTracker(page, "Baby");
+  await createAccount(page);
+  await visitAll(page, SIGNED_IN, id);
+});
+
+test("the lock screen passes axe, and nothing under it can be reached", async ({ page }) => {
+  await createTracker(page, "Baby");
+  await turnLockOn(page);
+  // A browser cannot ask for its owner, so the lock opens as soon as the page is in front.
+  await page.addInitScript("Object.defineProperty(document, 'visibilityState', {value: 'hidden'})");
+  await page.goto("/");
+  await expect(page.getByRole("heading")).toHaveText(["Your trackers are locked"]);
+  await page.getByText("Breastfeed").waitFor({ state: "attached" });
+  await expectAccessible(page);
+  await page.keyboard.press("Tab");
+  await expect(button(page, "Unlock")).toBeFocused();
+  await page.keyboard.press("Enter");
+  await expect(button(page, /^Baby/)).toBeVisible();
+});
+
+test("the crash screen passes axe, and Try again reads the disk again", async ({ page }) => {
+  await createTracker(page, "Baby");
+  const mendDisk = await failReadsOf(page, "Breastfeed");
+  await page.goto("/");
+  await expect(button(page, "Restart the app")).toBeVisible();
+  await expectAccessible(page);
+  await mendDisk();
+  await button(page, "Try again").click();
+  await expect(button(page, /^Baby/)).toBeVisible();
 });

@@ -27,30 +27,31 @@ export function AccountScreen() {
   if (account === undefined) return null;
   // What the other notices lead to is on this screen.
   const held = notices.held.filter(({ hasNewcomers }) => hasNewcomers);
-  const signedOut = account?.signedOut;
+  const otherNotices = <SyncNotices notices={{ ...notices, hasError: false, ended: null, held }} />;
+  const frame = { title: t("title"), backTo: "/settings" } as const;
+
+  if (account && !account.signedOut) {
+    return (
+      <Screen key={visit} {...frame}>
+        <StatusCard />
+        <OldEntriesQuestions />
+        <Differing />
+        <Strays />
+        {otherNotices}
+        <LeftBehind />
+        <DeviceList key={account.userId} />
+        <AccountRows account={account} onChanged={startFromTop} />
+      </Screen>
+    );
+  }
+  const why = account?.signedOut;
   return (
-    <Screen key={visit} title={t("title")} backTo="/settings">
-      <StatusCard
-        offReason={signedOut && signedOut !== "here" ? t(`ended.${signedOut}`) : undefined}
-      />
-      {account && !signedOut && (
-        <>
-          <OldEntriesQuestions />
-          <Differing />
-          <Strays />
-        </>
-      )}
-      <SyncNotices notices={{ ...notices, hasError: false, ended: null, held }} />
-      {account && !signedOut ? (
-        <>
-          <LeftBehind />
-          <DeviceList key={account.userId} />
-          <AccountRows account={account} onChanged={startFromTop} />
-        </>
-      ) : (
-        <SignInForm onCreated={showRecoveryKey} />
-      )}
-      {signedOut === "elsewhere" && (
+    <Screen key="signed out" {...frame}>
+      <SignInForm onCreated={showRecoveryKey}>
+        <StatusCard offReason={why && why !== "here" ? t(`ended.${why}`) : undefined} />
+        {otherNotices}
+      </SignInForm>
+      {why === "elsewhere" && (
         <Button
           mode="text"
           label={t("ended.stayOut")}

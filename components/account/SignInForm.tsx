@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card, Divider, RowGroup } from "@/components/ui/Card";
@@ -19,8 +20,13 @@ const INPUT_OF: Partial<Record<SyncProblemCode, "contact" | "relayUrl" | "signUp
   signUpCodeNeeded: "signUpCode",
 };
 
+interface Props extends SignInOptions {
+  /** Why to sign in. It makes way at the second step, so that both of its choices are in sight. */
+  children: ReactNode;
+}
+
 /** Shown in place wherever an account is needed, so that the screen keeps what led there. */
-export function SignInForm(options: SignInOptions) {
+export function SignInForm({ children, ...options }: Props) {
   const { t } = useTranslation("account");
   const flow = useSignIn(options);
   const { task, form, attempt } = flow;
@@ -82,6 +88,7 @@ export function SignInForm(options: SignInOptions) {
   }
   return (
     <>
+      {children}
       <TextField
         label={t("signIn.contact")}
         hint={t("signIn.contactHint")}

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { AppState, Platform, StyleSheet, View } from "react-native";
 import { LockScreen } from "@/components/lock/LockScreen";
 import { hideInSwitcher } from "@/services/device/lock";
 import { followAppState, useLock } from "@/stores/lock";
@@ -35,5 +35,10 @@ export function LockGate({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  covered: { opacity: 0, pointerEvents: "none" },
+  covered: {
+    opacity: 0,
+    pointerEvents: "none",
+    // Keeps Tab from reaching what is under the lock.
+    ...(Platform.OS === "web" && { visibility: "hidden" }),
+  },
 });

@@ -78,7 +78,7 @@ function ComparisonCard({ comparison }: { comparison: Comparison }) {
             trackerId={tracker.id}
             icon={comparison.current ? "check-circle-outline" : "delete-outline"}
             title={t(comparison.current ? "replaced.current" : "replaced.deleted")}
-            lines={comparison.current ? current : []}
+            lines={current}
           />
           <VersionPanel
             trackerId={tracker.id}

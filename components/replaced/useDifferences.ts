@@ -29,7 +29,7 @@ const nameIn = <Name extends string>(table: Record<Name, string>, value: string)
 export function useDifferences(comparison: Comparison): Record<"replaced" | "current", Line[]> {
   const { tracker } = comparison;
   const { fields } = tracker;
-  const { t } = useTranslation(["account", "builder", "logging", "photos"]);
+  const { t } = useTranslation(["account", "builder", "logging", "photos", "schedules"]);
   const wording = useEntryWording();
   const scheduleWords = useScheduleWords(fields);
   const { format } = wording;
@@ -85,14 +85,14 @@ export function useDifferences(comparison: Comparison): Record<"replaced" | "cur
     ];
   }
 
-  function scheduleLine(schedule: Schedule): Line {
+  function scheduleText(schedule: Schedule): string {
     const subject = scheduleName(tracker, { ...schedule, label: "" });
     const parts = [
       schedule.label,
       scheduleWords.withDose(subject, schedule.values),
       isKnown(schedule) && scheduleWords.rule(schedule.rule),
     ];
-    return line(t("replaced.schedule"), parts.filter(Boolean).join(" · "), { id: schedule.id });
+    return parts.filter(Boolean).join(" · ");
   }
 
   function trackerLines({ name, icon, color, dayStartHour, schedules }: TrackerVersion): Line[] {
@@ -102,7 +102,7 @@ export function useDifferences(comparison: Comparison): Record<"replaced" | "cur
       line(t("builder:icon"), iconName ? t(`builder:icons.${iconName}`) : icon, { icon }),
       line(t("builder:color"), colorName ? t(`builder:colors.${colorName}`) : color, { color }),
       line(t("builder:dayStart.label"), format.timeOfDay(dayStartHour * 60)),
-      ...schedules.map(scheduleLine),
+      line(t("schedules:title"), schedules.map(scheduleText).join("\n")),
     ];
   }
 
@@ -111,16 +111,16 @@ export function useDifferences(comparison: Comparison): Record<"replaced" | "cur
   return differing(comparison, trackerLines);
 }
 
+/** Two versions of one record have the same lines. A deleted one has none to show. */
 function differing<Version>(
   versions: { replaced: Version; current?: Version },
   linesOf: (version: Version) => Line[],
 ) {
   const replaced = linesOf(versions.replaced);
-  const current = versions.current ? linesOf(versions.current) : [];
-  const within = (lines: Line[], { id, label }: Line): Line =>
-    lines.find((line) => line.id === id) ?? { id, label, text: "" };
-  const changed = [...new Map([...replaced, ...current].map((line) => [line.id, line])).values()]
-    .map((line) => [within(replaced, line), within(current, line)] as const)
-    .filter(([before, now]) => !dequal(before, now));
-  return { replaced: changed.map(([before]) => before), current: changed.map(([, now]) => now) };
+  if (!versions.current) {
+    return { replaced: replaced.filter(({ text, photos }) => text || photos), current: [] };
+  }
+  const current = linesOf(versions.current);
+  const differs = (_: Line, at: number) => !dequal(replaced[at], current[at]);
+  return { replaced: replaced.filter(differs), current: current.filter(differs) };
 }

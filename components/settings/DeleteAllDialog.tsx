@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Notice } from "@/components/ui/Notice";
 import { SwitchRow } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { eraseAndRestart } from "@/stores/shell";
 
@@ -63,14 +64,18 @@ export function DeleteAllDialog({ deleteSynced, warning, onDismiss }: Props) {
     >
       {warning && !alsoSynced ? <Notice kind="warning" message={warning} /> : null}
       {deleteSynced && (
-        <SwitchRow
-          label={t("deleteAll.synced")}
-          detail={t(alsoSynced ? "deleteAll.syncedOn" : "deleteAll.syncedOff")}
-          value={alsoSynced}
-          onChange={setAlsoSynced}
-          disabled={isDeleting}
-          style={styles.flush}
-        />
+        <View>
+          <SwitchRow
+            label={t("deleteAll.synced")}
+            value={alsoSynced}
+            onChange={setAlsoSynced}
+            disabled={isDeleting}
+            style={styles.flush}
+          />
+          <Text variant="small" tone="muted" aria-live="polite">
+            {t(alsoSynced ? "deleteAll.syncedOn" : "deleteAll.syncedOff")}
+          </Text>
+        </View>
       )}
       <TextField
         label={t("deleteAll.type", { word: WORD })}
@@ -85,4 +90,4 @@ export function DeleteAllDialog({ deleteSynced, warning, onDismiss }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ flush: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ flush: { paddingHorizontal: 0, paddingVertical: 0 } });

@@ -23,12 +23,13 @@ export function JoinScreen() {
   if (waiting) {
     return (
       <Screen title={t("join.title")} onBack={restart}>
-        <Notice
-          icon="ticket-confirmation-outline"
-          title={t("join.signInTitle")}
-          message={t("join.signIn", { code: typed })}
-        />
-        <SignInForm key={waiting.relayUrl} invite={waiting} />
+        <SignInForm key={waiting.relayUrl} invite={waiting}>
+          <Notice
+            icon="ticket-confirmation-outline"
+            title={t("join.signInTitle")}
+            message={t("join.signIn", { code: typed })}
+          />
+        </SignInForm>
       </Screen>
     );
   }

@@ -28,12 +28,13 @@ export function SharingScreen({ tracker }: { tracker: StoredTracker }) {
   if (!isSignedIn({ account })) {
     return (
       <Screen {...frame}>
-        <Notice
-          icon="shield-lock-outline"
-          title={t("signIn.title")}
-          message={t("signIn.message", { name })}
-        />
-        <SignInForm />
+        <SignInForm>
+          <Notice
+            icon="shield-lock-outline"
+            title={t("signIn.title")}
+            message={t("signIn.message", { name })}
+          />
+        </SignInForm>
       </Screen>
     );
   }
