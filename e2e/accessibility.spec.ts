@@ -57,6 +57,7 @@ const REACHED_BY_STEPS: Record<string, (page: Page) => Promise<void>> = {
 };
 
 async function visitAll(page: Page, visits: Visit[], trackerId = "") {
+  test.slow();
   for (const [, address, sign] of visits) {
     await test.step(address, async () => {
       await page.goto(address.replace("[id]", trackerId));

@@ -11,7 +11,7 @@ import {
 } from "./support/accounts";
 import { deviceFacing } from "./support/camera";
 import { expect, test } from "./support/fixtures";
-import { button, field, shown } from "./support/locators";
+import { button, dialogButton, field, shown } from "./support/locators";
 import { startRelay } from "./support/relay";
 import { createTracker, expectAccessible } from "./support/steps";
 
@@ -86,7 +86,7 @@ test("a device signed out from another keeps its trackers, and signs in again", 
   await expectStatus(a, "Up to date");
   await expectAccessible(a);
   await button(a, /^Sign out .+/).click();
-  await a.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await dialogButton(a, "Sign out").click();
   await expect(shown(b, /Another of your devices signed this one out/)).toBeVisible();
 
   await b.goto(`/tracker/${id}`);
@@ -111,7 +111,7 @@ test("new keys keep the trackers, and the old words and devices get nothing", as
 
   await page.goto("/account");
   await button(page, /^Replace my keys/).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Replace my keys" }).click();
+  await dialogButton(page, "Replace my keys").click();
   await expect(page.getByRole("listitem")).toHaveCount(24);
   await expect(shown(stolen, /its keys were replaced/)).toBeVisible();
 
@@ -136,7 +136,7 @@ test("trackers can be brought to another relay", async ({ page, newDevice }) => 
     await createAccount(page);
     await expectStatus(page, "Up to date");
     await button(page, "Sign out").click();
-    await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+    await dialogButton(page, "Sign out").click();
 
     await button(page, /^Relay/).click();
     await field(page, "Relay address").fill("not an address");
@@ -184,7 +184,7 @@ test("Delete synced data turns sync off and keeps this device's trackers", async
   await createAccount(page);
   await expectStatus(page, "Up to date");
   await button(page, /^Delete synced data/).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await dialogButton(page, "Delete").click();
   await expect(shown(page, /^Off$/)).toBeVisible();
   await page.goto("/");
   await expect(button(page, /^Baby/)).toBeVisible();

@@ -37,6 +37,10 @@ test("fills give an economy that can be read by touch, as a list and in another 
   await expect(shown(page, "Sat 1 Mar 2025").first()).toBeVisible();
   await page.getByRole("radio", { name: "km/L" }).click();
   await expect(shown(page, "12.5 km/L").first()).toBeVisible();
+  await page.getByRole("tab", { name: "Overview" }).click();
+  await page.getByRole("radio", { name: "3 months" }).click();
+  await button(page, "Earlier").click();
+  await expect(page.getByRole("heading", { name: "December 2024" })).toBeVisible();
   await page.goto("/");
   await expect(shown(page, "12.5 km/L").first()).toBeVisible();
 });

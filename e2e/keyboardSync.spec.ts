@@ -1,11 +1,9 @@
 // Accounts, sharing, Insights, CSV and Settings with no pointer at all.
-import { createAccount, logNote } from "./support/accounts";
+import { codeOn, createAccount, logNote } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { keyboardOf } from "./support/keyboard";
 import { button, field, shown } from "./support/locators";
 import { createTracker } from "./support/steps";
-
-const CODE = /^[0-9A-Z]{4}(-[0-9A-Z]{4})+$/;
 
 test("an account is made, its key confirmed and a device linked", async ({ page, newDevice }) => {
   const { press, type, escapeTo } = keyboardOf(page);
@@ -29,7 +27,7 @@ test("an account is made, its key confirmed and a device linked", async ({ page,
   }
 
   await press(button(page, /^Link a device/));
-  const code = await shown(page, CODE).innerText();
+  const code = await codeOn(page);
   const second = await newDevice();
   const other = keyboardOf(second);
   await second.goto("/account");
@@ -50,7 +48,7 @@ test("someone is invited, joins, gets another role and is revoked", async ({ pag
   await press(button(page, "Invite"));
   await press(page.getByRole("radio", { name: "Viewer" }), "Space");
   await type(field(page, "Your name"), "Ana\n");
-  const code = await shown(page, CODE).innerText();
+  const code = await codeOn(page);
 
   const guest = await newDevice();
   const other = keyboardOf(guest);

@@ -1,6 +1,6 @@
 import { createAccount, entry, expectStatus, logNote } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { button, shown } from "./support/locators";
+import { button, dialogButton, shown } from "./support/locators";
 import { ownBaby, share } from "./support/sharing";
 import { expectAccessible } from "./support/steps";
 
@@ -63,7 +63,7 @@ test("a signed-out device offers to put back an account that the relay has lost"
   await createAccount(page);
   await expectStatus(page, "Up to date");
   await button(page, "Sign out").click();
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await dialogButton(page, "Sign out").click();
   const json = { code: "unknown_account", message: "" };
   await page.route("**/devices", (route) => route.fulfill({ status: 401, json }), { times: 1 });
   await button(page, "Sign in").click();

@@ -203,6 +203,22 @@ test("a QR code for another relay asks before anything is sent there", async ({
   }
 });
 
+test("an invite that is sent as a message names no tracker, and is pasted whole", async ({
+  page: owner,
+  newDevice,
+}) => {
+  await owner.addInitScript("navigator.share = async ({ text }) => { window.sent = text }");
+  await invite(owner, await ownBaby(owner), "Editor");
+  await button(owner, "Send").click();
+  const message = await owner.evaluate<string>("window.sent");
+  expect(message).not.toContain("Baby");
+
+  const guest = await newDevice();
+  await enterInvite(guest, message);
+  await joinAsNewcomer(guest, "Ben");
+  await expect(entry(guest, "first diaper")).toBeVisible();
+});
+
 test("a short code is refused on the spot, and a cancelled one is no longer valid", async ({
   page: owner,
   newDevice,

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
+import { emptyLog, rewriteDatabase } from "./support/database";
 import { expect, test } from "./support/fixtures";
-import { createTracker, diaperRows, wetButton } from "./support/steps";
-import { storedInBrowser } from "./support/storage";
+import { createTracker, diaperRows, expectAccessible, wetButton } from "./support/steps";
 
 /** Ends the page and SQLite's worker on the spot, with no chance to finish a write. */
 async function crash(page: Page) {
@@ -57,30 +57,14 @@ test("a full disk is named, the draft stays, and it saves once there is room", a
 
 test("a damaged database is named and left as it is", async ({ page }) => {
   await createTracker(page, "Car");
-  // A launch moves what is in SQLite's log into the database's own file.
-  await page.reload();
-  await expect.poll(async () => (await storedInBrowser(page)).isLogEmpty).toBe(true);
-  // SQLite's files each start after a 4096-byte header of expo-sqlite's own.
+  await emptyLog(page);
   const flipBits = async () => {
-    await page.goto("/manifest.json");
-    await expect(() =>
-      page.evaluate(async () => {
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(
-          "expo-sqlite",
-        );
-        for await (const handle of folder.values()) {
-          const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
-          if (!new TextDecoder().decode(bytes.subarray(0, 99)).includes(".db\0")) continue;
-          const file = await handle.createWritable();
-          await file.write(bytes.map((byte, at) => (at < 4096 ? byte : ~byte)));
-          await file.close();
-        }
-      }),
-    ).toPass();
+    await rewriteDatabase(page, (file) => file.map((byte) => ~byte));
     await page.goto("/");
   };
   await flipBits();
   await expect(page.getByRole("heading", { name: "The database cannot be read" })).toBeVisible();
+  await expectAccessible(page);
   await flipBits();
   await expect(page.getByText("Car", { exact: true })).toBeVisible();
 });

@@ -1,5 +1,4 @@
 // What the user is shown, and can do, when the relay refuses, forgets or holds another version.
-import type { Page } from "@playwright/test";
 import { DAY } from "@/utils/time";
 import {
   addPhoto,
@@ -11,13 +10,10 @@ import {
   logNote,
 } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { button, field, shown } from "./support/locators";
+import { button, dialogButton, field, shown } from "./support/locators";
 import { startRelay } from "./support/relay";
 import { createTracker, expectAccessible } from "./support/steps";
 import { fromMenu, input } from "./support/trackers";
-
-const inDialog = (page: Page, name: string) =>
-  page.getByRole("dialog").getByRole("button", { name, exact: true });
 
 test("a refused entry is named, deleting all data warns of it, and it can be sent again", async ({
   page,
@@ -142,7 +138,7 @@ test("a tracker left with an earlier account is brought along when the user says
   await createAccount(page);
   await expectStatus(page, "Up to date");
   await button(page, "Sign out").click();
-  await inDialog(page, "Sign out").click();
+  await dialogButton(page, "Sign out").click();
   await button(page, "Use another account").click();
   await button(page, "Create account").click();
   await button(page, "Leave them here").click();
@@ -150,7 +146,7 @@ test("a tracker left with an earlier account is brought along when the user says
 
   await button(page, /^Baby.*Not syncing/).click();
   await expectAccessible(page);
-  await inDialog(page, "Bring it along").click();
+  await dialogButton(page, "Bring it along").click();
   await expect(shown(page, "Baby now syncs to this account")).toBeVisible();
   await expect(button(page, /Not syncing/)).toHaveCount(0);
 });

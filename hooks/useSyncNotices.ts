@@ -1,6 +1,6 @@
 // Home and the Tracker screen use this, so it reads the database and loads none of the engine.
 import type { Session } from "@/db/database";
-import { listLinks } from "@/db/sync/links";
+import { type Link, listLinks } from "@/db/sync/links";
 import { listReplacedRows } from "@/db/sync/replaced";
 import { findTrackerRow, listTrackers } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
@@ -8,15 +8,21 @@ import { asksAboutOldEntries, differsFromOthers, unseenMembers } from "@/service
 import { listNotices } from "@/services/sync/notices";
 import { isSignedIn, statusOf, useSync } from "@/stores/sync";
 
+type Hold = "newcomers" | "differs" | "oldEntries";
+
+function whyHeld(link: Link): Hold | null {
+  if (unseenMembers(link).length > 0) return "newcomers";
+  if (differsFromOthers(link)) return "differs";
+  return asksAboutOldEntries(link) ? "oldEntries" : null;
+}
+
 /** Trackers that are out of step until the user has answered a question. */
 async function listHeld(session: Session, userId: string) {
-  const held = [];
+  const held: { trackerId: string; name: string; why: Hold }[] = [];
   for (const link of await listLinks(session, userId)) {
-    const hasNewcomers = unseenMembers(link).length > 0;
-    const differs = differsFromOthers(link);
-    const isHeld = hasNewcomers || differs || asksAboutOldEntries(link);
-    const tracker = isHeld && (await findTrackerRow(session, link.trackerId));
-    if (tracker) held.push({ trackerId: tracker.id, name: tracker.name, hasNewcomers, differs });
+    const why = whyHeld(link);
+    const tracker = why && (await findTrackerRow(session, link.trackerId));
+    if (why && tracker) held.push({ trackerId: tracker.id, name: tracker.name, why });
   }
   return held;
 }

@@ -26,7 +26,7 @@ export function AccountScreen() {
   const [visit, startFromTop] = useReducer((count: number) => count + 1, 0);
   if (account === undefined) return null;
   // What the other notices lead to is on this screen.
-  const held = notices.held.filter(({ hasNewcomers }) => hasNewcomers);
+  const held = notices.held.filter(({ why }) => why === "newcomers");
   const otherNotices = <SyncNotices notices={{ ...notices, hasError: false, ended: null, held }} />;
   const frame = { title: t("title"), backTo: "/settings" } as const;
 

@@ -16,7 +16,9 @@ export function Differing() {
   const trackers = useLiveQuery(listDiffering, { tables: ["links"] });
   return trackers?.map(({ id, name }) => (
     <Card key={id} title={t("differs.title", { name })}>
-      <Text tone="muted">{t("differs.message")}</Text>
+      <Text variant="small" tone="muted">
+        {t("differs.message")}
+      </Text>
       <Button
         mode="tonal"
         label={t("differs.match")}

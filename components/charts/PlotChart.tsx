@@ -6,6 +6,7 @@ import { Lines } from "@/components/charts/Lines";
 import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
 import { useChartWords } from "@/components/charts/useChartWords";
 import { useSeriesColors } from "@/components/charts/useSeriesColors";
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -15,24 +16,33 @@ import type { Plot } from "@/services/insights/model";
 
 const HEIGHT = 150;
 const LINE = 16;
+const ICON = 20;
 const LETTER_WIDTH = 7.5;
 const TICK_WIDTH = 72;
 
-function useValueLabels({ measure }: Plot, { ticks, factor }: ValueAxis) {
+function useValueLabels({ measure }: Plot, { ticks, factor }: ValueAxis, iconAt: Props["iconAt"]) {
   const { t } = useTranslation();
   const format = useFormat();
-  const labels = ticks.map((tick) => format.number(tick, 6));
+  const labels = ticks.map((tick) => ({ text: format.number(tick, 6), icon: iconAt?.(tick) }));
+  const widths = labels.map(({ text, icon }) => (icon ? ICON : text.length * LETTER_WIDTH));
   const timeUnit = t(factor === 3600 ? "duration.hours" : "duration.minutes");
   const unit = [measure.unit, measure.per].filter(Boolean).join("/");
   return {
     labels,
     unit: measure.kind === "duration" ? timeUnit : unit,
-    gutter: Math.max(...labels.map(({ length }) => length)) * LETTER_WIDTH + SPACE.sm,
+    gutter: Math.max(...widths) + SPACE.sm,
   };
 }
 
+interface Props {
+  plot: Plot;
+  title: string;
+  /** Drawn on the value axis in place of a number, such as a mood's face. */
+  iconAt?: (value: number) => string | undefined;
+}
+
 /** Bars or lines over time, with labelled axes and the value of the point last touched. */
-export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
+export function PlotChart({ plot, title, iconAt }: Props) {
   const { t } = useTranslation("insights");
   const theme = useAppTheme();
   const colorAt = useSeriesColors();
@@ -43,7 +53,7 @@ export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
 
   const { points, series } = plot;
   const axis = valueAxis(plot);
-  const { labels, unit, gutter } = useValueLabels(plot, axis);
+  const { labels, unit, gutter } = useValueLabels(plot, axis, iconAt);
   const colors = plot.places?.map(colorAt) ?? [theme.colors.mark];
   const isBars =
     plot.type === "bars" &&
@@ -92,15 +102,21 @@ export function PlotChart({ plot, title }: { plot: Plot; title: string }) {
               { backgroundColor: isBars ? theme.colors.surfaceVariant : theme.colors.outline },
             ]}
           />
-          {labels.map((label, at) => (
+          {labels.map(({ text, icon }, at) => (
             <View
               key={axis.ticks[at]}
               style={[styles.rule, { top: HEIGHT * (1 - at / (labels.length - 1)) }]}
             >
               <View style={[styles.hairline, { backgroundColor: theme.colors.outlineVariant }]} />
-              <Text {...AXIS_TEXT} style={[styles.value, { left: -gutter, width: gutter - 6 }]}>
-                {label}
-              </Text>
+              {icon ? (
+                <View style={[styles.icon, { left: -gutter }]}>
+                  <Icon name={icon} size={ICON} />
+                </View>
+              ) : (
+                <Text {...AXIS_TEXT} style={[styles.value, { left: -gutter, width: gutter - 6 }]}>
+                  {text}
+                </Text>
+              )}
             </View>
           ))}
           {width > 0 && <Marks {...{ plot, axis, width, colors, chosen }} height={HEIGHT} />}
@@ -137,5 +153,6 @@ const styles = StyleSheet.create({
   rule: { position: "absolute", left: 0, right: 0 },
   hairline: { height: 1 },
   value: { position: "absolute", top: -LINE / 2, textAlign: "right" },
+  icon: { position: "absolute", top: -ICON / 2 },
   tick: { position: "absolute", top: HEIGHT + 6, width: TICK_WIDTH },
 });

@@ -11,8 +11,10 @@ import { IconButton } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
+import type { Field } from "@/constants/model";
 import { useWording } from "@/hooks/useWording";
 import type { Chart, Figure, Section } from "@/services/insights/model";
+import { faceOf } from "@/services/trackers/fields";
 
 function Figures({ figures }: { figures: Figure[] }) {
   const isOneRow = figures.length === 3;
@@ -34,16 +36,26 @@ function Figures({ figures }: { figures: Figure[] }) {
   );
 }
 
-function Drawing({ chart, title, asList }: { chart: Chart; title: string; asList: boolean }) {
+interface Props {
+  section: Section;
+  /** The rating that it charts, if that has faces for its steps. */
+  mood?: Field;
+  /** Settings of the section's own. */
+  children?: ReactNode;
+}
+
+function Drawing(props: { chart: Chart; title: string; asList: boolean; mood?: Field }) {
+  const { chart, title, asList, mood } = props;
   if (chart.type === "list") return <FigureRows rows={chart.rows} />;
   if (chart.type === "shares") return <ShareBars shares={chart} />;
   if (asList) return <ChartList chart={chart} />;
   if (chart.type === "rhythm") return <RhythmChart rhythm={chart} title={title} />;
-  return <PlotChart plot={chart} title={title} />;
+  return (
+    <PlotChart plot={chart} title={title} iconAt={(step) => mood && faceOf(mood, step)?.icon} />
+  );
 }
 
-/** `children` are settings of the section's own. */
-export function SectionCard({ section, children }: { section: Section; children?: ReactNode }) {
+export function SectionCard({ section, mood, children }: Props) {
   const { t } = useTranslation("insights");
   const word = useWording();
   const [asList, setAsList] = useState(false);
@@ -66,7 +78,7 @@ export function SectionCard({ section, children }: { section: Section; children?
     >
       {figures.length > 0 && <Figures figures={figures} />}
       {figures.length > 0 && chart && <Divider />}
-      {chart && <Drawing chart={chart} title={title} asList={asList} />}
+      {chart && <Drawing chart={chart} title={title} asList={asList} mood={mood} />}
       {note ? (
         <Text variant={chart ? "caption" : "small"} tone="muted">
           {word(note)}

@@ -31,7 +31,7 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
   const moodTopic = topics.includes("mood") ? "mood" : "overview";
   const hasCalendar = topic === "overview" || (mood && topic === moodTopic);
   const cards = sections.map((section) => (
-    <SectionCard key={section.id} section={section}>
+    <SectionCard key={section.id} section={section} mood={section.id === "mood" ? mood : undefined}>
       {section.id === "economy" && section.chart && <EconomyUnitChoice tracker={tracker} />}
     </SectionCard>
   ));

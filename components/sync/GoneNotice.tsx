@@ -30,10 +30,10 @@ export function GoneNotice({ notice }: { notice: Notice }) {
           {t(keepable, { count: offeredCount })}
         </Text>
       )}
+      {offeredCount > 0 && <Button mode="tonal" label={t("notices.keep")} onPress={keep} />}
       <CardActions>
         <Button mode="text" label={t("notices.dismiss")} onPress={dismiss} />
         {unsentCount > 0 && <Button mode="text" label={t("notices.save")} onPress={save} />}
-        {offeredCount > 0 && <Button mode="tonal" label={t("notices.keep")} onPress={keep} />}
         {kind === "inviteAgain" && (
           <Button mode="tonal" label={t("notices.invite")} onPress={invite} />
         )}

@@ -16,18 +16,16 @@ export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
   const toAccount = leadTo(t("trouble.open"), "/account");
   const shown = [
     ...gone.map((notice) => <GoneNotice key={notice.id} notice={notice} />),
-    ...held.map(({ trackerId, name, hasNewcomers, differs }) => (
+    ...held.map(({ trackerId, name, why }) => (
       <Notice
         key={trackerId}
         kind="warning"
-        title={t(differs ? "differs.title" : "away.title", { name })}
-        message={
-          differs
-            ? t("differs.notice")
-            : t(hasNewcomers ? "trouble.newcomers" : "trouble.oldEntries")
-        }
+        title={t(why === "differs" ? "differs.title" : "away.title", { name })}
+        message={t(why === "differs" ? "differs.notice" : `trouble.${why}`)}
         action={
-          hasNewcomers ? leadTo(t("trouble.review"), `/tracker/${trackerId}/sharing`) : toAccount
+          why === "newcomers"
+            ? leadTo(t("trouble.review"), `/tracker/${trackerId}/sharing`)
+            : toAccount
         }
       />
     )),

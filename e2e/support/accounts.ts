@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { button, field, shown } from "./locators";
 
-const codeOn = (page: Page) =>
+export const codeOn = (page: Page) =>
   page
     .getByText(/^[0-9A-Z]{4}(-[0-9A-Z]{4})+$/)
     .filter({ visible: true })

@@ -10,3 +10,7 @@ export const field = (page: Page, label: string | RegExp) =>
   page.getByLabel(label, { exact: true }).filter(VISIBLE);
 
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter(VISIBLE);
+
+/** For a dialog's button that has the name of the one that opened it. */
+export const dialogButton = (page: Page, name: string) =>
+  page.getByRole("dialog").getByRole("button", { name, exact: true });

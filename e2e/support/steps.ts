@@ -9,6 +9,10 @@ export async function createTracker(page: Page, template: "Baby" | "Car" | "Me")
   return new URL(page.url()).pathname.split("/")[2];
 }
 
+// The app has no frames, so axe needs no second page to join their results in.
+const axeOn = (page: Page) =>
+  new AxeBuilder({ page }).options({ resultTypes: ["violations"] }).setLegacyMode();
+
 // Half-faded text would be reported for its contrast, so a finding has to last.
 const expectNoFindings = (axe: AxeBuilder) =>
   expect(async () => {
@@ -22,9 +26,9 @@ const expectNoFindings = (axe: AxeBuilder) =>
 /** Fails on any serious or critical finding of axe, in dark or in light. Ends in light. */
 export async function expectAccessible(page: Page) {
   await page.emulateMedia({ colorScheme: "dark" });
-  await expectNoFindings(new AxeBuilder({ page }).withRules("color-contrast"));
+  await expectNoFindings(axeOn(page).withRules("color-contrast"));
   await page.emulateMedia({ colorScheme: "light" });
-  await expectNoFindings(new AxeBuilder({ page }));
+  await expectNoFindings(axeOn(page));
 }
 
 /** On a Baby tracker's screen: the quick-add button, and the entries that it makes. */
