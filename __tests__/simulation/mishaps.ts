@@ -1,4 +1,5 @@
 // What happens to devices and to the relay.
+import { signOut } from "@/services/account/signIn";
 import { DAY, HOUR, MINUTE } from "@/utils/time";
 
 const CLOCK_ERRORS = [
@@ -39,6 +40,14 @@ export const MISHAPS = {
     world.ledger.mayForgetDeletions = true;
     device.setOnline(false);
     await wait(world, 91 * DAY);
+  },
+
+  /** The relay starts again from nothing while this device is signed out. */
+  async loseAccounts(world, device) {
+    void world.attempt(() => signOut(device.engine));
+    await world.network.deliver(world.dice.below(8));
+    for (const one of world.devices) one.cutConnections();
+    await world.relay.restore(world.emptyBackup);
   },
 
   async backUp({ relay, backups }) {

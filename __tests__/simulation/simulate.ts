@@ -40,6 +40,7 @@ const SOMETIMES = {
   stayAway: 1.5,
   backUp: 3,
   restoreRelay: 3,
+  loseAccounts: 0.3,
 };
 
 /** Mostly a shared tracker with everyone signed in. What is left out happens under fire. */

@@ -28,6 +28,7 @@ export async function createWorld(dice, trace) {
   const ledger = createLedger();
   const relay = createStandIn({ now: clock.now, people: "several", random: dice.bytes });
   const traffic = createHash("sha256");
+  const emptyBackup = await relay.backup();
   let texts = 0;
 
   function onAnswer({ device, name, input }, { output, error }) {
@@ -51,7 +52,8 @@ export async function createWorld(dice, trace) {
     network: createNetwork(dice, { onAnswer, onRest: () => world.lookAround() }),
     devices: [],
     /** Some stories can go back to a relay that holds nothing. */
-    backups: dice.chance(0.5) ? [await relay.backup()] : [],
+    backups: dice.chance(0.5) ? [emptyBackup] : [],
+    emptyBackup,
     /** The first error that no screen would know how to word. */
     surprise: null,
     say: (line) => trace?.(line),
