@@ -19,7 +19,7 @@ const InviteTermsSchema = v.object({
   /** The public half of the Ed25519 key that is derived from the code. */
   inviteKey: Bytes32Schema,
 });
-export type InviteTerms = v.InferOutput<typeof InviteTermsSchema>;
+type InviteTerms = v.InferOutput<typeof InviteTermsSchema>;
 
 /** The owner lets whoever holds the invite key in. */
 export const inviteTerms = signedDocument("invite", InviteTermsSchema);
@@ -32,7 +32,7 @@ const JoinClaimSchema = v.object({
   sealedLabel: SealedLabelSchema,
   addedAt: InstantSchema,
 });
-export type JoinClaim = v.InferOutput<typeof JoinClaimSchema>;
+type JoinClaim = v.InferOutput<typeof JoinClaimSchema>;
 
 export const joinClaim = signedDocument("join-claim", JoinClaimSchema);
 const COUNTERSIGNATURE = "join-claim-invite";

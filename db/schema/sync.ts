@@ -83,7 +83,7 @@ export type NoticeKind =
   | "deletedElsewhere";
 
 /** What a CSV export needs. */
-export interface UnsentEntries {
+interface UnsentEntries {
   tracker: TrackerWithFields;
   entries: Entry[];
 }

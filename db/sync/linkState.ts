@@ -45,7 +45,7 @@ export interface Trust {
  * `refetchingOld`: the same after so long that deletions may have been forgotten.
  * `asking`: after that, the user decides about the records that the relay did not have.
  */
-export type Phase = "live" | "refetching" | "refetchingOld" | "asking";
+type Phase = "live" | "refetching" | "refetchingOld" | "asking";
 
 export interface LinkState {
   trust: Trust;

@@ -4,7 +4,7 @@ import { scryptAsync } from "@noble/hashes/scrypt.js";
 import { bytesToHex, randomBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import { bindingOf, deriveKey, KEY_BYTES } from "@/services/crypto/cipher";
 
-export const CODE_LENGTHS = { invite: 12, link: 20 } as const;
+const CODE_LENGTHS = { invite: 12, link: 20 } as const;
 export type CodeKind = keyof typeof CODE_LENGTHS;
 
 const CROCKFORD = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
@@ -14,7 +14,7 @@ const QR_TARGETS: Record<CodeKind, string> = {
   link: "privatetracker://account/link?",
 };
 
-export type CodeReading =
+type CodeReading =
   | { code: string }
   | { fault: "codeCharacter"; character: string }
   | { fault: "codeLength"; length: number; expected: number };

@@ -44,7 +44,7 @@ export function openRecord(key: Uint8Array, record: SyncRecord): unknown {
   }
 }
 
-export interface BlobHeader {
+interface BlobHeader {
   trackerId: string;
   photoId: string;
   generation: number;

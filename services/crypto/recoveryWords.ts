@@ -5,7 +5,7 @@ export const RECOVERY_WORDS = 24;
 // No two words of the list share their first four letters.
 const TELLING_LETTERS = 4;
 
-export type WordsReading =
+type WordsReading =
   | { seed: Uint8Array }
   /** `position` counts from 1. */
   | { fault: "unknownWord"; position: number; word: string; suggestion: string | null }

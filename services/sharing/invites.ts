@@ -18,7 +18,7 @@ import { publishOnce } from "@/services/sync/pass";
 import { settleMembers } from "@/services/sync/rotation";
 import { refreshAccess } from "@/services/sync/statements";
 
-export interface OpenInvite {
+interface OpenInvite {
   /** Stands for the code, which neither the relay nor this device keeps. */
   id: string;
   role: InviteRole;

@@ -6,7 +6,7 @@ import { Bytes32Schema, InviteRoleSchema, UuidSchema } from "@/protocol/values";
 import { bindingOf, openKey, openValue, sealKey, sealValue } from "@/services/crypto/cipher";
 import { SyncError } from "@/services/sync/errors";
 
-export const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_LENGTH = 40;
 
 const PreviewSchema = v.object({
   trackerId: UuidSchema,

@@ -18,7 +18,7 @@ import { MINUTE, SECOND } from "@/utils/time";
 const FIRST_ROUND = 10 * SECOND;
 const ROUND = 5 * MINUTE;
 
-export interface SyncOptions extends Dialer {
+interface SyncOptions extends Dialer {
   /** Tests put their own in place of timers and of yielding. The clock is the Context's. */
   schedule?: Schedule;
   pace?: Pace;

@@ -7,7 +7,7 @@ import { movePhotos, prepare, send } from "@/services/sync/pass";
 import { pull } from "@/services/sync/pull";
 import { SECOND } from "@/utils/time";
 
-export interface LoopHooks {
+interface LoopHooks {
   schedule: Schedule;
   isForeground(): boolean;
   onCaughtUp(): Promise<void>;

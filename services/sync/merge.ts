@@ -6,7 +6,7 @@ import { SHAPES } from "@/services/sync/shapes";
 /** A row of any kind, as it is stored. */
 export type Stored = Pulled;
 
-export interface Merged {
+interface Merged {
   row: Stored;
   /** The edit that lost a conflict, if this device is the one to keep it. */
   replaced?: Stored;

@@ -86,7 +86,7 @@ export async function finishRefetches(conn: Connection, links: Link[], unknown: 
 }
 
 /** Entries that this device has and the relay does not, after more than 90 days away. */
-export interface OldEntriesQuestion {
+interface OldEntriesQuestion {
   trackerId: string;
   trackerName: string;
   count: number;
