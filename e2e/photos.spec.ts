@@ -90,6 +90,47 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
   await expect.poll(async () => (await storedInBrowser(page)).files).toEqual([]);
 });
 
+test("a photo zooms by fingers, buttons and keys, and turns to the next when it is whole", async ({
+  page,
+}) => {
+  await startReading(page);
+  await pick(page, Array(2).fill(await cameraJpeg(page, 800, 600)));
+  await page.getByRole("button", { name: "Photo 1 of 2", exact: true }).click();
+  const image = page.getByRole("dialog").getByRole("img", { name: /^Photo/ });
+  const expectBox = (edge: "x" | "width") =>
+    expect.poll(async () => Math.round((await image.boundingBox())[edge]));
+  const touch = await page.context().newCDPSession(page);
+  /** Each finger slides from its first x to its second. */
+  async function slide(...fingers: number[][]) {
+    for (let step = 0; step <= 10; step++) {
+      await touch.send("Input.dispatchTouchEvent", {
+        type: step ? "touchMove" : "touchStart",
+        touchPoints: fingers.map(([from, to]) => ({ x: from + ((to - from) * step) / 10, y: 380 })),
+      });
+    }
+    await touch.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  await expect(image).toHaveJSProperty("complete", true);
+  await page.getByRole("button", { name: "Zoom in" }).press("Enter");
+  await expectBox("width").toBe(576);
+  await page.keyboard.press("ArrowRight");
+  await expectBox("x").toBe(-108 - 60);
+  await slide([20, 340]);
+  await expectBox("x").toBe(0);
+  await page.getByRole("button", { name: "Zoom out" }).click();
+  await expectBox("width").toBe(360);
+
+  await slide([300, 60]);
+  await expect(image).toHaveAccessibleName("Photo 2 of 2");
+  await page.keyboard.press("ArrowLeft");
+  await expect(image).toHaveAccessibleName("Photo 1 of 2");
+  await slide([150, 30], [210, 330]);
+  await expectBox("width").toBeGreaterThan(700);
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("button", { name: "Photo 1 of 2", exact: true })).toBeFocused();
+});
+
 test("a file that is no picture, and an eleventh photo, are refused by name", async ({ page }) => {
   await startReading(page);
   const photo = await cameraJpeg(page, 40, 30);

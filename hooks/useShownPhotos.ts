@@ -1,4 +1,4 @@
-import { base64 } from "@scure/base";
+import { toBase64 } from "@exodus/bytes/base64.js";
 import { useEffect, useState } from "react";
 import { findPhotoFiles } from "@/db/photoFiles";
 import { useAppContext } from "@/hooks/useAppContext";
@@ -12,8 +12,15 @@ export type ShownPhoto = { id: string } & (
   | { state: "opening" | "notFetched" | "unreadable" }
 );
 
-/** Decrypts photos one after another, into memory only. One still to be fetched shows when it is. */
-export function useShownPhotos(trackerId: string, drafts: PhotoDraft[]): ShownPhoto[] {
+/**
+ * Decrypts photos one after another, into memory only, starting with the one that is open.
+ * One still to be fetched shows when it is.
+ */
+export function useShownPhotos(
+  trackerId: string,
+  drafts: PhotoDraft[],
+  openId: string | null,
+): ShownPhoto[] {
   const ctx = useAppContext();
   const awaited = drafts.filter(({ localPath }) => !localPath).map(({ id }) => id);
   const fetched = useLiveQuery(
@@ -23,15 +30,16 @@ export function useShownPhotos(trackerId: string, drafts: PhotoDraft[]): ShownPh
   );
   const [uris, setUris] = useState<Record<string, string | null>>({});
   const photos = drafts.map(({ id, localPath }) => ({ id, file: localPath ?? fetched?.get(id) }));
-  const next = photos.find(({ file }) => file && uris[file] === undefined)?.file;
-  usePhotoFirst(trackerId, photos.find(({ file }) => !file)?.id);
+  const queue = [...photos.filter(({ id }) => id === openId), ...photos];
+  const next = queue.find(({ file }) => file && uris[file] === undefined)?.file;
+  usePhotoFirst(trackerId, queue.find(({ file }) => !file)?.id);
 
   useEffect(() => {
     if (!next) return;
     void readPhoto(ctx, next)
       .catch(() => null)
       .then((bytes) => {
-        const uri = bytes && `data:image/jpeg;base64,${base64.encode(bytes)}`;
+        const uri = bytes && `data:image/jpeg;base64,${toBase64(bytes)}`;
         setUris((known) => ({ ...known, [next]: uri }));
       });
   }, [ctx, next]);

@@ -22,8 +22,8 @@ export function PhotoField({ trackerId, ...options }: Props) {
   const { t } = useTranslation("photos");
   const { colors } = useAppTheme();
   const { add, isBusy, trouble } = usePhotoIntake(options);
-  const photos = useShownPhotos(trackerId, value);
   const [openId, setOpenId] = useState<string | null>(null);
+  const photos = useShownPhotos(trackerId, value, openId);
   if (readOnly && value.length === 0) return null;
 
   const max = LIMITS.photosPerEntry;

@@ -1,11 +1,13 @@
-import { Image } from "expo-image";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ZoomableImage, type ZoomControls } from "@/components/photos/ZoomableImage";
 import { Button, IconButton } from "@/components/ui/Button";
 import { Overlay } from "@/components/ui/Overlay";
 import { Heading, Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
+import { useArrowKeys } from "@/hooks/useArrowKeys";
 import type { ShownPhoto } from "@/hooks/useShownPhotos";
 
 interface Props {
@@ -16,23 +18,32 @@ interface Props {
   onRemove?: (id: string) => void;
 }
 
+const ZOOM_STEP = 1.6;
+const KEY_STEP = 60;
+
 export function PhotoViewer({ photos, openId, onOpen, onRemove }: Props) {
   const { t } = useTranslation(["photos", "common"]);
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
   const index = photos.findIndex(({ id }) => id === openId);
   const photo = photos[index];
+  const zoom = useRef<ZoomControls>(null);
+  function turn(by: number) {
+    const to = photos[index + by];
+    if (to) onOpen(to.id);
+  }
+  useArrowKeys(({ x, y }) => zoom.current?.move({ x: -x * KEY_STEP, y: -y * KEY_STEP }) || turn(x));
   if (!photo) return null;
 
   const title = t("position", { number: index + 1, total: photos.length });
-  const step = (icon: string, label: string, to?: ShownPhoto) =>
+  const step = (icon: string, label: string, by: number) =>
     photos.length > 1 && (
       <IconButton
         tonal
         icon={icon}
         label={label}
-        disabled={!to}
-        onPress={() => to && onOpen(to.id)}
+        disabled={!photos[index + by]}
+        onPress={() => turn(by)}
       />
     );
 
@@ -46,17 +57,23 @@ export function PhotoViewer({ photos, openId, onOpen, onRemove }: Props) {
       >
         <View style={styles.header}>
           <IconButton icon="close" label={t("common:close")} onPress={() => onOpen(null)} />
-          <Heading variant="title">{title}</Heading>
+          <Heading variant="title" style={styles.fill}>
+            {title}
+          </Heading>
+          <IconButton
+            icon="magnify-minus-outline"
+            label={t("zoomOut")}
+            onPress={() => zoom.current?.zoom(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            icon="magnify-plus-outline"
+            label={t("zoomIn")}
+            onPress={() => zoom.current?.zoom(ZOOM_STEP)}
+          />
         </View>
         <View style={styles.stage}>
           {photo.state === "shown" ? (
-            <Image
-              source={photo.uri}
-              cachePolicy="memory"
-              contentFit="contain"
-              accessibilityLabel={title}
-              style={styles.fill}
-            />
+            <ZoomableImage key={photo.id} ref={zoom} uri={photo.uri} label={title} onSwipe={turn} />
           ) : (
             <Text tone="muted" center style={styles.note}>
               {t(`state.${photo.state}`)}
@@ -64,7 +81,7 @@ export function PhotoViewer({ photos, openId, onOpen, onRemove }: Props) {
           )}
         </View>
         <View style={styles.footer}>
-          {step("chevron-left", t("previous"), photos[index - 1])}
+          {step("chevron-left", t("previous"), -1)}
           <View style={styles.middle}>
             {onRemove && (
               <Button
@@ -76,7 +93,7 @@ export function PhotoViewer({ photos, openId, onOpen, onRemove }: Props) {
               />
             )}
           </View>
-          {step("chevron-right", t("next"), photos[index + 1])}
+          {step("chevron-right", t("next"), 1)}
         </View>
       </View>
     </Overlay>

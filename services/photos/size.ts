@@ -1,6 +1,6 @@
 import { LIMITS } from "@/constants/limits";
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }
