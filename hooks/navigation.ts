@@ -7,7 +7,13 @@ import { hideSnackbar } from "@/stores/snackbar";
 
 export const openTracker = (id: string) => router.navigate(`/tracker/${id}`);
 
-export const openTimer = (trackerId: string) => router.navigate(`/tracker/${trackerId}/timer`);
+export function openTimer(trackerId: string): void {
+  // An Undo of something else would read as the timer's own.
+  hideSnackbar();
+  router.navigate(`/tracker/${trackerId}/timer`);
+}
+
+export const schedulesHref = (trackerId: string) => `/tracker/${trackerId}/schedules` as const;
 
 export const entryHref = (trackerId: string, entryId: string) =>
   `/tracker/${trackerId}/entry?entryId=${entryId}` as const;
@@ -19,7 +25,6 @@ export const openEntryEditor = (trackerId: string, entryId: string) =>
 const presets = new Map<string, Values>();
 
 export function openNewEntry(trackerId: string, values: Values = {}): void {
-  hideSnackbar();
   presets.set(trackerId, values);
   router.navigate(`/tracker/${trackerId}/entry`);
 }

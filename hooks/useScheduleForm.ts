@@ -1,11 +1,19 @@
-import { dequal } from "dequal";
-import { useState } from "react";
-import type { TrackerWithFields } from "@/constants/model";
+import { useRef } from "react";
+import type { FieldErrors } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { Rule, Schedule } from "@/constants/schedule";
+import type { StoredTracker } from "@/db/trackers";
+import { goBack } from "@/hooks/goBack";
+import { schedulesHref } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
-import { useProblemText } from "@/hooks/useProblemText";
-import { readForm, type ScheduleForm } from "@/services/schedules/form";
-import type { ScheduleInput } from "@/services/schedules/save";
+import { useAttempt } from "@/hooks/useProblemText";
+import { useWholeForm } from "@/hooks/useWholeForm";
+import { blankForm, formOf, readForm, type ScheduleForm } from "@/services/schedules/form";
+import type { Purpose } from "@/services/schedules/purposes";
+import { deleteSchedule, saveSchedule } from "@/services/schedules/save";
+import { confirm } from "@/stores/dialogs";
+import { showSnackbar } from "@/stores/snackbar";
 
 /** What each part of the schedule editor is given. */
 export interface ScheduleFormState {
@@ -15,30 +23,56 @@ export interface ScheduleFormState {
   errorAt(path: string): string | undefined;
 }
 
-export function useScheduleForm({ fields }: TrackerWithFields, initial: () => ScheduleForm) {
+export interface ScheduleEditing {
+  tracker: StoredTracker;
+  purpose: Purpose;
+  saved?: Schedule<Rule>;
+}
+
+/** The schedule editor's form, its Save and its Delete. */
+export function useScheduleForm({ tracker, purpose, saved }: ScheduleEditing) {
+  const { t } = useTranslation(["schedules", "common"]);
   const ctx = useAppContext();
+  const attempt = useAttempt();
   const { decimalMark } = useFormat();
-  const word = useProblemText();
-  const [opened] = useState(initial);
-  const [form, setForm] = useState(opened);
-  const [wasTried, setWasTried] = useState(false);
-  const { schedule, problems } = readForm(fields, form, decimalMark, ctx.now());
+  const hasLeft = useRef(false);
+  const read = (form: ScheduleForm) => readForm(tracker.fields, form, decimalMark, ctx.now());
+  const { form, methods, errors, change, release } = useWholeForm(
+    () =>
+      saved
+        ? formOf(tracker.fields, saved, purpose, decimalMark)
+        : blankForm(ctx.newId(), purpose.key === "feed" ? t("feedLabel") : "", purpose),
+    (typed) => read(typed).problems,
+  );
+
+  async function leaveAfter(write: Promise<void>, message: string) {
+    // A second tap would go back once more, out of the list of schedules.
+    if (!(await attempt(write.then(() => true))) || hasLeft.current) return;
+    hasLeft.current = true;
+    release();
+    showSnackbar(message);
+    goBack(schedulesHref(tracker.id));
+  }
+
+  const save = () =>
+    methods.handleSubmit((typed) =>
+      leaveAfter(saveSchedule(ctx, tracker.id, read(typed).schedule), t("editor.saved")),
+    )();
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t("editor.deleteTitle"),
+      message: t("editor.deleteMessage"),
+      confirmLabel: t("common:delete"),
+      destructive: true,
+    });
+    if (isSure) await leaveAfter(deleteSchedule(ctx, tracker.id, form.id), t("editor.deleted"));
+  }
 
   const state: ScheduleFormState = {
     form,
-    change: (changes) => setForm((before) => ({ ...before, ...changes })),
-    errorAt(path) {
-      const problem = wasTried && problems.find((one) => one.path === path);
-      return problem ? word(problem) : undefined;
-    },
+    change: (changes) => change((before) => ({ ...before, ...changes })),
+    errorAt: (path) => (errors as FieldErrors<Record<string, string>>)[path]?.message,
   };
-  return {
-    state,
-    isDirty: !dequal(form, opened),
-    /** The schedule to save, or null once its faults are on show. */
-    submit(): ScheduleInput | null {
-      setWasTried(true);
-      return problems.length === 0 ? schedule : null;
-    },
-  };
+  return { state, save, remove };
 }

@@ -35,10 +35,9 @@ export function EntryEditor({ tracker, start, notice }: Props) {
   const { t } = useTranslation(["logging", "common"]);
   const wording = useEntryWording();
   const state = useEntryForm(tracker, start);
-  const { rules, form, methods, change, keepDraft } = state;
+  const { rules, form, errors, change, keepDraft } = state;
   const { save, remove, logAgain, failure } = useEntryActions(tracker, state);
   const [isAddingPhotos, setAddingPhotos] = useState(false);
-  const { errors } = methods.formState;
 
   const { values } = readInputs(rules, form.inputs);
   const shown = shownFields(rules.fields, values);

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EntryEditor } from "@/components/entry/EntryEditor";
@@ -51,9 +51,14 @@ function NoEntry({
   reason,
 }: Props & { reason: "errors:viewOnly" | "logging:entry.gone" }) {
   const { t } = useTranslation(["logging", "errors"]);
+  const href = `/tracker/${tracker.id}` as const;
   return (
-    <Screen title={tracker.name} backTo={`/tracker/${tracker.id}`}>
-      <EmptyState icon="information-outline" title={t(reason)} />
+    <Screen title={tracker.name} backTo={href}>
+      <EmptyState
+        icon="information-outline"
+        title={t(reason)}
+        action={{ label: t("entry.toTracker"), onPress: () => router.dismissTo(href) }}
+      />
     </Screen>
   );
 }

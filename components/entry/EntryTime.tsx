@@ -12,8 +12,7 @@ const MINUTES_AGO = [5, 15, 30];
 
 /** When it happened, and when it ended if it has one duration. */
 export function EntryTime({ state }: { state: EntryFormState }) {
-  const { rules, form, methods, change } = state;
-  const { errors } = methods.formState;
+  const { rules, form, errors, change } = state;
   const { t } = useTranslation("logging");
   const { now } = useAppContext();
   const hasEnd = spanField(rules, form) !== undefined;

@@ -10,12 +10,12 @@ import { Tile, TileGrid, tileColumns } from "@/components/ui/Tile";
 import { TARGET } from "@/components/ui/theme";
 import type { Field } from "@/constants/model";
 import { useEntryWording } from "@/hooks/useEntryWording";
-import { valueText } from "@/services/logging/describe";
+import { valueIcon, valueText } from "@/services/logging/describe";
 import type { InputValue } from "@/services/logging/inputs";
 import { faceOf, optionLabel, ratingSteps } from "@/services/trackers/fields";
 import { instantOfWallClock, momentAt, wallClock } from "@/utils/time";
 
-interface FieldInputProps {
+export interface FieldInputProps {
   field: Field;
   /** From `toInput`; `fromInput` reads it back. */
   value: InputValue | undefined;
@@ -24,17 +24,22 @@ interface FieldInputProps {
   /** A required choice can be changed but not cleared. */
   required?: boolean;
   autoFocus?: boolean;
+  /** What Enter does: move on to the next input, or else submit. */
+  onNext?: () => void;
   onSubmit?: () => void;
   ref?: Ref<TextInput>;
 }
 
 /** The input for a field of any type. */
 export function FieldInput(props: FieldInputProps) {
-  const { field, value, onChange, error, required, autoFocus, onSubmit, ref } = props;
+  const { field, value, onChange, error, required, autoFocus, onNext, onSubmit, ref } = props;
   const labelled = { label: field.label, error };
   const text = typeof value === "string" ? value : "";
   const list = Array.isArray(value) ? value : [];
-  const typing = { ...labelled, ref, autoFocus, value: text, onSubmitEditing: onSubmit };
+  const enter = onNext
+    ? ({ onSubmitEditing: onNext, enterKeyHint: "next", submitBehavior: "submit" } as const)
+    : { onSubmitEditing: onSubmit };
+  const typing = { ...labelled, ...enter, ref, autoFocus, value: text };
 
   switch (field.type) {
     case "number":
@@ -95,6 +100,7 @@ const optionsOf = (field: Field, chosen: string[]) =>
   [...new Set([...field.options, ...chosen])].map((value) => ({
     value,
     label: optionLabel(field, value),
+    icon: valueIcon(field, value),
   }));
 
 /** A switch cannot say "not answered", so a required one is asked as Yes or No. */

@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { SPACE } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
+import { schedulesHref } from "@/hooks/navigation";
 import { useDue } from "@/hooks/useSchedules";
 import { dueOnHome } from "@/services/schedules/due";
 import { canManage } from "@/services/trackers/access";
@@ -46,14 +47,14 @@ export function DueList({ tracker, compact }: Props) {
         style={styles.link}
         label={hasSchedules ? t("title") : t(`setUp.${tracker.templateKey}`)}
         detail={hasSchedules ? t("nothingRingsShort") : undefined}
-        onPress={() => router.push(`/tracker/${tracker.id}/schedules`)}
+        onPress={() => router.navigate(schedulesHref(tracker.id))}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
+  card: { padding: 0, gap: 0, overflow: "hidden" },
   link: { gap: SPACE.sm },
   rows: { gap: SPACE.sm },
   framed: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },

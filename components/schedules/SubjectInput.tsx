@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { FieldInput } from "@/components/entry/FieldInput";
-import { Chip } from "@/components/ui/ChipGrid";
+import { Shortcuts } from "@/components/entry/Shortcuts";
 import { SPACE } from "@/components/ui/theme";
 import type { Field } from "@/constants/model";
 import type { StoredTracker } from "@/db/trackers";
@@ -49,17 +49,15 @@ function KnownMedicines(props: {
     .map(({ name }) => name)
     .filter((name) => foldText(name).includes(typed) && foldText(name) !== typed)
     .slice(0, MOST_SUGGESTIONS);
-  if (names.length === 0) return null;
   return (
-    <View style={styles.chips}>
-      {names.map((name) => (
-        <Chip key={name} icon="history" label={name} onPress={() => props.onPick(name)} />
-      ))}
-    </View>
+    <Shortcuts
+      items={names.map((name) => ({
+        icon: "history",
+        label: name,
+        onPress: () => props.onPick(name),
+      }))}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.sm },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-});
+const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

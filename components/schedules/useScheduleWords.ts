@@ -42,7 +42,10 @@ export function useScheduleWords(fields: readonly Field[]) {
   function whenTimed({ dueAt }: TimedStatus, now: number) {
     if (dueAt === null) return null;
     const [moment, today] = [momentAt(dueAt), dayOf(momentAt(now))];
-    return dayOf(moment) === today ? format.time(moment) : format.dateTime(moment, today);
+    const time = format.time(moment);
+    if (dayOf(moment) === today) return time;
+    if (dayOf(moment) === today - 1) return t("yesterdayAt", { time });
+    return format.dateTime(moment, today);
   }
 
   function whenService(rule: Rule, { dueDay, distanceLeft }: ServiceStatus) {

@@ -1,5 +1,5 @@
 // Start, end and duration are one fact in the editor: setting one moves another.
-import type { Field } from "@/constants/model";
+import type { Field, Values } from "@/constants/model";
 import { durationOf } from "@/services/logging/entries";
 import { type EntryForm, type FormRules, readInputs } from "@/services/logging/form";
 import { type InputValue, toInput } from "@/services/logging/inputs";
@@ -57,4 +57,12 @@ export function withInputs(
   if (form.isStartSet) return { ...typed, end: null };
   const end = form.end ?? rules.opened.occurredAt;
   return { ...typed, moment: momentAt(end - (seconds ?? 0) * SECOND) };
+}
+
+/** As if the values had been typed. */
+export function withValues(rules: FormRules, form: EntryForm, values: Values): EntryForm {
+  const inputs = rules.fields
+    .filter(({ id }) => id in values)
+    .map((field) => [field.id, toInput(field, values[field.id], rules.mark)]);
+  return withInputs(rules, form, Object.fromEntries(inputs));
 }

@@ -46,9 +46,10 @@ const controllerOf = (fields: readonly Field[], { showWhen }: Field) =>
 
 /** A field whose select was archived always shows, so that it can still be filled. */
 function isShown(fields: readonly Field[], field: Field, values: Values, depth = 0): boolean {
+  if (!field.showWhen) return true;
   const controller = controllerOf(fields, field);
   // The depth ends a loop of ties, which two devices' edits can make between them.
-  if (!field.showWhen || !controller || depth > fields.length) return true;
+  if (!controller || depth > fields.length) return true;
   const chosen = values[controller.id];
   return (
     typeof chosen === "string" &&

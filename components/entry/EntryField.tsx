@@ -1,0 +1,62 @@
+import { dequal } from "dequal";
+import { memo } from "react";
+import { type Control, useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { FieldInput, type FieldInputProps } from "@/components/entry/FieldInput";
+import { Shortcuts } from "@/components/entry/Shortcuts";
+import { SPACE } from "@/components/ui/theme";
+import type { Field } from "@/constants/model";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import { valueText } from "@/services/logging/describe";
+import type { EntryForm } from "@/services/logging/form";
+import type { InputValue } from "@/services/logging/inputs";
+import type { Suggestion } from "@/services/logging/suggestions";
+
+/** The same object for as long as it can be, since a new one redraws every field. */
+export interface FieldActions {
+  control: Control<EntryForm>;
+  type(field: Field, input: InputValue): void;
+  take(field: Field, suggestion: Suggestion): void;
+  focus(fieldId: string): void;
+}
+
+interface Props
+  extends Pick<FieldInputProps, "field" | "value" | "required" | "autoFocus" | "onSubmit"> {
+  suggestions: Suggestion[];
+  /** The field that Enter moves on to. */
+  nextId?: string;
+  actions: FieldActions;
+}
+
+/** One input and its earlier values. A keystroke in another field does not redraw it. */
+export const EntryField = memo(function EntryField(props: Props) {
+  const { suggestions, nextId, actions, ...input } = props;
+  const { field } = input;
+  const wording = useEntryWording();
+  const {
+    field: { ref },
+    fieldState,
+  } = useController({ control: actions.control, name: `inputs.${field.id}` });
+  const shortcuts = suggestions.map((suggestion) => {
+    const text = valueText(wording, field, suggestion.value);
+    return {
+      label: field.type === "number" ? wording.t("entry.last", { value: text }) : text,
+      icon: "history",
+      onPress: () => actions.take(field, suggestion),
+    };
+  });
+  return (
+    <View style={styles.field}>
+      <FieldInput
+        {...input}
+        ref={ref}
+        error={fieldState.error?.message}
+        onChange={(typed) => actions.type(field, typed)}
+        onNext={nextId ? () => actions.focus(nextId) : undefined}
+      />
+      <Shortcuts items={shortcuts} />
+    </View>
+  );
+}, dequal);
+
+const styles = StyleSheet.create({ field: { gap: SPACE.sm } });
