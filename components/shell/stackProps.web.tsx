@@ -1,12 +1,29 @@
 // A browser's stack gives a covered screen `display: none`. A list then measures its rows as
 // nothing, loads ever more of them and loses its place. So covered screens keep their layout.
 import { type Stack, useIsFocused } from "expo-router";
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, type FocusEvent, type ReactNode, useEffect, useRef } from "react";
 
 function HiddenWhenCovered({ children }: { children: ReactNode }) {
-  const visibility = useIsFocused() ? undefined : "hidden";
+  const isInFront = useIsFocused();
+  const lastUsed = useRef<HTMLElement>(null);
+
+  function remember({ target, currentTarget }: FocusEvent<HTMLElement>) {
+    // React also reports a dialog's focus here. An input would bring up a phone's keyboard.
+    if (!currentTarget.contains(target)) return;
+    lastUsed.current = target.matches("input, textarea") ? null : target;
+  }
+  // Hiding drops the keyboard's focus, so it is handed back to the control that led away.
+  useEffect(() => {
+    if (isInFront) lastUsed.current?.focus({ preventScroll: true });
+  }, [isInFront]);
+
+  const visibility = isInFront ? undefined : "hidden";
   return (
-    <div style={{ display: "flex", flex: 1, minHeight: 0, flexDirection: "column", visibility }}>
+    // biome-ignore lint/a11y/noStaticElementInteractions: it only watches its controls' focus.
+    <div
+      onFocus={remember}
+      style={{ display: "flex", flex: 1, minHeight: 0, flexDirection: "column", visibility }}
+    >
       {children}
     </div>
   );

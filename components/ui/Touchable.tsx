@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+import { focusNeighbour } from "@/components/ui/choiceKeys";
 import { isStrayTap } from "@/components/ui/strayTap";
 
 export interface TouchableProps
@@ -26,7 +27,7 @@ export function Touchable({ role = "button", style, children, ...rest }: Touchab
   const keys = Platform.OS === "web" &&
     role !== "button" && {
       onKeyDown(event: KeyboardEvent) {
-        if (event.key !== " " || rest.disabled) return;
+        if (event.key !== " " || rest.disabled) return focusNeighbour(event);
         event.preventDefault();
         rest.onPress?.(event as unknown as GestureResponderEvent);
       },
