@@ -228,6 +228,9 @@ test("history keeps its place while an entry is open", async ({ page }) => {
   await button(page, "Dirty").click();
   await button(page, "More").click();
   for (let count = 0; count < 20; count++) await button(page, count % 2 ? "Wet" : "Dry").click();
+  // Afresh, so that no entry reaches the list after it is scrolled.
+  await expect(shown(page, /^10 wet/)).toBeVisible();
+  await page.reload();
   const oldest = button(page, /^Diaper Dirty/);
   await page.mouse.move(180, 400);
   await expect(async () => {

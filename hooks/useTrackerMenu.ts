@@ -2,8 +2,10 @@ import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "@/constants/limits";
 import type { Tracker } from "@/constants/model";
+import { schedulesHref } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
+import { restoreTracker } from "@/services/logging/trash";
 import { canLog, canManage } from "@/services/trackers/access";
 import { deleteTracker } from "@/services/trackers/trackers";
 import { confirm } from "@/stores/dialogs";
@@ -27,7 +29,10 @@ export function useTrackerMenu(tracker: Tracker, days: DayRange | undefined) {
     });
     if (!isSure) return;
     router.dismissTo("/");
-    await attempt(deleteTracker(ctx, id).then(() => showSnackbar(t("tracker.deleted", { name }))));
+    const undo = { label: t("common:undo"), onPress: () => attempt(restoreTracker(ctx, id)) };
+    await attempt(
+      deleteTracker(ctx, id).then(() => showSnackbar(t("tracker.deleted", { name }), undo)),
+    );
   }
 
   const link = (icon: string, label: string, href: Href) => ({
@@ -39,7 +44,7 @@ export function useTrackerMenu(tracker: Tracker, days: DayRange | undefined) {
   return [
     canManage(tracker) && link("pencil-outline", t("tracker.edit"), `/builder?trackerId=${id}`),
     link("chart-box-outline", t("tracker.insights"), `/tracker/${id}/insights`),
-    link("calendar-clock-outline", t("tracker.schedules"), `/tracker/${id}/schedules`),
+    link("calendar-clock-outline", t("tracker.schedules"), schedulesHref(id)),
     link("account-multiple-outline", t("tracker.sharing"), `/tracker/${id}/sharing`),
     link("tray-arrow-up", t("tracker.export"), exportHref),
     canLog(tracker) && link("tray-arrow-down", t("tracker.import"), `/import?trackerId=${id}`),

@@ -60,7 +60,7 @@ export function FieldCard({ field, fields, error, handle, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
+  card: { padding: 0, gap: 0, overflow: "hidden" },
   line: { flexDirection: "row", alignItems: "center" },
   row: { flex: 1 },
   besideHandle: { paddingRight: 0 },

@@ -87,6 +87,7 @@ export function TrackerForm({ stored }: { stored?: TrackerWithFields }) {
                 control={control}
                 name="name"
                 label={t("name")}
+                autoFocus={!stored}
                 placeholder={stored ? undefined : t("nameExample")}
               />
               <TrackerLooks control={control} />

@@ -31,13 +31,18 @@ export function TimerPill({ tracker, timer, grow }: Props) {
   const ink = { color: colors.onAction };
 
   return (
-    <View style={[styles.pill, grow && styles.grow, { backgroundColor: colors.action }]}>
+    <View style={[styles.pill, grow && styles.inFooter, { backgroundColor: colors.action }]}>
       <Touchable
         accessibilityHint={t("timer.open", { name: nameOf(timer) })}
         onPress={() => openTimer(tracker.id)}
-        style={[styles.clock, grow ? styles.grow : styles.narrow, !canLog(tracker) && styles.alone]}
+        style={[styles.clock, grow && styles.grow, !canLog(tracker) && styles.alone]}
       >
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={ink}>
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={[ink, !grow && styles.narrow]}
+        >
           {isPaused(timer) ? t("timer.paused") : (side ?? nameOf(timer))}
         </Text>
         <Text variant="strong" maxFontSizeMultiplier={1.2} style={[styles.digits, ink]}>
@@ -59,8 +64,10 @@ export function TimerPill({ tracker, timer, grow }: Props) {
 
 const styles = StyleSheet.create({
   pill: { flexDirection: "row", borderRadius: RADIUS.pill },
-  grow: { flexGrow: 1, flexShrink: 1 },
-  narrow: { maxWidth: 104 },
+  // A long name is cut short, and does not push the next button onto a row of its own.
+  inFooter: { flexGrow: 1, flexBasis: 140 },
+  grow: { flex: 1 },
+  narrow: { maxWidth: 72 },
   alone: { paddingRight: SPACE.lg },
   clock: { minHeight: TARGET, minWidth: TARGET, justifyContent: "center", paddingLeft: SPACE.lg },
   digits: { fontVariant: ["tabular-nums"], lineHeight: 20 },

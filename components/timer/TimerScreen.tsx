@@ -3,6 +3,7 @@ import { TimerClock, TimerStart } from "@/components/timer/RunningTimer";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import type { Timer, TrackerWithFields } from "@/constants/model";
@@ -89,6 +90,7 @@ function Idle({ tracker }: { tracker: TrackerWithFields }) {
               key={JSON.stringify([values, fieldId])}
               icon={describeEntry(wording, tracker, values).icon}
               label={label}
+              trailing={<Icon name="play-circle" size={32} tone="accent" />}
               onPress={() => start(values, fieldId)}
             />
           ))}

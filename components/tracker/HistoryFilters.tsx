@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Button, IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -9,6 +8,7 @@ import { SPACE } from "@/components/ui/theme";
 import type { TrackerWithFields } from "@/constants/model";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { type HistoryFilter, NO_FILTER } from "@/hooks/useHistory";
+import { valueIcon } from "@/services/logging/describe";
 import { kindFieldOf, optionLabel } from "@/services/trackers/fields";
 import { DAY, type Day } from "@/utils/time";
 
@@ -22,16 +22,16 @@ interface Props {
 const RECENT_DAYS = [1, 7, 30];
 
 interface BarProps extends Props {
-  /** Whether history shows without the figures above it. `onBegin` asks for that. */
-  isAlone: boolean;
-  onBegin: () => void;
+  /** Whether the panel of dates and kinds shows. */
+  isOpen: boolean;
+  onToggle: () => void;
+  /** Asks for history alone, without the figures above it. */
+  onSearch: () => void;
 }
 
-export function HistoryFilters({ isAlone, onBegin, ...props }: BarProps) {
+export function HistoryFilters({ isOpen, onToggle, onSearch, ...props }: BarProps) {
   const { tracker, filter, onChange } = props;
   const { format, t } = useEntryWording();
-  const [wasOpened, setOpen] = useState(false);
-  const isOpen = wasOpened && isAlone;
   const kindField = kindFieldOf(tracker.fields);
   const { kind, days } = filter;
   const dates =
@@ -53,11 +53,20 @@ export function HistoryFilters({ isAlone, onBegin, ...props }: BarProps) {
             placeholder={t("history.search")}
             value={filter.search}
             // In a browser, the Tab key passes through here on its way to the entries.
-            onFocus={Platform.OS === "web" ? undefined : onBegin}
+            onFocus={Platform.OS === "web" ? undefined : onSearch}
             onChangeText={(search) => {
               onChange({ ...filter, search });
-              onBegin();
+              onSearch();
             }}
+            trailing={
+              filter.search !== "" && (
+                <IconButton
+                  icon="close"
+                  label={t("history.clearSearch")}
+                  onPress={() => onChange({ ...filter, search: "" })}
+                />
+              )
+            }
           />
         </View>
         <IconButton
@@ -65,10 +74,7 @@ export function HistoryFilters({ isAlone, onBegin, ...props }: BarProps) {
           label={t("history.filter")}
           tonal={isOpen || active.length > 0}
           aria-expanded={isOpen}
-          onPress={() => {
-            setOpen(!isOpen);
-            onBegin();
-          }}
+          onPress={onToggle}
         />
       </View>
       {isOpen && <Panel {...props} />}
@@ -121,7 +127,11 @@ function Panel({ tracker, today, filter, onChange }: Props) {
         <ChipGrid
           label={kindField.label}
           options={[...new Set([...kindField.options, ...Object.keys(kindField.optionLabels)])].map(
-            (value) => ({ value, label: optionLabel(kindField, value) }),
+            (value) => ({
+              value,
+              label: optionLabel(kindField, value),
+              icon: valueIcon(kindField, value),
+            }),
           )}
           value={filter.kind}
           onChange={(kind) => onChange({ ...filter, kind })}

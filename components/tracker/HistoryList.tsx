@@ -86,7 +86,7 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
 
 const styles = StyleSheet.create({
   day: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
-  entry: { borderWidth: 1, borderTopWidth: 0 },
+  entry: { overflow: "hidden", borderWidth: 1, borderTopWidth: 0 },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   empty: { paddingTop: SPACE.lg },

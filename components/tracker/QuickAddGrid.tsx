@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { TILE_GAP, Tile, TileGrid, tileColumns } from "@/components/ui/Tile";
+import { evenColumns } from "@/components/ui/columns";
+import { TILE_GAP, Tile, TileGrid, tileColumns, useTilesAcross } from "@/components/ui/Tile";
 import type { TrackerWithFields } from "@/constants/model";
 import { openNewEntry } from "@/hooks/navigation";
 import { useEntryWording } from "@/hooks/useEntryWording";
@@ -20,6 +21,7 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
   const log = useQuickLog(tracker);
   const mostUsed = useMostUsed(tracker);
   const [isOpen, setOpen] = useState(false);
+  const tilesAcross = useTilesAcross();
   if (!mostUsed) return null;
 
   const all = quickAddsOf(tracker.fields);
@@ -27,18 +29,18 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
   const others = all.filter(({ id }) => !mostUsed.includes(id));
   const plain = first.filter((button) => !isRating(button));
 
+  function labelOf({ choice, values }: QuickAdd) {
+    if (choice) return valueText(wording, choice.field, choice.value);
+    return t(planOf(tracker.fields, values) === "timer" ? "tracker.startTimer" : "quick.log");
+  }
+
   function tile(button: QuickAdd, columns: number) {
     const { choice, values, id } = button;
-    const isTimed = !choice && planOf(tracker.fields, values) === "timer";
     const fallbackIcon = isRating(button) ? "star-outline" : undefined;
     return (
       <Tile
         key={id}
-        label={
-          choice
-            ? valueText(wording, choice.field, choice.value)
-            : t(isTimed ? "tracker.startTimer" : "quick.log")
-        }
+        label={labelOf(button)}
         icon={choice ? (valueIcon(choice.field, choice.value) ?? fallbackIcon) : "plus"}
         columns={columns}
         onPress={() => log(values)}
@@ -51,7 +53,11 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
   const opensEditorAlready =
     all.some(({ choice }) => !choice) && planOf(tracker.fields, {}) === "editor";
   // Four tiles share one row; three and one would leave a hole.
-  const firstColumns = plain.length < 4 ? plain.length + 1 : COLUMNS;
+  const firstColumns = evenColumns(
+    plain.length + 1,
+    Math.min(plain.length < 4 ? 4 : COLUMNS, tilesAcross(plain.map(labelOf))),
+  );
+  const otherColumns = isOpen ? Math.min(COLUMNS, tilesAcross(others.map(labelOf))) : COLUMNS;
   return (
     <View role="group" aria-label={t("quick.group", { name: tracker.name })} style={styles.grids}>
       {ratings.length > 0 && (
@@ -78,7 +84,7 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
           />
         )}
       </TileGrid>
-      {isOpen && <TileGrid>{others.map((button) => tile(button, COLUMNS))}</TileGrid>}
+      {isOpen && <TileGrid>{others.map((button) => tile(button, otherColumns))}</TileGrid>}
     </View>
   );
 }

@@ -30,6 +30,7 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
 
   // History alone leaves room for what a search finds, above the keyboard.
   const [isHistoryAlone, setHistoryAlone] = useState(false);
+  const [isFiltering, setFiltering] = useState(false);
   const list = useRef<FlashListRef<HistoryItem>>(null);
   function showHistoryAlone() {
     setHistoryAlone(true);
@@ -38,8 +39,13 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
   function showAll() {
     Keyboard.dismiss();
     setHistoryAlone(false);
+    setFiltering(false);
     setFilter(NO_FILTER);
     list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  function toggleFilters() {
+    setFiltering(!isFiltering);
+    showHistoryAlone();
   }
 
   // The buttons come first: the figures below them grow as entries are logged.
@@ -56,8 +62,9 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
         </>
       )}
       <HistoryFilters
-        isAlone={isHistoryAlone}
-        onBegin={showHistoryAlone}
+        isOpen={isFiltering}
+        onToggle={toggleFilters}
+        onSearch={showHistoryAlone}
         tracker={tracker}
         today={today}
         filter={filter}
@@ -80,16 +87,21 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
       menu={menu}
       scroll={false}
       footer={
-        isLogger && (
-          <>
-            <TimerControl tracker={tracker} />
-            <Button
-              grow
-              icon="plus"
-              label={t("tracker.add")}
-              onPress={() => openNewEntry(tracker.id)}
-            />
-          </>
+        // On a phone the open panel hides what it finds.
+        isFiltering ? (
+          <Button grow label={t("history.show")} onPress={toggleFilters} />
+        ) : (
+          isLogger && (
+            <>
+              <TimerControl tracker={tracker} />
+              <Button
+                grow
+                icon="plus"
+                label={t("tracker.add")}
+                onPress={() => openNewEntry(tracker.id)}
+              />
+            </>
+          )
         )
       }
     >

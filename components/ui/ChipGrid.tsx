@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { evenColumns } from "@/components/ui/columns";
+import { evenColumns, longestWord } from "@/components/ui/columns";
 import { Icon } from "@/components/ui/Icon";
 import { Labelled, type LabelledProps } from "@/components/ui/Labelled";
 import { Text } from "@/components/ui/Text";
@@ -58,9 +58,10 @@ const CHIP_CHROME = 48;
 function useColumns(options: readonly { label: string }[]): number {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, COLUMN_WIDTH) - 3 * SPACE.lg;
-  const longest = Math.max(0, ...options.map(({ label }) => label.length));
+  const labels = options.map(({ label }) => label);
+  const longest = Math.max(0, ...labels.map((label) => label.length));
   // A long label wraps onto a second line before it gets a row to itself.
-  const letters = longest > 28 ? longest : Math.min(longest, 14);
+  const letters = longest > 28 ? longest : Math.max(Math.min(longest, 14), longestWord(labels));
   const fit = Math.floor(room / (letters * LETTER_WIDTH * fontScale + CHIP_CHROME));
   return evenColumns(options.length, Math.max(1, Math.min(fit, 5)));
 }
@@ -141,5 +142,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: TARGET / 2,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   grow: { flex: 1 },
   day: {
-    width: "96%",
+    width: "98%",
     minHeight: TARGET,
     alignItems: "center",
     paddingVertical: 2,

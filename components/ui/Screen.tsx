@@ -1,5 +1,5 @@
 import type { Href } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppBar, type AppBarProps } from "@/components/ui/AppBar";
@@ -9,6 +9,7 @@ import { ScrollingBody } from "@/components/ui/ScrollingBody";
 import { Snackbar } from "@/components/ui/Snackbar";
 import { COLUMN_WIDTH, SPACE, useAppTheme } from "@/components/ui/theme";
 import { goBack } from "@/hooks/goBack";
+import { hideSnackbar } from "@/stores/snackbar";
 
 /** Room under the last row for a snackbar. */
 const SNACKBAR_CLEARANCE = 88;
@@ -38,6 +39,10 @@ export function Screen(props: Props) {
   const { tab, backTo, onBack, scroll = true, footer, children, ...bar } = props;
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // In an editor, "Saved" or an Undo from the screen before would read as its own.
+  useEffect(() => {
+    if (bar.cancel) hideSnackbar();
+  }, [bar.cancel]);
   const bottom = tab ? 0 : insets.bottom;
   const frame = {
     backgroundColor: colors.background,

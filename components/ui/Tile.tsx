@@ -1,15 +1,24 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
-import { evenColumns } from "@/components/ui/columns";
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import { evenColumns, longestWord } from "@/components/ui/columns";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
-import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
+import { COLUMN_WIDTH, RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 
 export const TILE_GAP = 6;
 /** More would be narrower than a thumb on a small phone. */
 const MAX_COLUMNS = 5;
 
 export const tileColumns = (count: number) => evenColumns(count, MAX_COLUMNS);
+
+const LETTER_WIDTH = 6.8;
+
+/** Gives how many of these labels can share a row with no word broken, two at least. */
+export function useTilesAcross(): (labels: readonly string[]) => number {
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 3 * SPACE.lg;
+  return (labels) =>
+    Math.max(2, Math.floor(room / (longestWord(labels) * LETTER_WIDTH + TILE_GAP)));
+}
 
 interface TileProps extends Omit<TouchableProps, "children" | "style"> {
   label: string;
