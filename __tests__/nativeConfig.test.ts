@@ -1,5 +1,7 @@
 import { execFileSync } from "node:child_process";
+import { existsSync, readFileSync } from "node:fs";
 import { LANGUAGES } from "@/locales/languages";
+import { devDependencies } from "@/package.json";
 
 // What `expo prebuild` would write, from the same plugins.
 const config = JSON.parse(
@@ -44,6 +46,13 @@ describe("iOS", () => {
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("privatetracker");
   });
 
+  test("refuses plain HTTP beyond the local network", () => {
+    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
+  });
+
   test("keeps its documents out of the Files app", () => {
     expect(ios.infoPlist.UIFileSharingEnabled).toBeFalsy();
   });
@@ -58,10 +67,22 @@ describe("Android", () => {
       .map(({ $ }) => $["android:name"].replace("android.permission.", ""))
       .sort();
 
-  test("asks only for what it uses", () => {
-    // Up to Android 9, the image picker opens the camera only with the last of these.
-    expect(permissions(false)).toEqual([
+  // The build merges each library's manifest into the app's.
+  const fromLibraries = Object.keys(devDependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((file) => existsSync(file))
+    .flatMap((file) => [...readFileSync(file, "utf8").matchAll(/android\.permission\.(\w+)/g)])
+    .map(([, name]) => name);
+
+  test("asks only for what it uses, its libraries included", () => {
+    const asked = new Set([...permissions(false), ...fromLibraries]);
+    for (const name of permissions(true)) asked.delete(name);
+    // expo-screen-capture fails to load without DETECT_SCREEN_CAPTURE. Up to Android 9, the image
+    // picker opens the camera only with the last of these.
+    expect([...asked].sort()).toEqual([
+      "ACCESS_NETWORK_STATE",
       "CAMERA",
+      "DETECT_SCREEN_CAPTURE",
       "INTERNET",
       "USE_BIOMETRIC",
       "USE_FINGERPRINT",
@@ -70,8 +91,9 @@ describe("Android", () => {
     ]);
   });
 
-  test("strikes out the microphone, overlay and media permissions that libraries add", () => {
+  test("strikes out the Wi-Fi, microphone, overlay and media permissions that libraries add", () => {
     expect(permissions(true)).toEqual([
+      "ACCESS_WIFI_STATE",
       "READ_EXTERNAL_STORAGE",
       "READ_MEDIA_IMAGES",
       "RECORD_AUDIO",

@@ -1,8 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { StorageError } from "@/db/storageError";
 import { onErrand } from "@/services/device/errands";
 import { deleteIfPresent } from "@/services/device/files";
+
+const MOST_BYTES_PER_CHARACTER = 3;
 
 /** `bytes` is null for a file over the limit, which is not read. */
 export interface PickedDocument {
@@ -40,7 +43,13 @@ export async function shareDocument({ name, mimeType, uti, parts }: OutgoingDocu
   deleteIfPresent(folder);
   const file = new File(folder, safeFileName(name));
   file.create({ intermediates: true });
-  for await (const part of parts) file.write(part, { append: true });
+  for await (const part of parts) {
+    // On iOS, appending to a full disk raises an exception that ends the app.
+    if (Paths.availableDiskSpace < part.length * MOST_BYTES_PER_CHARACTER) {
+      throw new StorageError("full", "No space for the export");
+    }
+    file.write(part, { append: true });
+  }
   await onErrand(() => shareAsync(file.uri, { mimeType, UTI: uti }));
 }
 

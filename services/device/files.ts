@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { StorageError } from "@/db/storageError";
 import type { FileStore } from "@/services/context";
 import { HOUR } from "@/utils/time";
 
@@ -9,6 +10,14 @@ export function deleteIfPresent(item: File | Directory): void {
   if (item.exists) item.delete();
 }
 
+const LOW_SPACE_BYTES = 1024 * 1024;
+
+/** The system words a full disk in the user's language, or as a plain I/O error, so this looks. */
+export function nameFullDisk(error: unknown, bytesWanted = 0): unknown {
+  const isFull = Paths.availableDiskSpace < bytesWanted + LOW_SPACE_BYTES;
+  return isFull ? new StorageError("full", String(error)) : error;
+}
+
 export const files: FileStore = {
   async read(name) {
     const file = new File(folder(), name);
@@ -16,8 +25,15 @@ export const files: FileStore = {
   },
   async write(name, bytes) {
     const file = new File(folder(), name);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    try {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(bytes);
+      // Android writes what fits, and reports nothing.
+      if (file.size !== bytes.length) throw new Error("The file was cut short");
+    } catch (error) {
+      deleteIfPresent(file);
+      throw nameFullDisk(error, bytes.length);
+    }
   },
   delete: async (name) => deleteIfPresent(new File(folder(), name)),
   list: async () =>

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { openExpoDriver } from "@/db/drivers/expo";
 import type { Facilities } from "@/services/context";
 import { storageName } from "@/services/device/demo";
-import { deleteIfPresent, eraseFiles, files } from "@/services/device/files";
+import { deleteIfPresent, eraseFiles, files, nameFullDisk } from "@/services/device/files";
 import { eraseSecrets, secrets } from "@/services/device/secrets";
 import { StartupFailure } from "@/services/startupFailure";
 
@@ -51,7 +51,7 @@ export async function openStorage(): Promise<Facilities> {
     await driver.query("select count(*) from sqlite_master", []);
   } catch (error) {
     await driver.close();
-    throw error;
+    throw error instanceof StartupFailure ? error : nameFullDisk(error);
   }
   return { driver, secrets, files };
 }

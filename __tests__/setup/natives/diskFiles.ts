@@ -23,6 +23,9 @@ export class File extends Item {
   write(bytes) {
     fs.writeFileSync(this.uri, bytes);
   }
+  get size() {
+    return fs.statSync(this.uri).size;
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.uri));
   }
@@ -35,4 +38,4 @@ export class Directory extends Item {
 }
 
 /** Each test points these at folders of its own. */
-export const Paths = { document: null, cache: null };
+export const Paths = { document: null, cache: null, availableDiskSpace: 1e9 };

@@ -2,9 +2,10 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { keychain } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
+import * as SQLite from "expo-sqlite";
 import { beforeLaunch } from "@/__tests__/helpers/renderApp";
 import { pickDocument, shareDocument } from "@/services/device/documents";
-import { sweepCache } from "@/services/device/files";
+import { files, sweepCache } from "@/services/device/files";
 import { eraseSecrets, secrets } from "@/services/device/secrets";
 import { eraseStorage, openStorage } from "@/services/device/storage";
 import { writePhoto } from "@/services/photos/photoFiles";
@@ -32,6 +33,34 @@ test("erasing leaves no database, photo, key or cached file", async () => {
   cached("exports", "Baby.csv", "plain");
   await eraseStorage();
   expect([Paths.document.list(), Paths.cache.list(), [...keychain]]).toEqual([[], [], []]);
+});
+
+describe("a full disk is named", () => {
+  const full = { fault: "full" };
+  beforeEach(() => void jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(2));
+  afterEach(() => jest.restoreAllMocks());
+
+  test("when a file is cut short in silence, and none of it is kept", async () => {
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, "write").mockImplementation(function (bytes) {
+      write.call(this, bytes.subarray(0, 2));
+    });
+    await expect(files.write("photo", Uint8Array.of(1, 2, 3))).rejects.toMatchObject(full);
+    expect(await files.list()).toEqual([]);
+  });
+
+  test("when SQLite calls it an I/O error at launch", async () => {
+    const connection = await SQLite.openDatabaseAsync("other.db");
+    connection.prepareAsync = () => Promise.reject(new Error("Error code 10: disk I/O error"));
+    jest.spyOn(SQLite, "openDatabaseAsync").mockResolvedValue(connection);
+    await expect(openStorage()).rejects.toMatchObject(full);
+  });
+
+  test("before an export runs into it", async () => {
+    const document = { name: "Baby.csv", mimeType: "text/csv", uti: "csv", parts: ["a,b"] };
+    await expect(shareDocument(document)).rejects.toMatchObject(full);
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
 });
 
 describe("the secure store", () => {
