@@ -40,7 +40,10 @@ async function main([argument]: string[]) {
   if (argument) throw new SettingsError(`Unknown argument ${argument}. Try --help.`);
 
   const webApp = findWebApp();
-  const relay = await startRelay({ ...process.env, WEB_DIR: webApp });
+  // The log may be on the disk that fills up. Its lines are then dropped, where the logger's own
+  // stream would hang the process.
+  const log = process.stdout.on("error", () => undefined);
+  const relay = await startRelay({ ...process.env, WEB_DIR: webApp }, { log });
   // A second signal changes nothing: npm passes on one that the terminal has already sent.
   const stopped = new Promise((stop) => process.on("SIGINT", stop).on("SIGTERM", stop));
   console.log(

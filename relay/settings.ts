@@ -1,5 +1,7 @@
+import type { IncomingHttpHeaders } from "node:http";
 import { isIP } from "node:net";
 import { networkInterfaces } from "node:os";
+import path from "node:path";
 import * as v from "valibot";
 import type { Policy } from "./rules/call";
 
@@ -80,6 +82,9 @@ const bare = (host: string) => host.replace(/^\[|\]$/g, "");
 const isLoopback = (host: string) =>
   ["localhost", "::1"].includes(bare(host)) || (isIP(host) === 4 && host.startsWith("127."));
 
+const isInside = (folder: string, outer: string) =>
+  path.join(path.resolve(folder), path.sep).startsWith(path.join(path.resolve(outer), path.sep));
+
 /** An empty variable counts as unset. A message never repeats a value, which may be a secret. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).filter(([, value]) => value);
@@ -89,7 +94,10 @@ export function readSettings(environment: Record<string, string | undefined>): S
     throw new SettingsError(faults.join("\n"));
   }
 
-  const { HOST, PUBLIC_URL = [], SIGNUP, SIGNUP_CODE } = result.output;
+  const { HOST, PUBLIC_URL = [], SIGNUP, SIGNUP_CODE, DATA_DIR, WEB_DIR } = result.output;
+  if (WEB_DIR && isInside(DATA_DIR, WEB_DIR)) {
+    throw new SettingsError("DATA_DIR must not be inside WEB_DIR, whose files anyone can fetch.");
+  }
   if (SIGNUP && SIGNUP_CODE) throw new SettingsError("Set SIGNUP_CODE or SIGNUP=open, not both.");
   const hosts = [HOST, ...PUBLIC_URL.map((origin) => new URL(origin).hostname)];
   if (!hosts.every(isLoopback) && !SIGNUP && !SIGNUP_CODE) {
@@ -98,6 +106,19 @@ export function readSettings(environment: Record<string, string | undefined>): S
     );
   }
   return result.output;
+}
+
+/**
+ * With no sign-up setting, being on this machine is the only credential. A web site that its user
+ * has open, or a proxy in front, must not be able to borrow that.
+ */
+export function admitsVisitor(
+  { SIGNUP, SIGNUP_CODE }: Settings,
+  { host, origin }: IncomingHttpHeaders,
+) {
+  if (SIGNUP || SIGNUP_CODE) return true;
+  const isLocal = (url: string) => URL.canParse(url) && isLoopback(new URL(url).hostname);
+  return isLocal(`http://${host}`) && (origin === undefined || isLocal(origin));
 }
 
 function isThisMachine(host: string) {

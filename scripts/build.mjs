@@ -2,6 +2,7 @@
 import "./install.mjs";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { gzipSync } from "node:zlib";
 import { fromRoot, runExpo } from "./support.mjs";
 
 const SHARED = ["protocol", "package-lock.json", "tsconfig.json", "scripts/build.mjs"];
@@ -54,6 +55,10 @@ async function buildWeb(output) {
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
+  // The relay serves these in place of the plain files.
+  for (const file of filesIn(output).filter((name) => /\.(js|css|wasm|ttf)$/.test(name))) {
+    writeFileSync(fromRoot(`${file}.gz`), gzipSync(readFileSync(fromRoot(file))));
+  }
 }
 
 /** @param {string} output */

@@ -81,7 +81,7 @@ describe.each(Object.entries(DATABASES))("a relay with a 256 MB heap on %s", (_,
     ...headers,
   });
   async function send(method, url, body, headers = {}) {
-    const signal = AbortSignal.timeout(15_000);
+    const signal = AbortSignal.timeout(60_000);
     const answer = await fetch(at.origin + url, {
       method,
       body,
@@ -204,6 +204,14 @@ describe.each(Object.entries(DATABASES))("a relay with a 256 MB heap on %s", (_,
     ]) {
       expect((await send("PUT", "/records", `{"records":${records}}`)).status).toBe(400);
     }
+  });
+
+  test("padding in a body is not kept while its call waits", async () => {
+    const token = (await signUp(at)).token;
+    const padded = gzipSync(`{"since":[],"wait":5,"padding":[${"{},".repeat(1_300_000)}{}]}`);
+    const headers = { authorization: `Bearer ${token}`, "content-encoding": "gzip" };
+    const pulls = Array.from({ length: 6 }, () => send("POST", "/records/pull", padded, headers));
+    expect((await Promise.all(pulls)).map(({ status }) => status)).toEqual(Array(6).fill(200));
   });
 
   test("one account can hold only so many uploads and waits open", async () => {

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import Database from "better-sqlite3";
 import { SETTINGS_HELP } from "@/relay/settings";
 import { connectRelay } from "@/services/relay/httpClient";
 import { DATABASES, runSql } from "./helpers/databases";
@@ -49,6 +50,17 @@ test("a bad start names its cause in a line, with no trace", async () => {
     const { status, output } = await runCli({ ...environment, ...settings }).ended;
     expect([status, output.trim().split("\n")]).toEqual([1, [expect.stringMatching(message)]]);
   }
+});
+
+test("a database of a newer version is named, and not opened", async () => {
+  const { environment, start } = await open(DATABASES.SQLite);
+  await (await start()).stop();
+  const file = new Database(`${environment.DATA_DIR}/relay.db`);
+  file
+    .exec("insert into kysely_migration values ('9999_later', '2099-01-01T00:00:00.000Z')")
+    .close();
+  const { status, output } = await runCli(environment).ended;
+  expect([status, output]).toEqual([1, expect.stringContaining("a newer version of the relay")]);
 });
 
 describe.each(Object.entries(DATABASES))("on %s", (_, newDatabase) => {

@@ -1,12 +1,13 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { once } from "node:events";
+import { mkdirSync, mkdtempSync, rmSync, statSync, writeFileSync } from "node:fs";
+import http from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import Database from "better-sqlite3";
-import { DATABASES, runSql } from "./helpers/databases";
+import { gzipSync } from "node:zlib";
+import { DATABASES } from "./helpers/databases";
 import {
   acceptance,
   createTracker,
-  follower,
   invite,
   newCode,
   newPerson,
@@ -20,8 +21,8 @@ import {
 import { realRelay } from "./helpers/relays";
 
 let at;
-const start = async (environment = {}, database = DATABASES.SQLite) => {
-  at = await realRelay(database, environment);
+const start = async (environment = {}) => {
+  at = await realRelay(DATABASES.SQLite, environment);
 };
 const get = (url, headers = {}) => fetch(at.url() + url, { headers });
 afterEach(() => at.close());
@@ -50,6 +51,33 @@ test("a proof that was made for another relay is refused", async () => {
   const { token, relay } = await signIn(at);
   const passedOn = registration(newPerson(), token, { origin: "https://other.example" });
   expect(await outcomeOf(relay.registerDevice(passedOn))).toBe("wrong_origin");
+});
+
+test.each([
+  [{}, [200, 401, 401, 401]],
+  [{ SIGNUP: "open" }, [200, 200, 200, 200]],
+])("with %j, a local page, two others and a proxy get %j", async (environment, expected) => {
+  await start(environment);
+  const statuses = [];
+  for (const visitor of [
+    { origin: "http://localhost:8081" },
+    { origin: "https://other.example" },
+    { origin: "null" },
+    { host: "relay.example.org" },
+  ]) {
+    const headers = { "content-type": "application/json", ...visitor };
+    const request = http.request(`${at.url()}/auth/signin`, { method: "POST", headers });
+    const [answer] = await once(request.end('{"contact":"pat"}'), "response");
+    statuses.push(answer.resume().statusCode);
+  }
+  expect(statuses).toEqual(expected);
+});
+
+test("only the relay's own user can read its database", async () => {
+  await start();
+  for (const name of ["relay.db", "relay.db-wal"]) {
+    expect(statSync(path.join(at.environment.DATA_DIR, name)).mode & 0o077).toBe(0);
+  }
 });
 
 test("the log holds no contact, token, code, id or content, even at its fullest", async () => {
@@ -118,47 +146,6 @@ describe("rate limits", () => {
   });
 });
 
-/** Each returns a function that makes room again. */
-const FILL_DISK = {
-  async SQLite(opened) {
-    const [file] = opened.mock.contexts;
-    file.pragma(`max_page_count = ${file.pragma("page_count", { simple: true })}`);
-    return () => file.pragma("max_page_count = 1000000");
-  },
-  async PostgreSQL() {
-    const run = (...statements) => runSql(at.environment.DATABASE_URL, ...statements);
-    await run(
-      "create function fail() returns trigger language plpgsql as 'begin raise disk_full; end'",
-      "create trigger no_room before insert on records execute function fail()",
-    );
-    return () => run("drop trigger no_room on records");
-  },
-};
-
-test.each(Object.keys(DATABASES))(
-  "a full disk under %s is named, and reading goes on",
-  async (name) => {
-    const opened = jest.spyOn(Database.prototype, "pragma");
-    await start({}, DATABASES[name]);
-    const owner = await signUp(at);
-    const tracker = await createTracker(owner);
-    const [kept, ...waiting] = newRecords(tracker, 200);
-    await owner.relay.push({ records: [kept] });
-    const makeRoom = await FILL_DISK[name](opened);
-    opened.mockRestore();
-
-    await expect(owner.relay.push({ records: waiting })).rejects.toMatchObject({
-      status: 507,
-      code: "disk_full",
-    });
-    expect(at.lines.join("")).toContain("disk is full");
-    expect(await follower(owner).pullAll()).toEqual([kept]);
-    await makeRoom();
-    await owner.relay.push({ records: waiting });
-    expect(await follower(owner).pullAll()).toHaveLength(200);
-  },
-);
-
 describe("the web app", () => {
   const root = mkdtempSync(path.join(tmpdir(), "relay-web-"));
   const folder = path.join(root, "web");
@@ -166,6 +153,7 @@ describe("the web app", () => {
   beforeAll(() => {
     mkdirSync(path.dirname(folder + bundle), { recursive: true });
     writeFileSync(folder + bundle, "start();".repeat(1000));
+    writeFileSync(`${folder}${bundle}.gz`, gzipSync("start();".repeat(1000)));
     writeFileSync(`${folder}/index.html`, "the app");
     writeFileSync(`${folder}/sw.js`, "");
     writeFileSync(`${root}/outside.txt`, "private");
@@ -187,10 +175,12 @@ describe("the web app", () => {
 
   test("only a file that is named by its hash is kept for good", async () => {
     const { headers } = await get(bundle);
-    expect([headers.get("cache-control"), headers.get("content-encoding")]).toEqual([
-      expect.stringContaining("immutable"),
-      "gzip",
-    ]);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      "cache-control": expect.stringContaining("immutable"),
+      "content-encoding": "gzip",
+      "content-type": expect.stringContaining("javascript"),
+      vary: expect.stringMatching(/accept-encoding/i),
+    });
     expect((await get("/sw.js")).headers.get("cache-control")).toBe("no-cache");
   });
 

@@ -22,6 +22,7 @@ test.each([
   [{ PUBLIC_URL: "relay.example.org" }, "PUBLIC_URL must be addresses"],
   [{ PUBLIC_URL: "https://example.org/relay" }, "PUBLIC_URL must be addresses with no path"],
   [{ SIGNUP_CODE: "1234" }, "SIGNUP_CODE must have 8"],
+  [{ WEB_DIR: "." }, "DATA_DIR must not be inside WEB_DIR"],
   [{ SIGNUP: "yes" }, 'SIGNUP must be "open"'],
   [{ SIGNUP: "open", SIGNUP_CODE: "long enough" }, "not both"],
   [{ HOST: "0.0.0.0" }, "Set SIGNUP_CODE, or SIGNUP=open"],

@@ -15,6 +15,7 @@ import {
 } from "@/protocol/routes";
 import type { Caller, Facilities } from "@/relay/rules/call";
 import { dispatch, identify } from "@/relay/rules/dispatch";
+import { admitsVisitor, type Settings } from "@/relay/settings";
 import { createMemoryLimit, createRateLimits } from "./rateLimits";
 
 const { blobBytes, largeBodyBytes, bodyBytes, smallBodyBytes } = RELAY_LIMITS;
@@ -64,9 +65,9 @@ function abortedWith(reply: FastifyReply) {
 
 export async function serveApi(
   app: FastifyInstance,
-  { facilities, rateLimit }: { facilities: Facilities; rateLimit: number },
+  { facilities, settings }: { facilities: Facilities; settings: Settings },
 ) {
-  const limits = await createRateLimits(app, rateLimit);
+  const limits = await createRateLimits(app, settings.RATE_LIMIT);
   await app.register(compress, {
     encodings: ["br", "gzip"],
     requestEncodings: ["gzip"],
@@ -79,6 +80,14 @@ export async function serveApi(
   const reserve = createMemoryLimit();
   const callers = new WeakMap<FastifyRequest, Caller | null>();
 
+  /** Keeps only the validated input: a padded body can take 100 MB, and a call may wait long. */
+  function answer(name: CallName, request: FastifyRequest, reply: FastifyReply) {
+    const input = inputOf(name, request);
+    request.body = undefined;
+    const signal = name === "pull" ? abortedWith(reply) : undefined;
+    return dispatch(facilities, { name, caller: callers.get(request) ?? null, input, signal });
+  }
+
   function serve(scope: FastifyInstance, name: CallName, method: string, url: string) {
     const bodyLimit = BODY_LIMITS[name] ?? bodyBytes;
     const footprint = FOOTPRINTS[name] ?? bodyLimit;
@@ -90,6 +99,12 @@ export async function serveApi(
       ...(name === "getBlob" ? { compress: false } : {}),
       async onRequest(request, reply) {
         reply.header("cache-control", "no-store");
+        if (!admitsVisitor(settings, request.headers)) {
+          throw refusal(
+            "wrong_origin",
+            "With no SIGNUP_CODE or SIGNUP, this relay serves only localhost",
+          );
+        }
         await limits.byAddress(name, request, reply);
         const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? "")?.[1];
         const caller = await identify(facilities, name, token);
@@ -100,12 +115,7 @@ export async function serveApi(
         callers.set(request, caller);
       },
       async handler(request, reply) {
-        const output = await dispatch(facilities, {
-          name,
-          caller: callers.get(request) ?? null,
-          input: inputOf(name, request),
-          signal: name === "pull" ? abortedWith(reply) : undefined,
-        });
+        const output = await answer(name, request, reply);
         if (name !== "getBlob") return output;
         const { generation, bytes } = output as CallOutput<"getBlob">;
         reply.header(GENERATION_HEADER, generation).type("application/octet-stream");

@@ -3,7 +3,8 @@ import { RelayError, refusal } from "@/protocol/errors";
 
 /** A library's message can quote the body or a query's values, so only its code is kept. */
 export function describeFault(error: unknown) {
-  const { name, code, stack } = error as Partial<FastifyError>;
+  const fault = error instanceof RelayError ? (error.cause ?? error) : error;
+  const { name, code, stack } = fault as Partial<FastifyError>;
   const frames = stack?.split("\n").filter((line) => line.startsWith("    at "));
   return { name, code, frames };
 }
@@ -20,7 +21,7 @@ function toRefusal(error: FastifyError): RelayError {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, trackerIds } = toRefusal(error);
-  if (code === "internal" || code === "disk_full") {
+  if (status >= 500 && code !== "over_quota") {
     request.log.error({ route: request.routeOptions.url, fault: describeFault(error) }, message);
   }
   reply.code(status).send(code === "no_access" ? { code, message, trackerIds } : { code, message });

@@ -51,7 +51,7 @@ export async function createServer(facilities: Facilities, settings: Settings, l
     exposedHeaders: [GENERATION_HEADER, "retry-after"],
     maxAge: 86_400,
   });
-  await app.register(serveApi, { facilities, rateLimit: settings.RATE_LIMIT });
+  await app.register(serveApi, { facilities, settings });
   if (settings.WEB_DIR) await app.register(serveWebApp, { folder: settings.WEB_DIR });
   return app;
 }

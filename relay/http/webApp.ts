@@ -1,5 +1,4 @@
 import path from "node:path";
-import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import type { FastifyInstance } from "fastify";
@@ -38,11 +37,12 @@ export async function serveWebApp(app: FastifyInstance, { folder }: { folder: st
   app.addHook("onRequest", async (_, reply) => {
     reply.header("permissions-policy", "camera=(self), microphone=(), geolocation=()");
   });
-  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
   await app.register(staticFiles, {
     root: path.resolve(folder),
     serve: false,
     cacheControl: false,
+    // The build compresses them: doing so for each request would let a stranger use up the CPU.
+    preCompressed: true,
   });
 
   app.get<{ Params: { "*": string } }>("/*", (request, reply) => {
@@ -54,6 +54,7 @@ export async function serveWebApp(app: FastifyInstance, { folder }: { folder: st
     const lifetime = HAS_CONTENT_HASH.test(file)
       ? "public, max-age=31536000, immutable"
       : "no-cache";
-    return reply.header("cache-control", lifetime).sendFile(isFile ? file : "index.html");
+    reply.headers({ "cache-control": lifetime, vary: "accept-encoding" });
+    return reply.sendFile(isFile ? file : "index.html");
   });
 }

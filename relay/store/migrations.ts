@@ -158,5 +158,7 @@ const migrations = (bytes: BytesType): Record<string, Migration> => ({
 export async function migrate(db: Database, bytes: BytesType) {
   const provider = { getMigrations: async () => migrations(bytes) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
+  // Kysely's word for a step that the database has taken and this version does not have.
+  const isNewer = /previously executed migration .* is missing/.test(String(error));
+  if (error) throw isNewer ? new Error("a newer version of the relay has changed it") : error;
 }

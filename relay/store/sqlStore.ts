@@ -5,6 +5,12 @@ import { decodeRows } from "./sqlColumns";
 import { type AnyDatabase, createQueries } from "./sqlQueries";
 import type { Reader, Store, Writer } from "./store";
 
+const OUTAGES = {
+  disk_full: "The relay's disk is full",
+  database_down: "The relay cannot reach its database",
+};
+export type Outage = keyof typeof OUTAGES;
+
 /** The little that SQLite and PostgreSQL do differently. */
 interface SqlEngine {
   db: Kysely<AnyDatabase>;
@@ -12,9 +18,10 @@ interface SqlEngine {
   beginWrite: string;
   /** Absent where one write transaction runs at a time anyway. */
   lock?(name: string): CompiledQuery;
-  /** Run last in a transaction, to tell the other processes once it commits. */
-  announce?(userIds: string[]): CompiledQuery[];
-  isDiskFull(error: unknown): boolean;
+  /** Called after a commit, to wake the devices that wait on other processes. */
+  announce?(userIds: string[]): void;
+  /** Null for a fault of the query, and not of the database as a whole. */
+  outageOf(error: unknown): Outage | null;
   close(): Promise<void>;
 }
 
@@ -26,6 +33,11 @@ const run = (connection: Connection, text: string) =>
 export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) => void): Store {
   const { db } = engine;
   const queries = createQueries(db);
+
+  function nameOutage(cause: unknown): never {
+    const outage = engine.outageOf(cause);
+    throw outage ? Object.assign(refusal(outage, OUTAGES[outage]), { cause }) : cause;
+  }
 
   const readerOn = (connection: Connection): Reader => ({
     async find(table, where, options = {}) {
@@ -63,28 +75,26 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
       } catch (error) {
         // After a full disk or a lost connection there is nothing left to roll back.
         await run(connection, "rollback").catch(() => undefined);
-        throw engine.isDiskFull(error) ? refusal("disk_full", "The relay's disk is full") : error;
+        throw error;
       }
     });
   }
 
   const alone = <Result>(work: (connection: Connection) => Promise<Result>) =>
     transact(engine.beginWrite, work);
-  const commit = engine.lock
-    ? alone
-    : groupCommits<Connection>({ transact: alone, run, isFatal: engine.isDiskFull });
+  const isFatal = (error: unknown) => engine.outageOf(error) !== null;
+  const commit = engine.lock ? alone : groupCommits<Connection>({ transact: alone, run, isFatal });
 
   return {
-    ...readerOn(db),
-    read: (work) => transact(engine.beginRead, (connection) => work(readerOn(connection))),
+    find: (table, where, options) => readerOn(db).find(table, where, options).catch(nameOutage),
+    read: (work) =>
+      transact(engine.beginRead, (connection) => work(readerOn(connection))).catch(nameOutage),
     async write(work) {
       const woken = new Set<string>();
-      const result = await commit(async (connection) => {
-        const outcome = await work(writerOn(connection, woken));
-        for (const query of engine.announce?.([...woken]) ?? [])
-          await connection.executeQuery(query);
-        return outcome;
-      });
+      const result = await commit((connection) => work(writerOn(connection, woken))).catch(
+        nameOutage,
+      );
+      engine.announce?.([...woken]);
       onWake([...woken]);
       return result;
     },

@@ -1,10 +1,10 @@
-import { mkdirSync } from "node:fs";
+import { appendFileSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 import { Kysely, SqliteDialect } from "kysely";
 import { migrate } from "./migrations";
 import type { AnyDatabase } from "./sqlQueries";
-import { createSqlStore } from "./sqlStore";
+import { createSqlStore, type Outage } from "./sqlStore";
 import type { Store, WakeListener } from "./store";
 
 export const SQLITE_FILE = "relay.db";
@@ -22,9 +22,19 @@ function withStatementCache(file: Database.Database) {
   };
 }
 
+function outageOf(error: unknown): Outage | null {
+  const { code = "" } = error as { code?: string };
+  // The second is a failure to grow the log's index.
+  if (code === "SQLITE_FULL" || code === "SQLITE_IOERR_SHMSIZE") return "disk_full";
+  return code.startsWith("SQLITE_IOERR") ? "database_down" : null;
+}
+
 export async function openSqliteStore(dataDir: string, onWake: WakeListener): Promise<Store> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Database(path.join(dataDir, SQLITE_FILE));
+  const filePath = path.join(dataDir, SQLITE_FILE);
+  // It holds contacts, and SQLite would let every user of the machine read it.
+  appendFileSync(filePath, "", { mode: 0o600 });
+  const file = new Database(filePath);
   const db = new Kysely<AnyDatabase>({
     dialect: new SqliteDialect({ database: withStatementCache(file) }),
   });
@@ -50,7 +60,7 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
       db,
       beginRead: "begin",
       beginWrite: "begin immediate",
-      isDiskFull: (error) => (error as { code?: string }).code === "SQLITE_FULL",
+      outageOf,
       close: () => db.destroy(),
     },
     onWake,

@@ -2,7 +2,7 @@ import * as relayProcess from "@/scripts/relayProcess";
 import { connectRelay } from "@/services/relay/httpClient";
 
 /** The real command, with a capped heap. */
-const COMMAND = ["--max-old-space-size=256", "--import", "tsx", "relay/cli.ts"];
+export const COMMAND = ["--max-old-space-size=256", "--import", "tsx", "relay/cli.ts"];
 
 export const runCli = (environment, ...args) =>
   relayProcess.runRelay([...COMMAND, ...args], environment);
