@@ -39,22 +39,24 @@ test("a viewer keeps what the relay has lost until they choose to match the othe
   const trackerId = await ownBaby(owner);
   const guest = await newDevice();
   await share(owner, trackerId, "Viewer", guest);
-  let resets = [{ trackerId, reason: "restored" }];
+  const resets = [{ trackerId, reason: "restored" }];
   await guest.goto("about:blank");
   await guest.route(PULLS, async (route) => {
-    if (resets.length === 0) return route.continue();
-    const json = { ...(await (await route.fetch()).json()), resets };
-    resets = [];
-    await route.fulfill({ json });
+    const page = await (await route.fetch()).json();
+    const records = page.records.filter(({ kind }: { kind: string }) => kind !== "entry");
+    await route.fulfill({ json: { ...page, records, resets: resets.splice(0) } });
   });
   await guest.goto(`/tracker/${trackerId}`);
   await expect(shown(guest, "Baby looks different to the others")).toBeVisible();
   await expect(entry(guest, "first diaper")).toBeVisible();
 
-  await guest.goto("/account");
+  await button(guest, "Open Sync & Account").click();
+  await expect(shown(guest, /As a viewer you cannot send them/)).toBeVisible();
   await expectAccessible(guest);
   await button(guest, "Show what the others see").click();
   await expect(shown(guest, "1 entry was set aside.")).toBeVisible();
+  await expect(shown(guest, "Up to date")).toBeVisible();
+  await guest.unrouteAll({ behavior: "ignoreErrors" });
 });
 
 test("a signed-out device offers to put back an account that the relay has lost", async ({

@@ -20,6 +20,7 @@ import { deleteEntry } from "@/services/logging/trash";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, leaveTracker, previewInvite } from "@/services/sharing/join";
 import { changeRole, readSharing, revokeMember } from "@/services/sharing/members";
+import { sendTracker } from "@/services/sync/pass";
 import { answerOldEntries } from "@/services/sync/refetch";
 import { listReplacedVersions, restoreReplacedVersion } from "@/services/sync/replaced";
 import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
@@ -245,6 +246,22 @@ test("a blob that a restore loses before its record has followed is sent again",
   await restore();
   await world.sync(a, b);
   expect(await photosOn(b, entry)).toEqual(["jpeg"]);
+});
+
+test("an entry that the relay confirmed only by a conflict is sent again after a restore", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  const restore = await backUp(world);
+  await jot(a, baby, "answer lost");
+  cutAt(a, "push", "after");
+  await a.sync().catch(() => {});
+  a.intercept = null;
+  await a.engine.ask((conn) => {
+    conn.memory.mustPull = false;
+    return sendTracker(conn, baby.id);
+  });
+  await restore();
+  await world.sync(a, b);
+  expect(await notesOn(b, baby.id)).toEqual(["answer lost"]);
 });
 
 test("an entry removed after a long absence does not hide a timer that the others show", async () => {

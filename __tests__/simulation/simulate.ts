@@ -113,7 +113,9 @@ async function comeToRest(world) {
       await network.deliverAll();
     }
     const now = await describe();
-    if (now === before) return;
+    // A held pull never runs out here, so a member who waits asks again only in the app's own rounds.
+    const isWaiting = devices.some(({ engine }) => engine.getState().problem) && round < 3;
+    if (now === before && !isWaiting) return;
     before = now;
     for (const device of devices) device.isWatched = true;
     await world.passTime(5 * MINUTE);

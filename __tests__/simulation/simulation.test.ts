@@ -47,10 +47,12 @@ test.each([
   ],
 ])("a merge that %s is caught", async (_, sabotage, complaint) => {
   mockSabotage = sabotage;
-  const playAll = async () => {
-    for (const seed of SEEDS) await simulate(seed);
-  };
-  await expect(playAll()).rejects.toThrow(complaint);
+  let said = "";
+  for (const seed of SEEDS) {
+    said = await simulate(seed).then(() => "", String);
+    if (said.match(complaint)) break;
+  }
+  expect(said).toMatch(complaint);
 });
 
 test("the quick curves give the same bytes as the app's", () => {

@@ -117,13 +117,11 @@ export const push: Rule<"push"> = async (call, { records, after }) => {
     if (isLost) throw refusal("history_lost");
 
     const { accepted, refused, ...sorted } = await sortOut(writer, seat, batch, call.now());
-    if (refused.length === records.length) return { written: after ?? null, refused };
-
     const growth = sorted.growth - (await removeBlobsOf(writer, trackerId, accepted));
     await requireQuota(writer, tracker, growth, call.policy.quotaBytes);
     await writer.put("records", accepted);
     const change = { writes: accepted.length, growth };
-    // A repeat stores nothing, but its acknowledgement must still be one that a restore would lose.
+    // A repeat or a conflict stores nothing, but the device learns of a write that a restore could lose.
     const anchor = accepted.length > 0 ? await advanceHead(writer, call, seat, change) : tracker;
     const from = last?.head === tracker.head ? last.from : tracker.head;
     return { written: formatWritten({ ...anchor, from }), refused };
