@@ -23,6 +23,8 @@ export const RELAY_LIMITS = {
   parcelSize: 4 * KIB,
   sealedLabelSize: KIB,
   statementSize: 80 * KIB,
+  /** All of a tracker's statements, which must fit in one body to come back after a restore. */
+  chainSize: 2 * MIB,
   /** The payload of any other signed document. */
   signedPayloadSize: 4 * KIB,
   contactLength: 254,

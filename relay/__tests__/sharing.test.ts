@@ -12,6 +12,7 @@ import {
   newPerson,
   newRecord,
   nextStatement,
+  noise,
   outcomeOf,
   pause,
   publication,
@@ -258,6 +259,30 @@ onEveryRelay((at) => {
     await owner.relay.push({ records: [record] });
     expect(await follower(owner).pullAll()).toEqual([record]);
     expect(await outcomeOf(guest.relay.getTracker({ trackerId }))).toBe("no_access");
+  });
+
+  test("statements stop at the size that one body can bring back, but for the one that deletes", async () => {
+    const owner = await signUp(at);
+    const tracker = await createTracker(owner);
+    const { trackerId, statements } = tracker;
+    const listed = [owner, ...Array.from({ length: 49 }, newPerson)].map((person) => ({
+      ...person.identity,
+      role: person === owner ? "owner" : "viewer",
+      sealedLabel: noise(750),
+      addedAt: "2027-01-01T00:00:00.000Z",
+    }));
+    const size = () => statements.reduce((sum, { payload }) => sum + payload.length, 0);
+    while (size() <= RELAY_LIMITS.chainSize) {
+      statements.push(nextStatement(tracker, [], { members: listed }));
+    }
+    const publish = () => outcomeOf(owner.relay.publishTracker(publication(tracker)));
+    expect(await publish()).toBe("too_many");
+    const statement = statements.pop();
+    expect(await publish()).toBe("ok");
+    const request = { ...(await rotation(tracker)), statement };
+    expect(await outcomeOf(owner.relay.revoke(request))).toBe("too_many");
+    const last = nextStatement(tracker, [], { deleted: true });
+    expect(await outcomeOf(owner.relay.deleteTracker({ trackerId, statement: last }))).toBe("ok");
   });
 
   test("a tracker's id cannot be taken over", async () => {

@@ -27,6 +27,13 @@ const QUOTA_GRACE = 16 * 1024 * 1024;
 
 const sizeOf = (chain: Signed[]) => chain.reduce((sum, { payload }) => sum + payload.length, 0);
 
+function requireRoomInChain(chain: Signed[]) {
+  const { statementsPerTracker, chainSize } = RELAY_LIMITS;
+  if (chain.length >= statementsPerTracker || sizeOf(chain) > chainSize) {
+    throw refusal("too_many", "Too many generations");
+  }
+}
+
 export const emptyHistory = ({ randomHex }: Facilities) => ({
   head: 0,
   tag: randomHex(6),
@@ -49,6 +56,9 @@ export async function appendStatements(
   const newest = links.at(-1)?.statement;
   if (!newest) return { tracker, members };
   const { trackerId, generation, deleted } = newest;
+  const chain = [...(await loadChain(writer, trackerId)), ...links.map((link) => link.signed)];
+  // There is always room for the one statement that deletes.
+  if (!deleted || tracker.deleted) requireRoomInChain(chain);
   const growth = sizeOf(links.map((link) => link.signed));
   await requireQuota(writer, tracker, growth, call.policy.quotaBytes + QUOTA_GRACE);
   await writer.put(
@@ -64,7 +74,7 @@ export async function appendStatements(
   let next = { ...tracker, generation, deleted, size: tracker.size + growth };
   if (deleted) {
     await eraseContent(writer, trackerId);
-    next = { ...next, ...emptyHistory(call), size: sizeOf(await loadChain(writer, trackerId)) };
+    next = { ...next, ...emptyHistory(call), size: sizeOf(chain) };
   }
   const settle = (member: Member) =>
     settleMember({ ...member, grants: [], keyParcel: null }, newest);
@@ -111,9 +121,6 @@ function advanceGeneration(
       throw refusal("bad_signature", "Not the owner's next statement for this call");
     }
     requireSoleMember(statement);
-    if (!deleted && chain.length >= RELAY_LIMITS.statementsPerTracker - 1) {
-      throw refusal("too_many", "Too many generations");
-    }
 
     const members = await writer.find("members", { trackerId, status: ["active", "left"] });
     const next = await appendStatements(writer, call, { tracker, members }, [
