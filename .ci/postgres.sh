@@ -11,15 +11,11 @@ find_binaries() {
 }
 
 # PostgreSQL refuses to run as root.
-if [ "$(id -u)" = 0 ]; then
-  as_root=(env) as_server=(runuser -u nobody --)
-else
-  as_root=(sudo) as_server=(env)
-fi
+as_server=(env)
+[ "$(id -u)" != 0 ] || as_server=(runuser -u nobody --)
 
 if ! bin=$(find_binaries); then
-  "${as_root[@]}" apt-get update -qq
-  "${as_root[@]}" DEBIAN_FRONTEND=noninteractive apt-get install -qq --no-install-recommends postgresql
+  "$(dirname "$0")/aptInstall.sh" --no-install-recommends postgresql
   bin=$(find_binaries)
 fi
 

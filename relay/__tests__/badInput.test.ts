@@ -3,6 +3,7 @@ import { once, setMaxListeners } from "node:events";
 import http from "node:http";
 import { gzipSync } from "node:zlib";
 import fc from "fast-check";
+import { RUNS } from "@/__tests__/lyingRelay/fuzzing";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import { ROUTES } from "@/protocol/routes";
 import { DATABASES } from "./helpers/databases";
@@ -23,8 +24,6 @@ import {
   signUp,
 } from "./helpers/people";
 import { spawnRelay } from "./helpers/process";
-
-const SEEDED = { seed: 2027, numRuns: 600 };
 
 const oddValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
@@ -128,7 +127,7 @@ describe.each(Object.entries(DATABASES))("a relay with a 256 MB heap on %s", (_,
         expect(status).toBeLessThan(500);
       },
     );
-    await fc.assert(property, SEEDED);
+    await fc.assert(property, { ...RUNS, numRuns: RUNS.numRuns * 20 });
     expect([...statuses]).toEqual(expect.arrayContaining([200, 400]));
   });
 
@@ -150,7 +149,7 @@ describe.each(Object.entries(DATABASES))("a relay with a 256 MB heap on %s", (_,
         expect(await send("GET", `/records?${new URLSearchParams({ since })}`)).toEqual(refused);
       },
     );
-    await fc.assert(property, { ...SEEDED, numRuns: 150 });
+    await fc.assert(property, { ...RUNS, numRuns: RUNS.numRuns * 5 });
   });
 
   test("a refusal names the field and does not repeat its value", async () => {
