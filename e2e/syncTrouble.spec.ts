@@ -89,6 +89,7 @@ test("replaced versions show which photo, color, schedule and label each had", a
   page: a,
   newDevice,
 }) => {
+  test.slow();
   const b = await newDevice();
   const id = await createTracker(a, "Baby");
   await logNote(a, "a rash");

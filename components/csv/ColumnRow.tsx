@@ -20,6 +20,7 @@ interface Props {
 }
 
 const EXAMPLES = 3;
+const AGGREGATES = ["total", "reading"] as const;
 const ROLE_ICONS: Record<string, string> = {
   occurredAt: "calendar-outline",
   time: "clock-outline",
@@ -83,6 +84,15 @@ export function ColumnRow({ sheet, column, plan, error, onChange }: Props) {
             value={newField.type}
             onChange={(type) => onChange(withField(plan, asType(sheet, column, newField, type)))}
           />
+          {newField.type === "number" && (
+            <ChipGrid
+              label={builder("number.aggregate")}
+              hint={builder(`number.${newField.aggregate}Hint`)}
+              options={AGGREGATES.map((value) => ({ value, label: builder(`number.${value}`) }))}
+              value={newField.aggregate}
+              onChange={(aggregate) => onChange(withField(plan, { ...newField, aggregate }))}
+            />
+          )}
         </>
       )}
     </ExpandingRow>

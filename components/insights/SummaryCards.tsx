@@ -14,15 +14,34 @@ import { useWording } from "@/hooks/useWording";
 import type { Figure } from "@/services/insights/model";
 import { loadSummary } from "@/services/insights/summary";
 
+/** About as many letters as a third of a small phone's card holds, at the usual text size. */
+const LETTERS_IN_A_THIRD = 15;
+
+/** Whether text of so many letters stays on one line in that many thirds of the card. */
+function useFits() {
+  const { fontScale, width } = useWindowDimensions();
+  return (letters: number, thirds = 1) =>
+    letters * fontScale <= (LETTERS_IN_A_THIRD * thirds * width) / 360;
+}
+
+const longestWord = (text: string) => Math.max(...text.split(" ").map(({ length }) => length));
+
 function Lead({ trackerId, figure }: { trackerId: string; figure: Figure | undefined }) {
   const { t } = useTranslation("insights");
   const word = useWording();
   const { colors } = useAppTheme();
+  const label = figure ? word(figure.label) : "";
+  // The way to Insights gives up its name before a field's own name is broken.
+  const isNamed = useFits()(longestWord(label), 1.4);
   return (
     <View style={[styles.lead, { backgroundColor: colors.primaryContainer }]}>
       <View accessible>
-        <Text variant="label" tone="onContainer" style={styles.leadLabel}>
-          {figure && word(figure.label)}
+        <Text
+          variant="label"
+          tone="onContainer"
+          style={[styles.leadLabel, isNamed && styles.besideName]}
+        >
+          {label}
         </Text>
         <Text variant="display" tone="onContainer" maxFontSizeMultiplier={1.3} style={styles.big}>
           {figure?.value ? word(figure.value) : t("unknown")}
@@ -34,29 +53,30 @@ function Lead({ trackerId, figure }: { trackerId: string; figure: Figure | undef
         ) : null}
       </View>
       <Touchable
+        aria-label={t("title")}
         onPress={() => router.navigate(`/tracker/${trackerId}/insights`)}
         style={styles.open}
       >
         <Icon name="chart-box-outline" size={18} tone="onContainer" />
-        <Text variant="label" tone="onContainer" maxFontSizeMultiplier={1.2}>
-          {t("title")}
-        </Text>
+        {isNamed && (
+          <Text variant="label" tone="onContainer" maxFontSizeMultiplier={1.2}>
+            {t("title")}
+          </Text>
+        )}
         <Icon name="chevron-right" size={18} tone="onContainer" />
       </Touchable>
     </View>
   );
 }
 
-/** About as many letters as a third of a small phone's card holds, at the usual text size. */
-const LETTERS_IN_A_THIRD = 15;
-
-/** Three abreast, so that history starts on the first screen; two where a value would break. */
+/** Three abreast, so that history starts on the first screen; two where a word would break. */
 function Tiles({ figures }: { figures: Figure[] }) {
-  const { fontScale, width: screen } = useWindowDimensions();
+  const fits = useFits();
   const word = useWording();
   // A value changes with the clock, so the longest that it gets decides and the tiles stay put.
-  const longest = word({ secondsAgo: 11 * 3600 + 59 * 60 }).length * fontScale;
-  const isRoomy = longest <= (LETTERS_IN_A_THIRD * screen) / 360;
+  const longestValue = word({ secondsAgo: 11 * 3600 + 59 * 60 }).length;
+  const isRoomy =
+    fits(longestValue) && figures.every(({ label }) => fits(longestWord(word(label))));
   const width = isRoomy && figures.length >= 3 && figures.length !== 4 ? "33.33%" : "50%";
   return (
     <View style={styles.tiles}>
@@ -89,7 +109,8 @@ const styles = StyleSheet.create({
   cards: { gap: SPACE.sm },
   card: { padding: 0, gap: 0, overflow: "hidden" },
   lead: { padding: 14, paddingBottom: 10 },
-  leadLabel: { minHeight: 20, marginRight: 128 },
+  leadLabel: { minHeight: 20, marginRight: TARGET },
+  besideName: { marginRight: 128 },
   big: { fontSize: 30, lineHeight: 38 },
   open: {
     position: "absolute",

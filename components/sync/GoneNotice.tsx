@@ -11,7 +11,7 @@ import type { Notice } from "@/services/sync/notices";
 
 /** Says why a tracker went, moved or changed, and offers back what the user would lose by it. */
 export function GoneNotice({ notice }: { notice: Notice }) {
-  const { t } = useTranslation("sharing");
+  const { t } = useTranslation(["sharing", "common"]);
   const { save, keep, dismiss } = useNoticeActions(notice);
   const { kind, trackerId, trackerName: name, people, unsentCount, offeredCount } = notice;
   const names = people.map((label) => label || t("members.unnamed"));
@@ -32,7 +32,11 @@ export function GoneNotice({ notice }: { notice: Notice }) {
       )}
       {offeredCount > 0 && <Button mode="tonal" label={t("notices.keep")} onPress={keep} />}
       <CardActions>
-        <Button mode="text" label={t("notices.dismiss")} onPress={dismiss} />
+        <Button
+          mode="text"
+          label={t(unsentCount > 0 ? "common:discard.confirm" : "notices.dismiss")}
+          onPress={dismiss}
+        />
         {unsentCount > 0 && <Button mode="text" label={t("notices.save")} onPress={save} />}
         {kind === "inviteAgain" && (
           <Button mode="tonal" label={t("notices.invite")} onPress={invite} />
