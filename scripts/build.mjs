@@ -55,8 +55,9 @@ async function buildWeb(output) {
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
-  // The relay serves these in place of the plain files.
-  for (const file of filesIn(output).filter((name) => /\.(js|css|wasm|ttf)$/.test(name))) {
+  // The relay serves these in place of the plain files, which never change under their hashed names.
+  const compressible = /[0-9a-f]{32}\.(js|css|wasm|ttf)$/;
+  for (const file of filesIn(output).filter((name) => compressible.test(name))) {
     writeFileSync(fromRoot(`${file}.gz`), gzipSync(readFileSync(fromRoot(file))));
   }
 }
