@@ -18,7 +18,7 @@ import { dispatch, identify } from "@/relay/rules/dispatch";
 import { admitsVisitor, type Settings } from "@/relay/settings";
 import { createMemoryLimit, createRateLimits } from "./rateLimits";
 
-const { blobBytes, largeBodyBytes, bodyBytes, smallBodyBytes } = RELAY_LIMITS;
+const { blobBytes, largeBodyBytes, bodyBytes, smallBodyBytes, batchSize, chainSize } = RELAY_LIMITS;
 const BODY_LIMITS: Partial<Record<CallName, number>> = {
   signIn: smallBodyBytes,
   signOut: smallBodyBytes,
@@ -33,7 +33,11 @@ const BODY_LIMITS: Partial<Record<CallName, number>> = {
 /** The memory that a call may hold, where its answer and not its body sets that. */
 const FOOTPRINTS: Partial<Record<CallName, number>> = {
   getBlob: blobBytes,
-  pull: RELAY_LIMITS.batchSize,
+  pull: batchSize,
+  getTracker: chainSize,
+  revoke: chainSize,
+  deleteTracker: chainSize,
+  acceptInvite: chainSize,
 };
 
 const CHUNK_BYTES = 128 * 1024;
