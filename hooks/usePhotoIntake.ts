@@ -60,10 +60,13 @@ export function usePhotoIntake(options: PhotoIntakeOptions) {
     }
   }
 
+  const drop = (id: string) =>
+    latest.current.onChange(latest.current.value.filter((photo) => photo.id !== id));
+
   const takePending = useEffectEvent(() => {
     if (!options.readOnly) pendingPhotos().then(keep, () => {});
   });
   useEffect(() => takePending(), []);
 
-  return { add, isBusy, trouble };
+  return { add, drop, isBusy, trouble };
 }

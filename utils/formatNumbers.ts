@@ -2,7 +2,7 @@ import type { FormatSettings } from "@/utils/format";
 import { decimalMarkOf } from "@/utils/numbers";
 
 const CURRENCY_SIGN = /^[A-Z]{0,2}[$£¥\u20A0-\u20BF]$/;
-const NO_BREAK_SPACE = "\u00A0";
+export const NO_BREAK_SPACE = "\u00A0";
 
 export function numberFormats({ locale }: FormatSettings) {
   // Building an Intl formatter costs far more than using one.

@@ -1,7 +1,9 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DayEntries } from "@/components/calendar/DayEntries";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { type DayMark, MonthCalendar } from "@/components/ui/MonthCalendar";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -34,6 +36,19 @@ export function CalendarScreen() {
     for (const { tracker } of counts) marked.add(tracker);
   }
 
+  if (dayStarts?.length === 0) {
+    return (
+      <Screen tab title={t("title")}>
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t("noTrackers.title")}
+          message={t("noTrackers.message")}
+          action={{ label: t("noTrackers.action"), onPress: () => router.navigate("/new") }}
+        />
+      </Screen>
+    );
+  }
+
   const toToday = { icon: "calendar-today", label: t("toToday"), onPress: () => setChosen(null) };
   return (
     <Screen tab title={t("title")} actions={day === today ? [] : [toToday]}>
@@ -59,7 +74,7 @@ export function CalendarScreen() {
             ))}
         </View>
       </View>
-      {month && <DayEntries day={day} today={today} hasTrackers={month.trackers.length > 0} />}
+      {month && <DayEntries day={day} today={today} />}
     </Screen>
   );
 }

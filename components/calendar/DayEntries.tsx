@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { EntryRow } from "@/components/entry/EntryRow";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Row } from "@/components/ui/Row";
 import { TrackerTint } from "@/components/ui/TrackerTint";
 import { useAuthors } from "@/hooks/useAuthors";
@@ -17,10 +16,9 @@ const PAGE = 40;
 interface Props {
   day: Day;
   today: Day;
-  hasTrackers: boolean;
 }
 
-export function DayEntries({ day, today, hasTrackers }: Props) {
+export function DayEntries({ day, today }: Props) {
   const { t } = useTranslation("calendar");
   const format = useFormat();
   const [extended, setExtended] = useState({ day, limit: PAGE });
@@ -28,16 +26,6 @@ export function DayEntries({ day, today, hasTrackers }: Props) {
   const found = useDayEntries(day, limit);
   const authorOf = useAuthors(found?.rows.map(({ tracker }) => tracker) ?? []);
 
-  if (!hasTrackers) {
-    return (
-      <EmptyState
-        icon="calendar-blank-outline"
-        title={t("noTrackers.title")}
-        message={t("noTrackers.message")}
-        action={{ label: t("noTrackers.action"), onPress: () => router.navigate("/new") }}
-      />
-    );
-  }
   if (!found) return null;
   return (
     <>

@@ -9,6 +9,7 @@ import type { Entry, TrackerWithFields } from "@/constants/model";
 import { openEntryEditor } from "@/hooks/navigation";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { describeEntry } from "@/services/logging/describe";
+import { NO_BREAK_SPACE } from "@/utils/formatNumbers";
 
 interface Props {
   tracker: TrackerWithFields;
@@ -27,7 +28,9 @@ export const EntryRow = memo(function EntryRow({ tracker, entry, showTracker, au
   const [headline = tracker.name, ...rest] = kind ? [kind, ...details] : details;
   const title =
     showTracker && headline !== tracker.name ? `${tracker.name} · ${headline}` : headline;
-  const detail = (entry.skipped ? [t("entry.skipped"), ...rest] : rest).join(" · ");
+  const facts = entry.skipped ? [t("entry.skipped"), ...rest] : rest;
+  // A line never ends between a number and its unit.
+  const detail = facts.map((fact) => fact.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`)).join(" · ");
   const photoCount = entry.photoIds.length;
   return (
     <Touchable onPress={() => openEntryEditor(tracker.id, entry.id)} style={styles.row}>

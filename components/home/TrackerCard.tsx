@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon, IconBadge } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { SPACE, TARGET } from "@/components/ui/theme";
+import { RADIUS, SPACE, TARGET } from "@/components/ui/theme";
 import { latestEntry } from "@/db/entries";
 import type { StoredTracker } from "@/db/trackers";
 import { openTracker } from "@/hooks/navigation";
@@ -77,7 +77,14 @@ const styles = StyleSheet.create({
   card: { padding: SPACE.md, gap: 10 },
   heading: { flexDirection: "row", alignItems: "center" },
   withHandle: { marginRight: -SPACE.md },
-  open: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, minHeight: TARGET },
+  open: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    minHeight: TARGET,
+    borderRadius: RADIUS.field,
+  },
   titles: { flex: 1 },
   name: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   shrink: { flexShrink: 1 },

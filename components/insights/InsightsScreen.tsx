@@ -8,7 +8,7 @@ import { Pager } from "@/components/insights/Pager";
 import { TopicCards } from "@/components/insights/TopicCards";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { SPACE, useAppTheme } from "@/components/ui/theme";
+import { COLUMN, SPACE, useAppTheme } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { openNewEntry } from "@/hooks/navigation";
 import { useFigures } from "@/hooks/useFigures";
@@ -83,15 +83,21 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
         <Segments label={t("ranges.label")} options={ranges} value={range} onChange={chooseRange} />
       }
     >
-      {topics.length > 1 && (
-        <Tabs
-          label={t("topicsLabel")}
-          options={topics.map((value) => ({ value, label: t(`topics.${value}`) }))}
-          value={topic}
-          onChange={setTopic}
+      <View style={COLUMN}>
+        {topics.length > 1 && (
+          <Tabs
+            label={t("topicsLabel")}
+            options={topics.map((value) => ({ value, label: t(`topics.${value}`) }))}
+            value={topic}
+            onChange={setTopic}
+          />
+        )}
+        <Pager
+          insights={insights}
+          back={back}
+          onChange={(next) => setView({ range, back: next })}
         />
-      )}
-      <Pager insights={insights} back={back} onChange={(next) => setView({ range, back: next })} />
+      </View>
       <View style={styles.fill}>
         <ScrollView key={topic} contentContainerStyle={styles.cards}>
           <TopicCards
@@ -116,5 +122,5 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   wait: { marginTop: SPACE.xl },
-  cards: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.lg },
+  cards: { ...COLUMN, padding: SPACE.lg, paddingTop: 0, gap: SPACE.lg },
 });

@@ -10,7 +10,7 @@ import { SPACE, useAppTheme } from "@/components/ui/theme";
 import { LIMITS } from "@/constants/limits";
 import { type PhotoIntakeOptions, usePhotoIntake } from "@/hooks/usePhotoIntake";
 import { useShownPhotos } from "@/hooks/useShownPhotos";
-import { choose } from "@/stores/dialogs";
+import { choose, confirm } from "@/stores/dialogs";
 
 interface Props extends PhotoIntakeOptions {
   trackerId: string;
@@ -18,10 +18,10 @@ interface Props extends PhotoIntakeOptions {
 
 /** An entry's photos: thumbnails that open a full view, and the button that adds more. */
 export function PhotoField({ trackerId, ...options }: Props) {
-  const { value, onChange, readOnly } = options;
+  const { value, readOnly } = options;
   const { t } = useTranslation("photos");
   const { colors } = useAppTheme();
-  const { add, isBusy, trouble } = usePhotoIntake(options);
+  const { add, drop, isBusy, trouble } = usePhotoIntake(options);
   const [openId, setOpenId] = useState<string | null>(null);
   const photos = useShownPhotos(trackerId, value, openId);
   if (readOnly && value.length === 0) return null;
@@ -41,9 +41,16 @@ export function PhotoField({ trackerId, ...options }: Props) {
     if (source) await add(source);
   }
 
-  function remove(id: string) {
+  async function remove(id: string) {
+    const isSure = await confirm({
+      title: t("removeTitle"),
+      message: t("removeMessage"),
+      confirmLabel: t("removeConfirm"),
+      destructive: true,
+    });
+    if (!isSure) return;
     setOpenId(null);
-    onChange(value.filter((photo) => photo.id !== id));
+    drop(id);
   }
 
   return (

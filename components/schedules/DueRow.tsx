@@ -78,7 +78,13 @@ export function DueRow({ tracker, item, now, compact }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: TARGET },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.xs,
+    minHeight: TARGET,
+  },
   about: {
     flexGrow: 1,
     flexShrink: 1,

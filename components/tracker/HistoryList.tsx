@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type Ref, useDeferredValue, useMemo } from "react";
+import { type ReactElement, type RefObject, useDeferredValue, useMemo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { EntryRow } from "@/components/entry/EntryRow";
+import { TAB_STOP, useTabOrder } from "@/components/tracker/useTabOrder";
 import { SectionTitle } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LIST_PADDING } from "@/components/ui/Screen";
@@ -19,7 +20,7 @@ interface Props {
   today: Day;
   filter: HistoryFilter;
   header: ReactElement;
-  ref: Ref<FlashListRef<HistoryItem>>;
+  ref: RefObject<FlashListRef<HistoryItem> | null>;
 }
 
 const NO_ANCHORING = { disabled: true };
@@ -28,6 +29,7 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
   const { format, t } = useEntryWording();
   const { colors } = useAppTheme();
   const { entries, loadMore } = useHistory(tracker, useDeferredValue(filter));
+  useTabOrder(ref);
   const authorOf = useAuthors([tracker]);
   const items = useMemo(
     () => groupByDay(entries ?? [], tracker.dayStartHour),
@@ -44,7 +46,10 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
     }
     const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
     return (
-      <View style={[styles.entry, paint, item.isFirst && styles.first, item.isLast && styles.last]}>
+      <View
+        {...TAB_STOP}
+        style={[styles.entry, paint, item.isFirst && styles.first, item.isLast && styles.last]}
+      >
         <EntryRow tracker={tracker} entry={item.entry} author={authorOf(item.entry)} />
       </View>
     );

@@ -29,19 +29,23 @@ export function QuickAddGrid({ tracker }: { tracker: TrackerWithFields }) {
   const others = all.filter(({ id }) => !mostUsed.includes(id));
   const plain = first.filter((button) => !isRating(button));
 
-  function labelOf({ choice, values }: QuickAdd) {
+  const isTimed = ({ values }: QuickAdd) => planOf(tracker.fields, values) === "timer";
+
+  function labelOf(button: QuickAdd) {
+    const { choice } = button;
     if (choice) return valueText(wording, choice.field, choice.value);
-    return t(planOf(tracker.fields, values) === "timer" ? "tracker.startTimer" : "quick.log");
+    return t(isTimed(button) ? "tracker.startTimer" : "quick.log");
   }
 
   function tile(button: QuickAdd, columns: number) {
     const { choice, values, id } = button;
-    const fallbackIcon = isRating(button) ? "star-outline" : undefined;
+    const icon = choice && valueIcon(choice.field, choice.value);
+    const plainIcon = !icon && isTimed(button) ? "timer-outline" : "plus";
     return (
       <Tile
         key={id}
         label={labelOf(button)}
-        icon={choice ? (valueIcon(choice.field, choice.value) ?? fallbackIcon) : "plus"}
+        icon={icon ?? (isRating(button) ? "star-outline" : plainIcon)}
         columns={columns}
         onPress={() => log(values)}
       />

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/ui/Button";
 import { Overlay } from "@/components/ui/Overlay";
 import { Row } from "@/components/ui/Row";
 import { Heading, Text } from "@/components/ui/Text";
-import { COLUMN_WIDTH, RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
+import { COLUMN, RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
 
 interface Action {
   icon: string;
@@ -15,7 +15,7 @@ interface Action {
   onPress: () => void;
 }
 
-export interface MenuItem extends Action {
+interface MenuItem extends Action {
   destructive?: boolean;
 }
 
@@ -111,14 +111,12 @@ function OverflowMenu({ items }: { items: MenuItem[] }) {
   );
 }
 
-const column = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
-
 const styles = StyleSheet.create({
-  bar: { ...column, flexDirection: "row", alignItems: "center", minHeight: 60, padding: SPACE.xs },
+  bar: { ...COLUMN, flexDirection: "row", alignItems: "center", minHeight: 60, padding: SPACE.xs },
   titles: { flex: 1, padding: SPACE.xs },
   firstInLine: { paddingLeft: SPACE.md },
   menuColumn: {
-    ...column,
+    ...COLUMN,
     flex: 1,
     alignItems: "flex-end",
     padding: SPACE.sm,

@@ -7,15 +7,19 @@ import { InFront } from "@/components/ui/InFront";
 import { KeyboardAvoidingView, KeyboardStickyView } from "@/components/ui/keyboard";
 import { ScrollingBody } from "@/components/ui/ScrollingBody";
 import { Snackbar } from "@/components/ui/Snackbar";
-import { COLUMN_WIDTH, SPACE, useAppTheme } from "@/components/ui/theme";
+import { COLUMN, SPACE, useAppTheme } from "@/components/ui/theme";
 import { goBack } from "@/hooks/goBack";
 import { hideSnackbar } from "@/stores/snackbar";
 
 /** Room under the last row for a snackbar. */
 const SNACKBAR_CLEARANCE = 88;
 
-/** The `contentContainerStyle` of a list inside `<Screen scroll={false}>`. */
+/**
+ * The `contentContainerStyle` of a list inside `<Screen scroll={false}>`. The list itself is as wide
+ * as the window, so that a wheel or a finger scrolls it from the margins too.
+ */
 export const LIST_PADDING = {
+  ...COLUMN,
   paddingHorizontal: SPACE.lg,
   paddingTop: SPACE.xs,
   paddingBottom: SNACKBAR_CLEARANCE,
@@ -60,11 +64,7 @@ export function Screen(props: Props) {
         {scroll ? (
           <ScrollingBody contentStyle={[styles.column, styles.content]}>{children}</ScrollingBody>
         ) : (
-          <KeyboardAvoidingView
-            behavior="padding"
-            automaticOffset
-            style={[styles.column, styles.fill]}
-          >
+          <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
             {children}
           </KeyboardAvoidingView>
         )}
@@ -85,7 +85,7 @@ export function Screen(props: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  column: COLUMN,
   content: { padding: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl, gap: SPACE.lg },
   floating: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
   floatingColumn: { padding: SPACE.lg, pointerEvents: "box-none" },

@@ -4,6 +4,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACE, TARGET, themeFor, useAppTheme } from "@/components/ui/theme";
 
+/** The colours, the icons and the themes all make whole rows of this many. */
+const MOST_ACROSS = 6;
+
 export function SwatchGroup({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -43,7 +46,12 @@ export function Swatch({ label, color, icon, selected, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.xs },
+  group: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: SPACE.xs,
+    maxWidth: MOST_ACROSS * TARGET,
+  },
   ring: { width: TARGET, height: TARGET, padding: 2, borderWidth: 2, borderRadius: TARGET / 2 },
   disc: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: TARGET / 2 },
 });

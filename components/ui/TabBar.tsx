@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { COLUMN_WIDTH, RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
+import { COLUMN, RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 
 const TABS = [
   { route: "index", label: "tabs.home", icon: "home-variant" },
@@ -58,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
-  tabs: { flexDirection: "row", width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  tabs: { ...COLUMN, flexDirection: "row" },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: SPACE.sm, outlineOffset: -2 },
   pill: {
     paddingHorizontal: 20,

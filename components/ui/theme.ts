@@ -7,6 +7,7 @@ export const RADIUS = { field: 12, card: 16, dialog: 24, pill: 999 } as const;
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 48;
 export const COLUMN_WIDTH = 640;
+export const COLUMN = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
 
 function buildTheme(accent: string, dark: boolean) {
   const base = dark ? MD3DarkTheme : MD3LightTheme;

@@ -7,7 +7,7 @@ import { dimensionOf, fromBase, toBase } from "@/services/trackers/units";
 import { type DecimalMark, numberToTyped, parseNumber } from "@/utils/numbers";
 import { foldText } from "@/utils/text";
 
-export interface OptionInput {
+interface OptionInput {
   /** Null for an option that is being added. */
   value: string | null;
   label: string;

@@ -1,0 +1,31 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type RefObject, useEffect } from "react";
+import { Platform } from "react-native";
+
+/** Spread on the outermost view of each row that can take the focus. */
+export const TAB_STOP = Platform.OS === "web" ? { dataSet: { tabStop: "" } } : {};
+
+function sortCells(list: HTMLElement) {
+  const cells = [...list.querySelectorAll("[data-tab-stop]")]
+    .flatMap((row) => row.parentElement ?? [])
+    .sort((a, b) => a.offsetTop - b.offsetTop);
+  // A cell that is moved loses the focus, so the others move round the one that has it.
+  const at = Math.max(
+    0,
+    cells.findIndex((cell) => cell.contains(document.activeElement)),
+  );
+  cells[at]?.before(...cells.slice(0, at));
+  cells[at]?.after(...cells.slice(at + 1));
+}
+
+/** The list reuses its rows in any order, and a browser's Tab would follow that and not the eye. */
+export function useTabOrder<Item>(list: RefObject<FlashListRef<Item> | null>): void {
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    function onKey({ key }: KeyboardEvent) {
+      if (key === "Tab" && list.current) sortCells(list.current.getScrollableNode());
+    }
+    document.addEventListener("keydown", onKey, true);
+    return () => document.removeEventListener("keydown", onKey, true);
+  }, [list]);
+}
