@@ -86,6 +86,8 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
 
   await page.getByRole("button", { name: "Remove photo" }).click();
   await expectAccessible(page);
+  await page.keyboard.press("Escape");
+  await page.getByRole("button", { name: "Remove photo" }).click();
   await page.getByRole("button", { name: "Remove", exact: true }).click();
   await page.getByRole("button", { name: "Save" }).click();
   await expect(entry).toBeVisible();

@@ -42,15 +42,16 @@ export function PhotoField({ trackerId, ...options }: Props) {
   }
 
   async function remove(id: string) {
+    // One dialog at a time, so the view closes for the question.
+    setOpenId(null);
     const isSure = await confirm({
       title: t("removeTitle"),
       message: t("removeMessage"),
       confirmLabel: t("removeConfirm"),
       destructive: true,
     });
-    if (!isSure) return;
-    setOpenId(null);
-    drop(id);
+    if (isSure) drop(id);
+    else setOpenId(id);
   }
 
   return (
