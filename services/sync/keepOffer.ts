@@ -12,11 +12,11 @@ import {
 } from "@/db/schema/records";
 import type { OfferedEntry } from "@/db/schema/sync";
 import { listOffered } from "@/db/sync/offers";
-import { nextSortIndex } from "@/db/trackers";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
 import { dropNotice, unsentEntriesOf } from "@/services/sync/notices";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
+import { newTrackerColumns } from "@/services/trackers/trackers";
 
 async function insertCopies(tx: Transaction, trackerId: string, offered: OfferedEntry[]) {
   const entryRows: EntryRow[] = [];
@@ -59,20 +59,11 @@ export const keepOffer = (ctx: Context, noticeId: string, name: string): Promise
     await putRows(tx, trackers, [
       {
         ...tracker,
-        ...stamp(tx),
         id: trackerId,
         name: [...name].slice(0, LIMITS.trackerName).join(""),
         // What is due is for the tracker that goes on.
         schedules: [],
-        createdAt: tx.now,
-        sortIndex: await nextSortIndex(tx),
-        ownerLabel: null,
-        keyId: null,
-        ownerUserId: null,
-        role: "owner",
-        shared: false,
-        kindFieldId: null,
-        trashedAt: null,
+        ...(await newTrackerColumns(tx)),
       },
     ]);
     await putRows(

@@ -19,6 +19,20 @@ const looksOf = ({ name, icon, color, dayStartHour }: Omit<TrackerDraft, "fields
   dayStartHour,
 });
 
+/** What every tracker that is made on this device starts with. */
+export const newTrackerColumns = async (tx: Transaction) => ({
+  createdAt: tx.now,
+  sortIndex: await nextSortIndex(tx),
+  ownerLabel: null,
+  keyId: null,
+  ownerUserId: null,
+  role: "owner" as const,
+  shared: false,
+  kindFieldId: null,
+  trashedAt: null,
+  ...stamp(tx),
+});
+
 /** Returns the new tracker's id. */
 export async function insertTracker(
   tx: Transaction,
@@ -33,16 +47,7 @@ export async function insertTracker(
       ...looksOf(draft),
       templateKey: draft.templateKey,
       schedules,
-      createdAt: tx.now,
-      sortIndex: await nextSortIndex(tx),
-      ownerLabel: null,
-      keyId: null,
-      ownerUserId: null,
-      role: "owner",
-      shared: false,
-      kindFieldId: null,
-      trashedAt: null,
-      ...stamp(tx),
+      ...(await newTrackerColumns(tx)),
     },
   ]);
   await saveFields(tx, id, [], draft.fields);
