@@ -31,7 +31,13 @@ export function TimerPill({ tracker, timer, grow }: Props) {
   const ink = { color: colors.onAction };
 
   return (
-    <View style={[styles.pill, grow && styles.inFooter, { backgroundColor: colors.action }]}>
+    <View
+      style={[
+        styles.pill,
+        grow && canLog(tracker) && styles.inFooter,
+        { backgroundColor: colors.action },
+      ]}
+    >
       <Touchable
         accessibilityHint={t("timer.open", { name: nameOf(timer) })}
         onPress={() => openTimer(tracker.id)}

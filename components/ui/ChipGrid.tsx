@@ -61,7 +61,7 @@ function useColumns(options: readonly { label: string }[]): number {
   const labels = options.map(({ label }) => label);
   const longest = Math.max(0, ...labels.map((label) => label.length));
   // A long label wraps onto a second line before it gets a row to itself.
-  const letters = longest > 28 ? longest : Math.max(Math.min(longest, 14), longestWord(labels));
+  const letters = longest > 24 ? longest : Math.max(Math.min(longest, 14), longestWord(labels));
   const fit = Math.floor(room / (letters * LETTER_WIDTH * fontScale + CHIP_CHROME));
   return evenColumns(options.length, Math.max(1, Math.min(fit, 5)));
 }

@@ -77,7 +77,7 @@ test("a field that arrives under a label just added here is shown, and both are 
   await screen.findByText(/^This tracker was also changed on another device/);
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Van");
 
-  await press("button", /Tread.*Number/);
+  await press("button", "Number");
   await type("Label", "Depth");
   await press("button", "Done");
   await press("button", "Save");
