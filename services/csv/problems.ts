@@ -1,7 +1,13 @@
 import type csv from "@/locales/en/csv.json";
 import type { Problem } from "@/services/errors";
 
-export const CSV_LIMITS = { megabytes: 64, columns: 500, addedOptions: 200 } as const;
+export const CSV_LIMITS = {
+  megabytes: 64,
+  /** A spreadsheet's own most, since one may save all of its empty rows. */
+  lines: 1_048_576,
+  columns: 500,
+  addedOptions: 200,
+} as const;
 export const MAX_CSV_BYTES = CSV_LIMITS.megabytes * 1024 * 1024;
 
 /** A whole file that cannot be imported. The code is a key of the `csv:refusal` strings. */

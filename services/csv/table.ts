@@ -106,6 +106,15 @@ const columnLetters = (index: number): string =>
   (index < 26 ? "" : columnLetters(Math.floor(index / 26) - 1)) +
   String.fromCharCode(65 + (index % 26));
 
+function hasMoreLines(text: string, most: number): boolean {
+  let at = 0;
+  for (let line = 0; line < most; line++) {
+    at = text.indexOf("\n", at) + 1;
+    if (at === 0) return false;
+  }
+  return at < text.length;
+}
+
 /** `bytes` is null for a file that was too large to read. */
 export function openTable(bytes: Uint8Array | null): Table {
   if (!bytes || bytes.length > MAX_CSV_BYTES) {
@@ -116,6 +125,9 @@ export function openTable(bytes: Uint8Array | null): Table {
   // Rows end at a line feed, and trimming takes the return that Windows puts before it.
   const { linebreak } = Papa.parse(text.slice(0, CHUNK), { preview: 1 }).meta;
   if (linebreak === "\r") text = text.replace(/\r(?!\n)/g, "\n");
+  if (hasMoreLines(text, CSV_LIMITS.lines)) {
+    throw new CsvRefusal("tooManyLines", { max: CSV_LIMITS.lines });
+  }
 
   const delimiter = findDelimiter(text);
   const rows = headRows(text, delimiter);
@@ -146,7 +158,11 @@ export function* rowsOf({ text, delimiter, headerRow }: Table): Generator<Row> {
   let number = 0;
   for (let at = 0; at < text.length; ) {
     const isCut = at + CHUNK < text.length;
-    const { data, errors, meta } = parse(text.slice(at, at + CHUNK), delimiter, isCut);
+    const chunk = text.slice(at, at + CHUNK);
+    const { data, errors, meta } = parse(chunk, delimiter, isCut);
+    if (data.length === 0 && !chunk.includes("\n")) {
+      throw new CsvRefusal("rowTooLong", { row: number + 1, max: CHUNK });
+    }
     // A stray quote swallows the rows after it, so nothing that follows can be trusted.
     const broken = data.length === 0 ? 0 : errors.find(({ row = 0 }) => row < data.length)?.row;
     if (broken !== undefined) throw new CsvRefusal("brokenQuotes", { row: number + broken + 1 });

@@ -1,4 +1,4 @@
-import { MAX_CSV_BYTES } from "@/services/csv/problems";
+import { CSV_LIMITS, MAX_CSV_BYTES } from "@/services/csv/problems";
 import { openTable, rowsOf } from "@/services/csv/table";
 import { importText, sheetOf } from "./support";
 
@@ -97,9 +97,16 @@ test.each([
   ["notCsv", "<!doctype html><p>Sign in</p>"],
   ["noRows", ""],
   ["noRows", "Date,Weight\n"],
+  ["tooManyLines", `Date,Weight\n2025-01-13,70${"\n".repeat(CSV_LIMITS.lines)}`],
+  ["rowTooLong", `Date,Note\n2025-01-13,fine\n2025-01-14,${"a".repeat(300_000)}\n`],
   ["tooManyColumns", `${"a,".repeat(600)}\n1\n`],
 ])("a file is refused as %s (%#)", async (code, content) => {
   await expect(sheetOf(content)).rejects.toMatchObject({ code });
+});
+
+test("a spreadsheet that saved all of its empty rows is read", async () => {
+  const content = `Date,Weight\n2025-01-13,70\n${",\n".repeat(CSV_LIMITS.lines - 2)}`;
+  expect((await sheetOf(content)).rowCount).toBe(1);
 });
 
 test("a quote that never closes is refused with its row, since it would swallow the rest", async () => {
