@@ -3,6 +3,7 @@ import pg from "pg";
 import type { WakeListener } from "./store";
 
 const CHANNEL = "relay_wake";
+const NOTIFY = { name: "notify", text: "select pg_notify($1, $2)" };
 /** A notification holds under 8,000 bytes. */
 const USERS_PER_NOTICE = 150;
 const RECONNECT_MS = 1000;
@@ -64,7 +65,7 @@ export async function shareWakeUps(config: pg.ClientConfig, pool: pg.Pool, onWak
     untold.clear();
     while (userIds.length > 0) {
       const notice = [processId, ...userIds.splice(0, USERS_PER_NOTICE)].join();
-      await pool.query("select pg_notify($1, $2)", [CHANNEL, notice]).catch(() => undefined);
+      await pool.query({ ...NOTIFY, values: [CHANNEL, notice] }).catch(() => undefined);
     }
   }
 
