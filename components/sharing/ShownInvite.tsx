@@ -6,6 +6,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import type { StoredTracker } from "@/db/trackers";
 import { goBack } from "@/hooks/goBack";
+import { useAttempt } from "@/hooks/useProblemText";
 import { useOpenInvites } from "@/hooks/useSharing";
 import { shareMessage } from "@/services/device/shareSheet";
 import type { createInvite } from "@/services/sharing/invites";
@@ -31,6 +32,10 @@ export function ShownInvite({ tracker: { id, name }, invite, members, onRenew }:
   const newcomer = members.filter(({ userId }) => !known.includes(userId)).at(-1);
   const joined = isSpent && newcomer && (newcomer.label || t("members.unnamed"));
 
+  const attempt = useAttempt();
+  const send = () =>
+    shareMessage && attempt(shareMessage(t("invite.message", { link: invite.qr })));
+
   useEffect(() => {
     if (!joined) return;
     showSnackbar(t("invite.joined", { name: joined }));
@@ -46,12 +51,7 @@ export function ShownInvite({ tracker: { id, name }, invite, members, onRenew }:
     >
       <CodeCard shown={invite} onRenew={onRenew}>
         {shareMessage && (
-          <Button
-            mode="tonal"
-            icon="send-outline"
-            label={t("invite.send")}
-            onPress={() => shareMessage?.(t("invite.message", { link: invite.qr }))}
-          />
+          <Button mode="tonal" icon="send-outline" label={t("invite.send")} onPress={send} />
         )}
       </CodeCard>
       <Text tone="muted">{t("invite.steps")}</Text>
