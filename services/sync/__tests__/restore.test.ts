@@ -222,7 +222,12 @@ describe("after more than 90 days away", () => {
     const { a, b, baby } = await returning();
     expect(await notesOn(a, baby.id)).toEqual(["kept", "written offline"]);
     expect(await b.ctx.db.read(listOldEntriesQuestions)).toEqual([
-      { trackerId: baby.id, trackerName: "Baby", count: 1 },
+      {
+        trackerId: baby.id,
+        trackerName: "Baby",
+        count: 1,
+        latest: [expect.objectContaining({ note: "deleted meanwhile" })],
+      },
     ]);
     expect(await a.ctx.db.read(listOldEntriesQuestions)).toEqual([]);
   });
