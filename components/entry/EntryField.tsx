@@ -1,7 +1,7 @@
 import { dequal } from "dequal";
 import { memo } from "react";
 import { type Control, useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type TextInput, View } from "react-native";
 import { FieldInput, type FieldInputProps } from "@/components/entry/FieldInput";
 import { Shortcuts } from "@/components/entry/Shortcuts";
 import { SPACE } from "@/components/ui/theme";
@@ -17,7 +17,8 @@ export interface FieldActions {
   control: Control<EntryForm>;
   type(field: Field, input: InputValue): void;
   take(field: Field, suggestion: Suggestion): void;
-  focus(fieldId: string): void;
+  /** By field id. The form's own `setFocus` waits a turn, in which a quick digit would go astray. */
+  inputs: Map<string, TextInput | null>;
 }
 
 interface Props
@@ -49,10 +50,13 @@ export const EntryField = memo(function EntryField(props: Props) {
     <View style={styles.field}>
       <FieldInput
         {...input}
-        ref={ref}
+        ref={(element) => {
+          ref(element);
+          actions.inputs.set(field.id, element);
+        }}
         error={fieldState.error?.message}
         onChange={(typed) => actions.type(field, typed)}
-        onNext={nextId ? () => actions.focus(nextId) : undefined}
+        onNext={nextId ? () => actions.inputs.get(nextId)?.focus() : undefined}
       />
       <Shortcuts items={shortcuts} />
     </View>

@@ -46,7 +46,7 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
     return rules.isNew && firstEmpty && isTyped(firstEmpty) ? firstEmpty.id : null;
   });
 
-  const { control, setFocus } = methods;
+  const { control } = methods;
   const actions = useMemo<FieldActions>(
     () => ({
       control,
@@ -57,9 +57,9 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
           const filled = valuesFromSuggestion(rules.fields, field, suggestion, typed);
           return withValues(rules, current, filled);
         }),
-      focus: (id) => setFocus(`inputs.${id}`),
+      inputs: new Map(),
     }),
-    [rules, control, change, setFocus],
+    [rules, control, change],
   );
 
   function suggestionsOf(field: Field) {

@@ -105,3 +105,15 @@ test("a photo that is still to be fetched says so, and shows once it is", async 
   await act(() => setFile(ctx, file));
   expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
 });
+
+test("a photo opens in full, and is removed once the question is answered", async () => {
+  await openEditor(async (ctx, logReading) => {
+    const localPath = await writePhoto(ctx, Uint8Array.of(1));
+    await logReading({ photos: [{ id: "p", localPath, width: 4, height: 3 }] });
+  });
+  await press("button", "Photo 1 of 1");
+  await press("button", "Remove photo");
+  await press("button", "Remove");
+  await screen.findByRole("button", { name: "Save" });
+  expect(screen.queryByRole("button", { name: "Photo 1 of 1" })).toBeNull();
+});
