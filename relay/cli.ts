@@ -31,6 +31,9 @@ function explain(error: unknown): string {
   if (syscall === "listen" || (hostname && hostname === process.env.HOST)) {
     return `Cannot listen at this HOST and PORT: ${message}`;
   }
+  if (message.startsWith("Could not locate the bindings file")) {
+    return "SQLite was not built. Install again, and allow the install script of better-sqlite3.";
+  }
   const setting = process.env.DATABASE_URL ? "DATABASE_URL" : "DATA_DIR";
   return `Cannot open the database in ${setting}: ${message || code}`;
 }
