@@ -93,7 +93,13 @@ export const PullPageSchema = v.object({
   /** In write order within each tracker. */
   records: v.array(SyncRecordSchema),
   /** The new marks of the trackers that moved, as a new blob also does. Store them with the page. */
-  cursor: v.array(v.object(progressEntries)),
+  cursor: v.array(
+    v.object({
+      ...progressEntries,
+      /** Stands for `pulled` while only part of the page is stored, so that a restore still shows. */
+      begun: MarkSchema,
+    }),
+  ),
   more: v.boolean(),
   /** At most this many records are still to come. */
   remaining: v.number(),

@@ -58,6 +58,8 @@ export function testWorld({ clock = testClock(), relay: realRelay, ...relayOptio
     };
     const self = {
       intercept: null,
+      /** Sync yields wherever this returns a promise. */
+      pace: null,
       get userId() {
         return self.ctx.identity.userId;
       },
@@ -68,7 +70,12 @@ export function testWorld({ clock = testClock(), relay: realRelay, ...relayOptio
         self.ctx = await testContext(parts);
         self.timers = testTimers();
         const { schedule } = self.timers;
-        self.engine = new SyncEngine(self.ctx, { connect, deviceName: name, schedule, pace() {} });
+        self.engine = new SyncEngine(self.ctx, {
+          connect,
+          deviceName: name,
+          schedule,
+          pace: () => self.pace?.(),
+        });
       },
     };
     await self.restart();

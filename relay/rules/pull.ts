@@ -96,7 +96,8 @@ async function readRecords(
   }
   page.remaining += Math.max(0, head - seq);
   page.more ||= seq < head;
-  return formatPulled({ head, tag, seq, base });
+  const markAt = (at: number) => formatPulled({ head, tag, seq: at, base });
+  return { begun: markAt(start.seq), pulled: markAt(seq) };
 }
 
 async function readPage(reader: Reader, userId: string, { since, limit }: CallInput<"pull">) {
@@ -132,10 +133,10 @@ async function readPage(reader: Reader, userId: string, { since, limit }: CallIn
       page.trackers.push(access);
       budget.size -= access.statements.reduce((sum, { payload }) => sum + payload.length, 0);
     }
-    const pulled = await readRecords(reader, page, budget, tracker, cursor);
+    const { begun, pulled } = await readRecords(reader, page, budget, tracker, cursor);
     const isReset = page.resets.at(-1)?.trackerId === trackerId;
     if (isRevised || isReset || pulled !== cursor?.pulled) {
-      page.cursor.push({ trackerId, revision, pulled });
+      page.cursor.push({ trackerId, revision, begun, pulled });
     }
   }
   return page;

@@ -85,7 +85,8 @@ async function takeRecords(
       conn,
       link,
       records,
-      move && ((tx) => moveCursor(tx, trackerId, { pulled: move.pulled })),
+      move &&
+        ((tx, isLast) => moveCursor(tx, trackerId, { pulled: isLast ? move.pulled : move.begun })),
     );
     conn.memory.absentPhotos.delete(trackerId);
   }

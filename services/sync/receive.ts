@@ -92,13 +92,13 @@ function isRetyped(types: Map<string, unknown>, { id, type, deleted }: Pulled) {
 
 /**
  * Opens and merges one tracker's records, and returns those that did not open. Merging twice
- * changes nothing, so they are committed in slices, and `finish` goes with the last.
+ * changes nothing, so they are committed in slices, and `note` goes with each.
  */
 export async function receive(
   conn: Connection,
   link: Link,
   records: SyncRecord[],
-  finish?: (tx: Transaction) => Promise<void>,
+  note?: (tx: Transaction, isLast: boolean) => Promise<void>,
 ): Promise<SyncRecord[]> {
   const keyring = await keyringOf(conn, link);
   const types = await fieldTypesFor(conn, link, records);
@@ -119,7 +119,7 @@ export async function receive(
     const isLast = next === records.length;
     await commit(conn, async (tx) => {
       await store(tx, link.trackerId, slice);
-      if (isLast) await finish?.(tx);
+      await note?.(tx, isLast);
     });
     allUnread.push(...slice.unread);
     if (next > RECORDS_PER_STEP) await conn.pace();

@@ -45,6 +45,26 @@ test("what a restore loses is sent back: entries, edits, deletions and photos", 
   expect([await replacedNotes(a), await replacedNotes(b)]).toEqual([[], []]);
 });
 
+test("a device that was cut off in the middle of a page sends back the part that it stored", async () => {
+  const { world, owner, bob, cat, baby } = await sharedBaby();
+  await world.sync(owner, bob, cat);
+  const backup = await world.relay.backup();
+  for (let count = 0; count < 40; count++) await jot(bob, baby, `note ${count}`);
+  await bob.sync();
+  cat.pace = async () => {
+    if ((await notesOn(cat, baby.id)).length > 0) throw new Error("The app was closed");
+  };
+  await expect(cat.sync()).rejects.toThrow("The app was closed");
+  cat.pace = null;
+  await cat.restart();
+  await world.relay.restore(backup);
+
+  await world.sync(cat, owner);
+  const stored = await notesOn(cat, baby.id);
+  expect(stored).toHaveLength(30);
+  expect(await notesOn(owner, baby.id)).toEqual(stored);
+});
+
 test.each([1, 2])("an edit made after a restore meets the %i that it lost", async (lostEdits) => {
   const { world, a, b, baby } = await twoDevices();
   const entry = await jot(a, baby, "old");
