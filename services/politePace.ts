@@ -19,13 +19,14 @@ export function expectTap(): void {
 export function politePace(db: Database): { pace: Pace; giveWay(): void } {
   const pace = createPace(SLICE_MS);
   let givesWayUntil = 0;
+  const timeToWait = () => Math.max(givesWayUntil, touchedAt + TAP_MS) - performance.now();
   async function standBack() {
     await db.read(async () => {});
-    const left = Math.max(givesWayUntil, touchedAt + TAP_MS) - performance.now();
+    const left = timeToWait();
     if (left > 0) await new Promise((resume) => setTimeout(resume, left));
   }
   return {
-    pace: () => pace()?.then(standBack),
+    pace: () => pace()?.then(standBack) ?? (timeToWait() > 0 ? standBack() : undefined),
     giveWay() {
       givesWayUntil = performance.now() + RIGHT_OF_WAY_MS;
     },

@@ -124,6 +124,7 @@ export async function push(
   let settlePrevious: (() => Promise<void>) | undefined;
   let batch = await nextBatch();
   for (let turn = 1; batch.length > 0; turn++) {
+    await conn.pace();
     // Checked after sealing: a revoke that was asked for meanwhile goes before any of these rows.
     const current = await readLink(conn, link.trackerId);
     outcome.isCutShort =
@@ -138,6 +139,7 @@ export async function push(
     );
     // It is awaited below, unless the work in between fails.
     answer.catch(() => {});
+    await conn.pace();
     await settlePrevious?.().then(conn.pace);
     outcome.isCutShort = turn === BATCHES_PER_TURN;
     batch = outcome.isCutShort ? [] : await nextBatch();
