@@ -3,14 +3,10 @@ import { readFileSync, statSync } from "node:fs";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { type Field, TEMPLATE_KEYS } from "@/constants/model";
-import { listEntries } from "@/db/entries";
-import { findTracker } from "@/db/trackers";
 import { i18n } from "@/locales/index";
-import type { Context } from "@/services/context";
+import { importReport } from "@/scripts/importReport";
 import { readClock } from "@/services/csv/cells/dates";
 import { keyOf } from "@/services/csv/cells/words";
-import { momentToIso } from "@/services/csv/export";
-import { shownValue } from "@/services/csv/format";
 import { optionFinder } from "@/services/csv/options";
 import {
   COLUMN_ROLES,
@@ -24,11 +20,10 @@ import {
 import { CsvRefusal, MAX_CSV_BYTES } from "@/services/csv/problems";
 import { proposePlan } from "@/services/csv/propose";
 import { previewImport } from "@/services/csv/rowReader";
-import { type ImportResult, runImport } from "@/services/csv/runImport";
+import { runImport } from "@/services/csv/runImport";
 import { mostly, openSheet, type Sheet } from "@/services/csv/sheet";
 import { choiceText, questionText, refusalText, skipText } from "@/services/csv/wording";
 import { Refusal } from "@/services/errors";
-import { trackerReport } from "@/services/insights/report";
 import { openNodeContext } from "@/services/nodeContext";
 import { optionLabel } from "@/services/trackers/fields";
 
@@ -130,31 +125,6 @@ function checkQuestions(sheet: Sheet, plan: Plan, now: number) {
   for (const line of lines) console.error(line);
 }
 
-const report = (ctx: Context, { trackerId, imported, skipped }: ImportResult) =>
-  ctx.db.read(async (session) => {
-    const tracker = trackerId === null ? null : await findTracker(session, trackerId);
-    const fields = tracker?.fields ?? [];
-    const entries = tracker ? (await listEntries(session, tracker)).reverse() : [];
-    return {
-      imported,
-      skipped: skipped.length,
-      skippedRows: skipped.map((skip) => ({ row: skip.row, reason: skipText(t, skip) })),
-      units: Object.fromEntries(fields.flatMap(({ label, unit }) => (unit ? [[label, unit]] : []))),
-      entries: entries.map((entry) => ({
-        occurredAt: momentToIso(entry),
-        values: Object.fromEntries(
-          fields.flatMap((field) => {
-            const value = entry.values[field.id];
-            return value === undefined ? [] : [[field.label, shownValue(field, value)]];
-          }),
-        ),
-        note: entry.note,
-        ...(entry.skipped && { skipped: true }),
-      })),
-      insights: tracker && (await trackerReport(session, tracker)),
-    };
-  });
-
 async function main() {
   const { values: flags, positionals } = parseArgs({
     allowPositionals: true,
@@ -190,7 +160,7 @@ async function main() {
   }
   checkQuestions(sheet, plan, ctx.now());
   const result = await runImport(ctx, sheet, plan);
-  if (result) console.log(JSON.stringify(await report(ctx, result), null, 2));
+  if (result) console.log(JSON.stringify(await importReport(ctx, t, result), null, 2));
 }
 
 function messageOf(error: Error): string {

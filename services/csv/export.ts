@@ -71,9 +71,14 @@ export function csvFileName(
   return `${name} ${dayToIso(dayOf(momentAt(now)))}${suffix}.csv`;
 }
 
-/** Oldest first. Reads a page at a time, so that logging goes on meanwhile. */
-export async function exportTracker(ctx: Context, tracker: TrackerWithFields, days?: DayRange) {
-  const pages: string[] = [];
+/** What `convert` makes of each page of entries, oldest first. Logging goes on between pages. */
+export async function convertPages<T>(
+  ctx: Context,
+  tracker: TrackerWithFields,
+  convert: (entries: Entry[]) => T,
+  days?: DayRange,
+): Promise<T[]> {
+  const pages: T[] = [];
   const pace = createPace();
   let after: Entry | undefined;
   do {
@@ -81,9 +86,14 @@ export async function exportTracker(ctx: Context, tracker: TrackerWithFields, da
       listEntries(session, tracker, { days, after, limit: PAGE }),
     );
     after = page[PAGE - 1];
-    pages.push(entryLines(tracker.fields, page.reverse()));
+    pages.push(convert(page.reverse()));
     await pace();
   } while (after);
-  const parts = [headerLine(tracker.fields), ...pages.reverse()];
+  return pages.reverse();
+}
+
+export async function exportTracker(ctx: Context, tracker: TrackerWithFields, days?: DayRange) {
+  const pages = await convertPages(ctx, tracker, (page) => entryLines(tracker.fields, page), days);
+  const parts = [headerLine(tracker.fields), ...pages];
   return { ...CSV_DOCUMENT, name: csvFileName(tracker, ctx.now()), parts };
 }

@@ -7,7 +7,7 @@ import { CSV_LIMITS, type CsvRefusal, type SkippedRow } from "@/services/csv/pro
 import type { ImportResult } from "@/services/csv/runImport";
 import { kindFieldOf, optionLabel } from "@/services/trackers/fields";
 
-type CsvWords = TFunction<["csv", "errors"]>;
+export type CsvWords = TFunction<["csv", "errors"]>;
 
 const QUOTED_LENGTH = 40;
 
