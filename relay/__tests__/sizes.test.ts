@@ -1,3 +1,4 @@
+import { gzipSync } from "node:zlib";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import { DATABASES } from "./helpers/databases";
 import {
@@ -32,12 +33,17 @@ afterAll(async () => {
 /** Base64 comes in fours, so one character past a limit is four. */
 const base64 = (length) => "A".repeat(4 * Math.ceil(length / 4));
 
+/** Compressed, since the relay hangs up on a long upload and its answer may then be lost. */
 function body(method, url, content) {
   return async (size) => {
     const answer = await fetch(at.origin + url(), {
       method,
-      headers: { authorization: `Bearer ${owner.token}`, "content-type": "application/json" },
-      body: JSON.stringify(content()).padEnd(size),
+      headers: {
+        authorization: `Bearer ${owner.token}`,
+        "content-type": "application/json",
+        "content-encoding": "gzip",
+      },
+      body: gzipSync(JSON.stringify(content()).padEnd(size)),
     });
     const { code } = await answer.json();
     if (!answer.ok) throw { code };
