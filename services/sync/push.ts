@@ -6,7 +6,7 @@ import type { PushedRecord, PushResult, RecordKind } from "@/protocol/records";
 import { batchesOf, type Sealed } from "@/services/sync/batches";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
-import { receive } from "@/services/sync/receive";
+import { RECORDS_PER_STEP, receive } from "@/services/sync/receive";
 import type { Fraction } from "@/services/sync/state";
 
 /** So that a long upload lets pulls and other trackers have their turn. */
@@ -119,12 +119,14 @@ export async function push(
   );
   const outcome: PushOutcome = { settled: 0, refused: 0, isKeyStale: false, isCutShort: false };
 
+  // An entry that was just saved goes at once, without standing back for its own save.
+  const pace = () => total > RECORDS_PER_STEP && conn.pace();
   let { written } = link;
   const { losses } = conn.memory;
   let settlePrevious: (() => Promise<void>) | undefined;
   let batch = await nextBatch();
   for (let turn = 1; batch.length > 0; turn++) {
-    await conn.pace();
+    await pace();
     // Checked after sealing: a revoke that was asked for meanwhile goes before any of these rows.
     const current = await readLink(conn, link.trackerId);
     outcome.isCutShort =
@@ -139,7 +141,7 @@ export async function push(
     );
     // It is awaited below, unless the work in between fails.
     answer.catch(() => {});
-    await conn.pace();
+    await pace();
     await settlePrevious?.().then(conn.pace);
     outcome.isCutShort = turn === BATCHES_PER_TURN;
     batch = outcome.isCutShort ? [] : await nextBatch();

@@ -338,3 +338,13 @@ describe("deleting a tracker", () => {
     expect([await notesOn(a, id), await notesOn(b, id)]).toEqual([["kept"], ["kept"]]);
   });
 });
+
+test("an entry that was just saved is sent without standing back for the screen", async () => {
+  const { a, b, baby } = await twoDevices();
+  await jot(a, baby, "at once");
+  a.pace = jest.fn();
+  await a.sync();
+  await b.sync();
+  expect(await notesOn(b, baby.id)).toEqual(["at once"]);
+  expect(a.pace).not.toHaveBeenCalled();
+});
