@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { FigureTile } from "@/components/insights/FigureTile";
 import { MedicineSummary } from "@/components/insights/MedicineSummary";
 import { Card } from "@/components/ui/Card";
+import { longestWord } from "@/components/ui/columns";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -24,15 +25,13 @@ function useFits() {
     letters * fontScale <= (LETTERS_IN_A_THIRD * thirds * width) / 360;
 }
 
-const longestWord = (text: string) => Math.max(...text.split(" ").map(({ length }) => length));
-
 function Lead({ trackerId, figure }: { trackerId: string; figure: Figure | undefined }) {
   const { t } = useTranslation("insights");
   const word = useWording();
   const { colors } = useAppTheme();
   const label = figure ? word(figure.label) : "";
   // The way to Insights gives up its name before a field's own name is broken.
-  const isNamed = useFits()(longestWord(label), 1.4);
+  const isNamed = useFits()(longestWord([label]), 1.4);
   return (
     <View style={[styles.lead, { backgroundColor: colors.primaryContainer }]}>
       <View accessible>
@@ -75,8 +74,7 @@ function Tiles({ figures }: { figures: Figure[] }) {
   const word = useWording();
   // A value changes with the clock, so the longest that it gets decides and the tiles stay put.
   const longestValue = word({ secondsAgo: 11 * 3600 + 59 * 60 }).length;
-  const isRoomy =
-    fits(longestValue) && figures.every(({ label }) => fits(longestWord(word(label))));
+  const isRoomy = fits(longestValue) && fits(longestWord(figures.map(({ label }) => word(label))));
   const width = isRoomy && figures.length >= 3 && figures.length !== 4 ? "33.33%" : "50%";
   return (
     <View style={styles.tiles}>
