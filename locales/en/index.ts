@@ -1,4 +1,5 @@
 import account from "./account.json";
+import backup from "./backup.json";
 import builder from "./builder.json";
 import calendar from "./calendar.json";
 import common from "./common.json";
@@ -7,6 +8,7 @@ import errors from "./errors.json";
 import insights from "./insights.json";
 import logging from "./logging.json";
 import photos from "./photos.json";
+import reminders from "./reminders.json";
 import schedules from "./schedules.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
@@ -16,6 +18,7 @@ import trash from "./trash.json";
 
 export const en = {
   account,
+  backup,
   builder,
   calendar,
   common,
@@ -24,6 +27,7 @@ export const en = {
   insights,
   logging,
   photos,
+  reminders,
   schedules,
   settings,
   sharing,
