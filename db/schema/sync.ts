@@ -1,19 +1,8 @@
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { Entry, TrackerWithFields } from "@/constants/model";
-import { trackers } from "@/db/schema/records";
+import { json, recordKey, trackerId } from "@/db/schema/columns";
 import type { LinkState } from "@/db/sync/linkState";
-import type { RecordKind, SyncRecord } from "@/protocol/records";
-
-const json = <T>() => text({ mode: "json" }).$type<T>();
-const trackerId = () =>
-  text()
-    .notNull()
-    .references(() => trackers.id, { onDelete: "cascade" });
-const recordKey = () => ({
-  trackerId: trackerId(),
-  kind: text().$type<RecordKind>().notNull(),
-  recordId: text().notNull(),
-});
+import type { SyncRecord } from "@/protocol/records";
 
 /** A tracker's tie to the relay, from the moment that the relay has committed its key. */
 export const links = sqliteTable("links", {
@@ -39,31 +28,6 @@ export const setAside = sqliteTable(
   "setAside",
   { ...recordKey(), updatedAt: integer().notNull() },
   (table) => [primaryKey({ columns: [table.trackerId, table.kind, table.recordId] })],
-);
-
-/** The losers of conflicts, until the user restores or dismisses them. */
-export const replacedVersions = sqliteTable("replacedVersions", {
-  id: text().primaryKey(),
-  ...recordKey(),
-  content: json<Record<string, unknown>>().notNull(),
-  editedAt: integer().notNull(),
-  authorDeviceId: text().notNull(),
-  replacedAt: integer().notNull(),
-});
-
-/** Keeps a replaced version's photo files. The details follow once the photo is on this device. */
-export const heldPhotos = sqliteTable(
-  "heldPhotos",
-  {
-    replacedId: text()
-      .notNull()
-      .references(() => replacedVersions.id, { onDelete: "cascade" }),
-    photoId: text().notNull(),
-    localPath: text(),
-    width: integer(),
-    height: integer(),
-  },
-  (table) => [primaryKey({ columns: [table.replacedId, table.photoId] })],
 );
 
 export type NoticeKind =

@@ -1,6 +1,6 @@
 import { desc, eq } from "drizzle-orm";
 import type { Session, Transaction } from "@/db/database";
-import { heldPhotos, replacedVersions } from "@/db/schema/sync";
+import { heldPhotos, replacedVersions } from "@/db/schema/versions";
 
 export type ReplacedRow = typeof replacedVersions.$inferSelect;
 
