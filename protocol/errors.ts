@@ -46,6 +46,8 @@ export const ERROR_STATUS = {
   internal: 500,
   /** The relay cannot reach its database, as when PostgreSQL stops on a full disk. */
   database_down: 503,
+  /** The relay has no room for this call at the moment. Nothing has changed. */
+  busy: 503,
   /** The tracker's owner has used up their bytes. Deleting still works. */
   over_quota: 507,
   disk_full: 507,
@@ -57,6 +59,7 @@ export const ErrorBodySchema = v.object({
   code: v.picklist(Object.keys(ERROR_STATUS) as RelayErrorCode[]),
   message: v.string(),
   trackerIds: v.optional(v.array(UuidSchema)),
+  retryAfterSeconds: v.optional(v.pipe(v.number(), v.minValue(0))),
 });
 
 /** An answer that is not a success. `unexpected` is one that no relay gives, such as a proxy's. */
@@ -69,6 +72,8 @@ export class RelayError extends Error {
     message: string = code,
     /** The trackers that the caller has lost; empty unless the code is `no_access`. */
     readonly trackerIds: string[] = [],
+    /** How long to wait before the next call; set for `busy` and `rate_limited`. */
+    readonly retryAfterSeconds: number | null = null,
   ) {
     super(message);
   }
@@ -81,6 +86,17 @@ export class RelayUnreachable extends Error {
 
 export function refusal(code: RelayErrorCode, message?: string, trackerIds?: string[]): RelayError {
   return new RelayError(ERROR_STATUS[code], code, message, trackerIds);
+}
+
+export function retryLater(code: "busy" | "rate_limited", seconds: number): RelayError {
+  const reason = code === "busy" ? "The relay is busy" : "Too many requests";
+  return new RelayError(
+    ERROR_STATUS[code],
+    code,
+    `${reason}; try again in ${seconds} s`,
+    [],
+    seconds,
+  );
 }
 
 export function isRefusal(error: unknown, ...codes: RelayErrorCode[]): error is RelayError {
