@@ -20,3 +20,9 @@ export const CURRENCY_SIGNS: Record<string, string> = Object.fromEntries(
     regions.split(" ").map((region) => [region, sign]),
   ),
 );
+
+/** Signs that a locale places before or after the number, such as `€` and `R$`. */
+export const CURRENCY_SYMBOL = /^[A-Z]{0,2}[$£¥\u20A0-\u20BF]$/;
+
+export const isCurrencySign = (unit: string): boolean =>
+  CURRENCY_SYMBOL.test(unit) || Object.hasOwn(REGIONS_BY_SIGN, unit);

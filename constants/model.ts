@@ -14,8 +14,8 @@ export const FIELD_TYPES = [
 ] as const;
 export type FieldType = (typeof FIELD_TYPES)[number];
 
-export const TEMPLATE_KEYS = ["baby", "car", "me"] as const;
-export type TemplateKey = (typeof TEMPLATE_KEYS)[number];
+/** The key of the select whose options are a template's kinds. */
+export const KIND_FIELD_KEY = "type";
 
 export type { Role };
 
@@ -33,7 +33,8 @@ export interface Tracker {
   /** A Material Community Icons name. */
   icon: string;
   color: string;
-  templateKey: TemplateKey | "none";
+  /** A key of the template registry, `none`, or one that a later release added. */
+  templateKey: string;
   dayStartHour: number;
   schedules: Schedule[];
   createdAt: number;
@@ -75,6 +76,8 @@ export interface Field {
   aggregate: "total" | "reading";
   /** A five-step rating drawn as faces, not stars. */
   faces: boolean;
+  /** Whether a number is an amount of money. Null until chosen: see `isMoney`. */
+  money: boolean | null;
   sortIndex: number;
   archived: boolean;
 }
@@ -143,5 +146,6 @@ export const FIELD_DEFAULTS = {
   showWhen: null,
   aggregate: "total",
   faces: false,
+  money: null,
   archived: false,
 } satisfies Partial<Field>;

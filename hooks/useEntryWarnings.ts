@@ -1,7 +1,8 @@
 import type { TrackerWithFields } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useWording } from "@/hooks/useWording";
-import { entryWarnings, type WarnedEntry } from "@/services/insights/warnings";
+import { entryWarnings } from "@/services/templates/registry";
+import type { WarnedEntry } from "@/services/templates/template";
 
 /** Gives a function that says, in words, what looks like a slip in an entry about to be saved. */
 export function useEntryWarnings(tracker: TrackerWithFields) {

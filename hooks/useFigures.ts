@@ -2,10 +2,10 @@ import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useNow } from "@/hooks/useNow";
-import { economyUnitsSetting } from "@/services/insights/car/economy";
+import { FIGURE_SETTINGS } from "@/services/insights/figureSettings";
 import { MINUTE } from "@/utils/time";
 
-const tables = ["entries", "timers", economyUnitsSetting.table];
+const tables = ["entries", "timers", FIGURE_SETTINGS];
 
 /** A query on a tracker's entries that also follows its fields and, each minute, the clock. */
 export function useFigures<T>(

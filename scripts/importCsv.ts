@@ -2,7 +2,7 @@
 import { readFileSync, statSync } from "node:fs";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
-import { type Field, TEMPLATE_KEYS } from "@/constants/model";
+import type { Field } from "@/constants/model";
 import { i18n } from "@/locales/index";
 import { importReport } from "@/scripts/importReport";
 import { readClock } from "@/services/csv/cells/dates";
@@ -25,6 +25,7 @@ import { mostly, openSheet, type Sheet } from "@/services/csv/sheet";
 import { choiceText, questionText, refusalText, skipText } from "@/services/csv/wording";
 import { Refusal } from "@/services/errors";
 import { openNodeContext } from "@/services/nodeContext";
+import { TEMPLATE_KEYS } from "@/services/templates/registry";
 import { optionLabel } from "@/services/trackers/fields";
 
 const HELP = `Usage: npm run -s import-csv -- FILE [options]

@@ -20,10 +20,10 @@ const ICON = 20;
 const LETTER_WIDTH = 7.5;
 const TICK_WIDTH = 72;
 
-function useValueLabels({ measure }: Plot, { ticks, factor }: ValueAxis, iconAt: Props["iconAt"]) {
+function useValueLabels({ measure, icons }: Plot, { ticks, factor }: ValueAxis) {
   const { t } = useTranslation();
   const format = useFormat();
-  const labels = ticks.map((tick) => ({ text: format.number(tick, 6), icon: iconAt?.(tick) }));
+  const labels = ticks.map((tick) => ({ text: format.number(tick, 6), icon: icons?.[tick] }));
   const widths = labels.map(({ text, icon }) => (icon ? ICON : text.length * LETTER_WIDTH));
   const timeUnit = t(factor === 3600 ? "duration.hours" : "duration.minutes");
   const unit = [measure.unit, measure.per].filter(Boolean).join("/");
@@ -37,12 +37,10 @@ function useValueLabels({ measure }: Plot, { ticks, factor }: ValueAxis, iconAt:
 interface Props {
   plot: Plot;
   title: string;
-  /** Drawn on the value axis in place of a number, such as a mood's face. */
-  iconAt?: (value: number) => string | undefined;
 }
 
 /** Bars or lines over time, with labelled axes and the value of the point last touched. */
-export function PlotChart({ plot, title, iconAt }: Props) {
+export function PlotChart({ plot, title }: Props) {
   const { t } = useTranslation("insights");
   const theme = useAppTheme();
   const colorAt = useSeriesColors();
@@ -53,7 +51,7 @@ export function PlotChart({ plot, title, iconAt }: Props) {
 
   const { points, series } = plot;
   const axis = valueAxis(plot);
-  const { labels, unit, gutter } = useValueLabels(plot, axis, iconAt);
+  const { labels, unit, gutter } = useValueLabels(plot, axis);
   const colors = plot.places?.map(colorAt) ?? [theme.colors.mark];
   const isBars =
     plot.type === "bars" &&

@@ -8,12 +8,13 @@ import { Notice } from "@/components/ui/Notice";
 import { ExpandingRow } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
-import { TEMPLATE_KEYS, type TrackerWithFields } from "@/constants/model";
+import type { TrackerWithFields } from "@/constants/model";
 import { useCsvWords } from "@/hooks/useCsvImport";
 import { useProblemText } from "@/hooks/useProblemText";
 import { type Plan, targetProblems } from "@/services/csv/plan";
 import type { TargetChoice } from "@/services/csv/propose";
 import type { Sheet } from "@/services/csv/sheet";
+import { TEMPLATE_KEYS } from "@/services/templates/registry";
 
 interface Props {
   sheet: Sheet;

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChartList } from "@/components/charts/ChartList";
@@ -7,14 +7,13 @@ import { PlotChart } from "@/components/charts/PlotChart";
 import { RhythmChart } from "@/components/charts/RhythmChart";
 import { ShareBars } from "@/components/charts/ShareBars";
 import { FigureTile } from "@/components/insights/FigureTile";
+import { SettingChoice } from "@/components/insights/SettingChoice";
 import { IconButton } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
-import type { Field } from "@/constants/model";
 import { useWording } from "@/hooks/useWording";
 import type { Chart, Figure, Section } from "@/services/insights/model";
-import { faceOf } from "@/services/trackers/fields";
 
 function Figures({ figures }: { figures: Figure[] }) {
   const isOneRow = figures.length === 3;
@@ -38,24 +37,18 @@ function Figures({ figures }: { figures: Figure[] }) {
 
 interface Props {
   section: Section;
-  /** The rating that it charts, if that has faces for its steps. */
-  mood?: Field;
-  /** Settings of the section's own. */
-  children?: ReactNode;
+  trackerId: string;
 }
 
-function Drawing(props: { chart: Chart; title: string; asList: boolean; mood?: Field }) {
-  const { chart, title, asList, mood } = props;
+function Drawing({ chart, title, asList }: { chart: Chart; title: string; asList: boolean }) {
   if (chart.type === "list") return <FigureRows rows={chart.rows} />;
   if (chart.type === "shares") return <ShareBars shares={chart} />;
   if (asList) return <ChartList chart={chart} />;
   if (chart.type === "rhythm") return <RhythmChart rhythm={chart} title={title} />;
-  return (
-    <PlotChart plot={chart} title={title} iconAt={(step) => mood && faceOf(mood, step)?.icon} />
-  );
+  return <PlotChart plot={chart} title={title} />;
 }
 
-export function SectionCard({ section, mood, children }: Props) {
+export function SectionCard({ section, trackerId }: Props) {
   const { t } = useTranslation("insights");
   const word = useWording();
   const [asList, setAsList] = useState(false);
@@ -78,13 +71,15 @@ export function SectionCard({ section, mood, children }: Props) {
     >
       {figures.length > 0 && <Figures figures={figures} />}
       {figures.length > 0 && chart && <Divider />}
-      {chart && <Drawing chart={chart} title={title} asList={asList} mood={mood} />}
+      {chart && <Drawing chart={chart} title={title} asList={asList} />}
       {note ? (
         <Text variant={chart ? "caption" : "small"} tone="muted">
           {word(note)}
         </Text>
       ) : null}
-      {children}
+      {chart && section.setting && (
+        <SettingChoice trackerId={trackerId} setting={section.setting} />
+      )}
     </Card>
   );
 }

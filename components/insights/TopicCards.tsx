@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { EconomyUnitChoice } from "@/components/insights/EconomyUnitChoice";
 import { Afterwards } from "@/components/insights/later";
 import { MonthCard } from "@/components/insights/MonthCard";
 import { SectionCard } from "@/components/insights/SectionCard";
@@ -25,20 +24,17 @@ interface Props {
 /** The cards of one tab. */
 export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
   const { t } = useTranslation("insights");
-  const { period, topics } = insights;
+  const { period, topicOf } = insights;
   const sections = insights.sections.filter((section) => section.topic === topic);
-  const mood = moodFieldOf(tracker);
-  const moodTopic = topics.includes("mood") ? "mood" : "overview";
-  const hasCalendar = topic === "overview" || (mood && topic === moodTopic);
+  const mood = topic === topicOf.moods ? moodFieldOf(tracker) : undefined;
+  const hasCalendar = topic === "overview" || mood;
   const cards = sections.map((section) => (
-    <SectionCard key={section.id} section={section} mood={section.id === "mood" ? mood : undefined}>
-      {section.id === "economy" && section.chart && <EconomyUnitChoice tracker={tracker} />}
-    </SectionCard>
+    <SectionCard key={section.id} section={section} trackerId={tracker.id} />
   ));
   return (
     <>
-      {topic === "health" && <MedicineCards tracker={tracker} />}
-      {topic === "service" && <DueList tracker={tracker} />}
+      {topic === topicOf.medicines && <MedicineCards tracker={tracker} />}
+      {topic === topicOf.schedules && <DueList tracker={tracker} />}
       {cards.slice(0, 1)}
       {hasCalendar && (
         <MonthCard
@@ -46,7 +42,7 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
           tracker={tracker}
           today={period.today}
           firstMonth={Math.min(period.to, period.today)}
-          mood={topic === moodTopic ? mood : undefined}
+          mood={mood}
         />
       )}
       {cards.slice(1, IN_SIGHT)}

@@ -7,6 +7,7 @@ import type { StoredTracker } from "@/db/trackers";
 import { useFormat } from "@/hooks/useFormat";
 import { useQuickLog } from "@/hooks/useQuickLog";
 import type { MedicineSummary } from "@/services/medicines/summaries";
+import { templateOf } from "@/services/templates/registry";
 import { canLog } from "@/services/trackers/access";
 import { dayOf, momentAt } from "@/utils/time";
 
@@ -32,7 +33,7 @@ export function MedicineCard({ tracker, medicine, now }: Props) {
     ...(last.dose ? [words.dose(last.dose)] : []),
     format.dateTime(last, dayOf(momentAt(now))),
   ];
-  const action = t(tracker.templateKey === "baby" ? "medicines.giveAgain" : "medicines.takeAgain");
+  const action = t(`medicines.${templateOf(tracker)?.schedules?.doseVerb ?? "take"}Again`);
   const again = last && words.withDose(name, last.again);
   return (
     <Card

@@ -10,6 +10,7 @@ import type { StoredTracker } from "@/db/trackers";
 import { schedulesHref } from "@/hooks/navigation";
 import { useDue } from "@/hooks/useSchedules";
 import { dueOnHome } from "@/services/schedules/due";
+import { isTemplateKey } from "@/services/templates/registry";
 import { canManage } from "@/services/trackers/access";
 
 interface Props {
@@ -45,7 +46,11 @@ export function DueList({ tracker, compact }: Props) {
       <Row
         leading={<Icon name="calendar-clock-outline" size={20} tone="accent" />}
         style={styles.link}
-        label={hasSchedules ? t("title") : t(`setUp.${tracker.templateKey}`)}
+        label={
+          hasSchedules
+            ? t("title")
+            : t(`setUp.${isTemplateKey(tracker.templateKey) ? tracker.templateKey : "none"}`)
+        }
         detail={hasSchedules ? t("nothingRingsShort") : undefined}
         onPress={() => router.navigate(schedulesHref(tracker.id))}
       />

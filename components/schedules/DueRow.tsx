@@ -10,6 +10,7 @@ import { useQuickLog } from "@/hooks/useQuickLog";
 import { medicineOf } from "@/services/medicines/fields";
 import { type DueItem, needsDoing } from "@/services/schedules/due";
 import type { DueState } from "@/services/schedules/status";
+import { templateOf } from "@/services/templates/registry";
 import { canLog } from "@/services/trackers/access";
 
 const LOOKS: Record<DueState, { icon: string; tone: Tone }> = {
@@ -34,7 +35,7 @@ export function DueRow({ tracker, item, now, compact }: Props) {
   const { name, values } = item;
   const { icon, tone } = LOOKS[item.status.state];
   const label = words.withDose(name, values);
-  const medicineVerb = tracker.templateKey === "baby" ? "give" : "take";
+  const medicineVerb = templateOf(tracker)?.schedules?.doseVerb ?? "take";
   const verb = medicineOf(tracker.fields, item.schedule) ? medicineVerb : "log";
   const reading = compact ? null : words.dueReading(item);
   return (

@@ -10,11 +10,10 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { TrackerTint } from "@/components/ui/TrackerTint";
 import { RADIUS, SPACE } from "@/components/ui/theme";
-import { TEMPLATE_KEYS, type TemplateKey } from "@/constants/model";
-import { TEMPLATES } from "@/constants/templates";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
 import { deviceRegion } from "@/services/device/region";
+import { TEMPLATE_KEYS, TEMPLATES, type TemplateKey } from "@/services/templates/registry";
 import { draftFromTemplate } from "@/services/trackers/templates";
 import { createTracker } from "@/services/trackers/trackers";
 
@@ -70,7 +69,7 @@ export function TemplatePicker() {
             icon={TEMPLATES[key].icon}
             color={TEMPLATES[key].color}
             name={t(`templates:names.${key}`)}
-            about={t(`picker.${key}`)}
+            about={t(`templates:about.${key}`)}
             onPress={() => create(key)}
           />
         ))}

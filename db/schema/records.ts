@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import type { FieldType, Role, ShowWhen, Timer, Tracker, Values } from "@/constants/model";
+import type { FieldType, Role, ShowWhen, Timer, Values } from "@/constants/model";
 import type { Schedule } from "@/constants/schedule";
 
 const flag = () => integer({ mode: "boolean" }).notNull();
@@ -30,7 +30,7 @@ export const trackers = sqliteTable("trackers", {
   name: text().notNull(),
   icon: text().notNull(),
   color: text().notNull(),
-  templateKey: text().$type<Tracker["templateKey"]>().notNull(),
+  templateKey: text().notNull(),
   dayStartHour: integer().notNull(),
   schedules: json<Schedule[]>().notNull(),
   createdAt: integer().notNull(),
@@ -73,6 +73,7 @@ export const fields = sqliteTable(
     showWhen: json<ShowWhen>(),
     aggregate: text().$type<"total" | "reading">().notNull(),
     faces: flag(),
+    money: integer({ mode: "boolean" }),
     sortIndex: integer().notNull(),
     archived: flag(),
     ...recordColumns(),

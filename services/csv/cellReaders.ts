@@ -25,6 +25,7 @@ import {
   unitFor,
 } from "@/services/csv/questions";
 import { type Column, mostly } from "@/services/csv/sheet";
+import { isMoney } from "@/services/trackers/fields";
 import { dimensionOf, isConvertible, toBase } from "@/services/trackers/units";
 import { DAY, type Moment, SECOND, wallClock } from "@/utils/time";
 
@@ -54,9 +55,7 @@ function numberReader(reading: Reading, column: Column, field: Field) {
     if (isConvertible(own)) return name ? unitFor(field, name, plan) : bareUnit;
     const stated = name || inHeader;
     const agrees = !own || !stated || keyword(stated) === keyword(own);
-    return agrees || (isCurrency(stated) && (isCurrency(own) || field.key === "cost"))
-      ? null
-      : undefined;
+    return agrees || (isCurrency(stated) && (isCurrency(own) || isMoney(field))) ? null : undefined;
   }
 
   return function read(cell: string): number | Unreadable {

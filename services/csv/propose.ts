@@ -1,6 +1,6 @@
 // The mapping that an import starts from.
 import { LIMITS } from "@/constants/limits";
-import type { Field, TemplateKey, TrackerWithFields } from "@/constants/model";
+import type { Field, TrackerWithFields } from "@/constants/model";
 import { isWrittenDate, readClock, readDate, readNumberDate } from "@/services/csv/cells/dates";
 import { keyOf, wordsOf } from "@/services/csv/cells/words";
 import { fieldHeaders, NOTE_HEADER, TIME_HEADER } from "@/services/csv/format";
@@ -10,6 +10,7 @@ import { optionFinder } from "@/services/csv/options";
 import { isFromColumns, type Plan, type Target } from "@/services/csv/plan";
 import { type Column, mostly, type Sheet, shareOf } from "@/services/csv/sheet";
 import { fieldNames } from "@/services/csv/vocabulary";
+import type { TemplateKey } from "@/services/templates/registry";
 import { canManage } from "@/services/trackers/access";
 import { kindFieldOf, liveFields } from "@/services/trackers/fields";
 import { draftFromTemplate, type TemplateSettings } from "@/services/trackers/templates";

@@ -1,56 +1,23 @@
 // What other apps, and this one in its other languages, call the templates' fields and options.
-import { TEMPLATES } from "@/constants/templates";
+import { KIND_FIELD_KEY } from "@/constants/model";
 import de from "@/locales/de/templates.json";
 import en from "@/locales/en/templates.json";
 import es from "@/locales/es/templates.json";
 import { keyOf } from "@/services/csv/cells/words";
+import { TEMPLATES } from "@/services/templates/registry";
 
 type Names = Record<string, string | undefined>;
 
-const FIELDS: Names = {
-  type: "kind|event|activity type",
-  odometer: "odo|mileage|odometer reading|kilometerstand|km stand|kilometraje|odómetro",
-  volume: "fuel|quantity|fuel amount|fuel volume|gallons|liters|litres|liter|litros",
-  energy: "kwh",
-  cost: "total|total cost|total price|paid|amount paid|betrag|gesamtpreis|importe|costo",
-  partial: "partial|teilbetankung|full|full tank|vollgetankt|lleno",
-  missed: "missed",
-  work: "service|services",
-  amount: "volume|quantity",
-  duration: "elapsed",
-  left: "left duration",
-  right: "right duration",
-  medicine: "medication|drug",
-  length: "height",
-  head: "head circumference",
-  temperature: "temp",
-  feelings: "emotions",
-  pulse: "heart rate",
-  systolic: "sys",
-  diastolic: "dia",
-};
+const KIND_NAMES = ["kind", "event", "activity type"];
 
-const OPTIONS: Names = {
-  breastfeed: "breast|breastfeeding|nursing|left breast|right breast|both breasts",
-  bottle: "bottle feed|bottle feeding",
-  solids: "solid food",
-  sleep: "nap",
-  diaper: "nappy|diaper change",
-  pump: "pumping",
-  wet: "pee",
-  dirty: "poo|poop",
-  mixed: "both",
-  fuel: "gas|petrol|fill up|refuel",
-};
+const namesOf = (key: string, part: "fields" | "options") => [
+  ...[en, es, de].flatMap((words) => (words[part] as Names)[key] ?? []),
+  ...Object.values(TEMPLATES).flatMap((template) => template.importHints?.()[part][key] ?? []),
+];
 
-const namesOf = (key: string, part: "fields" | "options", others: Names) =>
-  [en, es, de]
-    .flatMap((words) => (words[part] as Names)[key] ?? [])
-    .concat(others[key]?.split("|") ?? [])
-    .map(keyOf);
-
-export const fieldNames = (key: string): string[] => namesOf(key, "fields", FIELDS);
-export const optionNames = (value: string): string[] => namesOf(value, "options", OPTIONS);
+export const fieldNames = (key: string): string[] =>
+  [...namesOf(key, "fields"), ...(key === KIND_FIELD_KEY ? KIND_NAMES : [])].map(keyOf);
+export const optionNames = (value: string): string[] => namesOf(value, "options").map(keyOf);
 
 /** Whether the templates hold a number of that name to stand alone, as a weight does. */
 export const isReadingName = (name: string): boolean =>

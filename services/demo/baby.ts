@@ -1,4 +1,3 @@
-import { FEED_KINDS } from "@/constants/templates";
 import type { Random } from "@/services/demo/random";
 import {
   atHour,
@@ -9,6 +8,7 @@ import {
   type Setting,
   type Story,
 } from "@/services/demo/story";
+import { FEED_KINDS } from "@/services/templates/baby/fields";
 import { DAY, type Day, MINUTE, momentAt, SECOND, wallClock } from "@/utils/time";
 
 const FIRST_SOLIDS_AGE = 120;

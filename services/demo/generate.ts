@@ -1,4 +1,4 @@
-import type { Field, FieldValue, TemplateKey, Values } from "@/constants/model";
+import type { Field, FieldValue, Values } from "@/constants/model";
 import type { Rule, Schedule } from "@/constants/schedule";
 import { babyStory } from "@/services/demo/baby";
 import { carStory } from "@/services/demo/car";
@@ -7,6 +7,7 @@ import { seededRandom } from "@/services/demo/random";
 import type { DemoEntry, KeyedValues, Story } from "@/services/demo/story";
 import { demoWords } from "@/services/demo/words";
 import type { EntryDraft } from "@/services/logging/entries";
+import type { TemplateKey } from "@/services/templates/registry";
 import { fromBase, toBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
 import { dayOf, momentAt, SECOND } from "@/utils/time";

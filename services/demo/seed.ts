@@ -1,8 +1,8 @@
-import { TEMPLATE_KEYS, type TemplateKey } from "@/constants/model";
 import type { Region } from "@/constants/units";
 import type { Context } from "@/services/context";
 import { type DemoSize, demoEntries, demoSchedules } from "@/services/demo/generate";
 import { insertEntries } from "@/services/logging/entries";
+import { TEMPLATE_KEYS, type TemplateKey } from "@/services/templates/registry";
 import { draftFromTemplate } from "@/services/trackers/templates";
 import { insertTracker } from "@/services/trackers/trackers";
 

@@ -26,10 +26,20 @@ import {
   sharesOf,
   totalOf,
 } from "@/services/insights/series";
-import { kindFieldOf, optionLabel, ratingRange } from "@/services/trackers/fields";
+import {
+  faceOf,
+  kindFieldOf,
+  optionLabel,
+  ratingRange,
+  ratingSteps,
+} from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 
 type Content = Pick<Section, "figures" | "chart" | "note">;
+
+/** Keeps a section that has nothing to draw, with a note of what it needs. */
+export const keptWhenEmpty = (section: Section, needs = say("needs.inRange")): Section =>
+  section.chart ? section : { ...section, note: needs };
 
 export function totalsContent(
   period: Period,
@@ -64,6 +74,9 @@ export function readingsContent(period: Period, field: Field, data: Datum[]): Co
       measure,
       series: [{ label: field.label, data }],
       scale: field.type === "rating" ? ratingRange(field) : undefined,
+      icons: field.faces
+        ? Object.fromEntries(ratingSteps(field).map((step) => [step, faceOf(field, step)?.icon]))
+        : undefined,
     }),
   };
 }

@@ -1,5 +1,7 @@
 // What the rules hand to the screens: plain data, with numbers in the units that the user sees.
+
 import type { ParseKeys } from "i18next";
+import type strings from "@/locales/en/insights.json";
 import type { Day } from "@/utils/time";
 
 export interface Measure {
@@ -71,6 +73,8 @@ export interface Plot extends Span {
   isPerDay?: boolean;
   /** A fixed value axis, for ratings. */
   scale?: { min: number; max: number };
+  /** Icons to draw on the value axis, by step, for a rating with faces. */
+  icons?: Record<number, string | undefined>;
 }
 
 export interface Shares {
@@ -101,19 +105,15 @@ interface FigureList {
 export type Chart = Plot | Shares | Rhythm | FigureList;
 
 /** A tab of the Insights screen. */
-export type Topic =
-  | "overview"
-  | "feeding"
-  | "sleep"
-  | "diapers"
-  | "health"
-  | "fuel"
-  | "charging"
-  | "costs"
-  | "service"
-  | "mood"
-  | "exercise"
-  | "more";
+export type Topic = keyof typeof strings.topics;
+
+/** A choice on a card, which `chooseFigureSetting` stores under its name. */
+export interface FigureSetting {
+  name: string;
+  label: Phrase;
+  options: readonly string[];
+  value: string;
+}
 
 /** One card of the Insights screen. */
 export interface Section {
@@ -123,5 +123,7 @@ export interface Section {
   figures: Figure[];
   /** Null when there is nothing to draw; the note then says what it needs. */
   chart: Chart | null;
+  /** What the card counts, and what it leaves out. */
   note?: Phrase;
+  setting?: FigureSetting;
 }

@@ -2,7 +2,7 @@ import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import type strings from "@/locales/en/insights.json";
 import type { Amount, Figure, Measure, Phrase, Wording } from "@/services/insights/model";
-import { faceOf, ratingRange } from "@/services/trackers/fields";
+import { faceOf, isMoney, ratingRange } from "@/services/trackers/fields";
 import { SECOND } from "@/utils/time";
 
 export const say = (key: Wording["key"], params?: Wording["params"]): Wording => ({ key, params });
@@ -26,8 +26,7 @@ export function measureOf(field: Field): Measure {
   if (field.type === "rating") {
     return { kind: "rating", unit: null, digits: 1, outOf: ratingRange(field).max };
   }
-  if (field.key === "cost") return { kind: "money", unit: field.unit, digits: 2 };
-  if (field.key === "odometer") return { kind: "number", unit: field.unit, digits: 0 };
+  if (isMoney(field)) return { kind: "money", unit: field.unit, digits: 2 };
   const digits = ONE_DECIMAL.includes(field.unit ?? "") ? 1 : 2;
   return { kind: "number", unit: field.unit, digits };
 }

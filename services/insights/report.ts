@@ -1,17 +1,13 @@
 import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { listLogged } from "@/db/insights";
 import { i18n } from "@/locales/index";
-import { economyOf, economyUnitOf, hasEconomy } from "@/services/insights/car/economy";
-import { analyseFills, joinStretches, stretchesOf } from "@/services/insights/car/fills";
 import type { Chart, Figure, Phrase, Section, Step } from "@/services/insights/model";
 import { todayOf } from "@/services/insights/periods";
-import { templateOf } from "@/services/insights/scope";
 import { historySpan, loadSections } from "@/services/insights/sections";
-import { dataOf, totalOf } from "@/services/insights/series";
+import { withoutNoise } from "@/services/insights/series";
 import { loadSummary } from "@/services/insights/summary";
 import { createWording, type Word } from "@/services/insights/wording";
-import { fieldByKey } from "@/services/trackers/fields";
+import { templateOf } from "@/services/templates/registry";
 import { createFormat } from "@/utils/format";
 import { dayToIso } from "@/utils/time";
 
@@ -21,15 +17,12 @@ export function englishWording(): Word {
   return createWording(i18n.getFixedT("en", "insights"), format);
 }
 
-/** Without the noise that converting and adding leave in the last digits. */
-const tidy = (value: number | null) => (value === null ? null : Number(value.toPrecision(12)));
-
 function numberIn(phrase: Phrase | null) {
   if (phrase === null || typeof phrase === "string") return {};
   if ("secondsAgo" in phrase) return { value: phrase.secondsAgo, unit: "s ago" };
   if (!("value" in phrase)) return {};
   return {
-    value: tidy(phrase.value),
+    value: withoutNoise(phrase.value),
     unit: phrase.per ? `${phrase.unit}/${phrase.per}` : phrase.unit,
   };
 }
@@ -49,7 +42,7 @@ function chartJson(word: Word, chart: Chart | null) {
       shares: chart.parts.map(({ label, amount, share }) => ({
         label: word(label),
         ...numberIn(amount),
-        share: tidy(share),
+        share: withoutNoise(share),
       })),
     };
   }
@@ -63,7 +56,7 @@ function chartJson(word: Word, chart: Chart | null) {
       .map(({ from, to, values }) => ({
         from: dayToIso(from),
         to: dayToIso(to),
-        values: values.map(tidy),
+        values: values.map(withoutNoise),
       })),
   };
 }
@@ -74,28 +67,6 @@ const sectionJson = (word: Word, { id, title, figures, chart }: Section) => ({
   figures: figures.map((figure) => figureJson(word, figure)),
   ...chartJson(word, chart),
 });
-
-async function economyJson(session: Session, tracker: TrackerWithFields) {
-  const { fields } = tracker;
-  if (templateOf(tracker) !== "car" || !hasEconomy(fields)) return undefined;
-  const unit = await economyUnitOf(session, tracker);
-  const fills = analyseFills(
-    fields,
-    await listLogged(session, tracker, { kind: "fuel", oldestFirst: true }),
-  );
-  const all = joinStretches(stretchesOf(fills));
-  return {
-    unit,
-    average: tidy(all && economyOf(all, unit).value),
-    fills: fills.map(({ entry, status, stretch }) => ({
-      day: dayToIso(entry.day),
-      odometer: totalOf(dataOf([entry], fieldByKey(fields, "odometer"))),
-      volume: totalOf(dataOf([entry], fieldByKey(fields, "volume"))),
-      status,
-      economy: tidy(stretch && economyOf(stretch, unit).value),
-    })),
-  };
-}
 
 /**
  * The numbers behind a tracker's cards and charts over all of its history, as plain JSON in its
@@ -114,9 +85,9 @@ export async function trackerReport(
     : [];
   return {
     summary: (await loadSummary(session, tracker)).map((figure) => figureJson(word, figure)),
-    economy: await economyJson(session, tracker),
+    ...(await templateOf(tracker)?.insights?.().commandReport?.(session, tracker)),
     sections: sections
-      .filter(({ id }) => id !== "rhythm")
+      .filter(({ chart }) => chart?.type !== "rhythm")
       .map((section) => sectionJson(word, section)),
   };
 }

@@ -1,5 +1,4 @@
-import type { Field, TemplateKey, TrackerWithFields } from "@/constants/model";
-import { KIND_FIELD_KEY } from "@/constants/templates";
+import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
 import type { Section } from "@/services/insights/model";
@@ -28,10 +27,6 @@ export async function stepByStep({ pause }: Scope, steps: (() => Found | Promise
   }
   return sections;
 }
-
-/** A template's rules tell entries apart by Type. Without it, the tracker is like any other. */
-export const templateOf = ({ templateKey, fields }: TrackerWithFields): TemplateKey | "none" =>
-  kindFieldOf(fields)?.key === KIND_FIELD_KEY ? templateKey : "none";
 
 export function kindLabel({ fields }: TrackerWithFields, kind: string | null): string {
   const kindField = kindFieldOf(fields);

@@ -1,11 +1,14 @@
-import type { TrackerWithFields } from "@/constants/model";
+import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { listLogged } from "@/db/insights";
-import { babyRules } from "@/services/insights/baby/sections";
-import { carRules } from "@/services/insights/car/sections";
-import { choiceShares, subjectSections, totalsContent } from "@/services/insights/fieldSections";
-import { meRules } from "@/services/insights/me/sections";
+import {
+  choiceShares,
+  keptWhenEmpty,
+  subjectSections,
+  totalsContent,
+} from "@/services/insights/fieldSections";
 import type { Section, Span, Topic } from "@/services/insights/model";
+import { moodFieldOf } from "@/services/insights/monthDays";
 import {
   fittedPeriod,
   type Period,
@@ -15,19 +18,15 @@ import {
 } from "@/services/insights/periods";
 import { COUNT, present, say } from "@/services/insights/phrases";
 import { sinceEachKind } from "@/services/insights/recent";
-import {
-  type Scope,
-  type Subject,
-  stepByStep,
-  subjectsOf,
-  templateOf,
-} from "@/services/insights/scope";
+import { type Scope, type Subject, stepByStep, subjectsOf } from "@/services/insights/scope";
 import { countsOf } from "@/services/insights/series";
-import { standing, type TemplateRules } from "@/services/insights/templateRules";
+import { medicineFields } from "@/services/medicines/fields";
+import { templateOf } from "@/services/templates/registry";
+import type { TemplateInsights } from "@/services/templates/template";
 import { kindFieldOf } from "@/services/trackers/fields";
 import { createPace } from "@/utils/pace";
 
-const plainRules: TemplateRules = {
+const plainRules: TemplateInsights = {
   topics: ["overview"],
   firstRange: "month",
   topicOfKind: {},
@@ -35,13 +34,15 @@ const plainRules: TemplateRules = {
   sections: async () => [],
 };
 
-/** Tabs that show only with something on them, since a car seldom has both. */
-const OCCASIONAL_TOPICS: Topic[] = ["fuel", "charging", "more"];
+const rulesOf = (tracker: TrackerWithFields): TemplateInsights =>
+  templateOf(tracker)?.insights?.() ?? plainRules;
 
-const RULES = { baby: babyRules, car: carRules, me: meRules, none: plainRules };
+export const firstRangeOf = (tracker: TrackerWithFields): Range => rulesOf(tracker).firstRange;
 
-export const firstRangeOf = (tracker: TrackerWithFields): Range =>
-  RULES[templateOf(tracker)].firstRange;
+function topicOf(rules: TemplateInsights, kind: string | null | undefined): Topic {
+  if (rules === plainRules) return "overview";
+  return (kind && Object.hasOwn(rules.topicOfKind, kind) && rules.topicOfKind[kind]) || "more";
+}
 
 async function overviewSections({ session, tracker, period, entries }: Scope): Promise<Section[]> {
   const kindField = kindFieldOf(tracker.fields);
@@ -61,7 +62,7 @@ async function overviewSections({ session, tracker, period, entries }: Scope): P
       title: say("sections.since"),
       chart: { type: "list", rows },
     },
-    standing({
+    keptWhenEmpty({
       ...overview,
       id: "entries",
       title,
@@ -73,7 +74,7 @@ async function overviewSections({ session, tracker, period, entries }: Scope): P
 
 /** Every card of the Insights screen for a period, tab by tab. */
 export async function loadSections(session: Session, tracker: TrackerWithFields, period: Period) {
-  const rules = RULES[templateOf(tracker)];
+  const rules = rulesOf(tracker);
   const entries = await listLogged(session, tracker, { days: period, oldestFirst: true });
   const pace = createPace();
   async function pause() {
@@ -81,12 +82,6 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
     await session.giveWay();
   }
   const scope: Scope = { session, tracker, period, entries, pause };
-  const topicOf = ({ kind }: Subject): Topic => {
-    if (rules === plainRules) return "overview";
-    return (
-      (kind !== null && Object.hasOwn(rules.topicOfKind, kind) && rules.topicOfKind[kind]) || "more"
-    );
-  };
   // A field that the user untied from its kinds is still the one that the template reads.
   const isReplaced = ({ id, kind }: Subject) =>
     rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
@@ -94,7 +89,7 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
     () => rules.sections(scope),
     ...subjectsOf(tracker)
       .filter((subject) => !isReplaced(subject))
-      .map((subject) => () => subjectSections(scope, subject, topicOf(subject))),
+      .map((subject) => () => subjectSections(scope, subject, topicOf(rules, subject.kind))),
     () => overviewSections(scope),
   ]);
   return [...rules.topics, "more"].flatMap((tab) => sections.filter(({ topic }) => topic === tab));
@@ -135,6 +130,8 @@ export interface Insights {
   /** The tabs, in order. */
   topics: Topic[];
   sections: Section[];
+  /** The tabs that hold the cards which load their own data. */
+  topicOf: Partial<Record<"medicines" | "schedules" | "moods", Topic>>;
 }
 
 /** Null for a tracker with no entries. */
@@ -151,8 +148,21 @@ export async function loadInsights(
   const period =
     range === "all" ? fittedPeriod(everything, calendar) : recentPeriod(range, back, calendar);
   const sections = await loadSections(session, tracker, period);
-  const topics = [...RULES[templateOf(tracker)].topics, "more" as const].filter(
-    (tab) => !OCCASIONAL_TOPICS.includes(tab) || sections.some(({ topic }) => topic === tab),
+  const rules = rulesOf(tracker);
+  const optional = [...(rules.optionalTopics ?? []), "more"];
+  const topics = [...rules.topics, "more" as const].filter(
+    (tab) => !optional.includes(tab) || sections.some(({ topic }) => topic === tab),
   );
-  return { period, hasEarlier: history.from < period.from, topics, sections };
+  const topicOfField = (field?: Field) => field && topicOf(rules, field.showWhen?.options[0]);
+  return {
+    period,
+    hasEarlier: history.from < period.from,
+    topics,
+    sections,
+    topicOf: {
+      medicines: topicOfField(medicineFields(tracker.fields)?.name),
+      moods: topicOfField(moodFieldOf(tracker)),
+      schedules: rules.schedulesTopic,
+    },
+  };
 }

@@ -79,7 +79,7 @@ export function dailyAverages(series: readonly Datum[][], today: Day): (number |
 /** How a week's or a month's data become one bar or point. */
 type Fold = "total" | "mean" | "perDay";
 
-interface PlotSettings extends Pick<Plot, "type" | "measure" | "scale"> {
+interface PlotSettings extends Pick<Plot, "type" | "measure" | "scale" | "icons"> {
   fold: Fold;
   series: { label: Phrase; data: Datum[] }[];
 }
@@ -152,3 +152,7 @@ export function sharesOf(
     })),
   };
 }
+
+/** Without the noise that converting and adding leave in the last digits. */
+export const withoutNoise = (value: number | null) =>
+  value === null ? null : Number(value.toPrecision(12));

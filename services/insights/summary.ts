@@ -1,21 +1,12 @@
 import type { TrackerWithFields } from "@/constants/model";
-import { TEMPLATES } from "@/constants/templates";
 import type { Session } from "@/db/database";
 import { listLogged } from "@/db/insights";
-import { babyHeadline, babySummary } from "@/services/insights/baby/summary";
-import { carHeadline, carSummary } from "@/services/insights/car/summary";
-import { meSummary } from "@/services/insights/me/summary";
 import type { Figure } from "@/services/insights/model";
 import { ago, amountOf, COUNT, figure, known, say } from "@/services/insights/phrases";
 import { entriesToday, sinceEachKind, subjectFigures, tooMany } from "@/services/insights/recent";
-import { subjectsOf, templateOf } from "@/services/insights/scope";
+import { subjectsOf } from "@/services/insights/scope";
+import { templateOf } from "@/services/templates/registry";
 import { kindFieldOf } from "@/services/trackers/fields";
-
-const RULES = {
-  baby: { headline: babyHeadline, summary: babySummary },
-  car: { headline: carHeadline, summary: carSummary },
-  me: { headline: meSummary, summary: meSummary },
-};
 
 /** Few enough that history starts on the first screen. Insights has the rest. */
 const MOST_FIGURES = { fields: 3, kinds: 3, added: 2, headline: 2 };
@@ -52,19 +43,15 @@ async function addedFigures(session: Session, tracker: TrackerWithFields, builtI
 /** The figures above a tracker's history. The first is the one that leads. */
 export async function loadSummary(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
   const template = templateOf(tracker);
-  if (template === "none") return plainSummary(session, tracker);
-  const figures = await RULES[template].summary(session, tracker);
+  const figures = (await template?.summary?.(session, tracker)) ?? [];
   if (figures.length === 0) return plainSummary(session, tracker);
-  const builtIn = TEMPLATES[template].fields[0]?.options ?? [];
+  const builtIn = template?.fields[0]?.options ?? [];
   return [...figures, ...(await addedFigures(session, tracker, builtIn))];
 }
 
 /** The figures of a tracker's Home card, most useful first. The card itself says when it was last used. */
 export async function loadHeadline(session: Session, tracker: TrackerWithFields) {
-  const template = templateOf(tracker);
-  const figures =
-    template === "none"
-      ? await subjectFigures(session, tracker, subjectsOf(tracker), MOST_FIGURES.headline)
-      : await RULES[template].headline(session, tracker);
+  const figures = await (templateOf(tracker)?.headline?.(session, tracker) ??
+    subjectFigures(session, tracker, subjectsOf(tracker), MOST_FIGURES.headline));
   return figures.length > 0 ? figures : known([await countToday(session, tracker)]);
 }

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
-import { KIND_ICONS } from "@/constants/kindIcons";
 import type { Field, FieldValue, TrackerWithFields, Values } from "@/constants/model";
 import { type Dose, doseOf } from "@/services/medicines/dose";
+import { optionIcon } from "@/services/templates/registry";
 import { LAST_SIDE_KEY } from "@/services/timers/sides";
 import {
   faceOf,
@@ -54,7 +54,7 @@ export function doseText({ format, t }: Wording, { amount, unit }: Dose): string
 
 /** The icon of a template's option or of a face. */
 export const valueIcon = (field: Field, value: FieldValue | undefined): string | undefined =>
-  faceOf(field, value)?.icon ?? (field.key ? KIND_ICONS.get(value) : undefined);
+  faceOf(field, value)?.icon ?? (field.key ? optionIcon(value) : undefined);
 
 /** `90 ml` says what it is. A bare `3` needs its label, and so does one of two like fields. */
 function needsLabel(field: Field, value: FieldValue, shown: Field[]): boolean {

@@ -1,7 +1,7 @@
 import type { Field, TrackerWithFields, Values } from "@/constants/model";
-import { TEMPLATES } from "@/constants/templates";
 import type { Session } from "@/db/database";
 import { recentValues } from "@/db/entries";
+import { templateOf } from "@/services/templates/registry";
 import {
   isEmptyValue,
   isRequired,
@@ -79,8 +79,9 @@ export function planOf(fields: readonly Field[], values: Values): "save" | "time
 const matches = (button: QuickAdd, values: Values) =>
   Object.entries(button.values).every(([id, value]) => values[id] === value);
 
-function firstButtons({ templateKey, fields }: TrackerWithFields, all: QuickAdd[]): QuickAdd[] {
-  const presets = templateKey === "none" ? [] : TEMPLATES[templateKey].firstQuickAdds;
+function firstButtons(tracker: TrackerWithFields, all: QuickAdd[]): QuickAdd[] {
+  const { fields } = tracker;
+  const presets = templateOf(tracker)?.firstQuickAdds ?? [];
   const keyOf = (id: string) => fields.find((field) => field.id === id)?.key ?? id;
   const first = all.filter(({ values }) =>
     presets.some((preset) =>

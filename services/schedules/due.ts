@@ -25,7 +25,7 @@ export interface DueItem {
   canSkip: boolean;
 }
 
-async function standing(session: Session, tracker: StoredTracker, schedule: Schedule<Rule>) {
+async function keptWhenEmpty(session: Session, tracker: StoredTracker, schedule: Schedule<Rule>) {
   const { rule, match, since } = schedule;
   const { now } = session;
   const find = (from: number, limit?: number) =>
@@ -55,7 +55,7 @@ export async function listDue(session: Session, tracker: StoredTracker): Promise
   const { fields } = tracker;
   const items: DueItem[] = [];
   for (const schedule of tracker.schedules.filter(isKnown)) {
-    const { last, status } = await standing(session, tracker, schedule);
+    const { last, status } = await keptWhenEmpty(session, tracker, schedule);
     const values = valuesToLog(fields, schedule, last?.values);
     if (!status || !values) continue;
     const { rule } = schedule;

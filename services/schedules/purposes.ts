@@ -1,7 +1,7 @@
 import type { Field } from "@/constants/model";
 import type { Criterion, Rule, Schedule } from "@/constants/schedule";
-import { FEED_KINDS } from "@/constants/templates";
 import { medicineFields } from "@/services/medicines/fields";
+import { FEED_KINDS } from "@/services/templates/baby/fields";
 import { fieldByKey, kindFieldOf } from "@/services/trackers/fields";
 
 /** A ready-made form of schedule, so that the editor asks only what is left open. */

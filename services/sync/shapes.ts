@@ -2,7 +2,7 @@
 // another's screens, and never against the rules of a form, which may have changed since.
 import * as v from "valibot";
 import { LIMITS } from "@/constants/limits";
-import { FIELD_DEFAULTS, FIELD_TYPES, TEMPLATE_KEYS } from "@/constants/model";
+import { FIELD_DEFAULTS, FIELD_TYPES } from "@/constants/model";
 import { scheduleSchema } from "@/constants/schedule";
 import type { RecordKind } from "@/protocol/records";
 
@@ -77,7 +77,7 @@ export const SHAPES: Record<RecordKind, Shape> = {
       name: text,
       icon: text,
       color: schema(v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i))),
-      templateKey: oneOf([...TEMPLATE_KEYS, "none"]),
+      templateKey: text,
       dayStartHour: whole(0, 23),
       schedules: schema(v.array(scheduleSchema)),
       createdAt: isInstant,
@@ -117,6 +117,7 @@ export const SHAPES: Record<RecordKind, Shape> = {
       ),
       aggregate: oneOf(["total", "reading"]),
       faces: flag,
+      money: orNull(flag),
       sortIndex: number,
       archived: flag,
     },

@@ -1,6 +1,6 @@
+import { isCurrencySign } from "@/constants/currencies";
 import { FACES } from "@/constants/kindIcons";
-import type { Field, FieldValue, Values } from "@/constants/model";
-import { KIND_FIELD_KEY } from "@/constants/templates";
+import { type Field, type FieldValue, KIND_FIELD_KEY, type Values } from "@/constants/model";
 
 export const liveFields = (fields: readonly Field[]): Field[] =>
   fields.filter((field) => !field.archived);
@@ -14,6 +14,10 @@ export const optionLabel = (field: Pick<Field, "optionLabels">, value: string): 
 
 export const hasOptions = ({ type }: Pick<Field, "type">): boolean =>
   type === "select" || type === "multiselect";
+
+/** As chosen in the Builder or, until then, as its unit suggests. */
+export const isMoney = ({ type, money, unit }: Pick<Field, "type" | "money" | "unit">): boolean =>
+  type === "number" && (money ?? isCurrencySign(unit ?? ""));
 
 export const ratingRange = ({ min, max }: Pick<Field, "min" | "max">) => ({
   min: min ?? 1,

@@ -32,6 +32,7 @@ function tidy(field: FieldDraft): FieldDraft {
     showWhen: field.showWhen,
     aggregate: field.aggregate,
     faces: field.type === "rating" && field.faces,
+    money: field.type === "number" ? field.money : null,
     archived: field.archived,
   };
 }

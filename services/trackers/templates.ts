@@ -1,9 +1,10 @@
-import { FIELD_DEFAULTS, type TemplateKey } from "@/constants/model";
-import { KIND_FIELD_KEY, TEMPLATES, type TemplateField } from "@/constants/templates";
+import { FIELD_DEFAULTS, KIND_FIELD_KEY } from "@/constants/model";
 import { REGIONAL_UNITS, type Region } from "@/constants/units";
 import de from "@/locales/de/templates.json";
 import en from "@/locales/en/templates.json";
 import es from "@/locales/es/templates.json";
+import type { TemplateField } from "@/services/templates/fields";
+import { TEMPLATES, type TemplateKey } from "@/services/templates/registry";
 import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
 
 type Words = Record<keyof typeof en, Record<string, string>>;
@@ -30,13 +31,14 @@ export function draftFromTemplate(
   const kindFieldId = newId();
 
   const toDraft = (field: TemplateField): FieldDraft => {
-    const { measures: _measures, kinds, optionalFor = [], options = [], ...settings } = field;
+    const { measures, kinds, optionalFor = [], options = [], ...settings } = field;
     return {
       ...FIELD_DEFAULTS,
       ...settings,
       id: field.key === KIND_FIELD_KEY ? kindFieldId : newId(),
       label: words.fields[field.key] ?? field.key,
       unit: unitOf(field, region),
+      money: measures === "money" ? true : null,
       options,
       optionLabels: Object.fromEntries(
         options.map((value) => [value, words.options[value] ?? value]),

@@ -1,11 +1,11 @@
 import { loadTracker, log, METRIC, testContext, valuesOf } from "@/__tests__/helpers/testContext";
-import { TEMPLATE_KEYS } from "@/constants/model";
 import { LOGGED_PAGE, listLogged } from "@/db/insights";
 import { seedTracker } from "@/services/demo/seed";
 import { SUMMARY_ENTRIES } from "@/services/insights/recent";
 import { firstRangeOf, loadInsights } from "@/services/insights/sections";
 import { loadSummary } from "@/services/insights/summary";
 import { insertEntries } from "@/services/logging/entries";
+import { TEMPLATE_KEYS } from "@/services/templates/registry";
 import { report, start, view } from "./helpers";
 
 test.each(TEMPLATE_KEYS)(

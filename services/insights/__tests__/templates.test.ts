@@ -1,8 +1,8 @@
 import { loadTracker, log, METRIC, testContext } from "@/__tests__/helpers/testContext";
-import { TEMPLATES } from "@/constants/templates";
 import { seedTracker } from "@/services/demo/seed";
 import { valueAxis } from "@/services/insights/axes";
 import { RANGES } from "@/services/insights/periods";
+import { TEMPLATES } from "@/services/templates/registry";
 import { edit, editField, newField, pointsOf, report, start, view } from "./helpers";
 
 async function seeded(template) {

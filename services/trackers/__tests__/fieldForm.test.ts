@@ -1,5 +1,6 @@
 import { loadTracker, log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
-import { FIELD_DEFAULTS, TEMPLATE_KEYS } from "@/constants/model";
+import { FIELD_DEFAULTS } from "@/constants/model";
+import { TEMPLATE_KEYS } from "@/services/templates/registry";
 import {
   convertBound,
   fieldFormOf,

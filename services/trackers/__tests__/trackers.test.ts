@@ -5,11 +5,12 @@ import {
   templateTracker,
   testContext,
 } from "@/__tests__/helpers/testContext";
-import { FIELD_DEFAULTS, TEMPLATE_KEYS } from "@/constants/model";
+import { FIELD_DEFAULTS } from "@/constants/model";
 import { listEntries } from "@/db/entries";
 import { listTrackers } from "@/db/trackers";
 import { saveEntry } from "@/services/logging/entries";
 import { restoreTracker } from "@/services/logging/trash";
+import { TEMPLATE_KEYS } from "@/services/templates/registry";
 import { draftProblems } from "@/services/trackers/draft";
 import { fieldByKey, optionLabel } from "@/services/trackers/fields";
 import { draftFromTemplate } from "@/services/trackers/templates";

@@ -1,20 +1,6 @@
 import type { Field } from "@/constants/model";
 import { type Logged, listLogged } from "@/db/insights";
-import { economyUnitOf, hasEconomy } from "@/services/insights/car/economy";
-import {
-  analyseFills,
-  type Fill,
-  stretchesOf,
-  withoutRepeats,
-} from "@/services/insights/car/fills";
-import {
-  chargingSection,
-  economySection,
-  fillsSection,
-  priceSection,
-} from "@/services/insights/car/fuelSections";
-import { withNeighbours } from "@/services/insights/car/history";
-import { dailyDistances, inDrivingOrder } from "@/services/insights/car/odometer";
+import { keptWhenEmpty } from "@/services/insights/fieldSections";
 import type { Measure, Section } from "@/services/insights/model";
 import { isWithin } from "@/services/insights/periods";
 import {
@@ -37,7 +23,23 @@ import {
   sharesOf,
   totalOf,
 } from "@/services/insights/series";
-import { standing, type TemplateRules } from "@/services/insights/templateRules";
+import { economyUnitOf, hasEconomy } from "@/services/templates/car/economy";
+import { economyReport } from "@/services/templates/car/economyReport";
+import {
+  analyseFills,
+  type Fill,
+  stretchesOf,
+  withoutRepeats,
+} from "@/services/templates/car/fills";
+import {
+  chargingSection,
+  economySection,
+  fillsSection,
+  priceSection,
+} from "@/services/templates/car/fuelSections";
+import { withNeighbours } from "@/services/templates/car/history";
+import { carMeasure, dailyDistances, inDrivingOrder } from "@/services/templates/car/odometer";
+import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, kindFieldOf, optionLabel } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
@@ -46,11 +48,11 @@ const MOST_SERVICES = 1000;
 const DAYS_IN_A_MONTH = 365.25 / 12;
 
 function distanceSection({ period }: Scope, odometer: Field, data: Datum[]): Section {
-  const measure = measureOf(odometer);
+  const measure = carMeasure(odometer);
   const days = new Set(data.map(({ day }) => day)).size;
   const monthly = days >= 28 ? ratio(totalOf(data), days / DAYS_IN_A_MONTH) : null;
   const title = say("sections.distance");
-  return standing(
+  return keptWhenEmpty(
     {
       id: "distance",
       topic: "costs",
@@ -92,7 +94,7 @@ function costsSection(
     sum(priced.map((stretch) => Number(stretch.cost))),
     fromBase(sum(priced.map(({ km }) => km)), odometer?.unit ?? null),
   );
-  return standing({
+  return keptWhenEmpty({
     id: "costs",
     topic: "costs",
     title: say("sections.costs"),
@@ -135,7 +137,7 @@ async function serviceSections(
     [entry.values[work.id] ?? []].flat().map((job) => ({ job: String(job), entry })),
   );
   const amountIn = (entry: Logged, field?: Field) =>
-    field ? dataOf([entry], field).map(({ value }) => amountOf(measureOf(field), value)) : [];
+    field ? dataOf([entry], field).map(({ value }) => amountOf(carMeasure(field), value)) : [];
   if (jobs.length === 0) {
     const title = kindLabel(tracker, "service");
     return [
@@ -212,8 +214,11 @@ async function carSections(whole: Scope): Promise<Section[]> {
   ]);
 }
 
-export const carRules: TemplateRules = {
+export const carInsights: TemplateInsights = {
   topics: ["fuel", "charging", "costs", "service", "overview"],
+  // A car seldom has both.
+  optionalTopics: ["fuel", "charging"],
+  schedulesTopic: "service",
   firstRange: "year",
   topicOfKind: {
     fuel: "fuel",
@@ -234,4 +239,5 @@ export const carRules: TemplateRules = {
     "expense.category",
   ],
   sections: carSections,
+  commandReport: economyReport,
 };

@@ -1,14 +1,6 @@
 import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { listLogged } from "@/db/insights";
-import { economyOf, economyUnitOf, energyUse, hasEconomy } from "@/services/insights/car/economy";
-import {
-  analyseFills,
-  joinStretches,
-  stretchesOf,
-  withoutRepeats,
-} from "@/services/insights/car/fills";
-import { inDrivingOrder } from "@/services/insights/car/odometer";
 import type { Figure } from "@/services/insights/model";
 import { spanAround, todayOf } from "@/services/insights/periods";
 import {
@@ -23,6 +15,14 @@ import {
 } from "@/services/insights/phrases";
 import { entriesWithin, latestEntries, tooMany } from "@/services/insights/recent";
 import { dataOf, ofKind, totalOf } from "@/services/insights/series";
+import { economyOf, economyUnitOf, energyUse, hasEconomy } from "@/services/templates/car/economy";
+import {
+  analyseFills,
+  joinStretches,
+  stretchesOf,
+  withoutRepeats,
+} from "@/services/templates/car/fills";
+import { carMeasure, inDrivingOrder } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 
@@ -77,7 +77,7 @@ export async function carSummary(session: Session, tracker: TrackerWithFields): 
       last && {
         id: "odometer",
         label: odometer.label,
-        value: amountOf(measureOf(odometer), fromBase(Number(last.odometer), odometer.unit)),
+        value: amountOf(carMeasure(odometer), fromBase(Number(last.odometer), odometer.unit)),
         note: ago(last.entry, session.now),
       },
   ]);

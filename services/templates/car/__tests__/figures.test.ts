@@ -1,8 +1,16 @@
 import fc from "fast-check";
 import { log, valuesOf } from "@/__tests__/helpers/testContext";
-import { chooseEconomyUnit } from "@/services/insights/car/economy";
-import { entryWarnings } from "@/services/insights/warnings";
-import { byId, editField, pointsOf, report, start, view, word } from "./helpers";
+import {
+  byId,
+  editField,
+  pointsOf,
+  report,
+  start,
+  view,
+  word,
+} from "@/services/insights/__tests__/helpers";
+import { chooseFigureSetting } from "@/services/insights/figureSettings";
+import { entryWarnings } from "@/services/templates/registry";
 
 const on = (day, month = "02") => `2025-${month}-${String(day).padStart(2, "0")}T10:00:00+01:00`;
 const fill = (odometer, volume, rest = {}) => ({ type: "fuel", odometer, volume, ...rest });
@@ -58,7 +66,7 @@ describe("economy", () => {
     ["UK mpg", 39.113],
   ])("%s is remembered, and is total against total", async (unit, average) => {
     const { ctx, tracker } = await carWith(FILLS);
-    await chooseEconomyUnit(ctx, tracker.id, unit);
+    await chooseFigureSetting(ctx, "economyUnits", tracker.id, unit);
     const { summary, sections } = await report(ctx, tracker);
     expect(summary.economy).toMatchObject({ unit, value: expect.closeTo(average, 3) });
     expect(sections.economy.figures.best.value).toBeGreaterThan(average);

@@ -1,8 +1,6 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
-import { FEED_KINDS } from "@/constants/templates";
 import type { Session } from "@/db/database";
 import { type Logged, lastOfEachKind, listLogged } from "@/db/insights";
-import { sleepData, sleepEnd, splitSleeps } from "@/services/insights/baby/sleep";
 import type { Figure } from "@/services/insights/model";
 import { todayOf } from "@/services/insights/periods";
 import {
@@ -27,6 +25,8 @@ import {
 } from "@/services/insights/recent";
 import { kindLabel } from "@/services/insights/scope";
 import { dataOf, ofKind, totalOf } from "@/services/insights/series";
+import { FEED_KINDS } from "@/services/templates/baby/fields";
+import { sleepData, sleepEnd, splitSleeps } from "@/services/templates/baby/sleep";
 import { elapsedSeconds, isPaused } from "@/services/timers/clock";
 import { lastSideValues, nextSideField } from "@/services/timers/sides";
 import { listRunningTimers } from "@/services/timers/timers";

@@ -1,10 +1,19 @@
 import fc from "fast-check";
 import { log, valuesOf } from "@/__tests__/helpers/testContext";
-import { splitSleeps } from "@/services/insights/baby/sleep";
+import {
+  byId,
+  edit,
+  editField,
+  newField,
+  pointsOf,
+  report,
+  start,
+  view,
+} from "@/services/insights/__tests__/helpers";
+import { splitSleeps } from "@/services/templates/baby/sleep";
 import { pauseTimer, startTimer } from "@/services/timers/timers";
 import { sum } from "@/utils/numbers";
 import { dayOf, HOUR, MINUTE, momentAt, startOfDay } from "@/utils/time";
-import { byId, edit, editField, newField, pointsOf, report, start, view } from "./helpers";
 
 const hours = (count) => count * 3600;
 const at = (time, day = "10") => `2025-03-${day}T${time}:00+01:00`;

@@ -1,7 +1,12 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import type { Span } from "@/services/insights/model";
+import type { Measure, Span } from "@/services/insights/model";
+import { measureOf } from "@/services/insights/phrases";
 import { type Datum, storedNumber } from "@/services/insights/series";
+
+/** An odometer's figures are whole numbers. Any other field keeps its decimals. */
+export const carMeasure = (field: Field): Measure =>
+  field.key === "odometer" ? { ...measureOf(field), digits: 0 } : measureOf(field);
 
 interface Stop {
   entry: Logged;

@@ -2,30 +2,24 @@ import type { Field, TrackerWithFields } from "@/constants/model";
 import { UNITS } from "@/constants/units";
 import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
-import { defineSetting } from "@/db/settings";
-import type { Context } from "@/services/context";
-import type { Stretch } from "@/services/insights/car/fills";
-import { inDrivingOrder } from "@/services/insights/car/odometer";
+import { readFigureSetting } from "@/services/insights/figureSettings";
 import type { Amount, Measure } from "@/services/insights/model";
 import { amountOf, maybeAmount } from "@/services/insights/phrases";
 import { dataOf, ratio, totalOf } from "@/services/insights/series";
+import type { Stretch } from "@/services/templates/car/fills";
+import { inDrivingOrder } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 import { dimensionOf, fromBase } from "@/services/trackers/units";
 
 export const ECONOMY_UNITS = ["L/100 km", "km/L", "US mpg", "UK mpg"] as const;
 export type EconomyUnit = (typeof ECONOMY_UNITS)[number];
 
-/** By tracker id. */
-export const economyUnitsSetting = defineSetting<Record<string, EconomyUnit>>("economyUnits");
-
-export const chooseEconomyUnit = (ctx: Context, trackerId: string, unit: EconomyUnit) =>
-  ctx.db.write(async (tx) =>
-    economyUnitsSetting.set(tx, { ...(await economyUnitsSetting.get(tx)), [trackerId]: unit }),
-  );
+export const ECONOMY_UNIT_SETTING = "economyUnits";
 
 /** The one chosen on this device, or the one that goes with the tracker's own units. */
 export async function economyUnitOf(session: Session, { id, fields }: TrackerWithFields) {
-  const chosen = (await economyUnitsSetting.get(session))?.[id];
+  const stored = await readFigureSetting(session, ECONOMY_UNIT_SETTING, id);
+  const chosen = ECONOMY_UNITS.find((unit) => unit === stored);
   if (chosen) return chosen;
   const volumeUnit = fieldByKey(fields, "volume")?.unit;
   if (volumeUnit === "gal") return "US mpg";

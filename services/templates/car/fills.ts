@@ -1,7 +1,7 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import { inDrivingOrder } from "@/services/insights/car/odometer";
 import { storedNumber } from "@/services/insights/series";
+import { inDrivingOrder } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 import { sum } from "@/utils/numbers";
 

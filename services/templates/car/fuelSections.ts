@@ -1,12 +1,6 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import {
-  type EconomyUnit,
-  economyMeasure,
-  economyOf,
-  energyUse,
-} from "@/services/insights/car/economy";
-import { type Fill, joinStretches, type Stretch, stretchesOf } from "@/services/insights/car/fills";
+import { keptWhenEmpty } from "@/services/insights/fieldSections";
 import type { Figure, Measure, Section } from "@/services/insights/model";
 import {
   amountOf,
@@ -28,7 +22,21 @@ import {
   plotOf,
   totalOf,
 } from "@/services/insights/series";
-import { standing } from "@/services/insights/templateRules";
+import {
+  ECONOMY_UNIT_SETTING,
+  ECONOMY_UNITS,
+  type EconomyUnit,
+  economyMeasure,
+  economyOf,
+  energyUse,
+} from "@/services/templates/car/economy";
+import {
+  type Fill,
+  joinStretches,
+  type Stretch,
+  stretchesOf,
+} from "@/services/templates/car/fills";
+import { carMeasure } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 
 const LISTED_FILLS = 500;
@@ -53,11 +61,17 @@ export function economySection({ period }: Scope, fills: Fill[], unit: EconomyUn
         }
       : [],
   );
-  return standing(
+  return keptWhenEmpty(
     {
       id: "economy",
       topic: "fuel",
       title: label,
+      setting: {
+        name: ECONOMY_UNIT_SETTING,
+        label: say("economyUnit"),
+        options: ECONOMY_UNITS,
+        value: unit,
+      },
       figures: known([
         figure("average", economy(joinStretches(stretches))),
         ...(stretches.length > 1
@@ -85,7 +99,7 @@ export function fillsSection({ tracker }: Scope, fills: Fill[], unit: EconomyUni
     label: { day: entry.day },
     value: status === "measured" ? stretch && economyOf(stretch, unit) : say(`fills.${status}`),
     note: fields.flatMap((field) =>
-      dataOf([entry], field).map(({ value }) => amountOf(measureOf(field), value)),
+      dataOf([entry], field).map(({ value }) => amountOf(carMeasure(field), value)),
     ),
   });
   if (fills.length === 0) return null;

@@ -1,9 +1,9 @@
-import { FEED_KINDS } from "@/constants/templates";
 import type { Logged } from "@/db/insights";
-import type { SleepPiece } from "@/services/insights/baby/sleep";
 import type { Rhythm, RhythmMark, Span } from "@/services/insights/model";
 import { isWithin } from "@/services/insights/periods";
 import { groupBy, ofKind } from "@/services/insights/series";
+import { FEED_KINDS } from "@/services/templates/baby/fields";
+import type { SleepPiece } from "@/services/templates/baby/sleep";
 import { DAY, HOUR, wallClock } from "@/utils/time";
 
 /** A row for each day of the span. Null if none has anything on it. */

@@ -1,33 +1,22 @@
 import type { Entry, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { type Logged, listLogged } from "@/db/insights";
-import { isRepeatOf } from "@/services/insights/car/fills";
-import type { Phrase } from "@/services/insights/model";
 import { amountOf, measureOf, present, say } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
-import { templateOf } from "@/services/insights/scope";
 import { storedNumber } from "@/services/insights/series";
+import { isRepeatOf } from "@/services/templates/car/fills";
+import type { WarnedEntry, Warning } from "@/services/templates/template";
 import { fieldByKey, kindFieldOf, kindOf, shownFields } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 import { dayOf } from "@/utils/time";
 
-/** Something that is probably a slip, though the entry may still be saved. */
-interface EntryWarning {
-  code: "odometerBelowEarlier" | "odometerAboveLater" | "repeatedFill";
-  /** The field to look at again. */
-  fieldId: string;
-  message: Phrase;
-}
+type WarningCode = "odometerBelowEarlier" | "odometerAboveLater" | "repeatedFill";
 
-/** `id` is that of the entry being edited, which is not its own neighbour. */
-export type WarnedEntry = Pick<Entry, "occurredAt" | "values"> & { id?: string };
-
-export async function entryWarnings(
+export async function carWarnings(
   session: Session,
   tracker: TrackerWithFields,
   entry: WarnedEntry,
-): Promise<EntryWarning[]> {
-  if (templateOf(tracker) !== "car") return [];
+): Promise<Warning[]> {
   const { fields } = tracker;
   const field = fieldByKey(shownFields(fields, entry.values), "odometer");
   const odometer = storedNumber(entry, field);
@@ -44,7 +33,7 @@ export async function entryWarnings(
     ];
   };
   const readingOf = (other: Logged) => Number(storedNumber(other, field));
-  const warn = (code: EntryWarning["code"], other: Logged): EntryWarning => ({
+  const warn = (code: WarningCode, other: Logged): Warning => ({
     code,
     fieldId: field.id,
     message: say(`warnings.${code}`, {

@@ -1,7 +1,7 @@
 import { log } from "@/__tests__/helpers/testContext";
+import { byId, pointsOf, report, start, view, word } from "@/services/insights/__tests__/helpers";
 import { loadMonthDays, moodFieldOf } from "@/services/insights/monthDays";
 import { isoToDay } from "@/utils/time";
-import { byId, pointsOf, report, start, view, word } from "./helpers";
 
 const at = (day, time = "09:00") => `2025-03-${day}T${time}:00+01:00`;
 

@@ -1,10 +1,6 @@
 import type { Field } from "@/constants/model";
-import { FEED_KINDS } from "@/constants/templates";
 import type { Logged } from "@/db/insights";
-import { growthSections } from "@/services/insights/baby/growth";
-import { rhythmOf } from "@/services/insights/baby/rhythm";
-import { type SleepPiece, sleepData, splitSleeps } from "@/services/insights/baby/sleep";
-import { diapersThatAre, ongoingEntry, sleepsBefore } from "@/services/insights/baby/summary";
+import { keptWhenEmpty } from "@/services/insights/fieldSections";
 import type { Measure, Phrase, Section } from "@/services/insights/model";
 import { isWithin, type Period } from "@/services/insights/periods";
 import {
@@ -28,7 +24,12 @@ import {
   ofKind,
   plotOf,
 } from "@/services/insights/series";
-import { standing, type TemplateRules } from "@/services/insights/templateRules";
+import { FEED_KINDS } from "@/services/templates/baby/fields";
+import { growthSections } from "@/services/templates/baby/growth";
+import { rhythmOf } from "@/services/templates/baby/rhythm";
+import { type SleepPiece, sleepData, splitSleeps } from "@/services/templates/baby/sleep";
+import { diapersThatAre, ongoingEntry, sleepsBefore } from "@/services/templates/baby/summary";
+import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, optionLabel } from "@/services/trackers/fields";
 import { median, sum } from "@/utils/numbers";
 import { SECOND } from "@/utils/time";
@@ -51,7 +52,7 @@ function perDay(period: Period, measure: Measure, series: { label: Phrase; data:
 
 function rhythmSection({ period, tracker, entries }: Scope, sleep: SleepPiece[]): Section {
   const from = Math.max(period.from, period.to - RHYTHM_DAYS + 1);
-  return standing({
+  return keptWhenEmpty({
     id: "rhythm",
     topic: "overview",
     title: say("sections.rhythm"),
@@ -67,7 +68,7 @@ function sleepSection({ period, entries }: Scope, sleep: SleepPiece[], duration:
     { label: say("figures.naps"), data: sleepData(sleep.filter(({ isNap }) => isNap)) },
   ]);
   const longest = highestOf(dataOf(ofKind(entries, "sleep"), duration));
-  return standing({
+  return keptWhenEmpty({
     id: "sleep",
     topic: "sleep",
     title: say("sections.sleep"),
@@ -117,7 +118,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
     { label: solidsLabel, data: countsOf(ofKind(entries, "solids")) },
   ]);
   return present<Section>([
-    standing({
+    keptWhenEmpty({
       id: "feeds",
       topic: "feeding",
       title: say("sections.feeds"),
@@ -159,7 +160,7 @@ function diaperSection({ period, entries }: Scope, field: Field): Section {
     const data = diapers.map((entry) => ({ day: entry.day, value: Number(matching.has(entry)) }));
     return maybeAmount(COUNT, dailyAverages([data], period.today)[0] ?? null);
   };
-  return standing({
+  return keptWhenEmpty({
     id: "diapers",
     topic: "diapers",
     title: say("sections.diapers"),
@@ -191,7 +192,7 @@ async function babySections(scope: Scope): Promise<Section[]> {
   ]);
 }
 
-export const babyRules: TemplateRules = {
+export const babyInsights: TemplateInsights = {
   topics: ["overview", "feeding", "sleep", "diapers", "health"],
   firstRange: "week",
   topicOfKind: {

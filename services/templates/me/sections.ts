@@ -1,7 +1,6 @@
 import type { Field } from "@/constants/model";
 import { type Logged, listLogged } from "@/db/insights";
-import { sleepEnd } from "@/services/insights/baby/sleep";
-import { readingsContent } from "@/services/insights/fieldSections";
+import { keptWhenEmpty, readingsContent } from "@/services/insights/fieldSections";
 import type { Figure, Section } from "@/services/insights/model";
 import { isWithin, type Period, spanAround } from "@/services/insights/periods";
 import {
@@ -28,7 +27,8 @@ import {
   storedNumber,
   totalOf,
 } from "@/services/insights/series";
-import { standing, type TemplateRules } from "@/services/insights/templateRules";
+import { sleepEnd } from "@/services/templates/baby/sleep";
+import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, ratingSteps } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 import { dayOf } from "@/utils/time";
@@ -47,7 +47,7 @@ function moodSections({ period, entries }: Scope, mood: Field): Section[] {
     }));
   const shares = sharesOf(COUNT, parts, { keepOrder: true });
   return present<Section>([
-    standing({
+    keptWhenEmpty({
       id: "mood",
       topic: "mood",
       title: say("sections.mood"),
@@ -204,7 +204,7 @@ async function meSections(scope: Scope): Promise<Section[]> {
   ]);
 }
 
-export const meRules: TemplateRules = {
+export const meInsights: TemplateInsights = {
   topics: ["mood", "health", "exercise", "sleep", "overview"],
   firstRange: "month",
   topicOfKind: {

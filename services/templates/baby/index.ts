@@ -1,0 +1,41 @@
+import { babyFields } from "@/services/templates/baby/fields";
+import { babyImportHints } from "@/services/templates/baby/importHints";
+import { babySchedules } from "@/services/templates/baby/schedules";
+import { babyInsights } from "@/services/templates/baby/sections";
+import { babyHeadline, babySummary } from "@/services/templates/baby/summary";
+
+import type { Template } from "@/services/templates/template";
+
+export const baby: Template = {
+  icon: "baby-face-outline",
+  color: "#C2577A",
+  fields: babyFields,
+  optionIcons: {
+    breastfeed: "mother-nurse",
+    bottle: "baby-bottle-outline",
+    solids: "food-apple-outline",
+    sleep: "weather-night",
+    diaper: "human-baby-changing-table",
+    wet: "water-outline",
+    dirty: "emoticon-poop-outline",
+    mixed: "water-plus-outline",
+    dry: "water-off-outline",
+    pump: "cup-water",
+    medicine: "pill",
+    growth: "ruler",
+    temperature: "thermometer",
+    tummyTime: "teddy-bear",
+  },
+  firstQuickAdds: [
+    { type: "breastfeed" },
+    { type: "bottle" },
+    { type: "sleep" },
+    { type: "diaper", diaper: "wet" },
+    { type: "diaper", diaper: "dirty" },
+  ],
+  schedules: babySchedules,
+  headline: (session, tracker) => babyHeadline(session, tracker),
+  summary: (session, tracker) => babySummary(session, tracker),
+  insights: () => babyInsights,
+  importHints: () => babyImportHints,
+};

@@ -1,0 +1,3 @@
+import type { TemplateSchedules } from "@/services/schedules/templateSchedules";
+
+export const babySchedules: TemplateSchedules = { doseVerb: "give" };

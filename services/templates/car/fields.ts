@@ -1,0 +1,39 @@
+import { amount, kindField, reading, type TemplateField } from "@/services/templates/fields";
+
+export const CAR_KINDS = ["fuel", "charge", "service", "expense", "reading"];
+
+export const carFields: TemplateField[] = [
+  kindField(...CAR_KINDS),
+  reading("odometer", {
+    measures: "distance",
+    required: true,
+    kinds: CAR_KINDS,
+    optionalFor: ["charge", "service", "expense"],
+  }),
+  amount("volume", { measures: "fuel", required: true, kinds: ["fuel"] }),
+  amount("energy", { unit: "kWh", required: true, kinds: ["charge"] }),
+  {
+    key: "work",
+    type: "multiselect",
+    required: true,
+    options: ["oilChange", "tires", "brakes", "inspection", "battery", "filters", "repair"],
+    kinds: ["service"],
+  },
+  {
+    key: "category",
+    type: "select",
+    options: ["insurance", "tax", "parking", "tolls", "wash", "other"],
+    kinds: ["expense"],
+  },
+  amount("cost", {
+    measures: "money",
+    // A refund is a cost below zero.
+    min: null,
+    required: true,
+    kinds: ["fuel", "charge", "service", "expense"],
+    optionalFor: ["fuel", "charge", "service"],
+  }),
+  { key: "partial", type: "boolean", kinds: ["fuel"] },
+  { key: "missed", type: "boolean", kinds: ["fuel"] },
+  { key: "shop", type: "text", kinds: ["service"] },
+];

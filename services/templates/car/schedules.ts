@@ -1,0 +1,3 @@
+import type { TemplateSchedules } from "@/services/schedules/templateSchedules";
+
+export const carSchedules: TemplateSchedules = { doseVerb: "take" };
