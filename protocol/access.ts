@@ -48,5 +48,7 @@ export type TrackerAccess = v.InferOutput<typeof TrackerAccessSchema>;
 export const OpenInviteSchema = v.object({
   code: LookupSchema,
   role: InviteRoleSchema,
+  /** The owner's signed terms. */
+  invite: v.optional(SignedSchema),
   expiresAt: InstantSchema,
 });

@@ -24,6 +24,12 @@ export const signInProof = signedDocument(
 /** The master key asks for the account and its trackers to be erased. */
 export const deletionProof = signedDocument("delete-account", v.object(sessionEntries));
 
+/** The master key tells the device with this certified key to drop the account's keys. */
+export const signOutOrder = signedDocument(
+  "sign-out-device",
+  v.object({ deviceId: UuidSchema, publicKey: Bytes32Schema }),
+);
+
 export const DeviceInfoSchema = v.object({
   deviceId: UuidSchema,
   certificate: SignedSchema,

@@ -31,7 +31,7 @@ export interface RelayClient {
    */
   registerDevice: Call<"registerDevice">;
   listDevices: Call<"listDevices">;
-  /** Signs another device out; its calls then get `signed_out`. */
+  /** Signs another device out; its calls then get `signed_out`, with `order` if one is given. */
   removeDevice: Call<"removeDevice">;
 
   /** Leaves the sealed seed for ten minutes, in place of the account's last link. */
@@ -69,7 +69,7 @@ export interface RelayClient {
   createInvite: Call<"createInvite">;
   listInvites: Call<"listInvites">;
   cancelInvite: Call<"cancelInvite">;
-  /** Gives no access and does not spend the invite. */
+  /** Works with a provisional token. Gives no access and does not spend the invite. */
   previewInvite: Call<"previewInvite">;
   /**
    * Joins and releases the key parcel; follow with `putGrants` for the caller's own master key. The

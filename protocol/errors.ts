@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { type Signed, SignedSchema } from "./signing";
 import { UuidSchema } from "./values";
 
 /** Every reason that a relay gives for a refusal, with its HTTP status. */
@@ -59,6 +60,7 @@ export const ErrorBodySchema = v.object({
   code: v.picklist(Object.keys(ERROR_STATUS) as RelayErrorCode[]),
   message: v.string(),
   trackerIds: v.optional(v.array(UuidSchema)),
+  order: v.optional(SignedSchema),
   retryAfterSeconds: v.optional(v.pipe(v.number(), v.minValue(0))),
 });
 
@@ -74,6 +76,8 @@ export class RelayError extends Error {
     readonly trackerIds: string[] = [],
     /** How long to wait before the next call; set for `busy` and `rate_limited`. */
     readonly retryAfterSeconds: number | null = null,
+    /** With `signed_out`: the `signOutOrder` that the other device left, unverified. */
+    readonly order: Signed | null = null,
   ) {
     super(message);
   }
@@ -86,6 +90,10 @@ export class RelayUnreachable extends Error {
 
 export function refusal(code: RelayErrorCode, message?: string, trackerIds?: string[]): RelayError {
   return new RelayError(ERROR_STATUS[code], code, message, trackerIds);
+}
+
+export function signedOut(order: Signed | null): RelayError {
+  return new RelayError(ERROR_STATUS.signed_out, "signed_out", undefined, [], null, order);
 }
 
 export function retryLater(code: "busy" | "rate_limited", seconds: number): RelayError {

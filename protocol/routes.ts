@@ -80,7 +80,12 @@ export const ROUTES = {
     v.object({ userId: UserIdSchema }),
   ),
   listDevices: route("GET", "/devices", {}, v.object({ devices: v.array(DeviceInfoSchema) })),
-  removeDevice: route("DELETE", "/devices/:deviceId", { deviceId: UuidSchema }, Done),
+  removeDevice: route(
+    "POST",
+    "/devices/:deviceId/signout",
+    { deviceId: UuidSchema, order: v.optional(SignedSchema) },
+    Done,
+  ),
 
   createLink: route("PUT", "/links/:code", { code, parcel: ParcelSchema }, Expiry),
   fetchLink: route("GET", "/links/:code", { code }, v.object({ parcel: ParcelSchema })),
@@ -115,7 +120,19 @@ export const ROUTES = {
   revoke: route(
     "POST",
     "/trackers/:trackerId/revoke",
-    { trackerId, revision: MarkSchema, statement: SignedStatementSchema, grants },
+    {
+      trackerId,
+      revision: MarkSchema,
+      statement: SignedStatementSchema,
+      grants,
+      /** Open invites to keep under the new key. All others end. */
+      invites: v.optional(
+        listOf(
+          v.object({ code, invite: SignedSchema, keyParcel: ParcelSchema }),
+          RELAY_LIMITS.invitesPerTracker,
+        ),
+      ),
+    },
     TrackerAccessSchema,
   ),
   leave: route("POST", "/trackers/:trackerId/leave", { trackerId, departure: SignedSchema }, Done),
@@ -199,6 +216,8 @@ export const ROUTES = {
 
 /** Takes a pull as a JSON body, for a cursor that is too long for a URL. */
 export const LONG_PULL_PATH = "/records/pull";
+/** `removeDevice` as a DELETE, which has no body and so no order. */
+export const DEVICE_PATH = "/devices/:deviceId";
 /** A smaller body crosses in a few packets either way, and compressing it only adds delay. */
 export const COMPRESS_FROM_BYTES = 8192;
 /** Carries the generation beside a blob's bytes. */

@@ -181,11 +181,11 @@ describe("with a sign-up code", () => {
         const [first, second] = [await invite(tracker), await invite(tracker)];
         const attempt = ({ code }) => outcomeOf(signUp(at, newPerson(), { inviteCode: code }));
         expect((await Promise.all([attempt(first), attempt(first)])).sort()).toEqual([
+          "gone",
           "ok",
-          "signup_closed",
         ]);
         at.advance(49 * HOUR);
-        expect(await attempt(second)).toBe("signup_closed");
+        expect(await attempt(second)).toBe("gone");
       });
     },
     { SIGNUP_CODE: signUpCode },

@@ -9,6 +9,7 @@ import {
   type CallName,
   type CallOutput,
   COMPRESS_FROM_BYTES,
+  DEVICE_PATH,
   GENERATION_HEADER,
   LONG_PULL_PATH,
   ROUTES,
@@ -109,11 +110,11 @@ export async function serveApi(
             "With no SIGNUP_CODE or SIGNUP, this relay serves only localhost",
           );
         }
-        await limits.byAddress(name, request, reply);
+        await limits.byAddress(name, request);
         const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? "")?.[1];
         const caller = await identify(facilities, name, token);
         if (caller?.device) {
-          await limits.byAccount(name, request, reply, caller.device.userId);
+          await limits.byAccount(name, request, caller.device.userId);
           reserve(caller.device.userId, footprint, reply);
         }
         callers.set(request, caller);
@@ -133,6 +134,7 @@ export async function serveApi(
     serve(app, name, ROUTES[name].method, ROUTES[name].path);
   }
   serve(app, "pull", "POST", LONG_PULL_PATH);
+  serve(app, "removeDevice", "DELETE", DEVICE_PATH);
   await app.register(async (scope) => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser("application/octet-stream", { parseAs: "buffer" }, (_, body, done) =>

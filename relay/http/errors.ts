@@ -20,9 +20,16 @@ function toRefusal(error: FastifyError): RelayError {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message, trackerIds } = toRefusal(error);
-  if (status >= 500 && code !== "over_quota") {
+  const { status, code, message, trackerIds, retryAfterSeconds, order } = toRefusal(error);
+  if (status >= 500 && code !== "over_quota" && code !== "busy") {
     request.log.error({ route: request.routeOptions.url, fault: describeFault(error) }, message);
   }
-  reply.code(status).send(code === "no_access" ? { code, message, trackerIds } : { code, message });
+  if (retryAfterSeconds !== null) reply.header("retry-after", retryAfterSeconds);
+  reply.code(status).send({
+    code,
+    message,
+    trackerIds: code === "no_access" ? trackerIds : undefined,
+    retryAfterSeconds: retryAfterSeconds ?? undefined,
+    order: order ?? undefined,
+  });
 }

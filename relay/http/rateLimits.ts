@@ -1,16 +1,10 @@
 import rateLimit from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import { refusal } from "@/protocol/errors";
+import { refusal, retryLater } from "@/protocol/errors";
 import type { CallName } from "@/protocol/routes";
 
 /** Calls through which a sign-up code, an invite or a link code could be guessed at. */
-const DOOR_CALLS: CallName[] = [
-  "signIn",
-  "registerDevice",
-  "fetchLink",
-  "previewInvite",
-  "acceptInvite",
-];
+const DOOR_CALLS: CallName[] = ["signIn", "registerDevice", "fetchLink", "acceptInvite"];
 /** Calls that have many signatures checked. */
 const COSTLY_CALLS: CallName[] = ["publishTracker", "deleteAccount"];
 
@@ -26,28 +20,30 @@ export async function createRateLimits(app: FastifyInstance, perAccount: number)
     const max = Math.ceil(perAccount * share);
     const options = { max, timeWindow: 60_000, cache: REMEMBERED_KEYS };
     const count = app.createRateLimit(keyGenerator ? { ...options, keyGenerator } : options);
-    return async (request: FastifyRequest, reply: FastifyReply) => {
+    return async (request: FastifyRequest) => {
       if (perAccount === 0) return;
       const usage = await count(request);
       if (usage.isAllowed || !usage.isExceeded) return;
-      reply.header("retry-after", usage.ttlInSeconds);
-      throw refusal("rate_limited", `Too many requests; try again in ${usage.ttlInSeconds} s`);
+      throw retryLater("rate_limited", usage.ttlInSeconds);
     };
   }
 
   const accountOf = (request: FastifyRequest) => accounts.get(request) ?? "";
   const address = limiter(5);
   const door = limiter(1 / 50);
+  // One typed code takes up to four look-ups.
+  const preview = limiter(4 / 50);
   const account = limiter(1, accountOf);
   const costly = limiter(1 / 10, accountOf);
 
   return {
-    async byAddress(name: CallName, request: FastifyRequest, reply: FastifyReply) {
-      await (DOOR_CALLS.includes(name) ? door : address)(request, reply);
+    async byAddress(name: CallName, request: FastifyRequest) {
+      const count = name === "previewInvite" ? preview : DOOR_CALLS.includes(name) ? door : address;
+      await count(request);
     },
-    async byAccount(name: CallName, request: FastifyRequest, reply: FastifyReply, userId: string) {
+    async byAccount(name: CallName, request: FastifyRequest, userId: string) {
       accounts.set(request, userId);
-      await (COSTLY_CALLS.includes(name) ? costly : account)(request, reply);
+      await (COSTLY_CALLS.includes(name) ? costly : account)(request);
     },
   };
 }

@@ -45,7 +45,8 @@ export const deleteAccount: Rule<"deleteAccount"> = (call, { proof, departures }
       else if (member && tracker) {
         const notice = notices.get(trackerId);
         const departure = notice && isDepartureOf(member, notice) ? notice : null;
-        await saveAccess(writer, call, tracker, [withoutAccess({ ...member, departure }, "left")]);
+        const left = withoutAccess({ ...member, departure }, "left");
+        await saveAccess(writer, call, tracker, [left], { isNobodyNew: true });
       }
     }
     await endDevices(writer, await writer.find("devices", { userId }), "account_deleted");

@@ -66,10 +66,11 @@ async function requireSignUp(writer: Writer, call: TokenCall, input: CallInput<"
   const { signUpCode } = call.policy;
   // Comparing hashes keeps the timing from revealing the code.
   if (signUpCode === null || hashToken(input.signUpCode ?? "") === hashToken(signUpCode)) return;
-  const invite = input.inviteCode && (await findLiveInvite(writer, input.inviteCode, call.now()));
-  if (!invite || invite.usedForSignUp) {
+  if (!input.inviteCode) {
     throw refusal("signup_closed", "A new account needs this relay's sign-up code or an invite");
   }
+  const invite = await findLiveInvite(writer, input.inviteCode, call.now());
+  if (!invite || invite.usedForSignUp) throw refusal("gone", "Invite no longer valid");
   await writer.put("invites", [{ ...invite, usedForSignUp: true }]);
 }
 
