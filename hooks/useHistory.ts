@@ -3,6 +3,7 @@ import type { TrackerWithFields } from "@/constants/model";
 import { listEntries } from "@/db/entries";
 import type { EntryRow } from "@/db/schema/records";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useEntryWording } from "@/hooks/useEntryWording";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { searchCondition } from "@/services/logging/search";
 import type { DayRange } from "@/utils/time";
@@ -20,7 +21,8 @@ export const NO_FILTER: HistoryFilter = { search: "" };
 /** A tracker's entries, a page at a time. A change reloads as many as were on show. */
 export function useHistory(tracker: TrackerWithFields, { search, kind, days }: HistoryFilter) {
   const { db } = useAppContext();
-  const filter = { kind, days, also: searchCondition(tracker.fields, search) };
+  const wording = useEntryWording();
+  const filter = { kind, days, also: searchCondition(wording, tracker.fields, search) };
   const key = JSON.stringify([filter, tracker.dayStartHour]);
   const shown = useRef({ key, count: PAGE, isLoading: false });
 

@@ -34,6 +34,23 @@ export const numberToTyped = (value: number, decimalMark: DecimalMark): string =
     .toLocaleString("en-US", { useGrouping: false, maximumSignificantDigits: 15 })
     .replace(".", decimalMark);
 
+/** Halves round away from zero, as they read in decimal: 1.005 gives 1.01. Never gives -0. */
+export function roundTo(value: number, decimals: number): number {
+  const scaled = Math.abs(value) * 10 ** decimals;
+  if (scaled >= 1e15) return value;
+  return (Math.sign(value) * Math.round(Number(scaled.toPrecision(15)))) / 10 ** decimals + 0;
+}
+
+const MAX_DECIMALS = 12;
+
+/** The decimals that it takes to write a number in full. */
+export function decimalsOf(value: number): number {
+  const plain = Number(value.toPrecision(15));
+  let decimals = 0;
+  while (decimals < MAX_DECIMALS && roundTo(plain, decimals) !== plain) decimals++;
+  return decimals;
+}
+
 export const sum = (values: readonly number[]): number =>
   values.reduce((total, value) => total + value, 0);
 

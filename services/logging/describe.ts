@@ -1,17 +1,19 @@
 import type { TFunction } from "i18next";
 import type { Field, FieldValue, TrackerWithFields, Values } from "@/constants/model";
+import { poundsAndOunces, shownNumber } from "@/services/logging/amounts";
 import { type Dose, doseOf } from "@/services/medicines/dose";
 import { optionIcon } from "@/services/templates/registry";
 import { LAST_SIDE_KEY } from "@/services/timers/sides";
 import {
   faceOf,
+  isMoney,
   kindFieldOf,
   optionLabel,
   ratingRange,
   shownFields,
 } from "@/services/trackers/fields";
-import { fromBase } from "@/services/trackers/units";
 import type { Format } from "@/utils/format";
+import { decimalsOf } from "@/utils/numbers";
 import { momentAt } from "@/utils/time";
 
 export interface Wording {
@@ -19,8 +21,21 @@ export interface Wording {
   t: TFunction<"logging">;
 }
 
-/** Small numbers, such as a dose of 0.125, need their digits. */
-const decimalsFor = (value: number) => (Math.abs(value) < 10 ? 3 : 2);
+/** A stored number with its unit, and with every digit that was typed. */
+export function numberText(
+  { format }: Pick<Wording, "format">,
+  field: Field,
+  value: number,
+): string {
+  const weight = poundsAndOunces(field, value);
+  if (weight?.ounces) {
+    const ounces = format.quantity(weight.ounces, "oz", decimalsOf(weight.ounces));
+    return `${format.quantity(weight.pounds, "lb")} ${ounces}`;
+  }
+  const shown = shownNumber(value, field.unit);
+  const write = isMoney(field) ? format.money : format.quantity;
+  return write(shown, field.unit, Math.max(2, decimalsOf(shown)));
+}
 
 export function valueText({ format, t }: Wording, field: Field, value: FieldValue): string {
   if (Array.isArray(value)) return value.map((option) => optionLabel(field, option)).join(", ");
@@ -37,9 +52,7 @@ export function valueText({ format, t }: Wording, field: Field, value: FieldValu
       ? t(`faces.${face.name}`)
       : t("value.rating", { value, max: ratingRange(field).max });
   }
-  const shown = fromBase(value, field.unit);
-  const isAsTyped = shown === Number(shown.toFixed(3));
-  return format.quantity(shown, field.unit, isAsTyped ? decimalsFor(shown) : 2);
+  return numberText({ format }, field, value);
 }
 
 /** The templates' dose units whose labels are plurals. */
@@ -49,7 +62,7 @@ export function doseText({ format, t }: Wording, { amount, unit }: Dose): string
   const counted = COUNTED_UNITS.find(
     (key) => amount === 1 && t(`options.${key}`, { ns: "templates" }) === unit,
   );
-  return format.quantity(amount, counted ? t(`value.justOne.${counted}`) : unit, 4);
+  return format.quantity(amount, counted ? t(`value.justOne.${counted}`) : unit, 6);
 }
 
 /** The icon of a template's option or of a face. */
@@ -67,6 +80,9 @@ function needsLabel(field: Field, value: FieldValue, shown: Field[]): boolean {
   return field.type === "datetime" || field.key === LAST_SIDE_KEY;
 }
 
+/** A template's switches, such as Partial fill, mark exceptions: they are worth a word only when on. */
+export const showsNo = ({ key, required }: Field): boolean => key === null || required;
+
 /** An entry in a few words: its kind, an icon, and its other values, archived ones too. */
 export function describeEntry(wording: Wording, tracker: TrackerWithFields, values: Values) {
   const kindField = kindFieldOf(tracker.fields);
@@ -80,7 +96,8 @@ export function describeEntry(wording: Wording, tracker: TrackerWithFields, valu
 
   const details = filled.flatMap((field) => {
     const value = values[field.id] ?? false;
-    if (value === false || (dose && field.key === "doseUnit")) return [];
+    if (dose && field.key === "doseUnit") return [];
+    if (value === false) return showsNo(field) ? [`${field.label}: ${textOf(field)}`] : [];
     if (value === true) return [field.label];
     if (field.key === "dose" && dose?.unit) return [doseText(wording, dose)];
     return [needsLabel(field, value, shown) ? `${field.label} ${textOf(field)}` : textOf(field)];

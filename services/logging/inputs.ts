@@ -1,6 +1,6 @@
 import type { Field, FieldValue } from "@/constants/model";
 import type { ProblemCode } from "@/services/errors";
-import { fromBase, toBase } from "@/services/trackers/units";
+import { parseAmount, poundsAndOunces, shownNumber } from "@/services/logging/amounts";
 import { type DecimalMark, numberToTyped, parseNumber, sum } from "@/utils/numbers";
 
 /** What an input holds: numbers as typed, in the unit shown. Null when it is empty. */
@@ -8,11 +8,11 @@ export type InputValue = FieldValue | null;
 
 const SECONDS_IN = [3600, 60, 1];
 
-/** A number converted from another unit has no last digit, so the editor shows two decimals. */
-function shownNumber(value: number, unit: string | null): number {
-  const shown = fromBase(value, unit);
-  const isConverted = shown !== value && shown !== Number(shown.toFixed(6));
-  return isConverted ? Number(shown.toFixed(2)) : shown;
+function numberInput(field: Field, value: number, mark: DecimalMark): string {
+  const weight = poundsAndOunces(field, value);
+  return weight?.ounces
+    ? `${weight.pounds} lb ${numberToTyped(weight.ounces, mark)} oz`
+    : numberToTyped(shownNumber(value, field.unit), mark);
 }
 
 export function toInput(
@@ -21,7 +21,7 @@ export function toInput(
   mark: DecimalMark,
 ): InputValue {
   if (typeof value !== "number") return value ?? null;
-  if (field.type === "number") return numberToTyped(shownNumber(value, field.unit), mark);
+  if (field.type === "number") return numberInput(field, value, mark);
   if (field.type !== "duration") return value;
   const parts = [Math.floor(value / 3600), Math.floor(value / 60) % 60, value % 60];
   return parts.map((part, index) => (part > 0 || (value === 0 && index === 1) ? `${part}` : ""));
@@ -35,8 +35,8 @@ export function fromInput(
   if (input === null || input === undefined) return {};
   if (field.type === "number") {
     if (String(input).trim() === "") return {};
-    const typed = parseNumber(String(input), mark);
-    return typed === null ? { problem: "notANumber" } : { value: toBase(typed, field.unit) };
+    const value = parseAmount(String(input), field.unit, mark);
+    return value === null ? { problem: "notANumber" } : { value };
   }
   if (field.type === "duration" && Array.isArray(input)) {
     if (input.every((part) => part.trim() === "")) return {};

@@ -1,63 +1,134 @@
 import type { Field } from "@/constants/model";
-import { type Condition, valuePath } from "@/db/entries";
-import { hasOptions } from "@/services/trackers/fields";
+import { UNITS } from "@/constants/units";
+import type { Condition } from "@/db/entries";
+import {
+  allOf,
+  anyOf,
+  anyTextMatches,
+  durationHasPart,
+  hasOption,
+  hasValue,
+  noteMatches,
+  numberReadsAs,
+  valueIsOneOf,
+} from "@/db/search";
+import { showsNo, valueText, type Wording } from "@/services/logging/describe";
+import { LAST_SIDE_KEY } from "@/services/timers/sides";
+import { optionLabel, ratingSteps } from "@/services/trackers/fields";
+import { isConvertible } from "@/services/trackers/units";
+import { parseNumber } from "@/utils/numbers";
 import { foldText } from "@/utils/text";
 
 const MAX_WORDS = 6;
+/** What a row puts right beside a number. */
+const SIGNS = /[-−$£¥\u20A0-\u20BF]/g;
+const DURATION_UNITS = ["hours", "minutes", "seconds"] as const;
 
-/** GLOB, since LIKE folds the case of ASCII only and would miss `Müde` for `müde`. */
+const withoutAccents = (text: string) =>
+  foldText(text)
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .normalize("NFC");
+
+/** Latin, Greek and Cyrillic, by code point. */
+const ACCENTED_RANGES = [
+  [0xc0, 0x24f],
+  [0x386, 0x4ff],
+  [0x1e00, 0x1eff],
+] as const;
+let accentedForms: Map<string, string> | undefined;
+
+/** `é`, `É`, `è` and so on for `e`. */
+function accentedFormsOf(letter: string): string {
+  if (!accentedForms) {
+    accentedForms = new Map();
+    for (const [first, last] of ACCENTED_RANGES) {
+      for (let code: number = first; code <= last; code++) {
+        const form = String.fromCodePoint(code);
+        const plain = withoutAccents(form);
+        accentedForms.set(plain, (accentedForms.get(plain) ?? "") + form);
+      }
+    }
+  }
+  return accentedForms.get(letter) ?? "";
+}
+
+/** GLOB, since LIKE ignores neither accents nor the case of letters outside ASCII. */
 function globOf(word: string): string {
   const letters = [...word].map((letter) => {
     const upper = letter.toUpperCase();
-    if (upper !== letter && [...upper].length === 1) return `[${letter}${upper}]`;
+    const isCased = upper !== letter && [...upper].length === 1;
+    if (isCased) return `[${letter}${upper}${accentedFormsOf(letter)}]`;
     return "*?[".includes(letter) ? `[${letter}]` : letter;
   });
   return `*${letters.join("")}*`;
 }
 
-function join(conditions: Condition[], operator: "and" | "or"): Condition {
-  return {
-    sql: conditions.map(({ sql }) => `(${sql})`).join(` ${operator} `),
-    params: conditions.flatMap(({ params }) => params),
-  };
-}
-
 const asInJson = (text: string) => JSON.stringify(text).slice(1, -1);
 
-// Each test looks at the raw JSON first, which is far cheaper than parsing it.
-function wordCondition(fields: readonly Field[], word: string): Condition {
-  const places: Condition[] = [{ sql: "note glob ?", params: [globOf(word)] }];
+/** The ways in which a field that is no text can show the word. */
+function fieldConditions(wording: Wording, field: Field, word: string): Condition[] {
+  const { id, label, unit } = field;
+  const shows = (text: string) => withoutAccents(text).includes(word);
+  const isUnit = (part: (typeof DURATION_UNITS)[number]) =>
+    foldText(wording.t(`duration.${part}`, { ns: "common" })) === word;
+  const among = (values: (number | boolean)[], textOf: (value: number | boolean) => string) => {
+    const found = values.filter((value) => shows(textOf(value)));
+    return found.length > 0 ? [valueIsOneOf(id, found)] : [];
+  };
+  const number = parseNumber(word.replace(SIGNS, ""), wording.format.decimalMark);
 
-  const texts = fields
-    .filter((field) => field.type === "text")
-    .map((field) => ({
-      sql: `json_extract("values", ?) glob ?`,
-      params: [valuePath(field.id), globOf(word)],
-    }));
-  if (texts.length > 0) {
-    const raw = { sql: `"values" glob ?`, params: [globOf(asInJson(word))] };
-    places.push(join([raw, join(texts, "or")], "and"));
+  switch (field.type) {
+    case "text":
+      return [];
+    case "select":
+    case "multiselect":
+      if (field.key === LAST_SIDE_KEY && shows(label)) return [hasValue(id)];
+      return [...new Set([...field.options, ...Object.keys(field.optionLabels)])]
+        .filter((option) => shows(optionLabel(field, option)))
+        .map((option) => hasOption(id, option));
+    case "boolean":
+      return among(showsNo(field) ? [true, false] : [true], (value) =>
+        value ? label : `${label} ${valueText(wording, field, value)}`,
+      );
+    case "rating":
+      return among(ratingSteps(field), (step) => `${label} ${valueText(wording, field, step)}`);
+    case "number":
+      if (shows(`${label} ${unit ?? ""}`)) return [hasValue(id)];
+      return number === null
+        ? []
+        : [numberReadsAs(id, isConvertible(unit) ? UNITS[unit] : { factor: 1 }, number)];
+    case "duration":
+      if (shows(label) || DURATION_UNITS.some(isUnit)) return [hasValue(id)];
+      return number ? [durationHasPart(id, number)] : [];
+    case "datetime":
+      return shows(label) ? [hasValue(id)] : [];
   }
-
-  const options = fields.filter(hasOptions).flatMap((field) => {
-    const tests = Object.entries(field.optionLabels)
-      .filter(([, label]) => foldText(label).includes(word))
-      .map(([value]) => ({
-        sql: `instr("values", ?) and instr("values" -> ?, ?)`,
-        params: [JSON.stringify(value), valuePath(field.id), JSON.stringify(value)],
-      }));
-    // Grouped by field, since SQLite limits how deep one chain of ORs may go.
-    return tests.length > 0 ? [join(tests, "or")] : [];
-  });
-  return join([...places, ...options], "or");
 }
 
-/** Matches entries that hold every word in their note, a text field or an option's label. */
-export function searchCondition(fields: readonly Field[], text: string): Condition | undefined {
-  const words = foldText(text).split(" ").filter(Boolean).slice(0, MAX_WORDS);
-  if (words.length === 0) return undefined;
-  return join(
-    words.map((word) => wordCondition(fields, word)),
-    "and",
-  );
+function wordCondition(wording: Wording, fields: readonly Field[], word: string): Condition {
+  const textIds = fields.filter(({ type }) => type === "text").map(({ id }) => id);
+  const inTexts =
+    textIds.length > 0 ? [anyTextMatches(textIds, globOf(word), globOf(asInJson(word)))] : [];
+  // Grouped by field, since SQLite limits how deep one chain of ORs may go.
+  const inOthers = fields
+    .map((field) => fieldConditions(wording, field, word))
+    .filter((conditions) => conditions.length > 0)
+    .map(anyOf);
+  return anyOf([noteMatches(globOf(word)), ...inTexts, ...inOthers]);
+}
+
+/** Matches entries whose note or values show every word, whatever its case and accents. */
+export function searchCondition(
+  wording: Wording,
+  fields: readonly Field[],
+  text: string,
+): Condition | undefined {
+  const words = withoutAccents(text)
+    .split(" ")
+    .filter((word) => word !== "" && word !== "·")
+    .slice(0, MAX_WORDS);
+  return words.length > 0
+    ? allOf(words.map((word) => wordCondition(wording, fields, word)))
+    : undefined;
 }

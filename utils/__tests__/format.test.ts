@@ -24,6 +24,19 @@ test("numbers, units and money follow the locale", () => {
   expect(us.percent(0.256)).toBe("26%");
 });
 
+test("halves round up on an engine that rounds them to even, as Hermes on iOS does", () => {
+  const { NumberFormat } = Intl;
+  const halfEven = jest
+    .spyOn(Intl, "NumberFormat")
+    .mockImplementation(
+      (locale, options) => new NumberFormat(locale, { ...options, roundingMode: "halfEven" }),
+    );
+  const { number, percent, money } = formatOf("en-US");
+  const written = [number(2.5, 0), number(-0.125), percent(0.125), money(1.005, "$")];
+  halfEven.mockRestore();
+  expect(written).toEqual(["3", "-0.13", "13%", "$1.01"]);
+});
+
 test("a number that rounds to nothing has no minus sign", () => {
   expect(us.number(-0.001)).toBe("0");
 });

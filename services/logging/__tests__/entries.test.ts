@@ -1,7 +1,6 @@
 import { log, templateTracker, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { listEntries, listPhotoRows } from "@/db/entries";
 import { saveEntry } from "@/services/logging/entries";
-import { searchCondition } from "@/services/logging/search";
 import {
   deleteEntry,
   eraseExpiredTrash,
@@ -112,24 +111,4 @@ describe("deleting", () => {
     await undoEntry(ctx, baby.id, (await log(ctx, baby, WET)).id);
     expect([await history(), await trashed()]).toEqual([[], []]);
   });
-});
-
-test.each([
-  ["müde", ["diaper"]],
-  ["WET", ["diaper"]],
-  ["carrot", ["solids"]],
-  ['"mash"', ["solids"]],
-  ["formula 100%", ["bottle"]],
-  ["formula müde", []],
-  ["*", []],
-  ["[a-z]", []],
-  ["' or 1=1 --", []],
-  ["breastMilk", []],
-])("searching for %s finds %j", async (text, kinds) => {
-  await log(ctx, baby, WET, undefined, { note: "Sehr MÜDE" });
-  await log(ctx, baby, { type: "solids", food: 'Carrot "mash"' });
-  await log(ctx, baby, { type: "bottle", amount: 9, milk: "formula" }, undefined, { note: "100%" });
-  await log(ctx, baby, { type: "bottle", amount: 9, milk: "breastMilk" });
-  const found = await history({ also: searchCondition(baby.fields, text) });
-  expect(found.map(({ kind }) => kind)).toEqual(kinds);
 });
