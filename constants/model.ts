@@ -99,6 +99,8 @@ export interface Entry {
   photoIds: string[];
   /** A skipped dose: it settles its schedule and counts in no figure. */
   skipped: boolean;
+  /** The set time that its button named, as a wall clock. */
+  plannedFor: number | null;
   /** Who first logged it; null if that was before they had an account. */
   loggedBy: string | null;
 }

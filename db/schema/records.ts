@@ -92,6 +92,8 @@ export const entries = sqliteTable(
     note: text().notNull(),
     photoIds: json<string[]>().notNull(),
     skipped: flag(),
+    /** The set time that its button named, as a wall clock. */
+    plannedFor: integer(),
     loggedBy: text(),
     // The rest is this device's own and is not in the sealed record.
     /** The value of the tracker's kind field, copied here to be indexed. */

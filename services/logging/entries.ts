@@ -18,7 +18,9 @@ export type PhotoDraft = Pick<Photo, "id" | "localPath" | "width" | "height">;
 /** Only `values` is needed: the rest is that of the stored entry, or of a new one logged now. */
 export interface EntryDraft
   extends Pick<Entry, "values">,
-    Partial<Pick<Entry, "id" | "occurredAt" | "utcOffset" | "endedAt" | "note" | "skipped">> {
+    Partial<
+      Pick<Entry, "id" | "occurredAt" | "utcOffset" | "endedAt" | "note" | "skipped" | "plannedFor">
+    > {
   photos?: PhotoDraft[];
 }
 
@@ -83,6 +85,7 @@ export function entryRow(
     note: cleanText(draft.note ?? before?.note ?? ""),
     photoIds: draft.photos?.map(({ id }) => id) ?? before?.photoIds ?? [],
     skipped: draft.skipped ?? before?.skipped ?? false,
+    plannedFor: draft.plannedFor ?? before?.plannedFor ?? null,
     loggedBy: before ? before.loggedBy : tx.identity.userId,
     kind: kindOf(tracker.kindFieldId, values),
     trashedAt: null,
