@@ -1,48 +1,37 @@
 import { StyleSheet, View } from "react-native";
-// The package's index would also bundle its pie, radar and other charts.
-import { BarChart } from "react-native-gifted-charts/dist/BarChart";
 import type { MarksProps } from "@/components/charts/Lines";
 
 const WIDEST_BAR = 28;
-/** The room that the library leaves above its tallest bar. */
-const HEADROOM = 10;
 
-/** Stacked bars alone: the axes and touch are `PlotChart`'s, shared with lines. */
+/** Stacked bars: values above zero pile upwards, and those below it downwards. */
 export function Bars({ plot, axis, width, height, colors }: MarksProps) {
   const slot = width / plot.points.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
   const radius = Math.min(4, barWidth / 2);
-  const stackData = plot.points.map(({ values }) => ({
-    stacks: values.map((value, series) => ({ value: value ?? 0, color: colors[series] })),
-  }));
-  return (
-    // The library applies its own initial spacing twice to stacked bars.
-    <View style={[styles.lifted, { left: (slot - barWidth) / 2 }]}>
-      <BarChart
-        stackData={stackData}
-        width={width - (slot - barWidth) / 2}
-        height={height}
-        maxValue={axis.max}
-        noOfSections={1}
-        barWidth={barWidth}
-        spacing={slot - barWidth}
-        initialSpacing={0}
-        endSpacing={0}
-        stackBorderTopLeftRadius={radius}
-        stackBorderTopRightRadius={radius}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        yAxisExtraHeight={HEADROOM}
-        hideAxesAndRules
-        hideYAxisText
-        disableScroll
-        disablePress
-      />
-    </View>
-  );
+  const scale = height / (axis.max - axis.min);
+  return plot.points.flatMap(({ from, values }, index) => {
+    const highest = values.map((value) => Number(value) > 0).lastIndexOf(true);
+    let [above, below] = [0, 0];
+    return values.map((value, series) => {
+      if (!value) return null;
+      const top = value > 0 ? above + value : below;
+      if (value > 0) above += value;
+      else below += value;
+      const box = {
+        left: index * slot + (slot - barWidth) / 2,
+        top: (axis.max - top) * scale,
+        width: barWidth,
+        height: Math.abs(value) * scale,
+        backgroundColor: colors[series],
+      };
+      const corners = series === highest && {
+        borderTopLeftRadius: radius,
+        borderTopRightRadius: radius,
+      };
+      // biome-ignore lint/suspicious/noArrayIndexKey: a series is known only by its place.
+      return <View key={`${from}/${series}`} style={[styles.bar, box, corners]} />;
+    });
+  });
 }
 
-const styles = StyleSheet.create({
-  lifted: { position: "absolute", top: -HEADROOM, right: 0 },
-});
+const styles = StyleSheet.create({ bar: { position: "absolute" } });

@@ -17,10 +17,7 @@ export interface MarksProps {
 /** Room for a dot on the plot's edge. */
 const BLEED = 8;
 
-/**
- * Drawn here because the chart library spaces points evenly, and readings come at any time. A line
- * breaks where nothing was logged; only a faint dotted guide leads the eye across.
- */
+/** A line breaks where nothing was logged; only a faint dotted guide leads the eye across. */
 export function Lines({ plot, axis, width, height, colors, chosen }: MarksProps) {
   const { surface } = useAppTheme().colors;
   const radius = plot.points.length > 40 ? 1.75 : 3;

@@ -53,10 +53,7 @@ export function PlotChart({ plot, title }: Props) {
   const axis = valueAxis(plot);
   const { labels, unit, gutter } = useValueLabels(plot, axis);
   const colors = plot.places?.map(colorAt) ?? [theme.colors.mark];
-  const isBars =
-    plot.type === "bars" &&
-    axis.min === 0 &&
-    points.every(({ values }) => values.every((value) => Number(value) >= 0));
+  const isBars = plot.type === "bars";
   const Marks = isBars ? Bars : Lines;
   const places = points.map((point, at) =>
     isBars ? (at + 0.5) / points.length : placeOf(plot, point),

@@ -22,8 +22,10 @@ function roundStep(least: number): number {
 
 /** Bars start at zero. A line gets the room around its values. */
 export function valueAxis({ type, points, measure, scale }: Plot): ValueAxis {
-  const values = points.flatMap((point) =>
-    type === "bars" ? sum(present(point.values)) : present(point.values),
+  const stackEnds = (parts: number[]) =>
+    [1, -1].map((sign) => sum(parts.filter((part) => part * sign > 0)));
+  const values = points.flatMap(({ values }) =>
+    type === "bars" ? stackEnds(present(values)) : present(values),
   );
   const bounds = [...values, ...(type === "bars" ? [0] : []), ...Object.values(scale ?? {})];
   const [lowest, highest] = [Math.min(...bounds), Math.max(...bounds)];

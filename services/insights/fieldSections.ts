@@ -1,7 +1,9 @@
 // The sections that any tracker gets from its fields, a template's included.
+
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import type { Figure, Phrase, Plot, Section } from "@/services/insights/model";
+import { averageNote, emptyNote, sharesNote } from "@/services/insights/notes";
 import type { Period } from "@/services/insights/periods";
 import {
   amountOf,
@@ -11,8 +13,17 @@ import {
   maybeAmount,
   measureOf,
   say,
+  sayCount,
+  sentences,
 } from "@/services/insights/phrases";
-import { addsUp, entriesOf, isReading, type Scope, type Subject } from "@/services/insights/scope";
+import {
+  addsUp,
+  entriesAsked,
+  isReading,
+  kindLabel,
+  type Scope,
+  type Subject,
+} from "@/services/insights/scope";
 import {
   countsOf,
   type Datum,
@@ -54,6 +65,7 @@ export function totalsContent(
       figure("perDay", maybeAmount(measure, perDay)),
     ]),
     chart: plotOf(period, { type: "bars", fold: "total", measure, series: [{ label, data }] }),
+    note: averageNote([data], period.today),
   };
 }
 
@@ -78,6 +90,7 @@ export function readingsContent(period: Period, field: Field, data: Datum[]): Co
         ? Object.fromEntries(ratingSteps(field).map((step) => [step, faceOf(field, step)?.icon]))
         : undefined,
     }),
+    note: sayCount(`notes.readings.${period.step}`, data.length),
   };
 }
 
@@ -92,31 +105,56 @@ export function choiceShares(entries: readonly Logged[], field: Field) {
   return sharesOf(COUNT, parts, { whole: entries.length });
 }
 
-function contentOf(period: Period, { field, label }: Subject, entries: Logged[]): Content | null {
+function contentOf(
+  { tracker, period }: Scope,
+  subject: Subject,
+  entries: Logged[],
+): Content | null {
+  const { field, label, kind } = subject;
+  const filled = entries.filter(({ values }) => field.id in values).length;
+  const empty = emptyNote(field, entries.length, filled);
   if (addsUp(field)) {
-    const data = dataOf(entries, field);
-    const { figures, chart } = totalsContent(period, label, measureOf(field), data);
-    const count: Figure = figure("entries", amountOf(COUNT, data.length));
-    return { figures: [...figures, count], chart };
+    const { figures, chart, note } = totalsContent(
+      period,
+      label,
+      measureOf(field),
+      dataOf(entries, field),
+    );
+    const count: Figure = figure("entries", amountOf(COUNT, entries.length));
+    return { figures: [...figures, count], chart, note: sentences(note, empty) };
   }
-  if (isReading(field)) return readingsContent(period, field, dataOf(entries, field));
+  if (isReading(field)) {
+    const content = readingsContent(period, field, dataOf(entries, field));
+    return { ...content, note: sentences(content.note, empty) };
+  }
   if (field.type === "boolean") {
     const ticked = entries.filter(({ values }) => values[field.id] === true);
-    return totalsContent(period, label, COUNT, countsOf(ticked));
+    const content = totalsContent(period, label, COUNT, countsOf(ticked));
+    return { ...content, note: sentences(say("notes.yesOnly"), content.note) };
   }
-  return field.type === "datetime" ? null : { figures: [], chart: choiceShares(entries, field) };
+  if (field.type === "datetime") return null;
+  const note = sentences(
+    sharesNote(entries.length, kindLabel(tracker, kind)),
+    field.type === "multiselect" && say("notes.several"),
+    empty,
+  );
+  return { figures: [], chart: choiceShares(entries, field), note };
 }
 
 /** A total that belongs to every kind, such as an expense's amount, divided among them. */
 function byKindContent({ tracker }: Scope, { field, kind }: Subject, entries: Logged[]) {
   const kindField = kindFieldOf(tracker.fields);
   if (!kindField || kind !== null || !addsUp(field)) return null;
-  const parts = [...groupBy(entries, (entry) => entry.kind)].map(([value, group]) => ({
-    label: value === null ? say("others") : optionLabel(kindField, value),
-    value: totalOf(dataOf(group, field)) ?? 0,
-  }));
+  const parts = [...groupBy(entries, (entry) => entry.kind)].flatMap(([name, group]) => {
+    const value = totalOf(dataOf(group, field));
+    return value === null
+      ? []
+      : { label: name === null ? say("others") : optionLabel(kindField, name), value };
+  });
   const title = say("sections.by", { what: field.label, choice: kindField.label });
-  return parts.length > 1 ? { title, chart: sharesOf(measureOf(field), parts) } : null;
+  return parts.length > 1
+    ? { title, chart: sharesOf(measureOf(field), parts), note: say("notes.sharesOfTotal") }
+    : null;
 }
 
 /** None for a subject with nothing logged in the period. */
@@ -125,8 +163,8 @@ export function subjectSections(
   subject: Subject,
   topic: Section["topic"],
 ): Section[] {
-  const entries = entriesOf(scope.entries, subject);
-  const content = contentOf(scope.period, subject, entries);
+  const entries = entriesAsked(scope.tracker.fields, scope.entries, subject);
+  const content = contentOf(scope, subject, entries);
   if (!content?.chart) return [];
   const sections: Section[] = [{ id: subject.id, topic, title: subject.label, ...content }];
   const byKind = byKindContent(scope, subject, entries);

@@ -37,6 +37,7 @@ export type Phrase =
   | { secondsAgo: number }
   | { day: Day }
   | { wallClock: number }
+  | { sentences: Phrase[] }
   | Phrase[];
 
 export interface Figure {

@@ -8,7 +8,16 @@ import { SECOND } from "@/utils/time";
 export const say = (key: Wording["key"], params?: Wording["params"]): Wording => ({ key, params });
 
 /** A string with a singular and a plural. */
-export const sayCount = (key: Wording["key"], count: number): Wording => ({ key, count });
+export const sayCount = (
+  key: Wording["key"],
+  count: number,
+  params?: Wording["params"],
+): Wording => ({ key, count, params });
+
+/** Those that apply, one after another. */
+export const sentences = (...parts: (Phrase | null | undefined | false)[]): Phrase => ({
+  sentences: present(parts),
+});
 
 export const COUNT: Measure = { kind: "number", unit: null, digits: 1 };
 export const DURATION: Measure = { kind: "duration", unit: "s", digits: 0 };

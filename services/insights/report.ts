@@ -61,9 +61,10 @@ function chartJson(word: Word, chart: Chart | null) {
   };
 }
 
-const sectionJson = (word: Word, { id, title, figures, chart }: Section) => ({
+const sectionJson = (word: Word, { id, title, figures, chart, note }: Section) => ({
   id,
   title: word(title),
+  note: note && word(note),
   figures: figures.map((figure) => figureJson(word, figure)),
   ...chartJson(word, chart),
 });

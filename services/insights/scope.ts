@@ -3,7 +3,7 @@ import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
 import type { Section } from "@/services/insights/model";
 import type { Period } from "@/services/insights/periods";
-import { kindFieldOf, optionLabel } from "@/services/trackers/fields";
+import { kindFieldOf, optionLabel, shownFields } from "@/services/trackers/fields";
 
 /** What the sections of the Insights screen are worked out from. */
 export interface Scope {
@@ -73,6 +73,21 @@ export function subjectsOf(tracker: TrackerWithFields): Subject[] {
     });
 }
 
+/** The entries whose editor asked for the field, whether or not it was filled in. */
+export function entriesAsked(
+  fields: readonly Field[],
+  entries: readonly Logged[],
+  { field, kind }: Subject,
+): Logged[] {
+  const ofItsKind = entries.filter((entry) => kind === null || entry.kind === kind);
+  const dependsOnMore = field.showWhen && field.showWhen.fieldId !== kindFieldOf(fields)?.id;
+  if (!dependsOnMore) return ofItsKind;
+  return ofItsKind.filter(
+    ({ values }) => field.id in values || shownFields(fields, values).includes(field),
+  );
+}
+
+/** The entries that have a value for the field. */
 export const entriesOf = (entries: readonly Logged[], { field, kind }: Subject): Logged[] =>
   entries.filter((entry) => (kind === null || entry.kind === kind) && field.id in entry.values);
 

@@ -9,6 +9,7 @@ import {
 } from "@/services/insights/fieldSections";
 import type { Section, Span, Topic } from "@/services/insights/model";
 import { moodFieldOf } from "@/services/insights/monthDays";
+import { sharesNote } from "@/services/insights/notes";
 import {
   fittedPeriod,
   type Period,
@@ -47,12 +48,8 @@ function topicOf(rules: TemplateInsights, kind: string | null | undefined): Topi
 async function overviewSections({ session, tracker, period, entries }: Scope): Promise<Section[]> {
   const kindField = kindFieldOf(tracker.fields);
   const rows = await sinceEachKind(session, tracker, kindField?.options ?? []);
-  const kinds =
-    kindField &&
-    choiceShares(
-      entries.filter(({ kind }) => kind !== null),
-      kindField,
-    );
+  const withKind = entries.filter(({ kind }) => kind !== null);
+  const kinds = kindField && choiceShares(withKind, kindField);
   const title = say("sections.entries");
   const overview = { topic: "overview" as const, figures: [] };
   return present<Section>([
@@ -61,6 +58,7 @@ async function overviewSections({ session, tracker, period, entries }: Scope): P
       id: "since",
       title: say("sections.since"),
       chart: { type: "list", rows },
+      note: say("notes.lastLogged"),
     },
     keptWhenEmpty({
       ...overview,
@@ -68,7 +66,13 @@ async function overviewSections({ session, tracker, period, entries }: Scope): P
       title,
       ...totalsContent(period, title, COUNT, countsOf(entries)),
     }),
-    kinds && { ...overview, id: "kinds", title: kindField.label, chart: kinds },
+    kinds && {
+      ...overview,
+      id: "kinds",
+      title: kindField.label,
+      chart: kinds,
+      note: sharesNote(withKind.length),
+    },
   ]);
 }
 

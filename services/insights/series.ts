@@ -66,13 +66,17 @@ export const highestOf = (data: readonly Pick<Datum, "value">[]): number | null 
 export const lowestOf = (data: readonly Datum[]): number | null =>
   data.length > 0 ? data.reduce((least, { value }) => Math.min(least, value), Infinity) : null;
 
-/**
- * Each series' average over the days on which any of them was logged. Today is not over, so it
- * counts only while it is the one such day.
- */
-export function dailyAverages(series: readonly Datum[][], today: Day): (number | null)[] {
-  const days = new Set(series.flatMap((data) => data.map(({ day }) => day)));
+/** The days on which any series was logged. Today is not over, so it counts only if it is the only one. */
+export function averagedDays(series: readonly Datum[][], today: Day): Set<Day> {
+  const days = new Set<Day>();
+  for (const data of series) for (const { day } of data) days.add(day);
   if (days.size > 1) days.delete(today);
+  return days;
+}
+
+/** Each series' average per day, over the `averagedDays`. */
+export function dailyAverages(series: readonly Datum[][], today: Day): (number | null)[] {
+  const days = averagedDays(series, today);
   return series.map((data) => ratio(totalOf(data.filter(({ day }) => days.has(day))), days.size));
 }
 
@@ -131,13 +135,13 @@ export function lineThrough(
 
 const MOST_SHARES = 12;
 
-/** Each part against `whole`, which is their sum unless parts can overlap. */
+/** Each part against `whole`, which is their sum unless given. A part below zero has no share. */
 export function sharesOf(
   measure: Measure,
   parts: { label: Phrase; value: number }[],
-  { whole = sum(parts.map(({ value }) => value)), keepOrder = false } = {},
+  { whole = sum(parts.map(({ value }) => Math.max(0, value))), keepOrder = false } = {},
 ): Shares | null {
-  if (!(whole > 0) || parts.length === 0 || parts.some(({ value }) => value < 0)) return null;
+  if (!(whole > 0) || parts.length === 0) return null;
   const ordered = keepOrder ? [...parts] : [...parts].sort((a, b) => b.value - a.value);
   if (ordered.length > MOST_SHARES) {
     const rest = ordered.splice(MOST_SHARES - 1);
@@ -148,7 +152,7 @@ export function sharesOf(
     parts: ordered.map(({ label, value }) => ({
       label,
       amount: amountOf(measure, value),
-      share: Math.min(1, value / whole),
+      share: Math.min(1, Math.max(0, value) / whole),
     })),
   };
 }

@@ -24,6 +24,7 @@ export function createWording(t: TFunction<"insights">, format: Format): Word {
     if (Array.isArray(phrase)) return phrase.map(word).filter(Boolean).join(" · ");
     if ("value" in phrase) return (phrase.isSigned && phrase.value > 0 ? "+" : "") + amount(phrase);
     if ("secondsAgo" in phrase) return format.relative(0, phrase.secondsAgo * SECOND);
+    if ("sentences" in phrase) return phrase.sentences.map(word).join(" ");
     if ("day" in phrase) return format.date(phrase.day);
     if ("wallClock" in phrase) return format.time({ occurredAt: phrase.wallClock, utcOffset: 0 });
     const params = Object.entries(phrase.params ?? {}).map(([name, part]) => [name, word(part)]);

@@ -1,7 +1,16 @@
 import { listLogged } from "@/db/insights";
 import type { Amount, Section } from "@/services/insights/model";
 import { fittedPeriod } from "@/services/insights/periods";
-import { amountOf, figure, known, measureOf, present, say } from "@/services/insights/phrases";
+import {
+  amountOf,
+  figure,
+  known,
+  measureOf,
+  present,
+  say,
+  sayCount,
+  sentences,
+} from "@/services/insights/phrases";
 import type { Scope } from "@/services/insights/scope";
 import { dataOf, lineThrough, plotOf } from "@/services/insights/series";
 import { fieldByKey } from "@/services/trackers/fields";
@@ -40,7 +49,10 @@ export async function growthSections({ session, tracker, period }: Scope): Promi
       chart:
         lineThrough(span, measure, field.label, data) ??
         plotOf(fittedPeriod(span, period), { type: "line", fold: "mean", measure, series }),
-      note: first.day < period.from ? say("notes.allHistory") : undefined,
+      note: sentences(
+        sayCount("notes.measurements", data.length),
+        first.day < period.from && say("notes.allHistory"),
+      ),
     };
   });
 }

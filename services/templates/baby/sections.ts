@@ -2,6 +2,7 @@ import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { keptWhenEmpty } from "@/services/insights/fieldSections";
 import type { Measure, Phrase, Section } from "@/services/insights/model";
+import { averageNote } from "@/services/insights/notes";
 import { isWithin, type Period } from "@/services/insights/periods";
 import {
   COUNT,
@@ -12,6 +13,7 @@ import {
   present,
   say,
   sayCount,
+  sentences,
 } from "@/services/insights/phrases";
 import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
 import {
@@ -38,15 +40,14 @@ const RHYTHM_DAYS = 30;
 
 /** Stacked bars of a day's total or, over longer steps, of the average day. */
 function perDay(period: Period, measure: Measure, series: { label: Phrase; data: Datum[] }[]) {
-  const averages = dailyAverages(
-    series.map(({ data }) => data),
-    period.today,
-  );
+  const all = series.map(({ data }) => data);
+  const averages = dailyAverages(all, period.today);
   const logged = present(averages);
   return {
     averages: averages.map((average) => maybeAmount(measure, average)),
     overall: figure("average", maybeAmount(measure, logged.length > 0 ? sum(logged) : null)),
     chart: plotOf(period, { type: "bars", fold: "perDay", measure, series }),
+    note: averageNote(all, period.today),
   };
 }
 
@@ -58,12 +59,15 @@ function rhythmSection({ period, tracker, entries }: Scope, sleep: SleepPiece[])
     title: say("sections.rhythm"),
     figures: [],
     chart: rhythmOf({ from, to: period.to }, tracker.dayStartHour, entries, sleep),
-    note: from > period.from ? sayCount("notes.lastDays", RHYTHM_DAYS) : undefined,
+    note: sentences(
+      say("notes.rhythm"),
+      from > period.from && sayCount("notes.lastDays", RHYTHM_DAYS),
+    ),
   });
 }
 
 function sleepSection({ period, entries }: Scope, sleep: SleepPiece[], duration: Field): Section {
-  const { averages, overall, chart } = perDay(period, DURATION, [
+  const { averages, overall, chart, note } = perDay(period, DURATION, [
     { label: say("figures.night"), data: sleepData(sleep.filter(({ isNap }) => !isNap)) },
     { label: say("figures.naps"), data: sleepData(sleep.filter(({ isNap }) => isNap)) },
   ]);
@@ -79,7 +83,7 @@ function sleepSection({ period, entries }: Scope, sleep: SleepPiece[], duration:
       figure("naps", averages[1] ?? null),
     ]),
     chart,
-    note: say("notes.naps"),
+    note: sentences(say("notes.naps"), note),
   });
 }
 
@@ -124,6 +128,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
       title: say("sections.feeds"),
       figures: known([feeds.overall, figure("betweenFeeds", gap)]),
       chart: feeds.chart,
+      note: sentences(say("notes.feeds"), feeds.note),
     }),
     nursing.chart && {
       id: "nursing",
@@ -131,6 +136,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
       title: say("sections.nursing"),
       figures: known([nursing.overall, ...bySide]),
       chart: nursing.chart,
+      note: nursing.note,
     },
     solids.chart && {
       id: "solids",
@@ -138,6 +144,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
       title: say("sections.perDay", { what: solidsLabel }),
       figures: known([solids.overall]),
       chart: solids.chart,
+      note: solids.note,
     },
   ]);
 }
@@ -146,7 +153,7 @@ function diaperSection({ period, entries }: Scope, field: Field): Section {
   const diapers = ofKind(entries, "diaper");
   const byState = groupBy(diapers, ({ values }) => String(values[field.id] ?? ""));
   const states = [...new Set([...field.options, ...byState.keys()])];
-  const { overall, chart } = perDay(
+  const { overall, chart, note } = perDay(
     period,
     COUNT,
     states.map((state) => ({
@@ -170,7 +177,7 @@ function diaperSection({ period, entries }: Scope, field: Field): Section {
       figure("dirtyPerDay", average("dirty")),
     ]),
     chart,
-    note: say("notes.wetAndDirty"),
+    note: sentences(say("notes.wetAndDirty"), note),
   });
 }
 

@@ -22,24 +22,44 @@ export interface Fill {
   stretch: Stretch | null;
 }
 
-type Pumped = Pick<Fill, "odometer" | "volume">;
-
 /** Within what converting between units can blur. */
 const isSame = (a: number | null, b: number | null) =>
-  a !== null && b !== null && Math.abs(a - b) < 1e-6;
+  a === b || (a !== null && b !== null && Math.abs(a - b) < 1e-6);
 
-export const isRepeatOf = (fill: Pumped, other: Pumped): boolean =>
-  isSame(fill.odometer, other.odometer) && isSame(fill.volume, other.volume);
+/** Archived fields count too: a fill that was partial stays partial. */
+const fieldsNamed = (fields: readonly Field[], ...keys: string[]) =>
+  keys.map((key) => fields.find((field) => field.key === key));
+
+type Valued = Pick<Logged, "values">;
+
+/** Gives the test of whether two fills are one entered twice: alike in odometer, volume, cost and fullness. */
+export function repeatTest(fields: readonly Field[]) {
+  const [odometer, volume, cost, partial] = fieldsNamed(
+    fields,
+    "odometer",
+    "volume",
+    "cost",
+    "partial",
+  );
+  const isPartial = ({ values }: Valued) => !!partial && values[partial.id] === true;
+  return (a: Valued, b: Valued): boolean =>
+    [odometer, volume].every((field) => storedNumber(a, field) !== null) &&
+    [odometer, volume, cost].every((field) =>
+      isSame(storedNumber(a, field), storedNumber(b, field)),
+    ) &&
+    isPartial(a) === isPartial(b);
+}
 
 /** Fuel entries in the order driven, each with its part in the economy. */
 export function analyseFills(fields: readonly Field[], entries: readonly Logged[]): Fill[] {
-  // Archived fields count here: a fill that was partial stays partial.
-  const [odometerField, volumeField, partial, missed] = [
+  const [odometerField, volumeField, partial, missed] = fieldsNamed(
+    fields,
     "odometer",
     "volume",
     "partial",
     "missed",
-  ].map((key) => fields.find((field) => field.key === key));
+  );
+  const isRepeat = repeatTest(fields);
   const costField = fieldByKey(fields, "cost");
   const fills: Fill[] = [];
   /** Since the last full tank; null while that is unknown. */
@@ -50,7 +70,7 @@ export function analyseFills(fields: readonly Field[], entries: readonly Logged[
     const fill: Fill = { entry, odometer, volume, status: "baseline", stretch: null };
     const previous = fills.at(-1);
     fills.push(fill);
-    if (previous && isRepeatOf(fill, previous)) {
+    if (previous && isRepeat(entry, previous.entry)) {
       fill.status = "repeat";
       // Of a fill and its repeat, only the second stands next to a lower reading that follows.
       if (isOutOfOrder) {

@@ -10,6 +10,8 @@ import {
   measureOf,
   present,
   say,
+  sayCount,
+  sentences,
 } from "@/services/insights/phrases";
 import type { Scope } from "@/services/insights/scope";
 import {
@@ -85,6 +87,7 @@ export function economySection({ period }: Scope, fills: Fill[], unit: EconomyUn
       chart:
         lineThrough(period, measure, label, points) ??
         plotOf(period, { type: "line", fold: "mean", measure, series: [{ label, data }] }),
+      note: sayCount("notes.economy", stretches.length),
     },
     say("needs.fills"),
   );
@@ -110,6 +113,10 @@ export function fillsSection({ tracker }: Scope, fills: Fill[], unit: EconomyUni
     title: say("sections.fills"),
     figures: [],
     chart: { type: "list", rows },
+    note: sentences(
+      say("notes.fills"),
+      fills.length > LISTED_FILLS && sayCount("notes.lastFills", LISTED_FILLS),
+    ),
   };
 }
 
@@ -145,6 +152,7 @@ export function priceSection(
     chart:
       lineThrough(period, measure, title, data) ??
       plotOf(period, { type: "line", fold: "mean", measure, series: [{ label: title, data }] }),
+    note: sayCount("notes.price", data.length),
   };
 }
 
@@ -170,5 +178,6 @@ export function chargingSection({ tracker, period, entries }: Scope): Section | 
       measure,
       series: [{ label: energy.label, data }],
     }),
+    note: say(isElectric ? "notes.energyUse" : "notes.hybrid"),
   };
 }

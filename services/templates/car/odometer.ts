@@ -8,7 +8,7 @@ import { type Datum, storedNumber } from "@/services/insights/series";
 export const carMeasure = (field: Field): Measure =>
   field.key === "odometer" ? { ...measureOf(field), digits: 0 } : measureOf(field);
 
-interface Stop {
+export interface Stop {
   entry: Logged;
   /** In km. */
   odometer: number | null;
@@ -57,4 +57,15 @@ export function dailyDistances(stops: readonly Stop[], span: Span): Datum[] {
     previous = { day: entry.day, odometer };
   }
   return data;
+}
+
+/** The entries after the first odometer reading, up to the day of the last one. */
+export function entriesWhileMeasured(stops: readonly Stop[]): Logged[] {
+  const readings = stops.filter(({ odometer, isOutOfOrder }) => odometer !== null && !isOutOfOrder);
+  const [first, last] = [readings[0], readings.at(-1)];
+  if (!first || !last) return [];
+  return stops
+    .slice(stops.indexOf(first) + 1)
+    .map(({ entry }) => entry)
+    .filter(({ day }) => day <= last.entry.day);
 }

@@ -11,6 +11,7 @@ import {
   measureOf,
   say,
   sayCount,
+  sentences,
 } from "@/services/insights/phrases";
 import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
 import {
@@ -38,7 +39,13 @@ import {
   priceSection,
 } from "@/services/templates/car/fuelSections";
 import { withNeighbours } from "@/services/templates/car/history";
-import { carMeasure, dailyDistances, inDrivingOrder } from "@/services/templates/car/odometer";
+import {
+  carMeasure,
+  dailyDistances,
+  entriesWhileMeasured,
+  inDrivingOrder,
+  type Stop,
+} from "@/services/templates/car/odometer";
 import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, kindFieldOf, optionLabel } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
@@ -77,6 +84,7 @@ function costsSection(
   { tracker, period, entries }: Scope,
   cost: Field,
   fills: Fill[],
+  stops: Stop[],
   driven: Datum[],
 ) {
   const measure = measureOf(cost);
@@ -89,6 +97,9 @@ function costsSection(
   const total = totalOf(dataOf(entries, cost));
   const odometer = fieldByKey(tracker.fields, "odometer");
   const perDistance: Measure = { ...measure, digits: 3, per: odometer?.unit ?? odometer?.label };
+  const measured = entriesWhileMeasured(stops).filter(({ day }) => isWithin(period, day));
+  const rate = ratio(totalOf(dataOf(measured, cost)), totalOf(driven));
+  const [from, to] = [driven[0], driven.at(-1)];
   const priced = stretchesOf(fills).filter((stretch) => stretch.cost !== null);
   const fuelRate = ratio(
     sum(priced.map((stretch) => Number(stretch.cost))),
@@ -100,10 +111,18 @@ function costsSection(
     title: say("sections.costs"),
     figures: known([
       figure("total", maybeAmount(measure, total)),
-      figure("costPerDistance", maybeAmount(perDistance, ratio(total, totalOf(driven)))),
+      figure("costPerDistance", maybeAmount(perDistance, rate)),
       odometer && figure("fuelPerDistance", maybeAmount(perDistance, fuelRate)),
     ]),
     chart: plotOf(period, { type: "bars", fold: "total", measure, series }),
+    note: sentences(
+      say("notes.costs"),
+      rate !== null &&
+        from &&
+        to &&
+        say("notes.measuredStretch", { from: { day: from.day }, to: { day: to.day } }),
+      fuelRate !== null && say("notes.fuelPerDistance"),
+    ),
   });
 }
 
@@ -120,7 +139,16 @@ function categoriesSection({ tracker, entries }: Scope, cost: Field): Section | 
   });
   const chart = sharesOf(measureOf(cost), parts);
   const title = say("sections.costsByCategory");
-  return chart && { id: "costsByCategory", topic: "costs", title, figures: [], chart };
+  return (
+    chart && {
+      id: "costsByCategory",
+      topic: "costs",
+      title,
+      figures: [],
+      chart,
+      note: say("notes.costsByCategory"),
+    }
+  );
 }
 
 /** Each kind of work with every time it was done, the most recent first, whatever the range. */
@@ -165,6 +193,7 @@ async function serviceSections(
         note: [...amountIn(entry, cost), String((shop && entry.values[shop.id]) ?? "")],
       })),
     },
+    note: say("notes.service"),
   }));
 }
 
@@ -207,7 +236,7 @@ async function carSections(whole: Scope): Promise<Section[]> {
     () => showsEconomy && fillsSection(scope, fills, unit),
     () => chargingSection(scope),
     () => priceSection(scope, "charging", charges, energy),
-    () => cost && costsSection(scope, cost, fills, driven),
+    () => cost && costsSection(scope, cost, fills, stops, driven),
     () => cost && categoriesSection(scope, cost),
     () => odometer && distanceSection(scope, odometer, driven),
     () => work && serviceSections(scope, work),

@@ -1,10 +1,10 @@
-import type { Entry, TrackerWithFields } from "@/constants/model";
+import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { type Logged, listLogged } from "@/db/insights";
 import { amountOf, measureOf, present, say } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
 import { storedNumber } from "@/services/insights/series";
-import { isRepeatOf } from "@/services/templates/car/fills";
+import { repeatTest } from "@/services/templates/car/fills";
 import type { WarnedEntry, Warning } from "@/services/templates/template";
 import { fieldByKey, kindFieldOf, kindOf, shownFields } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
@@ -43,14 +43,10 @@ export async function carWarnings(
   });
 
   const [earlier, later] = await neighbours();
-  const volumeField = fieldByKey(fields, "volume");
-  const pumped = (fill: Pick<Entry, "values">) => ({
-    odometer: storedNumber(fill, field),
-    volume: storedNumber(fill, volumeField),
-  });
+  const isRepeat = repeatTest(fields);
   const isFill = kindOf(kindFieldOf(fields)?.id, entry.values) === "fuel";
   const twin = present(isFill ? await neighbours("fuel") : []).find((other) =>
-    isRepeatOf(pumped(entry), pumped(other)),
+    isRepeat(entry, other),
   );
   return present([
     earlier && odometer < readingOf(earlier) && warn("odometerBelowEarlier", earlier),

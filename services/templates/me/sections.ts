@@ -2,6 +2,7 @@ import type { Field } from "@/constants/model";
 import { type Logged, listLogged } from "@/db/insights";
 import { keptWhenEmpty, readingsContent } from "@/services/insights/fieldSections";
 import type { Figure, Section } from "@/services/insights/model";
+import { emptyNote, sharesNote } from "@/services/insights/notes";
 import { isWithin, type Period, spanAround } from "@/services/insights/periods";
 import {
   amountOf,
@@ -14,6 +15,7 @@ import {
   present,
   say,
   sayCount,
+  sentences,
 } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
 import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
@@ -28,6 +30,7 @@ import {
   totalOf,
 } from "@/services/insights/series";
 import { sleepEnd } from "@/services/templates/baby/sleep";
+import { symptomSections } from "@/services/templates/me/symptoms";
 import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, ratingSteps } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
@@ -37,7 +40,7 @@ const FEWEST_WEEKS = 8;
 
 function moodSections({ period, entries }: Scope, mood: Field): Section[] {
   const data = dataOf(ofKind(entries, "mood"), mood);
-  const { figures, chart } = readingsContent(period, mood, data);
+  const { figures, chart, note } = readingsContent(period, mood, data);
   const byStep = groupBy(data, ({ value }) => value);
   const parts = ratingSteps(mood)
     .reverse()
@@ -53,6 +56,7 @@ function moodSections({ period, entries }: Scope, mood: Field): Section[] {
       title: say("sections.mood"),
       figures: figures.slice(0, 2).reverse(),
       chart,
+      note,
     }),
     shares && {
       id: "moods",
@@ -60,6 +64,7 @@ function moodSections({ period, entries }: Scope, mood: Field): Section[] {
       title: say("sections.moods"),
       figures: [],
       chart: shares,
+      note: sharesNote(data.length, mood.label),
     },
   ]);
 }
@@ -83,6 +88,7 @@ function inWeeks(period: Period): Period {
 async function workoutSections({ session, tracker, period }: Scope): Promise<Section[]> {
   const weeks = inWeeks(period);
   const workouts = await listLogged(session, tracker, { kind: "workout", days: weeks });
+  const count = workouts.filter(({ day }) => isWithin(period, day)).length;
   const charted = [
     ["workoutTime", fieldByKey(tracker.fields, "duration")],
     ["workoutDistance", fieldByKey(tracker.fields, "distance")],
@@ -98,7 +104,7 @@ async function workoutSections({ session, tracker, period }: Scope): Promise<Sec
       title,
       figures: known([
         figure("total", maybeAmount(measure, totalOf(inRange))),
-        figure("workouts", amountOf(COUNT, inRange.length)),
+        figure("workouts", amountOf(COUNT, count)),
       ]),
       chart: plotOf(weeks, {
         type: "bars",
@@ -106,7 +112,11 @@ async function workoutSections({ session, tracker, period }: Scope): Promise<Sec
         measure,
         series: [{ label: title, data }],
       }),
-      note: weeks === period ? undefined : say("notes.wholeWeeks"),
+      note: sentences(
+        say("notes.workouts"),
+        emptyNote(field, count, inRange.length),
+        weeks !== period && say("notes.wholeWeeks"),
+      ),
     };
   });
 }
@@ -140,6 +150,7 @@ function bestLoadsSection({ tracker, entries }: Scope): Section | null {
     title: say("sections.bestLoads"),
     figures: [],
     chart: { type: "list", rows },
+    note: say("notes.bestLoads"),
   };
 }
 
@@ -163,7 +174,13 @@ async function sleepSection({ session, tracker, period, entries }: Scope, durati
   if (data.length === 0) return null;
   const title = kindLabel(tracker, "sleep");
   const content = readingsContent(period, { ...duration, label: title }, data);
-  return { id: "sleep", topic: "sleep", title, ...content, note: say("notes.wakingDay") } as const;
+  return {
+    id: "sleep",
+    topic: "sleep",
+    title,
+    ...content,
+    note: sentences(say("notes.wakingDay"), sayCount("notes.sleptDays", data.length)),
+  } as const;
 }
 
 function pressureSection({ tracker, period, entries }: Scope): Section | null {
@@ -189,6 +206,7 @@ function pressureSection({ tracker, period, entries }: Scope): Section | null {
       title: kindLabel(tracker, "bloodPressure"),
       figures,
       chart,
+      note: sayCount(`notes.readings.${period.step}`, readings.length),
     }
   );
 }
@@ -200,6 +218,7 @@ async function meSections(scope: Scope): Promise<Section[]> {
     () => workoutSections(scope),
     () => bestLoadsSection(scope),
     () => duration && sleepSection(scope, duration),
+    () => symptomSections(scope),
     () => pressureSection(scope),
   ]);
 }
@@ -225,7 +244,8 @@ export const meInsights: TemplateInsights = {
     "sleep.duration",
     "bloodPressure.systolic",
     "bloodPressure.diastolic",
-    // These mean nothing across different exercises or medicines.
+    // These mean nothing across different exercises, symptoms or medicines.
+    "symptom.severity",
     "strength.reps",
     "strength.load",
     "medication.dose",
