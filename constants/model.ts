@@ -87,11 +87,18 @@ export interface TrackerWithFields extends Tracker {
   fields: Field[];
 }
 
+/** When a timer stood still, in seconds from the entry's start. */
+export interface Pause {
+  from: number;
+  to: number;
+}
+
 export interface Entry {
   id: string;
   trackerId: string;
   occurredAt: number;
   endedAt: number | null;
+  pauses: Pause[] | null;
   /** Minutes east of UTC where it was logged. */
   utcOffset: number;
   values: Values;
@@ -120,6 +127,8 @@ export interface TimerSegment {
   from: number;
   /** Null while the clock runs. */
   to: number | null;
+  /** Where it began before the timer's start was moved past that. */
+  originalFrom?: number;
 }
 
 export interface Timer {

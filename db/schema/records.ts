@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import type { FieldType, Role, ShowWhen, Timer, Values } from "@/constants/model";
+import type { FieldType, Pause, Role, ShowWhen, Timer, Values } from "@/constants/model";
 import type { Schedule } from "@/constants/schedule";
 
 const flag = () => integer({ mode: "boolean" }).notNull();
@@ -87,6 +87,7 @@ export const entries = sqliteTable(
     ...childColumns(),
     occurredAt: integer().notNull(),
     endedAt: integer(),
+    pauses: json<Pause[]>(),
     utcOffset: integer().notNull(),
     values: json<Values>().notNull(),
     note: text().notNull(),

@@ -11,6 +11,7 @@ export type Word = (phrase: Phrase) => string;
 export function createWording(t: TFunction<"insights">, format: Format): Word {
   function amount({ kind, value, unit, digits, per, outOf }: Amount): string {
     if (kind === "duration") return format.duration(value);
+    if (kind === "money" && !per) return format.money(value, unit, digits);
     // A small reading, such as 0.004 g, must not round to nothing.
     const needed = -Math.floor(Math.log10(Math.abs(value)));
     const isSmall = kind === "number" && needed > digits && needed <= MOST_DIGITS;

@@ -80,6 +80,7 @@ export function entryRow(
     trackerId: tracker.id,
     occurredAt,
     endedAt: draft.endedAt ?? endOf(tracker.fields, occurredAt, values, before),
+    pauses: null,
     utcOffset: draft.utcOffset ?? (isUnmoved ? before.utcOffset : offsetAt(occurredAt)),
     values,
     note: cleanText(draft.note ?? before?.note ?? ""),

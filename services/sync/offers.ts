@@ -24,7 +24,14 @@ const filesOf = (found: (PhotoFile | undefined)[]): OfferedPhoto[] =>
 function plainEntry(row: Entry): Entry {
   const { id, trackerId, occurredAt, endedAt, utcOffset, values, note, photoIds, skipped } = row;
   const content = { occurredAt, endedAt, utcOffset, values, note, photoIds, skipped };
-  return { id, trackerId, ...content, loggedBy: null };
+  return {
+    id,
+    trackerId,
+    ...content,
+    pauses: row.pauses,
+    plannedFor: row.plannedFor,
+    loggedBy: null,
+  };
 }
 
 /** For a photo whose entry has been deleted under it. */
@@ -33,6 +40,8 @@ const bareEntry = ({ entryId: id, trackerId, updatedAt }: PhotoRow): Entry => ({
   trackerId,
   ...momentAt(updatedAt),
   endedAt: null,
+  pauses: null,
+  plannedFor: null,
   values: {},
   note: "",
   photoIds: [],

@@ -132,6 +132,7 @@ export const SHAPES: Record<RecordKind, Shape> = {
     checks: {
       occurredAt: isInstant,
       endedAt: orNull(isInstant),
+      pauses: orNull(schema(v.array(v.object({ from: v.number(), to: v.number() })))),
       utcOffset: offset,
       values,
       note: text,
@@ -142,6 +143,7 @@ export const SHAPES: Record<RecordKind, Shape> = {
     },
     usual: {
       endedAt: null,
+      pauses: null,
       note: "",
       photoIds: [],
       skipped: false,
@@ -165,7 +167,14 @@ export const SHAPES: Record<RecordKind, Shape> = {
       state: oneOf(["running", "stopped"]),
       segments: schema(
         v.pipe(
-          v.array(v.object({ fieldId: v.string(), from: instant, to: v.nullable(instant) })),
+          v.array(
+            v.object({
+              fieldId: v.string(),
+              from: instant,
+              to: v.nullable(instant),
+              originalFrom: v.optional(instant),
+            }),
+          ),
           v.nonEmpty(),
         ),
       ),
