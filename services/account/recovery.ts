@@ -1,16 +1,47 @@
 import { randomBytes } from "@noble/hashes/utils.js";
-import { accountSetting, storedSeed, updateAccount } from "@/services/account/store";
+import type { Transaction } from "@/db/database";
+import { keyWithoutAccountSetting, readRecoveryKey } from "@/services/account/recoveryKey";
+import { storedSeed, updateAccount } from "@/services/account/store";
 import type { Context } from "@/services/context";
+import { newKey } from "@/services/crypto/cipher";
+import { masterKeysOf } from "@/services/crypto/masterKeys";
 import { RECOVERY_WORDS, typedWords, wordsOfSeed } from "@/services/crypto/recoveryWords";
 import { SyncError } from "@/services/sync/errors";
 
 const WORDS_ASKED = 3;
 
-/** Null once they have been confirmed, and on any device but the one that made the account. */
+/**
+ * Gives a device new words or, with `typedSeed`, words that the user has just typed in full. An
+ * account's words stay: they change only with its keys.
+ */
+export async function setRecoveryKey(ctx: Context, typedSeed?: Uint8Array): Promise<void> {
+  const previous = await readRecoveryKey(ctx);
+  if (previous?.hasAccount) return;
+  const { userId, seed } = masterKeysOf(typedSeed ?? newKey());
+  await storedSeed(ctx, userId).set(seed);
+  await ctx.db.write((tx) =>
+    keyWithoutAccountSetting.set(tx, { userId, confirmedAt: typedSeed ? tx.now : null }),
+  );
+  if (previous && previous.userId !== userId) await storedSeed(ctx, previous.userId).delete();
+}
+
+/** For a new account to take, so that nobody keeps two sets of words. */
+export async function seedMadeWithoutAccount(ctx: Context): Promise<Uint8Array | null> {
+  const key = await readRecoveryKey(ctx);
+  return key && !key.hasAccount ? key.seed : null;
+}
+
+/** For the transaction that enters an account, whose words the device uses from then on. */
+export async function handOverRecoveryKey(tx: Transaction) {
+  const key = await keyWithoutAccountSetting.get(tx);
+  if (key) await keyWithoutAccountSetting.clear(tx);
+  return key;
+}
+
+/** Null once they have been confirmed, and on any device but the one that made them. */
 export async function recoveryWords(ctx: Context): Promise<string[] | null> {
-  const account = await ctx.db.read(accountSetting.get);
-  const seed = account?.hasUnconfirmedWords && (await storedSeed(ctx, account.userId).get());
-  return seed ? wordsOfSeed(seed) : null;
+  const key = await readRecoveryKey(ctx);
+  return key && !key.isConfirmed ? wordsOfSeed(key.seed) : null;
 }
 
 /** One from each third of the list, counting from 1. */
@@ -30,5 +61,9 @@ export async function confirmRecoveryWords(ctx: Context, answers: Record<number,
     if (typedWords(typed).join(" ") !== words[position - 1])
       throw new SyncError("wrongWord", { position });
   }
-  await ctx.db.write((tx) => updateAccount(tx, { hasUnconfirmedWords: false }));
+  await ctx.db.write(async (tx) => {
+    const own = await keyWithoutAccountSetting.get(tx);
+    if (own) await keyWithoutAccountSetting.set(tx, { ...own, confirmedAt: tx.now });
+    else await updateAccount(tx, { hasUnconfirmedWords: false });
+  });
 }
