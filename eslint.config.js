@@ -1,4 +1,6 @@
 // Biome formats and lints. This pass adds Expo's and React's rules, and the project's own.
+const { readdirSync } = require("node:fs");
+const { join } = require("node:path");
 const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
@@ -28,7 +30,17 @@ const NO_PHONE = {
   message: "Rules load in plain Node. Take facilities from the Context.",
 };
 
-function forbidImports(folder, forbidden, morePatterns = []) {
+// General code asks the registry, so that a new template needs no change outside its folder.
+const TEMPLATES = readdirSync(join(__dirname, "services/templates"), { withFileTypes: true })
+  .filter((item) => item.isDirectory() && item.name !== "__tests__")
+  .map(({ name }) => name)
+  .join("|");
+const NO_TEMPLATE_NAMES = [
+  `Literal[value=/^(@.services.templates.(${TEMPLATES})\\b.*|${TEMPLATES})$/]`,
+  `:matches(Property, MemberExpression) > Identifier[name=/^(${TEMPLATES})$/]`,
+].map((selector) => ({ selector, message: "Only services/templates/ names a template." }));
+
+function forbidImports(folder, forbidden, morePatterns = [], moreSyntax = NO_TEMPLATE_NAMES) {
   const message = "Imports run one way.";
   return {
     files: [`${folder}/**`],
@@ -48,6 +60,7 @@ function forbidImports(folder, forbidden, morePatterns = []) {
       "no-restricted-syntax": [
         "error",
         NO_CONTEXT_IN_SESSION,
+        ...moreSyntax,
         { selector: `ImportExpression[source.value=/^@.(${forbidden.join("|")})/]`, message },
       ],
     },
@@ -79,5 +92,6 @@ module.exports = defineConfig([
     ...forbidImports("services", above("services"), [NO_PHONE]),
     ignores: ["**/__tests__/**", "services/device/**"],
   },
+  forbidImports("services/templates", above("services"), [NO_PHONE], []),
   forbidImports("relay", [...LAYERS.slice(0, -1), ...OUTSIDE_THE_APP.slice(1)]),
 ]);

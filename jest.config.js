@@ -1,5 +1,5 @@
 const esmPackages =
-  "@noble|@scure|@exodus|@shopify|gifted-charts-core|age-encryption|jschardet/dist|standard-navigation";
+  "@noble|@scure|@exodus|@shopify|age-encryption|jschardet/dist|standard-navigation";
 
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },

@@ -1,6 +1,7 @@
 // What the rules hand to the screens: plain data, with numbers in the units that the user sees.
 
 import type { ParseKeys } from "i18next";
+import type { Field } from "@/constants/model";
 import type strings from "@/locales/en/insights.json";
 import type { Day } from "@/utils/time";
 
@@ -14,6 +15,8 @@ export interface Measure {
   per?: string;
   /** A rating's highest step. */
   outOf?: number;
+  /** The number field that it comes from, so that a value reads as it was typed. */
+  field?: Field;
 }
 
 export interface Amount extends Measure {

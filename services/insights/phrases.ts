@@ -37,7 +37,7 @@ export function measureOf(field: Field): Measure {
   }
   if (isMoney(field)) return { kind: "money", unit: field.unit, digits: 2 };
   const digits = ONE_DECIMAL.includes(field.unit ?? "") ? 1 : 2;
-  return { kind: "number", unit: field.unit, digits };
+  return { kind: "number", unit: field.unit, digits, field };
 }
 
 /** The word for a step of a rating that is drawn as faces. */

@@ -119,3 +119,13 @@ test("a refund lowers the costs, and is drawn below the axis", async () => {
   const { chart } = (await view(ctx, tracker, "month")).sections.find(({ id }) => id === "costs");
   expect(valueAxis(chart).min).toBe(-50);
 });
+
+test.each([
+  ["metric", 3.455, "3.455 kg"],
+  ["us", 7.5, "7 lb 8 oz"],
+])("a %s weight of %d reads as it was entered", async (system, weight, text) => {
+  const { ctx, tracker } = await start("baby", undefined, { system, currency: "$" });
+  await log(ctx, tracker, { type: "growth", weight }, on(5));
+  const { latest } = (await report(ctx, tracker)).sections["growth.weight"].figures;
+  expect(latest.text.replaceAll("\u00A0", " ")).toBe(text);
+});
