@@ -54,8 +54,9 @@ export interface LinkState {
   /** The newest key that this device holds. */
   key: { keyId: string; generation: number } | null;
   phase: Phase;
-  /** The owner's changes that the relay has yet to commit, and the stays listed when they were made. */
+  /** The owner's changes that the relay has yet to commit. */
   changes: MemberChange[];
+  /** The members whom the owner saw when asking for them. Each starts with a user id. */
   shownStays: string[];
   /** A last statement has left this device, whatever the answer was. */
   isDeletionSent: boolean;

@@ -2,6 +2,7 @@ import { toBase64 } from "@exodus/bytes/base64.js";
 import { ed25519 } from "@noble/curves/ed25519.js";
 import { scryptAsync } from "@noble/hashes/scrypt.js";
 import { bytesToHex, randomBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+import { LIFETIMES } from "@/protocol/limits";
 import { bindingOf, deriveKey, KEY_BYTES } from "@/services/crypto/cipher";
 
 const CODE_LENGTHS = { invite: 12, link: 20 } as const;
@@ -26,13 +27,8 @@ export const newCode = (kind: CodeKind): string =>
 export const formatCode = (code: string): string => code.replace(/(.{4})(?=.)/g, "$1-");
 
 /** Case, spaces, dashes, and letters that look like 0 or 1 do not matter. */
-export function readCode(kind: CodeKind, typed: string): CodeReading {
-  const code = typed
-    .normalize("NFKC")
-    .toUpperCase()
-    .replace(/[\s\u2010-\u2015\u200b-\u200f-]/g, "")
-    .replace(/O/g, "0")
-    .replace(/[IL]/g, "1");
+function readBareCode(kind: CodeKind, typed: string): CodeReading {
+  const code = typed.replace(/[\s-]/g, "").replace(/O/g, "0").replace(/[IL]/g, "1");
   const character = [...code].find((letter) => !CROCKFORD.includes(letter));
   if (character) return { fault: "codeCharacter", character };
   const expected = CODE_LENGTHS[kind];
@@ -41,10 +37,33 @@ export function readCode(kind: CodeKind, typed: string): CodeReading {
     : { fault: "codeLength", length: code.length, expected };
 }
 
-/** An invite code is short enough to be guessed offline, so each guess is made to cost. */
-export const codeSecret = async (kind: CodeKind, code: string): Promise<Uint8Array> =>
+/** Also finds a code among other words, if it is in groups as it is shown, or is the only match. */
+export function readCode(kind: CodeKind, typed: string): CodeReading {
+  const text = typed
+    .normalize("NFKC")
+    .toUpperCase()
+    .replace(/[\u200b-\u200f]/g, "")
+    .replace(/[\u2010-\u2015]/g, "-");
+  const whole = readBareCode(kind, text);
+  if ("code" in whole) return whole;
+  const words = (text.match(/[0-9A-Z]+(-[0-9A-Z]+)*/g) ?? []).filter(
+    (word) => word.replaceAll("-", "").length === CODE_LENGTHS[kind],
+  );
+  const grouped = words.filter((word) => /^(\w{4}-)+\w{4}$/.test(word));
+  const [found, ...others] = new Set(grouped.length > 0 ? grouped : words);
+  return found && others.length === 0 ? readBareCode(kind, found) : whole;
+}
+
+/** Numbers the 48-hour periods. An invite's salt is the period in which its owner made it. */
+export const invitePeriodAt = (now: number): number => Math.floor(now / LIFETIMES.invite);
+
+/**
+ * An invite code is short enough to be guessed offline, so each guess is made to cost, and tests
+ * only the invites of one `period`. Those of the first release had none.
+ */
+export const codeSecret = async (kind: CodeKind, code: string, period?: number) =>
   kind === "invite"
-    ? scryptAsync(code, bindingOf("invite-code"), STRETCH)
+    ? scryptAsync(code, bindingOf("invite-code", period ?? ""), STRETCH)
     : deriveKey(utf8ToBytes(code), "link-code");
 
 /** The relay gets only `lookup`, from which nothing else follows. */

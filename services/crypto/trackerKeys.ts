@@ -65,8 +65,13 @@ export function openGrant(sealedKey: string, recipient: KeyPair): Uint8Array | n
 export const labelKeyOf = (trackerKey: Uint8Array, holder: string): Uint8Array =>
   deriveKey(trackerKey, "label-key", holder);
 
+export const MAX_LABEL_LENGTH = 40;
+
+/** Another member chose it, and a longer one would not fit into the owner's next statement. */
+const cutToLength = (label: string) => [...label].slice(0, MAX_LABEL_LENGTH).join("");
+
 export const sealLabel = (labelKey: Uint8Array, label: string): string =>
-  sealValue(labelKey, label, bindingOf("label"));
+  sealValue(labelKey, cutToLength(label), bindingOf("label"));
 
 export const openLabel = (labelKey: Uint8Array, sealed: string): string =>
-  openName(labelKey, sealed, bindingOf("label"));
+  cutToLength(openName(labelKey, sealed, bindingOf("label")));

@@ -6,8 +6,15 @@ import { isRefusal } from "@/protocol/errors";
 import { LIFETIMES } from "@/protocol/limits";
 import type { InviteRole } from "@/protocol/values";
 import type { ShownCode } from "@/services/account/devices";
-import { typedCodeKeys } from "@/services/account/typedCode";
-import { formatCode, formatQr, inviteKeyPair, newCode } from "@/services/crypto/codes";
+import {
+  codeKeys,
+  codeSecret,
+  formatCode,
+  formatQr,
+  inviteKeyPair,
+  invitePeriodAt,
+  newCode,
+} from "@/services/crypto/codes";
 import { labelKeyOf } from "@/services/crypto/trackerKeys";
 import { readLabel, sealKeyParcel, sealPreview } from "@/services/sharing/parcels";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
@@ -48,7 +55,8 @@ export async function createInvite(
     const { name: trackerName, icon, color } = await nameOwner(conn, trackerId, ownerLabel);
     await publishOnce(conn, trackerId);
     const code = newCode("invite");
-    const { secret, lookup, parcelKey } = await typedCodeKeys("invite", code);
+    const secret = await codeSecret("invite", code, invitePeriodAt(ctx.now()));
+    const { lookup, parcelKey } = codeKeys(secret);
     const { inviteKey } = inviteKeyPair(secret);
     const expiresAt = ctx.now() + LIFETIMES.invite;
 

@@ -2,11 +2,11 @@ import { findLink } from "@/db/sync/links";
 import { findTrackerRow } from "@/db/trackers";
 import { signAcceptance } from "@/protocol/admissions";
 import type { InviteRole } from "@/protocol/values";
-import { typedCodeKeys } from "@/services/account/typedCode";
 import { codeKeys, inviteKeyPair } from "@/services/crypto/codes";
 import { sealLabel } from "@/services/crypto/trackerKeys";
 import { startJoin } from "@/services/sharing/admission";
 import { rememberDeparture, sendDeparture, signDeparture } from "@/services/sharing/departures";
+import { findInvite } from "@/services/sharing/findInvite";
 import { openPreview, type Preview, readLabel } from "@/services/sharing/parcels";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import type { SyncEngine } from "@/services/sync/engine";
@@ -41,9 +41,8 @@ async function refuseIfHeld({ ctx, master }: Connection, { trackerId, owner }: P
 
 /** Gives no access and does not spend the code. */
 export async function previewInvite(sync: SyncEngine, typedCode: string): Promise<InvitePreview> {
-  const { secret, lookup, parcelKey } = await typedCodeKeys("invite", typedCode);
   return sync.ask(async (conn) => {
-    const answer = await conn.relay.previewInvite({ code: lookup });
+    const { secret, parcelKey, answer } = await findInvite(conn.relay, typedCode, conn.ctx.now());
     const preview = openPreview(parcelKey, answer.preview);
     if (!preview) throw new SyncError("inviteInvalid");
     await refuseIfHeld(conn, preview);

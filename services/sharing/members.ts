@@ -7,7 +7,7 @@ import type { InviteRole } from "@/protocol/values";
 import type { Context } from "@/services/context";
 import { readLabels } from "@/services/sharing/labels";
 import { SyncError } from "@/services/sync/errors";
-import { outstanding, stayOf, unseenMembers } from "@/services/sync/membership";
+import { outstanding, unseenMembers } from "@/services/sync/membership";
 
 export interface MemberView {
   userId: string;
@@ -68,11 +68,14 @@ const reviseChanges = (
   revise: (changes: MemberChange[]) => MemberChange[],
 ) =>
   ctx.db.write(async (tx) => {
-    const { trust, changes } = await linkToManage(tx, trackerId);
+    const { trust, changes, shownStays } = await linkToManage(tx, trackerId);
     const others = trust.members.filter(({ role }) => role !== "owner");
+    const shown = trust.members.filter(({ hasLeft }) => !hasLeft).map(({ userId }) => userId);
     await updateLink(tx, trackerId, {
-      changes: outstanding(revise(changes), others),
-      shownStays: trust.members.map(stayOf),
+      changes: revise(changes).filter(
+        (change) => changes.includes(change) || outstanding([change], others).length > 0,
+      ),
+      shownStays: [...new Set([...(changes.length > 0 ? shownStays : []), ...shown])],
     });
   });
 

@@ -4,9 +4,8 @@ import * as v from "valibot";
 import { IdentitySchema } from "@/protocol/account";
 import { Bytes32Schema, InviteRoleSchema, UuidSchema } from "@/protocol/values";
 import { bindingOf, openKey, openValue, sealKey, sealValue } from "@/services/crypto/cipher";
+import { MAX_LABEL_LENGTH } from "@/services/crypto/trackerKeys";
 import { SyncError } from "@/services/sync/errors";
-
-const MAX_LABEL_LENGTH = 40;
 
 const PreviewSchema = v.object({
   trackerId: UuidSchema,

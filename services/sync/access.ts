@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import type { Transaction } from "@/db/database";
 import { putRows } from "@/db/rows";
 import { type TrackerRow, trackers } from "@/db/schema/records";
@@ -183,7 +184,11 @@ async function take(conn: Connection, access: TrackerAccess, firsthand: Firsthan
     if (link && !current) return;
     await mirrorOnTracker(tx, trackerId, trust, state.key?.keyId ?? null);
     if (current) {
-      const changes = outstanding(current.changes, trust.members);
+      // Only a statement completes a change: a member with two codes can switch roles and back.
+      const isSameStatement = dequal(current.trust.statements.at(-1), trust.statements.at(-1));
+      const changes = isSameStatement
+        ? current.changes
+        : outstanding(current.changes, trust.members);
       await updateLink(tx, trackerId, { ...state, changes });
     } else await insertLink(tx, trackerId, master.userId, { ...NEW_LINK, ...state });
     // The role that the relay went by may have been one that this device never saw.

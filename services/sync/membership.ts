@@ -17,16 +17,19 @@ export const asksAboutOldEntries = (link: Link): boolean =>
 export const differsFromOthers = (link: Link): boolean =>
   !!link.hasUnshared && isViewing(link) && !isRefetching(link);
 
-export const stayOf = ({ userId, addedAt }: Member): string => `${userId}@${addedAt}`;
-
 /** Those of the changes that would still change something. */
 export const outstanding = (changes: MemberChange[], members: Member[]): MemberChange[] =>
   changes.filter((change) =>
     members.some(({ userId, role }) => userId === change.userId && role !== change.role),
   );
 
-/** People who joined after the owner asked for a change. It waits until the owner has seen them. */
+/**
+ * People who joined after the owner asked for a change. It waits until the owner has seen them.
+ * Only the person counts, since a member can sign a later admission for themselves at will.
+ */
 export const unseenMembers = ({ trust, changes, shownStays }: LinkState): Member[] =>
   changes.length === 0
     ? []
-    : trust.members.filter((member) => !member.hasLeft && !shownStays.includes(stayOf(member)));
+    : trust.members.filter(
+        ({ userId, hasLeft }) => !hasLeft && !shownStays.some((shown) => shown.startsWith(userId)),
+      );

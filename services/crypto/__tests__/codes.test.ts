@@ -18,6 +18,19 @@ test("a code reads the same however it is typed", () => {
   }
 });
 
+test.each([
+  "Here is the code: 01AB-CDEF-GH12",
+  "Relationship tracker, code «01ab–cdef–gh12». See you on 2025-03-10!",
+  "Der Code ist 01ABCDEFGH12.",
+])("a code is found in %s", (text) => {
+  expect(readCode("invite", text)).toEqual({ code: "01ABCDEFGH12" });
+});
+
+test.each(["01AB-CDEF-GH12 or 01AB-CDEF-GH13", "Link with 01AB-CDEF-GH12-3456-789A"])(
+  "no invite code is guessed from %s",
+  (text) => expect(readCode("invite", text)).toHaveProperty("fault"),
+);
+
 test("a wrong length or character is named", () => {
   expect(readCode("link", "01AB-CDEF-GH12")).toEqual({
     fault: "codeLength",
@@ -45,9 +58,9 @@ test("no text makes a reader throw", () => {
   );
 });
 
-test("an invite code is stretched by scrypt before anything is derived from it", async () => {
-  const secret = await codeSecret("invite", "01ABCDEFGH12");
-  const expected = scryptSync("01ABCDEFGH12", "private-tracker/invite-code/v1\n", 32, {
+test("an invite code is stretched by scrypt, with its period as salt", async () => {
+  const secret = await codeSecret("invite", "01ABCDEFGH12", 10_078);
+  const expected = scryptSync("01ABCDEFGH12", "private-tracker/invite-code/v1\n10078", 32, {
     N: 2 ** 13,
     r: 8,
     p: 1,
