@@ -3,6 +3,7 @@ import { IdentitySchema } from "./account";
 import { isSignedBy, SignedSchema, signedDocument, signText, userIdOf } from "./signing";
 import {
   Bytes32Schema,
+  base64UpTo,
   GenerationSchema,
   InstantSchema,
   InviteRoleSchema,
@@ -18,6 +19,10 @@ const InviteTermsSchema = v.object({
   expiresAt: InstantSchema,
   /** The public half of the Ed25519 key that is derived from the code. */
   inviteKey: Bytes32Schema,
+  /** The code's parcel key, sealed for the owner, who needs it to issue the invite again. */
+  ownerCopy: v.optional(base64UpTo(256)),
+  /** In an invite that was issued again: the generation whose key seals the invitee's label. */
+  firstGeneration: v.optional(GenerationSchema),
 });
 type InviteTerms = v.InferOutput<typeof InviteTermsSchema>;
 

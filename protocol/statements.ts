@@ -43,13 +43,19 @@ export const ownerOf = (statement: Statement) =>
 
 /**
  * Checks one link of a tracker's chain, and returns null if it fails. Generations rise but may
- * skip, which lets the statement that settles a fork outrank both branches.
+ * skip, which lets the statement that settles a fork outrank both branches. `mayStartLate` is
+ * for a chain that has dropped its oldest statements.
  */
 export function verifyStatement(
   signed: Signed,
-  expected: { trackerId: string; ownerKey: string; previous: Signed | undefined },
+  expected: {
+    trackerId: string;
+    ownerKey: string;
+    previous: Signed | undefined;
+    mayStartLate?: boolean;
+  },
 ): Statement | null {
-  const { trackerId, ownerKey, previous } = expected;
+  const { trackerId, ownerKey, previous, mayStartLate } = expected;
   const statement = trackerStatement.verify(signed, ownerKey);
   if (statement?.trackerId !== trackerId) return null;
 
@@ -58,7 +64,7 @@ export function verifyStatement(
   if (owners.length !== 1 || owners[0]?.signingKey !== ownerKey) return null;
   if (new Set(members.map((member) => member.signingKey)).size !== members.length) return null;
 
-  if (!previous) return statement.previousHash === null ? statement : null;
+  if (!previous) return statement.previousHash === null || mayStartLate ? statement : null;
   const before = trackerStatement.read(previous);
   const follows =
     before !== null &&

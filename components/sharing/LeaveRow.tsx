@@ -5,7 +5,7 @@ import { Row } from "@/components/ui/Row";
 import type { Tracker } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import { leaveTracker } from "@/services/sharing/join";
+import { leaveTracker } from "@/services/sharing/leave";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
 import { engineOf } from "@/stores/syncEngine";
@@ -23,7 +23,16 @@ export function LeaveRow({ tracker: { id, name } }: { tracker: Tracker }) {
       destructive: true,
     });
     if (!isSure) return;
-    await leaveTracker(engineOf(ctx), id);
+    if (!(await leaveTracker(engineOf(ctx), id, { onlyIfSent: true }))) {
+      const leavesAnyway = await confirm({
+        title: t("leave.unsentTitle"),
+        message: t("leave.unsent"),
+        confirmLabel: t("leave.anyway"),
+        destructive: true,
+      });
+      if (!leavesAnyway) return;
+      await leaveTracker(engineOf(ctx), id);
+    }
     router.dismissTo("/");
     showSnackbar(t("leave.done", { name }));
   }
@@ -34,6 +43,7 @@ export function LeaveRow({ tracker: { id, name } }: { tracker: Tracker }) {
         destructive
         icon="exit-to-app"
         label={t("leave.action")}
+        detail={task.isBusy ? t("leave.sending") : undefined}
         trailing={null}
         disabled={task.isBusy}
         onPress={() => task.runOrTell(leave)}

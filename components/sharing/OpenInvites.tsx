@@ -8,7 +8,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useOpenInvites } from "@/hooks/useSharing";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import { cancelInvite } from "@/services/sharing/invites";
+import { cancelInvite, type OpenInvite } from "@/services/sharing/invites";
 import type { MemberView } from "@/services/sharing/members";
 import { showSnackbar } from "@/stores/snackbar";
 import { engineOf } from "@/stores/syncEngine";
@@ -22,9 +22,10 @@ export function OpenInvites({ trackerId, members }: { trackerId: string; members
   const task = useSyncTask();
   const { value: invites, hasFailed, refresh } = useOpenInvites(trackerId, members);
 
-  async function cancel(id: string) {
-    await cancelInvite(engineOf(ctx), trackerId, id);
-    showSnackbar(t("invite.cancelled"));
+  async function cancel(invite: OpenInvite) {
+    const used = await cancelInvite(engineOf(ctx), trackerId, invite);
+    const name = used?.usedBy || t("members.unnamed");
+    showSnackbar(used ? t("invite.used", { name }) : t("invite.cancelled"));
     refresh();
   }
 
@@ -37,7 +38,8 @@ export function OpenInvites({ trackerId, members }: { trackerId: string; members
   }
   return (
     <RowGroup title={t("invite.open")}>
-      {invites.map(({ id, role, expiresAt }) => {
+      {invites.map((invite) => {
+        const { id, role, expiresAt } = invite;
         const words = {
           role: t(`roles.${role}`),
           left: t("invite.left", { span: format.span(Math.max(0, expiresAt - now)) }),
@@ -53,7 +55,8 @@ export function OpenInvites({ trackerId, members }: { trackerId: string; members
                 mode="text"
                 label={t("common:cancel")}
                 aria-label={t("invite.cancel", words)}
-                onPress={() => task.runOrTell(() => cancel(id))}
+                disabled={task.isBusy}
+                onPress={() => task.runOrTell(() => cancel(invite))}
               />
             }
           />

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CodeCard } from "@/components/account/CodeCard";
 import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import type { StoredTracker } from "@/db/trackers";
@@ -49,12 +50,23 @@ export function ShownInvite({ tracker: { id, name }, invite, members, onRenew }:
       backTo={sharingOf(id)}
       footer={<Button grow label={t("common:done")} onPress={() => goBack(sharingOf(id))} />}
     >
-      <CodeCard shown={invite} onRenew={onRenew}>
-        {shareMessage && (
-          <Button mode="tonal" icon="send-outline" label={t("invite.send")} onPress={send} />
-        )}
-      </CodeCard>
-      <Text tone="muted">{t("invite.steps")}</Text>
+      {isSpent && !joined ? (
+        <Notice
+          kind="warning"
+          title={t("invite.endedTitle")}
+          message={t("invite.ended")}
+          action={{ label: t("invite.create"), onPress: onRenew }}
+        />
+      ) : (
+        <>
+          <CodeCard shown={invite} onRenew={onRenew}>
+            {shareMessage && (
+              <Button mode="tonal" icon="send-outline" label={t("invite.send")} onPress={send} />
+            )}
+          </CodeCard>
+          <Text tone="muted">{t("invite.steps")}</Text>
+        </>
+      )}
     </Screen>
   );
 }

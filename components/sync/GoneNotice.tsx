@@ -15,7 +15,8 @@ export function GoneNotice({ notice }: { notice: Notice }) {
   const { save, keep, dismiss } = useNoticeActions(notice);
   const { kind, trackerId, trackerName: name, people, unsentCount, offeredCount } = notice;
   const names = people.map((label) => label || t("members.unnamed"));
-  const unsent = kind === "matchedOthers" ? "notices.setAside" : "notices.unsent";
+  const unsent =
+    kind === "matchedOthers" || kind === "rejoined" ? "notices.setAside" : "notices.unsent";
   const keepable = offeredCount > unsentCount ? "notices.keepAll" : "notices.keepUnsent";
   const invite = () => router.navigate(`/tracker/${trackerId}/invite`);
 

@@ -35,6 +35,8 @@ export type NoticeKind =
   | "lostAccess"
   /** The user left a tracker that they had written in. */
   | "left"
+  /** The user is back in a tracker that lacks some of what was offered when they lost it. */
+  | "rejoined"
   /** The user was made a viewer with entries still unsent. */
   | "madeViewer"
   /** As a viewer, the user gave up versions that the relay lacks. */
@@ -67,6 +69,8 @@ export const notices = sqliteTable("notices", {
 });
 
 export interface OfferedPhoto {
+  /** In the tracker that it came from. */
+  id?: string;
   localPath: string;
   width: number;
   height: number;

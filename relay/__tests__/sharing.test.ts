@@ -39,7 +39,7 @@ onEveryRelay((at) => {
     const { code, preview, keyParcel } = draft.request;
     const open = { expiresAt: expect.any(String) };
     expect(await owner.relay.listInvites({ trackerId })).toEqual({
-      invites: [{ ...open, code, role: "viewer" }],
+      invites: [{ ...open, code, role: "viewer", invite: draft.request.invite }],
     });
     expect(await guest.relay.previewInvite({ code })).toEqual({ ...open, preview });
     expect(await follower(guest).pullAll()).toEqual([]);

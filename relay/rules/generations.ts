@@ -1,6 +1,6 @@
-import type { Grant } from "@/protocol/access";
+import { newestThatFit, sizeOfChain } from "@/protocol/chains";
 import { refusal } from "@/protocol/errors";
-import { RELAY_LIMITS } from "@/protocol/limits";
+import type { CallInput } from "@/protocol/routes";
 import { hashStatement, type Signed } from "@/protocol/signing";
 import { type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
 import type { Writer } from "@/relay/store/store";
@@ -15,6 +15,7 @@ import {
   takeSeat,
 } from "./access";
 import type { DeviceCall, Facilities, Rule } from "./call";
+import { checkReissued } from "./invites";
 import { settleMember, withGrants } from "./members";
 
 export interface Link {
@@ -24,15 +25,6 @@ export interface Link {
 
 /** A full account must still be able to revoke and to delete. */
 const QUOTA_GRACE = 16 * 1024 * 1024;
-
-const sizeOf = (chain: Signed[]) => chain.reduce((sum, { payload }) => sum + payload.length, 0);
-
-function requireRoomInChain(chain: Signed[]) {
-  const { statementsPerTracker, chainSize } = RELAY_LIMITS;
-  if (chain.length >= statementsPerTracker || sizeOf(chain) > chainSize) {
-    throw refusal("too_many", "Too many generations");
-  }
-}
 
 export const emptyHistory = ({ randomHex }: Facilities) => ({
   head: 0,
@@ -56,10 +48,12 @@ export async function appendStatements(
   const newest = links.at(-1)?.statement;
   if (!newest) return { tracker, members };
   const { trackerId, generation, deleted } = newest;
-  const chain = [...(await loadChain(writer, trackerId)), ...links.map((link) => link.signed)];
-  // There is always room for the one statement that deletes.
-  if (!deleted || tracker.deleted) requireRoomInChain(chain);
-  const growth = sizeOf(links.map((link) => link.signed));
+  const held = await loadChain(writer, trackerId);
+  const last = held.at(-1);
+  // After a restore, a full chain can start beyond the end of the one that is held.
+  const follows = last && links[0]?.statement.previousHash === hashStatement(last);
+  const chain = newestThatFit([...(follows ? held : []), ...links.map((link) => link.signed)]);
+  const growth = sizeOfChain(chain) - sizeOfChain(held);
   await requireQuota(writer, tracker, growth, call.policy.quotaBytes + QUOTA_GRACE);
   await writer.put(
     "statements",
@@ -69,12 +63,14 @@ export async function appendStatements(
       statement: link.signed,
     })),
   );
+  const oldest = (chain[0] && trackerStatement.read(chain[0])) ?? newest;
+  await writer.remove("statements", { trackerId, generation: { upTo: oldest.generation - 1 } });
   await writer.remove("invites", { trackerId });
 
   let next = { ...tracker, generation, deleted, size: tracker.size + growth };
   if (deleted) {
     await eraseContent(writer, trackerId);
-    next = { ...next, ...emptyHistory(call), size: sizeOf(chain) };
+    next = { ...next, ...emptyHistory(call), size: sizeOfChain(chain) };
   }
   const settle = (member: Member) =>
     settleMember({ ...member, grants: [], keyParcel: null }, newest);
@@ -97,10 +93,10 @@ function requireMasterGrants(members: Member[]) {
 
 function advanceGeneration(
   call: DeviceCall,
-  input: { trackerId: string; statement: Signed; revision?: string; grants?: Grant[] },
+  input: CallInput<"deleteTracker"> & Partial<CallInput<"revoke">>,
   deleted: boolean,
 ) {
-  const { trackerId, statement: signed, revision, grants = [] } = input;
+  const { trackerId, statement: signed, revision, grants = [], invites = [] } = input;
   return call.store.write(async (writer) => {
     await writer.lock(trackerId);
     const { tracker } = await takeSeat(writer, call, trackerId, "owner");
@@ -123,9 +119,11 @@ function advanceGeneration(
     requireSoleMember(statement);
 
     const members = await writer.find("members", { trackerId, status: ["active", "left"] });
+    const reissued = await checkReissued(writer, tracker, statement.generation, invites);
     const next = await appendStatements(writer, call, { tracker, members }, [
       { signed, statement },
     ]);
+    await writer.put("invites", reissued);
     const granted = await withGrants(writer, next.members, grants);
     if (!deleted) requireMasterGrants(granted);
     return describeAccess(

@@ -10,9 +10,10 @@ import {
   requireRoomForMembers,
   requireRoomForTracker,
   saveAccess,
+  type Tracker,
   takeSeat,
 } from "./access";
-import { type DeviceCall, lockAccount, type Rule, toInstant } from "./call";
+import { type DeviceCall, lockAccount, type Rule, type TokenCall, toInstant } from "./call";
 import { admittedAs, newMember } from "./members";
 
 /** Unknown, used, cancelled and expired codes must look alike. */
@@ -51,16 +52,38 @@ export const createInvite: Rule<"createInvite"> = (call, input) =>
     // The signed expiry comes from a device's clock, which may be wrong.
     const expiresAt = call.now() + LIFETIMES.invite;
     await writer.put("invites", [{ ...input, role: terms.role, usedForSignUp: false, expiresAt }]);
+    // A change of key that another device has prepared would end this invite unseen.
+    await saveAccess(writer, call, tracker, []);
     return { expiresAt: toInstant(expiresAt) };
   });
+
+/** The stored invites that a revoke keeps, each with its new terms and key and its old expiry. */
+export async function checkReissued(
+  reader: Reader,
+  { trackerId, ownerKey }: Tracker,
+  generation: number,
+  reissued: NonNullable<CallInput<"revoke">["invites"]>,
+) {
+  const stored = await reader.find("invites", { trackerId });
+  return stored.flatMap((row) => {
+    const renewed = reissued.find(({ code }) => code === row.code);
+    if (!renewed) return [];
+    const terms = inviteTerms.verify(renewed.invite, ownerKey);
+    if (terms?.trackerId !== trackerId || terms.generation !== generation) {
+      throw refusal("bad_signature", "An invite is not the owner's for the new generation");
+    }
+    return { ...row, ...renewed, role: terms.role };
+  });
+}
 
 export const listInvites: Rule<"listInvites"> = (call, { trackerId }) =>
   call.store.read(async (reader) => {
     await takeSeat(reader, call, trackerId, "owner");
     const open = await findOpenInvites(reader, trackerId, call.now());
     return {
-      invites: open.map(({ code, role, expiresAt }) => ({
+      invites: open.map(({ code, invite, role, expiresAt }) => ({
         code,
+        invite,
         role,
         expiresAt: toInstant(expiresAt),
       })),
@@ -73,7 +96,7 @@ export const cancelInvite: Rule<"cancelInvite"> = (call, { trackerId, code }) =>
     return {};
   });
 
-export const previewInvite: Rule<"previewInvite"> = async ({ store, now }, { code }) => {
+export const previewInvite: Rule<"previewInvite", TokenCall> = async ({ store, now }, { code }) => {
   const [invite] = await store.find("invites", { code, expiresAt: { above: now() } });
   if (!invite) throw gone();
   return { preview: invite.preview, expiresAt: toInstant(invite.expiresAt) };

@@ -1,4 +1,11 @@
-import { type Admission, type Admitted, isLaterStay, verifyAdmission } from "@/protocol/admissions";
+import {
+  type Admission,
+  type Admitted,
+  inviteTerms,
+  isLaterStay,
+  verifyAdmission,
+} from "@/protocol/admissions";
+import { countDroppedBy, isFullChain } from "@/protocol/chains";
 import { refusal } from "@/protocol/errors";
 import type { CallInput } from "@/protocol/routes";
 import { userIdOf } from "@/protocol/signing";
@@ -35,9 +42,10 @@ async function verifyAll({ trackerId, statements, admissions }: CallInput<"publi
   if (!ownerKey) throw refusal("bad_signature", "The first statement names no owner");
 
   const links: Link[] = [];
+  const mayStartLate = isFullChain(statements);
   for (const signed of statements) {
     const previous = links.at(-1)?.signed;
-    const statement = verifyStatement(signed, { trackerId, ownerKey, previous });
+    const statement = verifyStatement(signed, { trackerId, ownerKey, previous, mayStartLate });
     if (!statement) throw refusal("bad_signature", "The statements are not the owner's chain");
     requireSoleMember(statement);
     links.push({ signed, statement });
@@ -101,10 +109,12 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
 
     const before = await writer.find("members", { trackerId });
     const chain = await loadChain(writer, trackerId);
-    const isFork = chain.some(
-      (signed, at) => signed.payload !== (links[at]?.signed ?? signed).payload,
+    const held = chain.slice(countDroppedBy(input.statements, chain));
+    const offered = links.slice(countDroppedBy(chain, input.statements));
+    const isFork = held.some(
+      (signed, at) => signed.payload !== (offered[at]?.signed ?? signed).payload,
     );
-    const added = isFork ? [] : links.slice(chain.length);
+    const added = isFork ? [] : offered.slice(held.length);
     const next = await appendStatements(writer, call, { tracker, members: before }, added);
 
     const signedHead = added.at(-1)?.signed ?? chain.at(-1);
@@ -118,7 +128,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     if (own.status !== "active") throw noAccess([trackerId]);
     requireRoomForMembers(readmitted);
 
-    const isCurrent = links.length >= chain.length;
+    const isCurrent = offered.length >= held.length;
     const members = await withGrants(writer, readmitted, isCurrent ? allowed : []);
     const isChanged = added.length > 0 || JSON.stringify(members) !== JSON.stringify(before);
     const isNobodyNew = added.length === 0 && countSeats(readmitted) === countSeats(before);
@@ -132,8 +142,10 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
 
 /** A restore brings back invites that have been used since. */
 async function spendInvites(writer: Writer, trackerId: string, members: Member[]) {
-  const used = new Set(members.map((member) => member.admission?.invite.payload));
+  const used = new Set(members.map((member) => admittedAs(member)?.inviteKey));
   const invites = await writer.find("invites", { trackerId });
-  const code = invites.filter((row) => used.has(row.invite.payload)).map((row) => row.code);
+  const code = invites
+    .filter((row) => used.has(inviteTerms.read(row.invite)?.inviteKey))
+    .map((row) => row.code);
   await writer.remove("invites", { code });
 }

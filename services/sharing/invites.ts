@@ -1,7 +1,8 @@
 import { reviseRow } from "@/db/records";
 import { trackers } from "@/db/schema/records";
+import type { Link } from "@/db/sync/links";
 import { findTracker } from "@/db/trackers";
-import { inviteTerms } from "@/protocol/admissions";
+import { inviteTerms, readAdmission } from "@/protocol/admissions";
 import { isRefusal } from "@/protocol/errors";
 import { LIFETIMES } from "@/protocol/limits";
 import type { InviteRole } from "@/protocol/values";
@@ -16,18 +17,20 @@ import {
   newCode,
 } from "@/services/crypto/codes";
 import { labelKeyOf } from "@/services/crypto/trackerKeys";
-import { readLabel, sealKeyParcel, sealPreview } from "@/services/sharing/parcels";
+import { readLabel, sealKeyParcel, sealOwnerCopy, sealPreview } from "@/services/sharing/parcels";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import type { SyncEngine } from "@/services/sync/engine";
 import { SyncError } from "@/services/sync/errors";
-import { writingKey } from "@/services/sync/keyring";
+import { newestKey, writingKey } from "@/services/sync/keyring";
 import { publishOnce } from "@/services/sync/pass";
-import { settleMembers } from "@/services/sync/rotation";
+import { changeKey, settleMembers } from "@/services/sync/rotation";
 import { refreshAccess } from "@/services/sync/statements";
 
-interface OpenInvite {
+export interface OpenInvite {
   /** Stands for the code, which neither the relay nor this device keeps. */
   id: string;
+  /** Tells who has used it. */
+  inviteKey: string;
   role: InviteRole;
   expiresAt: number;
 }
@@ -70,6 +73,7 @@ export async function createInvite(
         generation,
         role,
         inviteKey,
+        ownerCopy: sealOwnerCopy(master, parcelKey),
         expiresAt: new Date(expiresAt).toISOString(),
       };
       const shown = {
@@ -96,7 +100,7 @@ export async function createInvite(
       await leaveOnRelay();
     });
     const qr = formatQr({ kind: "invite", relayUrl: account.relayUrl, code });
-    return { id: lookup, role, code: formatCode(code), qr, expiresAt };
+    return { id: lookup, inviteKey, role, code: formatCode(code), qr, expiresAt };
   });
 }
 
@@ -105,12 +109,47 @@ export const listInvites = (sync: SyncEngine, trackerId: string): Promise<OpenIn
   sync.ask(async (conn) => {
     if (!(await readLink(conn, trackerId))) return [];
     const { invites } = await conn.relay.listInvites({ trackerId });
-    return invites.map(({ code, role, expiresAt }) => ({
-      id: code,
-      role,
-      expiresAt: Date.parse(expiresAt),
-    }));
+    return invites.flatMap(({ code: id, invite, role, expiresAt }) => {
+      const inviteKey = invite && inviteTerms.read(invite)?.inviteKey;
+      return inviteKey ? { id, inviteKey, role, expiresAt: Date.parse(expiresAt) } : [];
+    });
   });
 
-export const cancelInvite = (sync: SyncEngine, trackerId: string, id: string): Promise<void> =>
-  sync.ask(async ({ relay }) => void (await relay.cancelInvite({ trackerId, code: id })));
+/** The member whom this invite let in. */
+const joinedBy = ({ trust }: Link, inviteKey: string) =>
+  trust.members.find(
+    ({ admission }) => admission && readAdmission(admission)?.inviteKey === inviteKey,
+  );
+
+async function cancelOnce(conn: Connection, trackerId: string, inviteKey: string) {
+  const current = await refreshAccess(conn, trackerId);
+  const link = await readLink(conn, trackerId);
+  if (!link || link.trust.isEnded) throw new SyncError("trackerGone");
+  const member = joinedBy(link, inviteKey);
+  if (member) return { usedBy: link.labels[member.userId] ?? "" };
+  if (link.mustPublish || !(await newestKey(conn, link))) throw new SyncError("membersChanging");
+  await changeKey(conn, link, current, inviteKey);
+  const after = await readLink(conn, trackerId);
+  if (after?.key?.keyId === link.key?.keyId) throw new SyncError("relayFailed");
+  return null;
+}
+
+/**
+ * Changes the tracker's key, since the relay may have kept the one that the code opens. Resolves to
+ * null once that is done, or names the member who has used the invite.
+ */
+export const cancelInvite = (
+  sync: SyncEngine,
+  trackerId: string,
+  { inviteKey }: Pick<OpenInvite, "inviteKey">,
+): Promise<{ usedBy: string } | null> =>
+  sync.withRelay(async (conn) => {
+    await settleMembers(conn, trackerId);
+    return conn.memory.signing(() =>
+      cancelOnce(conn, trackerId, inviteKey).catch((error: unknown) => {
+        // Someone has joined, perhaps by this invite, or another of the owner's devices was first.
+        if (!isRefusal(error, "conflict")) throw error;
+        return cancelOnce(conn, trackerId, inviteKey);
+      }),
+    );
+  });

@@ -5,15 +5,11 @@ import type { InviteRole } from "@/protocol/values";
 import { codeKeys, inviteKeyPair } from "@/services/crypto/codes";
 import { sealLabel } from "@/services/crypto/trackerKeys";
 import { startJoin } from "@/services/sharing/admission";
-import { rememberDeparture, sendDeparture, signDeparture } from "@/services/sharing/departures";
 import { findInvite } from "@/services/sharing/findInvite";
 import { openPreview, type Preview, readLabel } from "@/services/sharing/parcels";
-import { type Connection, commit, readLink } from "@/services/sync/connection";
+import type { Connection } from "@/services/sync/connection";
 import type { SyncEngine } from "@/services/sync/engine";
 import { SyncError } from "@/services/sync/errors";
-import { forgetKey } from "@/services/sync/keyring";
-import { giveUpTracker } from "@/services/sync/offers";
-import { sendTracker } from "@/services/sync/pass";
 import { settleMembers } from "@/services/sync/rotation";
 
 export interface InvitePreview {
@@ -88,19 +84,4 @@ export async function joinTracker(sync: SyncEngine, { sealed }: InvitePreview, o
   });
 }
 
-/** Needs the relay. What the user wrote is offered back in a notice. */
-export const leaveTracker = (sync: SyncEngine, trackerId: string): Promise<void> =>
-  sync.changeSession(async (conn) => {
-    conn.memory.mustPull = false;
-    await sendTracker(conn, trackerId).catch(() => {});
-    const link = await readLink(conn, trackerId);
-    if (!link) return;
-    const departure = signDeparture(conn.master, link);
-    if (!departure) throw new SyncError("ownerCannotLeave");
-    await sendDeparture(conn, trackerId, departure);
-    await commit(conn, async (tx) => {
-      await rememberDeparture(tx, conn.master, link);
-      await giveUpTracker(tx, trackerId, "left");
-    });
-    await forgetKey(conn.ctx, link);
-  });
+export { leaveTracker } from "@/services/sharing/leave";

@@ -3,7 +3,15 @@ import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import * as v from "valibot";
 import { IdentitySchema } from "@/protocol/account";
 import { Bytes32Schema, InviteRoleSchema, UuidSchema } from "@/protocol/values";
-import { bindingOf, openKey, openValue, sealKey, sealValue } from "@/services/crypto/cipher";
+import {
+  bindingOf,
+  deriveKey,
+  openKey,
+  openValue,
+  sealKey,
+  sealValue,
+} from "@/services/crypto/cipher";
+import type { MasterKeys } from "@/services/crypto/masterKeys";
 import { MAX_LABEL_LENGTH } from "@/services/crypto/trackerKeys";
 import { SyncError } from "@/services/sync/errors";
 
@@ -24,6 +32,7 @@ export type Preview = Omit<v.InferOutput<typeof PreviewSchema>, "labelKey"> & {
 
 const PREVIEW = bindingOf("invite-preview");
 const KEY_PARCEL = bindingOf("invite-key");
+const OWNER_COPY = bindingOf("invite-owner-copy");
 
 export const sealPreview = (parcelKey: Uint8Array, preview: Preview): string =>
   sealValue(parcelKey, { ...preview, labelKey: toBase64(preview.labelKey) }, PREVIEW);
@@ -38,6 +47,14 @@ export const sealKeyParcel = (parcelKey: Uint8Array, trackerKey: Uint8Array) =>
 
 export const openKeyParcel = (parcelKey: Uint8Array, sealed: string) =>
   openKey(parcelKey, sealed, KEY_PARCEL);
+
+const ownerCopyKey = (master: MasterKeys) => deriveKey(master.seed, "invite-owner-copies");
+
+export const sealOwnerCopy = (master: MasterKeys, parcelKey: Uint8Array) =>
+  sealKey(ownerCopyKey(master), parcelKey, OWNER_COPY);
+
+export const openOwnerCopy = (master: MasterKeys, sealed: string) =>
+  openKey(ownerCopyKey(master), sealed, OWNER_COPY);
 
 /** The name by which the other members know someone. */
 export function readLabel(typed: string): string {

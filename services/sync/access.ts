@@ -15,7 +15,7 @@ import {
 import { retrySetAside } from "@/db/sync/strays";
 import { findTrackerRow, nextSortIndex } from "@/db/trackers";
 import type { TrackerAccess } from "@/protocol/access";
-import { readAdmission, verifyAdmission } from "@/protocol/admissions";
+import { type Admitted, readAdmission, verifyAdmission } from "@/protocol/admissions";
 import { userIdOf } from "@/protocol/signing";
 import type { Statement } from "@/protocol/statements";
 import {
@@ -83,11 +83,13 @@ function labelsOf(chain: Statement[], { trust, admitted }: Verdict, key: Uint8Ar
   const present = trust.members.flatMap(
     ({ admission }) => (admission && readAdmission(admission)) ?? [],
   );
-  for (const one of admitted) open(one.userId, one.generation, one.inviteKey, one.sealedLabel);
+  const openAdmitted = (one: Admitted) =>
+    open(one.userId, one.firstGeneration ?? one.generation, one.inviteKey, one.sealedLabel);
+  admitted.forEach(openAdmitted);
   for (const { signingKey, sealedLabel } of chain.at(-1)?.members ?? []) {
     open(userIdOf(signingKey), trust.generation, signingKey, sealedLabel);
   }
-  for (const one of present) open(one.userId, one.generation, one.inviteKey, one.sealedLabel);
+  present.forEach(openAdmitted);
   return labels;
 }
 

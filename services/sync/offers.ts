@@ -17,11 +17,16 @@ type PhotoFile = { [Name in keyof OfferedPhoto]: OfferedPhoto[Name] | null };
 const filesOf = (found: (PhotoFile | undefined)[]): OfferedPhoto[] =>
   found.flatMap((photo) =>
     photo?.localPath
-      ? { localPath: photo.localPath, width: photo.width ?? 0, height: photo.height ?? 0 }
+      ? {
+          id: photo.id ?? undefined,
+          localPath: photo.localPath,
+          width: photo.width ?? 0,
+          height: photo.height ?? 0,
+        }
       : [],
   );
 
-function plainEntry(row: Entry): Entry {
+export function plainEntry(row: Entry): Entry {
   const { id, trackerId, occurredAt, endedAt, utcOffset, values, note, photoIds, skipped } = row;
   const content = { occurredAt, endedAt, utcOffset, values, note, photoIds, skipped };
   return {
@@ -51,14 +56,16 @@ const bareEntry = ({ entryId: id, trackerId, updatedAt }: PhotoRow): Entry => ({
 
 const isOffRelay = (row: EntryRow | PhotoRow) => row.dirty || row.relayNonce === null;
 
-/** The entries and photos that match a condition on their sync columns, and all unsent photos. */
+/**
+ * The entries and photos that match a condition on their sync columns, all unsent photos, and the
+ * entries that `loggedBy` logged.
+ */
 export async function collectOffer(
   session: Session,
   trackerId: string,
   which: string,
-  params: string[] = [],
+  loggedBy: string | null = null,
 ): Promise<Offered[]> {
-  const inTracker = [trackerId, ...params];
   const withFile = "where trackerId = ? and localPath is not null";
   const files = new Map(
     (await selectRows(session, photos, withFile, [trackerId])).map((row) => [row.id, row]),
@@ -71,12 +78,12 @@ export async function collectOffer(
     return one;
   };
 
-  const clause = `where trackerId = ? and deleted = 0 and (${which}) order by occurredAt`;
-  for (const row of await selectRows(session, entries, clause, inTracker)) {
+  const clause = `where trackerId = ? and deleted = 0 and ((${which}) or loggedBy = ?) order by occurredAt`;
+  for (const row of await selectRows(session, entries, clause, [trackerId, loggedBy])) {
     offer(row, isOffRelay(row));
   }
   const photoClause = `${withFile} and deleted = 0 and (uploadState != 'uploaded' or (${which}))`;
-  for (const photo of await selectRows(session, photos, photoClause, inTracker)) {
+  for (const photo of await selectRows(session, photos, photoClause, [trackerId])) {
     const row = await findRow(session, entries, trackerId, photo.entryId);
     const one =
       offered.get(photo.entryId) ?? offer(row && !row.deleted ? row : bareEntry(photo), false);
@@ -86,6 +93,9 @@ export async function collectOffer(
   }
   return [...offered.values()];
 }
+
+export const hasUnsentWork = async (session: Session, trackerId: string) =>
+  (await collectOffer(session, trackerId, "dirty = 1")).length > 0;
 
 async function collectReplaced(session: Session, trackerId: string): Promise<Offered[]> {
   const offered: Offered[] = [];
@@ -98,8 +108,8 @@ async function collectReplaced(session: Session, trackerId: string): Promise<Off
 }
 
 /**
- * Takes someone else's tracker off this device. All that was written here is offered, sent or not:
- * a restore may have erased it or may yet, and only the relay could say otherwise.
+ * Takes someone else's tracker off this device. It offers back what is unsent, and all that the user
+ * logged: a restore may have erased that or may yet, and only the relay could say otherwise.
  */
 export async function giveUpTracker(
   tx: Transaction,
@@ -107,16 +117,16 @@ export async function giveUpTracker(
   why: "lostAccess" | "left" | "leftBehind",
 ): Promise<void> {
   const tracker = await findTracker(tx, trackerId);
-  const own = "dirty = 1 or authorDeviceId = ?";
+  const link = await findLink(tx, trackerId);
   const offered = [
-    ...(await collectOffer(tx, trackerId, own, [tx.identity.deviceId])),
+    ...(await collectOffer(tx, trackerId, "dirty = 1", link?.userId)),
     ...(await collectReplaced(tx, trackerId)),
   ];
   if (tracker && (offered.length > 0 || why !== "left")) {
     const people = tracker.ownerLabel ? [tracker.ownerLabel] : [];
     await addNotice(tx, why, tracker, { people, offer: { tracker, offered } });
   }
-  const trust = (await findLink(tx, trackerId))?.trust;
+  const trust = link?.trust;
   if (trust) {
     const seen = Math.max(trust.generation, trust.rivalGeneration);
     await formerGenerations.set(tx, {

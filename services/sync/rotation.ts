@@ -2,6 +2,7 @@ import type { LinkState, Member } from "@/db/sync/linkState";
 import { type Link, updateLink } from "@/db/sync/links";
 import { findTrackerRow } from "@/db/trackers";
 import { isRefusal } from "@/protocol/errors";
+import { reissueInvites } from "@/services/sharing/reissue";
 import { takeAccess } from "@/services/sync/access";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
@@ -37,17 +38,30 @@ const isRotationDue = (link: LinkState) =>
     isContested(link.trust) ||
     link.trust.members.some(({ hasLeft }) => hasLeft));
 
-/** Does nothing unless it is still due once the relay's newest word is in. */
+/** Open invites end with a revoke, a change of role or a fork, and outlive any other new key. */
+export async function changeKey(
+  conn: Connection,
+  link: Link,
+  { devices, revision }: Awaited<ReturnType<typeof refreshAccess>>,
+  cancelledInviteKey?: string,
+): Promise<void> {
+  const { trackerId, trust } = link;
+  const changes = unseenMembers(link).length > 0 ? [] : link.changes;
+  const members = nextMembers({ ...link, changes });
+  const { statement, ...next } = await signStatement(conn, trackerId, members, { after: link });
+  const grants = await grantsFor(conn, next.key, members, devices);
+  const keepsInvites = changes.length === 0 && !isContested(trust);
+  const invites = keepsInvites ? await reissueInvites(conn, link, next, cancelledInviteKey) : [];
+  const access = await conn.relay.revoke({ trackerId, revision, statement, grants, invites });
+  await takeAccess(conn, access, next);
+}
+
+/** Does nothing unless it is still due by the relay's newest list of members. */
 async function rotate(conn: Connection, trackerId: string): Promise<void> {
-  const { devices, revision } = await refreshAccess(conn, trackerId);
+  const current = await refreshAccess(conn, trackerId);
   const link = await readLink(conn, trackerId);
-  if (!link || !isRotationDue(link) || !(await newestKey(conn, link))) return;
-  const members = nextMembers(link);
-  const { key, statement } = await signStatement(conn, trackerId, members, { after: link });
-  const grants = await grantsFor(conn, key, members, devices);
-  await takeAccess(conn, await conn.relay.revoke({ trackerId, revision, statement, grants }), {
-    key,
-  });
+  if (link && isRotationDue(link) && (await newestKey(conn, link)))
+    await changeKey(conn, link, current);
 }
 
 const isDeletedHere = async ({ ctx }: Connection, trackerId: string) =>

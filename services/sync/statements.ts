@@ -2,8 +2,6 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import type { Member } from "@/db/sync/linkState";
 import { type Link, updateLink } from "@/db/sync/links";
-import { moveTrackerRows, removeTrackerRows } from "@/db/sync/wholeTrackers";
-import { findTrackerRow } from "@/db/trackers";
 import type { Grant } from "@/protocol/access";
 import { deviceCertificate } from "@/protocol/account";
 import { isRefusal } from "@/protocol/errors";
@@ -16,6 +14,7 @@ import { takeAccess } from "@/services/sync/access";
 import { type Connection, commit } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
 import { newestKey } from "@/services/sync/keyring";
+import { abandonTakenId } from "@/services/sync/takenId";
 
 type Listed = Omit<Member, "admission" | "hasLeft">;
 type Devices = CallOutput<"getTracker">["devices"];
@@ -34,10 +33,11 @@ export async function signStatement(
   const keyId = conn.ctx.newId();
   const previous = after?.trust.statements.at(-1);
   const previousKey = after && !deleted && (await newestKey(conn, after))?.key;
+  const generation = Math.max(after?.trust.generation ?? 0, after?.trust.rivalGeneration ?? 0) + 1;
   const statement = trackerStatement.sign(
     {
       trackerId,
-      generation: Math.max(after?.trust.generation ?? 0, after?.trust.rivalGeneration ?? 0) + 1,
+      generation,
       keyId,
       keyHash: hashTrackerKey(key),
       previousHash: previous ? hashStatement(previous) : null,
@@ -55,7 +55,7 @@ export async function signStatement(
     },
     conn.master.signingSecret,
   );
-  return { key, statement };
+  return { key, generation, statement };
 }
 
 /** To each member's master key, to this device, and to the devices that a member has certified. */
@@ -112,13 +112,7 @@ export async function publishNew(conn: Connection, trackerId: string): Promise<v
       await refreshAccess(conn, trackerId);
       memory.mustPull = true;
     } else if (isRefusal(error, "tracker_taken")) {
-      await commit(conn, async (tx) => {
-        const row = await findTrackerRow(tx, trackerId);
-        if (!row || row.deleted) return;
-        await moveTrackerRows(tx, row, tx.newId());
-        await removeTrackerRows(tx, trackerId);
-      });
-      throw error;
+      await abandonTakenId(conn, trackerId);
     } else throw error;
   }
 }
@@ -149,10 +143,11 @@ export async function publishAgain(conn: Connection, link: Link): Promise<void> 
       if (isRefusal(error, "conflict")) return conn.relay.getTracker({ trackerId });
       throw error;
     })
-    .catch((error: unknown) => {
+    .catch(async (error: unknown) => {
+      if (isRefusal(error, "tracker_taken")) await abandonTakenId(conn, trackerId);
       // Only the owner can bring a tracker back; the pull goes on asking.
-      if (isRefusal(error, "unknown_tracker") && !isOwnedHere(conn, link)) return null;
-      throw error;
+      else if (!isRefusal(error, "unknown_tracker") || isOwnedHere(conn, link)) throw error;
+      return null;
     });
   if (access) await takeAccess(conn, access);
   await commit(conn, (tx) => updateLink(tx, trackerId, { mustPublish: false }));

@@ -11,6 +11,7 @@ import {
   readAdmission,
   verifyAdmission,
 } from "@/protocol/admissions";
+import { countDroppedBy, isFullChain } from "@/protocol/chains";
 import { type Signed, userIdOf } from "@/protocol/signing";
 import { type Statement, trackerStatement, verifyStatement } from "@/protocol/statements";
 import { outstanding, roleIn } from "@/services/sync/membership";
@@ -145,21 +146,31 @@ export async function weighAccess(
   inquiry: Inquiry,
 ): Promise<Verdict | null> {
   const { known, ownerKey } = inquiry;
-  const ours = known?.statements ?? [];
-  const shared = sharedLength(ours, access.statements);
-  const isFork = shared < ours.length && shared < access.statements.length;
+  const held = known?.statements ?? [];
+  // Either side may have dropped old statements. The chains are compared from where both start.
+  const skipped = countDroppedBy(held, access.statements);
+  const ours = held.slice(countDroppedBy(access.statements, held));
+  const theirs = access.statements.slice(skipped);
+  const shared = sharedLength(ours, theirs);
+  const isFork = shared < ours.length && shared < theirs.length;
   if (known && shared < ours.length && !isFork) {
     return { trust: known, admitted: [], isRelayBehind: true };
   }
 
-  const statements = ours.slice(0, shared);
-  for (const signed of access.statements.slice(shared)) {
-    const expected = { trackerId: access.trackerId, ownerKey, previous: statements.at(-1) };
-    // Reading a page, or signing, has taken a slice already.
-    await inquiry.pace();
-    if (!verifyStatement(signed, expected)) return null;
-    statements.push(signed);
-    await inquiry.pace();
+  const mayStartLate = isFullChain(access.statements);
+  const statements: Signed[] = [];
+  for (const [index, signed] of access.statements.entries()) {
+    const proven = index - skipped < shared ? ours[index - skipped] : undefined;
+    // A chain that starts later than ours must show that it may.
+    if (!proven || (index === 0 && ours.length < held.length)) {
+      const previous = statements.at(-1);
+      // Reading a page, or signing, has taken a slice already.
+      await inquiry.pace();
+      const expected = { trackerId: access.trackerId, ownerKey, previous, mayStartLate };
+      if (!verifyStatement(signed, expected)) return null;
+      await inquiry.pace();
+    }
+    statements.push(proven ?? signed);
   }
   const chain = chainOf({ statements });
   const head = chain.at(-1);
@@ -179,7 +190,7 @@ export async function weighAccess(
     return { trust: { ...rival, rivalGeneration }, admitted: [], isRelayBehind: false };
   }
 
-  const isSameHead = known && statements.length === ours.length && !isFork;
+  const isSameHead = known && theirs.length === ours.length && !isFork;
   const { members, spentInviteKeys, checked } = await weighMembers(
     head,
     access,
@@ -193,20 +204,21 @@ export async function weighAccess(
   }
   const lost =
     rival && !isSignedAgain
-      ? rivalChangesOf(rival, chain, members, chain[shared - 1]?.generation ?? 0)
+      ? rivalChangesOf(rival, chain, members, chain[skipped + shared - 1]?.generation ?? 0)
       : [];
   // Once a statement has made a change, a later one may undo it on purpose.
   const unsettled = (known?.rivalChanges ?? []).filter((change) =>
     chain
-      .slice(shared)
+      .slice(skipped + shared)
       .every((one) => one.members.some((m) => userIdOf(m.signingKey) === change.userId)),
   );
   // A restore lets a used code in again, for someone whom no device lists. A new key shuts them out.
-  const hasStowaway = checked.some(
+  const hasUnlistedJoiner = checked.some(
     ({ userId, generation }) =>
       generation === head.generation && members.every((member) => member.userId !== userId),
   );
-  if (hasStowaway && inquiry.isOwner) rivalGeneration = Math.max(rivalGeneration, head.generation);
+  if (hasUnlistedJoiner && inquiry.isOwner)
+    rivalGeneration = Math.max(rivalGeneration, head.generation);
   return {
     trust: {
       ownerKey,

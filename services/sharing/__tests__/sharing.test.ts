@@ -91,13 +91,18 @@ test("an expired, cancelled, used or unknown code is no longer valid", async () 
   expect(await codeOf(join(stranger))).toBe("inviteInvalid");
   world.clock.advance(49 * HOUR);
   const [cancelled, open] = [await another(), await another()];
-  await cancelInvite(owner.engine, baby.id, cancelled.id);
+  await cancelInvite(owner.engine, baby.id, cancelled);
 
   for (const code of [expired.code, cancelled.code, invite.code, "0000-0000-0000"]) {
     expect(await codeOf(previewInvite(stranger.engine, code))).toBe("inviteInvalid");
   }
   expect(await listInvites(owner.engine, baby.id)).toEqual([
-    { id: open.id, role: "viewer", expiresAt: world.clock.now() + 48 * HOUR },
+    {
+      id: open.id,
+      inviteKey: open.inviteKey,
+      role: "viewer",
+      expiresAt: world.clock.now() + 48 * HOUR,
+    },
   ]);
   expect(await codeOf(previewInvite(owner.engine, open.code))).toBe("alreadyMember");
   stranger.intercept = () => Promise.reject(new Error("No request should be made"));

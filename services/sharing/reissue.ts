@@ -1,0 +1,36 @@
+// An open invite holds the tracker's key, so it outlives a change of key only if it is issued again.
+import type { Link } from "@/db/sync/links";
+import { inviteTerms } from "@/protocol/admissions";
+import { openOwnerCopy, sealKeyParcel } from "@/services/sharing/parcels";
+import type { Connection } from "@/services/sync/connection";
+
+/**
+ * The open invites under the next key. The relay cannot bring back one that has ended: only the
+ * owner's signature for the present generation counts.
+ */
+export async function reissueInvites(
+  conn: Connection,
+  { trackerId, trust }: Link,
+  next: { key: Uint8Array; generation: number },
+  cancelledKey?: string,
+) {
+  const { ctx, master, relay } = conn;
+  const ended = [...trust.spentInviteKeys, cancelledKey];
+  const reissued = [];
+  for (const { code, invite } of (await relay.listInvites({ trackerId })).invites) {
+    await conn.pace();
+    const terms = invite && inviteTerms.verify(invite, trust.ownerKey);
+    if (terms?.trackerId !== trackerId || terms.generation !== trust.generation) continue;
+    const parcelKey = terms.ownerCopy && openOwnerCopy(master, terms.ownerCopy);
+    const isOpen = !ended.includes(terms.inviteKey) && Date.parse(terms.expiresAt) > ctx.now();
+    if (!parcelKey || !isOpen) continue;
+    const { firstGeneration = terms.generation } = terms;
+    const renewed = { ...terms, firstGeneration, generation: next.generation };
+    reissued.push({
+      code,
+      invite: inviteTerms.sign(renewed, master.signingSecret),
+      keyParcel: sealKeyParcel(parcelKey, next.key),
+    });
+  }
+  return reissued;
+}
