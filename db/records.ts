@@ -1,27 +1,48 @@
 import type { Session, Transaction } from "@/db/database";
 import { putRows, type RecordTable, type RowOf, selectRows } from "@/db/rows";
 import type { RecordMeta, trackers } from "@/db/schema/records";
+import { DAY } from "@/utils/time";
+
+/** An edit that claims a time this far ahead comes from a broken clock, or from a liar. */
+const CENTURY = 36_525 * DAY;
+
+/** A record's `updatedAt`, or 0 if it cannot be true: such a time must not outrank later edits. */
+export const credibleTime = (updatedAt: number, now: number): number =>
+  updatedAt > now + CENTURY ? 0 : updatedAt;
+
+/**
+ * An edit names its user in the record's `editedBy`. An older release passes that on unchanged with
+ * its own edit, so the device is named too, and the pair counts only if that device is the author.
+ */
+export function editedByOf({ extra, authorDeviceId }: RecordMeta): string | undefined {
+  const [deviceId, userId] = Array.isArray(extra?.editedBy) ? extra.editedBy : [];
+  return deviceId === authorDeviceId && typeof userId === "string" ? userId : undefined;
+}
 
 /**
  * The marks that every local change leaves on its row. The version is one past the last synced
  * one however often the row changes offline, so that the later of two offline edits wins.
  */
 export function stamp(tx: Transaction, previous?: RecordMeta): RecordMeta {
+  const { deviceId, userId } = tx.identity;
   const syncedVersion = previous?.syncedVersion ?? 0;
   return {
     version: Math.max(syncedVersion + 1, previous?.version ?? 0),
-    updatedAt: Math.max(tx.now, (previous?.updatedAt ?? 0) + 1),
-    authorDeviceId: tx.identity.deviceId,
+    updatedAt: Math.max(tx.now, credibleTime(previous?.updatedAt ?? 0, tx.now) + 1),
+    authorDeviceId: deviceId,
     deleted: previous?.deleted ?? false,
     dirty: true,
     syncedVersion,
     relayNonce: previous?.relayNonce ?? null,
     keyGeneration: previous?.keyGeneration ?? null,
     lineage:
-      previous && previous.authorDeviceId !== tx.identity.deviceId
+      previous && previous.authorDeviceId !== deviceId
         ? { ...previous.lineage, [previous.authorDeviceId]: previous.updatedAt }
         : (previous?.lineage ?? null),
-    extra: previous?.extra ?? null,
+    extra:
+      previous && userId
+        ? { ...previous.extra, editedBy: [deviceId, userId] }
+        : (previous?.extra ?? null),
   };
 }
 

@@ -20,13 +20,16 @@ import { useAppContext } from "@/hooks/useAppContext";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useAttempt } from "@/hooks/useProblemText";
+import { useVersionAuthor } from "@/hooks/useVersionAuthor";
 import { describeEntry } from "@/services/logging/describe";
 import { dismissReplacedVersion, restoreReplacedVersion } from "@/services/sync/replaced";
 import { canLog } from "@/services/trackers/access";
+import type { EntryVersion } from "@/services/versions/history";
 import { showSnackbar } from "@/stores/snackbar";
+import { momentAt } from "@/utils/time";
 
 export function ReplacedScreen() {
-  const { t } = useTranslation(["account", "common"]);
+  const { t } = useTranslation(["trash", "common"]);
   const comparisons = useLiveQuery(listComparisons, { tables: COMPARED_TABLES });
   return (
     <Screen title={t("replaced.title")}>
@@ -51,9 +54,12 @@ function ComparisonCard({ comparison }: { comparison: Comparison }) {
   const { id, tracker } = comparison;
   const ctx = useAppContext();
   const attempt = useAttempt();
-  const { t } = useTranslation("account");
+  const { t } = useTranslation("trash");
   const wording = useEntryWording();
-  const { current, replaced } = useDifferences(comparison);
+  const { current, replaced } = useDifferences(tracker, comparison);
+  const authorOf = useVersionAuthor(tracker);
+  const savedBy = (version?: EntryVersion) =>
+    version && `${authorOf(version)} · ${wording.format.dateTime(momentAt(version.editedAt))}`;
 
   function subject() {
     if (comparison.kind === "tracker") return t("replaced.settings");
@@ -78,12 +84,14 @@ function ComparisonCard({ comparison }: { comparison: Comparison }) {
             trackerId={tracker.id}
             icon={comparison.current ? "check-circle-outline" : "delete-outline"}
             title={t(comparison.current ? "replaced.current" : "replaced.deleted")}
+            detail={savedBy(comparison.saved?.current)}
             lines={current}
           />
           <VersionPanel
             trackerId={tracker.id}
             icon="history"
             title={t("replaced.earlier")}
+            detail={savedBy(comparison.saved?.replaced)}
             lines={replaced}
           />
         </>

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE, themeFor, useAppTheme } from "@/components/ui/theme";
 
 function Value({ label, text, icon, color }: Line) {
-  const { t } = useTranslation("account");
+  const { t } = useTranslation("trash");
   const { dark } = useAppTheme();
   return (
     <View accessible>
@@ -29,11 +29,13 @@ interface Props {
   trackerId: string;
   icon: string;
   title: string;
+  /** Under the title: who saved it, or when. */
+  detail?: string;
   lines: Line[];
 }
 
-/** One of two versions, with only what sets it apart. */
-export function VersionPanel({ trackerId, icon, title, lines }: Props) {
+/** The lines of one version, under a heading. */
+export function VersionPanel({ trackerId, icon, title, detail, lines }: Props) {
   const { colors } = useAppTheme();
   return (
     <View
@@ -43,9 +45,16 @@ export function VersionPanel({ trackerId, icon, title, lines }: Props) {
     >
       <View style={styles.line}>
         <Icon name={icon} size={20} tone="accent" />
-        <Text variant="strong" tone="accent" style={styles.text}>
-          {title}
-        </Text>
+        <View style={styles.text}>
+          <Text variant="strong" tone="accent">
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {lines.map((line) =>
         line.photos ? (

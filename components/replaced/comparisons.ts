@@ -1,17 +1,16 @@
-import type { Entry, Field, Tracker } from "@/constants/model";
+import type { Field, Tracker } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { listPhotoRows } from "@/db/entries";
-import { findRow } from "@/db/records";
-import { entries } from "@/db/schema/records";
-import { listHeldPhotos } from "@/db/sync/replaced";
 import { listTrackers, type StoredTracker } from "@/db/trackers";
-import type { PhotoDraft } from "@/services/logging/entries";
 import { listReplacedVersions, type ReplacedVersion } from "@/services/sync/replaced";
+import {
+  type EntryVersion,
+  type EntryWithPhotos,
+  readEntryHistory,
+} from "@/services/versions/history";
 
-/** Settling one makes room for the next. */
+/** More appear as these are decided. */
 const SHOWN_AT_ONCE = 30;
 
-export type EntryVersion = Omit<Entry, "id" | "trackerId"> & { photos: PhotoDraft[] };
 export type TrackerVersion = Pick<
   Tracker,
   "name" | "icon" | "color" | "dayStartHour" | "schedules"
@@ -19,37 +18,36 @@ export type TrackerVersion = Pick<
 
 /** `current` is missing if the record has been deleted since. */
 type Pair<Kind, Version> = { kind: Kind; replaced: Version; current?: Version };
-type Versions =
-  | Pair<"entry", EntryVersion>
+export type Versions =
+  | Pair<"entry", EntryWithPhotos>
   | Pair<"field", Field>
   | Pair<"tracker", TrackerVersion>;
 
-export type Comparison = Versions & { id: string; tracker: StoredTracker };
+/** For an entry, `saved` tells who saved each of the two versions, and when. */
+type Compared = Versions & { saved?: { replaced: EntryVersion; current?: EntryVersion } };
+export type Comparison = Compared & { id: string; tracker: StoredTracker };
 
 async function entryVersions(
   session: Session,
-  { id, trackerId, recordId, content }: Extract<ReplacedVersion, { kind: "entry" }>,
-): Promise<Versions> {
-  const row = await findRow(session, entries, trackerId, recordId);
-  const stored = await listPhotoRows(session, trackerId, recordId);
-  const held = await listHeldPhotos(session, id);
-  const withPhotos = (entry: typeof content): EntryVersion => ({
-    ...entry,
-    photos: entry.photoIds.map((id) => {
-      const live = stored.find((photo) => photo.id === id && !photo.deleted);
-      const { localPath, width, height } = live ?? held.find(({ photoId }) => photoId === id) ?? {};
-      return { id, localPath: localPath ?? null, width: width ?? 0, height: height ?? 0 };
-    }),
-  });
-  const current = row && !row.deleted ? withPhotos(row) : undefined;
-  return { kind: "entry", replaced: withPhotos(content), current };
+  { id, trackerId, recordId }: ReplacedVersion,
+): Promise<Compared | undefined> {
+  const { current, earlier } = await readEntryHistory(session, trackerId, recordId);
+  const replaced = earlier.find((version) => version.id === id);
+  return (
+    replaced && {
+      kind: "entry",
+      replaced: replaced.entry,
+      current: current?.entry,
+      saved: { replaced, current },
+    }
+  );
 }
 
 async function versionsOf(
   session: Session,
   tracker: StoredTracker,
   version: ReplacedVersion,
-): Promise<Versions> {
+): Promise<Compared | undefined> {
   if (version.kind === "entry") return entryVersions(session, version);
   if (version.kind === "tracker")
     return { kind: "tracker", replaced: version.content, current: tracker };
@@ -68,8 +66,9 @@ export async function listComparisons(session: Session): Promise<Comparison[]> {
   const comparisons: Comparison[] = [];
   for (const version of await listReplacedVersions(session)) {
     const tracker = trackers.find(({ id }) => id === version.trackerId);
-    if (!tracker) continue;
-    comparisons.push({ id: version.id, tracker, ...(await versionsOf(session, tracker, version)) });
+    const versions = tracker && (await versionsOf(session, tracker, version));
+    if (!versions) continue;
+    comparisons.push({ id: version.id, tracker, ...versions });
     if (comparisons.length === SHOWN_AT_ONCE) break;
   }
   return comparisons;

@@ -1,16 +1,18 @@
 import { dequal } from "dequal";
 import { useTranslation } from "react-i18next";
-import type { Comparison, EntryVersion, TrackerVersion } from "@/components/replaced/comparisons";
+import type { TrackerVersion, Versions } from "@/components/replaced/comparisons";
 import { useScheduleWords } from "@/components/schedules/useScheduleWords";
 import type { Field } from "@/constants/model";
 import type { Schedule } from "@/constants/schedule";
 import { TRACKER_COLORS } from "@/constants/themes";
 import { TRACKER_ICONS } from "@/constants/trackerIcons";
+import type { StoredTracker } from "@/db/trackers";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { valueText } from "@/services/logging/describe";
 import type { PhotoDraft } from "@/services/logging/entries";
 import { isKnown, scheduleName } from "@/services/schedules/match";
 import { optionLabel } from "@/services/trackers/fields";
+import type { EntryWithPhotos } from "@/services/versions/history";
 
 export interface Line {
   id: string;
@@ -26,10 +28,12 @@ const nameIn = <Name extends string>(table: Record<Name, string>, value: string)
   (Object.keys(table) as Name[]).find((name) => table[name] === value);
 
 /** The lines in which two versions differ, in the same order for each. */
-export function useDifferences(comparison: Comparison): Record<"replaced" | "current", Line[]> {
-  const { tracker } = comparison;
+export function useDifferences(
+  tracker: StoredTracker,
+  comparison: Versions,
+): Record<"replaced" | "current", Line[]> {
   const { fields } = tracker;
-  const { t } = useTranslation(["account", "builder", "logging", "photos", "schedules"]);
+  const { t } = useTranslation(["trash", "builder", "logging", "photos", "schedules"]);
   const wording = useEntryWording();
   const scheduleWords = useScheduleWords(fields);
   const { format } = wording;
@@ -41,7 +45,7 @@ export function useDifferences(comparison: Comparison): Record<"replaced" | "cur
   });
   const yesOrNo = (value: boolean) => t(value ? "logging:value.yes" : "logging:value.no");
 
-  function entryLines(entry: EntryVersion): Line[] {
+  function entryLines(entry: EntryWithPhotos): Line[] {
     const { values, endedAt, photos } = entry;
     const end = endedAt === null ? "" : format.dateTime({ ...entry, occurredAt: endedAt });
     return [

@@ -7,7 +7,6 @@ import type { Keyring } from "@/services/crypto/trackerKeys";
 import {
   type Content,
   isContent,
-  isInstant,
   isLineage,
   isShallow,
   isVersion,
@@ -23,17 +22,12 @@ export interface SealingKey {
   key: Uint8Array;
 }
 
+export { contentOf } from "@/services/sync/shapes";
+
 const STAMPS = ["version", "authorDeviceId", "lineage"];
 
 const isUsual = (value: unknown, usual: unknown) =>
   value === usual || (Array.isArray(usual) && Array.isArray(value) && value.length === 0);
-
-/** The properties that this release knows and sends. */
-export function contentOf(kind: RecordKind, row: object): Content {
-  const content: Content = {};
-  for (const name in SHAPES[kind].checks) content[name] = (row as Content)[name];
-  return content;
-}
 
 export function sealRow(
   { trackerId, generation, key }: SealingKey,
@@ -42,7 +36,8 @@ export function sealRow(
 ): PushedRecord {
   const plain: Content = { version: row.version, authorDeviceId: row.authorDeviceId };
   if (row.lineage) plain.lineage = row.lineage;
-  if (!row.deleted) {
+  if (row.deleted) plain.editedBy = row.extra?.editedBy;
+  else {
     const { checks, usual } = SHAPES[kind];
     for (const name in checks) {
       const value = (row as Content)[name];
@@ -67,12 +62,21 @@ export function sealRow(
 /** Null if it does not decrypt, or is not what its kind should be. */
 export function openRow(keyring: Keyring, record: SyncRecord): Pulled | null {
   const key = keyring.get(record.keyGeneration);
-  const plain = key && openRecord(key, record);
+  return key ? readRow(record, openRecord(key, record)) : null;
+}
+
+type Header = Pick<SyncRecord, "kind" | "recordId" | "trackerId" | "updatedAt" | "deleted"> & {
+  nonce: string | null;
+  keyGeneration: number | null;
+};
+
+/** The row for a record's decrypted content. Null if that is not what its kind should be. */
+export function readRow(record: Header, plain: unknown): Pulled | null {
   if (!isContent(plain)) return null;
   const { version, authorDeviceId, lineage = null } = plain;
   const updatedAt = Date.parse(record.updatedAt);
   if (!isVersion(version) || typeof authorDeviceId !== "string") return null;
-  if (!isLineage(lineage) || !isInstant(updatedAt)) return null;
+  if (!isLineage(lineage) || Number.isNaN(updatedAt)) return null;
   // Only a signed statement deletes a tracker.
   const isTracker = record.kind === "tracker";
   if (isTracker && (record.deleted || version === 0 || record.recordId !== record.trackerId)) {
@@ -94,7 +98,11 @@ export function openRow(keyring: Keyring, record: SyncRecord): Pulled | null {
     lineage: lineage as Pulled["lineage"],
     extra: null,
   };
-  if (record.deleted) return Object.assign(row, usual, blank);
+  if (record.deleted) {
+    const { editedBy } = plain;
+    if (editedBy && isShallow(editedBy)) row.extra = { editedBy };
+    return Object.assign(row, usual, blank);
+  }
   for (const name in checks) {
     const value = plain[name] ?? usual[name];
     if (!checks[name]?.(value)) return null;

@@ -1,7 +1,7 @@
 import type { RecordMeta } from "@/db/schema/records";
 import type { RecordKind } from "@/protocol/records";
-import { contentOf, type Pulled } from "@/services/sync/envelope";
-import { SHAPES } from "@/services/sync/shapes";
+import type { Pulled } from "@/services/sync/envelope";
+import { contentOf, SHAPES } from "@/services/sync/shapes";
 
 /** A row of any kind, as it is stored. */
 export type Stored = Pulled;

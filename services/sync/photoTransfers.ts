@@ -7,7 +7,7 @@ import {
   listUploadedPhotos,
   notePhoto,
 } from "@/db/sync/photos";
-import { holdPhotoFiles } from "@/db/sync/replaced";
+import { holdPhotoFile } from "@/db/sync/replaced";
 import { isRefusal } from "@/protocol/errors";
 import { openBlob, sealBlob } from "@/services/crypto/records";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
@@ -68,7 +68,7 @@ async function fetchInto(conn: Connection, trackerId: string, photoId: string) {
   const blobUrl = blobUrlOf(trackerId, photoId);
   await commit(conn, async (tx) => {
     await notePhoto(tx, trackerId, photoId, { localPath, blobUrl, uploadState: "uploaded" });
-    await holdPhotoFiles(tx);
+    await holdPhotoFile(tx, { ...row, localPath });
   });
   return localPath;
 }

@@ -8,9 +8,10 @@ import { dropUnread, keepUnread, listUnread } from "@/db/sync/strays";
 import { findTrackerRow, listFields } from "@/db/trackers";
 import { mayWrite, RECORD_KINDS, type RecordKind, type SyncRecord } from "@/protocol/records";
 import { type Connection, commit } from "@/services/sync/connection";
-import { contentOf, openRow, type Pulled } from "@/services/sync/envelope";
+import { openRow, type Pulled } from "@/services/sync/envelope";
 import { keyringOf } from "@/services/sync/keyring";
 import { merge, type Stored } from "@/services/sync/merge";
+import { contentOf } from "@/services/sync/shapes";
 import { kindOf } from "@/services/trackers/fields";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
@@ -24,7 +25,12 @@ interface Slice {
   unread: SyncRecord[];
 }
 
-async function mergeKind(tx: Transaction, tracker: TrackerRow, kind: RecordKind, pulled: Pulled[]) {
+export async function mergeKind(
+  tx: Transaction,
+  tracker: TrackerRow,
+  kind: RecordKind,
+  pulled: Pulled[],
+) {
   const ids = pulled.map(({ id }) => id);
   const stored = await selectRows(
     tx,

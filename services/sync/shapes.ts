@@ -186,3 +186,10 @@ export const SHAPES: Record<RecordKind, Shape> = {
     own: {},
   },
 };
+
+/** The properties that this release knows and sends. */
+export function contentOf(kind: RecordKind, row: object): Content {
+  const content: Content = {};
+  for (const name in SHAPES[kind].checks) content[name] = (row as Content)[name];
+  return content;
+}

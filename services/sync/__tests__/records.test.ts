@@ -13,7 +13,7 @@ import { listTrackers } from "@/db/trackers";
 import { RelayError } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
 import { insertEntries } from "@/services/logging/entries";
-import { deleteEntry, listTrash, restoreTracker, undoEntry } from "@/services/logging/trash";
+import { deleteEntry, eraseEntry, listTrash, restoreTracker } from "@/services/logging/trash";
 import { listNotices } from "@/services/sync/notices";
 import {
   dismissReplacedVersion,
@@ -238,9 +238,11 @@ describe("the queue", () => {
   test("tombstones go after 90 days, but never unsent", async () => {
     const { world, a, baby } = await twoDevices();
     const [sent, unsent] = [await jot(a, baby, "sent"), await jot(a, baby, "unsent")];
-    await undoEntry(a.ctx, baby.id, sent.id);
+    await deleteEntry(a.ctx, baby.id, sent.id);
+    await eraseEntry(a.ctx, baby.id, sent.id);
     await a.sync();
-    await undoEntry(a.ctx, baby.id, unsent.id);
+    await deleteEntry(a.ctx, baby.id, unsent.id);
+    await eraseEntry(a.ctx, baby.id, unsent.id);
     world.clock.advance(91 * DAY);
     await a.sync();
     expect([await entryOn(a, sent), (await entryOn(a, unsent)).dirty]).toEqual([undefined, false]);

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { useDifferences } from "@/components/replaced/useDifferences";
+import { VersionPanel } from "@/components/replaced/VersionPanel";
+import { CardActions } from "@/components/sync/CardActions";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import type { StoredTracker } from "@/db/trackers";
+import { useEntryWording } from "@/hooks/useEntryWording";
+import type { EntryVersion } from "@/services/versions/history";
+import { momentAt } from "@/utils/time";
+
+interface Props {
+  tracker: StoredTracker;
+  version: EntryVersion;
+  current?: EntryVersion;
+  author: string;
+  onRestore?: () => void;
+}
+
+/** The current version in full, or an earlier one with only what differs from that. */
+export function VersionCard({ tracker, version, current, author, onRestore }: Props) {
+  const { t } = useTranslation("trash");
+  const { format } = useEntryWording();
+  const isCurrent = version === current;
+  const { replaced: lines } = useDifferences(tracker, {
+    kind: "entry",
+    replaced: version.entry,
+    current: isCurrent ? undefined : current?.entry,
+  });
+  const when = format.dateTime(momentAt(version.editedAt));
+  return (
+    <Card title={isCurrent ? t("versions.current") : undefined}>
+      <VersionPanel
+        trackerId={tracker.id}
+        icon={isCurrent ? "check-circle-outline" : "history"}
+        title={author}
+        detail={when}
+        lines={lines}
+      />
+      {lines.length === 0 && <Text tone="muted">{t("versions.same")}</Text>}
+      {onRestore && (
+        <CardActions>
+          <Button
+            mode="tonal"
+            label={t("restore")}
+            aria-label={t("versions.restoreNamed", { when })}
+            onPress={onRestore}
+          />
+        </CardActions>
+      )}
+    </Card>
+  );
+}

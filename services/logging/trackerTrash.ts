@@ -1,0 +1,71 @@
+// Trackers in Recently deleted.
+import type { Transaction } from "@/db/database";
+import { emptyLog, eraseTrackerContent } from "@/db/erase";
+import { reviseRow } from "@/db/records";
+import { putRows, selectRows } from "@/db/rows";
+import { trackers } from "@/db/schema/records";
+import { findLink, updateLink } from "@/db/sync/links";
+import { moveTrackerRows } from "@/db/sync/wholeTrackers";
+import { findTrackerRow } from "@/db/trackers";
+import type { Context } from "@/services/context";
+import { refusal } from "@/services/errors";
+import { SHAPES } from "@/services/sync/shapes";
+import { deleteTracker } from "@/services/trackers/trackers";
+
+// In memory, since the offer of Undo ends with the app.
+const undoOffers = new WeakMap<Context["db"], Set<string>>();
+
+/** While this holds, sync does not tell the relay, which would erase the tracker and its members. */
+export const isUndoOffered = (ctx: Context, id: string): boolean =>
+  undoOffers.get(ctx.db)?.has(id) ?? false;
+
+/** Deletes it on this device. The deletion is sent once the returned function has been called. */
+export async function deleteTrackerWithUndo(ctx: Context, id: string) {
+  const offers = undoOffers.get(ctx.db) ?? new Set();
+  undoOffers.set(ctx.db, offers.add(id));
+  await deleteTracker(ctx, id).catch((error: unknown) => {
+    offers.delete(id);
+    throw error;
+  });
+  return () =>
+    ctx.db.write(async (tx) => {
+      offers.delete(id);
+      tx.touch("trackers", id);
+    });
+}
+
+/** Returns its id, which is a new one if the relay has heard of the deletion: that is final. */
+export const restoreTracker = (ctx: Context, id: string): Promise<string> =>
+  ctx.db.write(async (tx) => {
+    const row = await findTrackerRow(tx, id);
+    if (!row?.trashedAt) throw refusal("trackerGone");
+    const link = await findLink(tx, id);
+    if (!link?.trust.isEnded && !link?.isDeletionSent) {
+      await reviseRow(tx, trackers, row, { deleted: false, trashedAt: null });
+      return id;
+    }
+    const newId = tx.newId();
+    await moveTrackerRows(tx, row, newId);
+    return newId;
+  });
+
+/** Leaves only the tombstone, which sync needs if the relay has not heard of the deletion. */
+async function emptyTracker(tx: Transaction, id: string) {
+  const row = await findTrackerRow(tx, id);
+  if (!row?.deleted) return;
+  await eraseTrackerContent(tx, id);
+  if (await findLink(tx, id)) await updateLink(tx, id, { labels: {} });
+  const { usual, blank } = SHAPES.tracker;
+  await putRows(tx, trackers, [{ ...row, ...usual, ...blank, extra: null, trashedAt: null }]);
+}
+
+export async function eraseTracker(ctx: Context, id: string): Promise<void> {
+  await ctx.db.write((tx) => emptyTracker(tx, id));
+  await ctx.db.read(emptyLog);
+}
+
+export async function eraseTrackersTrashedBy(tx: Transaction, instant: number): Promise<void> {
+  for (const { id } of await selectRows(tx, trackers, "where trashedAt <= ?", [instant])) {
+    await emptyTracker(tx, id);
+  }
+}
