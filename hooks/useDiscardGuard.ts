@@ -8,8 +8,9 @@ import { confirm } from "@/stores/dialogs";
 /**
  * While `dirty`, asks before the screen is left by any route: Cancel, a swipe, the back button or
  * closing the browser's tab. Call the returned function after a save, to leave with no question.
+ * `onRelease` hears of both: that call, and the user agreeing to discard.
  */
-export function useDiscardGuard(dirty: boolean): () => void {
+export function useDiscardGuard(dirty: boolean, onRelease?: () => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
@@ -22,8 +23,9 @@ export function useDiscardGuard(dirty: boolean): () => void {
       cancelLabel: t("discard.cancel"),
       destructive: true,
     });
+    if (released.current) onRelease?.();
     return released.current;
-  }, [t]);
+  }, [t, onRelease]);
 
   usePreventRemove(dirty, async ({ data }) => {
     if (released.current || (await mayLeave())) navigation.dispatch(data.action);
@@ -32,5 +34,6 @@ export function useDiscardGuard(dirty: boolean): () => void {
 
   return () => {
     released.current = true;
+    onRelease?.();
   };
 }

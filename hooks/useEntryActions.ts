@@ -2,7 +2,9 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "@/constants/limits";
 import type { TrackerWithFields } from "@/constants/model";
+import type { EntryRow } from "@/db/schema/records";
 import { goBack } from "@/hooks/goBack";
+import { resumeEditor } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import type { EntryFormState } from "@/hooks/useEntryForm";
 import { useEntryWarnings } from "@/hooks/useEntryWarnings";
@@ -11,82 +13,93 @@ import { useQuickLog } from "@/hooks/useQuickLog";
 import { tick } from "@/services/device/haptics";
 import { problemOf } from "@/services/errors";
 import { saveEdits } from "@/services/logging/edits";
-import { type EntryForm, entryOf } from "@/services/logging/form";
+import { type EditedEntry, type EntryForm, entryOf, repeatOf } from "@/services/logging/form";
+import { withValues } from "@/services/logging/span";
 import { deleteEntry, restoreEntry, undoEntry } from "@/services/logging/trash";
-import { shownFields } from "@/services/trackers/fields";
+import { entryProblems } from "@/services/logging/validate";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
 
 /** Save, Delete and Log again. A write that fails is named in `failure`, and the draft stays. */
 export function useEntryActions(tracker: TrackerWithFields, state: EntryFormState) {
-  const { rules, methods, release } = state;
+  const { rules, methods, change, isDirty, release } = state;
   const { opened, isNew } = rules;
   const ctx = useAppContext();
   const { t } = useTranslation(["logging", "common"]);
   const word = useProblemText();
   const attempt = useAttempt();
-  const warningsOf = useEntryWarnings(tracker);
+  const warnings = useEntryWarnings(tracker);
   const quickLog = useQuickLog(tracker);
   const [failure, setFailure] = useState<string>();
   const isBusy = useRef(false);
 
-  /** Runs one action at a time, and leaves the editor once one resolves to true. */
-  async function finish(action: () => Promise<boolean>, afterwards?: () => void) {
+  /** Runs one action at a time, and leaves the editor once one gives a result. */
+  async function finish<T>(
+    action: () => Promise<T | null | false>,
+    afterwards: (result: T) => void,
+  ) {
     if (isBusy.current) return;
     isBusy.current = true;
-    const isDone = await action().catch((error: unknown) => {
+    const result = await action().catch((error: unknown) => {
       setFailure(word(problemOf(error)));
-      return false;
+      return null;
     });
-    isBusy.current = isDone;
-    if (!isDone) return;
+    isBusy.current = !!result;
+    if (!result) return;
     release();
     goBack(`/tracker/${tracker.id}`);
-    afterwards?.();
+    afterwards(result);
   }
 
-  async function write(form: EntryForm): Promise<boolean> {
-    const entry = entryOf(rules, form);
-    const warnings = await warningsOf(entry);
-    const isWanted =
-      warnings.length === 0 ||
-      (await confirm({
-        title: t("entry.checkTitle"),
-        message: warnings.join("\n\n"),
-        confirmLabel: t("entry.saveAnyway"),
-        cancelLabel: t("common:discard.cancel"),
-      }));
-    if (isWanted) await saveEdits(ctx, tracker.id, opened, entry);
-    return isWanted;
+  /** Asks about anything that looks wrong, and resolves to what was saved, if anything. */
+  async function write(entryFrom: (form: EntryForm) => EditedEntry): Promise<EntryRow | null> {
+    const entry = entryFrom(methods.getValues());
+    const isEdit = !isNew && entry.id === opened.id;
+    const answer = await warnings.ask(entry, isEdit ? opened.values : undefined);
+    if (answer === null) return null;
+    if (answer === "save") return saveEdits(ctx, tracker.id, opened, entry);
+    change((form) => withValues(rules, form, answer));
+    return write(entryFrom);
   }
 
-  const undo = (write: typeof undoEntry) => ({
+  const undo = (undoWrite: typeof undoEntry, id: string) => ({
     label: t("common:undo"),
-    onPress: () => attempt(write(ctx, tracker.id, opened.id)),
+    onPress: () => attempt(undoWrite(ctx, tracker.id, id)),
   });
 
   const save = () =>
-    methods.handleSubmit((form) =>
+    methods.handleSubmit(() =>
       finish(
-        () => write(form),
+        () => write((form) => entryOf(rules, form)),
         () => {
           tick();
-          showSnackbar(t("entry.saved"), isNew ? undo(undoEntry) : undefined);
+          showSnackbar(t("entry.saved"), isNew ? undo(undoEntry, opened.id) : undefined);
         },
       ),
     )();
 
-  /** Saves this entry first, so that nothing typed is lost. */
+  /** Logs what the form shows as a new entry. The one that was opened stays as it is. */
   const logAgain = () =>
     methods.handleSubmit(async (form) => {
-      const { values } = entryOf(rules, form);
-      const live = shownFields(rules.fields, values).map(({ id }) => id);
-      const again = Object.fromEntries(Object.entries(values).filter(([id]) => live.includes(id)));
-      // The same odometer or the same fill again is a slip, so that repeat goes to the editor.
-      const edit = (await warningsOf({ values: again, occurredAt: ctx.now() })).length > 0;
+      const [id, now] = [ctx.newId(), ctx.now()];
+      const again = repeatOf(rules, form, id, now);
+      // Its fields may ask for more today than when it was logged.
+      const isComplete = entryProblems(rules.fields, again, now).length === 0;
+      const leave = async () => true;
+      if (!isDirty) {
+        // The very same odometer or fill is a slip, so that repeat goes to the editor.
+        const edit = !isComplete || (await warnings.find(again, again.values)).messages.length > 0;
+        return finish(leave, () => quickLog(again.values, { edit }));
+      }
+      if (!isComplete) {
+        return finish(leave, () => resumeEditor(tracker.id, { opened: again, isNew: true }));
+      }
       return finish(
-        () => write(form),
-        () => quickLog(again, { edit }),
+        () => write((current) => repeatOf(rules, current, id, now)),
+        () => {
+          tick();
+          showSnackbar(t("entry.savedAsNew"), undo(undoEntry, id));
+        },
       );
     })();
 
@@ -102,7 +115,7 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
         if (isSure) await deleteEntry(ctx, tracker.id, opened.id);
         return isSure;
       },
-      () => showSnackbar(t("entry.deleted"), undo(restoreEntry)),
+      () => showSnackbar(t("entry.deleted"), undo(restoreEntry, opened.id)),
     );
 
   return { save, logAgain, remove, failure };

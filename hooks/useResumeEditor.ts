@@ -1,14 +1,16 @@
 import { useEffect } from "react";
 import { resumeEditor } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
-import { findInterruptedEditor } from "@/services/logging/edits";
+import { takeInterruptedEditor } from "@/services/logging/drafts";
 
 /** Reopens an editor that the system closed with the app, with all that was typed in it. */
 export function useResumeEditor(): void {
-  const { db } = useAppContext();
+  const ctx = useAppContext();
   useEffect(() => {
-    void db.read(findInterruptedEditor).then((editor) => {
-      if (editor) resumeEditor(editor.trackerId, editor);
-    });
-  }, [db]);
+    takeInterruptedEditor(ctx).then(
+      (editor) => editor && resumeEditor(editor.trackerId, editor),
+      // It stays stored, for the next launch.
+      () => {},
+    );
+  }, [ctx]);
 }

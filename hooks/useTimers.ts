@@ -11,9 +11,15 @@ import { useAttempt } from "@/hooks/useProblemText";
 import { tick } from "@/services/device/haptics";
 import { describeEntry } from "@/services/logging/describe";
 import { isLongRunning } from "@/services/timers/clock";
-import { discardTimer, listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
+import {
+  discardTimer,
+  listRunningTimers,
+  restoreTimer,
+  startTimer,
+  stopTimer,
+} from "@/services/timers/timers";
 import { choose, confirm } from "@/stores/dialogs";
-import { hideSnackbar } from "@/stores/snackbar";
+import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 
 export const useRunningTimers = (trackerId: string) =>
   useLiveQuery((session) => listRunningTimers(session, trackerId), {
@@ -26,13 +32,20 @@ export function useTimerActions(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
   const wording = useEntryWording();
-  const { t } = useTranslation("logging");
+  const { t } = useTranslation(["logging", "common"]);
   const isStarting = useRef(false);
 
   const nameOf = ({ values, fieldId }: { values: Values; fieldId?: string }): string =>
     describeEntry(wording, tracker, values).kind ??
     tracker.fields.find(({ id }) => id === fieldId)?.label ??
     tracker.name;
+
+  async function discardWithUndo(timer: Timer): Promise<boolean> {
+    if (!(await attempt(discardTimer(ctx, timer).then(() => true)))) return false;
+    const onPress = () => attempt(restoreTimer(ctx, timer));
+    showSnackbar(t("timer.discarded"), { label: t("common:undo"), onPress });
+    return true;
+  }
 
   /** Resolves to the entry, or to nothing if the user backed out or discarded it. */
   async function stop(timer: Timer) {
@@ -47,7 +60,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
           { value: "discard", label: t("timer.discard"), destructive: true },
         ],
       });
-      if (answer === "discard") await attempt(discardTimer(ctx, timer));
+      if (answer === "discard") await discardWithUndo(timer);
       if (answer !== "save") return undefined;
     }
     // It may still be offering to undo the start.
@@ -100,7 +113,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
       confirmLabel: t("timer.discard"),
       destructive: true,
     });
-    return isSure && ((await attempt(discardTimer(ctx, timer).then(() => true))) ?? false);
+    return isSure && discardWithUndo(timer);
   }
 
   return { nameOf, start, stopAndEdit, discard };

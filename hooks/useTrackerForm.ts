@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -11,7 +12,7 @@ import { useProblemResolver } from "@/hooks/useProblemResolver";
 import { useAttempt, useProblemText } from "@/hooks/useProblemText";
 import { draftOf, draftProblems, type TrackerDraft } from "@/services/trackers/draft";
 import { rebaseDraft } from "@/services/trackers/rebase";
-import { createTracker, updateTracker } from "@/services/trackers/trackers";
+import { createTracker, undoTrackerEdit, updateTracker } from "@/services/trackers/trackers";
 import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 
 const BLANK: TrackerDraft = {
@@ -25,7 +26,7 @@ const BLANK: TrackerDraft = {
 
 /** The Builder's draft and its Save. Changes from other devices join it only when it is saved. */
 export function useTrackerForm(stored?: TrackerWithFields) {
-  const { t } = useTranslation("builder");
+  const { t } = useTranslation(["builder", "common"]);
   const ctx = useAppContext();
   const word = useProblemText();
   const attempt = useAttempt();
@@ -36,13 +37,12 @@ export function useTrackerForm(stored?: TrackerWithFields) {
   });
   const release = useDiscardGuard(formState.isDirty);
 
-  /** Resolves to the tracker's id once it is saved. */
+  /** Resolves once it is saved, with the edit if the tracker is not new. */
   async function write(draft: TrackerDraft) {
-    if (!stored) return createTracker(ctx, draft);
+    if (!stored) return { id: await createTracker(ctx, draft) };
     const joined = rebaseDraft(opened, draft, draftOf(stored));
     if (draftProblems(joined).length === 0) {
-      await updateTracker(ctx, stored.id, draft, opened);
-      return stored.id;
+      return { id: stored.id, edit: await updateTracker(ctx, stored.id, draft, opened) };
     }
     // The two clash, as two new fields of one label do. The user needs to see both to mend it.
     setOpened(draftOf(stored));
@@ -53,12 +53,16 @@ export function useTrackerForm(stored?: TrackerWithFields) {
 
   const save = handleSubmit(
     async (draft) => {
-      const id = await attempt(write(draft));
-      if (!id) return;
+      const saved = await attempt(write(draft));
+      if (!saved) return;
+      const { id, edit } = saved;
       release();
       hideSnackbar();
       if (stored) router.dismissTo(`/tracker/${id}`);
       else router.replace(`/tracker/${id}`);
+      if (!edit || dequal(draft, opened)) return;
+      const onPress = () => attempt(undoTrackerEdit(ctx, id, edit));
+      showSnackbar(t("saved"), { label: t("common:undo"), onPress });
     },
     // The field at fault may have scrolled out of sight.
     (errors) => {

@@ -31,6 +31,7 @@ export function useWholeForm<Form extends FieldValues>(
   pristineOf: () => Form,
   problemsOf: (form: Form) => Problem[],
   resumed?: Form,
+  onRelease?: () => void,
 ) {
   const [pristine] = useState(pristineOf);
   const methods = useForm<Form>({
@@ -39,7 +40,7 @@ export function useWholeForm<Form extends FieldValues>(
   });
   const form = useWatch({ control: methods.control }) as Form;
   const isDirty = !dequal(form, pristine);
-  const release = useDiscardGuard(isDirty);
+  const release = useDiscardGuard(isDirty, onRelease);
   const { isSubmitted, errors } = methods.formState;
   const { getValues, setValue, trigger } = methods;
 

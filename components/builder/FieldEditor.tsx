@@ -1,8 +1,15 @@
 import { useEffect, useRef, useState } from "react";
 import { FormProvider, useController, useForm, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FacesRow, NumberSettings, RatingRange } from "@/components/builder/NumberSettings";
+import {
+  FacesRow,
+  MoneyRow,
+  NumberSettings,
+  RatingRange,
+  UnitSetting,
+} from "@/components/builder/NumberSettings";
 import { OptionsEditor } from "@/components/builder/OptionsEditor";
+import { SavedValuesNotice } from "@/components/builder/SavedValuesNotice";
 import { TieRow } from "@/components/builder/TieRow";
 import { TypePicker } from "@/components/builder/TypePicker";
 import { Button } from "@/components/ui/Button";
@@ -95,7 +102,7 @@ export function FieldEditor(props: Props) {
 
   return (
     <FormProvider {...form}>
-      {formState.isSubmitted && <Revalidate />}
+      {formState.isSubmitted && <Revalidate key={String(replacing)} />}
       <Screen
         title={t(isNew || replacing ? "newField" : "editField")}
         cancel
@@ -110,10 +117,19 @@ export function FieldEditor(props: Props) {
           locked={trackerHasEntries}
           onReplace={() => setReplacing(true)}
         />
-        {type === "number" && <NumberSettings hasValues={hasValues} />}
+        {type === "number" && <UnitSetting />}
         {type === "rating" && <RatingRange />}
+        {rules.withValues && (
+          <SavedValuesNotice
+            rules={rules}
+            stored={rules.withValues}
+            onReplace={() => setReplacing(true)}
+          />
+        )}
+        {type === "number" && <NumberSettings />}
         {hasOptions({ type }) && <OptionsEditor hasValues={hasValues} />}
         <RowGroup>
+          {type === "number" && <MoneyRow />}
           {type === "rating" && <FacesRow />}
           <SwitchRow
             icon="asterisk"

@@ -4,6 +4,7 @@ import { FieldEditor } from "@/components/builder/FieldEditor";
 import { TrackerTint } from "@/components/ui/TrackerTint";
 import { hasEntries } from "@/db/entries";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { fieldHasValues } from "@/services/trackers/meaning";
 import { useFieldEditing } from "@/stores/fieldEditing";
 
 export function FieldScreen() {
@@ -13,9 +14,9 @@ export function FieldScreen() {
   const usage = useLiveQuery(
     async (session) => ({
       trackerHasEntries: !!stored && (await hasEntries(session, stored.trackerId)),
-      fieldHasValues: !!stored && (await hasEntries(session, stored.trackerId, stored.id)),
+      fieldHasValues: !!stored && (await fieldHasValues(session, stored.trackerId, stored.id)),
     }),
-    { tables: ["entries"], trackerId: stored?.trackerId },
+    { tables: ["entries", "timers"], trackerId: stored?.trackerId },
   );
   // Opened by a reload or a link, with no Builder beneath it.
   if (!editing) return <Redirect href="/" />;

@@ -9,26 +9,25 @@ import { REGIONAL_UNITS, UNITS } from "@/constants/units";
 import { useFormat } from "@/hooks/useFormat";
 import { deviceRegion } from "@/services/device/region";
 import { convertBound, type FieldForm, fitsFaces } from "@/services/trackers/fieldForm";
+import { isMoney } from "@/services/trackers/fields";
 import { dimensionOf } from "@/services/trackers/units";
 
 // iOS's number pads have no minus sign.
 const SIGNED_KEYPAD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 /** The units that this one converts to or, if there are none, the region's usual ones. */
-function unitsToOffer(unit: string, hasValues: boolean): string[] {
+function unitsToOffer(unit: string): string[] {
   const dimension = dimensionOf(unit);
   if (dimension) return Object.keys(UNITS).filter((other) => dimensionOf(other) === dimension);
-  if (hasValues) return [];
   const { system, currency } = deviceRegion();
   return [...Object.values(REGIONAL_UNITS).map((units) => units[system]), currency];
 }
 
-export function NumberSettings({ hasValues }: { hasValues: boolean }) {
+export function UnitSetting() {
   const { t } = useTranslation("builder");
   const { decimalMark } = useFormat();
   const { control, getValues, setValue } = useFormContext<FieldForm>();
   const unit = useWatch({ control, name: "unit" }).trim();
-  const aggregate = useController({ control, name: "aggregate" }).field;
 
   function chooseUnit(next: string) {
     for (const bound of ["min", "max"] as const) {
@@ -38,24 +37,33 @@ export function NumberSettings({ hasValues }: { hasValues: boolean }) {
   }
 
   return (
-    <>
-      <View style={styles.unit}>
-        <FormTextField
-          control={control}
-          name="unit"
-          label={t("number.unit")}
-          hint={t(dimensionOf(unit) ? "number.converts" : "number.unitHint")}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <View style={styles.chips}>
-          {unitsToOffer(unit, hasValues)
-            .filter((offered) => offered !== unit)
-            .map((offered) => (
-              <Chip key={offered} label={offered} onPress={() => chooseUnit(offered)} />
-            ))}
-        </View>
+    <View style={styles.unit}>
+      <FormTextField
+        control={control}
+        name="unit"
+        label={t("number.unit")}
+        hint={t(dimensionOf(unit) ? "number.converts" : "number.unitHint")}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <View style={styles.chips}>
+        {unitsToOffer(unit)
+          .filter((offered) => offered !== unit)
+          .map((offered) => (
+            <Chip key={offered} label={offered} onPress={() => chooseUnit(offered)} />
+          ))}
       </View>
+    </View>
+  );
+}
+
+export function NumberSettings() {
+  const { t } = useTranslation("builder");
+  const { control } = useFormContext<FieldForm>();
+  const unit = useWatch({ control, name: "unit" }).trim();
+  const aggregate = useController({ control, name: "aggregate" }).field;
+  return (
+    <>
       <View style={styles.pair}>
         {(["min", "max"] as const).map((bound) => (
           <View key={bound} style={styles.half}>
@@ -80,6 +88,28 @@ export function NumberSettings({ hasValues }: { hasValues: boolean }) {
         onChange={aggregate.onChange}
       />
     </>
+  );
+}
+
+export function MoneyRow() {
+  const { t } = useTranslation("builder");
+  const { control, setValue } = useFormContext<FieldForm>();
+  const money = useController({ control, name: "money" }).field;
+  const unit = useWatch({ control, name: "unit" }).trim();
+
+  function choose(isOn: boolean) {
+    money.onChange(isOn);
+    if (isOn && unit === "") setValue("unit", deviceRegion().currency, { shouldDirty: true });
+  }
+
+  return (
+    <SwitchRow
+      icon="cash"
+      label={t("number.money")}
+      detail={t("number.moneyHint")}
+      value={isMoney({ type: "number", money: money.value, unit })}
+      onChange={choose}
+    />
   );
 }
 

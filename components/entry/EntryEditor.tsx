@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EntryFields } from "@/components/entry/EntryFields";
 import { EntryTime } from "@/components/entry/EntryTime";
-import { ValueList } from "@/components/entry/ValueList";
 import { PhotoField } from "@/components/photos/PhotoField";
 import { LoggedBy } from "@/components/sharing/LoggedBy";
 import { Button } from "@/components/ui/Button";
-import { RowGroup } from "@/components/ui/Card";
+import { RowGroup, SectionTitle } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { ExpandingRow } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
@@ -17,8 +16,8 @@ import { useEntryActions } from "@/hooks/useEntryActions";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { describeEntry } from "@/services/logging/describe";
-import type { EditorStart } from "@/services/logging/edits";
-import { readInputs } from "@/services/logging/form";
+import type { EditorStart } from "@/services/logging/drafts";
+import { formerFields, readInputs } from "@/services/logging/form";
 import { kindFieldOf, shownFields } from "@/services/trackers/fields";
 
 interface Props {
@@ -46,7 +45,7 @@ export function EntryEditor({ tracker, start, notice }: Props) {
   const foldedKind = kind && Number(kindField?.options.length) > OPEN_KINDS ? kindField : undefined;
   // A kind that the editor opened with is rarely changed, so it waits at the end.
   const [isKindLast] = useState(foldedKind !== undefined);
-  const leftOver = rules.fields.filter((field) => field.id in values && !shown.includes(field));
+  const former = formerFields(rules).filter((field) => !shown.includes(field));
   const inputs = { tracker, state, values, onSubmit: isAddingPhotos ? undefined : save };
   const kindRow = foldedKind && (
     <RowGroup>
@@ -109,9 +108,8 @@ export function EntryEditor({ tracker, start, notice }: Props) {
         onBusyChange={setAddingPhotos}
       />
       <LoggedBy tracker={tracker} entryId={start.opened.id} />
-      {leftOver.length > 0 && (
-        <ValueList title={t("entry.archived")} fields={leftOver} values={values} />
-      )}
+      {former.length > 0 && <SectionTitle>{t("entry.archived")}</SectionTitle>}
+      {former.length > 0 && <EntryFields {...inputs} fields={former} />}
       {isKindLast && kindRow}
     </Screen>
   );

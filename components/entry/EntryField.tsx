@@ -7,6 +7,7 @@ import { Shortcuts } from "@/components/entry/Shortcuts";
 import { SPACE } from "@/components/ui/theme";
 import type { Field } from "@/constants/model";
 import { useEntryWording } from "@/hooks/useEntryWording";
+import { takesOunces } from "@/services/logging/amounts";
 import { valueText } from "@/services/logging/describe";
 import type { EntryForm } from "@/services/logging/form";
 import type { InputValue } from "@/services/logging/inputs";
@@ -46,6 +47,14 @@ export const EntryField = memo(function EntryField(props: Props) {
       onPress: () => actions.take(field, suggestion),
     };
   });
+  // A number pad has no letters to type `lb` with.
+  if (/^\d+$/.test(String(input.value)) && takesOunces(field, Number(input.value))) {
+    const onPress = () => {
+      actions.type(field, `${input.value} lb `);
+      actions.inputs.get(field.id)?.focus();
+    };
+    shortcuts.unshift({ label: wording.t("entry.addOunces"), icon: "plus", onPress });
+  }
   return (
     <View style={styles.field}>
       <FieldInput

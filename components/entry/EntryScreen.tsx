@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EntryEditor } from "@/components/entry/EntryEditor";
 import { EntryViewer } from "@/components/entry/EntryViewer";
+import { UnsavedEntries } from "@/components/entry/UnsavedEntries";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import type { TrackerWithFields } from "@/constants/model";
@@ -10,7 +11,9 @@ import { interruptedIn, presetFor } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { blankEntry, openEntry } from "@/services/logging/edits";
+import { durationOf } from "@/services/logging/entries";
 import { canLog } from "@/services/trackers/access";
+import { SECOND } from "@/utils/time";
 
 interface Props {
   tracker: TrackerWithFields;
@@ -19,7 +22,9 @@ interface Props {
 export function EntryScreen({ tracker }: Props) {
   const { entryId, resume } = useLocalSearchParams<{ entryId?: string; resume?: string }>();
   const interrupted = resume && interruptedIn(tracker.id);
-  if (interrupted) return <EntryEditor tracker={tracker} start={interrupted} />;
+  if (interrupted && canLog(tracker)) {
+    return <EntryEditor key={interrupted.opened.id} tracker={tracker} start={interrupted} />;
+  }
   if (entryId) return <StoredEntry key={entryId} tracker={tracker} entryId={entryId} />;
   if (!canLog(tracker)) return <NoEntry tracker={tracker} reason="errors:viewOnly" />;
   return <NewEntry tracker={tracker} />;
@@ -27,7 +32,10 @@ export function EntryScreen({ tracker }: Props) {
 
 function NewEntry({ tracker }: Props) {
   const { newId, now } = useAppContext();
-  const [opened] = useState(() => blankEntry(newId(), now(), presetFor(tracker.id)));
+  const [opened] = useState(() => {
+    const values = presetFor(tracker.id);
+    return blankEntry(newId(), now() - (durationOf(tracker.fields, values) ?? 0) * SECOND, values);
+  });
   return <EntryEditor tracker={tracker} start={{ opened, isNew: true }} />;
 }
 
@@ -54,6 +62,7 @@ function NoEntry({
   const href = `/tracker/${tracker.id}` as const;
   return (
     <Screen title={tracker.name} backTo={href}>
+      <UnsavedEntries trackerId={tracker.id} />
       <EmptyState
         icon="information-outline"
         title={t(reason)}

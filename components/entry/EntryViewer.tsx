@@ -1,3 +1,4 @@
+import { UnsavedEntries } from "@/components/entry/UnsavedEntries";
 import { ValueList } from "@/components/entry/ValueList";
 import { PhotoField } from "@/components/photos/PhotoField";
 import { LoggedBy } from "@/components/sharing/LoggedBy";
@@ -24,6 +25,7 @@ export function EntryViewer({ tracker, entry, notice }: Props) {
   return (
     <Screen title={title} subtitle={tracker.name} backTo={`/tracker/${tracker.id}`}>
       {notice ? <Notice message={notice} /> : null}
+      <UnsavedEntries trackerId={tracker.id} />
       <ValueList fields={tracker.fields} values={entry.values}>
         <FigureRow label={t("entry.time")} value={format.dateTime(entry)} />
       </ValueList>

@@ -42,10 +42,13 @@ export function FieldInput(props: FieldInputProps) {
   const typing = { ...labelled, ...enter, ref, autoFocus, value: text };
 
   switch (field.type) {
-    case "number":
+    case "number": {
+      // Text such as `7 lb 8 oz` names its own unit.
+      const suffix = /\d\s*[a-z]/i.test(text) ? null : field.unit;
       return (
-        <TextField {...typing} {...keypadFor(field)} suffix={field.unit} onChangeText={onChange} />
+        <TextField {...typing} {...keypadFor(field)} suffix={suffix} onChangeText={onChange} />
       );
+    }
     case "text":
       return <TextField {...typing} onChangeText={onChange} />;
     case "duration":
@@ -125,7 +128,7 @@ function BooleanInput({ field, value, onChange, error, required }: FieldInputPro
       <SwitchRow
         label={field.label}
         value={value === true}
-        onChange={onChange}
+        onChange={(isOn) => onChange(isOn || null)}
         style={styles.flush}
       />
       {error ? <ErrorText>{error}</ErrorText> : null}

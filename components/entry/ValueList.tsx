@@ -5,17 +5,16 @@ import { useEntryWording } from "@/hooks/useEntryWording";
 import { valueText } from "@/services/logging/describe";
 
 interface Props {
-  title?: string;
   fields: readonly Field[];
   values: Values;
   children?: ReactNode;
 }
 
 /** Values to read and not to edit. */
-export function ValueList({ title, fields, values, children }: Props) {
+export function ValueList({ fields, values, children }: Props) {
   const wording = useEntryWording();
   return (
-    <Card title={title}>
+    <Card>
       {children}
       {fields.map((field) => {
         const value = values[field.id];

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { UnsavedEntries } from "@/components/entry/UnsavedEntries";
 import { TrackerNotices } from "@/components/sync/SyncNotices";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
@@ -18,6 +19,7 @@ export function TrackerScope({ children }: { children: (tracker: StoredTracker) 
   return (
     <Screen title="">
       <TrackerNotices trackerId={id} />
+      <UnsavedEntries trackerId={id} />
       <EmptyState
         icon="magnify-close"
         title={t("tracker.gone.title")}

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
-import { dayOf } from "@/utils/time";
+import { dayOf, instantOfWallClock } from "@/utils/time";
 
 type Part = "date" | "time";
 
@@ -22,17 +22,24 @@ export function DateTimeField(props: DateTimeFieldProps) {
   const { colors, dark } = useAppTheme();
   const format = useFormat();
   const [openPart, setOpenPart] = useState<Part | null>(null);
+  const [lastPicked, setLastPicked] = useState<number | null>(null);
   const parts: Part[] = mode === "datetime" ? ["date", "time"] : [mode];
 
   function pickerFor(part: Part) {
     const shown = wall ?? startingWall(mode);
+    // A time that the clocks skip shows an hour later, but is still meant for the next date picked.
+    const isSkipped =
+      lastPicked !== null && instantOfWallClock(lastPicked) === instantOfWallClock(shown);
+    const meant = isSkipped && lastPicked < shown ? lastPicked : shown;
     return {
       mode: part,
       value: new Date(shown),
       timeZoneName: "UTC",
       onValueChange(_: unknown, picked: Date) {
-        const next = withPicked(shown, picked.getTime(), part);
-        if (next !== wall) onChange(next);
+        const next = withPicked(meant, picked.getTime(), part);
+        if (next === wall) return;
+        setLastPicked(next);
+        onChange(next, part);
       },
     };
   }
@@ -44,7 +51,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
       return DateTimePickerAndroid.open({ ...pickerFor(part), is24Hour });
     }
     // iOS reports no change when the user accepts what it first shows.
-    if (wall === null) onChange(startingWall(mode));
+    if (wall === null) onChange(startingWall(mode), mode);
     setOpenPart(part === openPart ? null : part);
   }
 

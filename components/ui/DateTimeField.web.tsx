@@ -23,15 +23,17 @@ export function DateTimeField(props: DateTimeFieldProps) {
   const { wall, onChange, onClear, mode = "datetime", disabled, ...labelled } = props;
   const { colors, dark } = useAppTheme();
   const noteId = useId();
-  // While it is being typed, a date reads as empty or has a year such as 0020. Neither is passed on.
-  const [halfTyped, setHalfTyped] = useState<string | null>(null);
+  // Shown until the input is left, so that a time which the clocks skip is not moved half-way through.
+  const [typed, setTyped] = useState<string | null>(null);
   const { type, from, to, before, after, max } = INPUTS[mode];
 
   function take(text: string) {
+    setTyped(text);
+    // While it is being typed, a date reads as empty or has a year such as 0020.
     const isWhole = text !== "" && (mode === "time" || !text.startsWith("0"));
-    setHalfTyped(isWhole ? null : text);
-    if (isWhole)
-      onChange(withPicked(wall ?? startingWall(mode), Date.parse(before + text + after), mode));
+    if (!isWhole) return;
+    const picked = Date.parse(before + text + after);
+    onChange(withPicked(wall ?? startingWall(mode), picked, mode), mode);
   }
 
   return (
@@ -44,11 +46,11 @@ export function DateTimeField(props: DateTimeFieldProps) {
           aria-invalid={Boolean(props.error)}
           aria-describedby={props.error || props.hint ? noteId : undefined}
           disabled={disabled}
-          value={halfTyped ?? (wall === null ? "" : new Date(wall).toISOString().slice(from, to))}
+          value={typed ?? (wall === null ? "" : new Date(wall).toISOString().slice(from, to))}
           onChange={({ target }) => take(target.value)}
           onBlur={() => {
-            if (halfTyped === "") onClear?.();
-            setHalfTyped(null);
+            if (typed === "") onClear?.();
+            setTyped(null);
           }}
           style={{
             ...INPUT_STYLE,

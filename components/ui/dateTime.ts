@@ -1,14 +1,16 @@
 import type { LabelledProps } from "@/components/ui/Labelled";
 import { DAY, MINUTE, momentAt, wallClock } from "@/utils/time";
 
+export type PickedParts = "datetime" | "date" | "time";
+
 export interface DateTimeFieldProps extends LabelledProps {
   /** What a clock on the wall reads, as milliseconds to be read in UTC. */
   wall: number | null;
   /** Called only when the user picks something else. */
-  onChange: (wall: number) => void;
+  onChange: (wall: number, picked: PickedParts) => void;
   /** If given, a button empties the field. */
   onClear?: () => void;
-  mode?: "datetime" | "date" | "time";
+  mode?: PickedParts;
   disabled?: boolean;
 }
 

@@ -4,32 +4,14 @@ import type { Session } from "@/db/database";
 import { listPhotoRows } from "@/db/entries";
 import { findRow } from "@/db/records";
 import { type EntryRow, entries } from "@/db/schema/records";
-import { defineSetting } from "@/db/settings";
-import { findTracker } from "@/db/trackers";
 import type { Context } from "@/services/context";
+import { clearDraft } from "@/services/logging/drafts";
 import { type PhotoDraft, writeEntry } from "@/services/logging/entries";
-import type { EditedEntry, EntryForm } from "@/services/logging/form";
-import { canLog } from "@/services/trackers/access";
+import type { EditedEntry } from "@/services/logging/form";
+import { trackerToLogIn } from "@/services/trackers/access";
 import { momentAt } from "@/utils/time";
 
-export interface EditorStart {
-  opened: EditedEntry;
-  isNew: boolean;
-  /** What had been typed before an interruption. */
-  form?: EntryForm;
-}
-
-/** An editor that was open when the system ended the app, as it may for the camera. */
-export const interruptedEditor = defineSetting<Required<EditorStart> & { trackerId: string }>(
-  "interruptedEditor",
-);
-
-/** None if the user can no longer log in its tracker. */
-export async function findInterruptedEditor(session: Session) {
-  const editor = await interruptedEditor.get(session);
-  const tracker = editor && (await findTracker(session, editor.trackerId));
-  return tracker && canLog(tracker) ? editor : undefined;
-}
+export type { EditorStart } from "@/services/logging/drafts";
 
 /** In the entry's order. One whose record has not synced yet has no size. */
 async function photosOf(session: Session, entry: EntryRow): Promise<PhotoDraft[]> {
@@ -54,9 +36,9 @@ export const blankEntry = (id: string, now: number, values: Values): EditedEntry
 export async function openEntry(session: Session, trackerId: string, id: string) {
   const row = await findRow(session, entries, trackerId, id);
   if (!row || row.deleted) return null;
-  const { occurredAt, utcOffset, endedAt, values, note } = row;
+  const { occurredAt, utcOffset, endedAt, pauses, values, note } = row;
   const photos = await photosOf(session, row);
-  const opened: EditedEntry = { id, occurredAt, utcOffset, endedAt, values, note, photos };
+  const opened: EditedEntry = { id, occurredAt, utcOffset, endedAt, pauses, values, note, photos };
   return { row, opened };
 }
 
@@ -68,20 +50,29 @@ export const saveEdits = (
   edited: EditedEntry,
 ) =>
   ctx.db.write(async (tx) => {
-    await interruptedEditor.clear(tx);
+    await clearDraft(tx, opened.id);
     const stored = await findRow(tx, entries, trackerId, edited.id);
     if (!stored || stored.deleted) return writeEntry(tx, trackerId, edited);
 
-    const changedIds = Object.keys({ ...opened.values, ...edited.values }).filter(
-      (id) => !dequal(opened.values[id], edited.values[id]),
-    );
+    const isChanged = (id: string) => !dequal(opened.values[id], edited.values[id]);
+    const { fields } = await trackerToLogIn(tx, trackerId);
+    const durationIds = fields.filter(({ type }) => type === "duration").map(({ id }) => id);
+    // Start, end and durations are saved together, so that they agree whoever else changed one.
+    const isRetimed =
+      opened.occurredAt !== edited.occurredAt ||
+      opened.endedAt !== edited.endedAt ||
+      durationIds.some(isChanged);
+    const changedIds = [
+      ...Object.keys({ ...opened.values, ...edited.values }).filter(isChanged),
+      ...(isRetimed ? durationIds : []),
+    ];
     const values = { ...stored.values };
     for (const id of changedIds) {
       const value = edited.values[id];
       if (value === undefined) delete values[id];
       else values[id] = value;
     }
-    const isMoved = opened.occurredAt !== edited.occurredAt;
+    const { occurredAt, utcOffset, endedAt, pauses } = edited;
     const isIn = (list: PhotoDraft[], id: string) => list.some((photo) => photo.id === id);
     const photos = [
       ...(await photosOf(tx, stored)).filter(
@@ -92,7 +83,7 @@ export const saveEdits = (
       ),
     ];
     const changes = {
-      ...(isMoved && { occurredAt: edited.occurredAt, utcOffset: edited.utcOffset }),
+      ...(isRetimed && { occurredAt, utcOffset, endedAt, pauses }),
       ...(opened.note !== edited.note && { note: edited.note }),
       ...(!dequal(opened.photos, edited.photos) && { photos }),
     };

@@ -9,7 +9,7 @@ import type { Context } from "@/services/context";
 import { refuseIfAny } from "@/services/errors";
 import { entryProblems } from "@/services/logging/validate";
 import { trackerToLogIn } from "@/services/trackers/access";
-import { isEmptyValue, kindOf, shownFields } from "@/services/trackers/fields";
+import { isEmptyValue, kindOf } from "@/services/trackers/fields";
 import { sum } from "@/utils/numbers";
 import { offsetAt, SECOND } from "@/utils/time";
 
@@ -19,7 +19,10 @@ export type PhotoDraft = Pick<Photo, "id" | "localPath" | "width" | "height">;
 export interface EntryDraft
   extends Pick<Entry, "values">,
     Partial<
-      Pick<Entry, "id" | "occurredAt" | "utcOffset" | "endedAt" | "note" | "skipped" | "plannedFor">
+      Pick<
+        Entry,
+        "id" | "occurredAt" | "utcOffset" | "endedAt" | "note" | "skipped" | "plannedFor" | "pauses"
+      >
     > {
   photos?: PhotoDraft[];
 }
@@ -44,14 +47,6 @@ function withoutEmpties(values: Values): Values {
     if (value !== undefined && !isEmptyValue(value)) kept[id] = value;
   }
   return kept;
-}
-
-/** Drops what was typed under another kind. Archived fields keep their values. */
-export function applicableValues(fields: readonly Field[], values: Values): Values {
-  const shown = shownFields(fields, values);
-  const isHidden = (id: string) =>
-    fields.some((field) => field.id === id && !field.archived && !shown.includes(field));
-  return Object.fromEntries(Object.entries(values).filter(([id]) => !isHidden(id)));
 }
 
 /** Keeps a timer's pauses: the end moves only as far as the start or the duration did. */
@@ -80,7 +75,7 @@ export function entryRow(
     trackerId: tracker.id,
     occurredAt,
     endedAt: draft.endedAt ?? endOf(tracker.fields, occurredAt, values, before),
-    pauses: null,
+    pauses: draft.pauses === undefined ? (before?.pauses ?? null) : draft.pauses,
     utcOffset: draft.utcOffset ?? (isUnmoved ? before.utcOffset : offsetAt(occurredAt)),
     values,
     note: cleanText(draft.note ?? before?.note ?? ""),
@@ -139,7 +134,7 @@ export async function writeEntry(tx: Transaction, trackerId: string, draft: Entr
   const tracker = await trackerToLogIn(tx, trackerId);
   const before = draft.id ? await findRow(tx, entries, trackerId, draft.id) : undefined;
   const row = entryRow(tx, tracker, draft, before);
-  refuseIfAny(entryProblems(tracker.fields, row, tx.now));
+  refuseIfAny(entryProblems(tracker.fields, row, tx.now, before?.deleted ? undefined : before));
   await putRows(tx, entries, [row]);
   if (draft.photos) await savePhotos(tx, row, draft.photos, before);
   return row;

@@ -1,30 +1,44 @@
 import { dequal } from "dequal";
-import type { Field, Values } from "@/constants/model";
+import type { Field, Pause, Values } from "@/constants/model";
 import type { Problem } from "@/services/errors";
-import { applicableValues, type PhotoDraft } from "@/services/logging/entries";
+import { durationOf, type PhotoDraft } from "@/services/logging/entries";
 import { fromInput, type InputValue, toInput } from "@/services/logging/inputs";
+import { pausesOf } from "@/services/logging/pauses";
 import { entryProblems } from "@/services/logging/validate";
-import { durationFields, isEmptyValue, shownFields } from "@/services/trackers/fields";
+import { isEmptyValue, shownFields } from "@/services/trackers/fields";
 import type { DecimalMark } from "@/utils/numbers";
-import type { Moment } from "@/utils/time";
+import { type Moment, momentAt, SECOND } from "@/utils/time";
 
 /** An entry as the editor opens it and as it saves it. */
 export interface EditedEntry extends Moment {
   id: string;
   endedAt: number | null;
+  pauses?: Pause[] | null;
   values: Values;
   note: string;
   photos: PhotoDraft[];
+}
+
+export type TimePart = "start" | "end" | "duration";
+
+/** What the user said about the time. `span.ts` works the rest out from this alone. */
+interface TimeChoices {
+  /** The parts that were set, the latest last. */
+  order: TimePart[];
+  start: Moment | null;
+  end: number | null;
+  /** Until it is, the end goes along when the start moves to another date. */
+  isEndDateSet: boolean;
+  countsPauses: boolean;
 }
 
 /** What the editor's inputs hold. */
 export interface EntryForm {
   inputs: Record<string, InputValue>;
   moment: Moment;
-  /** False until the user sets a new entry's time; until then a typed duration ends now. */
-  isStartSet: boolean;
-  /** The end that the user set or the entry came with. Null lets it follow the duration. */
   end: number | null;
+  pauses: Pause[];
+  chosen: TimeChoices;
   note: string;
   photos: PhotoDraft[];
 }
@@ -36,21 +50,44 @@ export interface FormRules {
   mark: DecimalMark;
 }
 
-export function formOf({ fields, opened, isNew, mark }: FormRules): EntryForm {
+/** The end and pauses that the entry came with. */
+export function openedSpan({ fields, opened }: FormRules): Pick<EntryForm, "end" | "pauses"> {
+  const timed = durationOf(fields, opened.values);
+  if (timed === null) return { end: opened.endedAt, pauses: [] };
+  const end = opened.endedAt ?? opened.occurredAt + timed * SECOND;
+  return { end, pauses: pausesOf((end - opened.occurredAt) / SECOND, timed, opened.pauses) };
+}
+
+export function formOf(rules: FormRules): EntryForm {
+  const { fields, opened, mark } = rules;
   const { occurredAt, utcOffset, values, note, photos } = opened;
   const inputs = fields.map((field) => [field.id, toInput(field, values[field.id], mark)]);
   return {
     inputs: Object.fromEntries(inputs),
     moment: { occurredAt, utcOffset },
-    isStartSet: !isNew,
-    end: opened.endedAt,
+    ...openedSpan(rules),
+    chosen: { order: [], start: null, end: null, isEndDateSet: false, countsPauses: false },
     note,
     photos,
   };
 }
 
-/** The values that the inputs spell. One that was not touched keeps its stored value exactly. */
-export function readInputs({ fields, opened, mark }: FormRules, inputs: EntryForm["inputs"]) {
+/** The fields that the entry has a value in, though they were archived or moved to another kind. */
+export function formerFields({ fields, opened }: FormRules): Field[] {
+  const shown = shownFields(fields, opened.values);
+  return fields.filter((field) => field.id in opened.values && !shown.includes(field));
+}
+
+export const editableFields = (rules: FormRules, values: Values): Field[] => [
+  ...new Set([...shownFields(rules.fields, values), ...formerFields(rules)]),
+];
+
+/**
+ * The values that the inputs spell, less what was typed under another kind. One that was not
+ * touched keeps its stored value exactly.
+ */
+export function readInputs(rules: FormRules, inputs: EntryForm["inputs"]) {
+  const { fields, opened, mark } = rules;
   const values: Values = { ...opened.values };
   const unreadable: Problem[] = [];
   for (const field of fields) {
@@ -61,27 +98,49 @@ export function readInputs({ fields, opened, mark }: FormRules, inputs: EntryFor
     else values[field.id] = value;
     if (problem) unreadable.push({ path: field.id, code: problem });
   }
-  const shown = shownFields(fields, values);
-  // A value that the entry came with stays, even if its field has since moved to another kind.
-  const applied = applicableValues(fields, opened.values);
-  const wasHidden = Object.entries(opened.values).filter(
-    ([id]) => !(id in applied) && !shown.some((f) => f.id === id),
-  );
+  const editable = editableFields(rules, values);
+  const hiddenIds = fields.filter((field) => !editable.includes(field)).map(({ id }) => id);
+  for (const id of hiddenIds) delete values[id];
+  return { values, unreadable: unreadable.filter(({ path }) => !hiddenIds.includes(path)) };
+}
+
+export function entryOf(rules: FormRules, form: EntryForm): EditedEntry {
+  const { values } = readInputs(rules, form.inputs);
   return {
-    values: { ...Object.fromEntries(wasHidden), ...applicableValues(fields, values) },
-    unreadable: unreadable.filter(({ path }) => shown.some(({ id }) => id === path)),
+    id: rules.opened.id,
+    ...form.moment,
+    endedAt: form.end,
+    pauses: form.pauses.length > 0 ? form.pauses : null,
+    values,
+    note: form.note,
+    photos: form.photos,
   };
 }
 
-export const entryOf = (rules: FormRules, form: EntryForm): EditedEntry => ({
-  id: rules.opened.id,
-  ...form.moment,
-  // The write path works the end out from the start and the durations.
-  endedAt: null,
-  values: readInputs(rules, form.inputs).values,
-  note: form.note,
-  photos: form.photos,
-});
+export const addedPhotos = (opened: EditedEntry, { photos }: EntryForm): PhotoDraft[] =>
+  photos.filter(({ id }) => !opened.photos.some((photo) => photo.id === id));
+
+/** For Log again: a new entry with the form's values, and the time, note and photos if they are new. */
+export function repeatOf(rules: FormRules, form: EntryForm, id: string, now: number): EditedEntry {
+  const edited = entryOf(rules, form);
+  const shownIds = shownFields(rules.fields, edited.values).map((field) => field.id);
+  const values = Object.fromEntries(
+    Object.entries(edited.values).filter(([fieldId]) => shownIds.includes(fieldId)),
+  );
+  const isTimeSet = form.chosen.order.some((part) => part !== "duration");
+  const endingNow = momentAt(now - (durationOf(rules.fields, values) ?? 0) * SECOND);
+  return {
+    ...edited,
+    ...(!isTimeSet && { ...endingNow, endedAt: null, pauses: null }),
+    id,
+    values,
+    note: form.note === rules.opened.note ? "" : form.note,
+    photos: addedPhotos(rules.opened, form),
+  };
+}
+
+export const endsBeforeStart = ({ end, moment }: EntryForm): boolean =>
+  end !== null && end < moment.occurredAt;
 
 const FORM_PATHS: Record<string, string> = { occurredAt: "moment", note: "note", photos: "photos" };
 
@@ -89,17 +148,14 @@ const FORM_PATHS: Record<string, string> = { occurredAt: "moment", note: "note",
 export function formProblems(rules: FormRules, form: EntryForm, now: number): Problem[] {
   const { unreadable } = readInputs(rules, form.inputs);
   const entry = { ...entryOf(rules, form), photoIds: form.photos.map(({ id }) => id) };
-  const broken = entryProblems(rules.fields, entry, now).filter(
+  const before = rules.isNew ? undefined : rules.opened;
+  const broken = entryProblems(rules.fields, entry, now, before).filter(
     ({ path }) => !unreadable.some((problem) => problem.path === path),
   );
-  const isBackwards =
-    form.end !== null &&
-    form.end < entry.occurredAt &&
-    durationFields(rules.fields, entry.values).length === 1;
-  const end: Problem[] = isBackwards ? [{ path: "end", code: "endBeforeStart" }] : [];
   const placed = [...unreadable, ...broken].map((problem) => ({
     ...problem,
     path: FORM_PATHS[problem.path] ?? `inputs.${problem.path}`,
   }));
-  return [...placed, ...end];
+  const isBackwards = form.chosen.order.length > 0 && endsBeforeStart(form);
+  return isBackwards ? [...placed, { path: "end", code: "endBeforeStart" }] : placed;
 }

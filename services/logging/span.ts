@@ -1,50 +1,177 @@
-// Start, end and duration are one fact in the editor: setting one moves another.
+// Any two of start, end and duration give the third. It is worked out afresh after every step, from
+// the opened entry and the user's latest choices, so a state that a picker passed through leaves no trace.
+import { dequal } from "dequal";
 import type { Field, Values } from "@/constants/model";
 import { durationOf } from "@/services/logging/entries";
-import { type EntryForm, type FormRules, readInputs } from "@/services/logging/form";
+import {
+  type EntryForm,
+  editableFields,
+  type FormRules,
+  formOf,
+  openedSpan,
+  readInputs,
+  type TimePart,
+} from "@/services/logging/form";
 import { type InputValue, toInput } from "@/services/logging/inputs";
-import { durationFields } from "@/services/trackers/fields";
-import { DAY, type Moment, momentAt, SECOND, wallClock } from "@/utils/time";
+import {
+  lengthAfter,
+  lengthBefore,
+  pausedSeconds,
+  pausesWithin,
+  shiftPauses,
+} from "@/services/logging/pauses";
+import {
+  DAY,
+  MINUTE,
+  type Moment,
+  SECOND,
+  sameZoneAt,
+  wallClock,
+  withWallClock,
+} from "@/utils/time";
 
-/** The time that a timer spent paused, which an edit keeps. */
-function pausedMs({ fields, opened }: FormRules): number {
-  const seconds = durationOf(fields, opened.values);
-  if (opened.endedAt === null || seconds === null) return 0;
-  return Math.max(0, opened.endedAt - opened.occurredAt - seconds * SECOND);
-}
-
-/** The field that an end time sets: only a kind with one duration has an end to type. */
+/** The field that an end time sets. An entry with several durations has no end to type. */
 export function spanField(rules: FormRules, form: EntryForm): Field | undefined {
-  const [only, another] = durationFields(rules.fields, readInputs(rules, form.inputs).values);
+  const editable = editableFields(rules, readInputs(rules, form.inputs).values);
+  const [only, another] = editable.filter(({ type }) => type === "duration");
   return another ? undefined : only;
 }
 
 const typedSeconds = (rules: FormRules, form: EntryForm) =>
   durationOf(rules.fields, readInputs(rules, form.inputs).values);
 
-export function endOfForm(rules: FormRules, form: EntryForm): number | null {
-  const seconds = typedSeconds(rules, form);
-  if (form.end !== null || seconds === null) return form.end;
-  return form.moment.occurredAt + seconds * SECOND + pausedMs(rules);
+const daysBetween = (from: number, to: number) => Math.round((to - from) / DAY);
+
+/** The same clock time on another date. */
+function addDays({ opened }: FormRules, instant: number, days: number): number {
+  const moment = sameZoneAt(opened, instant);
+  return withWallClock(moment, wallClock(moment) + days * DAY).occurredAt;
 }
 
-export function withEnd(rules: FormRules, form: EntryForm, end: number): EntryForm {
+/** An end whose date was not set stays where it is, unless the start moves to another day's time. */
+function endFor(rules: FormRules, { chosen }: EntryForm, start: number): number | null {
+  const end = chosen.end ?? openedSpan(rules).end;
+  if (end === null || chosen.isEndDateSet) return end;
+  const days = daysBetween(rules.opened.occurredAt, start);
+  const moved = addDays(rules, end, days);
+  // A start that is 13 hours earlier, say, makes the entry longer and does not move it.
+  return days === -1 && moved < start ? end : moved;
+}
+
+/** The part that follows from the others: the one that the user set longest ago, or not at all. */
+function derivedPart(rules: FormRules, form: EntryForm, field?: Field): TimePart {
+  const given = form.chosen.order.filter((part) => field || part !== "end").slice(-2);
+  const hasEnd = (form.chosen.end ?? openedSpan(rules).end) !== null;
+  if (field && hasEnd && !given.includes("duration")) return "duration";
+  if (given.includes("end")) return "start";
+  // A new entry's duration ends now.
+  return rules.isNew && !given.includes("start") ? "start" : "end";
+}
+
+/** The opened entry's pauses, counted from `zero`, as if it had begun at `began`. */
+const pausesFrom = (rules: FormRules, form: EntryForm, began: number, zero: number) =>
+  form.chosen.countsPauses ? [] : shiftPauses(openedSpan(rules).pauses, (began - zero) / SECOND);
+
+function deriveDuration(rules: FormRules, form: EntryForm, start: Moment, field: Field): EntryForm {
+  const { opened, mark } = rules;
+  const openedEnd = openedSpan(rules).end;
+  const end = endFor(rules, form, start.occurredAt) ?? start.occurredAt;
+  const days = daysBetween(opened.occurredAt, start.occurredAt);
+  const isMovedWhole = days === daysBetween(openedEnd ?? end, end);
+  const began = addDays(rules, opened.occurredAt, isMovedWhole ? days : 0);
+  const length = (end - start.occurredAt) / SECOND;
+  const pauses = pausesWithin(pausesFrom(rules, form, began, start.occurredAt), length);
+  const isAsOpened =
+    began === start.occurredAt &&
+    end - began === Number(openedEnd) - opened.occurredAt &&
+    !form.chosen.countsPauses;
+  const timed = length < 0 ? undefined : Math.round(length - pausedSeconds(pauses));
+  const input = toInput(field, isAsOpened ? opened.values[field.id] : timed, mark);
+  const inputs = dequal(input, form.inputs[field.id])
+    ? form.inputs
+    : { ...form.inputs, [field.id]: input };
+  return { ...form, moment: start, end, pauses, inputs };
+}
+
+function deriveEnd(rules: FormRules, form: EntryForm, start: Moment, field?: Field): EntryForm {
+  const { fields, opened } = rules;
+  const { occurredAt } = start;
+  const timed = typedSeconds(rules, form);
+  // With an End to set, the pauses keep their clock times. Without one, they move with the start.
+  const days = daysBetween(opened.occurredAt, occurredAt);
+  const began = field ? addDays(rules, opened.occurredAt, days) : occurredAt;
+  const pauses = pausesFrom(rules, form, began, occurredAt);
+  const openedEnd = openedSpan(rules).end;
+  const isAsOpened =
+    began === occurredAt &&
+    timed === durationOf(fields, opened.values) &&
+    !form.chosen.countsPauses;
+  const lengthMs = isAsOpened
+    ? openedEnd && openedEnd - opened.occurredAt
+    : timed && Math.round(lengthAfter(pauses, timed) * SECOND);
+  if (lengthMs === null) return { ...form, moment: start, end: null, pauses: [] };
+  const within = pausesWithin(pauses, lengthMs / SECOND);
+  return { ...form, moment: start, end: occurredAt + lengthMs, pauses: within };
+}
+
+function deriveStart(rules: FormRules, form: EntryForm, start: Moment, field?: Field): EntryForm {
+  const { opened } = rules;
+  const timed = typedSeconds(rules, form);
+  if (timed === null) return { ...form, moment: start, end: null, pauses: [] };
+  const openedEnd = openedSpan(rules).end ?? opened.occurredAt;
+  const end = (field && form.chosen.end) ?? openedEnd;
+  const began = addDays(rules, opened.occurredAt, daysBetween(openedEnd, end));
+  const occurredAt =
+    end - Math.round(lengthBefore(pausesFrom(rules, form, began, end), timed) * SECOND);
+  const pauses = pausesWithin(
+    pausesFrom(rules, form, began, occurredAt),
+    (end - occurredAt) / SECOND,
+  );
+  return { ...form, moment: sameZoneAt(opened, occurredAt), end, pauses };
+}
+
+function derive(rules: FormRules, form: EntryForm): EntryForm {
+  const { occurredAt, utcOffset } = form.chosen.start ?? rules.opened;
+  const start = { occurredAt, utcOffset };
   const field = spanField(rules, form);
-  if (!field) return form;
-  const seconds = Math.round((end - form.moment.occurredAt - pausedMs(rules)) / SECOND);
-  const input = toInput(field, Math.max(0, seconds), rules.mark);
-  return { ...form, end, inputs: { ...form.inputs, [field.id]: input } };
+  const part = derivedPart(rules, form, field);
+  if (field && part === "duration") return deriveDuration(rules, form, start, field);
+  return (part === "start" ? deriveStart : deriveEnd)(rules, form, start, field);
 }
 
-/** A set end stays where it is, unless a stored entry is moved whole to another date. */
-export function withStart(rules: FormRules, form: EntryForm, moment: Moment): EntryForm {
-  const moved = { ...form, moment, isStartSet: true };
-  if (form.end === null) return moved;
-  const isDateChange = (wallClock(moment) - wallClock(form.moment)) % DAY === 0;
-  const isWholeMove = isDateChange && form.end === rules.opened.endedAt;
-  if (isWholeMove || !spanField(rules, form)) return { ...moved, end: null };
-  return withEnd(rules, moved, form.end);
+function choose(
+  rules: FormRules,
+  form: EntryForm,
+  part: TimePart,
+  choices: Partial<EntryForm["chosen"]>,
+) {
+  const order = [...form.chosen.order.filter((other) => other !== part), part];
+  return derive(rules, { ...form, chosen: { ...form.chosen, ...choices, order } });
 }
+
+// No picker shows seconds, so a time that is set back to its first minute gets them back.
+const isSameMinute = (a: number, b: number) => Math.floor(a / MINUTE) === Math.floor(b / MINUTE);
+
+export function withStart(rules: FormRules, form: EntryForm, moment: Moment): EntryForm {
+  const isBack = isSameMinute(moment.occurredAt, rules.opened.occurredAt);
+  const { occurredAt, utcOffset } = isBack ? rules.opened : moment;
+  return choose(rules, form, "start", { start: { occurredAt, utcOffset } });
+}
+
+/** With `isTimeOnly`, the user picked a clock time and said nothing of the date. */
+export function withEnd(rules: FormRules, form: EntryForm, picked: number, isTimeOnly = false) {
+  if (!spanField(rules, form)) return form;
+  const openedEnd = openedSpan(rules).end;
+  const isEndDateSet = form.chosen.isEndDateSet || !isTimeOnly || openedEnd === null;
+  // Such an end is kept on the date that it opened with, from where `endFor` moves it.
+  const shownDays = daysBetween(form.chosen.end ?? openedEnd ?? picked, form.end ?? picked);
+  const end = isEndDateSet ? picked : addDays(rules, picked, -shownDays);
+  const isBack = openedEnd !== null && isSameMinute(end, openedEnd);
+  return choose(rules, form, "end", { end: isBack ? openedEnd : end, isEndDateSet });
+}
+
+export const withPausesCounted = (rules: FormRules, form: EntryForm, countsPauses: boolean) =>
+  derive(rules, { ...form, chosen: { ...form.chosen, countsPauses } });
 
 export function withInputs(
   rules: FormRules,
@@ -52,11 +179,21 @@ export function withInputs(
   inputs: Record<string, InputValue>,
 ): EntryForm {
   const typed = { ...form, inputs: { ...form.inputs, ...inputs } };
-  const seconds = typedSeconds(rules, typed);
-  if (seconds === typedSeconds(rules, form)) return typed;
-  if (form.isStartSet) return { ...typed, end: null };
-  const end = form.end ?? rules.opened.occurredAt;
-  return { ...typed, moment: momentAt(end - (seconds ?? 0) * SECOND) };
+  const types = rules.fields.filter(({ id }) => id in inputs).map(({ type }) => type);
+  if (types.includes("duration")) {
+    const end = form.chosen.end && endFor(rules, form, form.moment.occurredAt);
+    return choose(rules, typed, "duration", { end, isEndDateSet: true });
+  }
+  // Another kind may have other durations.
+  return types.includes("select") ? derive(rules, typed) : typed;
+}
+
+/** A draft, with any field that is newer than it. One from the first release has no `chosen`. */
+export function resumedForm(rules: FormRules, draft: EntryForm): EntryForm {
+  const fresh = formOf(rules);
+  const form = { ...fresh, ...draft, inputs: { ...fresh.inputs, ...draft.inputs } };
+  if (draft.chosen) return form;
+  return withStart(rules, choose(rules, form, "duration", {}), draft.moment);
 }
 
 /** As if the values had been typed. */

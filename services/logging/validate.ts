@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { LIMITS } from "@/constants/limits";
 import type { Entry, Field, FieldValue } from "@/constants/model";
 import type { Problem } from "@/services/errors";
@@ -57,22 +58,46 @@ function valueFault(field: Field, value: FieldValue): Fault {
   }
 }
 
-/** The rules of an entry, for the editor, quick-add and import alike. Paths are field ids. */
+export const fitsField = (field: Field, value: FieldValue): boolean =>
+  valueFault(field, value) === null;
+
+function timeFault(instant: number, now: number): Fault {
+  if (!(instant >= EARLIEST)) return { code: "badDate" };
+  return instant > now + LIMITS.futureHours * HOUR ? { code: "future" } : null;
+}
+
+type Checked = Pick<Entry, "occurredAt" | "values">;
+
+function requiredFields(fields: readonly Field[], { values }: Checked): Field[] {
+  return shownFields(fields, values).filter((field) => isRequired(fields, field, values));
+}
+
+/**
+ * The rules of an entry, for the editor, quick-add and import alike. Paths are field ids.
+ * What is unchanged from `before` passes, since the field's rules may be newer than the entry.
+ */
 export function entryProblems(
   fields: readonly Field[],
-  entry: Pick<Entry, "occurredAt" | "values" | "note"> & { photoIds?: string[] },
+  entry: Checked & Pick<Entry, "note"> & { photoIds?: string[] },
   now: number,
+  before?: Checked,
 ): Problem[] {
   const problems: Problem[] = [];
   const report = (path: string, fault: Fault) => fault && problems.push({ path, ...fault });
+  const shown = shownFields(fields, entry.values);
+  const wasRequired = before ? requiredFields(fields, before) : [];
 
-  for (const field of shownFields(fields, entry.values)) {
+  for (const field of before ? fields : shown) {
     const value = entry.values[field.id];
-    if (value !== undefined && !isEmptyValue(value)) report(field.id, valueFault(field, value));
-    else if (isRequired(fields, field, entry.values)) report(field.id, { code: "required" });
+    const isUnchanged = before !== undefined && dequal(value, before.values[field.id]);
+    if (value !== undefined && !isEmptyValue(value)) {
+      if (!isUnchanged) report(field.id, valueFault(field, value));
+    } else if (shown.includes(field) && isRequired(fields, field, entry.values)) {
+      if (!isUnchanged || !wasRequired.includes(field)) report(field.id, { code: "required" });
+    }
   }
-  if (!(entry.occurredAt >= EARLIEST)) report("occurredAt", { code: "badDate" });
-  if (entry.occurredAt > now + LIMITS.futureHours * HOUR) report("occurredAt", { code: "future" });
+  if (entry.occurredAt !== before?.occurredAt)
+    report("occurredAt", timeFault(entry.occurredAt, now));
   report("note", textFault(entry.note, LIMITS.note));
   if ((entry.photoIds?.length ?? 0) > LIMITS.photosPerEntry) {
     report("photos", { code: "tooManyPhotos", params: { max: LIMITS.photosPerEntry } });

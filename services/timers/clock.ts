@@ -1,5 +1,5 @@
 import { LIMITS } from "@/constants/limits";
-import type { Timer, TimerSegment } from "@/constants/model";
+import type { Pause, Timer, TimerSegment } from "@/constants/model";
 import { sum } from "@/utils/numbers";
 import { HOUR, SECOND } from "@/utils/time";
 
@@ -22,9 +22,31 @@ export const isLongRunning = (timer: Timer, now: number): boolean =>
 export const closeSegments = ({ segments }: Timed, now: number): TimerSegment[] =>
   segments.map((segment) => ({ ...segment, to: segment.to ?? Math.max(now, segment.from) }));
 
-/** An earlier start lengthens the first stretch; a later one cuts off what came before it. */
+/**
+ * An earlier start lengthens the first stretch, and a later one cuts off what came before it. A
+ * stretch that is cut off stays, with no length, so that moving the start back restores it.
+ */
 export function segmentsFrom({ segments }: Timed, startedAt: number): TimerSegment[] {
-  return segments
-    .filter(({ to }) => to === null || to > startedAt)
-    .map((segment, index) => (index === 0 ? { ...segment, from: startedAt } : segment));
+  const first = segments.findIndex(({ to }) => to === null || to > startedAt);
+  return segments.map(({ originalFrom, ...segment }, index) => {
+    const ranFrom = originalFrom ?? segment.from;
+    const from = index <= first ? startedAt : ranFrom;
+    return from === ranFrom ? { ...segment, from } : { ...segment, from, originalFrom: ranFrom };
+  });
+}
+
+/** Less those that a later start cut off. */
+export const countedSegments = ({ segments }: Timed): TimerSegment[] =>
+  segments.filter(
+    ({ from, to, originalFrom }) => originalFrom === undefined || to === null || to > from,
+  );
+
+/** The gaps between the stretches, counted from the timer's start. */
+export function pausesIn(timer: Timed & Pick<Timer, "startedAt">): Pause[] {
+  const counted = countedSegments(timer);
+  const since = (instant: number) => (instant - timer.startedAt) / SECOND;
+  return counted.flatMap(({ to }, index) => {
+    const resumed = counted[index + 1]?.from;
+    return to !== null && resumed && resumed > to ? [{ from: since(to), to: since(resumed) }] : [];
+  });
 }

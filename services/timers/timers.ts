@@ -1,36 +1,37 @@
+import { LIMITS } from "@/constants/limits";
 import type { Field, Timer, Values } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
 import { latestEntry } from "@/db/entries";
 import { findRow, reviseRow, stamp } from "@/db/records";
-import { putRows, selectRows } from "@/db/rows";
+import { putRows } from "@/db/rows";
 import { type EntryRow, entries, type TimerRow, timers } from "@/db/schema/records";
+import { listUnstoppedTimers } from "@/db/timers";
 import type { StoredTracker } from "@/db/trackers";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
 import { entryRow } from "@/services/logging/entries";
-import { closeSegments, elapsedSeconds, isPaused, segmentsFrom } from "@/services/timers/clock";
+import {
+  closeSegments,
+  countedSegments,
+  elapsedSeconds,
+  isPaused,
+  pausesIn,
+  segmentsFrom,
+} from "@/services/timers/clock";
+import { groupDuplicates } from "@/services/timers/duplicates";
 import { lastSideValues, nextSideField } from "@/services/timers/sides";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { durationFields, kindOf } from "@/services/trackers/fields";
-import { offsetAt } from "@/utils/time";
+import { offsetAt, SECOND } from "@/utils/time";
 
 type TimerRef = Pick<Timer, "id" | "trackerId">;
 
-/**
- * Earliest first. The first is the tracker's timer; any other was started on another device
- * while offline. One whose entry exists has been stopped, whatever a late pause says, unless
- * that entry is a deleted one that the other devices will never hear of.
- */
-export const listRunningTimers = (session: Session, trackerId: string): Promise<TimerRow[]> =>
-  selectRows(
-    session,
-    timers,
-    `where trackerId = ? and deleted = 0 and not exists
-       (select 1 from entries e where e.id = timers.id and e.trackerId = timers.trackerId
-          and not (e.deleted = 1 and e.dirty = 0 and e.relayNonce is null))
-     order by startedAt, id`,
-    [trackerId],
-  );
+const listTimerGroups = async (session: Session, trackerId: string) =>
+  groupDuplicates(await listUnstoppedTimers(session, trackerId));
+
+/** The first is the tracker's timer. Any other was started on another device while offline. */
+export const listRunningTimers = async (session: Session, trackerId: string): Promise<TimerRow[]> =>
+  (await listTimerGroups(session, trackerId)).map(([timer]) => timer);
 
 async function firstField(tx: Transaction, tracker: StoredTracker, values: Values) {
   const timed = durationFields(tracker.fields, values);
@@ -70,8 +71,20 @@ export const startTimer = (
     return timer;
   });
 
-const findRunning = async (session: Session, { id, trackerId }: TimerRef) =>
-  (await listRunningTimers(session, trackerId)).find((timer) => timer.id === id);
+/** The timer that the user sees, followed by its duplicates. */
+async function mustFindRunning(session: Session, { id, trackerId }: TimerRef) {
+  const groups = await listTimerGroups(session, trackerId);
+  const group = groups.find((timers) => timers.some((timer) => timer.id === id));
+  if (!group) throw refusal("timerGone");
+  return group;
+}
+
+/** Ended timers are tombstones with no content. */
+const ENDED = { state: "stopped", deleted: true, values: {} } as const;
+
+async function endTimers(tx: Transaction, rows: TimerRow[]) {
+  for (const row of rows) await reviseRow(tx, timers, row, ENDED);
+}
 
 const changeTimer = (
   ctx: Context,
@@ -80,10 +93,12 @@ const changeTimer = (
 ): Promise<void> =>
   ctx.db.write(async (tx) => {
     const { fields } = await trackerToLogIn(tx, ref.trackerId);
-    const timer = await findRunning(tx, ref);
-    if (!timer) throw refusal("timerGone");
+    const [timer, ...duplicates] = await mustFindRunning(tx, ref);
     const changes = change(timer, tx.now, fields);
-    if (changes) await reviseRow(tx, timers, timer, changes);
+    if (!changes) return;
+    await reviseRow(tx, timers, timer, changes);
+    // Once changed, it might no longer pass for their original.
+    await endTimers(tx, duplicates);
   });
 
 export const pauseTimer = (ctx: Context, ref: TimerRef) =>
@@ -104,15 +119,24 @@ export const runTimerOn = (ctx: Context, ref: TimerRef, fieldId: string) =>
 
 export const correctTimerStart = (ctx: Context, ref: TimerRef, startedAt: number) =>
   changeTimer(ctx, ref, (timer, now) => {
-    const segments = segmentsFrom(timer, startedAt);
-    if (!(startedAt <= now) || segments.length === 0) throw refusal("timerStartTooLate");
-    return { startedAt, utcOffset: offsetAt(startedAt), segments };
+    const pausedAt = timer.segments.at(-1)?.to ?? Infinity;
+    if (!(startedAt <= now && startedAt < pausedAt)) throw refusal("timerStartTooLate");
+    if (now - startedAt > LIMITS.durationSeconds * SECOND) throw refusal("timerStartTooEarly");
+    return { startedAt, utcOffset: offsetAt(startedAt), segments: segmentsFrom(timer, startedAt) };
   });
 
-/** Ended timers are tombstones with no content. */
-const ENDED = { state: "stopped", deleted: true, values: {} } as const;
-
 export const discardTimer = (ctx: Context, ref: TimerRef) => changeTimer(ctx, ref, () => ENDED);
+
+/** Undoes a discard. It takes the timer as it was, since a tombstone holds nothing. */
+export const restoreTimer = (ctx: Context, timer: Timer): Promise<void> =>
+  ctx.db.write(async (tx) => {
+    await trackerToLogIn(tx, timer.trackerId);
+    const row = await findRow(tx, timers, timer.trackerId, timer.id);
+    if (!row) throw refusal("timerGone");
+    const { fieldId, startedAt, utcOffset, state, segments, values, startedBy } = timer;
+    const content = { fieldId, startedAt, utcOffset, state, segments, values, startedBy };
+    await reviseRow(tx, timers, row, { ...content, deleted: false });
+  });
 
 /**
  * Writes the entry and ends the timer in one transaction. The entry takes the timer's id and
@@ -123,20 +147,21 @@ export const stopTimer = (ctx: Context, ref: TimerRef): Promise<EntryRow> =>
     const tracker = await trackerToLogIn(tx, ref.trackerId);
     const stopped = await findRow(tx, entries, ref.trackerId, ref.id);
     if (stopped && !stopped.deleted) return stopped;
-    const timer = await findRunning(tx, ref);
-    if (!timer) throw refusal("timerGone");
+    const [timer, ...duplicates] = await mustFindRunning(tx, ref);
 
     const segments = closeSegments(timer, tx.now);
     const values = { ...timer.values, ...lastSideValues(tracker.fields, timer) };
-    for (const { fieldId } of segments) {
+    for (const { fieldId } of countedSegments(timer)) {
       values[fieldId] = Math.round(elapsedSeconds(timer, tx.now, fieldId));
     }
+    const pauses = pausesIn(timer);
     const entry: EntryRow = {
       ...entryRow(tx, tracker, {
         id: timer.id,
         occurredAt: timer.startedAt,
         utcOffset: timer.utcOffset,
         endedAt: segments.at(-1)?.to,
+        pauses: pauses.length > 0 ? pauses : null,
         values,
       }),
       loggedBy: timer.startedBy,
@@ -144,5 +169,6 @@ export const stopTimer = (ctx: Context, ref: TimerRef): Promise<EntryRow> =>
     };
     await putRows(tx, entries, [entry]);
     await reviseRow(tx, timers, timer, { ...ENDED, segments });
+    await endTimers(tx, duplicates);
     return entry;
   });

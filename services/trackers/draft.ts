@@ -4,7 +4,10 @@ import type { Problem, ProblemCode } from "@/services/errors";
 import { hasOptions, optionLabel, ratingRange } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 
-export type FieldDraft = Omit<Field, "trackerId" | "sortIndex">;
+export interface FieldDraft extends Omit<Field, "trackerId" | "sortIndex"> {
+  /** The user says that the saved numbers were in this unit all along. It is not stored. */
+  correctsUnit?: boolean;
+}
 
 /** A tracker as the Builder holds it. The fields' order is their order in the list. */
 export interface TrackerDraft

@@ -2,7 +2,7 @@ import { LIMITS } from "@/constants/limits";
 import type { Problem } from "@/services/errors";
 import { type FieldDraft, fieldProblems } from "@/services/trackers/draft";
 import { hasOptions, optionLabel, ratingRange } from "@/services/trackers/fields";
-import { changesMeaning } from "@/services/trackers/saveFields";
+import { lockedSetting } from "@/services/trackers/meaning";
 import { dimensionOf, fromBase, toBase } from "@/services/trackers/units";
 import { type DecimalMark, numberToTyped, parseNumber } from "@/utils/numbers";
 import { foldText } from "@/utils/text";
@@ -15,8 +15,12 @@ interface OptionInput {
 
 /** What the inputs of a field's editor hold. */
 export interface FieldForm
-  extends Pick<FieldDraft, "label" | "type" | "required" | "showWhen" | "aggregate" | "faces"> {
+  extends Pick<
+    FieldDraft,
+    "label" | "type" | "required" | "showWhen" | "aggregate" | "faces" | "money"
+  > {
   unit: string;
+  correctsUnit: boolean;
   /** As typed, in `unit`. */
   min: string;
   max: string;
@@ -30,7 +34,7 @@ export interface FieldRules {
   opened: FieldDraft;
   /** The tracker's other live fields. */
   others: FieldDraft[];
-  /** The saved field, if entries hold numbers that its unit must keep readable. */
+  /** The saved field, if entries hold values whose meaning it must keep. */
   withValues?: FieldDraft;
   mark: DecimalMark;
 }
@@ -40,7 +44,7 @@ const RATING_INPUTS: Record<string, string> = { min: "lowest", max: "highest" };
 const FACES = 5;
 
 export function fieldFormOf({ opened, mark }: Pick<FieldRules, "opened" | "mark">): FieldForm {
-  const { label, type, required, showWhen, aggregate, faces, unit } = opened;
+  const { label, type, required, showWhen, aggregate, faces, money, unit } = opened;
   const typed = (bound: number | null) =>
     bound === null || type !== "number" ? "" : numberToTyped(fromBase(bound, unit), mark);
   const rating = ratingRange(type === "rating" ? opened : { min: null, max: null });
@@ -52,7 +56,9 @@ export function fieldFormOf({ opened, mark }: Pick<FieldRules, "opened" | "mark"
     showWhen,
     aggregate,
     faces,
+    money,
     unit: unit ?? "",
+    correctsUnit: opened.correctsUnit ?? false,
     min: typed(opened.min),
     max: typed(opened.max),
     lowest: String(rating.min),
@@ -130,6 +136,8 @@ export function fieldOf(rules: FieldRules, form: FieldForm): FieldDraft {
     required,
     aggregate,
     unit: (type === "number" && form.unit.trim()) || null,
+    ...((form.correctsUnit || rules.opened.correctsUnit) && { correctsUnit: form.correctsUnit }),
+    money: type === "number" ? form.money : null,
     faces: type === "rating" && form.faces && fitsFaces(form),
     showWhen: showWhen && {
       ...showWhen,
@@ -164,8 +172,8 @@ export function fieldFormProblems(rules: FieldRules, form: FieldForm): Problem[]
     ...unreadableBounds(rules, form),
     ...broken.map((problem) => ({ ...problem, path: inputOf(problem.path) })),
   ];
-  if (rules.withValues && changesMeaning(rules.withValues, field)) {
-    problems.push({ path: "unit", code: "unitLocked" });
-  }
+  const locked = rules.withValues && lockedSetting(rules.withValues, field);
+  if (locked === "range") problems.push({ path: "highest", code: "rangeLocked" });
+  else if (locked) problems.push({ path: "unit", code: "unitLocked" });
   return problems;
 }

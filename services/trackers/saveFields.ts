@@ -8,11 +8,14 @@ import { type Problem, refuseIfAny } from "@/services/errors";
 import type { FieldDraft } from "@/services/trackers/draft";
 import { hasOptions } from "@/services/trackers/fields";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
+import {
+  fieldHasValues,
+  isUnitCorrected,
+  lockedSetting,
+  moveNumbers,
+  storesAlike,
+} from "@/services/trackers/meaning";
 import { dimensionOf } from "@/services/trackers/units";
-
-/** Whether values stored under `before` would read as something else under `after`. */
-export const changesMeaning = (before: FieldDraft, after: FieldDraft): boolean =>
-  before.type !== after.type || dimensionOf(before.unit) !== dimensionOf(tidy(after).unit);
 
 /** Drops settings left over from another type. */
 function tidy(field: FieldDraft): FieldDraft {
@@ -40,31 +43,62 @@ function tidy(field: FieldDraft): FieldDraft {
 const isUnchanged = (before: FieldRow, after: FieldDraft, sortIndex: number) =>
   before.sortIndex === sortIndex && dequal(tidy(before), after);
 
+const LOCKS = {
+  type: { input: "type", code: "typeLocked" },
+  unit: { input: "unit", code: "unitLocked" },
+  range: { input: "max", code: "rangeLocked" },
+} as const;
+
+/** A type is locked by any entry of the tracker; the rest only by the field's own values. */
+const isLocked = (tx: Transaction, { trackerId, id }: FieldRow, isType: boolean) =>
+  isType ? hasEntries(tx, trackerId) : fieldHasValues(tx, trackerId, id);
+
+/** A template's figures know a field by its key, and count on what it measures. */
+function keyAfter(before: FieldDraft, after: FieldDraft): string | null {
+  const dimension = dimensionOf(before.unit);
+  const measuresAlike = dimension === null || dimension === dimensionOf(after.unit);
+  return before.type === after.type && measuresAlike ? after.key : null;
+}
+
+/** Numbers that went to a new field, since their unit was corrected. */
+export interface Move {
+  from: FieldDraft;
+  to: FieldDraft;
+}
+
 /** Makes a tracker's fields match the drafts, without changing what any stored value means. */
 export async function saveFields(
   tx: Transaction,
   trackerId: string,
   stored: FieldRow[],
   drafts: FieldDraft[],
-): Promise<void> {
+): Promise<Move[]> {
   const problems: Problem[] = [];
   const dropped = new Map(stored.map((field) => [field.id, field]));
   const rows: FieldRow[] = [];
+  const moves: Move[] = [];
+  // Once a field has been sent, another device may hold values for it that are not here yet.
+  const mayHoldValues = async (field: FieldRow) =>
+    field.syncedVersion > 0 || fieldHasValues(tx, trackerId, field.id);
 
   for (const [sortIndex, draft] of drafts.entries()) {
     const before = dropped.get(draft.id);
     const after = tidy(draft);
-    if (before && changesMeaning(before, after)) {
-      const isRetyped = before.type !== after.type;
-      if (await hasEntries(tx, trackerId, isRetyped ? undefined : before.id)) {
-        const [part, code] = isRetyped
-          ? (["type", "typeLocked"] as const)
-          : (["unit", "unitLocked"] as const);
-        problems.push({ path: `fields.${sortIndex}.${part}`, code });
+    if (before) {
+      const asked = { ...after, correctsUnit: draft.correctsUnit };
+      const locked = lockedSetting(before, asked);
+      const isRewritten = isUnitCorrected(before, asked) && !storesAlike(before, after);
+      if (locked && (await isLocked(tx, before, locked === "type"))) {
+        const { input, code } = LOCKS[locked];
+        problems.push({ path: `fields.${sortIndex}.${input}`, code });
       }
-      // A new id, since another device may hold entries of the old kind.
-      rows.push({ ...after, id: tx.newId(), key: null, trackerId, sortIndex, ...stamp(tx) });
-      continue;
+      after.key = keyAfter(before, after);
+      if (locked === "type" || ((locked || isRewritten) && (await mayHoldValues(before)))) {
+        const successor = { ...after, id: tx.newId(), trackerId, sortIndex, ...stamp(tx) };
+        rows.push(successor);
+        if (isRewritten) moves.push({ from: before, to: successor });
+        continue;
+      }
     }
     dropped.delete(draft.id);
     after.optionLabels = { ...before?.optionLabels, ...after.optionLabels };
@@ -75,10 +109,11 @@ export async function saveFields(
 
   for (const field of dropped.values()) {
     if (field.archived) continue;
-    // Once a field has been sent, another device may hold values for it that are not here yet.
-    const mayHoldValues = field.syncedVersion > 0 || (await hasEntries(tx, trackerId, field.id));
-    rows.push({ ...field, ...stamp(tx, field), archived: mayHoldValues, deleted: !mayHoldValues });
+    const isKept = await mayHoldValues(field);
+    rows.push({ ...field, ...stamp(tx, field), archived: isKept, deleted: !isKept });
   }
   await putRows(tx, fields, rows);
+  for (const { from, to } of moves) await moveNumbers(tx, trackerId, from, to);
   await refreshKindIndex(tx, trackerId);
+  return moves;
 }

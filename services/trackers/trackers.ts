@@ -8,9 +8,15 @@ import { findTrackerRow, nextSortIndex } from "@/db/trackers";
 import type { Context } from "@/services/context";
 import { refuseIfAny } from "@/services/errors";
 import { trackerToManage } from "@/services/trackers/access";
-import { draftProblems, type TrackerDraft } from "@/services/trackers/draft";
+import {
+  draftOf,
+  draftProblems,
+  type FieldDraft,
+  type TrackerDraft,
+} from "@/services/trackers/draft";
+import { isUnitCorrected, moveNumbers } from "@/services/trackers/meaning";
 import { rebaseDraft } from "@/services/trackers/rebase";
-import { saveFields } from "@/services/trackers/saveFields";
+import { type Move, saveFields } from "@/services/trackers/saveFields";
 
 const looksOf = ({ name, icon, color, dayStartHour }: Omit<TrackerDraft, "fields">) => ({
   name: name.trim(),
@@ -57,6 +63,35 @@ export async function insertTracker(
 export const createTracker = (ctx: Context, draft: TrackerDraft): Promise<string> =>
   ctx.db.write((tx) => insertTracker(tx, draft));
 
+/** What a save in the Builder did, for Undo. */
+export interface TrackerEdit {
+  before: TrackerDraft;
+  after: TrackerDraft;
+  moves: Move[];
+}
+
+async function writeTracker(
+  tx: Transaction,
+  id: string,
+  edited: TrackerDraft,
+  opened?: TrackerDraft,
+): Promise<TrackerEdit> {
+  const stored = await trackerToManage(tx, id);
+  const draft = opened ? rebaseDraft(opened, edited, stored) : edited;
+  refuseIfAny(draftProblems(draft));
+  const { fields, ...row } = stored;
+  if (!dequal(looksOf(row), looksOf(draft))) {
+    await reviseRow(tx, trackers, row, looksOf(draft));
+  }
+  const moves = await saveFields(tx, id, fields, draft.fields);
+  // Undo corrects the same units back.
+  const isCorrected = (field: FieldDraft) =>
+    draft.fields.some((after) => after.id === field.id && isUnitCorrected(field, after));
+  const undoing = fields.map((field) => ({ ...field, correctsUnit: isCorrected(field) }));
+  const before = { ...draftOf(stored), fields: undoing };
+  return { before, after: draftOf(await trackerToManage(tx, id)), moves };
+}
+
 /**
  * A field left out of the draft is archived if it has values, and removed if not. Given the draft
  * as it was `opened`, only what differs from that is saved, and what synced in since is kept.
@@ -66,16 +101,12 @@ export const updateTracker = (
   id: string,
   edited: TrackerDraft,
   opened?: TrackerDraft,
-): Promise<void> =>
+): Promise<TrackerEdit> => ctx.db.write((tx) => writeTracker(tx, id, edited, opened));
+
+export const undoTrackerEdit = (ctx: Context, id: string, edit: TrackerEdit): Promise<void> =>
   ctx.db.write(async (tx) => {
-    const stored = await trackerToManage(tx, id);
-    const draft = opened ? rebaseDraft(opened, edited, stored) : edited;
-    refuseIfAny(draftProblems(draft));
-    const { fields, ...row } = stored;
-    if (!dequal(looksOf(row), looksOf(draft))) {
-      await reviseRow(tx, trackers, row, looksOf(draft));
-    }
-    await saveFields(tx, id, fields, draft.fields);
+    for (const { from, to } of edit.moves) await moveNumbers(tx, id, to, from);
+    await writeTracker(tx, id, edit.before, edit.after);
   });
 
 /** Moves it to Recently deleted. */

@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { log, templateTracker } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
-import { interruptedEditor } from "@/services/logging/edits";
+import { interruptedEditor } from "@/services/logging/drafts";
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const entriesOf = (ctx, tracker) => ctx.db.read((session) => listEntries(session, tracker));

@@ -27,7 +27,7 @@ async function openPicker(name) {
 test("picking a day keeps the time to the second", async () => {
   const { onChange, pick } = await openPicker(/^Start, .*30.*2025/);
   pick("2025-03-29T02:30:00Z");
-  expect(onChange).toHaveBeenCalledWith(Date.parse("2025-03-29T02:30:41Z"));
+  expect(onChange).toHaveBeenCalledWith(Date.parse("2025-03-29T02:30:41Z"), "date");
 });
 
 test("accepting the time that is shown changes nothing", async () => {

@@ -1,0 +1,198 @@
+// Numbers that are very likely mistyped: far from their field's history, or typed in another unit.
+import type { Field, TrackerWithFields } from "@/constants/model";
+import { UNITS } from "@/constants/units";
+import type { Session } from "@/db/database";
+import { type Logged, listLogged } from "@/db/insights";
+import type { EditedEntry } from "@/services/logging/form";
+import { isSharedMeter, SUGGESTION_ENTRIES, sourcesFor } from "@/services/logging/suggestions";
+import { fitsField } from "@/services/logging/validate";
+import { medicineFields } from "@/services/medicines/fields";
+import { kindFieldOf, kindOf, shownFields } from "@/services/trackers/fields";
+import { dimensionOf, fromBase, toBase } from "@/services/trackers/units";
+import { median } from "@/utils/numbers";
+import { DAY, SECOND } from "@/utils/time";
+
+export interface Slip {
+  field: Field;
+  value: number;
+  /** The field's latest value before it, if there is one. */
+  last: number | null;
+  /** What was probably meant, if anything fits. */
+  likely: number | null;
+}
+
+/** The values that raise no question, and the one that a correction should be nearest to. */
+interface Expected {
+  min: number;
+  max: number;
+  typical: number;
+}
+
+/** A value is far from its history at this many times the largest, or this fraction of the smallest. */
+const FAR = 5;
+/** A reading is far at twice or half already, if another unit brings it this near the last one. */
+const NEAR_SHARE = 0.1;
+/** Totals vary, so fewer than this say little. */
+const MIN_TOTALS = 3;
+/** The kilometres that an odometer gains with no question: at once, and for each day. */
+const METER_GAIN = { once: 3000, daily: 300 };
+const DAY_SECONDS = DAY / SECOND;
+
+/** What can be measured at all, in base units, by a template field's key. For a first value. */
+const POSSIBLE = new Map<string | null, Expected>([
+  ["weight", { min: 0.2, max: 400, typical: 10 }],
+  ["length", { min: 10, max: 250, typical: 60 }],
+  ["head", { min: 10, max: 100, typical: 40 }],
+  ["temperature", { min: 20, max: 50, typical: 37 }],
+  ["amount", { min: 0, max: 1000, typical: 120 }],
+]);
+
+/** The same digits in each of the other units that the field could have. */
+function inOtherUnits({ unit }: Field, value: number): number[] {
+  const dimension = dimensionOf(unit);
+  return Object.keys(UNITS)
+    .filter((other) => other !== unit && dimensionOf(other) === dimension)
+    .filter((other) => !other.startsWith("UK"))
+    .map((other) => toBase(fromBase(value, unit), other));
+}
+
+const withPointMoved = ({ unit }: Field, value: number): number[] =>
+  [-1, 1, -2, 2, -3, 3].map((places) =>
+    toBase(Number((fromBase(value, unit) * 10 ** places).toPrecision(12)), unit),
+  );
+
+/** Without a digit that was typed twice, or with two neighbours swapped. */
+function withDigitsMended({ unit }: Field, value: number): number[] {
+  const text = String(fromBase(value, unit));
+  const mended = [...text].slice(1).map((digit, index) => {
+    const previous = text.charAt(index);
+    return (
+      text.slice(0, index) + (digit === previous ? digit : digit + previous) + text.slice(index + 2)
+    );
+  });
+  return mended.map((digits) => toBase(Number(digits), unit));
+}
+
+const isWithin = ({ min, max }: Expected, value: number) => value >= min && value <= max;
+
+function nearest(field: Field, candidates: number[], expected: Expected): number | null {
+  const distance = (value: number) => Math.abs(Math.log(value / expected.typical));
+  const fitting = candidates.filter(
+    (value) => value > 0 && isWithin(expected, value) && fitsField(field, value),
+  );
+  return fitting.sort((a, b) => distance(a) - distance(b))[0] ?? null;
+}
+
+/** Each of these gives undefined for a value that raises no question, and else the likely one. */
+type Verdict = number | null | undefined;
+
+function meterVerdict(field: Field, value: number, last: number, days: number): Verdict {
+  const max = last + METER_GAIN.once + METER_GAIN.daily * days;
+  const expected = { min: last, max, typical: last };
+  if (isWithin(expected, value)) return undefined;
+  const likely =
+    nearest(field, withPointMoved(field, value), expected) ??
+    nearest(field, withDigitsMended(field, value), expected);
+  // The template has its own warning for a reading that goes back.
+  return value < last ? (likely ?? undefined) : likely;
+}
+
+function expectedFrom(history: number[], typical: number): Expected {
+  return { min: Math.min(...history) / FAR, max: Math.max(...history) * FAR, typical };
+}
+
+function durationVerdict(field: Field, value: number, history: number[]): Verdict {
+  const known = history.length >= MIN_TOTALS;
+  const { max, typical } = expectedFrom(history, median(history) ?? 3600);
+  // Short ones are everyday: a nap after a run of nights.
+  const expected = {
+    min: 0,
+    max: known ? Math.max(max, 3600) : Math.max(max, DAY_SECONDS),
+    typical,
+  };
+  if (isWithin(expected, value)) return undefined;
+  // A wrong date, or minutes typed as hours.
+  return nearest(
+    field,
+    value % 3600 === 0 ? [value % DAY_SECONDS, value / 60] : [value % DAY_SECONDS],
+    expected,
+  );
+}
+
+function numberVerdict(field: Field, value: number, history: number[]): Verdict {
+  const [last] = history;
+  const isReading = field.aggregate === "reading";
+  const otherUnits = inOtherUnits(field, value);
+  const candidates = [...withPointMoved(field, value), ...otherUnits];
+  const possible = dimensionOf(field.unit) ? POSSIBLE.get(field.key) : undefined;
+
+  if (last === undefined || (!isReading && history.length < MIN_TOTALS)) {
+    if (!possible || isWithin(possible, value) || history.includes(value)) return undefined;
+    return nearest(field, otherUnits, possible) ?? nearest(field, candidates, possible);
+  }
+  const expected = expectedFrom(history, isReading ? last : (median(history) ?? last));
+  const isTwiceOff = value > 2 * Math.max(...history) || value < Math.min(...history) / 2;
+  if (isReading && isTwiceOff) {
+    const near = { min: last * (1 - NEAR_SHARE), max: last * (1 + NEAR_SHARE), typical: last };
+    const likely = nearest(field, otherUnits, near);
+    if (likely !== null) return likely;
+  }
+  if (isWithin(expected, value)) return undefined;
+  const usual = { ...expected, min: Math.min(...history) / 2, max: Math.max(...history) * 2 };
+  return nearest(field, candidates, usual);
+}
+
+/** Only what differs from the values `before` is looked at. */
+export async function findSlips(
+  session: Session,
+  tracker: TrackerWithFields,
+  entry: Pick<EditedEntry, "id" | "occurredAt" | "values">,
+  before: EditedEntry["values"] = {},
+): Promise<Slip[]> {
+  const { fields } = tracker;
+  const typed = shownFields(fields, entry.values).filter(
+    ({ id, type }) =>
+      (type === "number" || type === "duration") &&
+      Number(entry.values[id]) > 0 &&
+      entry.values[id] !== before[id],
+  );
+  if (typed.length === 0) return [];
+
+  const earlier = async (kind?: string) => {
+    const query = { kind, until: entry.occurredAt, limit: SUGGESTION_ENTRIES };
+    return (await listLogged(session, tracker, query)).filter(({ id }) => id !== entry.id);
+  };
+  const ofKind = await earlier(kindOf(kindFieldOf(fields)?.id, entry.values) ?? undefined);
+  const isOdometer = (field: Field) =>
+    isSharedMeter(field) && dimensionOf(field.unit) === "distance";
+  const ofAnyKind: Logged[] = typed.some(isOdometer) ? await earlier() : [];
+
+  return typed.flatMap((field): Slip[] => {
+    const value = Number(entry.values[field.id]);
+    const slip = (last: number | undefined, likely: Verdict) =>
+      likely === undefined ? [] : [{ field, value, last: last ?? null, likely }];
+
+    if (isOdometer(field)) {
+      const previous = ofAnyKind.find(({ values }) => Number(values[field.id]) > 0);
+      if (!previous) return [];
+      const last = Number(previous.values[field.id]);
+      const days = (entry.occurredAt - previous.occurredAt) / DAY;
+      return slip(last, meterVerdict(field, value, last, days));
+    }
+    const sources = sourcesFor(
+      fields,
+      field,
+      ofKind.map(({ values }) => values),
+      entry.values,
+    );
+    const history = sources.map((values) => Number(values[field.id])).filter((old) => old > 0);
+    const likely = (field.type === "duration" ? durationVerdict : numberVerdict)(
+      field,
+      value,
+      history,
+    );
+    // The app never proposes a larger dose.
+    const isLargerDose = field === medicineFields(fields)?.dose && Number(likely) > value;
+    return slip(history[0], isLargerDose ? null : likely);
+  });
+}
