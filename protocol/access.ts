@@ -49,6 +49,6 @@ export const OpenInviteSchema = v.object({
   code: LookupSchema,
   role: InviteRoleSchema,
   /** The owner's signed terms. */
-  invite: v.optional(SignedSchema),
+  invite: SignedSchema,
   expiresAt: InstantSchema,
 });

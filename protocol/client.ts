@@ -64,6 +64,12 @@ export interface RelayClient {
   leave: Call<"leave">;
   /** Takes a next statement with `deleted` and only the owner, and erases records and blobs. */
   deleteTracker: Call<"deleteTracker">;
+  /**
+   * For the owner, once all records up to `pulled` and all photos are resealed under `generation`.
+   * Erases what members wrote under older keys, and blobs with no `photoMeta`. Records of unknown
+   * kinds stay unless `anyKind` says that they were resealed too.
+   */
+  freeSpace: Call<"freeSpace">;
 
   /** `invite` is signed `inviteTerms` for the newest generation, else `conflict`. */
   createInvite: Call<"createInvite">;
@@ -79,7 +85,8 @@ export interface RelayClient {
 
   /**
    * Stores records of one tracker, each at most once in the batch. `after` is the cursor's
-   * `written`. A `photoMeta` tombstone deletes the blob with the same id.
+   * `written`. A `photoMeta` tombstone deletes the blob with the same id: the owner's at once, and
+   * a member's after 30 days, unless the record is restored first.
    */
   push: Call<"push">;
   /**
@@ -90,13 +97,14 @@ export interface RelayClient {
   pull: Call<"pull">;
 
   /**
-   * Takes only the newest generation, else `conflict`; `gone` if the photo is deleted. A blob that is
-   * there already stays as it is, unless the owner sends a newer generation.
+   * Takes only the newest generation, else `conflict`; so too before its `photoMeta` is stored.
+   * `gone` if the photo is deleted. A blob that is there already stays as it is,
+   * unless the owner sends a newer generation.
    */
   putBlob: Call<"putBlob">;
   /** `not_found` until it has been uploaded. */
   getBlob: Call<"getBlob">;
-  /** In order of id; while `more`, ask again with the last id as `after`. */
+  /** Leaves out deleted photos. In order of id; while `more`, ask again with the last id as `after`. */
   listBlobs: Call<"listBlobs">;
 }
 

@@ -44,5 +44,7 @@ export const LIFETIMES = {
   invite: 48 * HOUR,
   link: 10 * MINUTE,
   provisionalToken: HOUR,
+  /** An entry or a photo that someone other than the owner has replaced or deleted. */
+  replaced: 30 * 24 * HOUR,
   tombstone: 90 * 24 * HOUR,
 } as const;

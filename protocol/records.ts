@@ -5,6 +5,7 @@ import {
   base64UpTo,
   GenerationSchema,
   InstantSchema,
+  KindSchema,
   MarkSchema,
   NonceSchema,
   type Role,
@@ -15,13 +16,15 @@ import {
 export const RECORD_KINDS = ["tracker", "field", "entry", "photoMeta", "timer"] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
-export const mayWrite = (role: Role, kind: RecordKind) =>
+export const isKnownKind = (kind: string): kind is RecordKind =>
+  (RECORD_KINDS as readonly string[]).includes(kind);
+
+export const mayWrite = (role: Role, kind: string) =>
   role === "owner" || (role === "editor" && kind !== "tracker" && kind !== "field");
 
-const keyEntries = { recordId: UuidSchema, kind: v.picklist(RECORD_KINDS) };
-
 const SyncRecordSchema = v.object({
-  ...keyEntries,
+  recordId: UuidSchema,
+  kind: v.picklist(RECORD_KINDS),
   trackerId: UuidSchema,
   keyGeneration: GenerationSchema,
   nonce: NonceSchema,
@@ -32,23 +35,33 @@ const SyncRecordSchema = v.object({
 });
 export type SyncRecord = v.InferOutput<typeof SyncRecordSchema>;
 
+/** A record of any kind, including one that only a newer release knows. */
+const AnyRecordSchema = v.object({ ...SyncRecordSchema.entries, kind: KindSchema });
+export type AnyRecord = v.InferOutput<typeof AnyRecordSchema>;
+
+export const hasKnownKind = (record: AnyRecord): record is SyncRecord => isKnownKind(record.kind);
+
 export const PushedRecordSchema = v.object({
-  ...SyncRecordSchema.entries,
+  ...AnyRecordSchema.entries,
   // A push refuses an oversized record by itself, so that it does not block the rest.
   ciphertext: base64UpTo(RELAY_LIMITS.largeBodyBytes),
   /** The nonce of the relay's copy that this replaces; null for a new record. */
   replaces: v.nullish(NonceSchema),
 });
-export type PushedRecord = v.InferOutput<typeof PushedRecordSchema>;
+export type PushedRecord = v.InferOutput<typeof PushedRecordSchema> & { kind: RecordKind };
 
 const RefusedRecordSchema = v.object({
-  ...keyEntries,
+  recordId: UuidSchema,
+  kind: KindSchema,
   /**
    * `conflict`: the relay holds another copy than `replaces` names. `generation`: not sealed under
    * the newest key. `role` and `too_large`: the relay will never take it.
    */
   reason: v.picklist(["conflict", "generation", "role", "too_large"]),
-  /** The relay's copy in a conflict. Null if the reply had no room for it: push again. */
+  /**
+   * The relay's copy in a conflict. Null if the reply had no room for it (push again), or if its
+   * kind is not a known one (pull it).
+   */
   current: v.nullable(SyncRecordSchema),
 });
 export type RefusedRecord = v.InferOutput<typeof RefusedRecordSchema>;
@@ -90,8 +103,10 @@ export const PullPageSchema = v.object({
    * treat them as reset. Once their three marks are null they no longer cut a wait short.
    */
   unknown: v.array(UuidSchema),
-  /** In write order within each tracker. */
+  /** In write order within each tracker. The owner also gets the copies that members replaced. */
   records: v.array(SyncRecordSchema),
+  /** Records of kinds that this release does not know; only if the pull has `anyKind`. */
+  otherRecords: v.optional(v.array(AnyRecordSchema)),
   /** The new marks of the trackers that moved, as a new blob also does. Store them with the page. */
   cursor: v.array(
     v.object({

@@ -142,6 +142,17 @@ export const ROUTES = {
     { trackerId, statement: SignedStatementSchema },
     TrackerAccessSchema,
   ),
+  freeSpace: route(
+    "POST",
+    "/trackers/:trackerId/free",
+    {
+      trackerId,
+      generation: GenerationSchema,
+      pulled: MarkSchema,
+      anyKind: v.optional(v.boolean()),
+    },
+    Done,
+  ),
 
   createInvite: route(
     "POST",
@@ -183,6 +194,7 @@ export const ROUTES = {
     "/records",
     {
       since: listOf(TrackerCursorSchema, trackersPerAccount),
+      anyKind: v.optional(v.boolean()),
       wait: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(RELAY_LIMITS.waitSeconds))),
       limit: v.optional(
         v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(RELAY_LIMITS.batchRecords)),

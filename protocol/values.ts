@@ -48,6 +48,7 @@ export const InstantSchema = matching(
 );
 /** Made by the relay and only handed back to it: a revision or a position. */
 export const MarkSchema = matching(/^[0-9a-f.]{1,80}$/, "a mark that the relay gave");
+export const KindSchema = matching(/^[a-z][A-Za-z]{0,23}$/, "a kind of 1 to 24 letters");
 export const TokenSchema = matching(/^[\w-]{1,128}$/, "a token");
 
 export const GenerationSchema = v.custom<number>(

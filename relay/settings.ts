@@ -7,12 +7,13 @@ import type { Policy } from "./rules/call";
 
 export class SettingsError extends Error {}
 
-const wholeNumber = (fallback: number, most: number) => {
-  const expected = `must be a whole number from 0 to ${most}`;
+const wholeNumber = (fallback: number, most: number, least = 0) => {
+  const expected = `must be a whole number from ${least} to ${most}`;
   const schema = v.pipe(
     v.string(),
     v.digits(expected),
     v.transform(Number),
+    v.minValue(least, expected),
     v.maxValue(most, expected),
   );
   return v.optional(schema, String(fallback));
@@ -55,6 +56,7 @@ const SettingsSchema = v.object({
   SIGNUP: v.optional(v.literal("open", 'must be "open", or not set')),
   QUOTA_MB: wholeNumber(5000, 1_000_000_000),
   RATE_LIMIT: wholeNumber(6000, 1_000_000_000),
+  MEMORY_MB: wholeNumber(512, 1_000_000, 512),
   TRUST_PROXY: wholeNumber(0, 10),
   LOG_LEVEL: v.optional(
     v.picklist(["silent", "error", "info", "debug"], "must be silent, error, info or debug"),
@@ -74,6 +76,7 @@ export const SETTINGS_HELP: Record<keyof Settings, string> = {
   SIGNUP: '"open" lets anyone who reaches the relay make an account.',
   QUOTA_MB: "Megabytes for each account; 0 for no quota. Default 5000.",
   RATE_LIMIT: "Requests a minute for each account; 0 for no limits. Default 6000.",
+  MEMORY_MB: "Megabytes that the process may use; past them it answers busy. Default 512.",
   TRUST_PROXY: "How many reverse proxies stand in front. Default 0.",
   LOG_LEVEL: "silent, error, info or debug (a line per request). Default info.",
 };

@@ -153,7 +153,7 @@ describe.each(Object.entries(DATABASES))("a relay with a 256 MB heap on %s", (_,
   });
 
   test("a refusal names the field and does not repeat its value", async () => {
-    const body = JSON.stringify({ records: [newRecord(tracker, { kind: "planted" })] });
+    const body = JSON.stringify({ records: [newRecord(tracker, { kind: "planted!" })] });
     const { message } = await send("PUT", "/records", body);
     expect(message).toMatch(/^records\.0\.kind: Expected/);
     expect(message).not.toContain("planted");
@@ -215,7 +215,7 @@ describe.each(Object.entries(DATABASES))("a relay with a 256 MB heap on %s", (_,
 
   test("one account can hold only so many uploads and waits open", async () => {
     const uploads = Array.from({ length: 17 }, () => blobUpload(RELAY_LIMITS.blobBytes));
-    expect(await Promise.race(uploads.map(({ status }) => status))).toBe(429);
+    expect(await Promise.race(uploads.map(({ status }) => status))).toBe(503);
     const other = await signUp(at);
     await Promise.all(
       uploads.map(({ request }) => once(request.destroy(), "close").catch(() => {})),

@@ -10,6 +10,7 @@ import {
   join,
   newCode,
   newPerson,
+  newPhoto,
   newRecord,
   nextStatement,
   noise,
@@ -72,10 +73,17 @@ const ROUTE_TABLE = {
     OWNER,
     (tracker) => ({ ...idOnly(tracker), statement: nextStatement(tracker, [], { deleted: true }) }),
   ],
+  freeSpace: [
+    OWNER,
+    async (tracker) => {
+      const [{ pulled }] = (await tracker.owner.relay.pull({ since: [] })).cursor;
+      return { ...idOnly(tracker), generation: 2, pulled };
+    },
+  ],
   createInvite: [OWNER, (tracker) => draftInvite(tracker).request],
   listInvites: [OWNER, idOnly],
   cancelInvite: [OWNER, (tracker) => ({ ...idOnly(tracker), code: newCode() })],
-  previewInvite: [ANY_DEVICE, async (tracker) => ({ code: (await invite(tracker)).code })],
+  previewInvite: [ANY_TOKEN, async (tracker) => ({ code: (await invite(tracker)).code })],
   acceptInvite: [
     [...NO_DEVICE, "ok", "ok", ...Array(3).fill("already_member")],
     async (tracker, me) => acceptance(await invite(tracker), me),
@@ -87,12 +95,7 @@ const ROUTE_TABLE = {
   ],
   putBlob: [
     WRITERS,
-    (tracker) => ({
-      ...idOnly(tracker),
-      photoId: randomUUID(),
-      generation: 2,
-      bytes: new Uint8Array(3),
-    }),
+    async (tracker) => ({ ...(await newPhoto(tracker)).photo, bytes: new Uint8Array(3) }),
   ],
   getBlob: [MEMBERS, (tracker) => ({ ...idOnly(tracker), photoId: tracker.photoId })],
   listBlobs: [MEMBERS, idOnly],
@@ -111,7 +114,9 @@ async function sharedTracker(at) {
     [viewer, "viewer"],
   ]);
   const { trackerId, photoId } = tracker;
-  await owner.relay.push({ records: [newRecord(tracker)] });
+  await owner.relay.push({
+    records: [newRecord(tracker, { kind: "photoMeta", recordId: photoId })],
+  });
   await owner.relay.putBlob({ trackerId, photoId, generation: 2, bytes: new Uint8Array(3) });
   return { people, tracker };
 }

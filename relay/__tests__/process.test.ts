@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import Database from "better-sqlite3";
 import { SETTINGS_HELP } from "@/relay/settings";
 import { connectRelay } from "@/services/relay/httpClient";
@@ -6,6 +6,7 @@ import { DATABASES, runSql } from "./helpers/databases";
 import {
   createTracker,
   follower,
+  newPhoto,
   newRecord,
   newRecords,
   outcomeOf,
@@ -82,9 +83,7 @@ describe.each(Object.entries(DATABASES))("on %s", (_, newDatabase) => {
           await client.push({ records: batch.records });
           batch.isAcknowledged = true;
           const photo = {
-            trackerId,
-            photoId: randomUUID(),
-            generation: 1,
+            ...(await newPhoto(tracker, { relay: client })).photo,
             bytes: randomBytes(200_000),
           };
           await client.putBlob(photo);

@@ -87,7 +87,7 @@ test("the log holds no contact, token, code, id or content, even at its fullest"
   const [record, draft, unknown] = [newRecord(tracker), await invite(tracker), newCode()];
   await guest.relay.acceptInvite(acceptance(draft, guest));
   await owner.relay.push({ records: [record] });
-  await outcomeOf(owner.relay.push({ records: [{ ...record, kind: "planted" }] }));
+  await outcomeOf(owner.relay.push({ records: [{ ...record, kind: "planted!" }] }));
   await get(`/invites/${unknown}/nowhere`);
   await get(`/invites/${unknown}%`);
   const headers = { "content-type": "application/json" };

@@ -4,6 +4,7 @@ test("by default the relay is on loopback, with a quota and rate limits", () => 
   expect(readSettings({ PORT: "", UNRELATED: "x" })).toEqual({
     HOST: "127.0.0.1",
     PORT: 8080,
+    MEMORY_MB: 512,
     DATA_DIR: "data",
     QUOTA_MB: 5000,
     RATE_LIMIT: 6000,

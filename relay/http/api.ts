@@ -14,12 +14,14 @@ import {
   LONG_PULL_PATH,
   ROUTES,
 } from "@/protocol/routes";
+import { busy } from "@/relay/busy";
 import type { Caller, Facilities } from "@/relay/rules/call";
 import { dispatch, identify } from "@/relay/rules/dispatch";
 import { admitsVisitor, type Settings } from "@/relay/settings";
-import { createMemoryLimit, createRateLimits } from "./rateLimits";
+import { type Claim, createMemoryBudget } from "./memoryBudget";
+import { createRateLimits, PHOTO_CALLS } from "./rateLimits";
 
-const { blobBytes, largeBodyBytes, bodyBytes, smallBodyBytes, batchSize, chainSize } = RELAY_LIMITS;
+const { blobBytes, largeBodyBytes, bodyBytes, smallBodyBytes, chainSize } = RELAY_LIMITS;
 const BODY_LIMITS: Partial<Record<CallName, number>> = {
   signIn: smallBodyBytes,
   signOut: smallBodyBytes,
@@ -31,15 +33,20 @@ const BODY_LIMITS: Partial<Record<CallName, number>> = {
   deleteAccount: largeBodyBytes,
 };
 
-/** The memory that a call may hold, where its answer and not its body sets that. */
-const FOOTPRINTS: Partial<Record<CallName, number>> = {
-  getBlob: blobBytes,
-  pull: batchSize,
+/** The largest answer of each call that does not reserve memory for it as it reads. */
+const ANSWER_BYTES: Partial<Record<CallName, number>> = {
+  publishTracker: chainSize,
   getTracker: chainSize,
   revoke: chainSize,
   deleteTracker: chainSize,
   acceptInvite: chainSize,
+  listBlobs: RELAY_LIMITS.blobsPerPage * 150,
 };
+const BYTES_PER_CURSOR = 600;
+/** Long enough for the largest photo on a slow line, either way. */
+export const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+/** Storing a larger photo makes several copies of it, so these are stored one at a time. */
+const LARGE_PHOTO_BYTES = 1024 * 1024;
 
 const CHUNK_BYTES = 128 * 1024;
 const NUMERIC_PARAMETERS = ["wait", "limit", "generation"];
@@ -50,6 +57,7 @@ function inputOf(name: CallName, request: FastifyRequest) {
   for (const key of NUMERIC_PARAMETERS) if (key in query) query[key] = Number(query[key]);
   if (name === "pull" && request.method === "GET") {
     const { since = "" } = query;
+    if ("anyKind" in query) query.anyKind = query.anyKind === "true";
     return { ...query, since: typeof since === "string" ? splitCursor(since) : null };
   }
   const { body = {} } = request;
@@ -59,6 +67,20 @@ function inputOf(name: CallName, request: FastifyRequest) {
     throw refusal("bad_request", "body: Expected a JSON object");
   }
   return { ...query, ...body, ...params };
+}
+
+/** A body whose inflated length is not declared counts at its limit. One over it is never read. */
+function bodyBytesOf({ headers }: FastifyRequest, limit: number) {
+  if (headers["content-encoding"] || headers["transfer-encoding"]) return limit;
+  const length = Number(headers["content-length"] ?? 0);
+  return length > limit ? 0 : length;
+}
+
+interface Admitted {
+  caller: Caller | null;
+  claim: Claim;
+  /** What is running for the request. A client that hangs up does not stop it. */
+  work: Promise<unknown>;
 }
 
 function abortedWith(reply: FastifyReply) {
@@ -80,22 +102,66 @@ export async function serveApi(
     // Ciphertext does not shrink, only its JSON and base64: the fastest levels get all of that.
     zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES },
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: CHUNK_BYTES },
+    // One compressor exists at a time, and a slow reader holds only the compressed bytes.
+    syncThreshold: Number.POSITIVE_INFINITY,
     customTypes: /^application\/json/,
   });
-  const reserve = createMemoryLimit();
-  const callers = new WeakMap<FastifyRequest, Caller | null>();
+  const claimMemory = createMemoryBudget(settings.MEMORY_MB);
+  const admitted = new WeakMap<FastifyRequest, Admitted>();
+  let lastLargePhoto: Promise<unknown> = Promise.resolve();
+
+  /** Comes before the body is read. The claim lasts until both the work and the answer have ended. */
+  async function admit(
+    name: CallName,
+    request: FastifyRequest,
+    reply: FastifyReply,
+    bytes: number,
+  ) {
+    if (reply.raw.destroyed) throw busy();
+    const claim = claimMemory(
+      PHOTO_CALLS.includes(name) ? "photo" : name === "pull" ? "bulk" : "small",
+    );
+    const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? "")?.[1];
+    const state: Admitted = { caller: null, claim, work: Promise.resolve() };
+    const deadline = setTimeout(() => reply.raw.destroy(), TRANSFER_TIMEOUT_MS);
+    reply.raw.once("close", () => {
+      clearTimeout(deadline);
+      admitted.delete(request);
+      state.work.then(claim.release, claim.release);
+    });
+    admitted.set(request, state);
+    state.work = identify(facilities, name, token).then(async (caller) => {
+      state.caller = caller;
+      if (caller?.device) {
+        await limits.byAccount(name, request, caller.device.userId);
+        claim.chargeTo(caller.device.userId);
+      }
+      claim.add(bytes);
+    });
+    await state.work;
+  }
 
   /** Keeps only the validated input: a padded body can take 100 MB, and a call may wait long. */
   function answer(name: CallName, request: FastifyRequest, reply: FastifyReply) {
-    const input = inputOf(name, request);
+    const state = admitted.get(request);
+    if (!state) throw busy();
+    const { caller, claim } = state;
+    const input: Record<string, unknown> = inputOf(name, request);
     request.body = undefined;
     const signal = name === "pull" ? abortedWith(reply) : undefined;
-    return dispatch(facilities, { name, caller: callers.get(request) ?? null, input, signal });
+    if (signal && Array.isArray(input.since)) {
+      claim.set(Math.min(input.since.length, RELAY_LIMITS.trackersPerAccount) * BYTES_PER_CURSOR);
+    }
+    const call = { name, caller, input, signal, reserve: claim.add };
+    if (Buffer.isBuffer(input.bytes) && input.bytes.length > LARGE_PHOTO_BYTES) {
+      state.work = lastLargePhoto.then(() => dispatch(facilities, call));
+      lastLargePhoto = state.work.catch(() => undefined);
+    } else state.work = dispatch(facilities, call);
+    return state.work;
   }
 
   function serve(scope: FastifyInstance, name: CallName, method: string, url: string) {
     const bodyLimit = BODY_LIMITS[name] ?? bodyBytes;
-    const footprint = FOOTPRINTS[name] ?? bodyLimit;
     scope.route({
       method,
       url,
@@ -111,13 +177,12 @@ export async function serveApi(
           );
         }
         await limits.byAddress(name, request);
-        const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? "")?.[1];
-        const caller = await identify(facilities, name, token);
-        if (caller?.device) {
-          await limits.byAccount(name, request, caller.device.userId);
-          reserve(caller.device.userId, footprint, reply);
-        }
-        callers.set(request, caller);
+        await admit(
+          name,
+          request,
+          reply,
+          bodyBytesOf(request, bodyLimit) + (ANSWER_BYTES[name] ?? 0),
+        );
       },
       async handler(request, reply) {
         const output = await answer(name, request, reply);

@@ -1,15 +1,16 @@
 import rateLimit from "@fastify/rate-limit";
-import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import { refusal, retryLater } from "@/protocol/errors";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import { retryLater } from "@/protocol/errors";
 import type { CallName } from "@/protocol/routes";
 
 /** Calls through which a sign-up code, an invite or a link code could be guessed at. */
 const DOOR_CALLS: CallName[] = ["signIn", "registerDevice", "fetchLink", "acceptInvite"];
-/** Calls that have many signatures checked. */
-const COSTLY_CALLS: CallName[] = ["publishTracker", "deleteAccount"];
+/** Calls that have many signatures checked, or go through a whole tracker. */
+const COSTLY_CALLS: CallName[] = ["publishTracker", "deleteAccount", "freeSpace"];
+/** Counted apart, so that an album's upload leaves the records their whole limit. */
+export const PHOTO_CALLS: CallName[] = ["putBlob", "getBlob"];
 
 const REMEMBERED_KEYS = 50_000;
-const OPEN_BYTES_PER_ACCOUNT = 256 * 1024 * 1024;
 
 /** Counts requests a minute in this process, by address and by account, never by contact. */
 export async function createRateLimits(app: FastifyInstance, perAccount: number) {
@@ -34,6 +35,7 @@ export async function createRateLimits(app: FastifyInstance, perAccount: number)
   // One typed code takes up to four look-ups.
   const preview = limiter(4 / 50);
   const account = limiter(1, accountOf);
+  const photos = limiter(1, accountOf);
   const costly = limiter(1 / 10, accountOf);
 
   return {
@@ -43,25 +45,12 @@ export async function createRateLimits(app: FastifyInstance, perAccount: number)
     },
     async byAccount(name: CallName, request: FastifyRequest, userId: string) {
       accounts.set(request, userId);
-      await (COSTLY_CALLS.includes(name) ? costly : account)(request);
+      const count = COSTLY_CALLS.includes(name)
+        ? costly
+        : PHOTO_CALLS.includes(name)
+          ? photos
+          : account;
+      await count(request);
     },
-  };
-}
-
-/** Bounds what one account's open requests may hold, however slowly it sends or reads. */
-export function createMemoryLimit() {
-  const held = new Map<string, number>();
-  const add = (userId: string, bytes: number) => {
-    const total = (held.get(userId) ?? 0) + bytes;
-    if (total === 0) held.delete(userId);
-    else held.set(userId, total);
-  };
-  return (userId: string, bytes: number, { raw }: FastifyReply) => {
-    if ((held.get(userId) ?? 0) + bytes > OPEN_BYTES_PER_ACCOUNT) {
-      throw refusal("rate_limited", "Too many requests at once");
-    }
-    if (raw.destroyed) return;
-    add(userId, bytes);
-    raw.once("close", () => add(userId, -bytes));
   };
 }

@@ -4,7 +4,7 @@ import { refusal } from "@/protocol/errors";
 import { GENERATION_HEADER } from "@/protocol/routes";
 import type { Facilities } from "@/relay/rules/call";
 import type { Settings } from "@/relay/settings";
-import { serveApi } from "./api";
+import { serveApi, TRANSFER_TIMEOUT_MS } from "./api";
 import { sendError } from "./errors";
 import { serveWebApp } from "./webApp";
 
@@ -12,8 +12,9 @@ export interface LogStream {
   write(line: string): void;
 }
 
-/** Long enough for the largest photo on a slow line. */
-const REQUEST_TIMEOUT_MS = 10 * 60_000;
+/** A connection that moves nothing for this long is closed, which frees the memory that it holds. */
+const SILENCE_TIMEOUT_MS = 60_000;
+const CONNECTIONS_PER_MB = 16;
 
 export async function createServer(facilities: Facilities, settings: Settings, log?: LogStream) {
   const app = Fastify({
@@ -26,11 +27,13 @@ export async function createServer(facilities: Facilities, settings: Settings, l
     },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: (_, hop) => hop < settings.TRUST_PROXY,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: TRANSFER_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
     // While it drains, the relay answers as usual, and no wait is held.
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
+  app.server.maxConnections = settings.MEMORY_MB * CONNECTIONS_PER_MB;
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_, reply) => {
     reply.header("cache-control", "no-store");

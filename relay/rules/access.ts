@@ -1,5 +1,5 @@
 import type { TrackerAccess } from "@/protocol/access";
-import { refusal } from "@/protocol/errors";
+import { refusal, retryLater } from "@/protocol/errors";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import type { Role } from "@/protocol/values";
 import type { Reader, Writer } from "@/relay/store/store";
@@ -129,6 +129,9 @@ export async function saveAccess(
   { isNobodyNew = false } = {},
 ): Promise<Tracker> {
   const { trackerId } = tracker;
+  // A deleted tracker comes back only once its old content is gone, or the two would mix.
+  const erasing = tracker.deleted ? [] : await writer.find("erasures", { trackerId });
+  if (erasing.length > 0) throw retryLater("busy", 2);
   const kept = isNobodyNew ? `${membersPartOf(tracker.revision)}.` : "";
   const revised = { ...tracker, revision: kept + call.randomHex(6) };
   await writer.put("members", changed);

@@ -1,4 +1,4 @@
-import { refusal } from "@/protocol/errors";
+import { refusal, signedOut } from "@/protocol/errors";
 import type { CallInput, CallName, CallOutput } from "@/protocol/routes";
 import type { Store, Writer } from "@/relay/store/store";
 import type { Rows } from "@/relay/store/tables";
@@ -34,6 +34,8 @@ export interface DeviceCall extends TokenCall {
   device: Rows["devices"];
   userId: string;
   signal: AbortSignal | undefined;
+  /** Call before loading a large answer. Throws `busy` if the process has no room for it. */
+  reserve(bytes: number): void;
 }
 
 export type Rule<Name extends CallName, Call = DeviceCall> = (
@@ -43,9 +45,12 @@ export type Rule<Name extends CallName, Call = DeviceCall> = (
 
 export const toInstant = (time: number) => new Date(time).toISOString();
 
+export const whyEnded = ({ reason, signOutOrder }: Rows["endedTokens"]) =>
+  reason === "signed_out" ? signedOut(signOutOrder) : refusal(reason);
+
 /** Takes the caller's account, and checks that it did not end while this call waited for it. */
 export async function lockAccount(writer: Writer, { userId, tokenHash }: DeviceCall) {
   await writer.lock(userId);
   const [ended] = await writer.find("endedTokens", { tokenHash });
-  if (ended) throw refusal(ended.reason);
+  if (ended) throw whyEnded(ended);
 }

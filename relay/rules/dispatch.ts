@@ -4,7 +4,9 @@ import { type CallName, ROUTES } from "@/protocol/routes";
 import { hashToken } from "@/protocol/signing";
 import { getBlob, listBlobs, putBlob } from "./blobs";
 import type { Caller, Facilities, Rule, TokenCall } from "./call";
+import { finishErasures } from "./deletions";
 import { deleteAccount } from "./erasure";
+import { freeSpace } from "./freeSpace";
 import { deleteTracker, revoke } from "./generations";
 import { acceptInvite, cancelInvite, createInvite, listInvites, previewInvite } from "./invites";
 import { cancelLink, createLink, fetchLink } from "./links";
@@ -15,9 +17,18 @@ import { push } from "./push";
 import { findCaller, listDevices, registerDevice, removeDevice, signIn, signOut } from "./sessions";
 
 /** All that a provisional token may do. */
-const TOKEN_RULES = { signOut, registerDevice, fetchLink };
+const TOKEN_RULES = { signOut, registerDevice, fetchLink, previewInvite };
 type TokenCallName = keyof typeof TOKEN_RULES;
 type DeviceCallName = Exclude<CallName, TokenCallName | "signIn">;
+
+/** For a rule that may delete a tracker: it answers once the tracker's content is gone. */
+const thenErase =
+  <Name extends "publishTracker" | "deleteTracker">(rule: Rule<Name>): Rule<Name> =>
+  async (call, input) => {
+    const output = await rule(call, input);
+    await finishErasures(call.store, [input.trackerId]);
+    return output;
+  };
 
 const DEVICE_RULES: { [Name in DeviceCallName]: Rule<Name> } = {
   deleteAccount,
@@ -25,16 +36,16 @@ const DEVICE_RULES: { [Name in DeviceCallName]: Rule<Name> } = {
   removeDevice,
   createLink,
   cancelLink,
-  publishTracker,
+  publishTracker: thenErase<"publishTracker">(publishTracker),
   getTracker,
   putGrants,
   revoke,
   leave,
-  deleteTracker,
+  deleteTracker: thenErase<"deleteTracker">(deleteTracker),
+  freeSpace,
   createInvite,
   listInvites,
   cancelInvite,
-  previewInvite,
   acceptInvite,
   push,
   pull,
@@ -71,9 +82,15 @@ function parseInput(name: CallName, raw: unknown) {
 
 export async function dispatch(
   facilities: Facilities,
-  request: { name: CallName; caller: Caller | null; input: unknown; signal?: AbortSignal },
+  request: {
+    name: CallName;
+    caller: Caller | null;
+    input: unknown;
+    signal?: AbortSignal;
+    reserve?: (bytes: number) => void;
+  },
 ): Promise<object> {
-  const { name, caller, signal } = request;
+  const { name, caller, signal, reserve = () => {} } = request;
   // The schema and the rule are chosen by the same name, which the types cannot follow.
   const input = parseInput(name, request.input) as never;
   if (name === "signIn") return signIn(facilities, input);
@@ -83,5 +100,5 @@ export async function dispatch(
   if (isTokenCall(name)) return TOKEN_RULES[name](call, input);
   const { device } = caller;
   if (!device) throw refusal("device_required");
-  return DEVICE_RULES[name]({ ...call, device, userId: device.userId, signal }, input);
+  return DEVICE_RULES[name]({ ...call, device, userId: device.userId, signal, reserve }, input);
 }

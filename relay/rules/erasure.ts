@@ -1,13 +1,20 @@
 import { deletionProof } from "@/protocol/account";
 import { departureNotice } from "@/protocol/admissions";
+import type { CallInput } from "@/protocol/routes";
 import type { Store, Writer } from "@/relay/store/store";
 import { saveAccess } from "./access";
-import { lockAccount, type Rule } from "./call";
-import { eraseContent } from "./generations";
+import { type DeviceCall, lockAccount, type Rule } from "./call";
+import {
+  eraseContent,
+  eraseExpiredBlobs,
+  finishErasures,
+  inSlices,
+  SLICE_BYTES,
+  SLICE_ROWS,
+} from "./deletions";
 import { isDepartureOf, withoutAccess } from "./members";
 import { endDevices, requireOwnSession } from "./sessions";
-
-const TOMBSTONES_PER_STEP = 1000;
+import { releaseSpace, takeUpTo } from "./space";
 
 /** Leaves each other member a bare row, so that their next pull is told. */
 async function eraseTracker(writer: Writer, trackerId: string) {
@@ -28,58 +35,100 @@ async function eraseTracker(writer: Writer, trackerId: string) {
   writer.wake(others.map((member) => member.userId));
 }
 
-export const deleteAccount: Rule<"deleteAccount"> = (call, { proof, departures }) =>
-  call.store.write(async (writer) => {
-    const { userId } = call;
-    await lockAccount(writer, call);
-    const [account] = await writer.find("accounts", { userId });
-    requireOwnSession(call, account ? deletionProof.verify(proof, account.signingKey) : null);
-    const notices = new Map(departures.map((one) => [departureNotice.read(one)?.trackerId, one]));
+/** Returns the trackers whose content is left to erase. */
+async function endAccount(
+  writer: Writer,
+  call: DeviceCall,
+  { proof, departures }: CallInput<"deleteAccount">,
+) {
+  const { userId } = call;
+  await lockAccount(writer, call);
+  const [account] = await writer.find("accounts", { userId });
+  requireOwnSession(call, account ? deletionProof.verify(proof, account.signingKey) : null);
+  const notices = new Map(departures.map((one) => [departureNotice.read(one)?.trackerId, one]));
 
-    const active = { userId, status: "active" } as const;
-    for (const { trackerId } of await writer.find("members", active, { orderBy: "trackerId" })) {
-      await writer.lock(trackerId);
-      const [member] = await writer.find("members", { ...active, trackerId });
-      const [tracker] = await writer.find("trackers", { trackerId });
-      if (member?.role === "owner") await eraseTracker(writer, trackerId);
-      else if (member && tracker) {
-        const notice = notices.get(trackerId);
-        const departure = notice && isDepartureOf(member, notice) ? notice : null;
-        const left = withoutAccess({ ...member, departure }, "left");
-        await saveAccess(writer, call, tracker, [left], { isNobodyNew: true });
-      }
+  const owned: string[] = [];
+  const active = { userId, status: "active" } as const;
+  for (const { trackerId } of await writer.find("members", active, { orderBy: "trackerId" })) {
+    await writer.lock(trackerId);
+    const [member] = await writer.find("members", { ...active, trackerId });
+    const [tracker] = await writer.find("trackers", { trackerId });
+    if (member?.role === "owner") {
+      await eraseTracker(writer, trackerId);
+      owned.push(trackerId);
+    } else if (member && tracker) {
+      const notice = notices.get(trackerId);
+      const departure = notice && isDepartureOf(member, notice) ? notice : null;
+      const left = withoutAccess({ ...member, departure }, "left");
+      await saveAccess(writer, call, tracker, [left], { isNobodyNew: true });
     }
-    await endDevices(writer, await writer.find("devices", { userId }), "account_deleted");
-    await writer.remove("accounts", { userId });
-    return {};
-  });
-
-async function purgeTombstones(writer: Writer, trackerId: string, now: number, seq: number[]) {
-  await writer.lock(trackerId);
-  const [tracker] = await writer.find("trackers", { trackerId });
-  const where = { trackerId, seq, expiresAt: { upTo: now } };
-  const rows = await writer.find("records", where, { columns: ["seq", "size"] });
-  await writer.remove("records", where);
-  if (!tracker) return;
-  const purged = Math.max(tracker.purged, ...rows.map((row) => row.seq));
-  const size = rows.reduce((left, row) => left - row.size, tracker.size);
-  await writer.put("trackers", [{ ...tracker, purged, size }]);
+  }
+  await endDevices(writer, await writer.find("devices", { userId }), "account_deleted");
+  const ordered = await writer.find("endedTokens", { userId });
+  await writer.put(
+    "endedTokens",
+    ordered.map((row) => ({ ...row, userId: null, signOutOrder: null })),
+  );
+  // Rows with no admission only tell this account of trackers that are gone.
+  const seats = await writer.find("members", { userId }, { columns: ["trackerId", "admission"] });
+  const trackerId = seats.filter((seat) => !seat.admission).map((seat) => seat.trackerId);
+  await writer.remove("members", { userId, trackerId });
+  await writer.remove("links", { userId });
+  await writer.remove("accounts", { userId });
+  return owned;
 }
 
-/** Removes whatever has expired. Any number of processes may run it at once. */
+export const deleteAccount: Rule<"deleteAccount"> = async (call, input) => {
+  const { store } = call;
+  await finishErasures(store, await store.write((writer) => endAccount(writer, call, input)));
+  await store.emptyLog();
+  return {};
+};
+
+/** Removes expired tombstones and replaced copies. */
+function purgeRecords(store: Store, trackerId: string, now: number, seq: number[]) {
+  return inSlices(store, trackerId, async (writer) => {
+    const [tracker] = await writer.find("trackers", { trackerId });
+    const where = { trackerId, seq, expiresAt: { upTo: now } };
+    const rows = await writer.find("records", where, {
+      columns: ["key", "seq", "size", "writerId", "deleted"],
+    });
+    const taken = takeUpTo(rows, SLICE_BYTES);
+    await writer.remove("records", { key: taken.map((row) => row.key) });
+    if (tracker && !tracker.deleted) {
+      const purged = Math.max(tracker.purged, ...taken.map((row) => (row.deleted ? row.seq : 0)));
+      await releaseSpace(writer, { ...tracker, purged }, taken);
+    }
+    return taken.length < rows.length;
+  });
+}
+
+const trackersOf = (rows: { trackerId: string }[]) => [
+  ...new Set(rows.map((row) => row.trackerId)),
+];
+
+/** Removes whatever has expired, and finishes erasures. Any number of processes may run it at once. */
 export async function cleanUp(store: Store, now: number) {
   const expired = { expiresAt: { upTo: now } };
   for (const table of ["signIns", "links", "invites", "pastHeads"] as const) {
     await store.write((writer) => writer.remove(table, expired));
   }
+  await finishErasures(store, trackersOf(await store.find("erasures", {}, { limit: SLICE_ROWS })));
+  for (const trackerId of trackersOf(
+    await store.find("deletedBlobs", expired, { limit: SLICE_ROWS }),
+  )) {
+    await eraseExpiredBlobs(store, trackerId, now);
+  }
   for (;;) {
-    const options = { columns: ["trackerId", "seq"], limit: TOMBSTONES_PER_STEP } as const;
-    const rows = await store.find("records", expired, options);
-    for (const trackerId of new Set(rows.map((row) => row.trackerId))) {
+    const rows = await store.find("records", expired, {
+      columns: ["trackerId", "seq"],
+      limit: SLICE_ROWS,
+    });
+    for (const trackerId of trackersOf(rows)) {
       const seq = rows.filter((row) => row.trackerId === trackerId).map((row) => row.seq);
-      await store.write((writer) => purgeTombstones(writer, trackerId, now, seq));
+      await purgeRecords(store, trackerId, now, seq);
     }
-    if (rows.length < TOMBSTONES_PER_STEP) return;
+    if (rows.length < SLICE_ROWS) return store.emptyLog();
     await new Promise((go) => setTimeout(go));
   }
 }

@@ -60,7 +60,7 @@ export async function recognise(reader: Reader, tracker: Tracker, anchor: Anchor
 export async function advanceHead(
   writer: Writer,
   call: Facilities,
-  { tracker, activeUserIds }: Seat,
+  { tracker }: Seat,
   change: { writes: number; growth: number },
 ): Promise<Anchor> {
   const { trackerId, head, tag, size } = tracker;
@@ -68,6 +68,5 @@ export async function advanceHead(
   const expiresAt = call.now() + LIFETIMES.tombstone;
   await writer.put("pastHeads", [{ trackerId, seq: head, tag, expiresAt }]);
   await writer.put("trackers", [{ ...tracker, ...next, size: size + change.growth }]);
-  writer.wake(activeUserIds);
   return next;
 }

@@ -1,18 +1,25 @@
 import { RELAY_LIMITS } from "@/protocol/limits";
-import type { PullPage, TrackerCursor } from "@/protocol/records";
+import { hasKnownKind, type PullPage, type TrackerCursor } from "@/protocol/records";
 import type { CallInput } from "@/protocol/routes";
 import type { Reader } from "@/relay/store/store";
+import { recordKey } from "@/relay/store/tables";
 import { describeAccess, noAccess, type Tracker } from "./access";
 import type { DeviceCall, Rule } from "./call";
 import { formatPulled, parsePulled, parseWritten, recognise, type Written } from "./history";
-import { takeUpTo, WIRE_COLUMNS } from "./push";
+import { COPIES_IN_ANSWER, WIRE_COLUMNS } from "./push";
+import { isReplacedCopy } from "./replaced";
 import { findCaller, noteSync } from "./sessions";
+import { takeUpTo, totalSize } from "./space";
 
 const TRACKERS_PER_PAGE = 100;
 
-interface Budget {
-  records: number;
-  size: number;
+/** Who a page is for, and the room that is left in it. */
+interface Reading {
+  readerId: string;
+  recordsLeft: number;
+  bytesLeft: number;
+  /** Takes bytes from the page, and reserves memory for them. */
+  spend(bytes: number): void;
 }
 
 interface Start {
@@ -49,33 +56,38 @@ async function resume(
 async function readRange(
   reader: Reader,
   page: PullPage,
-  budget: Budget,
-  { trackerId, above, upTo }: { trackerId: string; above: number; upTo: number },
+  reading: Reading,
+  { trackerId, ownerId }: Tracker,
+  { above, upTo }: { above: number; upTo: number },
 ) {
-  if (above >= upTo || budget.records === 0 || budget.size <= 0) return above;
+  if (above >= upTo || reading.recordsLeft === 0 || reading.bytesLeft <= 0) return above;
   const sizes = await reader.find(
     "records",
     { trackerId, seq: { above, upTo } },
-    { columns: ["seq", "size"], orderBy: "seq", limit: budget.records },
+    { columns: ["seq", "size"], orderBy: "seq", limit: reading.recordsLeft },
   );
-  const taken = takeUpTo(sizes, budget.size);
+  const taken = takeUpTo(sizes, reading.bytesLeft);
   const last = taken.at(-1);
   if (!last) return upTo;
-  const isWhole = taken.length === sizes.length && sizes.length < budget.records;
+  const isWhole = taken.length === sizes.length && sizes.length < reading.recordsLeft;
 
+  reading.recordsLeft -= taken.length;
+  reading.spend(totalSize(taken));
   const range = { trackerId, seq: { above, upTo: last.seq } };
-  page.records.push(
-    ...(await reader.find("records", range, { columns: WIRE_COLUMNS, orderBy: "seq" })),
-  );
-  budget.records -= taken.length;
-  budget.size -= taken.reduce((sum, row) => sum + row.size, 0);
+  const columns = [...WIRE_COLUMNS, "expiresAt"] as const;
+  for (const row of await reader.find("records", range, { columns, orderBy: "seq" })) {
+    if (isReplacedCopy(row) && ownerId !== reading.readerId) continue;
+    const { expiresAt: _, ...record } = row;
+    if (hasKnownKind(record)) page.records.push(record);
+    else page.otherRecords?.push(record);
+  }
   return isWhole ? upTo : last.seq;
 }
 
 async function readRecords(
   reader: Reader,
   page: PullPage,
-  budget: Budget,
+  reading: Reading,
   tracker: Tracker,
   cursor: TrackerCursor | undefined,
 ) {
@@ -85,14 +97,23 @@ async function readRecords(
 
   let { seq } = start;
   if (own && seq < own.head) {
-    seq = await readRange(reader, page, budget, { trackerId, above: seq, upTo: own.from });
+    seq = await readRange(reader, page, reading, tracker, { above: seq, upTo: own.from });
     if (seq >= own.from) seq = own.head;
   }
-  seq = await readRange(reader, page, budget, { trackerId, above: seq, upTo: head });
+  seq = await readRange(reader, page, reading, tracker, { above: seq, upTo: head });
   if (start.seq === 0 && seq < head) {
     // A tracker shows once its own record is there, and a rename puts that last. It comes twice.
-    const late = { trackerId, recordId: trackerId, kind: "tracker", seq: { above: seq } } as const;
-    page.records.push(...(await reader.find("records", late, { columns: WIRE_COLUMNS })));
+    const key = recordKey({ trackerId, recordId: trackerId, kind: "tracker" });
+    const [late] = await reader.find(
+      "records",
+      { key },
+      { columns: [...WIRE_COLUMNS, "seq", "size"] },
+    );
+    if (late && late.seq > seq) {
+      const { seq: _, size, ...record } = late;
+      reading.spend(size);
+      page.records.push({ ...record, kind: "tracker" });
+    }
   }
   page.remaining += Math.max(0, head - seq);
   page.more ||= seq < head;
@@ -100,7 +121,11 @@ async function readRecords(
   return { begun: markAt(start.seq), pulled: markAt(seq) };
 }
 
-async function readPage(reader: Reader, userId: string, { since, limit }: CallInput<"pull">) {
+async function readPage(
+  reader: Reader,
+  { userId, reserve }: DeviceCall,
+  { since, limit, anyKind }: CallInput<"pull">,
+) {
   const cursors = new Map(since.map((cursor) => [cursor.trackerId, cursor]));
   const seats = await reader.find("members", { userId }, { columns: ["trackerId", "status"] });
   const lost = seats.filter((seat) => seat.status !== "active" && cursors.has(seat.trackerId));
@@ -113,17 +138,27 @@ async function readPage(reader: Reader, userId: string, { since, limit }: CallIn
     resets: [],
     unknown,
     records: [],
+    // The first release fails a whole page for one record of a kind that it does not know.
+    ...(anyKind ? { otherRecords: [] } : {}),
     cursor: [],
     more: false,
     remaining: 0,
   };
-  const budget = { records: limit ?? RELAY_LIMITS.batchRecords, size: RELAY_LIMITS.batchSize };
+  const reading: Reading = {
+    readerId: userId,
+    recordsLeft: limit ?? RELAY_LIMITS.batchRecords,
+    bytesLeft: RELAY_LIMITS.batchSize,
+    spend(bytes) {
+      reserve(bytes * COPIES_IN_ANSWER);
+      reading.bytesLeft -= bytes;
+    },
+  };
 
   for (const tracker of await reader.find("trackers", { trackerId: [...held] })) {
     const { trackerId, revision } = tracker;
     const cursor = cursors.get(trackerId);
     const isRevised = cursor?.revision !== revision;
-    if (isRevised && (page.trackers.length >= TRACKERS_PER_PAGE || budget.size <= 0)) {
+    if (isRevised && (page.trackers.length >= TRACKERS_PER_PAGE || reading.bytesLeft <= 0)) {
       page.more = true;
       page.remaining += tracker.head;
       continue;
@@ -131,9 +166,9 @@ async function readPage(reader: Reader, userId: string, { since, limit }: CallIn
     if (isRevised) {
       const access = await describeAccess(reader, tracker, userId);
       page.trackers.push(access);
-      budget.size -= access.statements.reduce((sum, { payload }) => sum + payload.length, 0);
+      reading.spend(JSON.stringify(access).length);
     }
-    const { begun, pulled } = await readRecords(reader, page, budget, tracker, cursor);
+    const { begun, pulled } = await readRecords(reader, page, reading, tracker, cursor);
     const isReset = page.resets.at(-1)?.trackerId === trackerId;
     if (isRevised || isReset || pulled !== cursor?.pulled) {
       page.cursor.push({ trackerId, revision, begun, pulled });
@@ -151,7 +186,7 @@ function hasNews(page: PullPage, since: TrackerCursor[]) {
 
 export const pull: Rule<"pull"> = async (call: DeviceCall, input) => {
   const { store, userId } = call;
-  const look = () => store.read((reader) => readPage(reader, userId, input));
+  const look = () => store.read((reader) => readPage(reader, call, input));
   // Only a label on the device list: a full disk must not stop anyone from reading.
   await noteSync(call).catch(() => undefined);
   if (!input.wait) return look();

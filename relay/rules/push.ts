@@ -1,14 +1,27 @@
 import { refusal } from "@/protocol/errors";
 import { LIFETIMES, RELAY_LIMITS } from "@/protocol/limits";
-import { mayWrite, type PushedRecord, type RefusedRecord } from "@/protocol/records";
-import type { Reader, Writer } from "@/relay/store/store";
+import { hasKnownKind, mayWrite, type RefusedRecord } from "@/protocol/records";
+import type { CallInput } from "@/protocol/routes";
+import type { Reader } from "@/relay/store/store";
 import { type Rows, recordKey } from "@/relay/store/tables";
-import { changeTracker, requireQuota, type Seat } from "./access";
-import type { Rule } from "./call";
+import { changeTracker, type Seat } from "./access";
+import { scheduleBlobs } from "./blobs";
+import type { DeviceCall, Rule } from "./call";
+import { eraseExpiredBlobs } from "./deletions";
 import { advanceHead, formatWritten, parseWritten, recognise } from "./history";
+import { copiesOf, mustKeep } from "./replaced";
+import {
+  growthOf,
+  ROW_OVERHEAD,
+  requireSpace,
+  takeUpTo,
+  totalSize,
+  updateShares,
+  writerIdOf,
+} from "./space";
 
-/** What a row costs beyond its content, so that a quota also bounds very small ones. */
-export const ROW_OVERHEAD = 200;
+/** Records in an answer are held as rows, as JSON and as its bytes. */
+export const COPIES_IN_ANSWER = 3;
 
 export const WIRE_COLUMNS = [
   "recordId",
@@ -21,7 +34,9 @@ export const WIRE_COLUMNS = [
   "deleted",
 ] as const;
 
-type Stored = Pick<Rows["records"], "key" | "nonce" | "size">;
+const STORED_COLUMNS = ["key", "nonce", "size", "deleted", "writerId"] as const;
+type Stored = Pick<Rows["records"], (typeof STORED_COLUMNS)[number]>;
+type PushedRecord = CallInput<"push">["records"][number];
 type Batch = Map<string, PushedRecord>;
 
 function toBatch(records: PushedRecord[]) {
@@ -41,25 +56,23 @@ function reasonToRefuse(record: PushedRecord, stored: Stored | undefined, { trac
   return stored && stored.nonce !== record.replaces ? "conflict" : null;
 }
 
-/** The leading rows that fit in one reply. The first always does. */
-export function takeUpTo<Row extends { size: number }>(rows: Row[], budget: number): Row[] {
-  let total = 0;
-  return rows.filter((row) => {
-    const fits = total < budget;
-    total += row.size;
-    return fits;
-  });
-}
-
 /** Splits a batch into rows to store and refusals. A repeat of a stored record is neither. */
-async function sortOut(reader: Reader, seat: Seat, batch: Batch, now: number) {
-  const columns = ["key", "nonce", "size"] as const;
-  const found = await reader.find("records", { key: [...batch.keys()] }, { columns });
+async function sortOut(reader: Reader, call: DeviceCall, seat: Seat, batch: Batch) {
+  const now = call.now();
+  const writerId = writerIdOf(call, seat);
+  const found = await reader.find(
+    "records",
+    { key: [...batch.keys()] },
+    { columns: STORED_COLUMNS },
+  );
   const storedByKey = new Map(found.map((row) => [row.key, row]));
   const accepted: Rows["records"][] = [];
   const refused = new Map<string, RefusedRecord>();
   const rivals: Stored[] = [];
-  let growth = 0;
+  const replaced: Stored[] = [];
+  const toKeep: string[] = [];
+  let keptBytes = 0;
+  const deletedOrRestored: Rows["records"][] = [];
 
   for (const [key, record] of batch) {
     const { trackerId, recordId, kind, keyGeneration, nonce, ciphertext, updatedAt, deleted } =
@@ -72,9 +85,16 @@ async function sortOut(reader: Reader, seat: Seat, batch: Batch, now: number) {
       if (stored && reason === "conflict") rivals.push(stored);
       continue;
     }
-    const size = ciphertext.length + ROW_OVERHEAD;
-    growth += size - (stored?.size ?? 0);
-    accepted.push({
+    if (stored && mustKeep(seat, kind, stored)) {
+      // The copies pass through memory, so the rest must come in another push.
+      if (keptBytes >= RELAY_LIMITS.batchSize) {
+        refused.set(key, { recordId, kind, reason: "conflict", current: null });
+        continue;
+      }
+      toKeep.push(key);
+      keptBytes += stored.size;
+    }
+    const row = {
       key,
       trackerId,
       recordId,
@@ -84,46 +104,61 @@ async function sortOut(reader: Reader, seat: Seat, batch: Batch, now: number) {
       ciphertext,
       updatedAt,
       deleted,
-      size,
+      size: ciphertext.length + ROW_OVERHEAD,
+      writerId,
       seq: seat.tracker.head + accepted.length + 1,
       expiresAt: deleted ? now + LIFETIMES.tombstone : null,
-    });
+    };
+    accepted.push(row);
+    if (stored) replaced.push(stored);
+    if (deleted !== (stored?.deleted ?? false)) deletedOrRestored.push(row);
   }
 
-  const key = takeUpTo(rivals, RELAY_LIMITS.batchSize).map((rival) => rival.key);
-  for (const current of await reader.find("records", { key }, { columns: WIRE_COLUMNS })) {
+  const shown = takeUpTo(rivals, RELAY_LIMITS.batchSize);
+  call.reserve((totalSize(shown) + keptBytes) * COPIES_IN_ANSWER);
+  const key = shown.map((rival) => rival.key);
+  const copies = await reader.find("records", { key }, { columns: WIRE_COLUMNS });
+  for (const current of copies.filter(hasKnownKind)) {
     const { recordId, kind } = current;
     refused.set(recordKey(current), { recordId, kind, reason: "conflict", current });
   }
-  return { accepted, refused: [...refused.values()], growth };
-}
-
-/** Returns the bytes that this frees. */
-async function removeBlobsOf(writer: Writer, trackerId: string, records: Rows["records"][]) {
-  const deletedPhotos = records.filter(({ kind, deleted }) => deleted && kind === "photoMeta");
-  const where = { trackerId, photoId: deletedPhotos.map((record) => record.recordId) };
-  const blobs = await writer.find("blobs", where, { columns: ["size"] });
-  await writer.remove("blobs", where);
-  return blobs.reduce((sum, blob) => sum + blob.size, 0);
+  const kept = await copiesOf(reader, call, toKeep);
+  return { accepted, kept, replaced, deletedOrRestored, refused: [...refused.values()] };
 }
 
 export const push: Rule<"push"> = async (call, { records, after }) => {
   const { trackerId, batch } = toBatch(records);
-  return changeTracker(call, trackerId, "editor", async (writer, seat) => {
-    const { tracker } = seat;
-    const last = after ? parseWritten(after) : null;
-    // A new acknowledgement would hide that the last one was lost.
-    const isLost = last && (await recognise(writer, tracker, last)) === "restored";
-    if (isLost) throw refusal("history_lost");
+  const { dueBytes, ...result } = await changeTracker(
+    call,
+    trackerId,
+    "editor",
+    async (writer, seat) => {
+      const { tracker } = seat;
+      const last = after ? parseWritten(after) : null;
+      // A new acknowledgement would hide that the last one was lost.
+      const isLost = last && (await recognise(writer, tracker, last)) === "restored";
+      if (isLost) throw refusal("history_lost");
 
-    const { accepted, refused, ...sorted } = await sortOut(writer, seat, batch, call.now());
-    const growth = sorted.growth - (await removeBlobsOf(writer, trackerId, accepted));
-    await requireQuota(writer, tracker, growth, call.policy.quotaBytes);
-    await writer.put("records", accepted);
-    const change = { writes: accepted.length, growth };
-    // A repeat or a conflict stores nothing, but the device learns of a write that a restore could lose.
-    const anchor = accepted.length > 0 ? await advanceHead(writer, call, seat, change) : tracker;
-    const from = last?.head === tracker.head ? last.from : tracker.head;
-    return { written: formatWritten({ ...anchor, from }), refused };
-  });
+      const { accepted, kept, replaced, deletedOrRestored, refused } = await sortOut(
+        writer,
+        call,
+        seat,
+        batch,
+      );
+      const space = { added: [...accepted, ...kept], removed: replaced };
+      const growth = growthOf(space);
+      const dueBytes = await scheduleBlobs(writer, seat, deletedOrRestored, call.now());
+      await requireSpace(writer, call, seat, growth - dueBytes);
+      await writer.put("records", space.added);
+      await updateShares(writer, tracker, space);
+      const change = { writes: accepted.length, growth };
+      // A repeat or a conflict stores nothing, but the device learns of a write that a restore could lose.
+      const anchor = accepted.length > 0 ? await advanceHead(writer, call, seat, change) : tracker;
+      if (accepted.length > 0) writer.wake(seat.activeUserIds);
+      const from = last?.head === tracker.head ? last.from : tracker.head;
+      return { written: formatWritten({ ...anchor, from }), refused, dueBytes };
+    },
+  );
+  if (dueBytes > 0) await eraseExpiredBlobs(call.store, trackerId, call.now());
+  return result;
 };

@@ -1,8 +1,8 @@
-import { deviceCertificate, signInProof } from "@/protocol/account";
-import { refusal } from "@/protocol/errors";
+import { deviceCertificate, signInProof, signOutOrder } from "@/protocol/account";
+import { refusal, signedOut } from "@/protocol/errors";
 import { LIFETIMES, RELAY_LIMITS } from "@/protocol/limits";
 import type { CallInput } from "@/protocol/routes";
-import { hashToken, userIdOf } from "@/protocol/signing";
+import { hashToken, type Signed, userIdOf } from "@/protocol/signing";
 import type { Writer } from "@/relay/store/store";
 import type { Rows } from "@/relay/store/tables";
 import {
@@ -13,6 +13,7 @@ import {
   type Rule,
   type TokenCall,
   toInstant,
+  whyEnded,
 } from "./call";
 import { findLiveInvite } from "./invites";
 
@@ -24,15 +25,15 @@ export async function findCaller({ store, now }: Facilities, tokenHash: string):
   const [signedIn] = await store.find("signIns", { tokenHash, expiresAt: { above: now() } });
   if (signedIn) return { tokenHash, device: null };
   const [ended] = await store.find("endedTokens", { tokenHash });
-  throw refusal(ended?.reason ?? "unknown_token");
+  throw ended ? whyEnded(ended) : refusal("unknown_token");
 }
 
-/** Looks nothing up by contact, so neither the answer nor its timing tells who has an account. */
-export const signIn: Rule<"signIn", Facilities> = async (call, { contact }) => {
+/** Neither stores nor looks up the contact, so nothing here tells who has an account. */
+export const signIn: Rule<"signIn", Facilities> = async (call) => {
   const token = call.newToken();
   const expiresAt = call.now() + LIFETIMES.provisionalToken;
   await call.store.write((writer) =>
-    writer.put("signIns", [{ tokenHash: hashToken(token), contact, expiresAt }]),
+    writer.put("signIns", [{ tokenHash: hashToken(token), expiresAt }]),
   );
   return { token, userId: call.randomHex(20), needsSignUpCode: call.policy.signUpCode !== null };
 };
@@ -62,22 +63,34 @@ export function requireOwnSession<Proof extends { tokenHash: string; origin: str
   return proof;
 }
 
-async function requireSignUp(writer: Writer, call: TokenCall, input: CallInput<"registerDevice">) {
-  const { signUpCode } = call.policy;
-  // Comparing hashes keeps the timing from revealing the code.
-  if (signUpCode === null || hashToken(input.signUpCode ?? "") === hashToken(signUpCode)) return;
+/** Comparing hashes keeps the timing from revealing the code. */
+const maySignUp = ({ policy: { signUpCode } }: TokenCall, given = "") =>
+  signUpCode === null || hashToken(given) === hashToken(signUpCode);
+
+async function admitGuest(writer: Writer, call: TokenCall, input: CallInput<"registerDevice">) {
   if (!input.inviteCode) {
     throw refusal("signup_closed", "A new account needs this relay's sign-up code or an invite");
   }
   const invite = await findLiveInvite(writer, input.inviteCode, call.now());
   if (!invite || invite.usedForSignUp) throw refusal("gone", "Invite no longer valid");
+  const [tracker] = await writer.find("trackers", { trackerId: invite.trackerId });
+  const [host] = await writer.find("accounts", { userId: tracker?.ownerId ?? "" });
+  if (!host || host.isGuest) throw refusal("signup_closed", "A guest's invite opens no account");
   await writer.put("invites", [{ ...invite, usedForSignUp: true }]);
+}
+
+/** A device that was signed out by order comes back only with a new key, as after a link code. */
+async function requireNoOrder(writer: Writer, userId: string, publicKey: string) {
+  for (const { signOutOrder: order } of await writer.find("endedTokens", { userId })) {
+    if (order && signOutOrder.read(order)?.publicKey === publicKey) throw signedOut(order);
+  }
 }
 
 export const registerDevice: Rule<"registerDevice", TokenCall> = async (call, input) => {
   const { signingKey, certificate, sealedName } = input;
   const { deviceId, intent } = requireOwnSession(call, signInProof.verify(input.proof, signingKey));
-  if (deviceCertificate.verify(certificate, signingKey)?.deviceId !== deviceId) {
+  const certified = deviceCertificate.verify(certificate, signingKey);
+  if (certified?.deviceId !== deviceId) {
     throw refusal("bad_signature", "The certificate is not the master key's for this device");
   }
   const userId = userIdOf(signingKey);
@@ -92,12 +105,14 @@ export const registerDevice: Rule<"registerDevice", TokenCall> = async (call, in
       throw refusal("unknown_token", "This token belongs to another account");
     }
 
+    await requireNoOrder(writer, userId, certified.publicKey);
+
     const [account] = await writer.find("accounts", { userId });
     if (!account) {
       if (intent === "join" || !signedIn) throw refusal("unknown_account");
-      await requireSignUp(writer, call, input);
-      const { contact } = signedIn;
-      await writer.put("accounts", [{ userId, signingKey, contact, createdAt: call.now() }]);
+      const isGuest = !maySignUp(call, input.signUpCode);
+      if (isGuest) await admitGuest(writer, call, input);
+      await writer.put("accounts", [{ userId, signingKey, isGuest, createdAt: call.now() }]);
     }
 
     const earlier = devices.find((device) => device.deviceId === deviceId);
@@ -124,13 +139,19 @@ export async function endDevices(
   writer: Writer,
   devices: Rows["devices"][],
   reason: Rows["endedTokens"]["reason"],
+  order: Signed | null = null,
 ) {
   const userIds = devices.map((device) => device.userId);
   await writer.remove("devices", { tokenHash: devices.map((device) => device.tokenHash) });
   await writer.remove("links", { userId: userIds });
   await writer.put(
     "endedTokens",
-    devices.map(({ tokenHash }) => ({ tokenHash, reason })),
+    devices.map(({ tokenHash, userId }) => ({
+      tokenHash,
+      reason,
+      userId: order && userId,
+      signOutOrder: order,
+    })),
   );
   writer.wake(userIds);
 }
@@ -148,11 +169,17 @@ export const listDevices: Rule<"listDevices"> = async ({ store, userId }) => {
   };
 };
 
-export const removeDevice: Rule<"removeDevice"> = (call, { deviceId }) =>
+export const removeDevice: Rule<"removeDevice"> = (call, { deviceId, order }) =>
   call.store.write(async (writer) => {
     await lockAccount(writer, call);
     const devices = await writer.find("devices", { userId: call.userId, deviceId });
-    await endDevices(writer, devices, "signed_out");
+    if (order) {
+      const [account] = await writer.find("accounts", { userId: call.userId });
+      if (!account || signOutOrder.verify(order, account.signingKey)?.deviceId !== deviceId) {
+        throw refusal("bad_signature", "The order is not the master key's for this device");
+      }
+    }
+    await endDevices(writer, devices, "signed_out", order);
     return {};
   });
 

@@ -1,4 +1,4 @@
-import { refusal } from "@/protocol/errors";
+import { retryLater } from "@/protocol/errors";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import type { WakeListener } from "@/relay/store/store";
 
@@ -20,7 +20,7 @@ export function createWaiters() {
   /** Start before the first look at the store, so that no write falls between the two. */
   function watch(userId: string, milliseconds: number, signal: AbortSignal | undefined) {
     const rings = byUser.get(userId) ?? new Set();
-    if (rings.size >= WAITS_PER_ACCOUNT) throw refusal("rate_limited", "Too many waiting pulls");
+    if (rings.size >= WAITS_PER_ACCOUNT) throw retryLater("rate_limited", RELAY_LIMITS.waitSeconds);
 
     let isOver = isClosed || signal?.aborted === true;
     let hasRung = false;

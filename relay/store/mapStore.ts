@@ -61,6 +61,11 @@ export function createMapStore(onWake: WakeListener) {
     return rows.slice(0, limit).map(pick) as Pick<Rows[Table], Picked>[];
   }
 
+  async function readBlob(trackerId: string, photoId: string) {
+    const [blob] = await find("blobs", { trackerId, photoId });
+    return blob?.bytes ?? new Uint8Array();
+  }
+
   async function transact<Result>(work: (writer: Writer) => Promise<Result>) {
     const undo: (() => void)[] = [];
     const woken: string[] = [];
@@ -74,6 +79,7 @@ export function createMapStore(onWake: WakeListener) {
     try {
       const result = await work({
         find,
+        readBlob,
         lock: async () => undefined,
         wake: (userIds) => woken.push(...userIds),
         async put(table, rows) {
@@ -95,8 +101,9 @@ export function createMapStore(onWake: WakeListener) {
 
   const store: Store = {
     find: (table, where, options) => inTurn(() => find(table, where, options)),
-    read: (work) => inTurn(() => work({ find })),
+    read: (work) => inTurn(() => work({ find, readBlob })),
     write: (work) => inTurn(() => transact(work)),
+    emptyLog: async () => undefined,
     close: async () => undefined,
   };
 

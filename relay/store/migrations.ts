@@ -11,14 +11,23 @@ interface TablePlan {
   indexes?: string[][];
 }
 
-async function createTable(db: Database, name: string, { key, columns, indexes = [] }: TablePlan) {
+async function createTable(
+  db: Database,
+  name: string,
+  { key, columns, indexes }: TablePlan,
+  keyName = `${name}_key`,
+) {
   let table = db.schema.createTable(name);
   for (const [column, type] of Object.entries(columns)) {
     table = column.endsWith("?")
       ? table.addColumn(column.slice(0, -1), type)
       : table.addColumn(column, type, (definition) => definition.notNull());
   }
-  await table.addPrimaryKeyConstraint(`${name}_key`, key as never[]).execute();
+  await table.addPrimaryKeyConstraint(keyName, key as never[]).execute();
+  await createIndexes(db, name, indexes);
+}
+
+async function createIndexes(db: Database, name: string, indexes: string[][] = []) {
   for (const index of indexes) {
     await db.schema
       .createIndex([name, ...index].join("_"))
@@ -139,18 +148,95 @@ const firstTables = (bytes: BytesType): Record<string, TablePlan> => ({
   },
 });
 
+/** Copies a table into a new one. Dropping a column would leave its values in PostgreSQL's files. */
+async function rebuildTable(db: Database, name: string, plan: TablePlan, values: string) {
+  const [table, old] = [sql.table(name), sql.table(`${name}_old`)];
+  await sql`alter table ${table} rename to ${old}`.execute(db);
+  await createTable(db, name, { ...plan, indexes: [] }, `${name}_primary`);
+  await sql`insert into ${table} select ${sql.raw(values)} from ${old}`.execute(db);
+  await sql`drop table ${old}`.execute(db);
+  await createIndexes(db, name, plan.indexes);
+}
+
+const indexTombstones = (db: Database) =>
+  db.schema
+    .createIndex("records_tombstones")
+    .on("records")
+    .column("expiresAt")
+    .where(sql.ref("expiresAt"), "is not", null)
+    .execute();
+
+async function dropContacts(db: Database) {
+  const accounts: TablePlan = {
+    key: ["userId"],
+    columns: { userId: "text", signingKey: "text", isGuest: "integer", createdAt: "bigint" },
+  };
+  await rebuildTable(db, "accounts", accounts, `"userId", "signingKey", 0, "createdAt"`);
+  const signIns: TablePlan = {
+    key: ["tokenHash"],
+    columns: { tokenHash: "text", expiresAt: "bigint" },
+  };
+  await rebuildTable(db, "signIns", signIns, `"tokenHash", "expiresAt"`);
+}
+
+async function storeRecordsAsBytes(db: Database, bytes: BytesType) {
+  const records: TablePlan = {
+    key: ["key"],
+    columns: {
+      key: bytes,
+      trackerId: bytes,
+      recordId: bytes,
+      kind: "text",
+      seq: "bigint",
+      size: "integer",
+      keyGeneration: "integer",
+      updatedAt: "text",
+      deleted: "integer",
+      "expiresAt?": "bigint",
+      "writerId?": bytes,
+      nonce: bytes,
+      ciphertext: bytes,
+    },
+    indexes: [["trackerId", "seq"]],
+  };
+  const values = `key, substr(key, 1, 16), substr(key, 17, 16), kind, seq, size, "keyGeneration",
+    "updatedAt", deleted, "expiresAt", null, decode(nonce, 'base64'), ciphertext`;
+  await rebuildTable(db, "records", records, values);
+  await indexTombstones(db);
+}
+
+const SECOND_TABLES: Record<string, TablePlan> = {
+  deletedBlobs: {
+    key: ["trackerId", "photoId"],
+    columns: { trackerId: "text", photoId: "text", expiresAt: "bigint" },
+    indexes: [["expiresAt"]],
+  },
+  shares: {
+    key: ["trackerId", "userId"],
+    columns: { trackerId: "text", userId: "text", ownerId: "text", size: "bigint" },
+    indexes: [["ownerId"]],
+  },
+  erasures: { key: ["trackerId"], columns: { trackerId: "text" } },
+};
+
 /** A migration never changes once it is released; add the next. */
 const migrations = (bytes: BytesType): Record<string, Migration> => ({
   "0001_tables": {
     async up(db: Database) {
       for (const [name, plan] of Object.entries(firstTables(bytes)))
         await createTable(db, name, plan);
-      await db.schema
-        .createIndex("records_tombstones")
-        .on("records")
-        .column("expiresAt")
-        .where(sql.ref("expiresAt"), "is not", null)
-        .execute();
+      await indexTombstones(db);
+    },
+  },
+  "0002_shares_and_bytes": {
+    async up(db: Database) {
+      await dropContacts(db);
+      await storeRecordsAsBytes(db, bytes);
+      for (const [name, plan] of Object.entries(SECOND_TABLES)) await createTable(db, name, plan);
+      await db.schema.alterTable("blobs").addColumn("writerId", "text").execute();
+      await db.schema.alterTable("endedTokens").addColumn("userId", "text").execute();
+      await db.schema.alterTable("endedTokens").addColumn("signOutOrder", "text").execute();
+      await createIndexes(db, "endedTokens", [["userId"]]);
     },
   },
 });

@@ -7,10 +7,18 @@ import { createSqlStore, type Outage } from "./sqlStore";
 import type { Store, WakeListener } from "./store";
 
 const DISK_FULL = "53100";
-/** Shutting down or starting up, out of connections, or not there. */
-const SERVER_DOWN = /^(57P0[123]|53300|ECONNREFUSED)$/;
-/** pg gives these faults no code. */
-const CONNECTION_LOST = /^Connection terminated|trying to connect$|not queryable$/;
+const TOO_MANY_CONNECTIONS = "53300";
+/** Shutting down or starting up, or not there. */
+const SERVER_DOWN = /^(57P0[123]|ECONNREFUSED)$/;
+// pg gives these faults no code.
+const CONNECTION_LOST = /^Connection terminated|not queryable$/;
+const POOL_EXHAUSTED = "timeout exceeded when trying to connect";
+/** pg reads a value as hex and holds it several times over, so a blob comes in small parts. */
+const BLOB_PART_BYTES = 32 * 1024;
+const SELECT_BLOB = `
+  select substring(bytes from start for ${BLOB_PART_BYTES}) as part
+  from blobs, generate_series(1, length(bytes), ${BLOB_PART_BYTES}) as start
+  where "trackerId" = $1 and "photoId" = $2 order by start`;
 const SESSION_SETTINGS = [
   "synchronous_commit=on",
   // A process that is cut off in mid-write must not keep its trackers locked for the others.
@@ -24,9 +32,18 @@ const SESSION_SETTINGS = [
 function outageOf(error: unknown): Outage | null {
   const { code = "", syscall, message } = error as NodeJS.ErrnoException;
   if (code === DISK_FULL) return "disk_full";
+  if (code === TOO_MANY_CONNECTIONS || message === POOL_EXHAUSTED) return "busy";
   return syscall || SERVER_DOWN.test(code) || CONNECTION_LOST.test(message)
     ? "database_down"
     : null;
+}
+
+/** pg lets `options` in an address replace all others. Of two values, PostgreSQL takes the last. */
+function withSessionSettings(address: string) {
+  const url = new URL(address);
+  const settings = SESSION_SETTINGS.map((setting) => `-c ${setting}`);
+  url.searchParams.set("options", [...url.searchParams.getAll("options"), ...settings].join(" "));
+  return url.href;
 }
 
 /** pg prepares only the queries that have a name, and Kysely gives none. */
@@ -52,17 +69,16 @@ export async function openPostgresStore(url: string, onWake: WakeListener): Prom
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const config = {
-    connectionString: url,
+    connectionString: withSessionSettings(url),
     keepAlive: true,
     keepAliveInitialDelayMillis: 60_000,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: 5000,
   };
   const pool = new pg.Pool({
     ...config,
     types,
     // A new connection costs a sign-in and every statement's preparation, so idle ones stay.
     idleTimeoutMillis: 0,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
   });
   // A broken connection fails its query and leaves the pool; unheard, it would end the process.
   pool.on("error", () => undefined);
@@ -79,6 +95,7 @@ export async function openPostgresStore(url: string, onWake: WakeListener): Prom
         db,
         beginRead: "begin isolation level repeatable read read only",
         beginWrite: "begin isolation level read committed",
+        selectBlob: SELECT_BLOB,
         // Unlike a row lock, this also covers a tracker or an account that is being created.
         lock: (name) =>
           CompiledQuery.raw("select pg_advisory_xact_lock(hashtextextended($1, 0))", [name]),

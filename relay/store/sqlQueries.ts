@@ -35,11 +35,11 @@ const shapeOf = (comparisons: Comparison[]) =>
     ([column, operator, value]) => column + operator + (Array.isArray(value) ? value.length : ""),
   );
 
-const valuesOf = (comparisons: Comparison[]) =>
+const valuesOf = (table: string, comparisons: Comparison[]) =>
   comparisons.flatMap(([column, , value]) =>
     Array.isArray(value)
-      ? value.map((item) => encodeValue(column, item))
-      : [encodeValue(column, value)],
+      ? value.map((item) => encodeValue(table, column, item))
+      : [encodeValue(table, column, value)],
   );
 
 const allOf = (comparisons: Comparison[]) => (eb: ExpressionBuilder<AnyDatabase, string>) =>
@@ -67,7 +67,7 @@ export function createQueries(db: Kysely<AnyDatabase>) {
     if (!comparisons) return null;
     const limits = limit === undefined ? [] : [limit];
     const shape = `select ${columns} ${table} ${shapeOf(comparisons)} ${orderBy} ${limits.length}`;
-    return compiled(shape, [...valuesOf(comparisons), ...limits], () => {
+    return compiled(shape, [...valuesOf(table, comparisons), ...limits], () => {
       const rows = db.selectFrom(table).where(allOf(comparisons));
       const picked = columns ? rows.select(columns) : rows.selectAll();
       const ordered = orderBy ? picked.orderBy(orderBy) : picked;
@@ -78,7 +78,7 @@ export function createQueries(db: Kysely<AnyDatabase>) {
   function remove(table: string, where: object) {
     const comparisons = toComparisons(where);
     if (!comparisons) return null;
-    return compiled(`delete ${table} ${shapeOf(comparisons)}`, valuesOf(comparisons), () =>
+    return compiled(`delete ${table} ${shapeOf(comparisons)}`, valuesOf(table, comparisons), () =>
       db.deleteFrom(table).where(allOf(comparisons)),
     );
   }
@@ -87,7 +87,7 @@ export function createQueries(db: Kysely<AnyDatabase>) {
     const columns = Object.keys(rows[0] ?? {});
     const parameters: unknown[] = [];
     for (const row of rows) {
-      for (const column of columns) parameters.push(encodeValue(column, row[column]));
+      for (const column of columns) parameters.push(encodeValue(table, column, row[column]));
     }
     return compiled(`upsert ${table} ${columns} ${rows.length}`, parameters, () => {
       const key: string[] = PRIMARY_KEYS[table];
@@ -97,11 +97,13 @@ export function createQueries(db: Kysely<AnyDatabase>) {
         .insertInto(table as string)
         .values(rows.map(() => placeholder))
         .onConflict((conflict) =>
-          conflict
-            .columns(key)
-            .doUpdateSet((eb) =>
-              Object.fromEntries(rest.map((name) => [name, eb.ref(`excluded.${name}`)])),
-            ),
+          rest.length === 0
+            ? conflict.doNothing()
+            : conflict
+                .columns(key)
+                .doUpdateSet((eb) =>
+                  Object.fromEntries(rest.map((name) => [name, eb.ref(`excluded.${name}`)])),
+                ),
         );
     });
   }

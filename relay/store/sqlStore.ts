@@ -1,5 +1,6 @@
 import { CompiledQuery, type Kysely } from "kysely";
 import { refusal } from "@/protocol/errors";
+import { busy } from "@/relay/busy";
 import { groupCommits } from "./groupCommit";
 import { decodeRows } from "./sqlColumns";
 import { type AnyDatabase, createQueries } from "./sqlQueries";
@@ -9,13 +10,16 @@ const OUTAGES = {
   disk_full: "The relay's disk is full",
   database_down: "The relay cannot reach its database",
 };
-export type Outage = keyof typeof OUTAGES;
+export type Outage = keyof typeof OUTAGES | "busy";
 
 /** The little that SQLite and PostgreSQL do differently. */
 interface SqlEngine {
   db: Kysely<AnyDatabase>;
   beginRead: string;
   beginWrite: string;
+  /** Selects a blob by tracker and photo, as rows of `part` in order. */
+  selectBlob: string;
+  emptyLog?(): Promise<void>;
   /** Absent where one write transaction runs at a time anyway. */
   lock?(name: string): CompiledQuery;
   /** Called after a commit, to wake the devices that wait on other processes. */
@@ -36,13 +40,20 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
 
   function nameOutage(cause: unknown): never {
     const outage = engine.outageOf(cause);
+    if (outage === "busy") throw busy();
     throw outage ? Object.assign(refusal(outage, OUTAGES[outage]), { cause }) : cause;
   }
 
   const readerOn = (connection: Connection): Reader => ({
     async find(table, where, options = {}) {
       const query = queries.select(table, where, options);
-      return query ? decodeRows((await connection.executeQuery(query)).rows) : [];
+      return query ? decodeRows(table, (await connection.executeQuery(query)).rows) : [];
+    },
+    async readBlob(trackerId, photoId) {
+      const query = CompiledQuery.raw(engine.selectBlob, [trackerId, photoId]);
+      const { rows } = await connection.executeQuery<{ part: Buffer }>(query);
+      const parts = rows.map((row) => row.part);
+      return parts.length === 1 ? (parts[0] as Buffer) : Buffer.concat(parts);
     },
   });
 
@@ -98,6 +109,7 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
       onWake([...woken]);
       return result;
     },
+    emptyLog: async () => engine.emptyLog?.().catch(nameOutage),
     close: engine.close,
   };
 }

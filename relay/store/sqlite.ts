@@ -29,10 +29,39 @@ function outageOf(error: unknown): Outage | null {
   return code.startsWith("SQLITE_IOERR") ? "database_down" : null;
 }
 
+const FULL_AUTO_VACUUM = 1;
+
+/** Gives up at once while a backup is reading; the next clean-up tries again. */
+function emptyLog(file: Database.Database) {
+  const patience = file.pragma("busy_timeout", { simple: true });
+  file.pragma("busy_timeout = 0");
+  try {
+    file.pragma("wal_checkpoint(TRUNCATE)");
+  } finally {
+    file.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
+async function upgrade(file: Database.Database, db: Kysely<AnyDatabase>) {
+  // As in PostgreSQL, so that a migration is the same SQL for both.
+  file.function("decode", (text, encoding) => Buffer.from(text, encoding));
+  // Kysely runs SQLite's migrations bare; a crash must not leave half a schema.
+  file.exec("begin immediate");
+  await migrate(db, "blob");
+  file.exec("commit");
+  // Each commit then gives free pages back. Turning that on rewrites the file, which also drops
+  // what earlier deletions have left in it.
+  if (file.pragma("auto_vacuum", { simple: true }) !== FULL_AUTO_VACUUM) {
+    file.pragma("auto_vacuum = FULL");
+    file.exec("vacuum");
+  }
+  emptyLog(file);
+}
+
 export async function openSqliteStore(dataDir: string, onWake: WakeListener): Promise<Store> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const filePath = path.join(dataDir, SQLITE_FILE);
-  // It holds contacts, and SQLite would let every user of the machine read it.
+  // It shows who shares with whom, and SQLite would let every user of the machine read it.
   appendFileSync(filePath, "", { mode: 0o600 });
   const file = new Database(filePath);
   const db = new Kysely<AnyDatabase>({
@@ -41,15 +70,11 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
   try {
     file.pragma("journal_mode = WAL");
     file.pragma("synchronous = FULL");
-    // Overwrites spent parcels and replaced records in the pages that are written anyway.
-    file.pragma("secure_delete = FAST");
+    file.pragma("secure_delete = ON");
+    await upgrade(file, db);
     // A batch touches index pages all over: journal its statements in memory, and checkpoint seldom.
     file.pragma("temp_store = MEMORY");
     file.pragma("wal_autocheckpoint = 8000");
-    // Kysely runs SQLite's migrations bare; a crash must not leave half a schema.
-    file.exec("begin immediate");
-    await migrate(db, "blob");
-    file.exec("commit");
   } catch (error) {
     file.close();
     throw error;
@@ -60,6 +85,9 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
       db,
       beginRead: "begin",
       beginWrite: "begin immediate",
+      selectBlob: "select bytes as part from blobs where trackerId = ? and photoId = ?",
+      // Taking the connection waits for the open transaction.
+      emptyLog: () => db.connection().execute(async () => emptyLog(file)),
       outageOf,
       close: () => db.destroy(),
     },

@@ -18,6 +18,8 @@ export interface Reader {
     where: Where<Table>,
     options?: FindOptions<Table, Picked>,
   ): Promise<Pick<Rows[Table], Picked>[]>;
+  /** The bytes of a blob that exists. `find` would hold several copies of them. */
+  readBlob(trackerId: string, photoId: string): Promise<Uint8Array>;
 }
 
 export interface Writer extends Reader {
@@ -33,11 +35,13 @@ export interface Writer extends Reader {
 /** Called with the people to wake, or null for everyone, when wake-ups may have been missed. */
 export type WakeListener = (userIds: string[] | null) => void;
 
-/** As a `Reader` it answers single queries, outside any transaction. */
-export interface Store extends Reader {
+/** `find` answers a single query, outside any transaction. */
+export interface Store extends Pick<Reader, "find"> {
   /** Sees one moment throughout. */
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** All or nothing, and durable once it resolves. */
   write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  /** Drops the copies of deleted rows from the database's log, where the relay owns that log. */
+  emptyLog(): Promise<void>;
   close(): Promise<void>;
 }

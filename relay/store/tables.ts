@@ -1,13 +1,14 @@
 import type { Grant, MemberInfo } from "@/protocol/access";
-import { RECORD_KINDS, type SyncRecord } from "@/protocol/records";
+import { type AnyRecord, isKnownKind, RECORD_KINDS } from "@/protocol/records";
 import type { Signed } from "@/protocol/signing";
 import type { InviteRole } from "@/protocol/values";
 
 /** All that a relay keeps. Times are milliseconds by the relay's clock. */
 export interface Rows {
-  accounts: { userId: string; signingKey: string; contact: string; createdAt: number };
+  /** A guest signed up with an invite, and their own invites open no accounts. */
+  accounts: { userId: string; signingKey: string; isGuest: boolean; createdAt: number };
   /** A token that no device has claimed yet. */
-  signIns: { tokenHash: string; contact: string; expiresAt: number };
+  signIns: { tokenHash: string; expiresAt: number };
   devices: {
     tokenHash: string;
     userId: string;
@@ -17,8 +18,14 @@ export interface Rows {
     addedAt: number;
     lastSyncAt: number | null;
   };
-  /** Tells a device why its token ended, which it must not take for a restore. Names nobody. */
-  endedTokens: { tokenHash: string; reason: "signed_out" | "account_deleted" };
+  /** Tells a device why its token ended, which it must not take for a restore. */
+  endedTokens: {
+    tokenHash: string;
+    reason: "signed_out" | "account_deleted";
+    /** Set together, and cleared when the account is deleted. */
+    userId: string | null;
+    signOutOrder: Signed | null;
+  };
   links: {
     code: string;
     userId: string;
@@ -54,14 +61,28 @@ export interface Rows {
   };
   /** A tracker's earlier heads, each kept as long as the tombstones written after it. */
   pastHeads: { trackerId: string; seq: number; tag: string; expiresAt: number };
-  records: SyncRecord & { key: string; seq: number; size: number; expiresAt: number | null };
+  /** `writerId` is the member who wrote it last, or null for the owner; so too for a blob. */
+  records: AnyRecord & {
+    key: string;
+    seq: number;
+    size: number;
+    expiresAt: number | null;
+    writerId: string | null;
+  };
   blobs: {
     trackerId: string;
     photoId: string;
     generation: number;
     size: number;
     bytes: Uint8Array;
+    writerId: string | null;
   };
+  /** The blobs of deleted photos, and when each is to be erased. */
+  deletedBlobs: { trackerId: string; photoId: string; expiresAt: number };
+  /** The bytes that a member has written in someone else's tracker. */
+  shares: { trackerId: string; userId: string; ownerId: string; size: number };
+  /** Deleted trackers whose records and blobs are still being removed. */
+  erasures: { trackerId: string };
 }
 
 export type TableName = keyof Rows;
@@ -80,11 +101,23 @@ export const PRIMARY_KEYS: { [Table in TableName]: [Column<Table>, ...Column<Tab
   pastHeads: ["trackerId", "seq"],
   records: ["key"],
   blobs: ["trackerId", "photoId"],
+  deletedBlobs: ["trackerId", "photoId"],
+  shares: ["trackerId", "userId"],
+  erasures: ["trackerId"],
 };
+
+/** A known kind is one small byte, and any other is its letters, so no two are alike. */
+const kindInHex = (kind: string) =>
+  isKnownKind(kind)
+    ? RECORD_KINDS.indexOf(kind).toString(16).padStart(2, "0")
+    : [...kind].map((letter) => letter.charCodeAt(0).toString(16)).join("");
 
 /**
  * A record's tracker, id and kind as one value, in hex. Given three columns, PostgreSQL looks up a
  * batch by reading the whole tracker whenever its statistics are behind, as in a first sync.
  */
-export const recordKey = (record: Pick<SyncRecord, "trackerId" | "recordId" | "kind">) =>
-  `${record.trackerId}${record.recordId}0${RECORD_KINDS.indexOf(record.kind)}`.replaceAll("-", "");
+export const recordKey = (record: Pick<AnyRecord, "trackerId" | "recordId" | "kind">) =>
+  `${record.trackerId}${record.recordId}${kindInHex(record.kind)}`.replaceAll("-", "");
+
+export const photoMetaKey = (trackerId: string, photoId: string) =>
+  recordKey({ trackerId, recordId: photoId, kind: "photoMeta" });

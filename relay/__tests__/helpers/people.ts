@@ -161,6 +161,14 @@ export const newRecord = ({ trackerId, statements }, changes = {}) => ({
 export const newRecords = (tracker, count, changes = {}) =>
   Array.from({ length: count }, () => newRecord(tracker, changes));
 
+/** Pushes a photo's record, and returns what `putBlob` and `getBlob` need beside the bytes. */
+export async function newPhoto(tracker, { relay } = tracker.owner) {
+  const meta = newRecord(tracker, { kind: "photoMeta" });
+  await relay.push({ records: [meta] });
+  const { trackerId, recordId: photoId, keyGeneration: generation } = meta;
+  return { meta, photo: { trackerId, photoId, generation } };
+}
+
 export const edited = (record, changes = {}) => ({
   ...record,
   nonce: noise(24),
