@@ -4,18 +4,17 @@ import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useRelayQuery } from "@/hooks/useRelayQuery";
 import { useSyncTask } from "@/hooks/useSyncTask";
+import type { Device } from "@/services/account/deviceList";
 import {
   cancelLinkCode,
   createLinkCode,
-  type Device,
   listDevices,
   type ShownCode,
 } from "@/services/account/devices";
+import { acknowledgeDevice } from "@/services/account/store";
 import { showSnackbar } from "@/stores/snackbar";
 import { engineOf } from "@/stores/syncEngine";
 import { SECOND } from "@/utils/time";
-
-const isSame = (a: Device, b: Device) => a.deviceId === b.deviceId && a.addedAt === b.addedAt;
 
 /** A link code that lives while its screen does. The screen closes once a device has used it. */
 export function useLinkCode() {
@@ -43,7 +42,11 @@ export function useLinkCode() {
     async (engine) => {
       if (!made || made.shown.expiresAt < ctx.now()) return;
       const devices = await listDevices(engine);
-      return devices.find((device) => !made.known.some((old) => isSame(old, device)));
+      const known = new Set(made.known.map(({ publicKey }) => publicKey));
+      const added = devices.find(({ publicKey }) => !known.has(publicKey));
+      // This screen announces it, so Home need not.
+      if (added) await acknowledgeDevice(ctx, added.publicKey);
+      return added;
     },
     null,
     2 * SECOND,

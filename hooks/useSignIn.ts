@@ -6,6 +6,7 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { readRelayAddress } from "@/services/account/address";
 import type { SignInAttempt } from "@/services/account/session";
 import { beginSignIn, createAccount, signBackIn } from "@/services/account/signIn";
+import { canSignBackIn } from "@/services/account/store";
 import { defaultRelayUrl } from "@/services/device/relayAddress";
 import { syncProblemOf } from "@/services/sync/errors";
 import { useSignInAttempt } from "@/stores/signIn";
@@ -16,9 +17,11 @@ export interface SignInOptions {
   /** The invite that led here. It names the relay, and stands in for a sign-up code. */
   invite?: { code: string; relayUrl: string };
   onCreated?: () => void;
+  /** The invite turned out to be used, cancelled or mistyped. */
+  onInviteInvalid?: () => void;
 }
 
-export function useSignIn({ invite, onCreated }: SignInOptions) {
+export function useSignIn({ invite, onCreated, onInviteInvalid }: SignInOptions) {
   const ctx = useAppContext();
   const account = useSync((sync) => sync.account);
   const task = useSyncTask();
@@ -30,9 +33,9 @@ export function useSignIn({ invite, onCreated }: SignInOptions) {
   });
   const [attempt, setAttempt] = useState<SignInAttempt>();
 
-  const hasKeys = !!account && account.signedOut !== "accountDeleted";
   const canResume =
-    hasKeys &&
+    !!account &&
+    canSignBackIn(account) &&
     account.contact.toLowerCase() === form.contact.trim().toLowerCase() &&
     (!invite || invite.relayUrl === account.relayUrl);
   const begin = async () => setAttempt(await beginSignIn(engineOf(ctx), form));
@@ -68,7 +71,10 @@ export function useSignIn({ invite, onCreated }: SignInOptions) {
     },
     signIn: () => task.run(canResume ? resume : begin),
     signInElsewhere: () => task.run(begin),
-    create: () => attempt && task.run(() => create(attempt)),
+    async create() {
+      const problem = attempt && (await task.run(() => create(attempt)));
+      if (problem?.code === "inviteInvalid") onInviteInvalid?.();
+    },
     link() {
       useSignInAttempt.setState({ attempt });
       router.navigate("/account/link");

@@ -8,6 +8,9 @@ const RIGHT_OF_WAY_MS = 100;
 /** From a finger landing until it has lifted and its save has begun. */
 const TAP_MS = 200;
 
+/** After standing back, work goes on this long, or saves in quick succession would starve it. */
+const OWN_TURN_MS = 50;
+
 let touchedAt = -Infinity;
 
 /** Called as a finger lands, so that the connection is free by the time that it lifts. */
@@ -19,11 +22,17 @@ export function expectTap(): void {
 export function politePace(db: Database): { pace: Pace; giveWay(): void } {
   const pace = createPace(SLICE_MS);
   let givesWayUntil = 0;
-  const timeToWait = () => Math.max(givesWayUntil, touchedAt + TAP_MS) - performance.now();
+  let ownTurnUntil = 0;
+  function timeToWait() {
+    const now = performance.now();
+    return now < ownTurnUntil ? 0 : Math.max(givesWayUntil, touchedAt + TAP_MS) - now;
+  }
   async function standBack() {
     await db.read(async () => {});
     const left = timeToWait();
-    if (left > 0) await new Promise((resume) => setTimeout(resume, left));
+    if (left <= 0) return;
+    await new Promise((resume) => setTimeout(resume, left));
+    ownTurnUntil = performance.now() + OWN_TURN_MS;
   }
   return {
     pace: () => pace()?.then(standBack) ?? (timeToWait() > 0 ? standBack() : undefined),

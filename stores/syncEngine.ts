@@ -17,6 +17,7 @@ export function engineOf(ctx: Context): SyncEngine {
   const appState = AppState.addEventListener("change", (state) =>
     engine.setForeground(state !== "background"),
   );
+  engine.setForeground(AppState.currentState !== "background");
   void engine.start();
 
   function stop() {

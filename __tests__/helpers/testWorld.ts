@@ -16,7 +16,7 @@ export const RELAY_URL = "https://relay.example";
 export function testTimers() {
   const waiting = new Set();
   return {
-    schedule(action, delay) {
+    setTimer(action, delay) {
       const timer = { action, delay };
       waiting.add(timer);
       return () => waiting.delete(timer);
@@ -69,11 +69,11 @@ export function testWorld({ clock = testClock(), relay: realRelay, ...relayOptio
         await self.engine?.stop();
         self.ctx = await testContext(parts);
         self.timers = testTimers();
-        const { schedule } = self.timers;
+        const { setTimer } = self.timers;
         self.engine = new SyncEngine(self.ctx, {
           connect,
           deviceName: name,
-          schedule,
+          setTimer,
           pace: () => self.pace?.(),
         });
       },

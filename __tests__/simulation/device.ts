@@ -72,7 +72,7 @@ export async function createDevice({ dice, clock, relay, network }, person, name
   const timers = new Set();
   let launch;
 
-  function schedule(action, delay) {
+  function setTimer(action, delay) {
     const timer = { action, due: clock.now() + delay, launch };
     timers.add(timer);
     return () => timers.delete(timer);
@@ -149,7 +149,7 @@ export async function createDevice({ dice, clock, relay, network }, person, name
       device.engine = new SyncEngine(device.ctx, {
         connect,
         deviceName: name,
-        schedule,
+        setTimer,
         pace() {},
       });
       device.engine.setOnline(device.isOnline);

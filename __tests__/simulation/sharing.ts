@@ -11,7 +11,8 @@ import {
 } from "@/services/account/signIn";
 import { accountSetting } from "@/services/account/store";
 import { createInvite } from "@/services/sharing/invites";
-import { joinTracker, leaveTracker, previewInvite } from "@/services/sharing/join";
+import { joinTracker, previewInvite } from "@/services/sharing/join";
+import { leaveTracker } from "@/services/sharing/leave";
 import { changeRole, confirmMembers, readSharing, revokeMember } from "@/services/sharing/members";
 import { pickOwned } from "./writing";
 

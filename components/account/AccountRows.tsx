@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type Step, StepDialog } from "@/components/account/StepDialog";
+import { StepDialog } from "@/components/account/StepDialog";
 import { RowGroup } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
+import type { Step } from "@/hooks/useAccountStep";
 import type { Account } from "@/services/account/store";
 
 export const showRecoveryKey = () => router.navigate("/account/recovery");

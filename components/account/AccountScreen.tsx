@@ -1,20 +1,23 @@
-import { useReducer } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useReducer } from "react";
 import { useTranslation } from "react-i18next";
+import { AccountNotices } from "@/components/account/AccountNotices";
 import { AccountRows, showRecoveryKey } from "@/components/account/AccountRows";
 import { DeviceList } from "@/components/account/DeviceList";
-import { Differing } from "@/components/account/Differing";
 import { LeftBehind } from "@/components/account/LeftBehind";
 import { OldEntriesQuestions } from "@/components/account/OldEntriesQuestions";
 import { SignInForm } from "@/components/account/SignInForm";
-import { StatusCard } from "@/components/account/StatusCard";
-import { Strays } from "@/components/account/Strays";
+import { SyncStatusPanel } from "@/components/account/SyncStatusPanel";
+import { UnsyncedRecords } from "@/components/account/UnsyncedRecords";
+import { ViewerDifferences } from "@/components/account/ViewerDifferences";
 import { SyncNotices } from "@/components/sync/SyncNotices";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
+import { useAccountNotices } from "@/hooks/useAccountNotices";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
 import { useSyncNotices } from "@/hooks/useSyncNotices";
-import { endSession } from "@/services/account/store";
+import { updateAccount } from "@/services/account/store";
 import { useSync } from "@/stores/sync";
 
 export function AccountScreen() {
@@ -24,19 +27,27 @@ export function AccountScreen() {
   const account = useSync((sync) => sync.account);
   const notices = useSyncNotices();
   const [visit, startFromTop] = useReducer((count: number) => count + 1, 0);
+  const accountNotices = useAccountNotices("account");
+  useFocusEffect(useCallback(() => useSync.getState().running?.engine.syncNow(), []));
   if (account === undefined) return null;
   // What the other notices lead to is on this screen.
   const held = notices.held.filter(({ why }) => why === "newcomers");
-  const otherNotices = <SyncNotices notices={{ ...notices, hasError: false, ended: null, held }} />;
+  const shown = { ...notices, hasError: false, ended: null, needsRecoveryKey: false, held };
+  const otherNotices = (
+    <>
+      <AccountNotices notices={accountNotices} />
+      <SyncNotices notices={shown} />
+    </>
+  );
   const frame = { title: t("title"), backTo: "/settings" } as const;
 
   if (account && !account.signedOut) {
     return (
       <Screen key={visit} {...frame}>
-        <StatusCard />
+        <SyncStatusPanel />
         <OldEntriesQuestions />
-        <Differing />
-        <Strays />
+        <ViewerDifferences />
+        <UnsyncedRecords />
         {otherNotices}
         <LeftBehind />
         <DeviceList key={account.userId} />
@@ -45,17 +56,18 @@ export function AccountScreen() {
     );
   }
   const why = account?.signedOut;
+  const offReason = why && why !== "here" ? t(`ended.${why}`) : undefined;
   return (
     <Screen key="signed out" {...frame}>
       <SignInForm onCreated={showRecoveryKey}>
-        <StatusCard offReason={why && why !== "here" ? t(`ended.${why}`) : undefined} />
+        <SyncStatusPanel offReason={offReason} />
         {otherNotices}
       </SignInForm>
-      {why === "elsewhere" && (
+      {offReason && !account?.isEndSeen && (
         <Button
           mode="text"
           label={t("ended.stayOut")}
-          onPress={() => attempt(endSession(ctx, "here"))}
+          onPress={() => attempt(ctx.db.write((tx) => updateAccount(tx, { isEndSeen: true })))}
         />
       )}
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CodeField } from "@/components/account/CodeField";
 import { SECRET_INPUT } from "@/components/account/secretInput";
+import { WhichWordsNotice } from "@/components/backup/WhichWordsNotice";
 import { Button } from "@/components/ui/Button";
 import { ChipGrid } from "@/components/ui/ChipGrid";
 import { Screen } from "@/components/ui/Screen";
@@ -72,6 +73,7 @@ function LinkForm({ attempt }: { attempt: SignInAttempt }) {
           style={styles.words}
         />
       )}
+      <WhichWordsNotice change="join" />
     </Screen>
   );
 }

@@ -17,6 +17,9 @@ const INPUT_OF: Partial<Record<SyncProblemCode, "contact" | "relayUrl" | "signUp
   labelTooLong: "contact",
   badAddress: "relayUrl",
   insecureAddress: "relayUrl",
+  httpsOnAndroid: "relayUrl",
+  httpsInBrowser: "relayUrl",
+  localhostOnPhone: "relayUrl",
   signUpCodeNeeded: "signUpCode",
 };
 

@@ -1,18 +1,13 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Points } from "@/components/account/Points";
+import { WhichWordsNotice } from "@/components/backup/WhichWordsNotice";
+import { Progress } from "@/components/sync/Progress";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Notice } from "@/components/ui/Notice";
 import { TextField } from "@/components/ui/TextField";
-import { useAppContext } from "@/hooks/useAppContext";
-import { useSyncTask } from "@/hooks/useSyncTask";
-import { deleteSyncedData, replaceKeys } from "@/services/account/deletion";
-import { signOut } from "@/services/account/signIn";
-import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
-
-export type Step = "signOut" | "replace" | "erase";
+import { type Step, useAccountStep } from "@/hooks/useAccountStep";
+import { useSync } from "@/stores/sync";
 
 const EFFECTS = [
   { on: "devices", icon: "devices" },
@@ -26,42 +21,47 @@ interface Props {
   onClose: () => void;
 }
 
+function Downloading() {
+  const { t } = useTranslation("account");
+  const download = useSync(({ state }) => state.download);
+  const count = useSync(({ state }) => state.photosToFetch);
+  const photos = count > 0 ? ` ${t("status.photosToFetch", { count })}` : "";
+  return (
+    <>
+      <Notice icon="cloud-download-outline" message={t("downloadFirst.message") + photos} />
+      {download && <Progress label={t("status.download")} {...download} />}
+    </>
+  );
+}
+
 /** Stays open until the step is done, to show that it is running or why it failed. */
 export function StepDialog({ step, onDone, onClose }: Props) {
-  const ctx = useAppContext();
   const { t } = useTranslation(["account", "common"]);
-  const task = useSyncTask();
-  const [signUpCode, setSignUpCode] = useState("");
+  const flow = useAccountStep(step, onDone);
+  const { task, take, signUpCode, isDownloading, wouldLoseData } = flow;
   const isCodeRefused = task.code === "signUpCodeNeeded";
-
-  async function take() {
-    const engine = engineOf(ctx);
-    if (step === "replace") await replaceKeys(engine, signUpCode);
-    else await (step === "erase" ? deleteSyncedData : signOut)(engine);
-    showSnackbar(t(`${step}.done`));
-    onDone();
-  }
+  const canClose = !task.isBusy || isDownloading;
+  const action = t(step === "erase" ? "common:delete" : `${step}.action`);
 
   return (
     <Dialog
       title={t(`${step}.title`)}
       message={t(`${step}.message`)}
-      onDismiss={() => task.isBusy || onClose()}
+      onDismiss={() => canClose && onClose()}
       actions={
         <>
-          <Button mode="text" label={t("common:cancel")} disabled={task.isBusy} onPress={onClose} />
+          <Button mode="text" label={t("common:cancel")} disabled={!canClose} onPress={onClose} />
           <Button
             destructive={step !== "signOut"}
-            label={t(step === "erase" ? "common:delete" : `${step}.action`)}
+            label={wouldLoseData ? t("downloadFirst.anyway") : action}
             busy={task.isBusy}
-            onPress={() => task.run(take)}
+            onPress={take}
           />
         </>
       }
     >
-      {step !== "signOut" && (
-        <Points points={EFFECTS.map(({ on, icon }) => ({ icon, text: t(`${step}.${on}`) }))} />
-      )}
+      {isDownloading && <Downloading />}
+      {task.error && !isCodeRefused ? <Notice kind="error" message={task.error} /> : null}
       {(isCodeRefused || signUpCode !== "") && (
         <TextField
           label={t("signIn.signUpCode")}
@@ -70,11 +70,14 @@ export function StepDialog({ step, onDone, onClose }: Props) {
           autoCapitalize="none"
           autoCorrect={false}
           value={signUpCode}
-          onChangeText={setSignUpCode}
-          onSubmitEditing={() => task.run(take)}
+          onChangeText={flow.setSignUpCode}
+          onSubmitEditing={take}
         />
       )}
-      {task.error && !isCodeRefused ? <Notice kind="error" message={task.error} /> : null}
+      {step !== "signOut" && (
+        <Points points={EFFECTS.map(({ on, icon }) => ({ icon, text: t(`${step}.${on}`) }))} />
+      )}
+      {step === "replace" && <WhichWordsNotice change="replace" />}
     </Dialog>
   );
 }

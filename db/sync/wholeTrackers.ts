@@ -2,14 +2,17 @@
 import type { Session, Transaction } from "@/db/database";
 import { putRows, selectRows } from "@/db/rows";
 import { entries, type TrackerRow, trackers } from "@/db/schema/records";
-import { inTracker, KINDS, tableOf } from "@/db/sync/queue";
+import { inTracker, KINDS, type RecordRow, TABLES, tableOf } from "@/db/sync/queue";
 import type { RecordKind } from "@/protocol/records";
 
-const CHILD_TABLES = ["fields", "entries", "photos", "timers"];
-const UNSENT = { dirty: true, relayNonce: null, keyGeneration: null };
+export const CHILD_KINDS = ["field", "entry", "photoMeta", "timer"] as const;
+type ChildKind = (typeof CHILD_KINDS)[number];
+
+const IN_LIST = "id in (select value from json_each(?))";
+export const UNSENT = { dirty: true, relayNonce: null, keyGeneration: null };
 
 function touchAll(tx: Transaction, trackerId: string) {
-  for (const table of ["trackers", "links", "replacedVersions", ...CHILD_TABLES]) {
+  for (const table of ["trackers", "links", "replacedVersions", ...CHILD_KINDS.map(tableOf)]) {
     tx.touch(table, trackerId);
   }
 }
@@ -19,27 +22,34 @@ export async function removeTrackerRows(tx: Transaction, trackerId: string): Pro
   touchAll(tx, trackerId);
 }
 
-/**
- * Makes a tracker that no relay has seen out of one of the user's own, and moves every row to it.
- * Versions stay, so that the same move on two devices merges. The old row is left empty.
- */
-export async function moveTrackerRows(tx: Transaction, old: TrackerRow, id: string): Promise<void> {
-  const own = { keyId: null, ownerUserId: null, shared: false, deleted: false, trashedAt: null };
-  await putRows(tx, trackers, [{ ...old, ...UNSENT, ...own, id }]);
-  const moved = "set trackerId = ?, dirty = 1, relayNonce = null, keyGeneration = null";
+/** Queues the rows that it moves. `ids` limits it to some of them. */
+async function moveRows(
+  tx: Transaction,
+  kind: ChildKind,
+  old: TrackerRow,
+  id: string,
+  ids?: string[],
+) {
+  // A null author is the owner, whichever account the tracker is in.
+  const ownerless = (column: string) => `, ${column} = nullif(${column}, (select owner from move))`;
+  const also = {
+    field: "",
+    entry: ownerless("loggedBy"),
+    timer: ownerless("startedBy"),
+    photoMeta: ", uploadState = 'local', blobUrl = null",
+  };
+  await tx.query(
+    `with move(owner) as (select ?) update ${tableOf(kind)}
+     set trackerId = ?, dirty = 1, relayNonce = null, keyGeneration = null ${also[kind]}
+     where trackerId = ? ${ids ? `and ${IN_LIST}` : ""}`,
+    [old.ownerUserId, id, old.id, ...(ids ? [JSON.stringify(ids)] : [])],
+  );
+}
+
+/** Moves all that belongs to a tracker, and leaves its own row empty. No record may be in both. */
+export async function moveChildRows(tx: Transaction, old: TrackerRow, id: string): Promise<void> {
+  for (const kind of CHILD_KINDS) await moveRows(tx, kind, old, id);
   const from = "where trackerId = ?";
-  const ownerless = (column: string) => `${column} = nullif(${column}, ?)`;
-  await tx.query(`update fields ${moved} ${from}`, [id, old.id]);
-  for (const statement of [
-    `update entries ${moved}, ${ownerless("loggedBy")} ${from}`,
-    `update timers ${moved}, ${ownerless("startedBy")} ${from}`,
-  ]) {
-    await tx.query(statement, [id, old.ownerUserId, old.id]);
-  }
-  await tx.query(`update photos ${moved}, uploadState = 'local', blobUrl = null ${from}`, [
-    id,
-    old.id,
-  ]);
   await tx.query(
     `update replacedVersions set trackerId = ?, recordId = iif(kind = 'tracker', ?, recordId) ${from}`,
     [id, id, old.id],
@@ -50,6 +60,51 @@ export async function moveTrackerRows(tx: Transaction, old: TrackerRow, id: stri
   ]);
   touchAll(tx, old.id);
   touchAll(tx, id);
+}
+
+/**
+ * Makes a tracker that no relay has seen out of one of the user's own, and moves every row to it.
+ * Versions stay, so that the same move on two devices merges.
+ */
+export async function moveTrackerRows(tx: Transaction, old: TrackerRow, id: string): Promise<void> {
+  const own = { keyId: null, ownerUserId: null, shared: false, deleted: false, trashedAt: null };
+  await putRows(tx, trackers, [{ ...old, ...UNSENT, ...own, id }]);
+  await moveChildRows(tx, old, id);
+}
+
+/** Of the records that both trackers have, moves the next few over, and returns the rows they displace. */
+export async function takeOverCommonRows(
+  tx: Transaction,
+  kind: ChildKind,
+  old: TrackerRow,
+  id: string,
+): Promise<RecordRow[]> {
+  const table = tableOf(kind);
+  const displaced = await selectRows(
+    tx,
+    TABLES[kind],
+    `where trackerId = ? and id in (
+       select ours.id from ${table} ours cross join ${table} theirs
+       where ours.trackerId = ? and theirs.id = ours.id and theirs.trackerId = ? limit 5000)`,
+    [id, old.id, id],
+  );
+  const ids = displaced.map((row) => row.id);
+  await tx.query(`delete from ${table} where trackerId = ? and ${IN_LIST}`, [
+    id,
+    JSON.stringify(ids),
+  ]);
+  await moveRows(tx, kind, old, id, ids);
+  return displaced;
+}
+
+/** Where two trackers have the same photo and only one has its file, the other gets it too. */
+export async function sharePhotoFiles(tx: Transaction, oneId: string, otherId: string) {
+  await tx.query(
+    `update photos set localPath = twin.localPath, uploadState = 'local' from photos twin
+     where photos.trackerId in (?, ?) and twin.trackerId in (?, ?) and twin.id = photos.id
+       and photos.localPath is null and twin.localPath is not null`,
+    [oneId, otherId, oneId, otherId],
+  );
 }
 
 /** From here on, a clean row without a nonce is one that the relay has not shown again. */

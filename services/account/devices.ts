@@ -1,18 +1,13 @@
-import { deviceCertificate } from "@/protocol/account";
+import { signOutOrder } from "@/protocol/account";
 import { LIFETIMES } from "@/protocol/limits";
-import { openDeviceName } from "@/services/account/session";
+import { type Device, fetchDevices } from "@/services/account/deviceList";
+import { DEVICE_NAME_LENGTH, register } from "@/services/account/session";
+import { acknowledgeDevice, deviceNameSetting, loadToken } from "@/services/account/store";
 import { typedCodeKeys } from "@/services/account/typedCode";
 import { bindingOf, openKey, sealKey } from "@/services/crypto/cipher";
 import { formatCode, formatQr, newCode } from "@/services/crypto/codes";
 import type { SyncEngine } from "@/services/sync/engine";
-
-export interface Device {
-  deviceId: string;
-  name: string;
-  addedAt: number;
-  lastSyncAt: number | null;
-  isThisDevice: boolean;
-}
+import { SyncError } from "@/services/sync/errors";
 
 /** A code to show once. This device does not keep it. */
 export interface ShownCode {
@@ -43,28 +38,32 @@ export const cancelLinkCode = (sync: SyncEngine, code: string): Promise<void> =>
     await relay.cancelLink({ code: (await typedCodeKeys("link", code)).lookup });
   });
 
-/** Those that the master key has certified, this one first. */
-export const listDevices = (sync: SyncEngine): Promise<Device[]> =>
-  sync.ask(async ({ relay, master, device, pace }) => {
-    const listed: Device[] = [];
-    for (const info of (await relay.listDevices({})).devices) {
-      const { deviceId, lastSyncAt } = info;
-      await pace();
-      const certified = deviceCertificate.verify(info.certificate, master.identity.signingKey);
-      if (certified?.deviceId !== deviceId) continue;
-      listed.push({
-        deviceId,
-        name: openDeviceName(master, deviceId, info.sealedName),
-        addedAt: Date.parse(info.addedAt),
-        lastSyncAt: lastSyncAt === null ? null : Date.parse(lastSyncAt),
-        isThisDevice: deviceId === device.deviceId,
-      });
+export const listDevices = (sync: SyncEngine): Promise<Device[]> => sync.ask(fetchDevices);
+
+/** An empty name brings the model's name back. */
+export const renameThisDevice = (sync: SyncEngine, typed: string): Promise<void> =>
+  sync.ask(async (conn) => {
+    const { ctx, dialer, account } = conn;
+    const deviceName = typed.trim() || dialer.deviceName;
+    if (typed.trim().length > DEVICE_NAME_LENGTH) {
+      throw new SyncError("labelTooLong", { max: DEVICE_NAME_LENGTH });
     }
-    return listed.sort(
-      (a, b) => Number(b.isThisDevice) - Number(a.isThisDevice) || a.addedAt - b.addedAt,
-    );
+    const token = await loadToken(ctx, account);
+    if (!token) throw new SyncError("signedOut");
+    await register({ ...dialer, deviceName }, { ...account, token }, conn, { intent: "join" });
+    await ctx.db.write((tx) => deviceNameSetting.set(tx, deviceName));
   });
 
-/** That device keeps its data and its keys. For one that is stolen, see `replaceKeys`. */
+/**
+ * That device keeps its trackers, and drops the account's keys when it is next online. A thief can
+ * prevent that, so a stolen one calls for `replaceKeys`.
+ */
 export const signOutDevice = (sync: SyncEngine, deviceId: string): Promise<void> =>
-  sync.ask(async ({ relay }) => void (await relay.removeDevice({ deviceId })));
+  sync.ask(async (conn) => {
+    const device = (await fetchDevices(conn)).find((one) => one.deviceId === deviceId);
+    if (!device) return;
+    const { publicKey } = device;
+    const order = signOutOrder.sign({ deviceId, publicKey }, conn.master.signingSecret);
+    await conn.relay.removeDevice({ deviceId, order });
+    await acknowledgeDevice(conn.ctx, publicKey);
+  });

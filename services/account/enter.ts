@@ -1,17 +1,20 @@
 import type { Transaction } from "@/db/database";
 import { defineSetting } from "@/db/settings";
 import { moveTrackers } from "@/services/account/move";
-import { retiringSetting } from "@/services/account/retire";
+import { handOverRecoveryKey, seedMadeWithoutAccount } from "@/services/account/recovery";
 import {
   type DeviceKeys,
   type Dialer,
   type Registration,
   register,
   type SignInAttempt,
+  withChosenName,
 } from "@/services/account/session";
 import {
   accountSetting,
+  knownDevicesSetting,
   lastSyncSetting,
+  retiringSetting,
   saveToken,
   storedDeviceKey,
   storedSeed,
@@ -22,30 +25,34 @@ import { boxKeyPair, type MasterKeys, masterKeysOf } from "@/services/crypto/mas
 import { forgetKey } from "@/services/sync/keyring";
 
 /** The user id of a seed that is stored and whose account may or may not have been made. */
-const unbornSetting = defineSetting<string>("unbornAccount");
+const pendingAccountSetting = defineSetting<string>("unbornAccount");
 
 /** Stored before the account is made, and used again if that is cut off. */
 export async function keysForNewAccount(ctx: Context): Promise<MasterKeys> {
-  const unborn = await ctx.db.read(unbornSetting.get);
-  const stored = unborn && (await storedSeed(ctx, unborn).get());
-  const master = masterKeysOf(stored || newKey());
+  const pending = await ctx.db.read(pendingAccountSetting.get);
+  const stored = pending && (await storedSeed(ctx, pending).get());
+  const master = masterKeysOf((await seedMadeWithoutAccount(ctx)) || stored || newKey());
   await storedSeed(ctx, master.userId).set(master.seed);
-  await ctx.db.write((tx) => unbornSetting.set(tx, master.userId));
+  await ctx.db.write((tx) => pendingAccountSetting.set(tx, master.userId));
   return master;
 }
 
-async function deviceKeys(ctx: Context, hadAccount: boolean): Promise<DeviceKeys> {
-  let secret: Uint8Array | null = await storedDeviceKey(ctx).get();
-  if (!secret) {
-    if (hadAccount) {
-      // This is a phone restored from the backup of another, which may still be in use.
-      const identity = { ...ctx.identity, deviceId: ctx.newId() };
-      await ctx.db.write((tx) => identitySetting.set(tx, identity));
-      Object.assign(ctx.identity, identity);
-    }
-    secret = newKey();
-    await storedDeviceKey(ctx).set(secret);
+/** A device that is linked anew gets a new key, to which no earlier sign-out order applies. */
+async function deviceKeys(
+  ctx: Context,
+  hadAccount: boolean,
+  isReturn = false,
+): Promise<DeviceKeys> {
+  const stored = await storedDeviceKey(ctx).get();
+  if (!stored && hadAccount) {
+    // This is a phone restored from the backup of another, which may still be in use.
+    const identity = { ...ctx.identity, deviceId: ctx.newId() };
+    await ctx.db.write((tx) => identitySetting.set(tx, identity));
+    Object.assign(ctx.identity, identity);
   }
+  const secret = (isReturn && stored) || newKey();
+  // So that a try which is cut off does not look like another restore.
+  if (!stored) await storedDeviceKey(ctx).set(secret);
   return { deviceId: ctx.identity.deviceId, box: boxKeyPair(secret) };
 }
 
@@ -54,6 +61,8 @@ interface Entrance {
   master: MasterKeys;
   registration: Registration;
   bringTrackers: boolean;
+  /** It signs back in with the keys that it holds, and with no code or words. */
+  isReturn?: boolean;
   /** Runs in the transaction that changes the account, before the trackers move. */
   beforeMove?(tx: Transaction): Promise<void>;
 }
@@ -68,18 +77,31 @@ export async function enterAccount(
   const { relayUrl, contact } = attempt;
   const { userId } = master;
   const previous = await ctx.db.read(accountSetting.get);
-  const device = await deviceKeys(ctx, !!previous);
-  await register(dialer, attempt, { master, device }, entrance.registration);
+  const device = await deviceKeys(ctx, !!previous, entrance.isReturn);
+  await register(
+    await withChosenName(ctx, dialer),
+    attempt,
+    { master, device },
+    entrance.registration,
+  );
   await storedSeed(ctx, userId).set(master.seed);
   await saveToken(ctx, { userId, relayUrl }, attempt.token);
+  await storedDeviceKey(ctx).set(device.box.secretKey);
 
   const left = previous && previous.userId !== userId ? previous.userId : null;
-  const { endedLinks, isRetiring } = await ctx.db.write(async (tx) => {
+  const { endedLinks, unusedSeeds } = await ctx.db.write(async (tx) => {
     await entrance.beforeMove?.(tx);
-    const isNew = (await unbornSetting.get(tx)) === userId;
-    if (isNew) await unbornSetting.clear(tx);
-    if (left) await lastSyncSetting.clear(tx);
-    const hasUnconfirmedWords = isNew || (!left && !!previous?.hasUnconfirmedWords);
+    const pending = await pendingAccountSetting.get(tx);
+    await pendingAccountSetting.clear(tx);
+    const earlyWords = await handOverRecoveryKey(tx);
+    if (left) {
+      await lastSyncSetting.clear(tx);
+      await knownDevicesSetting.clear(tx);
+    }
+    const hasUnconfirmedWords =
+      earlyWords?.userId === userId
+        ? earlyWords.confirmedAt === null
+        : pending === userId || (!left && !!previous?.hasUnconfirmedWords);
     await accountSetting.set(tx, {
       userId,
       relayUrl,
@@ -88,14 +110,18 @@ export async function enterAccount(
       hasUnconfirmedWords,
     });
     await identitySetting.set(tx, { ...tx.identity, userId });
+    const retiring = (await retiringSetting.get(tx)) ?? [];
+    const needed = [userId, ...retiring.map((account) => account.userId)];
     return {
       endedLinks: left
         ? await moveTrackers(tx, { from: left, to: master, bringsOwn: bringTrackers })
         : [],
-      isRetiring: (await retiringSetting.get(tx))?.some((old) => old.userId === left),
+      unusedSeeds: [left, pending, earlyWords?.userId].flatMap((id) =>
+        id && !needed.includes(id) ? id : [],
+      ),
     };
   });
   ctx.identity.userId = userId;
   for (const link of endedLinks) await forgetKey(ctx, link);
-  if (left && !isRetiring) await storedSeed(ctx, left).delete();
+  for (const id of unusedSeeds) await storedSeed(ctx, id).delete();
 }

@@ -1,47 +1,53 @@
-import { defineSetting } from "@/db/settings";
+// Deleting the accounts whose keys were replaced.
 import { deletionProof } from "@/protocol/account";
+import type { RelayClient } from "@/protocol/client";
 import { isRefusal } from "@/protocol/errors";
 import { hashToken, type Signed } from "@/protocol/signing";
-import { register, requestToken } from "@/services/account/session";
-import { type Account, storedSeed } from "@/services/account/store";
-import { type MasterKeys, masterKeysOf } from "@/services/crypto/masterKeys";
-import type { Connection } from "@/services/sync/connection";
+import { type Dialer, register, requestToken } from "@/services/account/session";
+import { type RetiringAccount, retiringSetting, storedSeed } from "@/services/account/store";
+import type { Context } from "@/services/context";
+import { newKey } from "@/services/crypto/cipher";
+import { boxKeyPair, type MasterKeys, masterKeysOf } from "@/services/crypto/masterKeys";
 
-export interface Retiring extends Pick<Account, "userId" | "relayUrl" | "contact"> {
-  departures: Signed[];
+/** `token` is the one that `relay` holds. */
+export async function deleteAccount(
+  relay: RelayClient,
+  token: string,
+  master: MasterKeys,
+  departures: Signed[],
+): Promise<void> {
+  const session = { tokenHash: hashToken(token), origin: relay.origin };
+  const proof = deletionProof.sign(session, master.signingSecret);
+  await relay.deleteAccount({ proof, departures });
 }
 
-/** Accounts whose keys were replaced, and which the relay has yet to delete. */
-export const retiringSetting = defineSetting<Retiring[]>("retiringAccounts");
-
-/** With a token of its own, since a thief may have signed this device out. */
-export async function deleteOnRelay(conn: Connection, master: MasterKeys, account: Retiring) {
-  const attempt = await requestToken(conn.dialer, account);
+async function retire(ctx: Context, dialer: Dialer, account: RetiringAccount) {
+  const stored = storedSeed(ctx, account.userId);
+  const seed = account.userId !== ctx.identity.userId && (await stored.get());
+  if (!seed) return;
+  // It signs in afresh and with another key, since a thief may have signed this device out.
+  const device = { deviceId: ctx.identity.deviceId, box: boxKeyPair(newKey()) };
+  const master = masterKeysOf(seed);
+  const attempt = await requestToken(dialer, account);
   try {
-    const keys = { master, device: conn.device };
-    const relay = await register(conn.dialer, attempt, keys, { intent: "join" });
-    const session = { tokenHash: hashToken(attempt.token), origin: relay.origin };
-    const proof = deletionProof.sign(session, master.signingSecret);
-    await relay.deleteAccount({ proof, departures: account.departures });
+    const relay = await register(dialer, attempt, { master, device }, { intent: "join" });
+    await deleteAccount(relay, attempt.token, master, account.departures);
   } catch (error) {
     if (!isRefusal(error, "unknown_account", "account_deleted")) throw error;
   }
+  await stored.delete();
 }
 
-export async function retireOldAccounts(conn: Connection): Promise<void> {
-  const { ctx } = conn;
-  for (const account of (await ctx.db.read(retiringSetting.get)) ?? []) {
-    const stored = storedSeed(ctx, account.userId);
-    const seed = account.userId !== conn.master.userId && (await stored.get());
-    if (seed) {
-      await deleteOnRelay(conn, masterKeysOf(seed), account);
-      await stored.delete();
-    }
+/** The latest goes first. Resolves only once all are deleted. */
+export async function retireOldAccounts(ctx: Context, dialer: Dialer): Promise<void> {
+  for (const account of ((await ctx.db.read(retiringSetting.get)) ?? []).reverse()) {
+    await retire(ctx, dialer, account);
     await ctx.db.write(async (tx) => {
-      const left = ((await retiringSetting.get(tx)) ?? []).filter(
-        ({ userId }) => userId !== account.userId,
+      const all = (await retiringSetting.get(tx)) ?? [];
+      await retiringSetting.set(
+        tx,
+        all.filter(({ userId }) => userId !== account.userId),
       );
-      await retiringSetting.set(tx, left);
     });
   }
 }

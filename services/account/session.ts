@@ -2,15 +2,16 @@ import { toBase64 } from "@exodus/bytes/base64.js";
 import { deviceCertificate, signInProof } from "@/protocol/account";
 import { type ConnectRelay, type RelayClient, relayClientFrom } from "@/protocol/client";
 import { isRefusal } from "@/protocol/errors";
-import type { CallInput, CallName } from "@/protocol/routes";
+import type { CallInput } from "@/protocol/routes";
 import { hashToken } from "@/protocol/signing";
-import { type Account, saveToken } from "@/services/account/store";
+import { type Account, deviceNameSetting, saveToken } from "@/services/account/store";
 import type { Context } from "@/services/context";
 import { bindingOf, deriveKey, openName, sealValue } from "@/services/crypto/cipher";
 import type { MasterKeys } from "@/services/crypto/masterKeys";
 import type { KeyPair } from "@/services/crypto/sealedBox";
+import { call, obeyingBusy } from "@/services/relay/calls";
 
-const DEVICE_NAME_LENGTH = 60;
+export const DEVICE_NAME_LENGTH = 60;
 
 /** How this device reaches a relay and what it calls itself there. */
 export interface Dialer {
@@ -42,6 +43,11 @@ const nameKey = (master: MasterKeys) => deriveKey(master.seed, "device-names");
 export const openDeviceName = (master: MasterKeys, deviceId: string, sealedName: string) =>
   openName(nameKey(master), sealedName, bindingOf("device-name", deviceId));
 
+export const withChosenName = async ({ db }: Context, dialer: Dialer): Promise<Dialer> => ({
+  ...dialer,
+  deviceName: (await db.read(deviceNameSetting.get)) ?? dialer.deviceName,
+});
+
 export async function requestToken(
   { connect }: Dialer,
   { relayUrl, contact }: Pick<Account, "relayUrl" | "contact">,
@@ -53,7 +59,7 @@ export async function requestToken(
 /** The master key claims the attempt's token for this device. Returns a client that holds it. */
 export async function register(
   { connect, deviceName }: Dialer,
-  { relayUrl, token }: SignInAttempt,
+  { relayUrl, token }: Pick<SignInAttempt, "relayUrl" | "token">,
   { master, device }: { master: MasterKeys; device: DeviceKeys },
   { intent, ...codes }: Registration,
 ): Promise<RelayClient> {
@@ -76,9 +82,6 @@ export async function register(
   return relay;
 }
 
-export const call = (relay: RelayClient, name: CallName, input: object, signal?: AbortSignal) =>
-  relay[name](input as never, signal);
-
 /** A client that signs in again by itself when a restored relay has forgotten its token. */
 export function sessionClient(
   ctx: Context,
@@ -92,12 +95,14 @@ export function sessionClient(
 
   async function renew() {
     const attempt = await requestToken(dialer, account);
-    const renewed = await register(dialer, attempt, keys, { intent: "create" });
+    const renewed = await register(await withChosenName(ctx, dialer), attempt, keys, {
+      intent: "create",
+    });
     await saveToken(ctx, account, attempt.token);
     relay = renewed;
   }
 
-  return relayClientFrom(relay.origin, async (name, input, signal) => {
+  const renewing = relayClientFrom(relay.origin, async (name, input, signal) => {
     const used = relay;
     try {
       return await call(used, name, input, signal);
@@ -112,4 +117,5 @@ export function sessionClient(
       return call(relay, name, input, signal);
     }
   });
+  return obeyingBusy(renewing, ctx.now);
 }

@@ -6,10 +6,12 @@ import { openLinkParcel } from "@/services/account/devices";
 import { enterAccount, keysForNewAccount } from "@/services/account/enter";
 import { bringTracker } from "@/services/account/move";
 import { type Registration, requestToken, type SignInAttempt } from "@/services/account/session";
+import { endSessionFor } from "@/services/account/sessionEnd";
 import { accountSetting, endSession, storedSeed } from "@/services/account/store";
 import { typedCodeKeys } from "@/services/account/typedCode";
 import { masterKeysOf } from "@/services/crypto/masterKeys";
 import { readRecoveryWords } from "@/services/crypto/recoveryWords";
+import { findInvite } from "@/services/sharing/findInvite";
 import { commit } from "@/services/sync/connection";
 import type { SyncEngine } from "@/services/sync/engine";
 import { SyncError, typingError } from "@/services/sync/errors";
@@ -36,20 +38,38 @@ export async function beginSignIn(
   return requestToken(sync.dialer, { relayUrl: readRelayAddress(typed.relayUrl), contact });
 }
 
+const provisionalClient = ({ dialer }: SyncEngine, { relayUrl, token }: SignInAttempt) =>
+  dialer.connect(relayUrl, token);
+
+/** An attempt's token lasts an hour, and finding the recovery words can take longer. */
+async function withLiveToken<T>(sync: SyncEngine, attempt: SignInAttempt, work: () => Promise<T>) {
+  try {
+    return await work();
+  } catch (error) {
+    if (!isRefusal(error, "unknown_token")) throw error;
+    // In place, since a link code that was fetched with one token works with no other.
+    Object.assign(attempt, await requestToken(sync.dialer, attempt));
+    return work();
+  }
+}
+
 const enter = (
   sync: SyncEngine,
   attempt: SignInAttempt,
   seed: Uint8Array,
   registration: Registration,
-  { bringTrackers = false }: EntryOptions = {},
+  { bringTrackers = false, isReturn }: EntryOptions & { isReturn?: boolean } = {},
 ) =>
   sync.changeAccount(() =>
-    enterAccount(sync.ctx, sync.dialer, {
-      attempt,
-      master: masterKeysOf(seed),
-      registration,
-      bringTrackers,
-    }),
+    withLiveToken(sync, attempt, () =>
+      enterAccount(sync.ctx, sync.dialer, {
+        attempt,
+        master: masterKeysOf(seed),
+        registration,
+        bringTrackers,
+        isReturn,
+      }),
+    ),
   );
 
 /** On a relay that `needsSignUpCode`, the code of a live invite does as well. */
@@ -59,8 +79,13 @@ export async function createAccount(
   options: EntryOptions & { signUpCode?: string; inviteCode?: string } = {},
 ): Promise<void> {
   const signUpCode = options.signUpCode?.trim() || undefined;
-  const invite = attempt.needsSignUpCode && options.inviteCode;
-  const inviteCode = invite ? (await typedCodeKeys("invite", invite)).lookup : undefined;
+  const typedInvite = attempt.needsSignUpCode && !signUpCode && options.inviteCode;
+  const invite = typedInvite
+    ? await withLiveToken(sync, attempt, () =>
+        findInvite(provisionalClient(sync, attempt), typedInvite, sync.ctx.now()),
+      )
+    : undefined;
+  const inviteCode = invite?.lookup;
   const { seed } = await keysForNewAccount(sync.ctx);
   await enter(sync, attempt, seed, { intent: "create", signUpCode, inviteCode }, options);
 }
@@ -73,8 +98,10 @@ export async function joinWithLinkCode(
 ): Promise<void> {
   const { lookup, parcelKey } = await typedCodeKeys("link", typedCode);
   try {
-    const relay = sync.dialer.connect(attempt.relayUrl, attempt.token);
-    const seed = openLinkParcel(parcelKey, (await relay.fetchLink({ code: lookup })).parcel);
+    const { parcel } = await withLiveToken(sync, attempt, () =>
+      provisionalClient(sync, attempt).fetchLink({ code: lookup }),
+    );
+    const seed = openLinkParcel(parcelKey, parcel);
     if (!seed) throw new SyncError("linkInvalid");
     await enter(sync, attempt, seed, { intent: "join", linkCode: lookup }, options);
   } catch (error) {
@@ -108,10 +135,17 @@ export async function signBackIn(
 ): Promise<void> {
   const account = await sync.ctx.db.read(accountSetting.get);
   const seed = account && (await storedSeed(sync.ctx, account.userId).get());
-  if (!seed) throw new SyncError("unknownAccount");
+  if (!seed) throw new SyncError("linkNeeded");
   const attempt = await beginSignIn(sync, { ...account, relayUrl: relayUrl ?? account.relayUrl });
   const intent = putsAccountBack || account.signedOut === "relayForgot" ? "create" : "join";
-  await enter(sync, attempt, seed, { intent, signUpCode: signUpCode?.trim() || undefined });
+  const registration = { intent, signUpCode: signUpCode?.trim() || undefined } as const;
+  try {
+    await enter(sync, attempt, seed, registration, { isReturn: true });
+  } catch (error) {
+    if (!isRefusal(error, "signed_out")) throw error;
+    await sync.changeAccount(() => endSessionFor(sync.ctx, error));
+    throw new SyncError("linkNeeded");
+  }
 }
 
 /** Keeps the data and the keys. It works offline too; the relay then lists the device until it is removed. */

@@ -56,6 +56,8 @@ const emptyMemory = () => ({
   refetches: 0,
   /** How many trackers a 403 has taken off this device. */
   losses: 0,
+  /** By tracker and job, how many runs in a row have ended by asking for a pull. */
+  pullsInARow: new Map<string, number>(),
   isPrepared: false,
   /** The next pull should not wait, and nothing should be pushed before it. */
   mustPull: true,
@@ -75,7 +77,7 @@ export async function openConnection(
   const token = await loadToken(ctx, account);
   if (!seed || !deviceKey || !token) {
     // A backup of the phone leaves out the device's key and its token.
-    await endSession(ctx, "here");
+    await endSession(ctx, seed ? "tokenLost" : "unlinked");
     return null;
   }
   const master = masterKeysOf(seed);

@@ -1,15 +1,7 @@
-import { isRefusal } from "@/protocol/errors";
-import { type Account, endSession } from "@/services/account/store";
+import { endSessionFor, endsSession } from "@/services/account/sessionEnd";
 import type { Context } from "@/services/context";
 import type { Connection } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
-
-/** Why a refusal signs this device out, or null if it does not. */
-export function sessionEndOf(error: unknown): Account["signedOut"] {
-  if (isRefusal(error, "signed_out")) return "elsewhere";
-  if (isRefusal(error, "account_deleted")) return "accountDeleted";
-  return isRefusal(error, "signup_closed") ? "relayForgot" : null;
-}
 
 /** Opens a connection when one is first needed, and keeps it until the session or the account changes. */
 export class Connector {
@@ -48,9 +40,8 @@ export class Connector {
   }
 
   async endSessionFor(error: unknown): Promise<void> {
-    const reason = sessionEndOf(error);
-    if (!reason) return;
-    await endSession(this.ctx, reason);
+    if (!endsSession(error)) return;
+    await endSessionFor(this.ctx, error);
     this.drop();
   }
 }

@@ -1,16 +1,17 @@
 import type { Change } from "@/db/database";
 import type { Dialer } from "@/services/account/session";
+import { endsSession } from "@/services/account/sessionEnd";
 import type { Context } from "@/services/context";
 import { politePace } from "@/services/politePace";
 import { cleanUpTombstones } from "@/services/sync/cleanUp";
 import { type Connection, openConnection, SYNC_WRITE } from "@/services/sync/connection";
-import { Connector, sessionEndOf } from "@/services/sync/connector";
-import { type Schedule, Tally } from "@/services/sync/lane";
+import { Connector } from "@/services/sync/connector";
+import { SyncError } from "@/services/sync/errors";
 import { Loop } from "@/services/sync/loop";
-import { runPass } from "@/services/sync/pass";
 import { fetchPhoto } from "@/services/sync/photoTransfers";
+import { FailureCount, type SetTimer } from "@/services/sync/retries";
 import { NO_PROGRESS, type SyncState } from "@/services/sync/state";
-import { StatusBoard } from "@/services/sync/status";
+import { StatusStore } from "@/services/sync/status";
 import type { Pace } from "@/utils/pace";
 import { createQueue } from "@/utils/queue";
 import { MINUTE, SECOND } from "@/utils/time";
@@ -18,13 +19,15 @@ import { MINUTE, SECOND } from "@/utils/time";
 const FIRST_ROUND = 10 * SECOND;
 const ROUND = 5 * MINUTE;
 
+export type SyncOnce = (signal?: AbortSignal) => Promise<void>;
+
 interface SyncOptions extends Dialer {
   /** Tests put their own in place of timers and of yielding. The clock is the Context's. */
-  schedule?: Schedule;
+  setTimer?: SetTimer;
   pace?: Pace;
 }
 
-const withTimeout: Schedule = (action, delay) => {
+const withTimeout: SetTimer = (action, delay) => {
   const timer = setTimeout(action, delay);
   return () => clearTimeout(timer);
 };
@@ -35,13 +38,13 @@ const isLocalEdit = (changes: Change[]) =>
 
 /** One device's sync. It does nothing until it is started or asked, and nothing when signed out. */
 export class SyncEngine {
-  private readonly board: StatusBoard;
+  private readonly status: StatusStore;
   private readonly inTurn = createQueue();
-  private readonly schedule: Schedule;
+  private readonly setTimer: SetTimer;
   private readonly pacing: { pace: Pace; giveWay(): void };
   private readonly connector: Connector;
   private loop: Loop | null = null;
-  private readonly passes = new Tally();
+  private readonly singleRunFailures = new FailureCount();
   private isOnline = true;
   private isForeground = true;
   private unsubscribe: (() => void) | null = null;
@@ -51,22 +54,22 @@ export class SyncEngine {
     readonly ctx: Context,
     readonly dialer: SyncOptions,
   ) {
-    this.schedule = dialer.schedule ?? withTimeout;
+    this.setTimer = dialer.setTimer ?? withTimeout;
     this.connector = new Connector(ctx, {
       open: () => this.connect(),
-      onDrop: () => this.passes.clear(),
+      onDrop: () => this.singleRunFailures.clear(),
     });
-    this.board = new StatusBoard(this.schedule, () => ({
+    this.status = new StatusStore(this.setTimer, () => ({
       isOnline: this.isOnline,
       isBusy: !!this.loop?.isBusy,
-      tallies: this.loop?.lanes.map(({ tally }) => tally) ?? [this.passes],
+      failures: this.loop?.failures ?? [this.singleRunFailures],
     }));
     this.pacing = dialer.pace ? { pace: dialer.pace, giveWay() {} } : politePace(ctx.db);
   }
 
   /** A new object after each change. */
-  readonly getState = (): SyncState => this.board.state;
-  readonly subscribe = (listener: () => void): (() => void) => this.board.subscribe(listener);
+  readonly getState = (): SyncState => this.status.state;
+  readonly subscribe = (listener: () => void): (() => void) => this.status.subscribe(listener);
 
   start(): Promise<void> {
     this.unsubscribe ??= this.ctx.db.subscribe((changes) => {
@@ -89,30 +92,31 @@ export class SyncEngine {
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    this.board.update();
+    this.status.update();
     this.restart();
   }
 
   setForeground(isForeground: boolean): void {
-    if (isForeground === this.isForeground) return;
     this.isForeground = isForeground;
     if (isForeground) this.syncNow();
     else this.loop?.endLongPoll();
   }
 
-  /** Tries at once, whatever the backoff. */
+  /** Tries at once, whatever the backoff. Only a wait that the relay asked for is kept. */
   syncNow(): void {
     // With no loop, starting may have failed, as it does while the secure store is locked.
-    if (this.loop) this.loop.hurry();
+    // Offline, a restart also gives up the requests that are still hanging.
+    if (this.loop && this.status.state.status !== "offline") this.loop.retryNow();
     else this.restart();
-    this.board.update();
+    this.status.update();
   }
 
-  /** One whole pass, with nothing running beside it. Rejects if the pass fails. */
-  syncOnce(): Promise<void> {
+  /** Pulls, sends and moves photos until nothing is left to do. Rejects if any of it failed. */
+  syncOnce({ signal }: { signal?: AbortSignal } = {}): Promise<void> {
     return this.whilePaused(async () => {
       await cleanUpTombstones(this.ctx);
-      if (await this.connector.open()) await this.connector.guarded((conn) => this.pass(conn));
+      if (!(await this.connector.open())) return;
+      await this.connector.guarded((conn) => this.runOnce(conn, signal));
     });
   }
 
@@ -127,7 +131,7 @@ export class SyncEngine {
     try {
       return await work(conn);
     } catch (error) {
-      await this.heed(conn, error);
+      await this.signOutIfRefused(conn, error);
       throw error;
     }
   }
@@ -142,10 +146,10 @@ export class SyncEngine {
     return this.whilePaused(() => work().finally(() => this.connector.drop()));
   }
 
-  /** The same, for work that needs the present account. It may run a whole pass first. */
-  changeSession<T>(work: (conn: Connection, pass: () => Promise<void>) => Promise<T>): Promise<T> {
+  /** The same, for work that needs the present account. It may sync once first. */
+  changeSession<T>(work: (conn: Connection, syncOnce: SyncOnce) => Promise<T>): Promise<T> {
     return this.changeAccount(() =>
-      this.connector.guarded((conn) => work(conn, () => this.pass(conn))),
+      this.connector.guarded((conn) => work(conn, (signal) => this.runOnce(conn, signal))),
     );
   }
 
@@ -156,28 +160,50 @@ export class SyncEngine {
   private async connect(): Promise<Connection | null> {
     const conn = await openConnection(this.ctx, this.dialer, {
       pace: this.pacing.pace,
-      report: (progress) => this.board.update(progress),
+      report: (progress) => this.status.update(progress),
     });
-    await this.board.follow(conn);
+    await this.status.follow(conn);
     return conn;
   }
 
-  private async heed(conn: Connection, error: unknown) {
-    if (!sessionEndOf(error)) return;
+  private async signOutIfRefused(conn: Connection, error: unknown) {
+    if (!endsSession(error)) return;
     await this.whilePaused(async () => {
       if (this.connector.current === conn) await this.connector.endSessionFor(error);
     });
   }
 
-  private async pass(conn: Connection) {
+  private startLoop(conn: Connection, isSingleRun: boolean): Loop {
+    this.loop = new Loop(conn, {
+      isSingleRun,
+      setTimer: this.setTimer,
+      isForeground: () => this.isForeground,
+      onCaughtUp: () => this.status.noteSynced(),
+      recount: (soon) => (soon ? this.status.recountSoon() : this.status.recount()),
+      onChange: (error) => {
+        this.status.update();
+        this.signOutIfRefused(conn, error).catch(() => {});
+      },
+    });
+    return this.loop;
+  }
+
+  private async runOnce(conn: Connection, signal?: AbortSignal) {
+    const loop = this.startLoop(conn, true);
+    const stop = () => void loop.stop();
+    if (signal?.aborted) stop();
+    signal?.addEventListener("abort", stop);
     try {
-      await runPass(conn);
-      await this.board.noteSynced();
-      this.passes.clear();
+      await loop.finish();
+      this.singleRunFailures.clear();
     } catch (error) {
-      this.passes.fail(error);
-      throw error;
+      this.singleRunFailures.add(error);
+      if (!signal?.aborted) throw error;
+    } finally {
+      signal?.removeEventListener("abort", stop);
+      await this.halt();
     }
+    if (signal?.aborted) throw new SyncError("cancelled");
   }
 
   private whilePaused<T>(work: () => Promise<T>): Promise<T> {
@@ -195,39 +221,28 @@ export class SyncEngine {
     const { loop } = this;
     this.loop = null;
     await loop?.stop();
-    this.board.cancelRecount();
-    this.board.update(NO_PROGRESS);
+    this.status.cancelRecount();
+    this.status.update(NO_PROGRESS);
   }
 
   private async resume() {
     const conn = await this.connector.open();
-    if (conn && this.unsubscribe && this.isOnline) {
-      this.loop = new Loop(conn, {
-        schedule: this.schedule,
-        isForeground: () => this.isForeground,
-        onCaughtUp: () => this.board.noteSynced(),
-        recount: (soon) => (soon ? this.board.recountSoon() : this.board.recount()),
-        onRest: (error) => {
-          this.board.update();
-          this.heed(conn, error).catch(() => {});
-        },
-      });
-    }
-    await this.board.recount();
+    if (conn && this.unsubscribe && this.isOnline) this.startLoop(conn, false);
+    await this.status.recount();
   }
 
   private wake() {
-    this.loop?.wake();
-    if (this.unsubscribe) this.board.recountSoon();
-    this.board.update();
+    this.loop?.onLocalChange();
+    if (this.unsubscribe) this.status.recountSoon();
+    this.status.update();
   }
 
   /** What failed quietly, such as work over quota, gets another try in each round. */
   private planRound(delay: number) {
-    this.cancelRound = this.schedule(() => {
+    this.cancelRound = this.setTimer(() => {
       this.planRound(ROUND);
       cleanUpTombstones(this.ctx).catch(() => {});
-      if (delay === ROUND) this.loop?.revisit();
+      if (delay === ROUND) this.loop?.retryUnlessBackingOff();
     }, delay);
   }
 }

@@ -6,11 +6,17 @@ export type SyncProblemCode =
   | "offline"
   | "relayFailed"
   | "rateLimited"
+  | "busy"
+  | "changesRefused"
   | "overQuota"
   | "relayFull"
   | "tooMany"
   | "badAddress"
   | "insecureAddress"
+  | "httpsOnAndroid"
+  | "httpsInBrowser"
+  | "localhostOnPhone"
+  | "localhostCode"
   | "wrongAddress"
   // The account
   | "contactRequired"
@@ -19,6 +25,8 @@ export type SyncProblemCode =
   | "signedOut"
   | "accountDeleted"
   | "unknownAccount"
+  | "linkNeeded"
+  | "notAllReceived"
   // What the user typed. `params` holds the rest of the reading that names the fault.
   | "codeLength"
   | "codeCharacter"
@@ -41,6 +49,7 @@ export type SyncProblemCode =
   | "awaitingOwner"
   // This device
   | "storageFull"
+  | "cancelled"
   | "failed";
 
 export interface SyncProblem {
@@ -74,6 +83,7 @@ const RELAY_PROBLEMS: Partial<Record<RelayErrorCode | "unexpected", SyncProblemC
   too_many: "tooMany",
   gone: "inviteInvalid",
   rate_limited: "rateLimited",
+  busy: "busy",
   over_quota: "overQuota",
   disk_full: "relayFull",
   database_down: "relayFull",

@@ -1,4 +1,4 @@
-// The three jobs of a sync pass: pull, send, and move photos.
+// What one run of each of the loop's jobs does, tracker by tracker.
 import {
   generationOf,
   type Link,
@@ -9,19 +9,19 @@ import {
 } from "@/db/sync/links";
 import { countQueue, type Selection } from "@/db/sync/queue";
 import { retrySetAside } from "@/db/sync/strays";
-import { isRefusal, RelayError } from "@/protocol/errors";
-import { retireOldAccounts } from "@/services/account/retire";
+import { isRefusal } from "@/protocol/errors";
 import { resumeJoins } from "@/services/sharing/admission";
 import { type Connection, commit, readLink, readLinks } from "@/services/sync/connection";
 import { SyncError } from "@/services/sync/errors";
 import { newestKey } from "@/services/sync/keyring";
 import { isRefetching, isViewing } from "@/services/sync/membership";
 import { fetchPhotosOf, reviewBlobs, sendPhotosOf } from "@/services/sync/photoTransfers";
-import { loseTrackers, pull } from "@/services/sync/pull";
+import { loseTrackers } from "@/services/sync/pull";
 import { type PushOutcome, push } from "@/services/sync/push";
 import { retryUnread } from "@/services/sync/receive";
 import { settleRemovedPhotos } from "@/services/sync/removedPhotos";
 import { resealUnread } from "@/services/sync/resealUnread";
+import type { TrackerRetries } from "@/services/sync/retries";
 import { settleMembers } from "@/services/sync/rotation";
 import type { Fraction } from "@/services/sync/state";
 import { isOwnedHere, publishNew, refreshAccess } from "@/services/sync/statements";
@@ -31,50 +31,67 @@ import { isContested } from "@/services/sync/trust";
 const FRUITLESS_ROUNDS = 5;
 /** So that a new photo need not wait for a whole album to come down. */
 const FETCHES_PER_TURN = 20;
+/** Joins that were cut off take their turn, and fail, as one more tracker. */
+const UNFINISHED_JOINS = "joins";
 /** Refusals that the next pull explains. */
 const OUT_OF_STEP = ["history_lost", "unknown_tracker", "conflict"] as const;
 
 /** Once for each launch or sign-in: gives whatever was stuck another chance. */
-export async function prepare(conn: Connection): Promise<void> {
+export async function prepare(conn: Connection, retries: TrackerRetries): Promise<void> {
   if (conn.memory.isPrepared) return;
-  for (const link of await readLinks(conn)) {
+  const links = await readLinks(conn);
+  for (const link of links) {
     const { trackerId } = link;
-    const lacksKey = !link.trust.isEnded && !(await newestKey(conn, link));
-    await commit(conn, async (tx) => {
-      await retrySetAside(tx, trackerId);
-      if (lacksKey) await moveCursor(tx, trackerId, { revision: null });
+    await retries.attempt(trackerId, async () => {
+      const lacksKey = !link.trust.isEnded && !(await newestKey(conn, link));
+      await commit(conn, async (tx) => {
+        await retrySetAside(tx, trackerId);
+        if (lacksKey) await moveCursor(tx, trackerId, { revision: null });
+      });
+      await retryUnread(conn, link);
     });
-    await retryUnread(conn, link);
   }
-  conn.memory.isPrepared = true;
+  conn.memory.isPrepared = links.every(({ trackerId }) => !retries.isWaiting(trackerId));
 }
 
-/** One tracker's trouble holds up no other. Returns whether any of the work has more to do. */
+/** Deals with the refusals that are no failure, and lets the others through. */
+async function handleRefusal(conn: Connection, error: unknown): Promise<"overQuota" | "handled"> {
+  if (isRefusal(error, "over_quota")) return "overQuota";
+  if (isRefusal(error, ...OUT_OF_STEP)) conn.memory.mustPull = true;
+  else if (!isRefusal(error, "no_access") || !(await loseTrackers(conn, error.trackerIds))) {
+    throw error;
+  }
+  return "handled";
+}
+
+/** Returns whether any of the work has more to do. It breaks off when a pull must come first. */
 async function forEachTracker(
   conn: Connection,
   job: "records" | "photos",
+  retries: TrackerRetries,
   trackerIds: string[],
   work: (trackerId: string) => Promise<boolean>,
 ): Promise<boolean> {
-  let hasMore = false;
-  let failure: unknown;
-  let isOverQuota = false;
-  for (const trackerId of trackerIds) {
-    try {
-      hasMore = (await work(trackerId)) || hasMore;
-    } catch (error) {
-      const refusal = error instanceof RelayError ? error : null;
-      if (refusal ? refusal.status === 401 : !(error instanceof SyncError)) throw error;
-      const isLost =
-        refusal?.code === "no_access" && (await loseTrackers(conn, refusal.trackerIds));
-      if (refusal?.code === "over_quota") isOverQuota = true;
-      else if (isRefusal(error, ...OUT_OF_STEP)) conn.memory.mustPull = true;
-      else if (!isLost) failure ??= error;
-    }
+  const { memory } = conn;
+  const outcomes = new Set<boolean | string | undefined>();
+  async function attempt(trackerId: string) {
+    const outcome = await work(trackerId).catch((error: unknown) => handleRefusal(conn, error));
+    // Without a limit, a tracker that asks for a pull every time would keep the others from their turn.
+    const name = `${trackerId}/${job}`;
+    const pulls = memory.mustPull ? (memory.pullsInARow.get(name) ?? 0) + 1 : 0;
+    memory.pullsInARow.set(name, pulls);
+    if (pulls >= FRUITLESS_ROUNDS) throw new SyncError("relayFailed");
+    return outcome;
   }
-  conn.memory.overQuota[job] = isOverQuota;
-  if (failure) throw failure;
-  return hasMore;
+  await retries.round(async () => {
+    for (const trackerId of trackerIds) {
+      if (memory.mustPull) return false;
+      outcomes.add(await retries.attempt(trackerId, () => attempt(trackerId)));
+    }
+    memory.overQuota[job] = outcomes.has("overQuota");
+    return !memory.mustPull;
+  });
+  return outcomes.has(true);
 }
 
 /** Over quota, deletions still go, since they make room. */
@@ -154,33 +171,24 @@ export const publishOnce = (conn: Connection, trackerId: string): Promise<void> 
   });
 
 /** Returns whether there may be more to send. */
-export async function send(conn: Connection): Promise<boolean> {
+export async function send(conn: Connection, retries: TrackerRetries): Promise<boolean> {
   const { ctx, master } = conn;
   const [unpublished, linked] = await ctx.db.read(async (session) => [
     await listUnpublished(session, master.userId),
     await listLinkedIds(session, master.userId),
   ]);
-  let hasMore = false;
-  try {
-    hasMore = await forEachTracker(
-      conn,
-      "records",
-      [...linked, ...unpublished],
-      async (trackerId) => {
-        if (unpublished.includes(trackerId)) await publishOnce(conn, trackerId);
-        return sendTracker(conn, trackerId);
-      },
-    );
-  } finally {
-    if (!hasMore) await retireOldAccounts(conn);
-  }
-  return hasMore || resumeJoins(conn);
+  const ids = [...linked, ...unpublished, UNFINISHED_JOINS];
+  return forEachTracker(conn, "records", retries, ids, async (trackerId) => {
+    if (trackerId === UNFINISHED_JOINS) return resumeJoins(conn);
+    if (unpublished.includes(trackerId)) await publishOnce(conn, trackerId);
+    return sendTracker(conn, trackerId);
+  });
 }
 
 /** Returns whether there may be more to send or to fetch. */
-export async function movePhotos(conn: Connection, onEach?: () => void): Promise<boolean> {
+export async function movePhotos(conn: Connection, retries: TrackerRetries, onEach: () => void) {
   const linked = await conn.ctx.db.read((session) => listLinkedIds(session, conn.master.userId));
-  return forEachTracker(conn, "photos", linked, async (trackerId) => {
+  return forEachTracker(conn, "photos", retries, linked, async (trackerId) => {
     const link = await readLink(conn, trackerId);
     if (!link || link.trust.isEnded || isRefetching(link)) return false;
     let hasMore = false;
@@ -195,20 +203,4 @@ export async function movePhotos(conn: Connection, onEach?: () => void): Promise
     }
     return hasMore;
   });
-}
-
-/** Pulls, sends and moves photos, one after another, until nothing is left that can be done. */
-export async function runPass(conn: Connection): Promise<void> {
-  const { memory } = conn;
-  memory.denied.clear();
-  memory.mustPull = true;
-  await prepare(conn);
-  for (let pulls = 0, hasMore = true; hasMore || memory.mustPull; ) {
-    if (memory.mustPull) {
-      if (++pulls > FRUITLESS_ROUNDS) throw new SyncError("relayFailed");
-      await pull(conn);
-      memory.mustPull = false;
-    }
-    hasMore = (await send(conn)) || (!memory.mustPull && (await movePhotos(conn)));
-  }
 }

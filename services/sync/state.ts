@@ -19,6 +19,8 @@ export interface Progress {
 export interface SyncState extends SyncCounts, Progress {
   status: SyncStatus;
   lastSyncAt: number | null;
+  /** Photos that the device which took them has yet to upload. `photosToFetch` leaves them out. */
+  photosAwaited: number;
   /** Why the status is `error`. */
   problem: SyncProblem | null;
 }
@@ -33,6 +35,7 @@ export const SYNC_OFF: SyncState = {
   queued: 0,
   photosToSend: 0,
   photosToFetch: 0,
+  photosAwaited: 0,
   unreadable: 0,
   setAside: 0,
 };

@@ -2,38 +2,51 @@ import { countPending } from "@/db/sync/counts";
 import { RelayUnreachable } from "@/protocol/errors";
 import { lastSyncSetting } from "@/services/account/store";
 import { type Connection, commit } from "@/services/sync/connection";
-import { syncProblemOf } from "@/services/sync/errors";
-import type { Schedule, Tally } from "@/services/sync/lane";
+import { type SyncProblemCode, syncProblemOf } from "@/services/sync/errors";
+import type { FailureCount, SetTimer } from "@/services/sync/retries";
 import { SYNC_OFF, type SyncState } from "@/services/sync/state";
 import { MINUTE, SECOND } from "@/utils/time";
 
 const FAILURES_BEFORE_ERROR = 5;
 
-interface Signs {
+interface Activity {
   isOnline: boolean;
   /** Work is under way or waiting. */
   isBusy: boolean;
-  tallies: Tally[];
+  failures: FailureCount[];
 }
 
-function statusOf({ memory }: Connection, signs: Signs): Pick<SyncState, "status" | "problem"> {
-  const { tallies } = signs;
-  if (!signs.isOnline || tallies.some(({ last }) => last instanceof RelayUnreachable)) {
+/** What keeps sync from ever finishing by itself, if anything does. */
+function lastingProblem({ memory }: Connection, state: SyncState): SyncProblemCode | null {
+  if (memory.overQuota.records || memory.overQuota.photos) return "overQuota";
+  if (memory.denied.size > 0) return "relayFailed";
+  if (memory.awaitingOwner.size > 0) return "awaitingOwner";
+  return state.setAside > 0 ? "changesRefused" : null;
+}
+
+function statusOf(
+  conn: Connection,
+  { isOnline, isBusy, failures }: Activity,
+  state: SyncState,
+): Pick<SyncState, "status" | "problem"> {
+  if (!isOnline || failures.some(({ last }) => last instanceof RelayUnreachable)) {
     return { status: "offline", problem: null };
   }
-  const failing = tallies.find(({ errors }) => errors >= FAILURES_BEFORE_ERROR);
+  const failing = failures.find(({ errors }) => errors >= FAILURES_BEFORE_ERROR);
   if (failing) return { status: "error", problem: syncProblemOf(failing.last) };
-  if (memory.overQuota.records || memory.overQuota.photos) {
-    return { status: "error", problem: { code: "overQuota" } };
-  }
-  if (memory.denied.size > 0) return { status: "error", problem: { code: "relayFailed" } };
-  if (memory.awaitingOwner.size > 0) return { status: "error", problem: { code: "awaitingOwner" } };
-  const isBehind = signs.isBusy || memory.mustPull || tallies.some(({ failures }) => failures > 0);
+  const code = lastingProblem(conn, state);
+  if (code) return { status: "error", problem: { code } };
+  const isBehind =
+    isBusy ||
+    conn.memory.mustPull ||
+    failures.some(({ all }) => all > 0) ||
+    state.download !== null ||
+    state.queued + state.photosToSend + state.photosToFetch + state.photosAwaited > 0;
   return { status: isBehind ? "syncing" : "upToDate", problem: null };
 }
 
 /** Keeps the state that screens show. */
-export class StatusBoard {
+export class StatusStore {
   state = SYNC_OFF;
   private readonly listeners = new Set<() => void>();
   private conn: Connection | null = null;
@@ -41,8 +54,8 @@ export class StatusBoard {
   private cancelTimer: (() => void) | null = null;
 
   constructor(
-    private readonly schedule: Schedule,
-    private readonly readSigns: () => Signs,
+    private readonly setTimer: SetTimer,
+    private readonly readActivity: () => Activity,
   ) {}
 
   subscribe(listener: () => void): () => void {
@@ -59,11 +72,7 @@ export class StatusBoard {
 
   update(changes: Partial<SyncState> = {}): void {
     const next = { ...this.state, ...changes };
-    if (this.conn) {
-      const signs = this.readSigns();
-      const isBusy = signs.isBusy || next.queued > 0 || next.download !== null;
-      Object.assign(next, statusOf(this.conn, { ...signs, isBusy }));
-    }
+    if (this.conn) Object.assign(next, statusOf(this.conn, this.readActivity(), next));
     if (JSON.stringify(next) === JSON.stringify(this.state)) return;
     this.state = next;
     for (const listener of [...this.listeners]) listener();
@@ -84,13 +93,23 @@ export class StatusBoard {
     const { conn } = this;
     if (!conn) return;
     const counts = await conn.ctx.db.read((session) => countPending(session, conn.master.userId));
-    const unreadable = counts.unreadable + conn.memory.unreadablePhotos.size;
-    if (conn === this.conn) this.update({ ...counts, unreadable });
+    if (conn !== this.conn) return;
+    // The photos that this device lacks fall into three groups, which the screen words apart.
+    const { absentPhotos, unreadablePhotos } = conn.memory;
+    const lacking = Math.max(0, counts.photosToFetch - unreadablePhotos.size);
+    const absent = [...absentPhotos.values()].reduce((sum, { size }) => sum + size, 0);
+    const photosAwaited = Math.min(lacking, Math.max(0, absent - unreadablePhotos.size));
+    this.update({
+      ...counts,
+      photosAwaited,
+      photosToFetch: lacking - photosAwaited,
+      unreadable: counts.unreadable + unreadablePhotos.size,
+    });
   }
 
   /** Counting a long queue after every save would slow logging down. */
   recountSoon(): void {
-    this.cancelTimer ??= this.schedule(() => {
+    this.cancelTimer ??= this.setTimer(() => {
       this.cancelTimer = null;
       this.recount().catch(() => {});
     }, SECOND);

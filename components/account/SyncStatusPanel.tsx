@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Progress } from "@/components/sync/Progress";
@@ -5,7 +6,8 @@ import { STATUS_ICONS } from "@/components/sync/statusIcons";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
@@ -24,7 +26,7 @@ const LOOKS = {
   error: { fill: "errorContainer", ink: "onErrorContainer" },
 } as const;
 
-const PHOTOS_WAITING = ["photosToSend", "photosToFetch"] as const;
+const PHOTOS_WAITING = ["photosToSend", "photosToFetch", "photosAwaited"] as const;
 const WAITING = ["queued", ...PHOTOS_WAITING] as const;
 
 function useLastSync(isOn: boolean): string | undefined {
@@ -38,8 +40,21 @@ function useLastSync(isOn: boolean): string | undefined {
   return isOn ? t("status.never") : undefined;
 }
 
+function StatusLine({ onPress, children }: { onPress?: () => void; children: ReactNode }) {
+  const { t } = useTranslation("account");
+  return onPress ? (
+    <Touchable accessibilityHint={t("status.syncNow")} style={styles.line} onPress={onPress}>
+      {children}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.line}>
+      {children}
+    </View>
+  );
+}
+
 /** `offReason` says why sync is off, where the user did not turn it off. */
-export function StatusCard({ offReason }: { offReason?: string }) {
+export function SyncStatusPanel({ offReason }: { offReason?: string }) {
   const ctx = useAppContext();
   const { t } = useTranslation("account");
   const { colors } = useAppTheme();
@@ -48,6 +63,7 @@ export function StatusCard({ offReason }: { offReason?: string }) {
   const state = useSync((sync) => sync.state);
   const isOn = status !== "off";
   const isStuck = status === "offline" || status === "error";
+  const syncNow = () => engineOf(ctx).syncNow();
   const lastSync = useLastSync(isOn);
   const { fill, ink } = LOOKS[status];
   const inked = { color: colors[ink] };
@@ -60,9 +76,9 @@ export function StatusCard({ offReason }: { offReason?: string }) {
 
   return (
     <View style={[styles.card, { backgroundColor: colors[fill] }]}>
-      <View style={styles.line}>
+      <StatusLine onPress={isOn ? syncNow : undefined}>
         <Icon name={STATUS_ICONS[status]} size={40} color={inked.color} />
-        <View accessible style={styles.grow}>
+        <View style={styles.grow}>
           <Text variant="headline" style={inked}>
             {t(`status.${status}`)}
           </Text>
@@ -72,7 +88,7 @@ export function StatusCard({ offReason }: { offReason?: string }) {
             </Text>
           ) : null}
         </View>
-      </View>
+      </StatusLine>
       {explanations.map((text) => (
         <Text key={text} variant="small" style={inked}>
           {text}
@@ -86,13 +102,13 @@ export function StatusCard({ offReason }: { offReason?: string }) {
             {t(`status.${name}`, { count: state[name] })}
           </Text>
         ))}
-      {isStuck && <Button label={t("status.syncNow")} onPress={() => engineOf(ctx).syncNow()} />}
+      {isStuck && <Button label={t("status.syncNow")} onPress={syncNow} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, padding: SPACE.lg, gap: SPACE.md },
-  line: { flexDirection: "row", alignItems: "center", gap: SPACE.lg },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.lg, minHeight: TARGET },
   grow: { flex: 1 },
 });

@@ -29,7 +29,7 @@ function SetAside({ count }: { count: number }) {
 }
 
 /** Records that the relay refused, and records from it that did not open. */
-export function Strays() {
+export function UnsyncedRecords() {
   const { t } = useTranslation("account");
   const setAside = useSync(({ state }) => state.setAside);
   const unreadable = useSync(({ state }) => state.unreadable);

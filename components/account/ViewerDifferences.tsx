@@ -9,7 +9,7 @@ import { listDiffering, matchOthers } from "@/services/sync/viewers";
 import { engineOf } from "@/stores/syncEngine";
 
 /** Trackers of which this device, as a viewer's, shows more than the relay has. */
-export function Differing() {
+export function ViewerDifferences() {
   const ctx = useAppContext();
   const { t } = useTranslation("account");
   const task = useSyncTask();
