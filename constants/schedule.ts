@@ -7,19 +7,67 @@ export const SCHEDULE_LIMITS = {
   minHours: 0.25,
   maxHours: 366 * 24,
   timesPerDay: 24,
+  days: 366,
   months: 240,
+  count: 1000,
+  dosesPerDay: 96,
+  earlierVersions: 30,
 } as const;
 
-/** Some hours after the last matching entry began. */
-export interface IntervalRule {
-  type: "interval";
-  hours: number;
+export const INTERVAL_UNITS = ["hours", "days", "weeks", "months"] as const;
+export type IntervalUnit = (typeof INTERVAL_UNITS)[number];
+
+export const INTERVAL_RANGES: Record<IntervalUnit, [min: number, max: number]> = {
+  hours: [SCHEDULE_LIMITS.minHours, SCHEDULE_LIMITS.maxHours],
+  days: [1, 10 * SCHEDULE_LIMITS.days],
+  weeks: [1, 520],
+  months: [1, SCHEDULE_LIMITS.months],
+};
+
+/** When a rule applies. Days are counted from 1970-01-01, and both are included. */
+export interface Course {
+  startDay: number | null;
+  endDay: number | null;
+  /** It ends after this many times, counted from `startDay`. */
+  count: number | null;
 }
 
-interface DailyRule {
-  type: "daily";
+export const NO_COURSE: Course = { startDay: null, endDay: null, count: null };
+
+/** Some time after the last matching entry began. */
+export interface EveryRule extends Course {
+  type: "every";
+  amount: number;
+  unit: IntervalUnit;
+}
+
+/** `nth` and `cycle` count from the rule's `startDay`. Weekday 0 is Sunday. */
+export type DayPattern =
+  | { kind: "all" }
+  | { kind: "weekdays"; weekdays: number[] }
+  | { kind: "nth"; every: number }
+  | { kind: "cycle"; on: number; off: number };
+
+export interface SetTimesRule extends Course {
+  type: "setTimes";
   /** Minutes after midnight on the wall clock. */
   times: number[];
+  days: DayPattern;
+}
+
+/** Never due. It holds only the limits that the user typed. */
+export interface AsNeededRule {
+  type: "asNeeded";
+  minHours: number | null;
+  maxPerDay: number | null;
+}
+
+export interface DateRule {
+  type: "date";
+  day: number;
+  yearly: boolean;
+  /** From this many days before the date it shows, and an entry settles it. */
+  earlyDays: number;
 }
 
 /** After some months or some distance, whichever comes first. */
@@ -34,13 +82,50 @@ export interface ServiceRule {
   lastReading: number | null;
 }
 
-export type Rule = IntervalRule | DailyRule | ServiceRule;
-export const RULE_TYPES: readonly Rule["type"][] = ["interval", "daily", "service"];
+export type FullRule = EveryRule | SetTimesRule | AsNeededRule | DateRule | ServiceRule;
+
+/** The short form of an `EveryRule` in hours with no course. */
+interface IntervalRule {
+  type: "interval";
+  hours: number;
+  /** Without it, a medicine's owner has not said whether it is regular or as needed. */
+  regular?: boolean;
+}
+
+/** The short form of a `SetTimesRule` on all days with no course. */
+interface DailyRule {
+  type: "daily";
+  times: number[];
+}
+
+/**
+ * A rule as it is stored. A release ignores properties that it does not know, but neither shows
+ * nor edits a type that it does not know. So whatever makes a rule due less often needs a new type.
+ */
+export type Rule = FullRule | IntervalRule | DailyRule;
 
 /** Holds when a select, multiselect or text field has one of these values. */
 export interface Criterion {
   fieldId: string;
   anyOf: string[];
+}
+
+/** What a schedule said before an edit. The days until then are still judged by it. */
+export interface EarlierVersion {
+  rule: Rule | { type: string };
+  values: Values;
+  since: number;
+  until: number;
+}
+
+/** How much of a medicine was in hand when it was last counted. */
+export interface Supply {
+  amount: number;
+  /** How much of that the schedule's dose uses. */
+  perDose: number;
+  /** A refill is asked for once this much or less is left. */
+  refillAt: number | null;
+  countedAt: number;
 }
 
 /** Says when something is next due. Part of the tracker's record. */
@@ -54,37 +139,78 @@ export interface Schedule<AnyRule = Rule | { type: string }> {
   values: Values;
   /** A type from a later release is kept and not shown. */
   rule: AnyRule;
-  /** When the rule was set. Nothing was missed before then. */
+  /** When the rule was set. Nothing is asked for before then. */
   since: number;
+  /** When its start was set. The times that had passed that day are not part of its count. */
+  startSetAt?: number;
+  /** Oldest first. */
+  earlier?: EarlierVersion[];
+  supply?: Supply | null;
 }
 
 const within = (min: number, max: number) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 const whole = (min: number, max: number) => v.pipe(within(min, max), v.integer());
 const finite = v.pipe(v.number(), v.finite());
+const aboveZero = v.pipe(finite, v.gtValue(0));
+const instant = within(0, 1e14);
+const day = whole(-1e6, 1e6);
+const dayCount = whole(1, SCHEDULE_LIMITS.days);
+const hours = within(...INTERVAL_RANGES.hours);
+const times = v.pipe(
+  v.array(whole(0, 24 * 60 - 1)),
+  v.minLength(1),
+  v.maxLength(SCHEDULE_LIMITS.timesPerDay),
+);
+const course = {
+  startDay: v.nullable(day),
+  endDay: v.nullable(day),
+  count: v.nullable(whole(1, SCHEDULE_LIMITS.count)),
+};
 
-const ruleSchema = v.union([
+const dayPattern = v.variant("kind", [
+  v.looseObject({ kind: v.literal("all") }),
   v.looseObject({
-    type: v.literal("interval"),
-    hours: within(SCHEDULE_LIMITS.minHours, SCHEDULE_LIMITS.maxHours),
+    kind: v.literal("weekdays"),
+    weekdays: v.pipe(v.array(whole(0, 6)), v.minLength(1), v.maxLength(7)),
   }),
-  v.looseObject({
-    type: v.literal("daily"),
-    times: v.pipe(
-      v.array(whole(0, 24 * 60 - 1)),
-      v.minLength(1),
-      v.maxLength(SCHEDULE_LIMITS.timesPerDay),
+  v.looseObject({ kind: v.literal("nth"), every: dayCount }),
+  v.looseObject({ kind: v.literal("cycle"), on: dayCount, off: dayCount }),
+]);
+
+const RULE_SCHEMAS: Record<Rule["type"], v.GenericSchema> = {
+  interval: v.looseObject({ hours }),
+  daily: v.looseObject({ times }),
+  every: v.union(
+    INTERVAL_UNITS.map((unit) =>
+      v.looseObject({
+        unit: v.literal(unit),
+        amount: unit === "hours" ? hours : whole(...INTERVAL_RANGES[unit]),
+        ...course,
+      }),
     ),
+  ),
+  setTimes: v.looseObject({ times, days: dayPattern, ...course }),
+  asNeeded: v.looseObject({
+    minHours: v.nullable(hours),
+    maxPerDay: v.nullable(whole(1, SCHEDULE_LIMITS.dosesPerDay)),
   }),
-  v.looseObject({
-    type: v.literal("service"),
+  date: v.looseObject({ day, yearly: v.boolean(), earlyDays: whole(0, SCHEDULE_LIMITS.days) }),
+  service: v.looseObject({
     months: v.nullable(whole(1, SCHEDULE_LIMITS.months)),
-    distance: v.nullable(v.pipe(finite, v.gtValue(0))),
+    distance: v.nullable(aboveZero),
     meterFieldId: v.nullable(v.string()),
-    lastDay: v.nullable(whole(-1e6, 1e6)),
+    lastDay: v.nullable(day),
     lastReading: v.nullable(finite),
   }),
-  v.looseObject({ type: v.pipe(v.string(), v.notValues([...RULE_TYPES])) }),
-]);
+};
+
+export const isKnownRule = (rule: { type: string }): rule is Rule =>
+  Object.hasOwn(RULE_SCHEMAS, rule.type);
+
+const ruleSchema = v.pipe(
+  v.looseObject({ type: v.string() }),
+  v.check((rule) => !isKnownRule(rule) || v.is(RULE_SCHEMAS[rule.type], rule)),
+);
 
 // Criteria become a query. The bounds are above what the editor makes, and below SQLite's own.
 const criterionSchema = v.looseObject({
@@ -92,12 +218,32 @@ const criterionSchema = v.looseObject({
   anyOf: v.pipe(v.array(v.pipe(v.string(), v.maxLength(8000))), v.maxLength(80)),
 });
 
+const values = v.record(
+  v.string(),
+  v.union([finite, v.string(), v.array(v.string()), v.boolean()]),
+);
+
 /** Checks a schedule from another device, and keeps whatever a later release added to it. */
 export const scheduleSchema: v.GenericSchema<unknown, Schedule> = v.looseObject({
   id: v.string(),
   label: v.string(),
   match: v.pipe(v.array(criterionSchema), v.maxLength(10)),
-  values: v.record(v.string(), v.union([finite, v.string(), v.array(v.string()), v.boolean()])),
+  values,
   rule: ruleSchema,
-  since: within(0, 1e14),
+  since: instant,
+  startSetAt: v.optional(instant),
+  earlier: v.optional(
+    v.pipe(
+      v.array(v.looseObject({ rule: ruleSchema, values, since: instant, until: instant })),
+      v.maxLength(SCHEDULE_LIMITS.earlierVersions),
+    ),
+  ),
+  supply: v.nullish(
+    v.looseObject({
+      amount: finite,
+      perDose: aboveZero,
+      refillAt: v.nullable(finite),
+      countedAt: instant,
+    }),
+  ),
 });

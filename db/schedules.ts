@@ -46,25 +46,52 @@ export async function readingWithin(
   return row ? Number(row[0]) : null;
 }
 
-/** For each spelling of a text field, its latest entry that was not skipped. Newest first. */
-export async function latestByText(
+interface Grouping {
+  kind: string | undefined;
+  fieldIds: readonly string[];
+  span: Span;
+  withoutSkipped?: boolean;
+}
+
+/** For each combination of values that some fields hold, its latest entry. Newest first. */
+export async function latestOfEach(
   session: Session,
   tracker: StoredTracker,
-  fieldId: string,
-  kind: string | undefined,
-  { from, to }: Span,
-): Promise<{ occurredAt: number; utcOffset: number; values: Values }[]> {
+  { kind, fieldIds, span, withoutSkipped }: Grouping,
+) {
   const { sql, params } = entryCondition(tracker, { kind });
+  const groups = fieldIds.map(() => `json_extract("values", ?)`).join(", ") || "trackerId";
   // Beside max(), SQLite takes the other columns from the row that holds the maximum.
   const rows = await session.query(
-    `select max(occurredAt), utcOffset, "values", json_extract("values", ?) as name from entries
-     where ${sql} and occurredAt between ? and ? and skipped = 0 and name is not null
-     group by name order by 1 desc`,
-    [valuePath(fieldId), ...params, from, to],
+    `select max(occurredAt), id, utcOffset, skipped, loggedBy, "values" from entries
+     where ${sql} and occurredAt between ? and ? ${withoutSkipped ? "and skipped = 0" : ""}
+     group by ${groups} order by 1 desc`,
+    [...params, span.from, span.to, ...fieldIds.map(valuePath)],
   );
-  return rows.map(([occurredAt, utcOffset, values]) => ({
+  return rows.map(([occurredAt, id, utcOffset, skipped, loggedBy, values]) => ({
+    id: String(id),
     occurredAt: Number(occurredAt),
     utcOffset: Number(utcOffset),
+    skipped: skipped === 1,
+    loggedBy: loggedBy as string | null,
+    values: JSON.parse(String(values)) as Values,
+  }));
+}
+
+/** How many entries that were not skipped hold each set of values. */
+export async function countByValues(
+  session: Session,
+  tracker: StoredTracker,
+  kind: string | undefined,
+  also: Condition,
+): Promise<{ values: Values; count: number }[]> {
+  const { sql, params } = entryCondition(tracker, { kind, also });
+  const rows = await session.query(
+    `select "values", count(*) from entries where ${sql} and skipped = 0 group by 1`,
+    params,
+  );
+  return rows.map(([values, count]) => ({
     values: JSON.parse(String(values)),
+    count: Number(count),
   }));
 }

@@ -21,16 +21,28 @@ export interface ScheduleFormState {
   change(changes: Partial<ScheduleForm>): void;
   /** By field id or rule property. Nothing shows until the first try to save. */
   errorAt(path: string): string | undefined;
+  /** The props of a text field for a typed number. */
+  typed(name: TypedName): { value: string; onChangeText(text: string): void; error?: string };
 }
+
+type TypedName = {
+  [Name in keyof ScheduleForm]: string extends ScheduleForm[Name]
+    ? ScheduleForm[Name] extends string
+      ? Name
+      : never
+    : never;
+}[keyof ScheduleForm];
 
 export interface ScheduleEditing {
   tracker: StoredTracker;
   purpose: Purpose;
   saved?: Schedule<Rule>;
+  /** What remains of the saved schedule's supply. */
+  left?: number | null;
 }
 
 /** The schedule editor's form, its Save and its Delete. */
-export function useScheduleForm({ tracker, purpose, saved }: ScheduleEditing) {
+export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditing) {
   const { t } = useTranslation(["schedules", "common"]);
   const ctx = useAppContext();
   const attempt = useAttempt();
@@ -40,7 +52,7 @@ export function useScheduleForm({ tracker, purpose, saved }: ScheduleEditing) {
   const { form, methods, errors, change, release } = useWholeForm(
     () =>
       saved
-        ? formOf(tracker.fields, saved, purpose, decimalMark)
+        ? formOf(tracker.fields, saved, purpose, decimalMark, left)
         : blankForm(ctx.newId(), purpose.key === "feed" ? t("feedLabel") : "", purpose),
     (typed) => read(typed).problems,
   );
@@ -55,9 +67,10 @@ export function useScheduleForm({ tracker, purpose, saved }: ScheduleEditing) {
   }
 
   const save = () =>
-    methods.handleSubmit((typed) =>
-      leaveAfter(saveSchedule(ctx, tracker.id, read(typed).schedule), t("editor.saved")),
-    )();
+    methods.handleSubmit(async (typed) => {
+      const { schedule } = read(typed);
+      if (schedule) await leaveAfter(saveSchedule(ctx, tracker.id, schedule), t("editor.saved"));
+    })();
 
   async function remove() {
     const isSure = await confirm({
@@ -73,6 +86,11 @@ export function useScheduleForm({ tracker, purpose, saved }: ScheduleEditing) {
     form,
     change: (changes) => change((before) => ({ ...before, ...changes })),
     errorAt: (path) => (errors as FieldErrors<Record<string, string>>)[path]?.message,
+    typed: (name) => ({
+      value: form[name],
+      onChangeText: (text) => state.change({ [name]: text }),
+      error: state.errorAt(name),
+    }),
   };
-  return { state, save, remove };
+  return { state, save, remove, draft: read(form).schedule };
 }

@@ -1,8 +1,11 @@
+import { router } from "expo-router";
 import type { Session } from "@/db/database";
 import type { StoredTracker } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useNow } from "@/hooks/useNow";
+import { listClashes } from "@/services/medicines/clashes";
 import { medicineSummaries } from "@/services/medicines/summaries";
+import { answersSetting } from "@/services/schedules/answers";
 import { listDue } from "@/services/schedules/due";
 import { MINUTE, SECOND } from "@/utils/time";
 
@@ -14,7 +17,7 @@ function useMinutely<T>(
   const now = useNow(20 * SECOND);
   const answer = useLiveQuery(
     (session) => query(session, tracker),
-    { tables: ["entries", "timers"], trackerId: tracker.id },
+    { tables: ["entries", "timers", answersSetting.table], trackerId: tracker.id },
     [Math.floor(now / MINUTE), tracker.schedules, tracker.fields, tracker.name],
   );
   return [answer, now] as const;
@@ -23,3 +26,13 @@ function useMinutely<T>(
 export const useDue = (tracker: StoredTracker) => useMinutely(tracker, listDue);
 
 export const useMedicines = (tracker: StoredTracker) => useMinutely(tracker, medicineSummaries);
+
+export const useClashes = (tracker: StoredTracker) => useMinutely(tracker, listClashes);
+
+/** The screen of one schedule, which a reminder opens. */
+export const dueHref = (trackerId: string, scheduleId: string) =>
+  `/tracker/${trackerId}/due?schedule=${encodeURIComponent(scheduleId)}` as const;
+
+/** `open` is the id of a schedule to edit, or the key of a purpose to start one from. */
+export const openScheduleEditor = (trackerId: string, open: string) =>
+  router.navigate({ pathname: "/tracker/[id]/schedule", params: { id: trackerId, open } });

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FigureRow } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
-import { ADHERENCE_DAYS } from "@/services/medicines/summaries";
+import { ADHERENCE_DAYS } from "@/services/medicines/adherence";
 import type { Outcome } from "@/services/schedules/status";
 
 const MARKS = {

@@ -4,10 +4,11 @@ import { useScheduleWords } from "@/components/schedules/useScheduleWords";
 import { Button } from "@/components/ui/Button";
 import { Card, FigureRow } from "@/components/ui/Card";
 import type { StoredTracker } from "@/db/trackers";
+import { useAuthors } from "@/hooks/useAuthors";
 import { useFormat } from "@/hooks/useFormat";
 import { useQuickLog } from "@/hooks/useQuickLog";
 import type { MedicineSummary } from "@/services/medicines/summaries";
-import { templateOf } from "@/services/templates/registry";
+import { doseVerbOf } from "@/services/schedules/purposes";
 import { canLog } from "@/services/trackers/access";
 import { dayOf, momentAt } from "@/utils/time";
 
@@ -22,7 +23,9 @@ export function MedicineCard({ tracker, medicine, now }: Props) {
   const format = useFormat();
   const words = useScheduleWords(tracker.fields);
   const log = useQuickLog(tracker);
-  const { name, last, past24Hours, outcomes } = medicine;
+  const { name, last, past24Hours, outcomes, notBefore, offersRepeat } = medicine;
+  const authorOf = useAuthors([tracker]);
+  const author = last && authorOf({ trackerId: tracker.id, loggedBy: last.loggedBy });
   const { count, totals, withoutAmount } = past24Hours;
 
   const amounts = totals.map(words.dose);
@@ -32,8 +35,9 @@ export function MedicineCard({ tracker, medicine, now }: Props) {
   const lastDetail = last && [
     ...(last.dose ? [words.dose(last.dose)] : []),
     format.dateTime(last, dayOf(momentAt(now))),
+    ...(author ? [t("dose.by", { name: author })] : []),
   ];
-  const action = t(`medicines.${templateOf(tracker)?.schedules?.doseVerb ?? "take"}Again`);
+  const action = t(`medicines.${doseVerbOf(tracker)}Again`);
   const again = last && words.withDose(name, last.again);
   return (
     <Card
@@ -41,6 +45,7 @@ export function MedicineCard({ tracker, medicine, now }: Props) {
       trailing={
         last &&
         again &&
+        offersRepeat &&
         canLog(tracker) && (
           <Button
             mode="tonal"
@@ -61,6 +66,9 @@ export function MedicineCard({ tracker, medicine, now }: Props) {
         value={t("medicines.doses", { count })}
         detail={amounts.length > 0 ? t("medicines.total", { total: amounts.join(" + ") }) : ""}
       />
+      {notBefore !== null && (
+        <FigureRow label={t("medicines.notBefore")} value={words.instant(notBefore, now)} />
+      )}
       {outcomes && outcomes.length > 0 && <Adherence outcomes={outcomes} />}
     </Card>
   );

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { DueRow } from "@/components/schedules/DueRow";
+import { DoseClashes } from "@/components/medicines/DoseClashes";
+import { DueRows } from "@/components/schedules/DueRows";
 import { Card, Divider } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -9,8 +10,8 @@ import { SPACE } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { schedulesHref } from "@/hooks/navigation";
 import { useDue } from "@/hooks/useSchedules";
-import { dueOnHome } from "@/services/schedules/due";
-import { isTemplateKey } from "@/services/templates/registry";
+import { dueOnHome, isCurrent } from "@/services/schedules/due";
+import { templateOf } from "@/services/templates/registry";
 import { canManage } from "@/services/trackers/access";
 
 interface Props {
@@ -19,16 +20,14 @@ interface Props {
   compact?: boolean;
 }
 
-function DueRows({ tracker, compact }: Props) {
+function CurrentRows({ tracker, compact }: Props) {
   const [all = [], now] = useDue(tracker);
-  const items = compact ? dueOnHome(all, now) : all;
+  const items = compact ? dueOnHome(all, now) : all.filter(isCurrent);
   if (items.length === 0) return null;
   return (
     <View style={compact ? styles.rows : [styles.rows, styles.framed]}>
       {compact && <Divider />}
-      {items.map((item) => (
-        <DueRow key={item.schedule.id} tracker={tracker} item={item} now={now} compact={compact} />
-      ))}
+      <DueRows tracker={tracker} items={items} now={now} compact={compact} />
       {!compact && <Divider />}
     </View>
   );
@@ -38,23 +37,24 @@ function DueRows({ tracker, compact }: Props) {
 export function DueList({ tracker, compact }: Props) {
   const { t } = useTranslation("schedules");
   const hasSchedules = tracker.schedules.length > 0;
-  if (compact) return hasSchedules ? <DueRows tracker={tracker} compact /> : null;
-  if (!hasSchedules && !canManage(tracker)) return null;
+  const rows = hasSchedules && <CurrentRows tracker={tracker} compact={compact} />;
+  const setUp = templateOf(tracker)?.schedules?.setUp ?? "any";
   return (
-    <Card style={styles.card}>
-      {hasSchedules && <DueRows tracker={tracker} />}
-      <Row
-        leading={<Icon name="calendar-clock-outline" size={20} tone="accent" />}
-        style={styles.link}
-        label={
-          hasSchedules
-            ? t("title")
-            : t(`setUp.${isTemplateKey(tracker.templateKey) ? tracker.templateKey : "none"}`)
-        }
-        detail={hasSchedules ? t("nothingRingsShort") : undefined}
-        onPress={() => router.navigate(schedulesHref(tracker.id))}
-      />
-    </Card>
+    <>
+      <DoseClashes tracker={tracker} />
+      {compact && rows}
+      {!compact && (hasSchedules || canManage(tracker)) && (
+        <Card style={styles.card}>
+          {rows}
+          <Row
+            leading={<Icon name="calendar-clock-outline" size={20} tone="accent" />}
+            style={styles.link}
+            label={hasSchedules ? t("title") : t(`setUp.${setUp}`)}
+            onPress={() => router.navigate(schedulesHref(tracker.id))}
+          />
+        </Card>
+      )}
+    </>
   );
 }
 

@@ -41,7 +41,7 @@ export function MatchInputs({ tracker, purpose, ...state }: Props) {
           onClear={() => change({ subject: null })}
         />
       )}
-      {subject && <SubjectInput tracker={tracker} field={subject} {...state} />}
+      {subject && !purpose.option && <SubjectInput tracker={tracker} field={subject} {...state} />}
       {matchError && <ErrorText>{t("paused")}</ErrorText>}
       {presets.map((field) => (
         <FieldInput

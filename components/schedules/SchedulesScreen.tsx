@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useScheduleWords } from "@/components/schedules/useScheduleWords";
 import { RowGroup } from "@/components/ui/Card";
@@ -9,40 +8,31 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import type { Schedule } from "@/constants/schedule";
 import type { StoredTracker } from "@/db/trackers";
-import { useDue } from "@/hooks/useSchedules";
+import { openScheduleEditor, useDue } from "@/hooks/useSchedules";
 import { isKnown, scheduleName } from "@/services/schedules/match";
-import { type Purpose, purposeOf, purposesOf } from "@/services/schedules/purposes";
+import { ANY_ENTRY, purposeOf, purposesOf } from "@/services/schedules/purposes";
 import { canManage } from "@/services/trackers/access";
-
-const ICONS: Record<Purpose["key"], string> = {
-  feed: "baby-bottle-outline",
-  medicine: "pill",
-  service: "wrench-outline",
-  other: "calendar-clock-outline",
-};
 
 export function SchedulesScreen({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("schedules");
   const words = useScheduleWords(tracker.fields);
   const [items, now] = useDue(tracker);
   const isOwner = canManage(tracker);
-  const openEditor = (open: string) =>
-    router.navigate({ pathname: "/tracker/[id]/schedule", params: { id: tracker.id, open } });
 
   function rowFor(schedule: Schedule) {
     const name = scheduleName(tracker, schedule);
     if (!isKnown(schedule)) {
-      return <Row key={schedule.id} icon={ICONS.other} label={name} detail={t("needsUpdate")} />;
+      return <Row key={schedule.id} icon={ANY_ENTRY.icon} label={name} detail={t("needsUpdate")} />;
     }
     const item = items?.find((due) => due.schedule.id === schedule.id);
     const standing = item ? words.status(item, now) : items && t("paused");
     return (
       <Row
         key={schedule.id}
-        icon={ICONS[purposeOf(tracker.fields, schedule).key]}
+        icon={purposeOf(tracker, schedule).icon}
         label={words.withDose(name, schedule.values)}
         detail={`${words.rule(schedule.rule)}\n${standing ?? ""}`}
-        onPress={isOwner ? () => openEditor(schedule.id) : undefined}
+        onPress={isOwner ? () => openScheduleEditor(tracker.id, schedule.id) : undefined}
       />
     );
   }
@@ -52,25 +42,24 @@ export function SchedulesScreen({ tracker }: { tracker: StoredTracker }) {
       {tracker.schedules.length > 0 ? (
         <RowGroup>{tracker.schedules.map(rowFor)}</RowGroup>
       ) : (
-        <EmptyState icon={ICONS.other} title={t("empty.title")} message={t("empty.message")} />
+        <EmptyState icon={ANY_ENTRY.icon} title={t("empty.title")} message={t("empty.message")} />
       )}
       {isOwner ? (
         <RowGroup title={t("add")}>
-          {purposesOf(tracker.fields).map(({ key }) => (
+          {purposesOf(tracker).map(({ key, icon }) => (
             <Row
               key={key}
-              icon={ICONS[key]}
+              icon={icon}
               label={t(`purpose.${key}.name`)}
               detail={t(`purpose.${key}.about`)}
               trailing={<Icon name="plus" tone="accent" />}
-              onPress={() => openEditor(key)}
+              onPress={() => openScheduleEditor(tracker.id, key)}
             />
           ))}
         </RowGroup>
       ) : (
         <Notice icon="lock-outline" message={t("ownerOnly")} />
       )}
-      <Notice icon="bell-off-outline" message={t("nothingRings")} />
     </Screen>
   );
 }

@@ -1,24 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { DayInput } from "@/components/schedules/DayInput";
 import { RowGroup } from "@/components/ui/Card";
 import { ChipGrid } from "@/components/ui/ChipGrid";
-import { DateTimeField } from "@/components/ui/DateTimeField";
 import { ExpandingRow } from "@/components/ui/Row";
 import { TextField } from "@/components/ui/TextField";
 import type { Field } from "@/constants/model";
 import type { ScheduleFormState } from "@/hooks/useScheduleForm";
 import { choicesFor, meterOf } from "@/services/schedules/form";
-import { DAY } from "@/utils/time";
 
 export function ServiceInputs(props: ScheduleFormState & { fields: readonly Field[] }) {
-  const { fields, form, change, errorAt } = props;
+  const { fields, form, change, errorAt, typed } = props;
   const { t } = useTranslation("schedules");
   const { meters } = choicesFor(fields, form);
   const meter = meterOf(fields, form);
-  const typed = (name: "months" | "distance" | "lastReading") => ({
-    value: form[name],
-    onChangeText: (text: string) => change({ [name]: text }),
-    error: errorAt(name),
-  });
   return (
     <>
       <TextField label={t("editor.months")} inputMode="numeric" {...typed("months")} />
@@ -47,12 +41,10 @@ export function ServiceInputs(props: ScheduleFormState & { fields: readonly Fiel
           initiallyOpen={form.lastDay !== null || form.lastReading !== ""}
           forceOpen={Boolean(errorAt("lastDay") ?? errorAt("lastReading"))}
         >
-          <DateTimeField
-            mode="date"
+          <DayInput
             label={t("editor.lastDay")}
-            wall={form.lastDay === null ? null : form.lastDay * DAY}
-            onChange={(wall) => change({ lastDay: Math.floor(wall / DAY) })}
-            onClear={() => change({ lastDay: null })}
+            day={form.lastDay}
+            onChange={(lastDay) => change({ lastDay })}
             error={errorAt("lastDay")}
           />
           {meter && (

@@ -7,7 +7,7 @@ import { SPACE } from "@/components/ui/theme";
 import { SCHEDULE_LIMITS } from "@/constants/schedule";
 import { useFormat } from "@/hooks/useFormat";
 import type { ScheduleFormState } from "@/hooks/useScheduleForm";
-import { withAnotherTime } from "@/services/schedules/form";
+import { withAnotherTime } from "@/services/schedules/ruleForm";
 import { DAY, MINUTE } from "@/utils/time";
 
 export function TimesInput({ form: { times }, change, errorAt }: ScheduleFormState) {

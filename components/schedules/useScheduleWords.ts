@@ -1,83 +1,80 @@
 import { useTranslation } from "react-i18next";
+import { joined, useRuleWords } from "@/components/schedules/useRuleWords";
 import type { Field, Values } from "@/constants/model";
 import type { Rule } from "@/constants/schedule";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { doseText } from "@/services/logging/describe";
 import { type Dose, doseOf } from "@/services/medicines/dose";
 import type { DueItem } from "@/services/schedules/due";
-import type { ServiceStatus, TimedStatus } from "@/services/schedules/status";
-import { fromBase } from "@/services/trackers/units";
-import { dayOf, HOUR, momentAt, SECOND } from "@/utils/time";
+import { dayAt } from "@/services/schedules/occurrences";
+import type { AsNeededStatus, DayStatus, ServiceStatus } from "@/services/schedules/status";
+import { momentAt } from "@/utils/time";
 
-/** Says a schedule's rule and standing in the user's language and units. */
+/** Says how a schedule stands, in the user's language and units. */
 export function useScheduleWords(fields: readonly Field[]) {
   const { t } = useTranslation("schedules");
   const wording = useEntryWording();
   const { format } = wording;
+  const { rule, either, distance } = useRuleWords(fields);
 
-  const either = (first: string | null, second: string | null) =>
-    first && second ? t("or", { first, second }) : (first ?? second);
-
-  function distance(rule: Rule, base: number) {
-    const meterId = rule.type === "service" ? rule.meterFieldId : null;
-    const unit = fields.find(({ id }) => id === meterId)?.unit ?? null;
-    return format.quantity(fromBase(base, unit), unit, 0);
-  }
-
-  function describeRule(rule: Rule): string {
-    if (rule.type === "daily") {
-      return t("rule.daily", { times: rule.times.map(format.timeOfDay).join(", ") });
-    }
-    if (rule.type === "interval") {
-      const inDays = rule.hours % 24 === 0;
-      const ms = rule.hours * HOUR;
-      return t("rule.every", { span: inDays ? format.span(ms) : format.duration(ms / SECOND) });
-    }
-    const far = rule.distance === null ? null : distance(rule, rule.distance);
-    if (rule.months === 1) return either(t("rule.monthly"), far) ?? "";
-    const months = rule.months === null ? null : t("rule.months", { count: rule.months });
-    return t("rule.every", { span: either(months, far) });
-  }
-
-  function whenTimed({ dueAt }: TimedStatus, now: number) {
-    if (dueAt === null) return null;
-    const [moment, today] = [momentAt(dueAt), dayOf(momentAt(now))];
+  /** The time alone if it is today. */
+  function instant(at: number, now: number): string {
+    const [moment, today] = [momentAt(at), dayAt(now)];
     const time = format.time(moment);
-    if (dayOf(moment) === today) return time;
-    if (dayOf(moment) === today - 1) return t("yesterdayAt", { time });
-    return format.dateTime(moment, today);
+    if (dayAt(at) === today) return time;
+    return dayAt(at) === today - 1 ? t("yesterdayAt", { time }) : format.dateTime(moment, today);
   }
 
-  function whenService(rule: Rule, { dueDay, distanceLeft }: ServiceStatus) {
-    const date = dueDay === null ? null : format.date(dueDay);
-    if (distanceLeft === null) return date;
-    const far = { distance: distance(rule, Math.abs(distanceLeft)) };
-    if (distanceLeft < 0) return t("distanceOver", far);
-    return either(date, t("distanceLeft", far));
+  function onDay(stored: Rule, status: DayStatus | ServiceStatus, now: number): string {
+    const state = t(`state.${status.state}`);
+    const left = "distanceLeft" in status ? status.distanceLeft : null;
+    const far = left === null ? null : { distance: distance(stored, Math.abs(left)) };
+    const over = far && Number(left) < 0 && t("distanceOver", far);
+    const date = status.dueDay === null ? null : format.date(status.dueDay);
+    if (status.dueDay !== null && status.dueDay < dayAt(now)) {
+      return joined([t("overdueSince", { when: date }), over]);
+    }
+    if (status.dueDay === dayAt(now) && !over) return t("dueToday");
+    const when = over || either(date, far && t("distanceLeft", far));
+    return when ? t("status", { state, when }) : state;
+  }
+
+  function asNeeded({ state, notBefore }: AsNeededStatus, now: number): string {
+    if (notBefore !== null) return t("notBefore", { when: instant(notBefore, now) });
+    return t(state === "asNeeded" ? "need.asNeeded" : "need.question");
   }
 
   function describeStatus({ schedule, status, last }: DueItem, now: number): string {
     if (last?.isRunning) return t("state.running");
+    if ("notBefore" in status) return asNeeded(status, now);
+    if ("dueDay" in status) return onDay(schedule.rule, status, now);
+    if (status.state === "unstarted" && last) return t("startsWithNext");
     const state = t(`state.${status.state}`);
-    const when = "dueAt" in status ? whenTimed(status, now) : whenService(schedule.rule, status);
-    if (!when) return state;
-    const isLate = "dueAt" in status && status.state === "overdue";
-    return isLate ? t("overdueSince", { when }) : t("status", { state, when });
+    if (status.dueAt === null) return state;
+    const when = instant(status.dueAt, now);
+    return status.state === "overdue" ? t("overdueSince", { when }) : t("status", { state, when });
   }
 
   return {
     dose: (dose: Dose) => doseText(wording, dose),
-    rule: describeRule,
+    rule,
+    instant,
     status: describeStatus,
     /** The meter's reading at which a service falls due. */
     dueReading: ({ schedule, status }: DueItem) =>
       "dueReading" in status && status.dueReading !== null
         ? t("dueReading", { reading: distance(schedule.rule, status.dueReading) })
         : null,
+    supply: ({ supply }: DueItem) =>
+      supply &&
+      joined([
+        t(supply.isLow ? "supply.low" : "supply.left", { left: format.number(supply.left) }),
+        !!supply.daysLeft && t("supply.lasts", { count: supply.daysLeft }),
+      ]),
     /** `Ibuprofen · 200 mg` */
     withDose(name: string, values: Values): string {
       const dose = doseOf(fields, values);
-      return dose ? `${name} · ${doseText(wording, dose)}` : name;
+      return joined([name, dose && doseText(wording, dose)]);
     },
   };
 }

@@ -1,8 +1,8 @@
 import type { Field } from "@/constants/model";
-import type { Schedule } from "@/constants/schedule";
+import type { Criterion, Schedule } from "@/constants/schedule";
 import { fieldByKey } from "@/services/trackers/fields";
 
-/** Baby's and Me's medicine fields. Null once the one that holds the name is archived. */
+/** A template's medicine fields. Null once the one that holds the name is archived. */
 export function medicineFields(fields: readonly Field[]) {
   const name = fieldByKey(fields, "medicine");
   if (name?.type !== "text") return null;
@@ -13,4 +13,15 @@ export function medicineFields(fields: readonly Field[]) {
 export function medicineOf(fields: readonly Field[], { match }: Pick<Schedule, "match">) {
   const nameId = medicineFields(fields)?.name.id;
   return match.find(({ fieldId }) => fieldId === nameId)?.anyOf[0];
+}
+
+/** What the doses of one medicine have in common, or with no name those of every medicine. */
+export function medicineMatch(fields: readonly Field[], name?: string): Criterion[] | null {
+  const field = medicineFields(fields)?.name;
+  if (!field) return null;
+  const tie = field.showWhen;
+  return [
+    ...(tie ? [{ fieldId: tie.fieldId, anyOf: tie.options }] : []),
+    ...(name === undefined ? [] : [{ fieldId: field.id, anyOf: [name] }]),
+  ];
 }

@@ -3,91 +3,101 @@ import type { Rule, Schedule } from "@/constants/schedule";
 import type { Session } from "@/db/database";
 import type { StoredTracker } from "@/db/trackers";
 import { entryProblems } from "@/services/logging/validate";
-import { DAILY_LOOK_BACK, dailyStatus, setTimesOf } from "@/services/schedules/daily";
-import { findOccurrences, type Occurrence, upToNow } from "@/services/schedules/history";
-import { intervalLookBack, intervalStatus } from "@/services/schedules/interval";
+import { type SupplyStatus, supplyLeft, supplyStatus } from "@/services/medicines/supply";
 import { isKnown, isSameMatch, scheduleName, valuesToLog } from "@/services/schedules/match";
-import { serviceStatus } from "@/services/schedules/service";
-import type { ServiceStatus, TimedStatus } from "@/services/schedules/status";
+import { fullRule, hasCourse, isForDoses } from "@/services/schedules/rules";
+import { type Standing, standingReader } from "@/services/schedules/standing";
 import { durationFields } from "@/services/trackers/fields";
-import { MINUTE } from "@/utils/time";
+import { DAY, MINUTE } from "@/utils/time";
 
-export interface DueItem {
+export interface DueItem extends Omit<Standing, "planned"> {
   schedule: Schedule<Rule>;
   name: string;
-  status: TimedStatus | ServiceStatus;
-  /** The latest time that it was done or skipped, if that was recent enough to matter. */
-  last: Occurrence | undefined;
+  isDose: boolean;
   /** What its button logs. */
   values: Values;
   /** A service counted by distance needs the meter's reading typed. */
   needsEditor: boolean;
   canSkip: boolean;
+  supply: SupplyStatus | null;
 }
 
-async function keptWhenEmpty(session: Session, tracker: StoredTracker, schedule: Schedule<Rule>) {
-  const { rule, match, since } = schedule;
+/** A supply that outlasts this many doses of a schedule is given no number of days. */
+const MOST_PLANNED = 800;
+
+/** Each due item, with a function that lists its open occurrences. */
+export async function listPlanned(session: Session, tracker: StoredTracker) {
+  const { fields } = tracker;
   const { now } = session;
-  const find = (from: number, limit?: number) =>
-    findOccurrences(session, tracker, match, upToNow(from, now), limit);
-  switch (rule.type) {
-    case "interval": {
-      const [last] = await find(now - intervalLookBack(rule), 1);
-      return { last, status: intervalStatus(rule, since, last, now) };
-    }
-    case "daily": {
-      const recent = await find(now - DAILY_LOOK_BACK);
-      const alike = tracker.schedules.filter(isKnown).filter((one) => isSameMatch(one, schedule));
-      return { last: recent[0], status: dailyStatus(setTimesOf(alike), rule.times, recent, now) };
-    }
-    case "service": {
-      const [last] = await find(Number.MIN_SAFE_INTEGER, 1);
-      return { last, status: await serviceStatus(session, tracker, rule, last) };
-    }
+  const standingOf = await standingReader(session, tracker);
+  const found: { item: DueItem; planned: Standing["planned"] }[] = [];
+  for (const schedule of tracker.schedules.filter(isKnown)) {
+    const read = await standingOf(schedule);
+    const values = valuesToLog(fields, schedule, read?.last?.values);
+    if (!read || !values) continue;
+    const { planned, ...standing } = read;
+    const rule = fullRule(schedule.rule);
+    const isOneTap =
+      entryProblems(fields, { occurredAt: now, values, note: "" }, now).length === 0 &&
+      durationFields(fields, values).length === 0;
+    const item = {
+      ...standing,
+      schedule,
+      name: scheduleName(tracker, schedule),
+      isDose: isForDoses(fields, schedule),
+      values,
+      needsEditor: rule.type === "service" && rule.distance !== null,
+      canSkip: isOneTap && hasCourse(rule) && standing.status.state !== "unstarted",
+      supply: null,
+    };
+    found.push({ item, planned });
   }
+
+  for (const { item } of found) {
+    const { schedule } = item;
+    const { supply } = schedule;
+    const left = await supplyLeft(session, tracker, schedule);
+    if (!supply || left === null) continue;
+    const alike = found.filter((other) => isSameMatch(other.item.schedule, schedule));
+    const most = Math.min(MOST_PLANNED, 4 * Math.ceil(left / supply.perDose) + 1);
+    const planned = alike.flatMap((other) => other.planned(most)).sort((a, b) => a.at - b.at);
+    item.supply = supplyStatus(fields, { ...schedule, supply }, { left, planned, now });
+    // No refill is needed once every course of the medicine is over.
+    if (alike.every((other) => other.item.status.state === "ended")) item.supply.isLow = false;
+  }
+  return found;
 }
 
 /**
  * How each schedule stands, in the owner's order so that buttons keep their places. One that
  * follows an archived field or a removed option is left out until that comes back.
  */
-export async function listDue(session: Session, tracker: StoredTracker): Promise<DueItem[]> {
-  const { fields } = tracker;
-  const items: DueItem[] = [];
-  for (const schedule of tracker.schedules.filter(isKnown)) {
-    const { last, status } = await keptWhenEmpty(session, tracker, schedule);
-    const values = valuesToLog(fields, schedule, last?.values);
-    if (!status || !values) continue;
-    const { rule } = schedule;
-    const entry = { occurredAt: session.now, values, note: "" };
-    const isOneTap =
-      entryProblems(fields, entry, session.now).length === 0 &&
-      durationFields(fields, values).length === 0;
-    items.push({
-      schedule,
-      name: scheduleName(tracker, schedule),
-      status,
-      last,
-      values,
-      needsEditor: rule.type === "service" && rule.distance !== null,
-      canSkip: isOneTap && rule.type !== "service" && status.state !== "unstarted",
-    });
-  }
-  return items;
-}
+export const listDue = async (session: Session, tracker: StoredTracker): Promise<DueItem[]> =>
+  (await listPlanned(session, tracker)).map(({ item }) => item);
 
-export const needsDoing = ({ status }: DueItem): boolean => status.state !== "upcoming";
+/** Whether its row has the button that logs it as due. */
+export const needsDoing = ({ status }: DueItem): boolean =>
+  ["unstarted", "soon", "due", "overdue"].includes(status.state);
+
+/** Whether it is worth a row: it has not ended, or it holds a supply that other courses still use. */
+export const isCurrent = ({ status, supply }: DueItem): boolean =>
+  status.state !== "ended" || !!supply?.isLow;
 
 const ALWAYS_ON_HOME = 3;
 const JUST_DONE = 10 * MINUTE;
 
-/** What is due, and a few next times. A row that was just done stays, so that none slides under a thumb. */
+/**
+ * What is due or asks a question, and a few next times. A row that was just done stays, so that
+ * none slides under a thumb, and an as-needed medicine stays for a day after its last dose.
+ */
 export function dueOnHome(items: readonly DueItem[], now: number): DueItem[] {
-  const timed = items.filter(({ schedule }) => schedule.rule.type !== "service");
-  return items.filter(
-    (item) =>
-      needsDoing(item) ||
-      (item.last && now - item.last.occurredAt < JUST_DONE) ||
-      (timed.length <= ALWAYS_ON_HOME && timed.includes(item)),
-  );
+  const timed = items.filter(({ status }) => "dueAt" in status && status.state !== "ended");
+  return items.filter((item) => {
+    const { status, last, supply } = item;
+    const sinceLast = now - (last?.occurredAt ?? Number.NEGATIVE_INFINITY);
+    if (supply?.isLow || sinceLast < JUST_DONE) return true;
+    if (status.state === "asNeeded") return sinceLast < DAY || status.notBefore !== null;
+    if (status.state === "ended") return false;
+    return status.state !== "upcoming" || (timed.length <= ALWAYS_ON_HOME && timed.includes(item));
+  });
 }

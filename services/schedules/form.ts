@@ -3,47 +3,38 @@ import type { Criterion, Rule, Schedule } from "@/constants/schedule";
 import type { Problem } from "@/services/errors";
 import { fromInput, type InputValue, toInput } from "@/services/logging/inputs";
 import { liveField } from "@/services/schedules/match";
+import { dayAt } from "@/services/schedules/occurrences";
 import type { Purpose } from "@/services/schedules/purposes";
+import {
+  blankRuleForm,
+  type RuleForm,
+  readNumber,
+  ruleInputs,
+  ruleOf,
+  typedNumber,
+} from "@/services/schedules/ruleForm";
+import { fullRule, isUndecided, ruleInForce, shortRule } from "@/services/schedules/rules";
 import type { ScheduleInput } from "@/services/schedules/save";
 import { scheduleProblems } from "@/services/schedules/validate";
 import { hasOptions, kindFieldOf, shownFields } from "@/services/trackers/fields";
-import { dimensionOf, toBase } from "@/services/trackers/units";
-import { type DecimalMark, numberToTyped, parseNumber } from "@/utils/numbers";
-import type { Day } from "@/utils/time";
+import { dimensionOf } from "@/services/trackers/units";
+import type { DecimalMark } from "@/utils/numbers";
 
-/** What the editor holds: numbers as typed, and every rule's settings while the user compares them. */
-export interface ScheduleForm {
+/** What the schedule editor holds. */
+export interface ScheduleForm extends RuleForm {
   id: string;
   label: string;
   kinds: string[];
   subject: Criterion | null;
   /** By field id: what the button logs. */
   inputs: Record<string, InputValue>;
-  type: Rule["type"];
-  hours: string;
-  times: number[];
-  months: string;
-  distance: string;
-  meterFieldId: string | null;
-  lastDay: Day | null;
-  lastReading: string;
+  /** The amount in hand. Empty to keep no supply. */
+  supply: string;
+  perDose: string;
+  refillAt: string;
 }
 
-const FIRST_TIME = 8 * 60;
-
-const MINUTES_A_DAY = 24 * 60;
-
-/** The new time starts in the middle of the longest gap, which no other time has. */
-export function withAnotherTime(times: readonly number[]): number[] {
-  const sorted = [...times].sort((a, b) => a - b);
-  const gaps = sorted.map((from, index) => {
-    const to = sorted[index + 1] ?? Number(sorted[0]) + MINUTES_A_DAY;
-    return { from, length: to - from };
-  });
-  const [longest] = gaps.sort((a, b) => b.length - a.length);
-  const time = longest ? longest.from + Math.round(longest.length / 2) : FIRST_TIME;
-  return [...times, time % MINUTES_A_DAY];
-}
+const RENEWAL = { yearly: true, earlyDays: "30" };
 
 /** The fields that apply under every chosen kind. */
 function fieldsUnder(fields: readonly Field[], kinds: readonly string[]): Field[] {
@@ -65,60 +56,64 @@ export function choicesFor(fields: readonly Field[], form: ScheduleForm) {
     presets: available.filter(
       (field) =>
         form.type !== "service" &&
+        form.type !== "date" &&
         field.id !== form.subject?.fieldId &&
         (field.type === "select" || (field.type === "number" && !isReading(field))),
     ),
   };
 }
 
-export function blankForm(id: string, label: string, { kinds, subject, ruleTypes }: Purpose) {
-  const form: ScheduleForm = {
+export function blankForm(id: string, label: string, purpose: Purpose): ScheduleForm {
+  const { key, kinds, subject, option, ruleTypes } = purpose;
+  return {
+    ...blankRuleForm(),
+    ...(ruleTypes[0] === "date" && RENEWAL),
     id,
     label,
     kinds: kinds?.anyOf ?? [],
-    subject: subject && { fieldId: subject.id, anyOf: [] },
+    subject: subject && { fieldId: subject.id, anyOf: option ? [option] : [] },
     inputs: {},
-    type: ruleTypes[0],
-    hours: "",
-    times: [FIRST_TIME],
-    months: "",
-    distance: "",
-    meterFieldId: null,
-    lastDay: null,
-    lastReading: "",
+    // Neither answer is safe to assume for a medicine.
+    type: key === "medicine" ? null : ruleTypes[0],
+    supply: "",
+    perDose: "1",
+    refillAt: "",
   };
-  return form;
 }
 
+/** `left` is what remains of its supply now. */
 export function formOf(
   fields: readonly Field[],
-  { id, label, match, values, rule }: Schedule<Rule>,
+  schedule: Schedule<Rule>,
   purpose: Purpose,
   mark: DecimalMark,
+  left: number | null = null,
 ): ScheduleForm {
+  const { id, label, match, values, supply } = schedule;
+  const rule = fullRule(schedule.rule);
   const kinds = match.find(({ fieldId }) => fieldId === kindFieldOf(fields)?.id);
   const subject = match.findLast((one) => one !== kinds && liveField(fields, one.fieldId));
   const inputs = fields.map((field) => [field.id, toInput(field, values[field.id], mark)]);
-  const form = {
+  const meter = rule.type === "service" ? liveField(fields, rule.meterFieldId) : undefined;
+  return {
     ...blankForm(id, label, purpose),
     kinds: kinds?.anyOf ?? [],
     subject: subject ?? null,
     inputs: Object.fromEntries(inputs),
-    type: rule.type,
+    type: isUndecided(fields, schedule) ? null : rule.type,
+    // An undecided medicine's hours are ready for either answer.
+    ...ruleInputs(ruleInForce(fields, schedule), meter, mark),
+    ...ruleInputs(rule, meter, mark),
+    supply: typedNumber(left, mark),
+    perDose: typedNumber(supply?.perDose ?? 1, mark),
+    refillAt: typedNumber(supply?.refillAt ?? null, mark),
   };
-  if (rule.type === "interval") return { ...form, hours: numberToTyped(rule.hours, mark) };
-  if (rule.type === "daily") return { ...form, times: rule.times };
-  const meter = liveField(fields, rule.meterFieldId);
-  const typed = (base: number | null) =>
-    meter && base !== null ? String(toInput(meter, base, mark)) : "";
-  return {
-    ...form,
-    months: String(rule.months ?? ""),
-    distance: typed(rule.distance),
-    meterFieldId: rule.meterFieldId,
-    lastDay: rule.lastDay,
-    lastReading: typed(rule.lastReading),
-  };
+}
+
+function supplyOf(form: ScheduleForm, mark: DecimalMark): ScheduleInput["supply"] {
+  const [amount, refillAt] = [readNumber(form.supply, mark), readNumber(form.refillAt, mark)];
+  if (amount === null && refillAt === null) return null;
+  return { amount: amount ?? Number.NaN, perDose: readNumber(form.perDose, mark) ?? 1, refillAt };
 }
 
 export function meterOf(fields: readonly Field[], form: ScheduleForm): Field | undefined {
@@ -126,31 +121,13 @@ export function meterOf(fields: readonly Field[], form: ScheduleForm): Field | u
   return meters.find(({ id }) => id === form.meterFieldId) ?? meters[0];
 }
 
-function ruleOf(fields: readonly Field[], form: ScheduleForm, mark: DecimalMark): Rule {
-  // What is no number becomes NaN, for the rules to report.
-  const number = (text: string, unit: string | null = null) =>
-    text.trim() === "" ? null : toBase(parseNumber(text, mark) ?? Number.NaN, unit);
-  const { type } = form;
-  if (type === "interval") return { type, hours: number(form.hours) ?? Number.NaN };
-  if (type === "daily") return { type, times: [...form.times].sort((a, b) => a - b) };
-  const meter = meterOf(fields, form);
-  return {
-    type,
-    months: number(form.months),
-    distance: meter ? number(form.distance, meter.unit) : null,
-    meterFieldId: meter?.id ?? null,
-    lastDay: form.lastDay,
-    lastReading: meter ? number(form.lastReading, meter.unit) : null,
-  };
-}
-
-/** The schedule that a form describes, and what stands in the way of saving it. */
+/** The schedule that a form describes, and what stands in the way of saving it. Null with no rule chosen. */
 export function readForm(
   fields: readonly Field[],
   form: ScheduleForm,
   mark: DecimalMark,
   now: number,
-): { schedule: ScheduleInput; problems: Problem[] } {
+): { schedule: ScheduleInput | null; problems: Problem[] } {
   const { id, label, kinds, subject } = form;
   const { subjects, presets } = choicesFor(fields, form);
   const kindField = kindFieldOf(fields);
@@ -167,6 +144,15 @@ export function readForm(
     if (problem) problems.push({ path: field.id, code: problem });
     if (value !== undefined) values[field.id] = value;
   }
-  const schedule = { id, label, match, values, rule: ruleOf(fields, form, mark) };
+  const rule = ruleOf(form, { meter: meterOf(fields, form), mark, today: dayAt(now) });
+  if (!rule) return { schedule: null, problems: [{ path: "type", code: "required" }, ...problems] };
+  const schedule = {
+    id,
+    label,
+    match,
+    values,
+    rule: shortRule(rule),
+    supply: supplyOf(form, mark),
+  };
   return { schedule, problems: [...problems, ...scheduleProblems(fields, schedule, now)] };
 }

@@ -2,14 +2,17 @@ import type { Entry } from "@/constants/model";
 import type { Criterion } from "@/constants/schedule";
 import type { Session } from "@/db/database";
 import { listEntries } from "@/db/entries";
-import { mayMatch, type Span } from "@/db/schedules";
+import { countByValues, latestOfEach, mayMatch, type Span } from "@/db/schedules";
+import type { EntryRow } from "@/db/schema/records";
 import type { StoredTracker } from "@/db/trackers";
 import { matches } from "@/services/schedules/match";
 import { listRunningTimers } from "@/services/timers/timers";
-import { MINUTE } from "@/utils/time";
+import { DAY, MINUTE } from "@/utils/time";
 
 /** A time that the thing was done or skipped: an entry, or a timer that is running. */
-export interface Occurrence extends Pick<Entry, "occurredAt" | "utcOffset" | "skipped" | "values"> {
+export interface Logged
+  extends Pick<Entry, "id" | "occurredAt" | "utcOffset" | "skipped" | "values" | "loggedBy">,
+    Partial<Pick<EntryRow, "plannedFor" | "authorDeviceId">> {
   isRunning?: boolean;
 }
 
@@ -19,25 +22,35 @@ const PAGE = 20;
 /** An entry dated later has not happened yet. A partner's clock may run a little ahead. */
 export const upToNow = (from: number, now: number): Span => ({ from, to: now + CLOCK_SKEW });
 
-/** Newest first. Each kind is sought on its own, so that the index gives the order. */
-export async function findOccurrences(
+/** Each kind is sought on its own, so that the index gives the order. */
+function splitByKind(tracker: StoredTracker, match: readonly Criterion[]) {
+  const byKind = match.find(({ fieldId }) => fieldId === tracker.kindFieldId);
+  const kinds: (string | undefined)[] = byKind ? [...new Set(byKind.anyOf)] : [undefined];
+  return { kinds, others: match.filter((criterion) => criterion !== byKind) };
+}
+
+const listRunning = async (session: Session, tracker: StoredTracker): Promise<Logged[]> =>
+  (await listRunningTimers(session, tracker.id)).map((timer) => {
+    const { id, startedAt: occurredAt, utcOffset, values, startedBy: loggedBy } = timer;
+    return { id, occurredAt, utcOffset, values, loggedBy, skipped: false, isRunning: true };
+  });
+
+const newestFirst = (a: Logged, b: Logged) => b.occurredAt - a.occurredAt;
+
+/** Newest first. */
+export async function findLogged(
   session: Session,
   tracker: StoredTracker,
   match: readonly Criterion[],
   span: Span,
   limit = Number.POSITIVE_INFINITY,
-): Promise<Occurrence[]> {
+): Promise<Logged[]> {
   const isMatch = ({ values }: Pick<Entry, "values">) => matches(tracker.fields, match, values);
-  const byKind = match.find(({ fieldId }) => fieldId === tracker.kindFieldId);
-  const others = match.filter((criterion) => criterion !== byKind);
+  const { kinds, others } = splitByKind(tracker, match);
   const filter = { also: mayMatch(others, span), limit: Number.isFinite(limit) ? PAGE : -1 };
 
-  const found: Occurrence[] = (await listRunningTimers(session, tracker.id))
-    .filter(isMatch)
-    .map(({ startedAt, utcOffset, values }) => {
-      return { occurredAt: startedAt, utcOffset, values, skipped: false, isRunning: true };
-    });
-  for (const kind of byKind?.anyOf ?? [undefined]) {
+  const found = (await listRunning(session, tracker)).filter(isMatch);
+  for (const kind of kinds) {
     const enough = found.length + limit;
     let after: Entry | undefined;
     do {
@@ -46,5 +59,53 @@ export async function findOccurrences(
       after = page.length === filter.limit ? page.at(-1) : undefined;
     } while (after && found.length < enough);
   }
-  return found.sort((a, b) => b.occurredAt - a.occurredAt).slice(0, limit);
+  return found.sort(newestFirst).slice(0, limit);
+}
+
+/** The values of the matching entries that were not skipped, each with how many hold them. */
+export async function tallyLogged(
+  session: Session,
+  tracker: StoredTracker,
+  match: readonly Criterion[],
+  span: Span,
+) {
+  const { kinds, others } = splitByKind(tracker, match);
+  const tallies = [];
+  for (const kind of kinds) {
+    tallies.push(...(await countByValues(session, tracker, kind, mayMatch(others, span))));
+  }
+  return tallies.filter(({ values }) => matches(tracker.fields, match, values));
+}
+
+const FIRST_STRETCH = 32 * DAY;
+
+/**
+ * Finds the latest entry for many schedules that may look years back. It reads history in
+ * stretches that double, and each stretch once for all of them, so that fifty cost what one does.
+ */
+export function latestFinder(session: Session, tracker: StoredTracker) {
+  const stretches = new Map<string, Logged[]>();
+  let running: Logged[] | undefined;
+
+  return async function findLatest(match: readonly Criterion[], from: number) {
+    const { kinds, others } = splitByKind(tracker, match);
+    const fieldIds = others.map(({ fieldId }) => fieldId);
+    const isWanted = ({ values, occurredAt }: Logged) =>
+      occurredAt >= from && matches(tracker.fields, match, values);
+    running ??= await listRunning(session, tracker);
+    const found = running.filter(isWanted);
+    let { to } = upToNow(from, session.now);
+    for (let length = FIRST_STRETCH; found.length === 0 && to >= from; length *= 2) {
+      const span = { from: session.now - length, to };
+      for (const kind of kinds) {
+        const key = JSON.stringify([kind, fieldIds, length]);
+        const latest =
+          stretches.get(key) ?? (await latestOfEach(session, tracker, { kind, fieldIds, span }));
+        stretches.set(key, latest);
+        found.push(...latest.filter(isWanted));
+      }
+      to = span.from - 1;
+    }
+    return found.sort(newestFirst)[0];
+  };
 }

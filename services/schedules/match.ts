@@ -1,10 +1,10 @@
 import type { Field, FieldValue, Values } from "@/constants/model";
-import { type Criterion, RULE_TYPES, type Rule, type Schedule } from "@/constants/schedule";
+import { type Criterion, isKnownRule, type Rule, type Schedule } from "@/constants/schedule";
 import { hasOptions, liveFields, optionLabel, shownFields } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 
 export const isKnown = (schedule: Schedule): schedule is Schedule<Rule> =>
-  RULE_TYPES.some((type) => type === schedule.rule.type);
+  isKnownRule(schedule.rule);
 
 export const liveField = (fields: readonly Field[], id: string | null): Field | undefined =>
   liveFields(fields).find((field) => field.id === id);
@@ -18,10 +18,11 @@ function meets(fields: readonly Field[], { fieldId, anyOf }: Criterion, values: 
 export const matches = (fields: readonly Field[], match: readonly Criterion[], values: Values) =>
   match.every((criterion) => meets(fields, criterion, values));
 
-const matchKey = ({ match }: Schedule) =>
+const matchKey = ({ match }: Pick<Schedule, "match">) =>
   JSON.stringify(match.map(({ fieldId, anyOf }) => [fieldId, anyOf.map(foldText).sort()]));
 
-export const isSameMatch = (a: Schedule, b: Schedule): boolean => matchKey(a) === matchKey(b);
+export const isSameMatch = (a: Pick<Schedule, "match">, b: Pick<Schedule, "match">): boolean =>
+  matchKey(a) === matchKey(b);
 
 const isOnOffer = (field: Field, value: FieldValue) =>
   !hasOptions(field) || [value].flat().every((one) => field.options.includes(String(one)));

@@ -1,54 +1,55 @@
-import type { Field } from "@/constants/model";
+import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Criterion, Rule, Schedule } from "@/constants/schedule";
-import { medicineFields } from "@/services/medicines/fields";
-import { FEED_KINDS } from "@/services/templates/baby/fields";
+import { fullRule } from "@/services/schedules/rules";
+import type { ScheduleChoice } from "@/services/schedules/templateSchedules";
+import { templateOf } from "@/services/templates/registry";
 import { fieldByKey, kindFieldOf } from "@/services/trackers/fields";
 
-/** A ready-made form of schedule, so that the editor asks only what is left open. */
-export interface Purpose {
-  key: "feed" | "medicine" | "service" | "other";
+/** A template's choice of schedule, with the fields of one tracker. */
+export interface Purpose extends Omit<ScheduleChoice, "kinds" | "subjectKey"> {
   /** The kinds that count. Null leaves them to the user. */
   kinds: Criterion | null;
-  /** The field whose value the user has to name, such as the medicine. */
+  /** The field that narrows it, such as the medicine's name. */
   subject: Field | null;
-  /** The first is the default. */
-  ruleTypes: [Rule["type"], ...Rule["type"][]];
 }
 
-const OTHER: Purpose = {
+export const ANY_ENTRY: Purpose = {
   key: "other",
+  icon: "calendar-clock-outline",
   kinds: null,
   subject: null,
-  ruleTypes: ["daily", "interval", "service"],
+  ruleTypes: ["setTimes", "every", "date", "asNeeded", "service"],
 };
 
+type Tracker = Pick<TrackerWithFields, "templateKey" | "fields">;
+
 /** Those that a tracker's fields still allow. The last fits any tracker. */
-export function purposesOf(fields: readonly Field[]): Purpose[] {
-  const kindField = kindFieldOf(fields);
-  const purposes: Purpose[] = [];
-  function offer(purpose: Omit<Purpose, "kinds">, wanted: readonly string[] = []) {
-    const anyOf = wanted.filter((kind) => kindField?.options.includes(kind));
-    if (kindField && anyOf.length > 0) {
-      purposes.push({ ...purpose, kinds: { fieldId: kindField.id, anyOf } });
-    }
-  }
-  function offerFor(key: Purpose["key"], subject: Field | undefined, types: Purpose["ruleTypes"]) {
-    if (subject) offer({ key, subject, ruleTypes: types }, subject.showWhen?.options.slice(0, 1));
-  }
-  if (kindField?.key) offer({ key: "feed", subject: null, ruleTypes: ["interval"] }, FEED_KINDS);
-  offerFor("medicine", medicineFields(fields)?.name, ["daily", "interval"]);
-  offerFor("service", fieldByKey(fields, "work"), ["service"]);
-  return [...purposes, OTHER];
+export function purposesOf(tracker: Tracker): Purpose[] {
+  const kindField = kindFieldOf(tracker.fields);
+  const choices = templateOf(tracker)?.schedules?.choices ?? [];
+  const offered = choices.flatMap(({ kinds, subjectKey, ...choice }): Purpose[] => {
+    const anyOf = kinds.filter((kind) => kindField?.options.includes(kind));
+    const subject = subjectKey ? fieldByKey(tracker.fields, subjectKey) : null;
+    if (!kindField || anyOf.length === 0 || subject === undefined) return [];
+    if (choice.option && !subject?.options.includes(choice.option)) return [];
+    return [{ ...choice, kinds: { fieldId: kindField.id, anyOf }, subject }];
+  });
+  return [...offered, ANY_ENTRY];
 }
 
 /** The simplest form that can show all of a saved schedule. */
-export function purposeOf(fields: readonly Field[], { match, rule }: Schedule<Rule>): Purpose {
+export function purposeOf(tracker: Tracker, { match, rule }: Schedule<Rule>): Purpose {
   const [first, second, ...rest] = match;
-  const fits = ({ kinds, subject, ruleTypes }: Purpose) =>
+  const fits = ({ kinds, subject, option, ruleTypes }: Purpose) =>
     rest.length === 0 &&
-    ruleTypes.includes(rule.type) &&
+    ruleTypes.includes(fullRule(rule).type) &&
     first?.fieldId === kinds?.fieldId &&
     String(first?.anyOf) === String(kinds?.anyOf) &&
-    second?.fieldId === subject?.id;
-  return purposesOf(fields).find(fits) ?? OTHER;
+    second?.fieldId === subject?.id &&
+    (!option || String(second?.anyOf) === option);
+  return purposesOf(tracker).find(fits) ?? ANY_ENTRY;
 }
+
+/** The word on the button that logs a dose. */
+export const doseVerbOf = (tracker: Tracker) =>
+  templateOf(tracker)?.schedules?.givesDoses ? "give" : "take";

@@ -2,21 +2,28 @@ import type { ServiceRule } from "@/constants/schedule";
 import type { Session } from "@/db/database";
 import { readingWithin } from "@/db/schedules";
 import type { StoredTracker } from "@/db/trackers";
-import { type Occurrence, upToNow } from "@/services/schedules/history";
+import { type Logged, upToNow } from "@/services/schedules/history";
 import { liveField } from "@/services/schedules/match";
-import type { DueState, ServiceStatus } from "@/services/schedules/status";
-import { monthsAfter } from "@/utils/months";
-import { dayOf, momentAt, startOfDay } from "@/utils/time";
+import { currentOccurrences, dayAt } from "@/services/schedules/occurrences";
+import type { Timing } from "@/services/schedules/rules";
+import { type DueState, type ServiceStatus, stateOnDay } from "@/services/schedules/status";
+import { DAY, dayOf, startOfDay } from "@/utils/time";
 
 const SOON_DAYS = 30;
 const SOON_SHARE = 1 / 10;
 /** Distances are stored converted, so two equal readings can differ by this much. */
 const NOISE = 1e-6;
 
-function stateOf(daysLeft: number, soonDays: number, left: number, soonLeft: number): DueState {
-  if (daysLeft < 0 || left < -NOISE) return "overdue";
-  if (daysLeft === 0 || left <= NOISE) return "due";
-  return daysLeft <= soonDays || left <= soonLeft + NOISE ? "soon" : "upcoming";
+/** A reading this soon after the work stands in for the one that it lacks. */
+const CLOSE_AFTER = 7 * DAY;
+
+/** A monthly job would otherwise be "soon" from the day that it is done. */
+export const soonDaysOf = ({ months }: ServiceRule): number => (months === 1 ? 7 : SOON_DAYS);
+
+function stateOf(byDate: DueState, left: number, soonLeft: number): DueState {
+  if (byDate === "overdue" || left < -NOISE) return "overdue";
+  if (byDate === "due" || left <= NOISE) return "due";
+  return left <= soonLeft + NOISE ? "soon" : byDate;
 }
 
 /** The meter when the work was last done, and now. */
@@ -33,7 +40,9 @@ async function readMeter(
   let then = typeof noted === "number" ? noted : null;
   // With no reading of its own, the one before errs towards a service that comes early.
   if (doneAt !== null) {
-    then ??= (await read(Number.MIN_SAFE_INTEGER, doneAt)) ?? (await read(from, to, "asc"));
+    then ??=
+      (await read(Number.MIN_SAFE_INTEGER, doneAt)) ??
+      (await read(from, Math.min(to, from + CLOSE_AFTER), "asc"));
   }
   return then === null ? null : { then, now: Math.max(then, (await read(from, to)) ?? then) };
 }
@@ -42,8 +51,9 @@ async function readMeter(
 export async function serviceStatus(
   session: Session,
   tracker: StoredTracker,
+  schedule: Timing,
   rule: ServiceRule,
-  latest: Occurrence | undefined,
+  latest: Logged | undefined,
 ): Promise<ServiceStatus | null> {
   const meterField = rule.distance === null ? null : liveField(tracker.fields, rule.meterFieldId);
   if (!meterField && rule.months === null) return null;
@@ -55,23 +65,26 @@ export async function serviceStatus(
   const noted = logged ? meterField && logged.values[meterField.id] : rule.lastReading;
   const meter = meterField && (await readMeter(session, tracker, meterField.id, doneAt, noted));
 
-  const dueDay = lastDay === null || !rule.months ? null : monthsAfter(lastDay, rule.months);
+  const [next] = currentOccurrences(schedule, { last: logged });
+  const dueDay = next?.day ?? null;
   const dueReading = meter && rule.distance ? meter.then + rule.distance : null;
   const distanceLeft = meter && dueReading !== null ? dueReading - meter.now : null;
+  const daysLeft = (dueDay ?? Number.POSITIVE_INFINITY) - dayAt(session.now);
   const state =
     dueDay === null && dueReading === null
       ? "unstarted"
       : stateOf(
-          (dueDay ?? Number.POSITIVE_INFINITY) - dayOf(momentAt(session.now)),
-          // A monthly job would otherwise be "soon" from the day that it is done.
-          rule.months === 1 ? SOON_DAYS / 4 : SOON_DAYS,
+          stateOnDay(daysLeft, soonDaysOf(rule)),
           distanceLeft ?? Number.POSITIVE_INFINITY,
           (rule.distance ?? 0) * SOON_SHARE,
         );
-  return { state, dueDay, dueReading, distanceLeft };
+  const notedIn = logged ? "entry" : "rule";
+  const lacksReading = meterField && doneAt !== null && !meter ? notedIn : null;
+  return { state, dueDay, dueReading, distanceLeft, lacksReading };
 }
 
-function isBeforeNoted({ lastDay, lastReading, meterFieldId }: ServiceRule, entry: Occurrence) {
+/** Whether the rule's own "last done" is more recent than an entry. */
+function isBeforeNoted({ lastDay, lastReading, meterFieldId }: ServiceRule, entry: Logged) {
   if (lastDay !== null) return dayOf(entry) < lastDay;
   const reading = entry.values[meterFieldId ?? ""];
   return lastReading !== null && typeof reading === "number" && reading < lastReading;

@@ -14,7 +14,7 @@ const withIronSchedule = (role) =>
       label: "",
       match: [is("type", "medication"), is("medicine", "Iron")],
       values: valuesOf(me, { dose: 20, doseUnit: "mg" }),
-      rule: { type: "interval", hours: 8 },
+      rule: { type: "interval", hours: 8, regular: true },
     });
     await ctx.db.write((tx) => tx.query("update trackers set role = ?", [role]));
     return me;
@@ -24,6 +24,7 @@ test("the editor says what is missing, keeps what was typed, and saves a medicin
   const me = await beforeLaunch((ctx) => templateTracker(ctx, "me"));
   const ctx = await renderApp(`/tracker/${me.id}/schedules`);
   await press("button", /^Medicine/);
+  await press("radio", "Regularly");
   fireEvent.changeText(await screen.findByLabelText("Dose"), "2,5");
   await press("button", "Add a time");
   await press("button", "Save");

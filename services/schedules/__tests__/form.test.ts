@@ -1,13 +1,14 @@
 import { valuesOf } from "@/__tests__/helpers/testContext";
 import { scheduling } from "@/services/schedules/__tests__/helpers";
-import { blankForm, formOf, readForm, withAnotherTime } from "@/services/schedules/form";
+import { blankForm, formOf, readForm } from "@/services/schedules/form";
 import { purposeOf, purposesOf } from "@/services/schedules/purposes";
+import { withAnotherTime } from "@/services/schedules/ruleForm";
 import { isoToDay } from "@/utils/time";
 
 async function editor(templateKey, purposeKey, region = undefined) {
   const device = await scheduling(templateKey, "2025-03-10T12:00", region);
   const { fields } = device.tracker;
-  const purpose = purposesOf(fields).find(({ key }) => key === purposeKey);
+  const purpose = purposesOf(device.tracker).find(({ key }) => key === purposeKey);
   const blank = blankForm("s", "", purpose);
   const read = ({ names = [], ...typed }, mark = ".") => {
     const subject = blank.subject && { ...blank.subject, anyOf: names };
@@ -18,11 +19,11 @@ async function editor(templateKey, purposeKey, region = undefined) {
 
 test.each([
   ["baby", ["feed", "medicine", "other"]],
-  ["car", ["service", "other"]],
+  ["car", ["service", "insurance", "tax", "inspection", "other"]],
   ["me", ["medicine", "other"]],
 ])("%s offers %j", async (key, offered) => {
   const { tracker } = await scheduling(key, "2025-03-10T12:00");
-  expect(purposesOf(tracker.fields).map((purpose) => purpose.key)).toEqual(offered);
+  expect(purposesOf(tracker).map((purpose) => purpose.key)).toEqual(offered);
 });
 
 test("a medicine's dose and hours take a decimal comma", async () => {
@@ -31,8 +32,8 @@ test("a medicine's dose and hours take a decimal comma", async () => {
   const { schedule, problems } = read({
     names: [" Syrup "],
     inputs,
-    type: "interval",
-    hours: "4,5",
+    type: "every",
+    amount: "4,5",
   });
   expect(problems).toEqual([]);
   expect(schedule).toMatchObject({
@@ -45,18 +46,23 @@ test("a medicine's dose and hours take a decimal comma", async () => {
 test("a medicine needs a name, and a dose that is a number in range", async () => {
   const { read, idOf } = await editor("me", "medicine");
   const codes = (names, dose) =>
-    read({ names, inputs: { [idOf("dose")]: dose } }).problems.map(({ code }) => code);
+    read({ names, type: "setTimes", inputs: { [idOf("dose")]: dose } }).problems.map(
+      ({ code }) => code,
+    );
   expect(codes([" "], "lots")).toEqual(["notANumber", "required"]);
   expect(codes(["Iron"], "-1")).toEqual(["belowMin"]);
 });
 
 test("a service typed in miles is stored in km, and opens as it was typed", async () => {
-  const { read, fields, purpose } = await editor("car", "service", { system: "us", currency: "$" });
+  const { read, fields, purpose, tracker } = await editor("car", "service", {
+    system: "us",
+    currency: "$",
+  });
   const typed = { months: "6", distance: "5,000", lastReading: "6540", lastDay: 19_759 };
   const { schedule, problems } = read({ names: ["oilChange"], ...typed });
   expect(problems).toEqual([]);
   expect(schedule.rule.distance).toBeCloseTo(8046.72);
-  expect(purposeOf(fields, schedule)).toEqual(purpose);
+  expect(purposeOf(tracker, schedule)).toEqual(purpose);
   expect(formOf(fields, schedule, purpose, ".")).toMatchObject({ ...typed, distance: "5000" });
 });
 

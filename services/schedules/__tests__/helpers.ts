@@ -16,7 +16,7 @@ export const daily = (...clocks) => ({
   times: clocks.map((clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3))),
 });
 
-export const every = (hours) => ({ type: "interval", hours });
+export const every = (hours) => ({ type: "interval", hours, regular: true });
 
 /** A template tracker on a device whose clock reads `start`. Times with no offset are Berlin's. */
 export async function scheduling(templateKey, start, region = undefined) {
@@ -40,7 +40,7 @@ export async function scheduling(templateKey, start, region = undefined) {
     readAt,
     dueAt,
     statusAt: async (time = undefined) => (await dueAt(time)).status,
-    add: (match, rule, values = {}, id = ctx.newId()) =>
+    add: (match, rule, values = {}, id = ctx.newId(), rest = {}) =>
       saveSchedule(ctx, tracker.id, {
         id,
         label: "",
@@ -50,10 +50,12 @@ export async function scheduling(templateKey, start, region = undefined) {
         })),
         values: valuesOf(tracker, values),
         rule,
+        ...rest,
       }),
-    /** Presses the first schedule's button, or its Skip. */
-    async tap(time, rest = {}) {
-      return saveEntry(ctx, tracker.id, { values: (await dueAt(time)).values, ...rest });
+    /** Presses a schedule's button, or its Skip. */
+    async tap(time, { row = 0, ...rest } = {}) {
+      const { values, plannedFor } = (await readAt(time, listDue))[row];
+      return saveEntry(ctx, tracker.id, { values, plannedFor, ...rest });
     },
     async changeField(key, change) {
       const draft = await load();

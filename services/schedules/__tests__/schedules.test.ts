@@ -58,8 +58,8 @@ describe("when the tracker changes", () => {
 
 describe("saving", () => {
   test.each([
-    [IRON, every(0), "hours", "outOfRange"],
-    [IRON, every(Number.NaN), "hours", "notANumber"],
+    [IRON, every(0), "amount", "outOfRange"],
+    [IRON, every(Number.NaN), "amount", "notANumber"],
     [IRON, daily(), "times", "outOfRange"],
     [IRON, daily("08:00", "08:00"), "times", "duplicateTime"],
     [{ type: "nonsense" }, every(8), "match", "invalid"],

@@ -23,7 +23,13 @@ test("an oil change on 2024-02-06 at 6,540 is due on 2024-08-06 or at 11,540", a
   expect(await car.stateAt()).toBe("unstarted");
   await car.service(6540);
   const dueDay = isoToDay("2024-08-06");
-  const expected = { state: "upcoming", dueDay, dueReading: 11_540, distanceLeft: 5000 };
+  const expected = {
+    state: "upcoming",
+    dueDay,
+    dueReading: 11_540,
+    distanceLeft: 5000,
+    lacksReading: null,
+  };
   expect(await car.statusAt()).toEqual(expected);
 
   expect(await car.stateAt("2024-07-06T12:00")).toBe("upcoming");

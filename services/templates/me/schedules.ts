@@ -1,3 +1,6 @@
-import type { TemplateSchedules } from "@/services/schedules/templateSchedules";
+import { medicineChoice, type TemplateSchedules } from "@/services/schedules/templateSchedules";
 
-export const meSchedules: TemplateSchedules = { doseVerb: "take" };
+export const meSchedules: TemplateSchedules = {
+  choices: [medicineChoice("medication")],
+  setUp: "medicine",
+};
