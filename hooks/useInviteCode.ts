@@ -5,7 +5,7 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { formatCode, readCode, readQr } from "@/services/crypto/codes";
 import { defaultRelayUrl } from "@/services/device/relayAddress";
 import { type InvitePreview, previewInvite } from "@/services/sharing/join";
-import { typingError } from "@/services/sync/errors";
+import { SyncError, typingError } from "@/services/sync/errors";
 import { useInviteLink } from "@/stores/inviteLink";
 import { isSignedIn, useSync } from "@/stores/sync";
 import { engineOf } from "@/stores/syncEngine";
@@ -77,6 +77,11 @@ export function useInviteCode() {
     type(text: string) {
       task.clear();
       setTyped(text);
+    },
+    /** For a sign-up that has found the invite dead: back to the code, with the reason. */
+    refuse() {
+      setWaiting(undefined);
+      void task.run(() => Promise.reject(new SyncError("inviteInvalid")));
     },
     restart() {
       setWaiting(undefined);

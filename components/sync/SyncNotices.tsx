@@ -11,7 +11,7 @@ const leadTo = (label: string, href: Href) => ({ label, onPress: () => router.na
 
 /** These come and go at any moment, so they belong below the quick-add buttons. */
 export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
-  const { t } = useTranslation(["account", "sharing"]);
+  const { t } = useTranslation(["account", "sharing", "trash"]);
   const { gone, replaced, held, hasError, ended, needsRecoveryKey } = notices;
   const toAccount = leadTo(t("trouble.open"), "/account");
   const shown = [
@@ -51,8 +51,8 @@ export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
       <Notice
         key="replaced"
         icon="history"
-        message={t("replaced.notice", { count: replaced })}
-        action={leadTo(t("replaced.compare"), "/replaced")}
+        message={t("trash:replaced.notice", { count: replaced })}
+        action={leadTo(t("trash:replaced.compare"), "/replaced")}
       />
     ),
     needsRecoveryKey && (

@@ -2,6 +2,7 @@ import type { Session } from "@/db/database";
 import { findLink } from "@/db/sync/links";
 import { findTrackerRow } from "@/db/trackers";
 import { accountSetting } from "@/services/account/store";
+import { formerLabelsOf } from "@/services/sync/formerMembers";
 
 /** What queries of labels and members depend on. */
 export const SHARING_TABLES = ["links", "trackers"];
@@ -9,7 +10,8 @@ export const SHARING_TABLES = ["links", "trackers"];
 /** Tells who an entry's `loggedBy` or a timer's `startedBy` is. The label is empty if it is not known. */
 export async function readLabels(session: Session, trackerId: string) {
   const tracker = await findTrackerRow(session, trackerId);
-  const labels = (await findLink(session, trackerId))?.labels ?? {};
+  const link = await findLink(session, trackerId);
+  const labels = { ...(tracker && formerLabelsOf(tracker)), ...link?.labels };
   const me = (await accountSetting.get(session))?.userId;
   return (loggedBy: string | null): { label: string; isMe: boolean } => {
     if (loggedBy === null || loggedBy === tracker?.ownerUserId) {

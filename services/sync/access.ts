@@ -185,6 +185,9 @@ async function take(conn: Connection, access: TrackerAccess, firsthand: Firsthan
     // It was removed while the signatures were being checked.
     if (link && !current) return;
     await mirrorOnTracker(tx, trackerId, trust, state.key?.keyId ?? null);
+    const stored = await findTrackerRow(tx, trackerId);
+    // A tracker that was erased for good keeps no names.
+    if (trust.isEnded && stored?.deleted && stored.trashedAt === null) state.labels = {};
     if (current) {
       // Only a statement completes a change: a member with two codes can switch roles and back.
       const isSameStatement = dequal(current.trust.statements.at(-1), trust.statements.at(-1));

@@ -2,6 +2,7 @@ import type { LinkState, Member } from "@/db/sync/linkState";
 import { type Link, updateLink } from "@/db/sync/links";
 import { findTrackerRow } from "@/db/trackers";
 import { isRefusal } from "@/protocol/errors";
+import { isUndoOffered } from "@/services/logging/trackerTrash";
 import { reissueInvites } from "@/services/sharing/reissue";
 import { takeAccess } from "@/services/sync/access";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
@@ -90,7 +91,8 @@ async function dueStep(conn: Connection, link: Link, hasPublished: boolean) {
   // Without a revision the relay does not know the tracker, or has yet to describe it.
   if (link.trust.isEnded || link.revision === null) return null;
   if (isOwnedHere(conn, link)) {
-    if (await isDeletedHere(conn, trackerId)) return () => endTracker(conn, trackerId);
+    const isDeleted = await isDeletedHere(conn, trackerId);
+    if (isDeleted && !isUndoOffered(conn.ctx, trackerId)) return () => endTracker(conn, trackerId);
     if (isRotationDue(link)) return () => rotate(conn, trackerId);
   }
   return link.mustGrant ? () => putGrants(conn, link) : null;
