@@ -23,11 +23,17 @@ const InviteTermsSchema = v.object({
   ownerCopy: v.optional(base64UpTo(256)),
   /** In an invite that was issued again: the generation whose key seals the invitee's label. */
   firstGeneration: v.optional(GenerationSchema),
+  /** In the same: the key that it was issued for, since that generation may be signed again. */
+  keyId: v.optional(UuidSchema),
 });
 type InviteTerms = v.InferOutput<typeof InviteTermsSchema>;
 
 /** The owner lets whoever holds the invite key in. */
 export const inviteTerms = signedDocument("invite", InviteTermsSchema);
+
+/** Whether an invite was issued for this statement, and not for another. */
+export const isIssuedFor = (terms: InviteTerms, statement: { generation: number; keyId: string }) =>
+  terms.generation === statement.generation && (terms.keyId ?? statement.keyId) === statement.keyId;
 
 const JoinClaimSchema = v.object({
   trackerId: UuidSchema,

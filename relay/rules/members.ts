@@ -1,5 +1,5 @@
 import type { Grant } from "@/protocol/access";
-import { type Admission, departureNotice, readAdmission } from "@/protocol/admissions";
+import { type Admission, departureNotice, isIssuedFor, readAdmission } from "@/protocol/admissions";
 import { refusal } from "@/protocol/errors";
 import { type Signed, userIdOf } from "@/protocol/signing";
 import type { Statement } from "@/protocol/statements";
@@ -42,9 +42,8 @@ export const withoutAccess = (member: Member, status: "left" | "removed"): Membe
  * could push trackers onto anyone whose public key they had seen.
  */
 export function settleMember(member: Member, newest: Statement): Member {
-  if (member.status === "removed" || admittedAs(member)?.generation === newest.generation) {
-    return member;
-  }
+  const admitted = admittedAs(member);
+  if (member.status === "removed" || (admitted && isIssuedFor(admitted, newest))) return member;
   const listed = newest.members.find(({ signingKey }) => userIdOf(signingKey) === member.userId);
   return listed ? { ...member, role: listed.role } : withoutAccess(member, "removed");
 }

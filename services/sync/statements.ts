@@ -55,7 +55,7 @@ export async function signStatement(
     },
     conn.master.signingSecret,
   );
-  return { key, generation, statement };
+  return { key, keyId, generation, statement };
 }
 
 /** To each member's master key, to this device, and to the devices that a member has certified. */

@@ -7,6 +7,7 @@ import {
   type Admission,
   type Admitted,
   departureNotice,
+  isIssuedFor,
   isLaterStay,
   readAdmission,
   verifyAdmission,
@@ -69,7 +70,7 @@ async function weighMembers(
     const stay = listed?.admission && readAdmission(listed.admission);
     const isFresh =
       !isNew || !spentInviteKeys.has(inviteKey) || (stay && isLaterStay(admitted, stay));
-    if (generation === head.generation && isFresh && !head.deleted) {
+    if (isIssuedFor(admitted, head) && isFresh && !head.deleted) {
       members.set(userId, { userId, ...member, role, addedAt, admission, hasLeft });
       spentInviteKeys.add(inviteKey);
     } else if (generation < head.generation && listed?.addedAt === addedAt) {

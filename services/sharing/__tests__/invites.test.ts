@@ -9,6 +9,7 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { RelayUnreachable } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
 import { codeKeys, codeSecret, invitePeriodAt } from "@/services/crypto/codes";
 import { findInvite } from "@/services/sharing/findInvite";
@@ -96,6 +97,25 @@ test("a cancelled code opens nothing, even with a relay that kept its parcel and
   await expect(join(dan, invite)).rejects.toThrow("inviteInvalid");
   await owner.sync();
   expect(await labelsOn(owner, baby)).toEqual(["Owner", "Cat"]);
+});
+
+test("terms from a change of key that the relay refused do not bring a cancelled invite back", async () => {
+  const { world, owner, dan, baby, invite } = await openInvite();
+  const [kept] = await storedOnRelay(world, "invites", baby.id);
+  const other = await inviteTo(owner, baby);
+  owner.intercept = (name, input, forward) => {
+    if (name !== "revoke") return forward();
+    Object.assign(kept, input.invites[0]);
+    throw new RelayUnreachable();
+  };
+  await expect(cancelInvite(owner.engine, baby.id, other)).rejects.toThrow();
+  owner.intercept = null;
+  await cancelInvite(owner.engine, baby.id, invite);
+
+  await world.relay.store.write((writer) => writer.put("invites", [kept]));
+  await expect(join(dan, invite)).rejects.toThrow("inviteInvalid");
+  await owner.sync();
+  expect(await labelsOn(owner, baby)).toEqual(["Owner", "Bob", "Cat"]);
 });
 
 test.each(["before", "during"])("a Cancel names who used the invite %s it", async (when) => {
