@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { Values } from "@/constants/model";
-import type { EditorStart } from "@/services/logging/edits";
+import type { EditorStart } from "@/services/logging/drafts";
 import { hideSnackbar } from "@/stores/snackbar";
 
 // `navigate`, not `push`, so that a double tap opens one screen.

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { UnsavedEntries } from "@/components/entry/UnsavedEntries";
 import { TrackerCard } from "@/components/home/TrackerCard";
 import { useHomeNotices } from "@/components/sync/SyncNotices";
 import { Button } from "@/components/ui/Button";
@@ -23,6 +24,12 @@ export function HomeScreen() {
   const notices = useHomeNotices();
   useResumeEditor();
   const isEmpty = trackers?.length === 0;
+  const noticeList = (
+    <>
+      <UnsavedEntries />
+      {notices.list}
+    </>
+  );
   return (
     <Screen
       tab
@@ -30,8 +37,8 @@ export function HomeScreen() {
       scroll={isEmpty}
       actions={[...notices.actions, { icon: "plus", label: t("home.add"), onPress: addTracker }]}
     >
-      {isEmpty && notices.list}
-      {isEmpty ? <Welcome /> : trackers && <Cards stored={trackers} footer={notices.list} />}
+      {isEmpty && noticeList}
+      {isEmpty ? <Welcome /> : trackers && <Cards stored={trackers} footer={noticeList} />}
     </Screen>
   );
 }

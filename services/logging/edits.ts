@@ -11,8 +11,6 @@ import type { EditedEntry } from "@/services/logging/form";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { momentAt } from "@/utils/time";
 
-export type { EditorStart } from "@/services/logging/drafts";
-
 /** In the entry's order. One whose record has not synced yet has no size. */
 async function photosOf(session: Session, entry: EntryRow): Promise<PhotoDraft[]> {
   if (entry.photoIds.length === 0) return [];
