@@ -15,6 +15,7 @@ import {
   takeSeat,
 } from "./access";
 import type { DeviceCall, Facilities, Rule } from "./call";
+import { eraseContent } from "./deletions";
 import { checkReissued } from "./invites";
 import { settleMember, withGrants } from "./members";
 
@@ -31,12 +32,6 @@ export const emptyHistory = ({ randomHex }: Facilities) => ({
   tag: randomHex(6),
   purged: 0,
 });
-
-export async function eraseContent(writer: Writer, trackerId: string) {
-  for (const table of ["records", "blobs", "pastHeads", "invites"] as const) {
-    await writer.remove(table, { trackerId });
-  }
-}
 
 /** Appends verified statements. The last one's key replaces every grant and open invite. */
 export async function appendStatements(

@@ -110,7 +110,7 @@ export const listInvites = (sync: SyncEngine, trackerId: string): Promise<OpenIn
     if (!(await readLink(conn, trackerId))) return [];
     const { invites } = await conn.relay.listInvites({ trackerId });
     return invites.flatMap(({ code: id, invite, role, expiresAt }) => {
-      const inviteKey = invite && inviteTerms.read(invite)?.inviteKey;
+      const inviteKey = inviteTerms.read(invite)?.inviteKey;
       return inviteKey ? { id, inviteKey, role, expiresAt: Date.parse(expiresAt) } : [];
     });
   });

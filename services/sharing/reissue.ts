@@ -21,7 +21,7 @@ export async function reissueInvites(
   const reissued = [];
   for (const { code, invite } of (await relay.listInvites({ trackerId })).invites) {
     await conn.pace();
-    const terms = invite && inviteTerms.verify(invite, trust.ownerKey);
+    const terms = inviteTerms.verify(invite, trust.ownerKey);
     if (terms?.trackerId !== trackerId || !head || !isIssuedFor(terms, head)) continue;
     const parcelKey = terms.ownerCopy && openOwnerCopy(master, terms.ownerCopy);
     const isOpen = !ended.includes(terms.inviteKey) && Date.parse(terms.expiresAt) > ctx.now();
