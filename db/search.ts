@@ -1,5 +1,5 @@
 // The SQL behind History's search. Each condition says that an entry holds something.
-import type { Unit } from "@/constants/units";
+import { UNITS, type Unit } from "@/constants/units";
 import { type Condition, valuePath } from "@/db/entries";
 
 function join(conditions: Condition[], operator: "and" | "or"): Condition {
@@ -59,6 +59,13 @@ export function numberReadsAs(
     ...[offset, factor, `${wanted}*`],
   ]);
 }
+
+/** The ounces beyond its whole pounds, compared in hundredths. */
+export const ouncesAre = (fieldId: string, wanted: number): Condition =>
+  valueTest(fieldId, "cast(round(value / ? * 100) as integer) % 1600 = ?", [
+    UNITS.oz.factor,
+    Math.round(wanted * 100),
+  ]);
 
 /** One of the hours, minutes and seconds that a row shows is `wanted`. */
 export const durationHasPart = (fieldId: string, wanted: number): Condition =>

@@ -2,7 +2,6 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "@/constants/limits";
 import type { TrackerWithFields } from "@/constants/model";
-import type { EntryRow } from "@/db/schema/records";
 import { goBack } from "@/hooks/goBack";
 import { resumeEditor } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
@@ -12,11 +11,12 @@ import { useAttempt, useProblemText } from "@/hooks/useProblemText";
 import { useQuickLog } from "@/hooks/useQuickLog";
 import { tick } from "@/services/device/haptics";
 import { problemOf } from "@/services/errors";
-import { saveEdits } from "@/services/logging/edits";
+import { type SavedEntry, saveEdits } from "@/services/logging/edits";
 import { type EditedEntry, type EntryForm, entryOf, repeatOf } from "@/services/logging/form";
 import { withValues } from "@/services/logging/span";
-import { deleteEntry, restoreEntry, undoEntry } from "@/services/logging/trash";
+import { deleteEntry, restoreEntry } from "@/services/logging/trash";
 import { entryProblems } from "@/services/logging/validate";
+import { restoreReplacedVersion } from "@/services/sync/replaced";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
 
@@ -52,7 +52,7 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
   }
 
   /** Asks about anything that looks wrong, and resolves to what was saved, if anything. */
-  async function write(entryFrom: (form: EntryForm) => EditedEntry): Promise<EntryRow | null> {
+  async function write(entryFrom: (form: EntryForm) => EditedEntry): Promise<SavedEntry | null> {
     const entry = entryFrom(methods.getValues());
     const isEdit = !isNew && entry.id === opened.id;
     const answer = await warnings.ask(entry, isEdit ? opened.values : undefined);
@@ -62,19 +62,31 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
     return write(entryFrom);
   }
 
-  const undo = (undoWrite: typeof undoEntry, id: string) => ({
+  const undo = (undoWrite: () => Promise<void>) => ({
     label: t("common:undo"),
-    onPress: () => attempt(undoWrite(ctx, tracker.id, id)),
+    onPress: () => attempt(undoWrite()),
   });
+
+  function confirmSave(text: string, { id, earlierVersionId }: SavedEntry) {
+    tick();
+    if (earlierVersionId)
+      showSnackbar(
+        text,
+        undo(() => restoreReplacedVersion(ctx, earlierVersionId)),
+      );
+    else if (isNew || id !== opened.id)
+      showSnackbar(
+        text,
+        undo(() => deleteEntry(ctx, tracker.id, id)),
+      );
+    else showSnackbar(text);
+  }
 
   const save = () =>
     methods.handleSubmit(() =>
       finish(
         () => write((form) => entryOf(rules, form)),
-        () => {
-          tick();
-          showSnackbar(t("entry.saved"), isNew ? undo(undoEntry, opened.id) : undefined);
-        },
+        (saved) => confirmSave(t("entry.saved"), saved),
       ),
     )();
 
@@ -96,10 +108,7 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
       }
       return finish(
         () => write((current) => repeatOf(rules, current, id, now)),
-        () => {
-          tick();
-          showSnackbar(t("entry.savedAsNew"), undo(undoEntry, id));
-        },
+        (saved) => confirmSave(t("entry.savedAsNew"), saved),
       );
     })();
 
@@ -115,7 +124,11 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
         if (isSure) await deleteEntry(ctx, tracker.id, opened.id);
         return isSure;
       },
-      () => showSnackbar(t("entry.deleted"), undo(restoreEntry, opened.id)),
+      () =>
+        showSnackbar(
+          t("entry.deleted"),
+          undo(() => restoreEntry(ctx, tracker.id, opened.id)),
+        ),
     );
 
   return { save, logAgain, remove, failure };

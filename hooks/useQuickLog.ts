@@ -11,7 +11,7 @@ import { tick } from "@/services/device/haptics";
 import { describeEntry } from "@/services/logging/describe";
 import { durationOf, saveEntry } from "@/services/logging/entries";
 import { planOf } from "@/services/logging/quickAdd";
-import { undoEntry } from "@/services/logging/trash";
+import { deleteEntry } from "@/services/logging/trash";
 import { discardTimer } from "@/services/timers/timers";
 import { durationFields } from "@/services/trackers/fields";
 import { showSnackbar } from "@/stores/snackbar";
@@ -54,7 +54,7 @@ export function useQuickLog(tracker: TrackerWithFields) {
     const name = label ?? ([kind, details[0]].filter(Boolean).join(" · ") || tracker.name);
     showSnackbar(
       t(skipped ? "quick.skipped" : "quick.logged", { name }),
-      undo(() => undoEntry(ctx, tracker.id, entry.id)),
+      undo(() => deleteEntry(ctx, tracker.id, entry.id)),
       { label: t("common:edit"), onPress: () => openEntryEditor(tracker.id, entry.id) },
     );
   }

@@ -11,6 +11,7 @@ import { Notice } from "@/components/ui/Notice";
 import { ExpandingRow } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
+import { EarlierVersionsRow } from "@/components/versions/EarlierVersionsRow";
 import type { TrackerWithFields } from "@/constants/model";
 import { useEntryActions } from "@/hooks/useEntryActions";
 import { useEntryForm } from "@/hooks/useEntryForm";
@@ -108,6 +109,7 @@ export function EntryEditor({ tracker, start, notice }: Props) {
         onBusyChange={setAddingPhotos}
       />
       <LoggedBy tracker={tracker} entryId={start.opened.id} />
+      {!rules.isNew && <EarlierVersionsRow trackerId={tracker.id} entryId={start.opened.id} />}
       {former.length > 0 && <SectionTitle>{t("entry.archived")}</SectionTitle>}
       {former.length > 0 && <EntryFields {...inputs} fields={former} />}
       {isKindLast && kindRow}

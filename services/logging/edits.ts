@@ -9,6 +9,7 @@ import { clearDraft } from "@/services/logging/drafts";
 import { type PhotoDraft, writeEntry } from "@/services/logging/entries";
 import type { EditedEntry } from "@/services/logging/form";
 import { trackerToLogIn } from "@/services/trackers/access";
+import { versionIdOf } from "@/services/versions/keep";
 import { momentAt } from "@/utils/time";
 
 /** In the entry's order. One whose record has not synced yet has no size. */
@@ -40,13 +41,16 @@ export async function openEntry(session: Session, trackerId: string, id: string)
   return { row, opened };
 }
 
+/** `earlierVersionId` names what an edit replaced, for Undo. */
+export type SavedEntry = EntryRow & { earlierVersionId?: string };
+
 /** Saves only what the user changed, so that an edit that synced in meanwhile is not undone. */
 export const saveEdits = (
   ctx: Context,
   trackerId: string,
   opened: EditedEntry,
   edited: EditedEntry,
-) =>
+): Promise<SavedEntry> =>
   ctx.db.write(async (tx) => {
     await clearDraft(tx, opened.id);
     const stored = await findRow(tx, entries, trackerId, edited.id);
@@ -86,5 +90,6 @@ export const saveEdits = (
       ...(!dequal(opened.photos, edited.photos) && { photos }),
     };
     if (changedIds.length === 0 && Object.keys(changes).length === 0) return stored;
-    return writeEntry(tx, trackerId, { id: edited.id, values, ...changes });
+    const saved = await writeEntry(tx, trackerId, { id: edited.id, values, ...changes });
+    return { ...saved, earlierVersionId: versionIdOf(stored) };
   });

@@ -10,6 +10,7 @@ import { refuseIfAny } from "@/services/errors";
 import { entryProblems } from "@/services/logging/validate";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { isEmptyValue, kindOf } from "@/services/trackers/fields";
+import { keepEarlierVersion } from "@/services/versions/keep";
 import { sum } from "@/utils/numbers";
 import { offsetAt, SECOND } from "@/utils/time";
 
@@ -49,7 +50,7 @@ function withoutEmpties(values: Values): Values {
   return kept;
 }
 
-/** Keeps a timer's pauses: the end moves only as far as the start or the duration did. */
+/** For a draft with no end. It moves only as far as the start or the duration did, so pauses stay. */
 function endOf(fields: readonly Field[], occurredAt: number, values: Values, before?: EntryRow) {
   const seconds = durationOf(fields, values);
   const secondsBefore = before ? durationOf(fields, before.values) : null;
@@ -135,6 +136,7 @@ export async function writeEntry(tx: Transaction, trackerId: string, draft: Entr
   const before = draft.id ? await findRow(tx, entries, trackerId, draft.id) : undefined;
   const row = entryRow(tx, tracker, draft, before);
   refuseIfAny(entryProblems(tracker.fields, row, tx.now, before?.deleted ? undefined : before));
+  await keepEarlierVersion(tx, before);
   await putRows(tx, entries, [row]);
   if (draft.photos) await savePhotos(tx, row, draft.photos, before);
   return row;

@@ -10,8 +10,10 @@ import {
   hasValue,
   noteMatches,
   numberReadsAs,
+  ouncesAre,
   valueIsOneOf,
 } from "@/db/search";
+import { takesOunces } from "@/services/logging/amounts";
 import { showsNo, valueText, type Wording } from "@/services/logging/describe";
 import { LAST_SIDE_KEY } from "@/services/timers/sides";
 import { optionLabel, ratingSteps } from "@/services/trackers/fields";
@@ -89,15 +91,17 @@ function fieldConditions(wording: Wording, field: Field, word: string): Conditio
         .map((option) => hasOption(id, option));
     case "boolean":
       return among(showsNo(field) ? [true, false] : [true], (value) =>
-        value ? label : `${label} ${valueText(wording, field, value)}`,
+        value ? label : `${label}: ${valueText(wording, field, value)}`,
       );
     case "rating":
       return among(ratingSteps(field), (step) => `${label} ${valueText(wording, field, step)}`);
-    case "number":
-      if (shows(`${label} ${unit ?? ""}`)) return [hasValue(id)];
-      return number === null
-        ? []
-        : [numberReadsAs(id, isConvertible(unit) ? UNITS[unit] : { factor: 1 }, number)];
+    case "number": {
+      const hasOunces = takesOunces(field, 1);
+      if (shows(`${label} ${unit ?? ""}`) || (hasOunces && word === "oz")) return [hasValue(id)];
+      if (number === null) return [];
+      const whole = numberReadsAs(id, isConvertible(unit) ? UNITS[unit] : { factor: 1 }, number);
+      return hasOunces ? [whole, ouncesAre(id, number)] : [whole];
+    }
     case "duration":
       if (shows(label) || DURATION_UNITS.some(isUnit)) return [hasValue(id)];
       return number ? [durationHasPart(id, number)] : [];

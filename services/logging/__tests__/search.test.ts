@@ -45,6 +45,7 @@ test.each([
   ["good", ["a"]],
   ["25 min", ["b"]],
   ["26", []],
+  ["7 lb 9 oz", ["a"]],
 ])("searching for %s finds the rows that show it", async (text, ids) => {
   const ctx = await testContext();
   const tracker = await customTracker(ctx, [
@@ -53,9 +54,16 @@ test.each([
     field("Far", "number", { unit: "mi" }),
     field("Price", "number", { unit: "$" }),
     field("Taste", "rating", { faces: true }),
+    field("Weight", "number", { key: "weight", unit: "lb" }),
     field("Stay", "duration"),
   ]);
-  const a = { Place: "Café", Decaf: true, Far: toBase(12300, "mi"), Taste: 4 };
+  const a = {
+    Place: "Café",
+    Decaf: true,
+    Far: toBase(12300, "mi"),
+    Taste: 4,
+    Weight: toBase(121, "oz"),
+  };
   const b = { Place: "Creme", Decaf: false, Price: 4.5, Taste: 2, Stay: 5100 };
   for (const [id, values] of Object.entries({ a, b })) {
     await saveEntry(ctx, tracker.id, { id, values });
