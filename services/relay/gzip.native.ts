@@ -1,7 +1,5 @@
 /**
- * React Native itself compresses a text body under `Content-Encoding: gzip`, off the JavaScript
- * thread. Bytes would not do: Android drops that header from any other kind of body.
+ * Phones send bodies as they are. Expo's fetch does not compress, and gzip in JavaScript holds up
+ * an engine without a JIT for over a second a megabyte, to save a quarter.
  */
-export async function toGzipBody(text: string): Promise<string | ArrayBuffer> {
-  return text;
-}
+export const toGzipBody = null;

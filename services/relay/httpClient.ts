@@ -24,8 +24,9 @@ function toRefusal(answer: Answer): RelayError {
   if (!body.success || ERROR_STATUS[body.output.code] !== answer.status) {
     return unexpected(answer.status);
   }
-  const { code, message, trackerIds } = body.output;
-  return new RelayError(answer.status, code, message, code === "no_access" ? trackerIds : []);
+  const { code, message, trackerIds, retryAfterSeconds, order } = body.output;
+  const lostIds = code === "no_access" ? trackerIds : [];
+  return new RelayError(answer.status, code, message, lostIds, retryAfterSeconds, order);
 }
 
 function toOutput(name: CallName, answer: Answer) {
@@ -51,6 +52,10 @@ export const connectRelay: ConnectRelay = (origin, token) => {
     transformRequest: [],
     transformResponse: [],
     validateStatus: null,
+    // Node's http, else fetch. The default on phones and in browsers, XHR, ignores the two limits below.
+    adapter: ["http", "fetch"],
+    // React Native's Request drops `redirect`. Given this, axios passes it to fetch as well.
+    fetchOptions: {},
     proxy: false,
     maxRedirects: 0,
     maxContentLength: 4 * RELAY_LIMITS.blobBytes,

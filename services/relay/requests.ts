@@ -35,7 +35,7 @@ async function withJson(body: object): Promise<AxiosRequestConfig> {
   const text = JSON.stringify(body);
   const headers = { "Content-Type": "application/json" };
   const timeout = timeToSend(text.length);
-  if (text.length < COMPRESS_FROM_BYTES) return { data: text, headers, timeout };
+  if (!toGzipBody || text.length < COMPRESS_FROM_BYTES) return { data: text, headers, timeout };
   return {
     data: await toGzipBody(text),
     headers: { ...headers, "Content-Encoding": "gzip" },

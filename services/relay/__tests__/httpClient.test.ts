@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
 import http from "node:http";
 import { inspect } from "node:util";
 import { connectRelay } from "@/services/relay/httpClient";
@@ -46,15 +45,4 @@ test.each([
   const error = await answeredBy(cut);
   expect(error.name).toBe("RelayUnreachable");
   expect(inspect(error, { depth: 9 })).not.toContain(TOKEN);
-});
-
-// Phones send text under a gzip header and count on React Native to compress it.
-test.each([
-  ["Libraries/Network/RCTNetworking.mm", "RCTGzipData(request.HTTPBody"],
-  [
-    "ReactAndroid/src/main/java/com/facebook/react/modules/network/NetworkingModule.kt",
-    "RequestBodyUtil.createGzip(",
-  ],
-])("React Native still compresses request bodies in %s", (file, call) => {
-  expect(readFileSync(`node_modules/react-native/${file}`, "utf8")).toContain(call);
 });
