@@ -6,10 +6,12 @@ import { CODE_FONT } from "@/components/account/codeFont";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
+import { isLocalhost } from "@/services/account/address";
 import type { ShownCode } from "@/services/account/devices";
 import { copyText } from "@/services/device/clipboard";
 import { showSnackbar } from "@/stores/snackbar";
@@ -62,6 +64,11 @@ export function CodeCard({ shown, onRenew, children }: Props) {
           {t("code.relay", { relay: relayUrl })}
         </Text>
       </View>
+      {relayUrl && isLocalhost(relayUrl) && (
+        <View style={styles.text}>
+          <Notice message={t("code.localOnly")} />
+        </View>
+      )}
       <View style={styles.buttons}>
         <Button mode="tonal" icon="content-copy" label={t("code.copy")} onPress={copy} />
         {children}
