@@ -3,31 +3,31 @@ import { create } from "zustand";
 import { defineSetting } from "@/db/settings";
 import { i18n } from "@/locales/index";
 import type { Context } from "@/services/context";
-import { isOnErrand } from "@/services/device/errands";
 import { confirmOwner, lockSupport } from "@/services/device/lock";
+import { isBehindSystemScreen } from "@/services/device/systemScreen";
 import { MINUTE } from "@/utils/time";
 
 /** Longer than this in a picker or the share sheet, and the user has put the phone down. */
-const LONGEST_ERRAND = 2 * MINUTE;
+const LONGEST_SYSTEM_SCREEN = 2 * MINUTE;
 
 const lockSetting = defineSetting<boolean>("appLock");
 
 interface Lock {
   isEnabled: boolean;
   isLocked: boolean;
-  /** When the app went out of sight behind a system screen of its own asking. */
-  errandSince: number | null;
+  /** When a picker or prompt that the app opened came in front of it. */
+  hiddenSince: number | null;
 }
 
 export const useLock = create<Lock>(() => ({
   isEnabled: false,
   isLocked: false,
-  errandSince: null,
+  hiddenSince: null,
 }));
 
 export async function loadLock(ctx: Context): Promise<void> {
   const isEnabled = (await ctx.db.read(lockSetting.get)) ?? false;
-  useLock.setState({ isEnabled, isLocked: isEnabled, errandSince: null });
+  useLock.setState({ isEnabled, isLocked: isEnabled, hiddenSince: null });
 }
 
 /** Only the owner can remove a device's passcode, and without one there is nothing to ask for. */
@@ -47,14 +47,17 @@ export async function setLockEnabled(ctx: Context, isEnabled: boolean): Promise<
   useLock.setState({ isEnabled });
 }
 
+export const lockIfEnabled = (): void =>
+  useLock.setState(({ isEnabled }) => ({ isLocked: isEnabled, hiddenSince: null }));
+
 /** `inactive` is not leaving: Face ID and the notification shade cause it. */
 export function followAppState(state: AppStateStatus, now: number): void {
-  const { isEnabled, errandSince } = useLock.getState();
+  const { isEnabled, hiddenSince } = useLock.getState();
   if (!isEnabled) return;
   if (state === "background") {
-    useLock.setState(isOnErrand() ? { errandSince: now } : { isLocked: true });
-  } else if (state === "active" && errandSince !== null) {
-    const wasLong = Math.abs(now - errandSince) > LONGEST_ERRAND;
-    useLock.setState(({ isLocked }) => ({ isLocked: isLocked || wasLong, errandSince: null }));
+    useLock.setState(isBehindSystemScreen() ? { hiddenSince: now } : { isLocked: true });
+  } else if (state === "active" && hiddenSince !== null) {
+    const wasLong = Math.abs(now - hiddenSince) > LONGEST_SYSTEM_SCREEN;
+    useLock.setState(({ isLocked }) => ({ isLocked: isLocked || wasLong, hiddenSince: null }));
   }
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { AppState, Platform, StyleSheet, View } from "react-native";
 import { LockScreen } from "@/components/lock/LockScreen";
 import { hideInSwitcher } from "@/services/device/lock";
-import { followAppState, useLock } from "@/stores/lock";
+import { followAppState, lockIfEnabled, useLock } from "@/stores/lock";
 
 /** Lays the lock over the screens and their dialogs. They stay mounted, so no draft is lost. */
 export function LockGate({ children }: { children: ReactNode }) {
@@ -18,6 +18,9 @@ export function LockGate({ children }: { children: ReactNode }) {
       hideInSwitcher(false).catch(() => {});
     };
   }, [isEnabled]);
+
+  // Android can destroy the activity and keep the process. Nothing watches the user leave then.
+  useEffect(() => lockIfEnabled, []);
 
   return (
     <View style={styles.fill}>

@@ -8,7 +8,7 @@ import { IconBadge } from "@/components/ui/Icon";
 import { Heading } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
 import { useChosenTheme } from "@/components/ui/UiProvider";
-import { isOnErrand } from "@/services/device/errands";
+import { isBehindSystemScreen } from "@/services/device/systemScreen";
 import { unlock } from "@/stores/lock";
 
 /** Asks once each time the user comes back. The prompt's own coming and going is not a return. */
@@ -16,7 +16,7 @@ function usePromptOnReturn() {
   useEffect(() => {
     let isDue = true;
     const follow = (state: string) => {
-      if (state === "background" && !isOnErrand()) isDue = true;
+      if (state === "background" && !isBehindSystemScreen()) isDue = true;
       if (state !== "active" || !isDue) return;
       isDue = false;
       Keyboard.dismiss();

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { StorageError } from "@/db/storageError";
-import { onErrand } from "@/services/device/errands";
 import { deleteIfPresent } from "@/services/device/files";
+import { withSystemScreen } from "@/services/device/systemScreen";
 
 const MOST_BYTES_PER_CHARACTER = 3;
 
@@ -23,8 +24,9 @@ export interface OutgoingDocument {
 
 /** Null if the user chose nothing. Any type is offered: providers label CSV in many ways. */
 export async function pickDocument(maxBytes: number): Promise<PickedDocument | null> {
-  const asset = (await onErrand(() => getDocumentAsync({ copyToCacheDirectory: true })))
-    .assets?.[0];
+  // On iOS the system's picker has made a copy already, which a second one would leave behind.
+  const options = { copyToCacheDirectory: Platform.OS === "android" };
+  const asset = (await withSystemScreen(() => getDocumentAsync(options))).assets?.[0];
   if (!asset) return null;
   const copy = new File(asset.uri);
   try {
@@ -50,7 +52,7 @@ export async function shareDocument({ name, mimeType, uti, parts }: OutgoingDocu
     }
     file.write(part, { append: true });
   }
-  await onErrand(() => shareAsync(file.uri, { mimeType, UTI: uti }));
+  await withSystemScreen(() => shareAsync(file.uri, { mimeType, UTI: uti }));
 }
 
 const safeFileName = (name: string) => name.replace(/[\p{Cc}/\\:*?"<>|%#[\]^]|^\./gu, "_");

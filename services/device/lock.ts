@@ -1,7 +1,7 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
 import * as ScreenCapture from "expo-screen-capture";
 import { Platform } from "react-native";
-import { onErrand } from "@/services/device/errands";
+import { withSystemScreen } from "@/services/device/systemScreen";
 
 export type LockSupport = "ready" | "noPasscode" | "browser";
 
@@ -11,7 +11,7 @@ export const lockSupport = async (): Promise<LockSupport> =>
 
 /** Asks for a face or finger, and for the device's passcode where those fail or are missing. */
 export const confirmOwner = (promptMessage: string, cancelLabel: string): Promise<boolean> =>
-  onErrand(() =>
+  withSystemScreen(() =>
     authenticateAsync({ promptMessage, cancelLabel, disableDeviceFallback: false }),
   ).then(
     ({ success }) => success,

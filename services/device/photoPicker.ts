@@ -1,22 +1,24 @@
+import { Directory, File, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
 } from "expo-image-picker";
-import { onErrand } from "@/services/device/errands";
+import { Platform } from "react-native";
+import { withSystemScreen } from "@/services/device/systemScreen";
 
 const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
 
 // Each gives the addresses of plain copies, for `toJpeg` to use up. Quality 1 skips a re-encoding.
 
 export const takePhoto = async (): Promise<string[]> =>
-  urisOf(await onErrand(() => launchCameraAsync({ mediaTypes: "images", quality: 1 })));
+  urisOf(await withSystemScreen(() => launchCameraAsync({ mediaTypes: "images", quality: 1 })));
 
 /** The system's picker needs no permission: the app sees only what the user picks. */
 export const choosePhotos = async (selectionLimit: number): Promise<string[]> =>
   urisOf(
-    await onErrand(() =>
+    await withSystemScreen(() =>
       launchImageLibraryAsync({
         mediaTypes: "images",
         quality: 1,
@@ -26,8 +28,22 @@ export const choosePhotos = async (selectionLimit: number): Promise<string[]> =>
     ),
   );
 
-/** Android may end the app while the camera is open, and hands the photo over afterwards. */
+/**
+ * What was picked while Android ended the app or its activity. The library keeps a result only if
+ * the activity was destroyed in an orderly way. After a kill, the camera's file is all that is left.
+ */
 export async function pendingPhotos(): Promise<string[]> {
+  if (Platform.OS !== "android") return [];
   const result = await getPendingResultAsync();
-  return result && "assets" in result ? urisOf(result) : [];
+  const folder = new Directory(Paths.cache, "ImagePicker");
+  const files = (folder.exists ? folder.list() : []).filter((item) => item instanceof File);
+  // A camera that was cancelled leaves an empty file.
+  if (!result || !("assets" in result))
+    return files.filter(({ size }) => size > 0).map(({ uri }) => uri);
+
+  // The result is a copy, so the camera's own file would be found a second time.
+  const uris = urisOf(result);
+  const names = uris.map((uri) => new File(uri).name);
+  for (const file of files) if (!names.includes(file.name)) file.delete();
+  return uris;
 }

@@ -8,7 +8,7 @@ import type { Jpeg } from "@/services/photos/size";
 export type IntakeTrouble = "notPicture" | "tooLarge" | "tooMany" | "storageFull" | "notSaved";
 
 /** The device's means of reading a picked picture, and of deleting the picker's plain copy. */
-interface Darkroom {
+interface PictureSource {
   toJpeg(uri: string): Promise<Jpeg>;
   discard(uri: string): void;
 }
@@ -25,17 +25,22 @@ async function keepPicture(ctx: Context, jpeg: Jpeg | null): Promise<PhotoDraft 
 }
 
 /** Stores as many picked pictures as there is `room` for. One that fails costs none of the others. */
-export async function keepPictures(ctx: Context, uris: string[], room: number, darkroom: Darkroom) {
+export async function keepPictures(
+  ctx: Context,
+  uris: string[],
+  room: number,
+  source: PictureSource,
+) {
   const photos: PhotoDraft[] = [];
   let trouble: IntakeTrouble | null = null;
   for (const uri of uris) {
     const kept =
       photos.length < room
-        ? await keepPicture(ctx, await darkroom.toJpeg(uri).catch(() => null))
+        ? await keepPicture(ctx, await source.toJpeg(uri).catch(() => null))
         : "tooMany";
     if (typeof kept === "string") trouble ??= kept;
     else photos.push(kept);
-    darkroom.discard(uri);
+    source.discard(uri);
   }
   return { photos, trouble };
 }
