@@ -37,6 +37,15 @@ async function buildIfChanged({ label, output, sources, build }) {
   writeFileSync(stamp, fingerprint);
 }
 
+/** Matches `/` and whatever begins with the name of one of the app's routes. */
+function screenAddresses() {
+  const names = filesIn("app").map(
+    (file) => file.replace(/^app\/(\(\w+\)\/)?/, "").split(/[/.]/)[0],
+  );
+  const routes = new Set(names.filter((name) => name && /^\w/.test(name) && name !== "_layout"));
+  return new RegExp(`^/((${[...routes].join("|")})(/[^?]*)?)?(\\?|$)`);
+}
+
 /** @param {string} output */
 async function buildWeb(output) {
   runExpo(["export", "--platform", "web", "--output-dir", output]);
@@ -50,6 +59,8 @@ async function buildWeb(output) {
     globIgnores: ["metadata.json"],
     maximumFileSizeToCacheInBytes: 20_000_000,
     navigateFallback: "/index.html",
+    // Other addresses, such as /health, are the relay's to answer.
+    navigateFallbackAllowlist: [screenAddresses()],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

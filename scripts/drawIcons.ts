@@ -21,6 +21,8 @@ const DRAWINGS: Record<string, Drawing> = {
   "assets/images/icon-dark.png": { size: 1024, scale: 0.64, ink: NIGHT_ACCENT },
   // Android may crop all but the middle three fifths.
   "assets/images/icon-adaptive.png": { size: 1024, scale: 0.44, ink: PALE },
+  // Android's status bar uses only its shape.
+  "assets/images/notification.png": { size: 96, scale: 0.9, ink: "#FFFFFF" },
   "assets/images/splash.png": { size: 512, scale: 0.72, ink: ACCENT },
   "assets/images/favicon.png": { size: 96, scale: 0.76, ink: PALE, ground: ACCENT, corner: 22 },
   "public/icon.png": { size: 512, scale: 0.6, ink: PALE, ground: ACCENT },

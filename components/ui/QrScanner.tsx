@@ -15,7 +15,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Render it only once the user has asked to scan: on Android it starts Google's ML Kit. */
+/** Render it only once the user has asked to scan: it asks for the camera at once. */
 export function QrScanner({ onScan, onClose }: Props) {
   const { t } = useTranslation(["photos", "common"]);
   const { colors } = useAppTheme();
