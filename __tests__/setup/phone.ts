@@ -1,6 +1,8 @@
 import "@/services/device/randomness";
 import { Paths } from "expo-file-system";
 import { keychain } from "expo-secure-store";
+import { backgroundTasks } from "./natives/backgroundTask";
+import { notificationCenter } from "./natives/notifications";
 
 // Stand-ins for the native libraries. The app's own device modules run as they do on a phone.
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -12,6 +14,21 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo-sqlite", () => jest.requireActual("./natives/sqlite"));
 jest.mock("expo-secure-store", () => jest.requireActual("./natives/secureStore"));
+
+jest.mock("expo-task-manager", () => jest.requireActual("./natives/backgroundTask"));
+jest.mock("expo-background-task", () => jest.requireActual("./natives/backgroundTask"));
+
+// Only the native module: the library's own JavaScript runs, with its checks of each request.
+jest.mock("react-native/Libraries/TurboModule/TurboModuleRegistry", () => {
+  const registry = jest.requireActual("react-native/Libraries/TurboModule/TurboModuleRegistry");
+  return {
+    ...registry,
+    getEnforcing: (name) =>
+      name === "NotifeeApiModule"
+        ? jest.requireActual("./natives/notifications").nativeModule
+        : registry.getEnforcing(name),
+  };
+});
 
 // jest-expo's own stand-in gives zeros.
 jest.mock("expo-crypto", () => {
@@ -65,6 +82,8 @@ globalThis.requestIdleCallback = (action) => setTimeout(action);
 beforeEach(() => {
   jest.clearAllMocks();
   keychain.clear();
+  notificationCenter.reset();
+  backgroundTasks.registered.clear();
   for (const item of [...Paths.document.list(), ...Paths.cache.list()]) item.delete();
 });
 
