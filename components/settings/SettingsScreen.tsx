@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { RemindersRow } from "@/components/reminders/RemindersRow";
 import { LanguageRow, ThemeRow } from "@/components/settings/AppearanceRows";
 import { DeleteAllRow } from "@/components/settings/DeleteAllRow";
 import { LockRow } from "@/components/settings/LockRow";
@@ -28,6 +29,7 @@ export function SettingsScreen() {
       </RowGroup>
       <RowGroup title={t("groups.app")}>
         <LockRow />
+        <RemindersRow />
         <LanguageRow />
         <ThemeRow />
       </RowGroup>
