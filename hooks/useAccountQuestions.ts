@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { listTrackers } from "@/db/trackers";
 import { useAppContext } from "@/hooks/useAppContext";
-import { readRelayAddress } from "@/services/account/address";
+import { relayOfCode } from "@/services/account/address";
 import { hasTrackersToBring } from "@/services/account/move";
 import type { EntryOptions } from "@/services/account/signIn";
 import { type CodeKind, type QrContent, readQr } from "@/services/crypto/codes";
@@ -59,7 +59,7 @@ export function useAccountQuestions() {
       showSnackbar(t(content ? otherKind : "code.notOurs"));
       return null;
     }
-    const relayUrl = readRelayAddress(content.relayUrl);
+    const relayUrl = relayOfCode(content.relayUrl, current);
     const warnings = [t("code.otherRelay.message", { relay: relayUrl })];
     if (isSignedIn(useSync.getState())) warnings.push(t("code.otherRelay.signedIn", { current }));
     const isAccepted =

@@ -5,6 +5,7 @@ import { findRow } from "@/db/records";
 import { entries } from "@/db/schema/records";
 import { listOffered } from "@/db/sync/offers";
 import { RelayUnreachable } from "@/protocol/errors";
+import { isReplacedCopy } from "@/relay/rules/replaced";
 import { openBlob, openRecord } from "@/services/crypto/records";
 import { saveEntry } from "@/services/logging/entries";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
@@ -88,8 +89,11 @@ export function justBefore(device, callName, action) {
   };
 }
 
-export const storedOnRelay = ({ relay }, table, trackerId) =>
-  relay.store.find(table, { trackerId });
+/** Without the earlier versions that the relay keeps for the owner. */
+export const storedOnRelay = async ({ relay }, table, trackerId) =>
+  (await relay.store.find(table, { trackerId })).filter(
+    (row) => table !== "records" || !isReplacedCopy(row),
+  );
 
 /** Lets started engines work until the condition holds. */
 export async function until(condition) {

@@ -2,12 +2,15 @@
 // It knows nothing of how conflicts are settled: any winner will do, if no edit vanishes.
 import { findLink } from "@/db/sync/links";
 import { listOffered } from "@/db/sync/offers";
+import { isReplacedCopy } from "@/relay/rules/replaced";
+import { retiringSetting } from "@/services/account/store";
 import { readPhoto } from "@/services/photos/photoFiles";
 import { readSharing } from "@/services/sharing/members";
 import { listNotices } from "@/services/sync/notices";
 import { listReplacedVersions } from "@/services/sync/replaced";
 import { listRunningTimers } from "@/services/timers/timers";
-import { isVersionIn, keyOfRow, recordKey, TEXT_OF } from "./ledger";
+import { check, checkScreens } from "./claims";
+import { isVersionIn, keyOfRow, lastingKey, recordKey, TEXT_OF } from "./ledger";
 import { rowsOn } from "./writing";
 
 const SHOWN = {
@@ -16,10 +19,6 @@ const SHOWN = {
   entry: ["note", "occurredAt", "endedAt", "values", "photoIds", "loggedBy"],
   timer: ["startedAt", "segments"],
 };
-
-function check(holds, kind, detail) {
-  if (!holds) throw new Error(`${kind}: ${detail}`);
-}
 
 async function textOf(device, localPath) {
   const bytes = localPath && (await readPhoto(device, localPath));
@@ -40,6 +39,7 @@ async function viewOf(world, device) {
   const kept = (await device.read(listReplacedVersions)).map(
     ({ id, trackerId, kind, recordId, content }) => ({
       key: recordKey(trackerId, kind, recordId),
+      lasting: lastingKey(kind, { ...content, id: recordId }),
       text: content[TEXT_OF[kind]],
       photoIds: content.photoIds ?? [],
       replacedId: id,
@@ -51,7 +51,11 @@ async function viewOf(world, device) {
   }
   for (const { id } of await device.read(listNotices)) {
     for (const { entry, photos } of await device.read((session) => listOffered(session, id))) {
-      kept.push({ key: keyOfRow("entry", entry), text: entry.note });
+      kept.push({
+        key: keyOfRow("entry", entry),
+        lasting: lastingKey("entry", entry),
+        text: entry.note,
+      });
       for (const { localPath } of photos) allPhotos.add(await textOf(device, localPath));
     }
   }
@@ -90,9 +94,10 @@ async function checkMembers(world, trackerId, holders, views) {
 
 async function checkNewestKey({ relay }, trackerId, { device }) {
   const { trust } = await device.read((session) => findLink(session, trackerId));
-  for (const { recordId, kind, keyGeneration, deleted } of await relay.store.find("records", {
-    trackerId,
-  })) {
+  const records = await relay.store.find("records", { trackerId });
+  for (const { recordId, kind, keyGeneration, deleted } of records.filter(
+    (one) => !isReplacedCopy(one),
+  )) {
     check(
       deleted || keyGeneration === trust.generation,
       "Left under an old key",
@@ -114,14 +119,18 @@ function checkAgreement(trackerId, holders, owner) {
 
 const leadsTo = (edit, later) => edit.next.some((one) => one === later || leadsTo(one, later));
 
-function checkEdits(world, views, edits, isTrackerLive) {
+/** A member who loses a tracker is not offered the edits to others' entries that they had sent. */
+const isGivenAway = (ledger, edit) =>
+  !edit.isByOwner && !edit.isOwnEntry && since(ledger.lostAt, edit.device, edit);
+
+function checkEdits(world, views, lasting, edits, isDeleted) {
   const { ledger } = world;
-  const copies = views.flatMap(({ rows, kept }) => {
-    const row = rows.get(edits[0].key);
-    const present =
-      row && (!row.deleted || row.trashedAt) ? [{ text: row[TEXT_OF[row.kind]] }] : [];
-    return [...present, ...kept.filter(({ key }) => key === edits[0].key)];
-  });
+  const copies = views.flatMap(({ rows, kept }) => [
+    ...[...rows.values()]
+      .filter((row) => lastingKey(row.kind, row) === lasting && (!row.deleted || row.trashedAt))
+      .map((row) => ({ text: row[TEXT_OF[row.kind]] })),
+    ...kept.filter((one) => one.lasting === lasting),
+  ]);
   for (const edit of edits) {
     // Two people can bring the same content back, and either copy then stands for both.
     const twins = edits.filter(
@@ -136,7 +145,7 @@ function checkEdits(world, views, edits, isTrackerLive) {
       (one) => one.text === edit.text && ledger.stored.has(`${one.key}@${one.updatedAt}`),
     );
     check(
-      !isTrackerLive && (edit.isByOwner || wasSent),
+      (isDeleted(edit) && (edit.isByOwner || wasSent)) || (wasSent && isGivenAway(ledger, edit)),
       "An edit was lost",
       `${edit.key} "${edit.text}" by ${edit.device.name}`,
     );
@@ -144,7 +153,7 @@ function checkEdits(world, views, edits, isTrackerLive) {
 }
 
 /** What everyone shows has no later edit, but for one that its author could no longer send. */
-function checkNoStepBack({ ledger }, row, edits) {
+function checkNoStepBack({ ledger }, row, edits, isDeleted) {
   if (!row || row.deleted) return;
   const couldNotSend = (edit) =>
     since(ledger.lostAt, edit.device, edit) || since(ledger.silencedAt, edit.device, edit);
@@ -154,7 +163,11 @@ function checkNoStepBack({ ledger }, row, edits) {
     edit.next.some(isForgotten);
   for (const later of edits.filter((edit) => isVersionIn(edit, row)).flatMap(({ next }) => next)) {
     const detail = `${later.key} at ${later.updatedAt} by ${later.device.name}`;
-    check(couldNotSend(later) || isForgotten(later), "An edit was undone", detail);
+    check(
+      isDeleted(later) || couldNotSend(later) || isForgotten(later),
+      "An edit was undone",
+      detail,
+    );
   }
 }
 
@@ -193,29 +206,51 @@ async function checkPhotos(world, view, trackerId, owner) {
 }
 
 /** A photo that nobody removed is on some device, unless it went with its author's own tracker. */
-function checkPhotosExist({ ledger }, views, edits, isTrackerLive) {
+function checkPhotosExist({ ledger }, views, edits, isDeleted) {
   const removed = [...ledger.photos.values()].filter(({ isRemoved }) => isRemoved);
-  for (const { photoIds, device, isByOwner } of edits) {
+  for (const edit of edits) {
+    const { photoIds, device, isByOwner } = edit;
     for (const id of photoIds) {
       const { text, device: author } = ledger.photos.get(id);
-      if (author !== device || (isByOwner && !isTrackerLive)) continue;
+      if (author !== device || (isByOwner && isDeleted(edit))) continue;
       const isKept = views.some(({ allPhotos }) => allPhotos.has(text));
       check(isKept || removed.some((one) => one.text === text), "A photo is nowhere", id);
     }
   }
 }
 
+/** Only photos that their author could never upload may keep a device from being up to date. */
+async function checkStatus({ relay }, device) {
+  const { status, unreadable, photosAwaited } = device.engine.getState();
+  const lacking = await rowsOn(device, "photoMeta", "where deleted = 0 and localPath is null");
+  let neverUploaded = 0;
+  for (const { trackerId, id: photoId } of lacking) {
+    if ((await relay.store.find("blobs", { trackerId, photoId })).length === 0) neverUploaded++;
+  }
+  const isWaiting = status === "syncing" && photosAwaited > 0 && photosAwaited <= neverUploaded;
+  check(
+    status === "upToDate" || isWaiting,
+    "A device is not up to date",
+    `${device.name} is ${status}`,
+  );
+  check(unreadable === 0, "Records do not open", device.name);
+  check(!(await device.read(retiringSetting.get))?.length, "Old keys still work", device.name);
+}
+
 export async function judge(world) {
   const { ledger } = world;
+  await checkScreens(world);
   const views = [];
   for (const device of world.devices) {
-    const { status, unreadable } = device.engine.getState();
-    check(status === "upToDate", "A device is not up to date", `${device.name} is ${status}`);
-    check(unreadable === 0, "Records do not open", device.name);
-    views.push(await viewOf(world, device));
+    await checkStatus(world, device);
+    const view = await viewOf(world, device);
+    const colors = [...view.trackers.values()].map(({ color }) => color);
+    check(new Set(colors).size === colors.length, "A tracker is doubled", device.name);
+    views.push(view);
   }
 
   const live = new Set(views.flatMap(({ trackers }) => [...trackers.keys()]));
+  const isDeleted = ({ trackerId }) => !live.has(trackerId) && ledger.wasDeleted(trackerId);
   for (const trackerId of live) {
     const holders = views.filter(({ trackers }) => trackers.has(trackerId));
     const owner = holders.find(({ trackers }) => trackers.get(trackerId).role === "owner");
@@ -224,18 +259,18 @@ export async function judge(world) {
     checkAgreement(trackerId, holders, owner);
     await checkNewestKey(world, trackerId, owner);
     for (const view of holders) await checkPhotos({ ledger, views }, view, trackerId, owner);
-    for (const [key, edits] of ledger.edits) {
-      if (key.startsWith(trackerId)) checkNoStepBack(world, owner.rows.get(key), edits);
+    for (const row of owner.rows.values()) {
+      if ((row.trackerId ?? row.id) !== trackerId) continue;
+      const edits = ledger.edits.get(lastingKey(row.kind, row)) ?? [];
+      checkNoStepBack(world, row, edits, isDeleted);
     }
   }
-  for (const edits of ledger.edits.values()) {
+  const liveColors = new Set([...live].map((id) => ledger.colors.get(id)));
+  for (const [lasting, edits] of ledger.edits) {
     const { trackerId } = edits[0];
-    check(
-      live.has(trackerId) || ledger.deletedTrackers.has(trackerId),
-      "A tracker was lost",
-      trackerId,
-    );
-    checkEdits(world, views, edits, live.has(trackerId));
-    checkPhotosExist(world, views, edits, live.has(trackerId));
+    const isLive = liveColors.has(ledger.colors.get(trackerId));
+    check(isLive || ledger.wasDeleted(trackerId), "A tracker was lost", trackerId);
+    checkEdits(world, views, lasting, edits, isDeleted);
+    checkPhotosExist(world, views, edits, isDeleted);
   }
 }

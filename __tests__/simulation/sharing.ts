@@ -1,15 +1,4 @@
-// What people do with accounts and members. Calls to the relay run on while the story continues.
-import { RELAY_URL } from "@/__tests__/helpers/testWorld";
-import { isRefusal } from "@/protocol/errors";
-import { createLinkCode } from "@/services/account/devices";
-import {
-  beginSignIn,
-  createAccount,
-  joinWithLinkCode,
-  signBackIn,
-  signOut,
-} from "@/services/account/signIn";
-import { accountSetting } from "@/services/account/store";
+// What people do with members. Calls to the relay run on while the story continues.
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { leaveTracker } from "@/services/sharing/leave";
@@ -17,33 +6,6 @@ import { changeRole, confirmMembers, readSharing, revokeMember } from "@/service
 import { pickOwned } from "./writing";
 
 const ROLES = ["editor", "editor", "editor", "viewer"];
-
-const firstDeviceOf = ({ devices }, person) => devices.find((one) => one.person === person);
-
-/** Makes the person's account, links their second device to it, or signs back in. */
-export async function signIn(world, device) {
-  const { engine, person } = device;
-  const account = await device.read(accountSetting.get);
-  if (account && !account.signedOut) return;
-  if (device.signingIn === engine) return;
-  device.signingIn = engine;
-  const work = async () => {
-    if (account) {
-      return signBackIn(engine).catch((error) => {
-        if (!isRefusal(error, "unknown_account")) throw error;
-        world.say(`  ${device.name} puts the account back`);
-        return signBackIn(engine, { putsAccountBack: true });
-      });
-    }
-    const first = firstDeviceOf(world, person);
-    const attempt = await beginSignIn(engine, { relayUrl: RELAY_URL, contact: person });
-    if (first === device) return createAccount(engine, attempt);
-    await joinWithLinkCode(engine, attempt, (await createLinkCode(first.engine)).code);
-  };
-  void world.attempt(work).then(() => {
-    if (device.signingIn === engine) device.signingIn = null;
-  });
-}
 
 export async function invite(world, device, guest, role = world.dice.pick(ROLES)) {
   const tracker = await pickOwned(world, device);
@@ -60,7 +22,7 @@ const withMember = (act) => async (world, device) => {
   const { members = [] } = tracker ? await device.read((s) => readSharing(s, tracker.id)) : {};
   const member = world.dice.pick(members.filter(({ isMe, pending }) => !isMe && !pending));
   if (!member) return;
-  const { person } = world.devices.find(({ ctx }) => ctx.identity.userId === member.userId);
+  const person = world.ledger.people.get(member.userId);
   world.say(`  ${person} in ${tracker.id}`);
   await world.attempt(() => act(world, device.ctx, tracker.id, { ...member, person }));
 };
@@ -75,9 +37,7 @@ export async function confirmNewcomers(world, device) {
 }
 
 export const SHARING = {
-  signIn,
   confirmNewcomers,
-  signOut: (world, device) => void world.attempt(() => signOut(device.engine)),
   invite: (world, device) =>
     invite(world, device, world.dice.pick(world.devices.filter((d) => d.person !== device.person))),
   revoke: withMember(async ({ ledger }, ctx, trackerId, { userId, person }) => {

@@ -1,15 +1,18 @@
 import { MINUTE, SECOND } from "@/utils/time";
+import { ACCOUNTS, bringLeftBehind, signIn } from "./accounts";
+import { checkScreens } from "./claims";
 import { createDice } from "./dice";
 import { MISHAPS } from "./mishaps";
+import { MISUSE } from "./misuse";
 import { judge } from "./oracle";
 import { rest, withSeededRuntime } from "./runtime";
-import { confirmNewcomers, invite, SHARING, signIn } from "./sharing";
+import { confirmNewcomers, invite, SHARING } from "./sharing";
 import { createWorld } from "./world";
 import { answerQuestions, newTracker, WRITING } from "./writing";
 
 const LENGTHS = [20, 30, 45];
 const ROUNDS_TO_REST = 12;
-const ACTIONS = { ...WRITING, ...SHARING, ...MISHAPS };
+const ACTIONS = { ...WRITING, ...SHARING, ...ACCOUNTS, ...MISUSE, ...MISHAPS };
 const ALWAYS = { log: 6, edit: 10, goOffline: 4, goOnline: 4, signIn: 2 };
 /** Each story leaves out half of these, so that the rest meet often. */
 const SOMETIMES = {
@@ -31,6 +34,8 @@ const SOMETIMES = {
   leave: 1,
   confirmNewcomers: 3,
   signOut: 1,
+  joinWithLongLabel: 1,
+  alternateAdmissions: 1,
   toggleBackground: 3,
   setClock: 4,
   restart: 2,
@@ -38,9 +43,15 @@ const SOMETIMES = {
   waitMinutes: 1,
   waitDays: 0.5,
   stayAway: 1.5,
-  backUp: 3,
-  restoreRelay: 3,
-  loseAccounts: 0.3,
+};
+/** A story has one of these sets. A relay restored to before an account's deletion has it again. */
+const RESTORES = { backUp: 3, restoreRelay: 3, loseAccounts: 0.3, takeTrackerId: 1 };
+const ACCOUNT_CHANGES = {
+  replaceKeys: 4,
+  deleteSyncedData: 2,
+  signOutOther: 2,
+  bringLeftBehind: 3,
+  signIn: 8,
 };
 
 /** Mostly a shared tracker with everyone signed in. What is left out happens under fire. */
@@ -49,6 +60,7 @@ async function begin(world) {
   const [owner] = devices;
   // In the background they do not each wake for every step of the others.
   for (const { engine } of devices) engine.setForeground(false);
+  for (const device of devices) device.isWatched = dice.chance(0.2);
   await newTracker(world, owner);
   await WRITING.log(world, owner);
   for (const device of devices.filter((one) => one === owner || dice.chance(0.9))) {
@@ -73,8 +85,12 @@ async function relaunchCrashed({ devices, say }) {
 
 async function tellStory(world) {
   const { dice, network } = world;
-  const chosen = Object.entries(SOMETIMES).filter(() => dice.chance(0.5));
-  const weights = { ...ALWAYS, ...Object.fromEntries(chosen) };
+  const halfOf = (all) => Object.fromEntries(Object.entries(all).filter(() => dice.chance(0.5)));
+  const weights = {
+    ...ALWAYS,
+    ...halfOf(SOMETIMES),
+    ...(dice.chance(0.35) ? ACCOUNT_CHANGES : halfOf(RESTORES)),
+  };
   const messagesPerStep = dice.pick([3, 8, 20]);
   network.lossRate = dice.pick([0, 0.03, 0.15]);
   for (let step = 0, steps = dice.pick(LENGTHS); step < steps; step++) {
@@ -85,6 +101,7 @@ async function tellStory(world) {
     await world.passTime(dice.pick([0, 1, 300, SECOND]));
     await relaunchCrashed(world);
     await rest();
+    await checkScreens(world);
   }
 }
 
@@ -108,6 +125,8 @@ async function comeToRest(world) {
     await network.deliverAll();
     for (const device of devices) {
       await signIn(world, device);
+      await network.deliverAll();
+      await bringLeftBehind(world, device);
       await answerQuestions(world, device);
       await confirmNewcomers(world, device);
       await network.deliverAll();

@@ -3,6 +3,7 @@ import { testClock } from "@/__tests__/helpers/testContext";
 import { listTrackers } from "@/db/trackers";
 import { RelayError, RelayUnreachable } from "@/protocol/errors";
 import { createStandIn } from "@/relay/standIn";
+import { storedSeed } from "@/services/account/store";
 import { Refusal } from "@/services/errors";
 import { SyncError } from "@/services/sync/errors";
 import { Crash, createDevice } from "./device";
@@ -44,6 +45,15 @@ export async function createWorld(dice, trace) {
     }
   }
 
+  /** People write down the words of each new account. */
+  async function noteAccount({ ctx, person, secrets }) {
+    const { userId } = ctx.identity;
+    if (!userId || ledger.people.has(userId)) return;
+    ledger.people.set(userId, person);
+    const seed = await storedSeed({ secrets }, userId).get();
+    ledger.newestAccounts.set(person, { userId, seed });
+  }
+
   const world = {
     dice,
     clock,
@@ -51,6 +61,7 @@ export async function createWorld(dice, trace) {
     relay,
     network: createNetwork(dice, { onAnswer, onRest: () => world.lookAround() }),
     devices: [],
+    busyPeople: new Map(),
     /** Some stories can go back to a relay that holds nothing. */
     backups: dice.chance(0.5) ? [emptyBackup] : [],
     emptyBackup,
@@ -76,10 +87,14 @@ export async function createWorld(dice, trace) {
     /** Notes who has lost a tracker, or the right to write in it, since the last look. */
     async lookAround() {
       for (const device of world.devices) {
+        await noteAccount(device);
         if (!device.hasChangedTrackers) continue;
         device.hasChangedTrackers = false;
         const before = device.roles ?? new Map();
-        const rows = await device.read(({ query }) => query("select id, role from trackers", []));
+        const rows = await device.read(({ query }) =>
+          query("select id, role, color, version from trackers", []),
+        );
+        for (const [id, , color, version] of rows) if (version > 0) ledger.colors.set(id, color);
         device.roles = new Map(rows);
         for (const [trackerId, role] of before) {
           const now = device.roles.get(trackerId);

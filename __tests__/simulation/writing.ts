@@ -21,7 +21,7 @@ import {
   stopTimer,
 } from "@/services/timers/timers";
 import { createTracker, deleteTracker, updateTracker } from "@/services/trackers/trackers";
-import { keyOfRow, recordKey, TEXT_OF } from "./ledger";
+import { keyOfRow, lastingKey, recordKey, TEXT_OF } from "./ledger";
 
 export const rowsOn = (device, kind, clause = "") =>
   device.read((session) => selectRows(session, TABLES[kind], clause));
@@ -111,7 +111,7 @@ export const newTracker = (world, device) =>
     createTracker(device.ctx, {
       name: world.newText(),
       icon: "baby",
-      color: "#336699",
+      color: `#${String(++world.ledger.moment).padStart(6, "0")}`,
       templateKey: "none",
       dayStartHour: 0,
       fields: [
@@ -165,22 +165,22 @@ export const WRITING = {
     ),
   ),
 
-  restoreReplaced: withReplaced((world, device, { id, kind, trackerId, recordId }) =>
+  restoreReplaced: withReplaced((world, device, { id, kind, trackerId, recordId, content }) =>
     followPhotos(world, device, async () => {
       const key = recordKey(trackerId, kind, recordId);
       const shown = (await rowsOn(device, kind)).find((row) => keyOfRow(kind, row) === key);
       await save(world, device, [kind], async () => {
         await restoreReplacedVersion(device.ctx, id);
         noteRemoved(world, shown?.photoIds ?? []);
-        noteSeen(world, key, id);
+        noteSeen(world, lastingKey(kind, { ...content, id: recordId }), id);
       });
     }),
   ),
-  dismissReplaced: withReplaced((world, device, { id, kind, trackerId, recordId, content }) =>
+  dismissReplaced: withReplaced((world, device, { id, kind, recordId, content }) =>
     world.attempt(async () => {
       await dismissReplacedVersion(device.ctx, id);
       noteRemoved(world, content.photoIds ?? []);
-      noteSeen(world, recordKey(trackerId, kind, recordId), id);
+      noteSeen(world, lastingKey(kind, { ...content, id: recordId }), id);
     }),
   ),
 
@@ -208,7 +208,7 @@ export const WRITING = {
     if (!tracker) return;
     await world.attempt(async () => {
       await deleteTracker(device.ctx, tracker.id);
-      world.ledger.deletedTrackers.add(tracker.id);
+      world.ledger.deletedTrackers.add(tracker.color);
     });
   },
   async undeleteTracker(world, device) {

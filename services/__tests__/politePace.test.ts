@@ -19,3 +19,19 @@ test.each([
   await jest.advanceTimersByTimeAsync(1);
   expect(resumed).toHaveBeenCalled();
 });
+
+test("with a save every 40 ms, background work still gets a good share of the time", async () => {
+  const pacing = politePace((await testContext()).db);
+  const saving = setInterval(pacing.giveWay, 40);
+  let [steps, isWorking] = [0, true];
+  void (async () => {
+    for (; isWorking; steps++) {
+      await pacing.pace();
+      await new Promise((done) => setTimeout(done, 1));
+    }
+  })();
+  await jest.advanceTimersByTimeAsync(2000);
+  clearInterval(saving);
+  isWorking = false;
+  expect(steps).toBeGreaterThan(400);
+});

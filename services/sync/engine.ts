@@ -61,7 +61,8 @@ export class SyncEngine {
     });
     this.status = new StatusStore(this.setTimer, () => ({
       isOnline: this.isOnline,
-      isBusy: !!this.loop?.isBusy,
+      // A started engine has no loop while an account action holds it up.
+      isBusy: this.loop?.isBusy ?? this.unsubscribe !== null,
       failures: this.loop?.failures ?? [this.singleRunFailures],
     }));
     this.pacing = dialer.pace ? { pace: dialer.pace, giveWay() {} } : politePace(ctx.db);

@@ -1,4 +1,5 @@
 import {
+  cutAt,
   jot,
   newPhoto,
   photosOn,
@@ -6,13 +7,14 @@ import {
   twoDevices,
   until,
 } from "@/__tests__/helpers/syncScenes";
-import { loadTracker } from "@/__tests__/helpers/testContext";
+import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
-import { RelayError, RelayUnreachable, refusal } from "@/protocol/errors";
+import { RelayError, RelayUnreachable, refusal, retryLater } from "@/protocol/errors";
 import { signOutDevice } from "@/services/account/devices";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { readSharing, revokeMember } from "@/services/sharing/members";
+import { LONG_POLL_OVERDUE } from "@/services/sync/loop";
 import { SECOND } from "@/utils/time";
 
 const started = [];
@@ -134,4 +136,120 @@ test("a restore under a running device is noticed at its next push", async () =>
   await start(b);
   await shows(b, baby, "lost");
   await shows(b, baby, "next");
+});
+
+test("with the relay back, opening the app tries at once, whatever the backoff", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  await start(b);
+  await jot(a, baby, "waiting");
+  a.intercept = () => Promise.reject(new RelayUnreachable());
+  started.push(a);
+  await a.engine.start();
+  await reaches(a, "offline");
+  a.intercept = null;
+  a.engine.setForeground(true);
+  await reaches(a, "upToDate");
+  await world.sync(b);
+  expect(await notesOn(b, baby.id)).toEqual(["waiting"]);
+});
+
+test("a relay that sits on the long poll is not Up to date, and a tap asks again", async () => {
+  const { a } = await twoDevices();
+  await start(a);
+  await until(() => a.timers.delays().includes(LONG_POLL_OVERDUE));
+  a.timers.fire(LONG_POLL_OVERDUE);
+  expect(a.engine.getState().status).toBe("syncing");
+  a.engine.syncNow();
+  await reaches(a, "upToDate");
+});
+
+test("a device that lacks a photo is not Up to date, and says that it has yet to be sent", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  await jot(a, baby, "bath", { photos: [await newPhoto(a, "splash")] });
+  cutAt(a, "putBlob");
+  await a.sync().catch(() => {});
+  await b.sync();
+  expect(b.engine.getState()).toMatchObject({ status: "syncing", photosAwaited: 1 });
+  a.intercept = null;
+  await world.sync(a, b);
+  expect(b.engine.getState()).toMatchObject({ status: "upToDate", photosAwaited: 0 });
+});
+
+test("a busy relay is not asked again before its time, not even by a tap, and entries still go", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  await start(a, b);
+  let uploads = 0;
+  a.intercept = (name, _input, forward) =>
+    name === "putBlob" && ++uploads === 1 ? Promise.reject(retryLater("busy", 7)) : forward();
+  const entry = await jot(a, baby, "bath", { photos: [await newPhoto(a, "splash")] });
+  await until(() => a.timers.delays().includes(7 * SECOND));
+  await jot(a, baby, "meanwhile");
+  await shows(b, baby, "meanwhile");
+  world.clock.advance(2 * SECOND);
+  a.engine.syncNow();
+  await until(() => a.timers.delays().includes(5 * SECOND));
+  expect([uploads, a.engine.getState().status]).toEqual([1, "syncing"]);
+  world.clock.advance(5 * SECOND);
+  a.timers.fire(5 * SECOND);
+  await until(async () => (await photosOn(b, entry))[0] === "splash");
+});
+
+describe("one tracker's failure stops no other", () => {
+  async function twoTrackers() {
+    const scene = await twoDevices();
+    const other = await templateTracker(scene.a.ctx, "baby");
+    await scene.world.sync(scene.a, scene.b);
+    return { ...scene, other };
+  }
+
+  test.each([
+    ["a bug", () => new TypeError()],
+    ["a relay's error", () => refusal("internal")],
+    ["no answer", () => new RelayUnreachable()],
+    ["a refusal that no pull explains", () => refusal("conflict")],
+  ])("in sending: %s", async (_what, failure) => {
+    const { a, b, baby, other } = await twoTrackers();
+    await start(a, b);
+    a.intercept = (name, input, forward) =>
+      name === "push" && input.records[0].trackerId === baby.id
+        ? Promise.reject(failure())
+        : forward();
+    await jot(a, baby, "stuck");
+    await until(() => a.timers.delays().includes(2 * SECOND));
+    const entry = await jot(a, other, "goes", { photos: [await newPhoto(a, "too")] });
+    await shows(b, other, "goes");
+    await until(async () => (await photosOn(b, entry))[0] === "too");
+    expect(a.engine.getState().status).not.toBe("upToDate");
+
+    a.intercept = null;
+    a.timers.fire(2 * SECOND);
+    await shows(b, baby, "stuck");
+    await reaches(a, "upToDate");
+  });
+
+  test("in storing what was pulled, which is asked for again only at its retry", async () => {
+    const { a, b, baby, other } = await twoTrackers();
+    const run = (sql) => b.ctx.db.write((tx) => tx.query(sql, []));
+    await run(`create trigger broken before insert on entries when new.trackerId = '${baby.id}'
+      begin select raise(abort, 'broken'); end`);
+    await start(a, b);
+    let deliveries = 0;
+    b.intercept = async (_name, _input, forward) => {
+      const answer = await forward();
+      if (answer.records?.some(({ trackerId }) => trackerId === baby.id)) deliveries++;
+      return answer;
+    };
+    await jot(a, baby, "stuck");
+    await until(() => b.timers.delays().includes(2 * SECOND));
+    await jot(a, other, "comes");
+    await jot(b, other, "goes");
+    await Promise.all([shows(b, other, "comes"), shows(a, other, "goes")]);
+    expect(deliveries).toBeLessThanOrEqual(1);
+    expect(b.engine.getState().status).toBe("syncing");
+
+    await run("drop trigger broken");
+    b.timers.fire(2 * SECOND);
+    await shows(b, baby, "stuck");
+    await reaches(b, "upToDate");
+  });
 });
