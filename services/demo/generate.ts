@@ -1,12 +1,12 @@
 import type { Field, FieldValue, Values } from "@/constants/model";
 import type { Rule, Schedule } from "@/constants/schedule";
-import { babyStory } from "@/services/demo/baby";
-import { carStory } from "@/services/demo/car";
-import { meStory } from "@/services/demo/me";
 import { seededRandom } from "@/services/demo/random";
 import type { DemoEntry, KeyedValues, Story } from "@/services/demo/story";
 import { demoWords } from "@/services/demo/words";
 import type { EntryDraft } from "@/services/logging/entries";
+import { babyStory } from "@/services/templates/baby/demo";
+import { carStory } from "@/services/templates/car/demo";
+import { meStory } from "@/services/templates/me/demo";
 import type { TemplateKey } from "@/services/templates/registry";
 import { fromBase, toBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
@@ -14,7 +14,9 @@ import { dayOf, momentAt, SECOND } from "@/utils/time";
 
 const STORIES: Record<TemplateKey, Story> = { baby: babyStory, car: carStory, me: meStory };
 
-/** More entries than fit in this many days are dealt out as several lives side by side. */
+export const storyOf = (key: TemplateKey): Story => STORIES[key];
+
+/** More entries than fit in this many days come from several stories over the same days. */
 const LONGEST_STORY = 20 * 365;
 
 /** How many steps a whole unit is typed in, by field key. The rest are typed in tenths. */
@@ -67,15 +69,15 @@ const endOf = ({ at, values }: DemoEntry) =>
 function tell({ templateKey, language, now }: Script, days: number, seed: number): DemoEntry[] {
   const today = dayOf(momentAt(now));
   const setting = { random: seededRandom(seed), words: demoWords(language), today };
-  const told = STORIES[templateKey].entries({ ...setting, from: today - days + 1 });
+  const told = storyOf(templateKey).entries({ ...setting, from: today - days + 1 });
   return [...told].filter((entry) => endOf(entry) <= now);
 }
 
 function tellAtLeast(script: Script, count: number): DemoEntry[] {
-  const needed = Math.ceil(count / STORIES[script.templateKey].entriesPerDay) + 1;
+  const needed = Math.ceil(count / storyOf(script.templateKey).entriesPerDay) + 1;
   let told: DemoEntry[] = [];
-  for (let life = 0; told.length < count; life++) {
-    told = told.concat(tell(script, Math.min(needed, LONGEST_STORY), script.seed + life));
+  for (let run = 0; told.length < count; run++) {
+    told = told.concat(tell(script, Math.min(needed, LONGEST_STORY), script.seed + run));
   }
   return told;
 }
@@ -102,14 +104,15 @@ function ruleFor(script: Script, rule: Rule): Rule {
 
 export function demoSchedules(script: Script, since: number, newId: () => string): Schedule[] {
   const idOf = (key: string) => fieldFor(script, key).id;
-  return STORIES[script.templateKey]
-    .schedules(demoWords(script.language))
-    .map(({ label = "", match, values = {}, rule }) => ({
+  return storyOf(script.templateKey)
+    .schedules(demoWords(script.language), dayOf(momentAt(script.now)))
+    .map(({ label = "", match, values = {}, rule, supply }) => ({
       id: newId(),
       label,
       match: Object.entries(match).map(([key, anyOf]) => ({ fieldId: idOf(key), anyOf })),
       values: valuesFor(script, values),
       rule: ruleFor(script, rule),
       since,
+      ...(supply && { supply: { ...supply, countedAt: script.now } }),
     }));
 }

@@ -1,6 +1,6 @@
 import type { Region } from "@/constants/units";
 import type { Context } from "@/services/context";
-import { type DemoSize, demoEntries, demoSchedules } from "@/services/demo/generate";
+import { type DemoSize, demoEntries, demoSchedules, storyOf } from "@/services/demo/generate";
 import { insertEntries } from "@/services/logging/entries";
 import { TEMPLATE_KEYS, type TemplateKey } from "@/services/templates/registry";
 import { draftFromTemplate } from "@/services/trackers/templates";
@@ -11,9 +11,6 @@ interface DemoSettings {
   region: Region;
   seed?: number;
 }
-
-// A car needs a year before its costs and services say much.
-const DEMO_DAYS: Record<TemplateKey, number> = { baby: 100, car: 365, me: 120 };
 
 /** Adds one template tracker with made-up entries up to now, and returns its id. */
 export function seedTracker(
@@ -33,7 +30,8 @@ export function seedTracker(
   });
 }
 
-/** Adds Baby, Car and Me, each with some months of entries and its schedules. */
+/** Adds a tracker of each template, with some months of entries and its schedules. */
 export async function seedDemo(ctx: Context, settings: DemoSettings): Promise<void> {
-  for (const key of TEMPLATE_KEYS) await seedTracker(ctx, key, { days: DEMO_DAYS[key] }, settings);
+  for (const key of TEMPLATE_KEYS)
+    await seedTracker(ctx, key, { days: storyOf(key).days }, settings);
 }

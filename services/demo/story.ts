@@ -1,5 +1,5 @@
 import type { FieldValue } from "@/constants/model";
-import type { Rule } from "@/constants/schedule";
+import type { Rule, Supply } from "@/constants/schedule";
 import type { Random } from "@/services/demo/random";
 import type { DemoWords } from "@/services/demo/words";
 import { DAY, type Day, HOUR, instantOfWallClock } from "@/utils/time";
@@ -20,6 +20,7 @@ export interface DemoSchedule {
   values?: KeyedValues;
   /** A service rule names its meter by field key. */
   rule: Rule;
+  supply?: Omit<Supply, "countedAt">;
 }
 
 export interface Setting {
@@ -29,12 +30,14 @@ export interface Setting {
   today: Day;
 }
 
-/** One made-up life. Its entries may run past the present; those are left out. */
+/** A template's made-up entries and schedules. Entries may run past the present; those are left out. */
 export interface Story {
+  /** How many days the demo holds. */
+  days: number;
   /** A little under the real rate, so that days worked out from it hold enough entries. */
   entriesPerDay: number;
   entries(setting: Setting): Iterable<DemoEntry>;
-  schedules(words: DemoWords): DemoSchedule[];
+  schedules(words: DemoWords, today: Day): DemoSchedule[];
 }
 
 export const atHour = (day: Day, hour: number): number =>

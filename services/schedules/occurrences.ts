@@ -24,6 +24,7 @@ export interface Occurrence {
   day: Day;
   /** Due on a day and at no time. `at` is then the start of that day. */
   isAllDay: boolean;
+  isSetTime: boolean;
   /** False for a set time from before the schedule was set, which only a back-dated entry settles. */
   isAsked: boolean;
   values: Values;
@@ -96,24 +97,34 @@ function acrossEdit(before: Occurrence[], after: Occurrence[], editedAt: number)
 }
 
 function* atSetTimes(schedule: Timing, fromDay: Day, toDay: Day): Generator<Occurrence> {
-  const versions = versionsOf(schedule).map((version) => ({
-    ...version,
-    sinceDay: dayAt(version.since),
-    lastWall:
-      version.rule.type === "setTimes"
-        ? lastWallOf(version.rule, schedule.startSetAt ?? version.since)
-        : Number.NEGATIVE_INFINITY,
-  }));
+  const versions = versionsOf(schedule).map((version, index, all) => {
+    const { rule, since, until } = version;
+    const last =
+      rule.type === "setTimes"
+        ? lastWallOf(rule, schedule.startSetAt ?? since)
+        : Number.NEGATIVE_INFINITY;
+    // An edit on the first release keeps no version, which leaves a gap after the one before.
+    const isBeforeGap = until !== null && until !== all[index + 1]?.since;
+    const lastWall = isBeforeGap ? Math.min(last, wallAt(until)) : last;
+    return { ...version, sinceDay: dayAt(since), lastWall };
+  });
 
   function timesOn(day: Day, version: Version & { lastWall: number }): Occurrence[] {
-    const { rule, values, since, until, lastWall } = version;
+    const { rule, values, since, lastWall } = version;
     if (rule.type !== "setTimes" || firstDayWithTimes(rule, day) !== day) return [];
-    if (until !== null && day > dayAt(until)) return [];
     return wallsOn(rule, day)
       .filter((wall) => wall <= lastWall)
       .map((wall) => {
         const isAsked = isAfterSetting(wall, since);
-        return { at: instantOfWallClock(wall), wall, day, isAllDay: false, isAsked, values };
+        return {
+          at: instantOfWallClock(wall),
+          wall,
+          day,
+          isAllDay: false,
+          isSetTime: true,
+          isAsked,
+          values,
+        };
       });
   }
 
@@ -198,7 +209,8 @@ export function* occurrences(
   }
   for (const when of datesOf(schedule, progress)) {
     if (when.at > to) return;
-    if (when.at >= from) yield { ...when, isAsked: true, values: schedule.values };
+    if (when.at >= from)
+      yield { ...when, isSetTime: false, isAsked: true, values: schedule.values };
   }
 }
 

@@ -92,7 +92,7 @@ export function settleSlots(
   const slots = schedules
     .flatMap((schedule) =>
       [...occurrences(schedule, from, to + 2 * DAY)]
-        .filter(({ isAllDay }) => !isAllDay)
+        .filter(({ isSetTime }) => isSetTime)
         .map((one): Slot => ({ ...one, scheduleId: schedule.id, entries: [] })),
     )
     .sort((a, b) => a.wall - b.wall);

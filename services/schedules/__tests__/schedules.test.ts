@@ -77,14 +77,19 @@ describe("saving", () => {
     await expect(deleteSchedule(me.ctx, me.tracker.id, "iron")).rejects.toThrow("ownerOnly");
   });
 
-  test("a new dose keeps what is overdue, and new times start afresh", async () => {
+  test("a new dose or time leaves the dose that is overdue as it was", async () => {
     const me = await scheduling("me", "2025-03-10T07:00");
     await me.add(IRON, daily("08:00"), { dose: 1 }, "iron");
     me.ctx.clock.set(NOON);
     await me.add(IRON, daily("08:00"), { dose: 2 }, "iron");
     expect((await me.statusAt()).state).toBe("overdue");
     await me.add(IRON, daily("09:00"), { dose: 2 }, "iron");
-    expect((await me.statusAt()).state).toBe("upcoming");
+    expect(await me.statusAt()).toEqual({
+      state: "overdue",
+      dueAt: Date.parse("2025-03-10T08:00"),
+    });
+    await me.tap();
+    expect((await me.statusAt()).dueAt).toBe(Date.parse("2025-03-11T09:00"));
     expect((await me.load()).schedules).toHaveLength(1);
   });
 

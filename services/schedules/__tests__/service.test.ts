@@ -1,5 +1,6 @@
 import { log } from "@/__tests__/helpers/testContext";
 import { scheduling } from "@/services/schedules/__tests__/helpers";
+import { listDue } from "@/services/schedules/due";
 import { fromBase, toBase } from "@/services/trackers/units";
 import { dayToIso, isoToDay } from "@/utils/time";
 
@@ -105,4 +106,41 @@ test("with the odometer archived, only the months count", async () => {
   await car.service(6540);
   await car.changeField("odometer", { archived: true });
   expect(await car.statusAt()).toMatchObject({ dueDay: isoToDay("2024-08-06"), dueReading: null });
+});
+
+test("Last done with a date and no odometer goes by the date alone, and asks for the odometer", async () => {
+  const noted = { months: 12, distance: 15_000, lastDay: isoToDay("2024-06-05") };
+  const car = await oilChanges("2025-01-05T12:00", noted);
+  await car.driveTo(48_000);
+  expect(await car.statusAt()).toEqual({
+    state: "upcoming",
+    dueDay: isoToDay("2025-06-05"),
+    dueReading: null,
+    distanceLeft: null,
+    lacksReading: "rule",
+  });
+  await car.driveTo(39_000, "2024-06-08T12:00");
+  expect(await car.statusAt()).toMatchObject({ dueReading: 54_000, lacksReading: null });
+});
+
+test("fifty services that were never done read what one does, and not all of history", async () => {
+  const car = await oilChanges("2025-03-10T12:00");
+  async function reads() {
+    const spans = [];
+    await car.readAt(undefined, (session, tracker) => {
+      const query = (sql, params) => {
+        if (sql.includes("from entries")) spans.push(params.filter(Number.isFinite));
+        return session.query(sql, params);
+      };
+      return listDue({ ...session, query }, tracker);
+    });
+    return spans;
+  }
+  const ofOne = await reads();
+  expect(Math.min(...ofOne.flat())).toBeGreaterThan(Date.parse("2022-01-01"));
+  const { rule } = (await car.load()).schedules[0];
+  for (let count = 1; count < 50; count++) {
+    await car.add({ type: "service", work: count % 2 ? "tires" : "brakes" }, rule);
+  }
+  expect(await reads()).toEqual(ofOne);
 });
