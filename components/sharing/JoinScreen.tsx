@@ -11,7 +11,7 @@ import { useInviteCode } from "@/hooks/useInviteCode";
 
 export function JoinScreen() {
   const { t } = useTranslation("sharing");
-  const { task, typed, waiting, preview, scan, submit, type, restart } = useInviteCode();
+  const { task, typed, waiting, preview, scan, submit, type, refuse, restart } = useInviteCode();
 
   if (preview) {
     return (
@@ -23,7 +23,7 @@ export function JoinScreen() {
   if (waiting) {
     return (
       <Screen title={t("join.title")} onBack={restart}>
-        <SignInForm key={waiting.relayUrl} invite={waiting}>
+        <SignInForm key={waiting.relayUrl} invite={waiting} onInviteInvalid={refuse}>
           <Notice
             icon="ticket-confirmation-outline"
             title={t("join.signInTitle")}
