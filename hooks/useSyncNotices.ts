@@ -6,7 +6,7 @@ import { findTrackerRow, listTrackers } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { asksAboutOldEntries, differsFromOthers, unseenMembers } from "@/services/sync/membership";
 import { listNotices } from "@/services/sync/notices";
-import { isSignedIn, statusOf, useSync } from "@/stores/sync";
+import { isSignedIn, useSync } from "@/stores/sync";
 
 type Hold = "newcomers" | "differs" | "oldEntries";
 
@@ -37,7 +37,6 @@ async function countReplaced(session: Session, trackerId?: string) {
 /** What sync has to tell the user, about one tracker or about everything. */
 export function useSyncNotices(trackerId?: string) {
   const account = useSync((sync) => sync.account);
-  const hasError = useSync((sync) => statusOf(sync) === "error");
   const isIn = isSignedIn({ account });
   const isAbout = (notice: { trackerId: string }) => !trackerId || notice.trackerId === trackerId;
 
@@ -52,12 +51,7 @@ export function useSyncNotices(trackerId?: string) {
     [account?.userId, isIn],
   );
   const { gone = [], replaced = 0, held = [] } = stored ?? {};
-  const signedOut = account?.signedOut;
-  const ended = signedOut === "elsewhere" || signedOut === "relayForgot" ? signedOut : null;
-  const needsRecoveryKey = !trackerId && isIn && !!account?.hasUnconfirmedWords;
-  const flags = [hasError, ended, needsRecoveryKey, replaced].filter(Boolean);
-  const count = flags.length + gone.length + held.length;
-  return { gone, replaced, held, hasError, ended, needsRecoveryKey, count };
+  return { gone, replaced, held, count: gone.length + held.length + Math.min(replaced, 1) };
 }
 
 export type SyncNoticeList = ReturnType<typeof useSyncNotices>;

@@ -1,20 +1,28 @@
 import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AccountNotices } from "@/components/account/AccountNotices";
 import { GoneNotice } from "@/components/sync/GoneNotice";
 import { STATUS_ICONS } from "@/components/sync/statusIcons";
 import { Notice } from "@/components/ui/Notice";
 import { SPACE } from "@/components/ui/theme";
+import { type AccountNoticeList, useAccountNotices } from "@/hooks/useAccountNotices";
 import { type SyncNoticeList, useSyncNotices } from "@/hooks/useSyncNotices";
 
 const leadTo = (label: string, href: Href) => ({ label, onPress: () => router.navigate(href) });
 
+interface Props {
+  notices: SyncNoticeList;
+  account?: AccountNoticeList;
+}
+
 /** These come and go at any moment, so they belong below the quick-add buttons. */
-export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
+export function SyncNotices({ notices, account }: Props) {
   const { t } = useTranslation(["account", "sharing", "trash"]);
-  const { gone, replaced, held, hasError, ended, needsRecoveryKey } = notices;
+  const { gone, replaced, held } = notices;
   const toAccount = leadTo(t("trouble.open"), "/account");
   const shown = [
+    !!account?.count && <AccountNotices key="account" notices={account} />,
     ...gone.map((notice) => <GoneNotice key={notice.id} notice={notice} />),
     ...held.map(({ trackerId, name, why }) => (
       <Notice
@@ -29,24 +37,6 @@ export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
         }
       />
     )),
-    hasError && (
-      <Notice
-        key="error"
-        kind="error"
-        title={t("trouble.errorTitle")}
-        message={t("status.errorDetail")}
-        action={toAccount}
-      />
-    ),
-    ended && (
-      <Notice
-        key="ended"
-        kind="warning"
-        title={t("ended.title")}
-        message={t(`ended.${ended}`)}
-        action={toAccount}
-      />
-    ),
     replaced > 0 && (
       <Notice
         key="replaced"
@@ -55,31 +45,26 @@ export function SyncNotices({ notices }: { notices: SyncNoticeList }) {
         action={leadTo(t("trash:replaced.compare"), "/replaced")}
       />
     ),
-    needsRecoveryKey && (
-      <Notice
-        key="recovery"
-        icon="key-outline"
-        title={t("recovery.noticeTitle")}
-        message={t("recovery.notice")}
-        action={leadTo(t("recovery.show"), "/account/recovery")}
-      />
-    ),
   ].filter(Boolean);
   return shown.length > 0 && <View style={styles.notices}>{shown}</View>;
 }
 
 export const TrackerNotices = ({ trackerId }: { trackerId: string }) => (
-  <SyncNotices notices={useSyncNotices(trackerId)} />
+  <SyncNotices notices={useSyncNotices(trackerId)} account={useAccountNotices("tracker")} />
 );
 
 /** Home's notices follow its cards, where they can be out of sight, so its bar points to them. */
 export function useHomeNotices() {
   const { t } = useTranslation("account");
   const notices = useSyncNotices();
-  const { count, hasError } = notices;
-  const icon = hasError ? STATUS_ICONS.error : "bell-badge-outline";
+  const account = useAccountNotices("home");
+  const count = notices.count + account.count;
+  const icon = account.hasError ? STATUS_ICONS.error : "bell-badge-outline";
   const bell = { icon, ...leadTo(t("trouble.bell", { count }), "/account") };
-  return { actions: count > 0 ? [bell] : [], list: <SyncNotices notices={notices} /> };
+  return {
+    actions: count > 0 ? [bell] : [],
+    list: <SyncNotices notices={notices} account={account} />,
+  };
 }
 
 const styles = StyleSheet.create({ notices: { gap: SPACE.md } });

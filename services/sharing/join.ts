@@ -83,5 +83,3 @@ export async function joinTracker(sync: SyncEngine, { sealed }: InvitePreview, o
     await settleMembers(conn, trackerId).catch(() => {});
   });
 }
-
-export { leaveTracker } from "@/services/sharing/leave";

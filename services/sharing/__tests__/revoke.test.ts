@@ -16,8 +16,9 @@ import { newKey } from "@/services/crypto/cipher";
 import { openRecord, sealRecord } from "@/services/crypto/records";
 import { deleteEntry } from "@/services/logging/trash";
 import { createInvite, listInvites } from "@/services/sharing/invites";
-import { joinTracker, leaveTracker, previewInvite } from "@/services/sharing/join";
+import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { readLabels } from "@/services/sharing/labels";
+import { leaveTracker } from "@/services/sharing/leave";
 import {
   cancelMemberChange,
   confirmMembers,

@@ -12,7 +12,7 @@ import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
 import { signBackIn, signOut } from "@/services/account/signIn";
 import { deleteEntry, eraseExpiredTrash, listTrash } from "@/services/logging/trash";
-import { leaveTracker } from "@/services/sharing/join";
+import { leaveTracker } from "@/services/sharing/leave";
 import { readSharing, revokeMember } from "@/services/sharing/members";
 import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/refetch";
 import { listReplacedVersions } from "@/services/sync/replaced";
