@@ -2,12 +2,13 @@ import { useRef } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Rule, Schedule } from "@/constants/schedule";
-import type { StoredTracker } from "@/db/trackers";
+import { findTracker, type StoredTracker } from "@/db/trackers";
 import { goBack } from "@/hooks/goBack";
 import { schedulesHref } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
 import { useAttempt } from "@/hooks/useProblemText";
+import { useReminderOffer } from "@/hooks/useReminders";
 import { useWholeForm } from "@/hooks/useWholeForm";
 import { blankForm, formOf, readForm, type ScheduleForm } from "@/services/schedules/form";
 import type { Purpose } from "@/services/schedules/purposes";
@@ -46,6 +47,7 @@ export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditi
   const { t } = useTranslation(["schedules", "common"]);
   const ctx = useAppContext();
   const attempt = useAttempt();
+  const offerReminder = useReminderOffer();
   const { decimalMark } = useFormat();
   const hasLeft = useRef(false);
   const read = (form: ScheduleForm) => readForm(tracker.fields, form, decimalMark, ctx.now());
@@ -59,17 +61,23 @@ export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditi
 
   async function leaveAfter(write: Promise<void>, message: string) {
     // A second tap would go back once more, out of the list of schedules.
-    if (!(await attempt(write.then(() => true))) || hasLeft.current) return;
+    if (!(await attempt(write.then(() => true))) || hasLeft.current) return false;
     hasLeft.current = true;
     release();
     showSnackbar(message);
     goBack(schedulesHref(tracker.id));
+    return true;
   }
 
   const save = () =>
     methods.handleSubmit(async (typed) => {
       const { schedule } = read(typed);
-      if (schedule) await leaveAfter(saveSchedule(ctx, tracker.id, schedule), t("editor.saved"));
+      if (!schedule) return;
+      const hasSaved = await leaveAfter(saveSchedule(ctx, tracker.id, schedule), t("editor.saved"));
+      if (!hasSaved) return;
+      const stored = await ctx.db.read((session) => findTracker(session, tracker.id));
+      const kept = stored?.schedules.find(({ id }) => id === schedule.id);
+      if (stored && kept) await offerReminder(stored, kept);
     })();
 
   async function remove() {

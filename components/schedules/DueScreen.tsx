@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { DoseClashes } from "@/components/medicines/DoseClashes";
 import { MedicineCard } from "@/components/medicines/MedicineCard";
+import { ReminderSwitch } from "@/components/reminders/ReminderSwitch";
 import { DueRows } from "@/components/schedules/DueRows";
 import { useScheduleWords } from "@/components/schedules/useScheduleWords";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { Card, RowGroup } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -12,6 +13,7 @@ import type { StoredTracker } from "@/db/trackers";
 import { openTracker } from "@/hooks/navigation";
 import { useDue, useMedicines } from "@/hooks/useSchedules";
 import { medicineOf } from "@/services/medicines/fields";
+import { canRemind } from "@/services/schedules/upcoming";
 import { foldText } from "@/utils/text";
 
 /** One schedule as it stands now. A reminder opens this, and opening it logs nothing. */
@@ -47,6 +49,11 @@ export function DueScreen({
       {items && !item && <Notice message={t("gone")} />}
       {medicine && (
         <MedicineCard tracker={tracker} medicine={{ ...medicine, offersRepeat: false }} now={now} />
+      )}
+      {item && canRemind(tracker, item.schedule) && (
+        <RowGroup>
+          <ReminderSwitch tracker={tracker} schedule={item.schedule} />
+        </RowGroup>
       )}
       <Button
         mode="text"

@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ReminderSwitch } from "@/components/reminders/ReminderSwitch";
 import { useScheduleWords } from "@/components/schedules/useScheduleWords";
 import { RowGroup } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -25,15 +27,21 @@ export function SchedulesScreen({ tracker }: { tracker: StoredTracker }) {
       return <Row key={schedule.id} icon={ANY_ENTRY.icon} label={name} detail={t("needsUpdate")} />;
     }
     const item = items?.find((due) => due.schedule.id === schedule.id);
-    const standing = item ? words.status(item, now) : items && t("paused");
+    // An as-needed medicine with no wait has nothing to add to its rule.
+    const isPlain = item?.status.state === "asNeeded" && item.status.notBefore === null;
+    const standing = item ? !isPlain && words.status(item, now) : items && t("paused");
     return (
-      <Row
-        key={schedule.id}
-        icon={purposeOf(tracker, schedule).icon}
-        label={words.withDose(name, schedule.values)}
-        detail={`${words.rule(schedule.rule)}\n${standing ?? ""}`}
-        onPress={isOwner ? () => openScheduleEditor(tracker.id, schedule.id) : undefined}
-      />
+      <View key={schedule.id}>
+        <Row
+          icon={purposeOf(tracker, schedule).icon}
+          label={words.withDose(name, schedule.values)}
+          detail={[words.rule(schedule.rule), standing, item && words.supply(item)]
+            .filter(Boolean)
+            .join("\n")}
+          onPress={isOwner ? () => openScheduleEditor(tracker.id, schedule.id) : undefined}
+        />
+        {item?.status.state !== "ended" && <ReminderSwitch tracker={tracker} schedule={schedule} />}
+      </View>
     );
   }
 
