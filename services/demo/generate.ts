@@ -4,17 +4,12 @@ import { seededRandom } from "@/services/demo/random";
 import type { DemoEntry, KeyedValues, Story } from "@/services/demo/story";
 import { demoWords } from "@/services/demo/words";
 import type { EntryDraft } from "@/services/logging/entries";
-import { babyStory } from "@/services/templates/baby/demo";
-import { carStory } from "@/services/templates/car/demo";
-import { meStory } from "@/services/templates/me/demo";
-import type { TemplateKey } from "@/services/templates/registry";
+import { TEMPLATES, type TemplateKey } from "@/services/templates/registry";
 import { fromBase, toBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
 import { dayOf, momentAt, SECOND } from "@/utils/time";
 
-const STORIES: Record<TemplateKey, Story> = { baby: babyStory, car: carStory, me: meStory };
-
-export const storyOf = (key: TemplateKey): Story => STORIES[key];
+export const storyOf = (key: TemplateKey): Story => TEMPLATES[key].demo();
 
 /** More entries than fit in this many days come from several stories over the same days. */
 const LONGEST_STORY = 20 * 365;

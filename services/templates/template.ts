@@ -1,6 +1,8 @@
 // What a template's folder provides. docs/extending.md has the recipe for a new one.
+
 import type { Entry, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
+import type { Story } from "@/services/demo/story";
 import type { Figure, Phrase, Section, Topic } from "@/services/insights/model";
 import type { Range } from "@/services/insights/periods";
 import type { Scope } from "@/services/insights/scope";
@@ -10,8 +12,8 @@ import type { TemplateField } from "@/services/templates/fields";
 type Load<Result> = (session: Session, tracker: TrackerWithFields) => Promise<Result>;
 
 /**
- * Only the look and the fields are needed: for each part that is left out, the template gets what
- * any tracker does. Larger parts are functions, so that their code first runs when they are used.
+ * For each optional part that is left out, the template gets what any tracker does.
+ * Larger parts are functions, so that their code first runs when they are used.
  */
 export interface Template {
   /** A Material Community Icons name. */
@@ -31,6 +33,8 @@ export interface Template {
   warnings?(session: Session, tracker: TrackerWithFields, entry: WarnedEntry): Promise<Warning[]>;
   insights?(): TemplateInsights;
   importHints?(): ImportHints;
+  /** Made-up entries for the demo, the benchmarks and the tests that every template gets. */
+  demo(): Story;
 }
 
 /** `id` is that of the entry being edited, so that it is not compared with itself. */

@@ -1,3 +1,4 @@
+import { babyStory } from "@/services/templates/baby/demo";
 import { babyFields } from "@/services/templates/baby/fields";
 import { babyImportHints } from "@/services/templates/baby/importHints";
 import { babySchedules } from "@/services/templates/baby/schedules";
@@ -37,5 +38,6 @@ export const baby: Template = {
   headline: (session, tracker) => babyHeadline(session, tracker),
   summary: (session, tracker) => babySummary(session, tracker),
   insights: () => babyInsights,
+  demo: () => babyStory,
   importHints: () => babyImportHints,
 };

@@ -1,3 +1,4 @@
+import { carStory } from "@/services/templates/car/demo";
 import { carFields } from "@/services/templates/car/fields";
 import { carImportHints } from "@/services/templates/car/importHints";
 import { carSchedules } from "@/services/templates/car/schedules";
@@ -23,5 +24,6 @@ export const car: Template = {
   summary: (session, tracker) => carSummary(session, tracker),
   warnings: (session, tracker, entry) => carWarnings(session, tracker, entry),
   insights: () => carInsights,
+  demo: () => carStory,
   importHints: () => carImportHints,
 };

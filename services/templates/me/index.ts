@@ -1,3 +1,4 @@
+import { meStory } from "@/services/templates/me/demo";
 import { meFields } from "@/services/templates/me/fields";
 import { meImportHints } from "@/services/templates/me/importHints";
 import { meSchedules } from "@/services/templates/me/schedules";
@@ -28,5 +29,6 @@ export const me: Template = {
   headline: (session, tracker) => meSummary(session, tracker),
   summary: (session, tracker) => meSummary(session, tracker),
   insights: () => meInsights,
+  demo: () => meStory,
   importHints: () => meImportHints,
 };
