@@ -5,11 +5,10 @@ import type { Tracker } from "@/constants/model";
 import { schedulesHref } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
-import { restoreTracker } from "@/services/logging/trash";
+import { deleteTrackerWithUndo, restoreTracker } from "@/services/logging/trackerTrash";
 import { canLog, canManage } from "@/services/trackers/access";
-import { deleteTracker } from "@/services/trackers/trackers";
 import { confirm } from "@/stores/dialogs";
-import { showSnackbar } from "@/stores/snackbar";
+import { showSnackbar, useSnackbar } from "@/stores/snackbar";
 import type { DayRange } from "@/utils/time";
 
 /** The Tracker screen's menu, less what the user's role forbids. `days` is the date filter. */
@@ -29,10 +28,15 @@ export function useTrackerMenu(tracker: Tracker, days: DayRange | undefined) {
     });
     if (!isSure) return;
     router.dismissTo("/");
+    const endUndo = await attempt(deleteTrackerWithUndo(ctx, id));
+    if (!endUndo) return;
     const undo = { label: t("common:undo"), onPress: () => attempt(restoreTracker(ctx, id)) };
-    await attempt(
-      deleteTracker(ctx, id).then(() => showSnackbar(t("tracker.deleted", { name }), undo)),
-    );
+    showSnackbar(t("tracker.deleted", { name }), undo);
+    const unsubscribe = useSnackbar.subscribe(() => {
+      unsubscribe();
+      // Undo hides the snackbar just before it restores, and must come first.
+      setTimeout(() => attempt(endUndo()));
+    });
   }
 
   const link = (icon: string, label: string, href: Href) => ({

@@ -2,6 +2,7 @@
 import { keysHeldBy, storedOnRelay } from "@/__tests__/helpers/syncScenes";
 import { listEntries } from "@/db/entries";
 import { listTrackers } from "@/db/trackers";
+import { isReplacedCopy } from "@/relay/rules/replaced";
 import { readSharing } from "@/services/sharing/members";
 
 /** From now on the device gets what `change` makes of each true answer to that call. */
@@ -22,8 +23,8 @@ export async function syncWith(device, parts) {
 
 export async function recordOf(world, { trackerId, id }, kind = "entry") {
   const stored = await storedOnRelay(world, "records", trackerId);
-  const { key, seq, size, expiresAt, ...record } = stored.find(
-    (one) => one.recordId === id && one.kind === kind,
+  const { key, seq, size, expiresAt, writerId, ...record } = stored.find(
+    (one) => one.recordId === id && one.kind === kind && !isReplacedCopy(one),
   );
   return record;
 }

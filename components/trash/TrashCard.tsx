@@ -6,18 +6,15 @@ import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
+import { LIMITS } from "@/constants/limits";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { useAttempt } from "@/hooks/useProblemText";
 import type { TrashItem } from "@/hooks/useTrash";
+import { useDeleterName } from "@/hooks/useVersionAuthor";
 import { describeEntry } from "@/services/logging/describe";
-import {
-  eraseEntry,
-  eraseTracker,
-  restoreEntry,
-  restoreTracker,
-  trashExpiry,
-} from "@/services/logging/trash";
+import { eraseTracker, restoreTracker } from "@/services/logging/trackerTrash";
+import { eraseEntry, restoreEntry, trashExpiry } from "@/services/logging/trash";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
 import { DAY, dayOf, momentAt } from "@/utils/time";
@@ -34,6 +31,8 @@ export function TrashCard({ item, now }: { item: TrashItem; now: number }) {
   const name = [tracker.name, described?.kind].filter(Boolean).join(" · ");
   const when = entry && wording.format.dateTime(entry, dayOf(momentAt(now)));
   const contents = [...(described?.details ?? []), entry?.note].filter(Boolean).join(" · ");
+  const deleter = useDeleterName(tracker, entry);
+  const isFromElsewhere = entry && entry.authorDeviceId !== ctx.identity.deviceId;
   const daysLeft = Math.max(1, Math.ceil((trashExpiry(trashedAt) - now) / DAY));
 
   async function restore() {
@@ -46,7 +45,12 @@ export function TrashCard({ item, now }: { item: TrashItem; now: number }) {
   async function erase() {
     const agreed = await confirm({
       title: t(`${what}.eraseTitle`, { name }),
-      message: t(`${what}.eraseMessage`),
+      message: [
+        t(`${what}.eraseMessage`),
+        tracker.ownerUserId && t("eraseElsewhere", { days: LIMITS.trashDays }),
+      ]
+        .filter(Boolean)
+        .join(" "),
       confirmLabel: t("erase"),
       destructive: true,
     });
@@ -68,6 +72,11 @@ export function TrashCard({ item, now }: { item: TrashItem; now: number }) {
           <Text variant="small" tone="muted">
             {when ?? t("tracker.withEntries")}
           </Text>
+          {isFromElsewhere && (
+            <Text variant="small" tone="muted">
+              {deleter ? t("entry.deletedBy", { name: deleter }) : t("entry.deletedElsewhere")}
+            </Text>
+          )}
         </View>
       </View>
       <View style={styles.bottom}>

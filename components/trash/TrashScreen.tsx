@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
+import { RestoreAllCard } from "@/components/trash/RestoreAllCard";
 import { TrashCard } from "@/components/trash/TrashCard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LIST_PADDING, Screen } from "@/components/ui/Screen";
@@ -13,21 +14,36 @@ import { HOUR } from "@/utils/time";
 
 export function TrashScreen() {
   const { t } = useTranslation("trash");
-  const items = useTrash();
+  const trash = useTrash();
   const now = useNow(HOUR);
   const about = t("about", { days: LIMITS.trashDays });
   return (
     <Screen title={t("title")} backTo="/settings" scroll={false}>
-      {items && (
+      {trash && (
         <FlatList
-          data={items}
+          data={trash.items}
+          onEndReached={trash.showMore}
           keyExtractor={({ tracker, entry }) => `${tracker.id}/${entry?.id}`}
           renderItem={({ item }) => (
             <TrackerTint color={item.tracker.color}>
               <TrashCard item={item} now={now} />
             </TrackerTint>
           )}
-          ListHeaderComponent={items.length > 0 ? <Text tone="muted">{about}</Text> : null}
+          ListHeaderComponent={
+            trash.items.length > 0 ? (
+              <View style={styles.header}>
+                <Text tone="muted">{about}</Text>
+                {trash.groups.map((group) => (
+                  <TrackerTint
+                    key={`${group.tracker.id}/${group.entry.authorDeviceId}`}
+                    color={group.tracker.color}
+                  >
+                    <RestoreAllCard {...group} />
+                  </TrackerTint>
+                ))}
+              </View>
+            ) : null
+          }
           ListEmptyComponent={
             <EmptyState icon="delete-empty-outline" title={t("empty")} message={about} />
           }
@@ -38,4 +54,7 @@ export function TrashScreen() {
   );
 }
 
-const styles = StyleSheet.create({ list: { ...LIST_PADDING, gap: SPACE.md } });
+const styles = StyleSheet.create({
+  list: { ...LIST_PADDING, gap: SPACE.md },
+  header: { gap: SPACE.md },
+});

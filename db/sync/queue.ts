@@ -25,13 +25,25 @@ export const tableOf = (kind: RecordKind): string => getTableName(TABLES[kind]);
 export const inTracker = (kind: RecordKind): string =>
   kind === "tracker" ? "id = ?" : "trackerId = ?";
 
+/** Those of a tracker's records that this device has, deleted or not. */
+export const findRecords = (session: Session, trackerId: string, kind: RecordKind, ids: string[]) =>
+  selectRows(
+    session,
+    TABLES[kind],
+    `where id in (select value from json_each(?)) and ${inTracker(kind)}`,
+    [JSON.stringify(ids), trackerId],
+  );
+
 /** Rows that wait although they are marked. */
 const NOT_HELD: Partial<Record<RecordKind, string>> = {
   // A deletion travels as a signed statement, and version 0 is a placeholder.
   tracker: "deleted = 0 and version > 0",
   entry: "(importId is null or importId not in (select id from pendingImports))",
-  // The tombstone deletes the blob, so it waits until its entry has won any conflict.
+  // The tombstone deletes the blob, so it waits until its entry has won any conflict, and until
+  // the earlier versions that list the photo have its file.
   photoMeta: `(deleted = 0 or not exists (
+    select 1 from heldPhotos h where h.photoId = photos.id and h.localPath is null
+  ) and not exists (
     select 1 from entries e where e.id = photos.entryId and e.trackerId = photos.trackerId
       and (e.dirty = 1 or (e.deleted = 0 and instr(e.photoIds, photos.id)))))`,
 };
@@ -107,13 +119,13 @@ export async function acknowledge(
   );
 }
 
-/** Lets the next push replace a copy on the relay that does not open. */
-export async function aimAt(
+/** Queues this device's copy of a record, if it has one, to replace a relay's copy that does not open. */
+export async function queueOver(
   tx: Transaction,
   record: { trackerId: string; kind: RecordKind; recordId: string; nonce: string },
 ): Promise<void> {
   await tx.query(
-    `update ${tableOf(record.kind)} set relayNonce = ? where id = ? and ${inTracker(record.kind)}`,
+    `update ${tableOf(record.kind)} set dirty = 1, relayNonce = ? where id = ? and ${inTracker(record.kind)}`,
     [record.nonce, record.recordId, record.trackerId],
   );
 }

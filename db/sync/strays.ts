@@ -1,8 +1,8 @@
 // Records that could not go where they were meant to: pulled but unread, or refused by the relay.
 import type { Session, Transaction } from "@/db/database";
-import type { RecordKind, SyncRecord } from "@/protocol/records";
+import type { AnyRecord, RecordKind, SyncRecord } from "@/protocol/records";
 
-export async function keepUnread(tx: Transaction, record: SyncRecord): Promise<void> {
+export async function keepUnread(tx: Transaction, record: AnyRecord): Promise<void> {
   await tx.query("insert or replace into unreadRecords values (?, ?, ?, ?)", [
     record.trackerId,
     record.kind,
@@ -27,14 +27,22 @@ export async function dropUnread(
   ]);
 }
 
+/** Forgets those that were sealed under a key older than this generation. */
+export async function dropUnreadBefore(tx: Transaction, trackerId: string, generation: number) {
+  await tx.query(
+    "delete from unreadRecords where trackerId = ? and record ->> 'keyGeneration' < ?",
+    [trackerId, generation],
+  );
+}
+
 /** The next few, in the order of their key. */
-export async function listUnread(session: Session, trackerId: string, after?: SyncRecord) {
+export async function listUnread(session: Session, trackerId: string, after?: AnyRecord) {
   const rows = await session.query(
     `select record from unreadRecords where trackerId = ? and (kind, recordId) > (?, ?)
      order by kind, recordId limit 200`,
     [trackerId, after?.kind ?? "", after?.recordId ?? ""],
   );
-  return rows.map(([record]): SyncRecord => JSON.parse(String(record)));
+  return rows.map(([record]): AnyRecord => JSON.parse(String(record)));
 }
 
 export async function putAside(tx: Transaction, record: SyncRecord): Promise<void> {

@@ -1,10 +1,10 @@
 import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { randomBytes } from "@noble/hashes/utils.js";
-import type { SyncRecord } from "@/protocol/records";
+import type { AnyRecord } from "@/protocol/records";
 import { openChunks, sealChunks } from "@/services/crypto/chunks";
 import { bindingOf, decryptJson, encryptJson, NONCE_BYTES } from "@/services/crypto/cipher";
 
-type RecordHeader = Omit<SyncRecord, "nonce" | "ciphertext">;
+type RecordHeader = Omit<AnyRecord, "nonce" | "ciphertext">;
 
 const NONCES_PER_DRAW = 128;
 let unusedNonces: Uint8Array = new Uint8Array();
@@ -35,7 +35,7 @@ export function sealRecord(key: Uint8Array, header: RecordHeader, content: objec
 }
 
 /** Undefined if anything in the record differs from what was sealed. */
-export function openRecord(key: Uint8Array, record: SyncRecord): unknown {
+export function openRecord(key: Uint8Array, record: AnyRecord): unknown {
   try {
     const [nonce, ciphertext] = [fromBase64(record.nonce), fromBase64(record.ciphertext)];
     return decryptJson(key, nonce, ciphertext, recordBinding(record));

@@ -1,14 +1,15 @@
 // Trackers in Recently deleted.
 import type { Transaction } from "@/db/database";
-import { emptyLog, eraseTrackerContent } from "@/db/erase";
 import { reviseRow } from "@/db/records";
-import { putRows, selectRows } from "@/db/rows";
+import { putRows } from "@/db/rows";
 import { trackers } from "@/db/schema/records";
 import { findLink, updateLink } from "@/db/sync/links";
-import { moveTrackerRows } from "@/db/sync/wholeTrackers";
 import { findTrackerRow } from "@/db/trackers";
+import { emptyLog, eraseTrackerContent } from "@/db/trash";
+import { storedSeed } from "@/services/account/store";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
+import { restoreUnderNewId } from "@/services/sync/restoredTrackers";
 import { SHAPES } from "@/services/sync/shapes";
 import { deleteTracker } from "@/services/trackers/trackers";
 
@@ -35,22 +36,21 @@ export async function deleteTrackerWithUndo(ctx: Context, id: string) {
 }
 
 /** Returns its id, which is a new one if the relay has heard of the deletion: that is final. */
-export const restoreTracker = (ctx: Context, id: string): Promise<string> =>
-  ctx.db.write(async (tx) => {
+export async function restoreTracker(ctx: Context, id: string): Promise<string> {
+  const userId = (await ctx.db.read((session) => findLink(session, id)))?.userId;
+  const seed = userId ? await storedSeed(ctx, userId).get() : null;
+  return ctx.db.write(async (tx) => {
     const row = await findTrackerRow(tx, id);
     if (!row?.trashedAt) throw refusal("trackerGone");
     const link = await findLink(tx, id);
-    if (!link?.trust.isEnded && !link?.isDeletionSent) {
-      await reviseRow(tx, trackers, row, { deleted: false, trashedAt: null });
-      return id;
-    }
-    const newId = tx.newId();
-    await moveTrackerRows(tx, row, newId);
-    return newId;
+    if (link?.trust.isEnded || link?.isDeletionSent) return restoreUnderNewId(tx, row, link, seed);
+    await reviseRow(tx, trackers, row, { deleted: false, trashedAt: null });
+    return id;
   });
+}
 
 /** Leaves only the tombstone, which sync needs if the relay has not heard of the deletion. */
-async function emptyTracker(tx: Transaction, id: string) {
+export async function emptyTracker(tx: Transaction, id: string) {
   const row = await findTrackerRow(tx, id);
   if (!row?.deleted) return;
   await eraseTrackerContent(tx, id);
@@ -62,10 +62,4 @@ async function emptyTracker(tx: Transaction, id: string) {
 export async function eraseTracker(ctx: Context, id: string): Promise<void> {
   await ctx.db.write((tx) => emptyTracker(tx, id));
   await ctx.db.read(emptyLog);
-}
-
-export async function eraseTrackersTrashedBy(tx: Transaction, instant: number): Promise<void> {
-  for (const { id } of await selectRows(tx, trackers, "where trashedAt <= ?", [instant])) {
-    await emptyTracker(tx, id);
-  }
 }

@@ -2,31 +2,40 @@
 import { LIMITS } from "@/constants/limits";
 import type { Session, Transaction } from "@/db/database";
 import { listPhotoRows } from "@/db/entries";
-import { emptyLog } from "@/db/erase";
 import { findRow, reviseRow, stamp } from "@/db/records";
-import { putRows, selectRows } from "@/db/rows";
-import { type EntryRow, entries, type PhotoRow, photos, trackers } from "@/db/schema/records";
+import { putRows } from "@/db/rows";
+import { type EntryRow, entries, type PhotoRow, photos } from "@/db/schema/records";
 import { dropVersionsBefore, dropVersionsOf } from "@/db/sync/replaced";
 import { findTrackerRow } from "@/db/trackers";
+import {
+  type Deletions,
+  emptyLog,
+  listDeletions,
+  listTrashedBefore,
+  listTrashedEntries,
+  listTrashedTrackers,
+} from "@/db/trash";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
-import { eraseTrackersTrashedBy } from "@/services/logging/trackerTrash";
+import { emptyTracker } from "@/services/logging/trackerTrash";
 import { SHAPES } from "@/services/sync/shapes";
 import { canLog, trackerToLogIn } from "@/services/trackers/access";
 import { keepEarlierVersion } from "@/services/versions/keep";
 import { restoreEntryContent } from "@/services/versions/restoreEntry";
+import { nextTurn } from "@/utils/nextTurn";
 import { DAY } from "@/utils/time";
 
 export { eraseTracker, restoreTracker } from "@/services/logging/trackerTrash";
 
-const TRASHED = "where trashedAt is not null order by trashedAt desc";
+/** Logging waits behind a transaction, so a long restore takes many. */
+const RESTORES_PER_WRITE = 50;
 
 export const trashExpiry = (trashedAt: number): number => trashedAt + LIMITS.trashDays * DAY;
 
 /** The last deleted first, and at most `limit` entries. */
-export const listTrash = async (session: Session, limit = -1) => ({
-  trackers: await selectRows(session, trackers, TRASHED),
-  entries: await selectRows(session, entries, `${TRASHED} limit ?`, [limit]),
+export const listTrash = async (session: Session, limit?: number) => ({
+  trackers: await listTrashedTrackers(session),
+  entries: await listTrashedEntries(session, limit),
 });
 
 /** Deletes the photos that the entry lists. Their files stay, for a restore. */
@@ -57,6 +66,20 @@ export const restoreEntry = (ctx: Context, trackerId: string, id: string): Promi
     if (!row?.trashedAt) throw refusal("entryGone");
     await restoreEntryContent(tx, trackerId, id, row);
   });
+
+/** Restores all that one device has deleted from a tracker, and returns how many entries that was. */
+export async function restoreDeletions(ctx: Context, by: Deletions): Promise<number> {
+  for (let restored = 0; ; ) {
+    const count = await ctx.db.write(async (tx) => {
+      const rows = await listDeletions(tx, by, RESTORES_PER_WRITE);
+      for (const row of rows) await restoreEntryContent(tx, row.trackerId, row.id, row);
+      return rows.length;
+    });
+    if (count === 0) return restored;
+    restored += count;
+    await new Promise<void>(nextTurn);
+  }
+}
 
 /** Leaves only the tombstone that sync needs. The photo sweep then removes the files. */
 async function emptyEntry(tx: Transaction, row: EntryRow) {
@@ -89,9 +112,8 @@ export async function eraseEntry(ctx: Context, trackerId: string, id: string): P
 export const eraseExpiredTrash = (ctx: Context): Promise<void> =>
   ctx.db.write(async (tx) => {
     const cutoff = tx.now - LIMITS.trashDays * DAY;
-    for (const row of await selectRows(tx, entries, "where trashedAt <= ?", [cutoff])) {
-      await emptyEntry(tx, row);
-    }
-    await eraseTrackersTrashedBy(tx, cutoff);
+    const expired = await listTrashedBefore(tx, cutoff);
+    for (const row of expired.entries) await emptyEntry(tx, row);
+    for (const { id } of expired.trackers) await emptyTracker(tx, id);
     await dropVersionsBefore(tx, cutoff);
   });

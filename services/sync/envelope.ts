@@ -13,7 +13,7 @@ import {
   SHAPES,
 } from "@/services/sync/shapes";
 
-/** A record that opened: a whole row, but for the columns that are this device's own. */
+/** A record that opened: a whole row, less the columns that only this device has. */
 export type Pulled = RecordMeta & Content & { id: string; trackerId: string };
 
 export interface SealingKey {
@@ -22,7 +22,7 @@ export interface SealingKey {
   key: Uint8Array;
 }
 
-export { contentOf } from "@/services/sync/shapes";
+import { joinNewerContent, splitNewerContent } from "@/services/sync/newerContent";
 
 const STAMPS = ["version", "authorDeviceId", "lineage"];
 
@@ -55,7 +55,7 @@ export function sealRow(
     nonce: "",
     ciphertext: "",
   };
-  const content = row.extra && !row.deleted ? { ...row.extra, ...plain } : plain;
+  const content = row.extra && !row.deleted ? joinNewerContent(kind, plain, row.extra) : plain;
   return Object.assign(record, sealRecord(key, record, content));
 }
 
@@ -103,8 +103,10 @@ export function readRow(record: Header, plain: unknown): Pulled | null {
     if (editedBy && isShallow(editedBy)) row.extra = { editedBy };
     return Object.assign(row, usual, blank);
   }
+  const { known, extra } = splitNewerContent(record.kind, plain);
+  row.extra = extra;
   for (const name in checks) {
-    const value = plain[name] ?? usual[name];
+    const value = known[name] ?? usual[name];
     if (!checks[name]?.(value)) return null;
     row[name] = value;
   }

@@ -1,3 +1,5 @@
+import { dequal } from "dequal";
+import { credibleTime } from "@/db/records";
 import type { RecordMeta } from "@/db/schema/records";
 import type { RecordKind } from "@/protocol/records";
 import type { Pulled } from "@/services/sync/envelope";
@@ -18,18 +20,18 @@ const byText = (a: string, b: string) => Number(a > b) - Number(a < b);
  * Positive if `a` wins: the higher version, then the later time, then the larger device id.
  * Version 0 is a stopped timer that nobody has edited, and of those the earlier end stands.
  */
-function compare(a: Stored, b: Stored): number {
+function compare(a: Stored, b: Stored, now: number): number {
   const earlierEnd = a.version === 0 ? Number(b.endedAt) - Number(a.endedAt) : 0;
   return (
     a.version - b.version ||
     earlierEnd ||
-    a.updatedAt - b.updatedAt ||
+    credibleTime(a.updatedAt, now) - credibleTime(b.updatedAt, now) ||
     byText(a.authorDeviceId, b.authorDeviceId)
   );
 }
 
-/** Whether the winner's author had the loser before them, so that nothing conflicts. */
-function buildsOn(winner: RecordMeta, { authorDeviceId, updatedAt }: RecordMeta): boolean {
+/** Whether the winner's author had seen the loser when they edited, so that nothing conflicts. */
+export function buildsOn(winner: RecordMeta, { authorDeviceId, updatedAt }: RecordMeta): boolean {
   const seen =
     winner.authorDeviceId === authorDeviceId ? winner.updatedAt : winner.lineage?.[authorDeviceId];
   return seen !== undefined && seen >= updatedAt;
@@ -37,35 +39,48 @@ function buildsOn(winner: RecordMeta, { authorDeviceId, updatedAt }: RecordMeta)
 
 const KEPT_KINDS: RecordKind[] = ["tracker", "field", "entry"];
 
-// A field that only moved is not worth a word to the user.
-const gistOf = (kind: RecordKind, row: Stored) =>
-  JSON.stringify({ ...contentOf(kind, row), sortIndex: 0 });
+/** A field that only moved in the list counts as the same. */
+export const isSameContent = (kind: RecordKind, a: object, b: object): boolean =>
+  dequal({ ...contentOf(kind, a), sortIndex: 0 }, { ...contentOf(kind, b), sortIndex: 0 });
 
 const isLostEdit = (kind: RecordKind, winner: Stored, loser: Stored) =>
   KEPT_KINDS.includes(kind) &&
   !loser.deleted &&
   loser.version > 0 &&
   !buildsOn(winner, loser) &&
-  (winner.deleted || gistOf(kind, winner) !== gistOf(kind, loser));
+  (winner.deleted || !isSameContent(kind, winner, loser));
 
-/** The relay's copy, with what is this device's own carried over. */
+/** A tombstone's row that still holds what was deleted. */
+export const withContentOf = (kind: RecordKind, local: Stored, tombstone: Stored): Stored => ({
+  ...tombstone,
+  ...contentOf(kind, local),
+  extra: local.extra || tombstone.extra ? { ...local.extra, ...tombstone.extra } : null,
+});
+
+/** The relay's copy, with the columns that only this device has carried over. */
 function adopt(kind: RecordKind, local: Stored, remote: Pulled): Stored {
   const row = { ...local, ...remote };
   if (kind === "tracker") return { ...row, deleted: local.deleted };
   // Recently deleted keeps an entry's content, and a photo stays findable until its file goes.
   const keepsContent = remote.deleted && (kind === "photoMeta" || !!local.trashedAt);
-  if (keepsContent) return { ...row, ...contentOf(kind, local) };
+  if (keepsContent) return withContentOf(kind, local, row);
+  // A photo stays with its first entry, or a member could take it away by naming another.
+  if (kind === "photoMeta") return { ...row, entryId: local.entryId || remote.entryId };
   return kind === "entry" ? { ...row, trashedAt: null, importId: null } : row;
 }
 
-/** An edit that was offered back when its author became a viewer. It undoes nothing that was synced. */
-const givesWay = (local: Stored, remote: Pulled) =>
+/**
+ * An unsent edit that was offered back when its author became a viewer. The relay's copy replaces
+ * it, unless that is older than the last one synced.
+ */
+const isWithdrawnFor = (local: Stored, remote: Pulled) =>
   !local.dirty && local.version > local.syncedVersion && remote.version >= local.syncedVersion;
 
 interface Merger {
   deviceId: string;
   /** False for a role that cannot push this kind. */
   mayWrite: boolean;
+  now: number;
 }
 
 /** The one rule for every record from the relay. */
@@ -73,16 +88,17 @@ export function merge(
   kind: RecordKind,
   local: Stored | undefined,
   remote: Pulled,
-  { deviceId, mayWrite }: Merger,
+  { deviceId, mayWrite, now }: Merger,
 ): Merged {
   if (!local) return { row: Object.assign(remote, SHAPES[kind].own) };
-  if (givesWay(local, remote)) return { row: adopt(kind, local, remote) };
-  const order = compare(local, remote);
+  if (isWithdrawnFor(local, remote)) return { row: adopt(kind, local, remote) };
+  const order = compare(local, remote, now);
   if (order <= 0) {
-    // A clean row that the relay holds was weighed by whoever replaced it there.
-    const isOurs = mayWrite || local.authorDeviceId === deviceId;
-    const isUnweighed = local.dirty || (isOurs && local.relayNonce === null);
-    const isLost = order < 0 && isUnweighed && isLostEdit(kind, remote, local);
+    // Its author is told of a lost edit. So is whoever holds one that the relay does not have,
+    // since the winner's device may never have seen it.
+    const isOffRelay = local.dirty || (mayWrite && local.relayNonce === null);
+    const isAuthor = local.authorDeviceId === deviceId && (mayWrite || local.relayNonce === null);
+    const isLost = order < 0 && (isAuthor || isOffRelay) && isLostEdit(kind, remote, local);
     return { row: adopt(kind, local, remote), replaced: isLost ? local : undefined };
   }
   return {

@@ -1,5 +1,5 @@
 import { findRow } from "@/db/records";
-import { photos } from "@/db/schema/records";
+import { type PhotoRow, photos } from "@/db/schema/records";
 import { findLink, type Link, updateLink } from "@/db/sync/links";
 import {
   listPhotosToFetch,
@@ -7,13 +7,23 @@ import {
   listUploadedPhotos,
   notePhoto,
 } from "@/db/sync/photos";
-import { holdPhotoFile } from "@/db/sync/replaced";
+import {
+  holdPhotoFile,
+  listAwaitedPhotos,
+  listHeldFiles,
+  stopAwaitingPhoto,
+} from "@/db/sync/replaced";
+import { dropUnreadBefore } from "@/db/sync/strays";
 import { isRefusal } from "@/protocol/errors";
 import { openBlob, sealBlob } from "@/services/crypto/records";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
 import { isViewing, roleIn } from "@/services/sync/membership";
+
+/** After this many uploads their records go, which tells other devices, and other trackers get a turn. */
+const UPLOADS_PER_TURN = 25;
+const MISSES_BEFORE_LIST = 2;
 
 const blobUrlOf = (trackerId: string, photoId: string) =>
   `/blobs/${photoId}?trackerId=${trackerId}`;
@@ -26,12 +36,17 @@ async function readLocal(conn: Connection, trackerId: string, photoId: string) {
   return localPath ? readPhoto(conn.ctx, localPath) : null;
 }
 
-/** Null if the relay does not have it, or it does not open. */
-async function download(conn: Connection, trackerId: string, photoId: string) {
-  const blob = await conn.relay.getBlob({ trackerId, photoId }).catch((error: unknown) => {
+/** Null if the relay does not have it. */
+const getBlob = ({ relay }: Connection, trackerId: string, photoId: string) =>
+  relay.getBlob({ trackerId, photoId }).catch((error: unknown) => {
     if (isRefusal(error, "not_found", "gone", "unknown_tracker")) return null;
     throw error;
   });
+
+type Blob = Awaited<ReturnType<typeof getBlob>>;
+
+/** Null if there is no blob, or it does not open. */
+async function decrypt(conn: Connection, trackerId: string, photoId: string, blob: Blob) {
   const link = await readLink(conn, trackerId);
   const key = blob && link && (await keyringOf(conn, link)).get(blob.generation);
   if (!key) return null;
@@ -59,10 +74,23 @@ async function upload(conn: Connection, trackerId: string, photoId: string, plai
   }
 }
 
+/** A photo that was restored elsewhere may have its only file here, in an earlier version. */
+const reuseHeldFile = (conn: Connection, { trackerId, entryId, id }: PhotoRow) =>
+  commit(conn, async (tx) => {
+    const held = await listHeldFiles(tx, trackerId, entryId);
+    const localPath = held.find(({ photoId }) => photoId === id)?.localPath ?? null;
+    if (localPath) await notePhoto(tx, trackerId, id, { localPath, uploadState: "local" });
+    return localPath;
+  });
+
+/** A deleted photo is fetched for the earlier versions that list it. */
 async function fetchInto(conn: Connection, trackerId: string, photoId: string) {
   const row = await readPhotoRow(conn, trackerId, photoId);
-  if (!row || row.deleted || row.localPath) return row?.localPath ?? null;
-  const plain = await download(conn, trackerId, photoId);
+  if (!row || (row.localPath && !row.deleted)) return row?.localPath ?? null;
+  const blob = await getBlob(conn, trackerId, photoId);
+  if (!blob && !row.deleted) return reuseHeldFile(conn, row);
+  const plain = await decrypt(conn, trackerId, photoId, blob);
+  if (!plain && row.deleted) await commit(conn, (tx) => stopAwaitingPhoto(tx, trackerId, photoId));
   if (!plain) return null;
   const localPath = await writePhoto(conn.ctx, plain);
   const blobUrl = blobUrlOf(trackerId, photoId);
@@ -84,7 +112,7 @@ export function fetchPhoto(conn: Connection, trackerId: string, photoId: string)
   return fetching;
 }
 
-/** Returns whether it stopped at the limit. */
+/** Returns whether there may be more to fetch or to send. */
 export async function fetchPhotosOf(
   conn: Connection,
   trackerId: string,
@@ -94,24 +122,41 @@ export async function fetchPhotosOf(
   const { absentPhotos, photoFetches } = conn.memory;
   const absent = absentPhotos.get(trackerId) ?? new Set();
   absentPhotos.set(trackerId, absent);
-  const wanted = await conn.ctx.db.read((session) => listPhotosToFetch(session, trackerId));
-  let fetched = 0;
-  for (const photoId of wanted.filter((id) => !absent.has(id))) {
-    // A photo that is on screen has the line to itself.
+  const [deleted, live] = await conn.ctx.db.read(async (session) => [
+    await listAwaitedPhotos(session, trackerId),
+    await listPhotosToFetch(session, trackerId),
+  ]);
+  // The deleted ones come first, since the relay keeps them only for a while.
+  const wanted = [...deleted, ...live.filter((id) => !absent.has(id))];
+  const isDeleted = new Set(deleted);
+  let [fetched, missed] = [0, 0];
+  let onRelay: Map<string, number> | undefined;
+  for (const photoId of wanted) {
+    // While another device uploads an album most of it is missing, and one list says which.
+    if (missed === MISSES_BEFORE_LIST) onRelay ??= await listBlobs(conn, trackerId);
+    if (onRelay && !onRelay.has(photoId) && !isDeleted.has(photoId)) {
+      absent.add(photoId);
+      continue;
+    }
+    // A photo that is on screen downloads alone.
     await Promise.allSettled(photoFetches.values());
     if (await fetchPhoto(conn, trackerId, photoId)) fetched++;
-    else absent.add(photoId);
+    else if (!isDeleted.has(photoId)) {
+      absent.add(photoId);
+      missed++;
+    }
     onEach?.();
     if (fetched === limit) return true;
   }
-  return false;
+  // A deleted photo's tombstone was waiting for this, and a reused file has yet to go up.
+  return fetched > 0 || wanted.some((id) => isDeleted.has(id));
 }
 
 /** Returns whether any went up. */
 export async function sendPhotosOf(conn: Connection, link: Link, onEach?: () => void) {
   const { trackerId } = link;
   if (isViewing(link) || !(await writingKey(conn, link))) return false;
-  let hasSent = false;
+  let sent = 0;
   for (const photoId of await conn.ctx.db.read((session) => listPhotosToSend(session, trackerId))) {
     const note = (state: Parameters<typeof notePhoto>[3]) =>
       commit(conn, (tx) => notePhoto(tx, trackerId, photoId, state));
@@ -131,10 +176,10 @@ export async function sendPhotosOf(conn: Connection, link: Link, onEach?: () => 
         isSent ? { uploadState: "uploaded", blobUrl, dirty: 1 } : { uploadState: "failed" },
       );
     }
-    hasSent ||= isSent;
     onEach?.();
+    if (isSent && ++sent === UPLOADS_PER_TURN) break;
   }
-  return hasSent;
+  return sent > 0;
 }
 
 async function listBlobs({ relay }: Connection, trackerId: string) {
@@ -145,6 +190,13 @@ async function listBlobs({ relay }: Connection, trackerId: string) {
     after = blobs.at(-1)?.photoId;
     if (!more || !after) return generations;
   }
+}
+
+/** All that opens is under the newest key, so what members left under older ones is junk. */
+async function freeSpace(conn: Connection, { trackerId, trust: { generation }, pulled }: Link) {
+  if (!pulled) return;
+  await conn.relay.freeSpace({ trackerId, generation, pulled, anyKind: true });
+  await commit(conn, (tx) => dropUnreadBefore(tx, trackerId, generation));
 }
 
 /**
@@ -170,18 +222,23 @@ export async function reviewBlobs(conn: Connection, link: Link) {
   try {
     for (const [done, [photoId]] of stale.entries()) {
       conn.report({ reencryption: { trackerId, of: "photos", done, total: stale.length } });
+      // The relay takes no blob without its photo, and erases this one below.
+      const row = await readPhotoRow(conn, trackerId, photoId);
+      if (!row || (row.deleted && !row.dirty)) continue;
       const plain =
-        (await readLocal(conn, trackerId, photoId)) ?? (await download(conn, trackerId, photoId));
+        (await readLocal(conn, trackerId, photoId)) ??
+        (await decrypt(conn, trackerId, photoId, await getBlob(conn, trackerId, photoId)));
       if (plain && !(await upload(conn, trackerId, photoId, plain))) isComplete = false;
     }
   } finally {
     conn.report({ reencryption: null });
   }
+  if (isComplete && role === "owner" && trust.generation > 1) await freeSpace(conn, link);
   await commit(conn, async (tx) => {
     const now = await findLink(tx, trackerId);
-    const isSameGround =
+    const isStillCurrent =
       now?.trust.generation === trust.generation && conn.memory.refetches === refetches;
-    if (isComplete && isSameGround) await updateLink(tx, trackerId, { mustReviewBlobs: false });
+    if (isComplete && isStillCurrent) await updateLink(tx, trackerId, { mustReviewBlobs: false });
   });
   return lost.length > 0;
 }

@@ -1,12 +1,13 @@
 import { findLink, type Link, moveCursor } from "@/db/sync/links";
-import { acknowledge, aimAt, countQueue, type Receipt, type Selection } from "@/db/sync/queue";
+import { acknowledge, countQueue, queueOver, type Receipt, type Selection } from "@/db/sync/queue";
 import { dropUnread, putAside } from "@/db/sync/strays";
 import { isRefusal, RelayError } from "@/protocol/errors";
 import type { PushedRecord, PushResult, RecordKind } from "@/protocol/records";
+import type { CallInput } from "@/protocol/routes";
 import { batchesOf, type Sealed } from "@/services/sync/batches";
 import { type Connection, commit, readLink } from "@/services/sync/connection";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
-import { RECORDS_PER_STEP, receive } from "@/services/sync/receive";
+import { RECORDS_PER_STEP, receive, willNeverOpen } from "@/services/sync/receive";
 import type { Fraction } from "@/services/sync/state";
 
 /** So that a long upload lets pulls and other trackers have their turn. */
@@ -28,7 +29,7 @@ export interface PushOutcome {
 /** A batch that is refused whole is halved, until the record at fault stands alone. */
 export async function deliver(
   conn: Connection,
-  records: PushedRecord[],
+  records: CallInput<"push">["records"],
   after: string | null,
 ): Promise<PushResult> {
   try {
@@ -59,7 +60,7 @@ async function settleConflicts(conn: Connection, link: Link, { refused }: PushRe
   if (theirs.length === 0) return;
   const keyring = await keyringOf(conn, link);
   for (const record of await receive(conn, link, theirs)) {
-    if (keyring.has(record.keyGeneration)) await commit(conn, (tx) => aimAt(tx, record));
+    if (willNeverOpen(keyring, record)) await commit(conn, (tx) => queueOver(tx, record));
   }
 }
 

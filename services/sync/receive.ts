@@ -1,19 +1,26 @@
 import type { Transaction } from "@/db/database";
-import { putRows, selectRows } from "@/db/rows";
-import type { EntryRow, TrackerRow } from "@/db/schema/records";
+import type { TrackerRow } from "@/db/schema/records";
 import { generationOf, type Link, updateLink } from "@/db/sync/links";
-import { inTracker, type RecordRow, TABLES } from "@/db/sync/queue";
-import { keepReplaced } from "@/db/sync/replaced";
-import { dropUnread, keepUnread, listUnread } from "@/db/sync/strays";
+import { queueOver } from "@/db/sync/queue";
+import { keepUnread, listUnread } from "@/db/sync/strays";
 import { findTrackerRow, listFields } from "@/db/trackers";
-import { mayWrite, RECORD_KINDS, type RecordKind, type SyncRecord } from "@/protocol/records";
+import {
+  type AnyRecord,
+  hasKnownKind,
+  mayWrite,
+  RECORD_KINDS,
+  type RecordKind,
+  type SyncRecord,
+} from "@/protocol/records";
+import type { Keyring } from "@/services/crypto/trackerKeys";
 import { type Connection, commit } from "@/services/sync/connection";
 import { openRow, type Pulled } from "@/services/sync/envelope";
 import { keyringOf } from "@/services/sync/keyring";
-import { merge, type Stored } from "@/services/sync/merge";
-import { contentOf } from "@/services/sync/shapes";
-import { kindOf } from "@/services/trackers/fields";
+import { mergeKind } from "@/services/sync/mergeRecords";
+import { sealedTypeOf } from "@/services/sync/newerContent";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
+
+export { mergeKind };
 
 /** Records between two chances to yield. */
 export const RECORDS_PER_STEP = 5;
@@ -22,50 +29,32 @@ const YIELDS_PER_COMMIT = 6;
 
 interface Slice {
   opened: Map<RecordKind, Pulled[]>;
-  unread: SyncRecord[];
+  /** By kind and id. The owner can get several versions of a record, and only the last counts here. */
+  unread: Map<string, AnyRecord>;
 }
 
-export async function mergeKind(
-  tx: Transaction,
-  tracker: TrackerRow,
-  kind: RecordKind,
-  pulled: Pulled[],
-) {
-  const ids = pulled.map(({ id }) => id);
-  const stored = await selectRows(
-    tx,
-    TABLES[kind],
-    `where id in (select value from json_each(?)) and ${inTracker(kind)}`,
-    [JSON.stringify(ids), tracker.id],
-  );
-  const rows = new Map(stored.map((row) => [row.id, row as Stored]));
-  const merger = { deviceId: tx.identity.deviceId, mayWrite: mayWrite(tracker.role, kind) };
-  for (const remote of pulled) {
-    const { row, replaced } = merge(kind, rows.get(remote.id), remote, merger);
-    if (kind === "entry") row.kind = kindOf(tracker.kindFieldId, row.values as EntryRow["values"]);
-    rows.set(row.id, row);
-    if (!replaced) continue;
-    const { id: recordId, updatedAt: editedAt, authorDeviceId } = replaced;
-    const content = contentOf(kind, replaced);
-    await keepReplaced(
-      tx,
-      { trackerId: tracker.id, kind, recordId, content, editedAt, authorDeviceId },
-      (replaced.photoIds as string[] | undefined) ?? [],
-    );
-  }
-  await putRows(tx, TABLES[kind], [...rows.values()] as RecordRow[]);
-  await dropUnread(tx, tracker.id, kind, ids);
-  const isUnshared = (row: Stored) => row.relayNonce === null;
-  if (tracker.role === "viewer" && [...rows.values()].some(isUnshared)) {
-    await updateLink(tx, tracker.id, { hasUnshared: true });
-  }
+/** For a record that did not open: no key that is still to come will open it. */
+export const willNeverOpen = (keyring: Keyring, { keyGeneration }: AnyRecord): boolean =>
+  keyring.has(keyGeneration) || (keyring.size > 0 && keyGeneration < Math.min(...keyring.keys()));
+
+/**
+ * An editor can write anything over a record. If it will never open,
+ * this device's own copy goes back up. Trackers and fields come only from the owner, perhaps
+ * in a newer release's format, so they are left alone.
+ */
+async function repair(tx: Transaction, { role }: TrackerRow, record: AnyRecord) {
+  if (role === "viewer" || !hasKnownKind(record) || !mayWrite("editor", record.kind)) return;
+  await queueOver(tx, record);
+  if (record.kind === "photoMeta")
+    await updateLink(tx, record.trackerId, { mustReviewBlobs: true });
 }
 
-async function store(tx: Transaction, trackerId: string, { opened, unread }: Slice) {
+async function store(tx: Transaction, trackerId: string, keyring: Keyring, slice: Slice) {
   let tracker = await findTrackerRow(tx, trackerId);
   const isErased = tracker?.deleted && tracker.trashedAt === null;
   if (!tracker || isErased) return;
-  for (const record of unread) await keepUnread(tx, record);
+  const { opened } = slice;
+  const unread = [...slice.unread.values()];
   for (const kind of RECORD_KINDS) {
     const pulled = opened.get(kind);
     if (!pulled) continue;
@@ -75,25 +64,29 @@ async function store(tx: Transaction, trackerId: string, { opened, unread }: Sli
       tracker = (await findTrackerRow(tx, trackerId)) ?? tracker;
     }
   }
+  for (const record of unread) {
+    await keepUnread(tx, record);
+    if (willNeverOpen(keyring, record)) await repair(tx, tracker, record);
+  }
   // Read afresh, since a revoke may have come between the request and its answer.
   const generation = tracker.role === "owner" ? await generationOf(tx, trackerId) : 0;
-  const isStale = (row: Pulled | SyncRecord) => Number(row.keyGeneration) < generation;
+  const isStale = (row: Pulled | AnyRecord) => Number(row.keyGeneration) < generation;
   if ([unread, ...opened.values()].some((pulled) => pulled.some(isStale))) {
     await updateLink(tx, trackerId, { mustReseal: true });
   }
 }
 
-async function fieldTypesFor({ ctx }: Connection, { trackerId }: Link, records: SyncRecord[]) {
+async function fieldTypesFor({ ctx }: Connection, { trackerId }: Link, records: AnyRecord[]) {
   const hasFields = records.some(({ kind }) => kind === "field");
   const fields = hasFields ? await ctx.db.read((session) => listFields(session, trackerId)) : [];
-  return new Map<string, unknown>(fields.map(({ id, type }) => [id, type]));
+  return new Map<string, unknown>(fields.map((field) => [field.id, sealedTypeOf(field)]));
 }
 
 /** A field's id keeps its first type, or the values stored under it would read as something else. */
-function isRetyped(types: Map<string, unknown>, { id, type, deleted }: Pulled) {
-  if (deleted) return false;
-  if (!types.has(id)) types.set(id, type);
-  return types.get(id) !== type;
+function isRetyped(types: Map<string, unknown>, field: Pulled) {
+  if (field.deleted) return false;
+  if (!types.has(field.id)) types.set(field.id, sealedTypeOf(field));
+  return types.get(field.id) !== sealedTypeOf(field);
 }
 
 /**
@@ -103,20 +96,29 @@ function isRetyped(types: Map<string, unknown>, { id, type, deleted }: Pulled) {
 export async function receive(
   conn: Connection,
   link: Link,
-  records: SyncRecord[],
+  pulled: AnyRecord[],
   note?: (tx: Transaction, isLast: boolean) => Promise<void>,
 ): Promise<SyncRecord[]> {
+  // Timers go last, so that a stopped one finds the entry that it became.
+  const isTimer = ({ kind }: AnyRecord) => kind === "timer";
+  const records = [...pulled.filter((record) => !isTimer(record)), ...pulled.filter(isTimer)];
   const keyring = await keyringOf(conn, link);
   const types = await fieldTypesFor(conn, link, records);
   const allUnread: SyncRecord[] = [];
   let next = 0;
   do {
-    const slice: Slice = { opened: new Map(), unread: [] };
+    const slice: Slice = { opened: new Map(), unread: new Map() };
     let yields = 0;
     for (const record of records.slice(next)) {
-      const row = openRow(keyring, record);
-      if (!row || (record.kind === "field" && isRetyped(types, row))) slice.unread.push(record);
-      else if (!slice.opened.get(record.kind)?.push(row)) slice.opened.set(record.kind, [row]);
+      const name = record.kind + record.recordId;
+      // A kind from a newer release waits, unread, until this device is updated.
+      const row = hasKnownKind(record) && openRow(keyring, record);
+      if (!row || (record.kind === "field" && isRetyped(types, row)))
+        slice.unread.set(name, record);
+      else {
+        slice.unread.delete(name);
+        if (!slice.opened.get(record.kind)?.push(row)) slice.opened.set(record.kind, [row]);
+      }
       const pause = ++next % RECORDS_PER_STEP === 0 && conn.pace();
       if (!pause) continue;
       await pause;
@@ -124,10 +126,10 @@ export async function receive(
     }
     const isLast = next === records.length;
     await commit(conn, async (tx) => {
-      await store(tx, link.trackerId, slice);
+      await store(tx, link.trackerId, keyring, slice);
       await note?.(tx, isLast);
     });
-    allUnread.push(...slice.unread);
+    allUnread.push(...[...slice.unread.values()].filter(hasKnownKind));
     if (next > RECORDS_PER_STEP) await conn.pace();
   } while (next < records.length);
   return allUnread;
@@ -135,7 +137,7 @@ export async function receive(
 
 /** For when a key has arrived, or a newer release may know more. */
 export async function retryUnread(conn: Connection, link: Link): Promise<void> {
-  for (let last: SyncRecord | undefined; ; ) {
+  for (let last: AnyRecord | undefined; ; ) {
     const after = last;
     const records = await conn.ctx.db.read((session) => listUnread(session, link.trackerId, after));
     if (records.length === 0) return;

@@ -1,6 +1,6 @@
 import type { Link } from "@/db/sync/links";
 import { listUnread } from "@/db/sync/strays";
-import type { PushedRecord, SyncRecord } from "@/protocol/records";
+import type { AnyRecord } from "@/protocol/records";
 import { openRecord, sealRecord } from "@/services/crypto/records";
 import type { Connection } from "@/services/sync/connection";
 import { keyringOf, writingKey } from "@/services/sync/keyring";
@@ -15,11 +15,11 @@ export async function resealUnread(conn: Connection, link: Link): Promise<void> 
   const newest = await writingKey(conn, link);
   if (!newest) return;
   const keyring = await keyringOf(conn, link);
-  for (let last: SyncRecord | undefined; ; ) {
+  for (let last: AnyRecord | undefined; ; ) {
     const after = last;
     const unread = await conn.ctx.db.read((session) => listUnread(session, link.trackerId, after));
     if (unread.length === 0) return;
-    const records: PushedRecord[] = [];
+    const records: (AnyRecord & { replaces: string })[] = [];
     for (const record of unread) {
       const key = record.keyGeneration < newest.generation && keyring.get(record.keyGeneration);
       const content = key && openRecord(key, record);

@@ -43,7 +43,7 @@ const schema =
 const EARLIEST = Date.UTC(1000, 0, 1);
 // Leaves room for later edits, whose times must still have four-digit years.
 const LATEST = Date.UTC(9000, 0, 1);
-export const isInstant: Check = (value) =>
+const isInstant: Check = (value) =>
   typeof value === "number" && value >= EARLIEST && value <= LATEST;
 export const isLineage = orNull(mapOf(number));
 export const isVersion = whole(0, Number.MAX_VALUE);
@@ -56,7 +56,9 @@ export const isShallow = (value: unknown, levels = 16): boolean =>
 
 const texts = listOf(text);
 const offset = whole(-24 * 60, 24 * 60);
-const values = mapOf((value) => text(value) || number(value) || flag(value) || texts(value));
+export const isFieldValue: Check = (value) =>
+  text(value) || number(value) || flag(value) || texts(value);
+const values = mapOf(isFieldValue);
 const instant = v.custom(isInstant);
 const ratingBound = orNull(whole(0, LIMITS.ratingMax));
 

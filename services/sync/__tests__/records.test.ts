@@ -13,7 +13,8 @@ import { listTrackers } from "@/db/trackers";
 import { RelayError } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
 import { insertEntries } from "@/services/logging/entries";
-import { deleteEntry, eraseEntry, listTrash, restoreTracker } from "@/services/logging/trash";
+import { restoreTracker } from "@/services/logging/trackerTrash";
+import { deleteEntry, eraseEntry, listTrash } from "@/services/logging/trash";
 import { listNotices } from "@/services/sync/notices";
 import {
   dismissReplacedVersion,
@@ -110,7 +111,10 @@ describe("conflicts", () => {
       await world.sync(one, resolver, one);
 
       expect([await notesOn(a, baby.id), await notesOn(b, baby.id)]).toEqual([["b"], ["b"]]);
-      expect([await replacedNotes(one), await replacedNotes(resolver)]).toEqual([[], ["a3"]]);
+      expect([await replacedNotes(one), await replacedNotes(resolver)]).toEqual([
+        first === "earlier" ? ["a3"] : [],
+        ["a3"],
+      ]);
 
       await restoreReplacedVersion(resolver.ctx, (await replacedOn(resolver))[0].id);
       await world.sync(resolver, one);
@@ -204,7 +208,7 @@ describe("the queue", () => {
     await jot(a, baby, "after");
     await world.sync(a, b);
     expect(await notesOn(b, baby.id)).toEqual(["after", "before"]);
-    expect(a.engine.getState()).toMatchObject({ status: "upToDate", setAside: 1, queued: 0 });
+    expect(a.engine.getState()).toMatchObject({ status: "error", setAside: 1, queued: 0 });
   });
 
   test("batches shrink to pass a proxy with a small limit", async () => {
