@@ -9,14 +9,16 @@ export async function migrate(driver: SqlDriver): Promise<void> {
     if (applied > migrations.length) {
       throw new StorageError("newerVersion", `format ${applied} is newer than this app`);
     }
-    await driver.exec("pragma journal_mode = wal; pragma synchronous = full;");
+    await driver.exec(
+      "pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on",
+    );
     for (const [index, statements] of migrations.entries()) {
       if (index < applied) continue;
       await driver.exec(
         `begin; ${statements.join("\n")} pragma user_version = ${index + 1}; commit;`,
       );
     }
-    await driver.exec("pragma foreign_keys = on; pragma secure_delete = fast;");
+    await driver.exec("pragma foreign_keys = on");
     // A statement that writes many rows keeps a journal of its own, which needs no file.
     await driver.exec("pragma temp_store = memory");
   } catch (error) {

@@ -7,7 +7,9 @@ export type StartupCause =
   | "noStorage"
   | "noCipher"
   | "keyUnreadable"
-  | "keyMissing";
+  | "keyMissing"
+  /** The secure store has lost the keys, and the recovery words can bring them back. */
+  | "wordsNeeded";
 
 /** Why the stored data cannot be opened. It is left exactly as it was found. */
 export class StartupFailure extends Error {

@@ -1,4 +1,6 @@
 import { create } from "zustand";
+import { watchRecoveryKey } from "@/services/account/recoveryKey";
+import { noticeRestoredPhone } from "@/services/backup/restoredPhone";
 import { type Context, openContext } from "@/services/context";
 import { fillDemo } from "@/services/device/demo";
 import {
@@ -7,6 +9,7 @@ import {
   restartApp,
   whenStorageIsFree,
 } from "@/services/device/storage";
+import { wrapKeys } from "@/services/device/wrappedKeys";
 import { type StartupCause, startupCauseOf } from "@/services/startupFailure";
 import { loadLock } from "@/stores/lock";
 import { keepPreferences } from "@/stores/savedPreferences";
@@ -27,7 +30,13 @@ async function open(): Promise<Context> {
   const storage = await openStorage();
   try {
     const ctx = await openContext(storage);
-    await Promise.all([keepPreferences(ctx), loadLock(ctx), fillDemo(ctx)]);
+    await Promise.all([
+      keepPreferences(ctx),
+      loadLock(ctx),
+      fillDemo(ctx),
+      noticeRestoredPhone(ctx),
+    ]);
+    watchRecoveryKey(ctx, (key) => key && wrapKeys(ctx, key));
     return ctx;
   } catch (error) {
     await storage.driver.close().catch(() => {});
@@ -35,9 +44,10 @@ async function open(): Promise<Context> {
   }
 }
 
-/** Opens the stored data, once: Android can mount the app again while its code keeps running. */
+/** Opens the stored data unless it is open: Android can mount the app again while its code runs. */
 export async function launch(): Promise<void> {
-  if (useShell.getState().phase !== "closed") return;
+  const { phase } = useShell.getState();
+  if (phase !== "closed" && phase !== "failed") return;
   enter({ phase: "opening" });
   try {
     enter({ phase: "ready", ctx: await open() });
@@ -46,9 +56,26 @@ export async function launch(): Promise<void> {
     enter({ phase: "failed", cause });
     if (cause !== "otherTab") return;
     await whenStorageIsFree();
-    enter({ phase: "closed" });
     await launch();
   }
+}
+
+/**
+ * For work that runs with no screen. Null if the data cannot be opened, as on an iPhone that has
+ * not been unlocked yet. The screens try again when they come to the front.
+ */
+export async function openedContext(): Promise<Context | null> {
+  void launch();
+  if (useShell.getState().phase === "opening") {
+    await new Promise<void>((changed) => {
+      const stop = useShell.subscribe(() => {
+        stop();
+        changed();
+      });
+    });
+  }
+  const shell = useShell.getState();
+  return shell.phase === "ready" ? shell.ctx : null;
 }
 
 /** Takes the screens down, erases everything, and restarts so that nothing stays in memory. */

@@ -1,3 +1,4 @@
+import type { Href } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RecoveryWords } from "@/components/account/RecoveryWords";
@@ -11,14 +12,14 @@ import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { recoveryWords } from "@/services/account/recovery";
 
-const leave = () => goBack("/account");
-
-export function RecoveryScreen() {
+export function RecoveryScreen({ backTo = "/account" }: { backTo?: Href }) {
   const ctx = useAppContext();
   const { t } = useTranslation("account");
   const [words, setWords] = useState<string[] | null>();
   const [isChecking, setChecking] = useState(false);
   useEffect(() => void recoveryWords(ctx).then(setWords), [ctx]);
+
+  const leave = () => goBack(backTo);
 
   if (words === undefined) return null;
   if (isChecking) return <WordCheck onDone={leave} onBack={() => setChecking(false)} />;
@@ -29,7 +30,7 @@ export function RecoveryScreen() {
     </>
   );
   return (
-    <Screen title={t("recovery.title")} backTo="/account" footer={footer}>
+    <Screen title={t("recovery.title")} backTo={backTo} footer={footer}>
       {words ? (
         <>
           <Text>{t("recovery.intro")}</Text>

@@ -15,12 +15,16 @@ const WORD = "DELETE";
 interface Props {
   /** Given when there is an account. Resolves once the relay has acknowledged the deletion. */
   deleteSynced?: () => Promise<void>;
+  /** Takes this device off the account's list of devices. */
+  signOut?: () => Promise<void>;
   /** What someone who counts on the relay's copy should know first. */
   warning?: string;
+  /** Given unless the data cannot be opened. */
+  onBackUp?: () => void;
   onDismiss: () => void;
 }
 
-export function DeleteAllDialog({ deleteSynced, warning, onDismiss }: Props) {
+export function DeleteAllDialog({ deleteSynced, signOut, warning, onBackUp, onDismiss }: Props) {
   const { t } = useTranslation(["settings", "common"]);
   const [typed, setTyped] = useState("");
   const [alsoSynced, setAlsoSynced] = useState(false);
@@ -36,6 +40,8 @@ export function DeleteAllDialog({ deleteSynced, warning, onDismiss }: Props) {
     } catch {
       return setProgress("relayFailed");
     }
+    // The erase goes ahead even if the relay cannot be told.
+    if (!alsoSynced) await signOut?.().catch(() => {});
     await eraseAndRestart();
   }
 
@@ -62,6 +68,14 @@ export function DeleteAllDialog({ deleteSynced, warning, onDismiss }: Props) {
         </>
       }
     >
+      {onBackUp && (
+        <Button
+          mode="tonal"
+          label={t("deleteAll.backUpFirst")}
+          disabled={isDeleting}
+          onPress={onBackUp}
+        />
+      )}
       {warning && !alsoSynced ? <Notice kind="warning" message={warning} /> : null}
       {deleteSynced && (
         <View>

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteAllDialog } from "@/components/settings/DeleteAllDialog";
@@ -26,13 +27,22 @@ function SyncAwareDialog({ onDismiss }: { onDismiss: () => void }) {
 
   async function deleteSynced() {
     const { deleteSyncedData } = await import("@/services/account/deletion");
-    await deleteSyncedData(loadEngine(ctx));
+    await deleteSyncedData(loadEngine(ctx), { skipsDownload: true });
+  }
+
+  async function signOut() {
+    await (await import("@/services/account/signIn")).signOut(loadEngine(ctx));
   }
 
   return (
     <DeleteAllDialog
       deleteSynced={isSignedIn({ account }) ? deleteSynced : undefined}
       warning={warnings.filter(Boolean).join(" ")}
+      signOut={isSignedIn({ account }) ? signOut : undefined}
+      onBackUp={() => {
+        onDismiss();
+        router.navigate("/backup");
+      }}
       onDismiss={onDismiss}
     />
   );

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { UnlockWithWords } from "@/components/backup/UnlockWithWords";
 import { DeleteAllDialog } from "@/components/settings/DeleteAllDialog";
 import { FullPage } from "@/components/shell/FullPage";
 import { Button } from "@/components/ui/Button";
@@ -17,6 +18,7 @@ const CAUSES: Record<Cause, { icon: string; retry?: true; erase?: true }> = {
   noCipher: { icon: "shield-off-outline" },
   keyUnreadable: { icon: "key-alert-outline", retry: true },
   keyMissing: { icon: "key-remove", retry: true, erase: true },
+  wordsNeeded: { icon: "key-outline", erase: true },
   damaged: { icon: "database-alert-outline", retry: true, erase: true },
   full: { icon: "harddisk-remove", retry: true },
   newerVersion: { icon: "update", retry: true },
@@ -44,6 +46,7 @@ export function FailureScreen({ cause, onRetry }: Props) {
         message={t(`failure.${cause}.message`)}
         action={retry && { label: t("common:retry"), onPress: onRetry ?? restartApp }}
       />
+      {cause === "wordsNeeded" && <UnlockWithWords />}
       {onRetry && <Button mode="text" label={t("restart")} onPress={restartApp} />}
       {erase && (
         <Button

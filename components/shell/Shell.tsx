@@ -1,5 +1,6 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
+import { AppState } from "react-native";
 import { LockGate } from "@/components/lock/LockGate";
 import { FailureScreen } from "@/components/shell/FailureScreen";
 import { Waiting } from "@/components/shell/FullPage";
@@ -15,6 +16,13 @@ export function Shell() {
   const isStarting = shell.phase === "closed" || shell.phase === "opening";
 
   useEffect(() => void launch(), []);
+  // iOS can start the app in the background before the keychain is unlocked.
+  const isKeyUnreadable = shell.phase === "failed" && shell.cause === "keyUnreadable";
+  useEffect(() => {
+    if (!isKeyUnreadable) return;
+    const listener = AppState.addEventListener("change", (state) => state === "active" && launch());
+    return () => listener.remove();
+  }, [isKeyUnreadable]);
   useEffect(() => {
     if (!isStarting) SplashScreen.hide();
   }, [isStarting]);

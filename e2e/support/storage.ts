@@ -13,13 +13,16 @@ function readStorage(page: Page) {
     }
 
     const sqliteFiles: string[] = [];
+    let keyFile = "";
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
-    for await (const handle of folder.values())
-      sqliteFiles.push(asText(await (await handle.getFile()).arrayBuffer()));
+    for await (const handle of folder.values()) {
+      const file = asText(await (await handle.getFile()).arrayBuffer());
+      if (file.slice(0, 512).includes("keys.sqlite")) keyFile += file;
+      else sqliteFiles.push(file);
+    }
     const fileStore = await storeNamed("files");
     const files = fileStore ? (await answer(fileStore.getAll())).map(asText) : [];
-    const secretStore = await storeNamed("secrets");
-    const keys = secretStore ? await answer(secretStore.getAllKeys()) : [];
+    const keys = [...new Set(keyFile.match(/photos\.key|seed\.|trackerKey\.|deviceKey|token/g))];
     // Each file starts with a header of expo-sqlite's own, which holds its name.
     const isLogEmpty = sqliteFiles.every(
       (file) => !file.includes(".db-wal\0") || file.length === 4096,
@@ -28,7 +31,7 @@ function readStorage(page: Page) {
   });
 }
 
-/** What the page's origin holds: SQLite's files and the photo files as text, and the keys' names. */
+/** What the page's origin holds: SQLite's files and the photo files as text, and the kinds of key. */
 export async function storedInBrowser(page: Page) {
   let stored: Awaited<ReturnType<typeof readStorage>>;
   // A read fails if the app writes to the file meanwhile.

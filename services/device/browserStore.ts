@@ -2,8 +2,10 @@ import type { UseStore } from "idb-keyval";
 import { createStore, promisifyRequest } from "idb-keyval";
 import { storageName } from "@/services/device/demo";
 
+export const browserStoreName = (name: string) => `${storageName}-${name}`;
+
 /** One of the browser's key-value stores, for the web twins. */
-export const browserStore = (name: string): UseStore => createStore(`${storageName}-${name}`, name);
+export const browserStore = (name: string): UseStore => createStore(browserStoreName(name), name);
 
 /** Resolves once the value is on disk. By default a browser answers sooner, and may lose it. */
 export const putDurably = (store: UseStore, key: string, value: unknown): Promise<void> =>

@@ -6,6 +6,9 @@ import { HOUR } from "@/utils/time";
 // Only names are stored anywhere: an iOS app's container moves with each update.
 const folder = () => new Directory(Paths.document, "files");
 
+/** Where expo-sqlite keeps a database, with its `-wal` and `-shm`, on both platforms. */
+export const databaseFolder = () => new Directory(Paths.document, "SQLite");
+
 export function deleteIfPresent(item: File | Directory): void {
   if (item.exists) item.delete();
 }
@@ -56,7 +59,13 @@ export async function eraseFiles(): Promise<void> {
   }
 }
 
-const PLAIN_COPY_FOLDERS = ["exports", "DocumentPicker", "ImagePicker", "ImageManipulator"];
+const PLAIN_COPY_FOLDERS = [
+  "exports",
+  "backups",
+  "DocumentPicker",
+  "ImagePicker",
+  "ImageManipulator",
+];
 
 /**
  * Deletes the plain copies that an export or a crash left behind. A recent one may be a photo

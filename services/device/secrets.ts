@@ -2,6 +2,40 @@ import * as SecureStore from "expo-secure-store";
 import type { SecretStore } from "@/services/context";
 import { createQueue } from "@/utils/queue";
 
+// Android deletes an item that it fails to decrypt, so each has a copy under another Keystore key.
+const copyName = (name: string) => `copy.${name}`;
+const THIS_DEVICE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const COPY = { ...THIS_DEVICE, keychainService: "copy" };
+// Sync may be at work while the screen is locked.
+const ANY_DEVICE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+/** Replaces whichever of the two is missing. A repair that fails is tried at the next read. */
+async function readItem(name: string): Promise<string | null> {
+  const copy = await SecureStore.getItemAsync(copyName(name), COPY).catch(() => undefined);
+  const item = await SecureStore.getItemAsync(name).catch((error) => {
+    if (!copy) throw error;
+    return copy;
+  });
+  if (item === null && copy === undefined) throw new Error("The secure store did not answer");
+  if (item === null && copy) {
+    await SecureStore.setItemAsync(name, copy, THIS_DEVICE).catch(() => {});
+  } else if (item !== null && item !== copy) {
+    await SecureStore.setItemAsync(copyName(name), item, COPY).catch(() => {});
+  }
+  return item ?? copy ?? null;
+}
+
+async function writeItem(name: string, value: string, options = ANY_DEVICE) {
+  await SecureStore.setItemAsync(name, value, options);
+  await SecureStore.setItemAsync(copyName(name), value, COPY);
+}
+
+/** The copy goes first, or an interrupted deletion would bring the item back. */
+async function deleteItem(name: string) {
+  await SecureStore.deleteItemAsync(copyName(name), COPY);
+  await SecureStore.deleteItemAsync(name);
+}
+
 // The keychain cannot list its items, so their names are kept beside them, to be erased by.
 // A page of names stays under the 2 KB that a value may hold.
 const PAGE_CHARACTERS = 1800;
@@ -11,7 +45,7 @@ const inTurn = createQueue();
 async function readIndex(): Promise<string[]> {
   const pages: string[] = [];
   for (;;) {
-    const page = await SecureStore.getItemAsync(pageName(pages.length));
+    const page = await readItem(pageName(pages.length));
     if (page === null) return pages;
     pages.push(page);
   }
@@ -24,24 +58,17 @@ async function addToIndex(name: string) {
   if (namesIn(pages).includes(name)) return;
   const withRoom = pages.findIndex((page) => page.length + name.length < PAGE_CHARACTERS);
   const page = withRoom === -1 ? pages.length : withRoom;
-  await SecureStore.setItemAsync(pageName(page), `${pages[page] ?? ""} ${name}`, {
-    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
-  });
+  await writeItem(pageName(page), `${pages[page] ?? ""} ${name}`);
 }
 
 export const secrets: SecretStore = {
-  get: (name) => inTurn(() => SecureStore.getItemAsync(name)),
+  get: (name) => inTurn(() => readItem(name)),
   set: (name, value, options) =>
     inTurn(async () => {
       await addToIndex(name);
-      await SecureStore.setItemAsync(name, value, {
-        // Sync may still be at work just after the screen locks.
-        keychainAccessible: options?.thisDeviceOnly
-          ? SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
-          : SecureStore.AFTER_FIRST_UNLOCK,
-      });
+      await writeItem(name, value, options?.thisDeviceOnly ? THIS_DEVICE : ANY_DEVICE);
     }),
-  delete: (name) => inTurn(() => SecureStore.deleteItemAsync(name)),
+  delete: (name) => inTurn(() => deleteItem(name)),
 };
 
 export const eraseSecrets = (): Promise<void> =>
@@ -49,5 +76,5 @@ export const eraseSecrets = (): Promise<void> =>
     const pages = await readIndex();
     // The index goes last, and from its end, so that an interrupted erase can be finished.
     const pageNames = pages.map((_, page) => pageName(page)).reverse();
-    for (const name of [...namesIn(pages), ...pageNames]) await SecureStore.deleteItemAsync(name);
+    for (const name of [...namesIn(pages), ...pageNames]) await deleteItem(name);
   });

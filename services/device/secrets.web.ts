@@ -1,35 +1,66 @@
-import { clear, del, get } from "idb-keyval";
+// Keys are kept in a SQLite file of their own, which overwrites what is deleted. IndexedDB does
+// not, and it writes a WebCrypto key's bytes to disk even if the key cannot be exported.
+import { entries, promisifyRequest } from "idb-keyval";
+import type { SqlDriver, SqlValue } from "@/db/driver";
+import { openExpoDriver } from "@/db/drivers/expo";
+import { asStorageError } from "@/db/storageError";
 import type { SecretStore } from "@/services/context";
-import { browserStore, putDurably } from "@/services/device/browserStore";
+import { browserStore, browserStoreName } from "@/services/device/browserStore";
+import { storageName as table } from "@/services/device/demo";
+import { createQueue } from "@/utils/queue";
 
-interface Sealed {
-  /** The browser uses it on request, but never hands its bytes to a script. */
+const inTurn = createQueue();
+let connection: SqlDriver | undefined;
+
+async function connect() {
+  // The demo has a table in the same file, since expo-sqlite allows a site only six files.
+  const driver = await openExpoDriver("keys.sqlite");
+  await driver.exec(`pragma secure_delete = on;
+    create table if not exists ${table} (name text primary key, value text not null)`);
+  return driver;
+}
+
+const run = (sql: string, ...params: SqlValue[]) =>
+  inTurn(async () => {
+    connection ??= await connect();
+    return connection.query(sql, params);
+  }).catch((error) => {
+    throw asStorageError(error);
+  });
+
+export const secrets: SecretStore = {
+  async get(name) {
+    const [row] = await run(`select value from ${table} where name = ?`, name);
+    return row ? String(row[0]) : null;
+  },
+  set: async (name, value) => void (await run(`replace into ${table} values (?, ?)`, name, value)),
+  delete: async (name) => void (await run(`delete from ${table} where name = ?`, name)),
+};
+
+/** How version 0.1.0 stored a key. */
+interface IndexedDbKey {
   key: CryptoKey;
   iv: Uint8Array<ArrayBuffer>;
   ciphertext: ArrayBuffer;
 }
 
-const store = browserStore("secrets");
+const deleteIndexedDbKeys = () =>
+  promisifyRequest(indexedDB.deleteDatabase(browserStoreName("secrets")));
 
-export const secrets: SecretStore = {
-  async get(name) {
-    const sealed = await get<Sealed>(name, store);
-    if (!sealed) return null;
-    const { key, iv, ciphertext } = sealed;
+/** Safe to run again if it is cut short. */
+export async function moveKeysOutOfIndexedDb(): Promise<void> {
+  const databases = await indexedDB.databases();
+  if (databases.every(({ name }) => name !== browserStoreName("secrets"))) return;
+  const store = browserStore("secrets");
+  for (const [name, { key, iv, ciphertext }] of await entries<string, IndexedDbKey>(store)) {
     const plain = await crypto.subtle.decrypt({ name: "AES-GCM", iv }, key, ciphertext);
-    return new TextDecoder().decode(plain);
-  },
-  async set(name, value) {
-    const key = await crypto.subtle.generateKey({ name: "AES-GCM", length: 256 }, false, [
-      "encrypt",
-      "decrypt",
-    ]);
-    const iv = crypto.getRandomValues(new Uint8Array(12));
-    const plain = new TextEncoder().encode(value);
-    const ciphertext = await crypto.subtle.encrypt({ name: "AES-GCM", iv }, key, plain);
-    await putDurably(store, name, { key, iv, ciphertext } satisfies Sealed);
-  },
-  delete: (name) => del(name, store),
-};
+    await secrets.set(name, new TextDecoder().decode(plain));
+  }
+  await store("readonly", ({ transaction }) => transaction.db.close());
+  await deleteIndexedDbKeys();
+}
 
-export const eraseSecrets = (): Promise<void> => clear(store);
+export async function eraseSecrets(): Promise<void> {
+  await deleteIndexedDbKeys();
+  await run(`delete from ${table}`);
+}

@@ -1,18 +1,23 @@
 import { bytesToHex, randomBytes } from "@noble/hashes/utils.js";
 import { reloadAppAsync } from "expo";
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { openExpoDriver } from "@/db/drivers/expo";
 import type { Facilities } from "@/services/context";
 import { storageName } from "@/services/device/demo";
-import { deleteIfPresent, eraseFiles, files, nameFullDisk } from "@/services/device/files";
+import {
+  databaseFolder,
+  deleteIfPresent,
+  eraseFiles,
+  files,
+  nameFullDisk,
+} from "@/services/device/files";
 import { eraseSecrets, secrets } from "@/services/device/secrets";
+import { DATABASE_KEY, readWrappedKeys } from "@/services/device/wrappedKeys";
+import { PHOTO_KEY } from "@/services/photos/photoFiles";
 import { StartupFailure } from "@/services/startupFailure";
 
 const DATABASE = `${storageName}.db`;
-const KEY = "database.key";
 
-/** Where expo-sqlite keeps a database, with its `-wal` and `-shm`, on both platforms. */
-const databaseFolder = () => new Directory(Paths.document, "SQLite");
 const databaseFile = () => new File(databaseFolder(), DATABASE);
 
 /** Close the database first. It goes first, so that the next launch finishes a broken-off erase. */
@@ -23,19 +28,27 @@ export async function eraseStorage(): Promise<void> {
   await eraseFiles();
 }
 
+async function storedDatabaseKey(): Promise<string> {
+  const [key, photoKey] = await Promise.all([
+    secrets.get(DATABASE_KEY),
+    secrets.get(PHOTO_KEY),
+  ]).catch(() => {
+    throw new StartupFailure("keyUnreadable");
+  });
+  if (key !== null && photoKey !== null) return key;
+  // Wrapped keys include the photo key, which is otherwise made with the first photo.
+  if (await readWrappedKeys()) throw new StartupFailure("wordsNeeded");
+  if (key === null) throw new StartupFailure("keyMissing");
+  return key;
+}
+
 async function databaseKey(): Promise<string> {
-  if (databaseFile().exists) {
-    const key = await secrets.get(KEY).catch(() => {
-      throw new StartupFailure("keyUnreadable");
-    });
-    if (key === null) throw new StartupFailure("keyMissing");
-    return key;
-  }
+  if (databaseFile().exists) return storedDatabaseKey();
   // No database means a fresh install, whatever an earlier one left in the iOS keychain.
   await eraseStorage();
   const key = bytesToHex(randomBytes(32));
   // Not `thisDeviceOnly`: an iOS backup holds the database, so it must hold the key too.
-  await secrets.set(KEY, key);
+  await secrets.set(DATABASE_KEY, key);
   return key;
 }
 
@@ -58,5 +71,8 @@ export async function openStorage(): Promise<Facilities> {
 
 /** Resolves when another copy of the app has let go of the data. A phone runs only one. */
 export const whenStorageIsFree = (): Promise<void> => Promise.resolve();
+
+/** A phone never clears an app's documents. */
+export const mayBeCleared = async (): Promise<boolean> => false;
 
 export const restartApp = (): Promise<void> => reloadAppAsync();

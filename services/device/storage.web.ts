@@ -3,7 +3,7 @@ import { openExpoDriver } from "@/db/drivers/expo";
 import type { Facilities } from "@/services/context";
 import { storageName } from "@/services/device/demo";
 import { eraseFiles, files } from "@/services/device/files";
-import { eraseSecrets, secrets } from "@/services/device/secrets";
+import { eraseSecrets, moveKeysOutOfIndexedDb, secrets } from "@/services/device/secrets.web";
 import { StartupFailure } from "@/services/startupFailure";
 import { MINUTE } from "@/utils/time";
 
@@ -54,7 +54,11 @@ export async function openStorage(): Promise<Facilities> {
   );
   const tables = await driver.query("select 1 from sqlite_master limit 1", []);
   if (tables.length === 0) await eraseStores();
+  else await moveKeysOutOfIndexedDb();
   return { driver, secrets, files };
 }
+
+/** A browser that has refused to keep the data for good may clear it when it is short of space. */
+export const mayBeCleared = async (): Promise<boolean> => !(await navigator.storage.persisted());
 
 export const restartApp = async (): Promise<void> => location.replace("/");

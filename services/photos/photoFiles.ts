@@ -4,25 +4,25 @@ import { openChunks, sealChunks } from "@/services/crypto/chunks";
 import { spareNewFile } from "@/services/photos/sweep";
 import { createQueue } from "@/utils/queue";
 
-const KEY = "photos.key";
+export const PHOTO_KEY = "photos.key";
 const inTurn = createQueue();
 
 const bindingOf = (localPath: string) => `photo-file/v1|${localPath}`;
 
 /** In turn, so that two first photos cannot each make a key. */
-const writingKey = (ctx: Context) =>
+export const ensurePhotoKey = (ctx: Context) =>
   inTurn(async () => {
-    const stored = await ctx.secrets.get(KEY);
+    const stored = await ctx.secrets.get(PHOTO_KEY);
     if (stored) return hexToBytes(stored);
     const key = randomBytes(32);
-    await ctx.secrets.set(KEY, bytesToHex(key));
+    await ctx.secrets.set(PHOTO_KEY, bytesToHex(key));
     return key;
   });
 
 /** Encrypts a photo into a new file and returns its `localPath`. */
 export async function writePhoto(ctx: Context, plain: Uint8Array): Promise<string> {
   const localPath = ctx.newId();
-  const sealed = await sealChunks(await writingKey(ctx), plain, bindingOf(localPath));
+  const sealed = await sealChunks(await ensurePhotoKey(ctx), plain, bindingOf(localPath));
   spareNewFile(ctx, localPath);
   await ctx.files.write(localPath, sealed);
   return localPath;
@@ -30,6 +30,6 @@ export async function writePhoto(ctx: Context, plain: Uint8Array): Promise<strin
 
 /** Null if the file is gone or damaged. */
 export async function readPhoto(ctx: Context, localPath: string): Promise<Uint8Array | null> {
-  const [key, sealed] = await Promise.all([ctx.secrets.get(KEY), ctx.files.read(localPath)]);
+  const [key, sealed] = await Promise.all([ctx.secrets.get(PHOTO_KEY), ctx.files.read(localPath)]);
   return key && sealed ? openChunks(hexToBytes(key), sealed, bindingOf(localPath)) : null;
 }

@@ -26,6 +26,9 @@ export class File extends Item {
   get size() {
     return fs.statSync(this.uri).size;
   }
+  async text() {
+    return fs.readFileSync(this.uri, "utf8");
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.uri));
   }

@@ -72,6 +72,17 @@ describe("the secure store", () => {
     expect(keychain.size).toBe(0);
   });
 
+  test("keeps a copy under another Keystore key, and repairs either from the other", async () => {
+    await secrets.set("key", "k");
+    expect(keychain.get("copy.key").keychainService).toBe("copy");
+    for (const lost of ["key", "copy.key", "key"]) {
+      keychain.delete(lost);
+      expect(await secrets.get("key")).toBe("k");
+    }
+    await secrets.delete("key");
+    expect(await secrets.get("key")).toBeNull();
+  });
+
   test("keeps a device's own items out of backups", async () => {
     await secrets.set("token", "t", { thisDeviceOnly: true });
     expect(keychain.get("token").keychainAccessible).toBe("afterFirstUnlockThisDeviceOnly");

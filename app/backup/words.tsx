@@ -1,0 +1,5 @@
+import { RecoveryScreen } from "@/components/account/RecoveryScreen";
+
+export default function BackupWords() {
+  return <RecoveryScreen backTo="/backup" />;
+}
