@@ -12,6 +12,7 @@ import {
 import { wrapKeys } from "@/services/device/wrappedKeys";
 import { type StartupCause, startupCauseOf } from "@/services/startupFailure";
 import { loadLock } from "@/stores/lock";
+import { stopReminders } from "@/stores/reminders";
 import { keepPreferences } from "@/stores/savedPreferences";
 import { useSync } from "@/stores/sync";
 
@@ -85,6 +86,7 @@ export async function eraseAndRestart(): Promise<void> {
   enter({ phase: "erasing" });
   try {
     await stoppingSync;
+    await stopReminders();
     if (before.phase === "ready") await before.ctx.db.close();
     await eraseStorage();
     await restartApp();

@@ -12,6 +12,14 @@ export const SETTINGS_IN_BACKUP: Record<string, v.GenericSchema<unknown, object>
     language: v.picklist(["system", ...Object.keys(LANGUAGES)]),
   }),
   economyUnits: v.record(v.string(), v.string()),
+  reminders: v.partial(
+    v.object({
+      schedules: v.record(v.string(), v.boolean()),
+      showsNames: v.boolean(),
+      showsRunningTimers: v.boolean(),
+      remindsOfLongTimers: v.boolean(),
+    }),
+  ),
   scheduleAnswers: v.record(v.string(), v.number()),
 };
 

@@ -3,8 +3,8 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { ByteSource } from "@/services/backup/encryption";
-import { onErrand } from "@/services/device/errands";
 import { deleteIfPresent, nameFullDisk } from "@/services/device/files";
+import { withSystemScreen } from "@/services/device/systemScreen";
 
 export interface MadeFile {
   size: number;
@@ -40,7 +40,7 @@ export async function makeFile(name: string, chunks: AsyncIterable<Uint8Array>):
     size: file.size,
     async handOver() {
       const type = { mimeType: "application/octet-stream", UTI: "public.data" };
-      await onErrand(() => shareAsync(file.uri, type));
+      await withSystemScreen(() => shareAsync(file.uri, type));
       return false;
     },
   };
@@ -48,7 +48,7 @@ export async function makeFile(name: string, chunks: AsyncIterable<Uint8Array>):
 
 /** Null if the user chose nothing. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const picked = await onErrand(() => getDocumentAsync({ copyToCacheDirectory: true }));
+  const picked = await withSystemScreen(() => getDocumentAsync({ copyToCacheDirectory: true }));
   const asset = picked.assets?.[0];
   if (!asset) return null;
   const copy = new File(asset.uri);

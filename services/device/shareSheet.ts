@@ -1,6 +1,6 @@
 import { Share } from "react-native";
-import { onErrand } from "@/services/device/errands";
+import { withSystemScreen } from "@/services/device/systemScreen";
 
 /** Hands a message to another app. Null where there is no share sheet. */
 export const shareMessage: ((message: string) => Promise<unknown>) | null = (message) =>
-  onErrand(() => Share.share({ message }));
+  withSystemScreen(() => Share.share({ message }));

@@ -7,7 +7,7 @@ import { keychain } from "expo-secure-store";
 import { AppState, Platform } from "react-native";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { templateTracker } from "@/__tests__/helpers/testContext";
-import { onErrand } from "@/services/device/errands";
+import { withSystemScreen } from "@/services/device/systemScreen";
 import { MINUTE } from "@/utils/time";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
@@ -75,7 +75,7 @@ describe("the app lock", () => {
     [30, Platform.OS === "android" ? 1 : 0],
   ])("after %d minutes in a picker, asks %d times", async (minutes, prompts) => {
     await turnLockOn();
-    await onErrand(async () => {
+    await withSystemScreen(async () => {
       await moveTo(Platform.OS === "android" ? "background" : "inactive");
       jest.setSystemTime(Date.now() + minutes * MINUTE);
     });
@@ -85,7 +85,7 @@ describe("the app lock", () => {
 
   test("closes on iOS when the user leaves with a picker open", async () => {
     await turnLockOn();
-    await onErrand(() => moveTo("background"));
+    await withSystemScreen(() => moveTo("background"));
     expect(screen.queryByText(LOCKED) !== null).toBe(Platform.OS === "ios");
   });
 
