@@ -86,9 +86,11 @@ export async function eraseAndRestart(): Promise<void> {
   enter({ phase: "erasing" });
   try {
     await stoppingSync;
-    await stopReminders();
-    if (before.phase === "ready") await before.ctx.db.close();
-    await eraseStorage();
+    // The data goes even if a reminder cannot be removed.
+    await stopReminders().finally(async () => {
+      if (before.phase === "ready") await before.ctx.db.close();
+      await eraseStorage();
+    });
     await restartApp();
   } catch {
     enter({ phase: "failed", cause: "eraseFailed" });
