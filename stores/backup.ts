@@ -3,9 +3,12 @@ import { create } from "zustand";
 import { asStorageError } from "@/db/storageError";
 import { i18n } from "@/locales/index";
 import { readRecoveryKey } from "@/services/account/recoveryKey";
+import { checkHeader } from "@/services/backup/encryption";
 import { BackupError, type BackupProblem, type Manifest } from "@/services/backup/format";
 import { noteBackupSaved } from "@/services/backup/protection";
-import type { RestoreResult } from "@/services/backup/restore";
+import { readManifest } from "@/services/backup/read";
+import { type RestoreResult, restoreBackup } from "@/services/backup/restore";
+import { writeBackup } from "@/services/backup/write";
 import type { Context } from "@/services/context";
 import { type MadeFile, makeFile, type PickedFile, pickFile } from "@/services/device/backupFile";
 import { confirm } from "@/stores/dialogs";
@@ -51,9 +54,6 @@ export const useRestore = create<Restore>(() => ({ step: "idle" }));
 const setBackup = (state: Backup) => useBackup.setState(state, true);
 const setRestore = (state: Restore) => useRestore.setState(state, true);
 
-// Loaded on first use, which keeps age and zip out of the bundle that Home needs.
-const loadFileCode = () => import("@/services/backup/files");
-
 function failure(error: unknown): Idle {
   if (error instanceof BackupError) return { step: "idle", problem: error.code };
   return {
@@ -73,7 +73,6 @@ export async function makeBackup(ctx: Context): Promise<void> {
   if (useBackup.getState().step === "running") return;
   const options = startRunning(setBackup);
   try {
-    const { writeBackup } = await loadFileCode();
     setBackup({ step: "made", ...(await writeBackup(ctx, makeFile, options)) });
   } catch (error) {
     setBackup(failure(error));
@@ -116,7 +115,6 @@ export function closeRestore(): void {
 /** False if the file is under other words. */
 export async function openBackup(file: PickedFile, seed: Uint8Array): Promise<boolean> {
   try {
-    const { readManifest } = await loadFileCode();
     setRestore({ step: "preview", file, seed, manifest: await readManifest(file, seed) });
   } catch (error) {
     if (failure(error).problem === "wrongWords") return false;
@@ -133,7 +131,7 @@ export async function chooseBackup(ctx: Context): Promise<void> {
     file = await pickFile();
     if (!file) return;
     closeRestore();
-    await (await loadFileCode()).checkHeader(file);
+    await checkHeader(file);
     const key = await readRecoveryKey(ctx);
     if (!key || !(await openBackup(file, key.seed))) setRestore({ step: "words", file });
   } catch (error) {
@@ -146,7 +144,6 @@ export async function restore(ctx: Context, { file, seed }: OpenedBackup): Promi
   if (useRestore.getState().step === "running") return;
   const options = startRunning(setRestore);
   try {
-    const { restoreBackup } = await loadFileCode();
     setRestore({ step: "done", ...(await restoreBackup(ctx, file, seed, options)) });
   } catch (error) {
     setRestore(failure(error));

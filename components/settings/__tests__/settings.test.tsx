@@ -107,7 +107,7 @@ describe("the app lock", () => {
 
 test("a lost key is named, and the data goes only once the user has typed DELETE", async () => {
   await beforeLaunch((ctx) => templateTracker(ctx, "baby"));
-  keychain.delete("database.key");
+  keychain.clear();
   await renderApp("/settings");
   expect(screen.getByText("The key to your data is missing")).toBeOnTheScreen();
 

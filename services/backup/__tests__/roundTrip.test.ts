@@ -5,7 +5,7 @@ import { listReplacedRows } from "@/db/sync/replaced";
 import { listTrackers } from "@/db/trackers";
 import { setRecoveryKey } from "@/services/account/recovery";
 import { readRecoveryKey } from "@/services/account/recoveryKey";
-import { writeBackup } from "@/services/backup/files";
+import { writeBackup } from "@/services/backup/write";
 import { deleteEntry, eraseTracker } from "@/services/logging/trash";
 import { listRunningTimers, stopTimer } from "@/services/timers/timers";
 import { deleteTracker, reorderTrackers } from "@/services/trackers/trackers";
