@@ -43,10 +43,10 @@ test("with no account, a backup file brings an entry and its photo to a new brow
   await choose("public/icon.png");
   await expect(shown(next, /not a backup of this app/)).toBeVisible();
   await choose(path);
-  await field(next, "Recovery key").fill(`${"abandon ".repeat(23)}art`);
+  await field(next, "Your 24 words").fill(`${"abandon ".repeat(23)}art`);
   await button(next, "Open the backup").click();
   await expect(shown(next, /These words do not open this backup/)).toBeVisible();
-  await field(next, "Recovery key").fill(words.join(" "));
+  await field(next, "Your 24 words").fill(words.join(" "));
   await button(next, "Open the backup").click();
   await expect(shown(next, /1 entry · 1 photo/)).toBeVisible();
   await expectAccessible(next);

@@ -14,7 +14,7 @@ import {
 } from "@/services/backup/format";
 import { readZip, type ZipPart } from "@/services/backup/zipReader";
 import { type Pulled, readRow } from "@/services/sync/envelope";
-import { isContent, isInstant, isVersion } from "@/services/sync/shapes";
+import { isContent, isVersion } from "@/services/sync/shapes";
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
@@ -57,7 +57,8 @@ function rowOf(kind: RecordKind, record: unknown): Pulled | null {
   if (!isContent(record)) return null;
   const { id, trackerId = id, updatedAt, syncedVersion, ...plain } = record;
   if (!v.is(UuidSchema, id) || !v.is(UuidSchema, trackerId)) return null;
-  if (!isInstant(updatedAt) || !isVersion(syncedVersion)) return null;
+  const time = new Date(Number(updatedAt));
+  if (Number.isNaN(time.getTime()) || !isVersion(syncedVersion)) return null;
   const header = {
     kind,
     recordId: id,
@@ -66,7 +67,7 @@ function rowOf(kind: RecordKind, record: unknown): Pulled | null {
     nonce: null,
     keyGeneration: null,
   };
-  const row = readRow({ ...header, updatedAt: new Date(Number(updatedAt)).toISOString() }, plain);
+  const row = readRow({ ...header, updatedAt: time.toISOString() }, plain);
   return row && Object.assign(row, { syncedVersion, dirty: true });
 }
 

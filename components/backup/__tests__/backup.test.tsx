@@ -27,7 +27,7 @@ const phoneWithWords = () =>
   });
 
 const typeWords = async (seed) =>
-  fireEvent.changeText(await screen.findByLabelText("Recovery key"), wordsOfSeed(seed).join(" "));
+  fireEvent.changeText(await screen.findByLabelText("Your 24 words"), wordsOfSeed(seed).join(" "));
 
 test("a backup counts once the user has saved it, and restores on an empty phone", async () => {
   const { entry, seed } = await phoneWithWords();
