@@ -241,7 +241,7 @@ describe("with a quota of 1 MB", () => {
         await join(other, editor);
         const first = newRecord(tracker, { ciphertext: noise(700_000) });
         const second = { records: [newRecord(other, { ciphertext: noise(150_000) })] };
-        const { photo } = await newPhoto(other);
+        const { photo, meta } = await newPhoto(other);
         await phone.push([first]);
         await expect(editor.relay.push(second)).rejects.toMatchObject({
           status: 507,
@@ -250,7 +250,7 @@ describe("with a quota of 1 MB", () => {
         expect(
           await outcomeOf(editor.relay.putBlob({ ...photo, bytes: new Uint8Array(150_000) })),
         ).toBe("over_quota");
-        expect(idsOf(await tablet.pullAll())).toEqual([first.recordId]);
+        expect(idsOf(await tablet.pullAll()).sort()).toEqual(idsOf([first, meta]).sort());
 
         await phone.push([edited(first, { deleted: true, ciphertext: noise() })]);
         expect(await outcomeOf(editor.relay.push(second))).toBe("ok");
