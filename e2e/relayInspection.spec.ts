@@ -22,7 +22,7 @@ const PLANTED = {
   note: "Axolotl-note-8842",
   member: "Pangolin-member-3306",
 };
-/** The relay is meant to see this one, so finding it shows that the search works. */
+/** The relay sees this one and keeps it nowhere. Finding it in the traffic shows that the search works. */
 const CONTACT = "marker-5120@example.org";
 
 /** As it is, as hex, and as base64 at each of the three offsets that it can have in a longer text. */
@@ -117,7 +117,11 @@ test("check 5: nothing readable reaches the relay's files, log or traffic", asyn
     expect(kinds.sort()).toEqual(["entry", "field", "photoMeta", "tracker"]);
 
     // The same search finds what is there: in the open, compressed on its way, and inside base64.
-    expect(holds(files, CONTACT) && holds(traffic, CONTACT)).toBe(true);
+    expect([files, log, traffic].map((place) => holds(place, CONTACT))).toEqual([
+      false,
+      false,
+      true,
+    ]);
     expect(holds(log, "/records")).toBe(true);
     for (const { ciphertext } of records) {
       const part = Buffer.from(ciphertext, "base64").subarray(7, 39);

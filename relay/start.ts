@@ -12,6 +12,8 @@ import { openSqliteStore } from "./store/sqlite";
 const CLEAN_UP_EVERY_MS = 60_000;
 const DRAIN_MS = 10_000;
 const IDLE_SWEEP_MS = 50;
+/** Node's default of 511 resets connections when many devices arrive together. */
+const WAITING_CONNECTIONS = 4096;
 
 interface RunningRelay {
   url: string;
@@ -41,7 +43,7 @@ export async function startRelay(
 
   const app = await createServer(facilities, settings, log);
   try {
-    await app.listen({ host: settings.HOST, port: settings.PORT });
+    await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS });
   } catch (error) {
     await store.close();
     throw error;

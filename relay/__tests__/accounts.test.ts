@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { deviceCertificate, signOutOrder } from "@/protocol/account";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import {
+  acceptance,
   createTracker,
   deletionBy,
   follower,
@@ -162,6 +164,35 @@ onEveryRelay((at) => {
   });
 });
 
+onEveryRelay((at) => {
+  test("a device that is signed out by order gets the order, and returns only with a new key", async () => {
+    const pat = await signUp(at);
+    const { origin } = at;
+    const deviceId = randomUUID();
+    const register = async (certificate?) => {
+      const { token, relay } = await signIn(at);
+      const device = {
+        ...registration(pat, token, { origin, deviceId }),
+        ...(certificate && { certificate }),
+      };
+      await relay.registerDevice(device);
+      return { relay, certificate: device.certificate };
+    };
+    const lost = await register();
+    const target = deviceCertificate.read(lost.certificate);
+    const forged = signOutOrder.sign(target, newPerson().secretKey);
+    expect(await outcomeOf(pat.relay.removeDevice({ deviceId, order: forged }))).toBe(
+      "bad_signature",
+    );
+
+    const order = signOutOrder.sign(target, pat.secretKey);
+    await pat.relay.removeDevice({ deviceId, order });
+    await expect(lost.relay.listDevices({})).rejects.toMatchObject({ code: "signed_out", order });
+    await expect(register(lost.certificate)).rejects.toMatchObject({ code: "signed_out", order });
+    expect(await outcomeOf(register())).toBe("ok");
+  });
+});
+
 describe("with a sign-up code", () => {
   const signUpCode = randomUUID();
   onEveryRelay(
@@ -174,6 +205,18 @@ describe("with a sign-up code", () => {
         );
         const pat = await signUp(at, newPerson(), { signUpCode });
         expect(await outcomeOf(signUp(at, pat))).toBe("ok");
+      });
+
+      test("a guest's invite opens no account, but admits someone who has one", async () => {
+        const host = await signUp(at, newPerson(), { signUpCode });
+        const { code: inviteCode } = await invite(await createTracker(host));
+        const draft = await invite(
+          await createTracker(await signUp(at, newPerson(), { inviteCode })),
+        );
+        expect(await outcomeOf(signUp(at, newPerson(), { inviteCode: draft.code }))).toBe(
+          "signup_closed",
+        );
+        expect(await outcomeOf(host.relay.acceptInvite(acceptance(draft, host)))).toBe("ok");
       });
 
       test("a live invite opens one account", async () => {

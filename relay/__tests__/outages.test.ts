@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import net from "node:net";
+import pg from "pg";
 import { hasSmallDisk, smallDisk } from "@/__tests__/helpers/smallDisk";
 import { connectRelay } from "@/services/relay/httpClient";
 import { DATABASES, runSql } from "./helpers/databases";
@@ -61,6 +62,33 @@ async function writerAt(address) {
     expect(await writer.pull()).toEqual([writer.kept]);
     await run("drop trigger no_room on records");
     expect(await writer.send()).toBe("ok");
+  });
+
+  test("with every pooled connection taken it is busy, not down", async () => {
+    const at = await realRelay(DATABASES.PostgreSQL);
+    undo.push(at.close);
+    const { relay } = await signUp(at);
+    const blocker = new pg.Client(at.environment.DATABASE_URL);
+    await blocker.connect();
+    await blocker.query("begin; lock table devices");
+    const calls = Array.from({ length: 7 }, () => relay.listDevices({}).catch((error) => error));
+    const first = await Promise.race(calls).finally(() => blocker.end());
+    expect(first).toMatchObject({ status: 503, code: "busy" });
+    expect((await Promise.all(calls)).filter((answer) => answer.devices)).toHaveLength(6);
+  }, 30_000);
+
+  test("options in the address apply, and leave commits durable", async () => {
+    const database = await DATABASES.PostgreSQL();
+    const url = database.environment.DATABASE_URL;
+    const options = encodeURIComponent("-c lock_timeout=7s -c synchronous_commit=off");
+    const at = await realRelay(() => database, { DATABASE_URL: `${url}?options=${options}` });
+    undo.push(at.close);
+    const settings = ["lock_timeout", "synchronous_commit", "jit"].map(
+      (name) => `current_setting('${name}')`,
+    );
+    await runSql(url, `alter table accounts add settings text default concat_ws(' ', ${settings})`);
+    await signUp(at);
+    expect(await runSql(url, "select settings from accounts")).toEqual([{ settings: "7s on off" }]);
   });
 
   // PostgreSQL shuts down when its own log has no room.

@@ -11,6 +11,7 @@ import {
   invite,
   newCode,
   newPerson,
+  newPhoto,
   newRecord,
   newRecords,
   outcomeOf,
@@ -44,6 +45,15 @@ test("the routes answer plain HTTP, compressed when that pays", async () => {
     { status: "ok" },
     null,
   ]);
+});
+
+test("a DELETE signs a device out, as the first release asks it", async () => {
+  await start();
+  const owner = await signUp(at);
+  const other = await signUp(at, owner);
+  const headers = { authorization: `Bearer ${owner.token}` };
+  await fetch(`${at.url()}/devices/${other.deviceId}`, { method: "DELETE", headers });
+  expect(await outcomeOf(other.relay.listDevices({}))).toBe("signed_out");
 });
 
 test("a proof that was made for another relay is refused", async () => {
@@ -116,6 +126,16 @@ describe("rate limits", () => {
     const refused = await get("/devices", { authorization: `Bearer ${noisy.token}` });
     expect([refused.status, Number(refused.headers.get("retry-after")) > 0]).toEqual([429, true]);
     expect(await outcomeOf(quiet.relay.listDevices({}))).toBe("ok");
+  });
+
+  test("photos have a limit of their own, which leaves the records theirs", async () => {
+    await start({ RATE_LIMIT: "100" });
+    const owner = await signUp(at);
+    const { photo } = await newPhoto(await createTracker(owner));
+    const upload = () => owner.relay.putBlob({ ...photo, bytes: new Uint8Array(9) });
+    expect((await outcomes(101, upload)).indexOf("rate_limited")).toBe(100);
+    await expect(upload()).rejects.toMatchObject({ retryAfterSeconds: expect.any(Number) });
+    expect(await outcomes(99, () => owner.relay.pull({ since: [] }))).toEqual(Array(99).fill("ok"));
   });
 
   test("calls that check many signatures get a tenth, and one address five times as many", async () => {

@@ -68,7 +68,10 @@ export async function requireRoomForTracker(reader: Reader, userId: string) {
 
 export function requireRoomForMembers(members: Member[]) {
   const { membersPerTracker, membersEverPerTracker } = RELAY_LIMITS;
-  const active = members.filter((member) => member.status === "active");
+  // Someone who left with no signed notice is still in the owner's next statement.
+  const active = members.filter(
+    ({ status, departure }) => status === "active" || (status === "left" && !departure),
+  );
   if (active.length > membersPerTracker || members.length > membersEverPerTracker) {
     throw refusal("too_many", "Too many members");
   }

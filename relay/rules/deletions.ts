@@ -60,7 +60,7 @@ export async function finishErasures(store: Store, trackerIds: string[]) {
       return false;
     });
   }
-  if (pending.length > 0) await store.emptyLog();
+  if (pending.length > 0) await store.scrub("log");
 }
 
 /** Erases the blobs of a tracker's deleted photos whose time is up. */

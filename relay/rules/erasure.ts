@@ -81,7 +81,7 @@ async function endAccount(
 export const deleteAccount: Rule<"deleteAccount"> = async (call, input) => {
   const { store } = call;
   await finishErasures(store, await store.write((writer) => endAccount(writer, call, input)));
-  await store.emptyLog();
+  await store.scrub("all");
   return {};
 };
 
@@ -113,7 +113,8 @@ export async function cleanUp(store: Store, now: number) {
   for (const table of ["signIns", "links", "invites", "pastHeads"] as const) {
     await store.write((writer) => writer.remove(table, expired));
   }
-  await finishErasures(store, trackersOf(await store.find("erasures", {}, { limit: SLICE_ROWS })));
+  const cutOff = trackersOf(await store.find("erasures", {}, { limit: SLICE_ROWS }));
+  await finishErasures(store, cutOff);
   for (const trackerId of trackersOf(
     await store.find("deletedBlobs", expired, { limit: SLICE_ROWS }),
   )) {
@@ -128,7 +129,7 @@ export async function cleanUp(store: Store, now: number) {
       const seq = rows.filter((row) => row.trackerId === trackerId).map((row) => row.seq);
       await purgeRecords(store, trackerId, now, seq);
     }
-    if (rows.length < SLICE_ROWS) return store.emptyLog();
+    if (rows.length < SLICE_ROWS) return store.scrub(cutOff.length > 0 ? "all" : "log");
     await new Promise((go) => setTimeout(go));
   }
 }

@@ -103,7 +103,7 @@ export function createMapStore(onWake: WakeListener) {
     find: (table, where, options) => inTurn(() => find(table, where, options)),
     read: (work) => inTurn(() => work({ find, readBlob })),
     write: (work) => inTurn(() => transact(work)),
-    emptyLog: async () => undefined,
+    scrub: async () => undefined,
     close: async () => undefined,
   };
 

@@ -220,7 +220,7 @@ const SECOND_TABLES: Record<string, TablePlan> = {
 };
 
 /** A migration never changes once it is released; add the next. */
-const migrations = (bytes: BytesType): Record<string, Migration> => ({
+export const migrations = (bytes: BytesType): Record<string, Migration> => ({
   "0001_tables": {
     async up(db: Database) {
       for (const [name, plan] of Object.entries(firstTables(bytes)))

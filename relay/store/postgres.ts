@@ -6,6 +6,9 @@ import type { AnyDatabase } from "./sqlQueries";
 import { createSqlStore, type Outage } from "./sqlStore";
 import type { Store, WakeListener } from "./store";
 
+/** Pages and photos are read on connections of their own, so a crowd of them delays no write. */
+const READ_CONNECTIONS = 4;
+const WRITE_CONNECTIONS = 6;
 const DISK_FULL = "53100";
 const TOO_MANY_CONNECTIONS = "53300";
 /** Shutting down or starting up, or not there. */
@@ -65,27 +68,27 @@ function withNamedStatements(pool: pg.Pool) {
   };
 }
 
-export async function openPostgresStore(url: string, onWake: WakeListener): Promise<Store> {
+function connect(config: pg.ClientConfig, max: number) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
+  // A new connection costs a sign-in and every statement's preparation, so idle ones stay.
+  const pool = new pg.Pool({ ...config, types, max, idleTimeoutMillis: 0 });
+  // A broken connection fails its query and leaves the pool; unheard, it would end the process.
+  pool.on("error", () => undefined);
+  pool.on("connect", (client) => client.on("error", () => undefined));
+  const dialect = new PostgresDialect({ pool: withNamedStatements(pool) });
+  return { pool, db: new Kysely<AnyDatabase>({ dialect }) };
+}
+
+export async function openPostgresStore(url: string, onWake: WakeListener): Promise<Store> {
   const config = {
     connectionString: withSessionSettings(url),
     keepAlive: true,
     keepAliveInitialDelayMillis: 60_000,
     connectionTimeoutMillis: 5000,
   };
-  const pool = new pg.Pool({
-    ...config,
-    types,
-    // A new connection costs a sign-in and every statement's preparation, so idle ones stay.
-    idleTimeoutMillis: 0,
-  });
-  // A broken connection fails its query and leaves the pool; unheard, it would end the process.
-  pool.on("error", () => undefined);
-  pool.on("connect", (client) => client.on("error", () => undefined));
-  const db = new Kysely<AnyDatabase>({
-    dialect: new PostgresDialect({ pool: withNamedStatements(pool) }),
-  });
+  const { pool, db } = connect(config, WRITE_CONNECTIONS);
+  const { db: readDb } = connect(config, READ_CONNECTIONS);
 
   try {
     await migrate(db, "bytea");
@@ -93,6 +96,7 @@ export async function openPostgresStore(url: string, onWake: WakeListener): Prom
     return createSqlStore(
       {
         db,
+        readDb,
         beginRead: "begin isolation level repeatable read read only",
         beginWrite: "begin isolation level read committed",
         selectBlob: SELECT_BLOB,
@@ -101,7 +105,10 @@ export async function openPostgresStore(url: string, onWake: WakeListener): Prom
           CompiledQuery.raw("select pg_advisory_xact_lock(hashtextextended($1, 0))", [name]),
         announce,
         outageOf,
-        close: () => stop().then(() => db.destroy()),
+        close: () =>
+          stop()
+            .then(() => db.destroy())
+            .then(() => readDb.destroy()),
       },
       onWake,
     );

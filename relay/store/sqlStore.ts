@@ -15,11 +15,13 @@ export type Outage = keyof typeof OUTAGES | "busy";
 /** The little that SQLite and PostgreSQL do differently. */
 interface SqlEngine {
   db: Kysely<AnyDatabase>;
+  /** Where `read` runs, if it has connections of its own. */
+  readDb?: Kysely<AnyDatabase>;
   beginRead: string;
   beginWrite: string;
   /** Selects a blob by tracker and photo, as rows of `part` in order. */
   selectBlob: string;
-  emptyLog?(): Promise<void>;
+  scrub?: Store["scrub"];
   /** Absent where one write transaction runs at a time anyway. */
   lock?(name: string): CompiledQuery;
   /** Called after a commit, to wake the devices that wait on other processes. */
@@ -35,7 +37,7 @@ const run = (connection: Connection, text: string) =>
   connection.executeQuery(CompiledQuery.raw(text));
 
 export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) => void): Store {
-  const { db } = engine;
+  const { db, readDb = db } = engine;
   const queries = createQueries(db);
 
   function nameOutage(cause: unknown): never {
@@ -76,8 +78,12 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
     },
   });
 
-  function transact<Result>(begin: string, work: (connection: Connection) => Promise<Result>) {
-    return db.connection().execute(async (connection) => {
+  function transact<Result>(
+    on: Connection,
+    begin: string,
+    work: (connection: Connection) => Promise<Result>,
+  ) {
+    return on.connection().execute(async (connection) => {
       await run(connection, begin);
       try {
         const result = await work(connection);
@@ -92,14 +98,16 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
   }
 
   const alone = <Result>(work: (connection: Connection) => Promise<Result>) =>
-    transact(engine.beginWrite, work);
+    transact(db, engine.beginWrite, work);
   const isFatal = (error: unknown) => engine.outageOf(error) !== null;
   const commit = engine.lock ? alone : groupCommits<Connection>({ transact: alone, run, isFatal });
 
   return {
     find: (table, where, options) => readerOn(db).find(table, where, options).catch(nameOutage),
     read: (work) =>
-      transact(engine.beginRead, (connection) => work(readerOn(connection))).catch(nameOutage),
+      transact(readDb, engine.beginRead, (connection) => work(readerOn(connection))).catch(
+        nameOutage,
+      ),
     async write(work) {
       const woken = new Set<string>();
       const result = await commit((connection) => work(writerOn(connection, woken))).catch(
@@ -109,7 +117,7 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
       onWake([...woken]);
       return result;
     },
-    emptyLog: async () => engine.emptyLog?.().catch(nameOutage),
+    scrub: async (what) => engine.scrub?.(what).catch(nameOutage),
     close: engine.close,
   };
 }

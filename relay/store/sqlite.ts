@@ -3,6 +3,7 @@ import path from "node:path";
 import Database from "better-sqlite3";
 import { Kysely, SqliteDialect } from "kysely";
 import { migrate } from "./migrations";
+import { emptyLog, rewriteIfOwed, rewriteSoon } from "./sqliteErasure";
 import type { AnyDatabase } from "./sqlQueries";
 import { createSqlStore, type Outage } from "./sqlStore";
 import type { Store, WakeListener } from "./store";
@@ -29,19 +30,6 @@ function outageOf(error: unknown): Outage | null {
   return code.startsWith("SQLITE_IOERR") ? "database_down" : null;
 }
 
-const FULL_AUTO_VACUUM = 1;
-
-/** Gives up at once while a backup is reading; the next clean-up tries again. */
-function emptyLog(file: Database.Database) {
-  const patience = file.pragma("busy_timeout", { simple: true });
-  file.pragma("busy_timeout = 0");
-  try {
-    file.pragma("wal_checkpoint(TRUNCATE)");
-  } finally {
-    file.pragma(`busy_timeout = ${patience}`);
-  }
-}
-
 async function upgrade(file: Database.Database, db: Kysely<AnyDatabase>) {
   // As in PostgreSQL, so that a migration is the same SQL for both.
   file.function("decode", (text, encoding) => Buffer.from(text, encoding));
@@ -49,13 +37,7 @@ async function upgrade(file: Database.Database, db: Kysely<AnyDatabase>) {
   file.exec("begin immediate");
   await migrate(db, "blob");
   file.exec("commit");
-  // Each commit then gives free pages back. Turning that on rewrites the file, which also drops
-  // what earlier deletions have left in it.
-  if (file.pragma("auto_vacuum", { simple: true }) !== FULL_AUTO_VACUUM) {
-    file.pragma("auto_vacuum = FULL");
-    file.exec("vacuum");
-  }
-  emptyLog(file);
+  rewriteIfOwed(file);
 }
 
 export async function openSqliteStore(dataDir: string, onWake: WakeListener): Promise<Store> {
@@ -87,7 +69,8 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
       beginWrite: "begin immediate",
       selectBlob: "select bytes as part from blobs where trackerId = ? and photoId = ?",
       // Taking the connection waits for the open transaction.
-      emptyLog: () => db.connection().execute(async () => emptyLog(file)),
+      scrub: (what) =>
+        db.connection().execute(async () => (what === "log" ? emptyLog : rewriteSoon)(file)),
       outageOf,
       close: () => db.destroy(),
     },

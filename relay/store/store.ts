@@ -41,7 +41,7 @@ export interface Store extends Pick<Reader, "find"> {
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** All or nothing, and durable once it resolves. */
   write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
-  /** Drops the copies of deleted rows from the database's log, where the relay owns that log. */
-  emptyLog(): Promise<void>;
+  /** Drops stray copies of deleted rows, where the relay owns the files. `all` is slow. */
+  scrub(what: "log" | "all"): Promise<void>;
   close(): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import Sqlite from "better-sqlite3";
 import pg from "pg";
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
@@ -26,9 +27,22 @@ export async function runSql(url: string, ...statements: string[]) {
   const client = new pg.Client(url);
   await client.connect();
   try {
-    for (const statement of statements) await client.query(statement);
+    let rows = [];
+    for (const statement of statements) ({ rows } = await client.query(statement));
+    return rows;
   } finally {
     await client.end();
+  }
+}
+
+/** Reads a running relay's database. */
+export async function queryAll({ DATABASE_URL, DATA_DIR }, query: string) {
+  if (DATABASE_URL) return runSql(DATABASE_URL, query);
+  const file = new Sqlite(path.join(DATA_DIR, "relay.db"), { readonly: true });
+  try {
+    return file.prepare(query).all();
+  } finally {
+    file.close();
   }
 }
 
