@@ -161,6 +161,7 @@ test("a schedule is refused, mended and saved", async ({ page }) => {
   await keys.type(field(page, "Every (months)"), "6");
   await expect(shown(page, "This is required")).toHaveCount(0);
   await keys.press(button(page, "Save"));
+  await keys.press(button(page, "Not now"));
   await keys.press(button(page, /^Tires/));
   await peekAt(page, "Delete schedule");
 });

@@ -59,11 +59,16 @@ export async function listPlanned(session: Session, tracker: StoredTracker) {
     const left = await supplyLeft(session, tracker, schedule);
     if (!supply || left === null) continue;
     const alike = found.filter((other) => isSameMatch(other.item.schedule, schedule));
-    const most = Math.min(MOST_PLANNED, 4 * Math.ceil(left / supply.perDose) + 1);
-    const planned = alike.flatMap((other) => other.planned(most)).sort((a, b) => a.at - b.at);
-    item.supply = supplyStatus(fields, { ...schedule, supply }, { left, planned, now });
-    // No refill is needed once every course of the medicine is over.
-    if (alike.every((other) => other.item.status.state === "ended")) item.supply.isLow = false;
+    const most = Math.min(MOST_PLANNED, 4 * Math.ceil(left / supply.perDose) + 2);
+    const plans = alike.map((other) => other.planned(most));
+    const planned = plans.flat().sort((a, b) => a.at - b.at);
+    const status = supplyStatus(fields, { ...schedule, supply }, { left, planned, now });
+    // No refill is needed if it lasts to the end of every course.
+    const hasEnd =
+      plans.every((plan) => plan.length < most) &&
+      alike.every((other) => !("notBefore" in other.item.status));
+    const isEnough = hasEnd && status.daysLeft === null;
+    item.supply = isEnough ? { ...status, isLow: false, lowAt: null } : status;
   }
   return found;
 }

@@ -78,10 +78,11 @@ export async function tallyLogged(
 }
 
 const FIRST_STRETCH = 32 * DAY;
+const LONGEST_STRETCH = 256 * DAY;
 
 /**
  * Finds the latest entry for many schedules that may look years back. It reads history in
- * stretches that double, and each stretch once for all of them, so that fifty cost what one does.
+ * growing stretches, and each stretch once for all of them, so that fifty cost what one does.
  */
 export function latestFinder(session: Session, tracker: StoredTracker) {
   const stretches = new Map<string, Logged[]>();
@@ -95,16 +96,21 @@ export function latestFinder(session: Session, tracker: StoredTracker) {
     running ??= await listRunning(session, tracker);
     const found = running.filter(isWanted);
     let { to } = upToNow(from, session.now);
-    for (let length = FIRST_STRETCH; found.length === 0 && to >= from; length *= 2) {
+    let length = FIRST_STRETCH;
+    while (found.length === 0 && to >= from) {
       const span = { from: session.now - length, to };
       for (const kind of kinds) {
         const key = JSON.stringify([kind, fieldIds, length]);
-        const latest =
-          stretches.get(key) ?? (await latestOfEach(session, tracker, { kind, fieldIds, span }));
-        stretches.set(key, latest);
+        let latest = stretches.get(key);
+        if (!latest) {
+          if (length > FIRST_STRETCH) await session.giveWay();
+          latest = await latestOfEach(session, tracker, { kind, fieldIds, span });
+          stretches.set(key, latest);
+        }
         found.push(...latest.filter(isWanted));
       }
       to = span.from - 1;
+      length += Math.min(length, LONGEST_STRETCH);
     }
     return found.sort(newestFirst)[0];
   };

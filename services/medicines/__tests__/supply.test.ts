@@ -55,8 +55,8 @@ test("saving the same amount keeps the count, so a dose that arrives late comes 
 
 test("a course that the supply covers, or an as-needed medicine, has no number of days", async () => {
   const me = await medicine("10T07:00");
-  await stock(me, setTimes(["08:00"], { endDay: marchDay(12) }), 20);
-  expect(await supplyOf(me)).toMatchObject({ daysLeft: null, lowAt: null });
+  await stock(me, setTimes(["08:00"], { endDay: marchDay(12) }), 3);
+  expect(await supplyOf(me)).toMatchObject({ daysLeft: null, lowAt: null, isLow: false });
   await stock(me, asNeeded(6), 5);
   await me.give("10T12:00", MG);
   const rows = await me.rows("20T12:00");
