@@ -1,3 +1,4 @@
 // First, since the ciphers look for a source of randomness as they load.
 import "@/services/device/randomness";
+import "@/stores/backgroundWork";
 import "expo-router/entry";

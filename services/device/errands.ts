@@ -1,1 +1,0 @@
-export { withSystemScreen as onErrand } from "@/services/device/systemScreen";
