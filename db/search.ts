@@ -12,14 +12,26 @@ function join(conditions: Condition[], operator: "and" | "or"): Condition {
 export const allOf = (conditions: Condition[]): Condition => join(conditions, "and");
 export const anyOf = (conditions: Condition[]): Condition => join(conditions, "or");
 
-export const noteMatches = (glob: string): Condition => ({ sql: "note glob ?", params: [glob] });
+/** A word to find anywhere in a text. `glob` also matches its letters with accents. */
+export interface TextPattern {
+  word: string;
+  glob: string;
+}
 
-/** `jsonGlob` is tried on the raw JSON first, which is far cheaper than parsing it. */
-export const anyTextMatches = (fieldIds: string[], glob: string, jsonGlob: string): Condition =>
-  allOf([
-    { sql: `"values" glob ?`, params: [jsonGlob] },
-    anyOf(fieldIds.map((id) => ({ sql: `"values" ->> ? glob ?`, params: [valuePath(id), glob] }))),
-  ]);
+// GLOB is slow, so it runs only on text that is not ASCII, which is all that LIKE cannot fold.
+const textMatches = (column: string, { word, glob }: TextPattern): Condition => ({
+  sql: `${column} like ? escape '\\' or (length(${column}) < length(cast(${column} as blob)) and ${column} glob ?)`,
+  params: [`%${word.replace(/[\\%_]/g, "\\$&")}%`, glob],
+});
+
+export const noteMatches = (pattern: TextPattern): Condition => textMatches("note", pattern);
+
+/** `inJson` is tried on the raw JSON first, which is far cheaper than parsing it. */
+export function anyTextMatches(fieldIds: string[], pattern: TextPattern, inJson: TextPattern) {
+  const { sql, params } = textMatches("value", pattern);
+  const inFields = fieldIds.map((id) => valueTest(id, sql, params));
+  return allOf([textMatches('"values"', inJson), anyOf(inFields)]);
+}
 
 export const hasValue = (fieldId: string): Condition => ({
   sql: `instr("values", ?)`,

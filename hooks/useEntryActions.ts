@@ -5,6 +5,7 @@ import type { TrackerWithFields } from "@/constants/model";
 import { goBack } from "@/hooks/goBack";
 import { resumeEditor } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useDoseGuard } from "@/hooks/useDoseGuard";
 import type { EntryFormState } from "@/hooks/useEntryForm";
 import { useEntryWarnings } from "@/hooks/useEntryWarnings";
 import { useAttempt, useProblemText } from "@/hooks/useProblemText";
@@ -29,6 +30,7 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
   const word = useProblemText();
   const attempt = useAttempt();
   const warnings = useEntryWarnings(tracker);
+  const mayLog = useDoseGuard(tracker);
   const quickLog = useQuickLog(tracker);
   const [failure, setFailure] = useState<string>();
   const isBusy = useRef(false);
@@ -57,7 +59,9 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
     const isEdit = !isNew && entry.id === opened.id;
     const answer = await warnings.ask(entry, isEdit ? opened.values : undefined);
     if (answer === null) return null;
-    if (answer === "save") return saveEdits(ctx, tracker.id, opened, entry);
+    if (answer === "save") {
+      return (await mayLog(entry)) ? saveEdits(ctx, tracker.id, opened, entry) : null;
+    }
     change((form) => withValues(rules, form, answer));
     return write(entryFrom);
   }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { TrackerWithFields, Values } from "@/constants/model";
 import { openEntryEditor, openNewEntry, openTimer } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useDoseGuard } from "@/hooks/useDoseGuard";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { useAttempt } from "@/hooks/useProblemText";
 import { useTimerActions } from "@/hooks/useTimers";
@@ -21,6 +22,8 @@ interface QuickLogOptions {
   /** Names the entry in the snackbar, in place of its values. */
   label?: string;
   skipped?: boolean;
+  /** The set time of the dose that the button named. */
+  plannedFor?: number;
   /** Opens the editor even if nothing more is needed. */
   edit?: boolean;
 }
@@ -32,6 +35,7 @@ const DOUBLE_TAP_MS = 600;
 export function useQuickLog(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
+  const mayLog = useDoseGuard(tracker);
   const timers = useTimerActions(tracker);
   const wording = useEntryWording();
   const { t } = useTranslation(["logging", "common"]);
@@ -45,9 +49,14 @@ export function useQuickLog(tracker: TrackerWithFields) {
     },
   });
 
-  async function save(values: Values, { label, skipped }: QuickLogOptions) {
+  async function save(values: Values, { label, skipped, plannedFor }: QuickLogOptions) {
     const occurredAt = ctx.now() - (durationOf(tracker.fields, values) ?? 0) * SECOND;
-    const entry = await attempt(saveEntry(ctx, tracker.id, { values, skipped, occurredAt }));
+    const draft = { values, skipped, plannedFor, occurredAt };
+    if (!(await mayLog(draft))) {
+      lastTap.current = null;
+      return;
+    }
+    const entry = await attempt(saveEntry(ctx, tracker.id, draft));
     if (!entry) return;
     tick();
     const { kind, details } = describeEntry(wording, tracker, values);

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { Timer, TrackerWithFields, Values } from "@/constants/model";
 import { entryHref, openNewEntry, openTimer } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useDoseGuard } from "@/hooks/useDoseGuard";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useAttempt } from "@/hooks/useProblemText";
@@ -31,6 +32,7 @@ export const useRunningTimers = (trackerId: string) =>
 export function useTimerActions(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
+  const mayLog = useDoseGuard(tracker);
   const wording = useEntryWording();
   const { t } = useTranslation(["logging", "common"]);
   const isStarting = useRef(false);
@@ -79,6 +81,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
   async function startOrAsk(values: Values, fieldId?: string) {
     const [running] = await ctx.db.read((session) => listRunningTimers(session, tracker.id));
     if (running && dequal(running.values, values)) return void openTimer(tracker.id);
+    if (!(await mayLog({ values, occurredAt: ctx.now() }))) return undefined;
     if (running) {
       const names = { running: nameOf(running), next: nameOf({ values, fieldId }) };
       const answer = await choose({

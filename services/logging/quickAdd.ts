@@ -21,7 +21,7 @@ export interface QuickAdd {
 
 /** How far back "most used" looks. */
 const RECENT_ENTRIES = 150;
-/** A template's first buttons start ahead and count for more, so only one that is unused goes. */
+/** A template's default buttons get a starting score and extra weight, so only an unused one is dropped. */
 const HEAD_START = 2.5;
 const FIRST_WEIGHT = 4;
 /** With More, these fill two rows of three. A rating's steps take a row of their own. */
@@ -44,7 +44,7 @@ const buttonsFor = (field: Field, base: Values = {}): QuickAdd[] =>
     return { id: JSON.stringify(values), values, choice: { field, value } };
   });
 
-/** Every button, in the tracker's own order. A kind one choice short of complete offers those. */
+/** Every button, in the tracker's own order. A kind that needs only one more choice gets a button for each. */
 export function quickAddsOf(fields: readonly Field[]): QuickAdd[] {
   const kindField = kindFieldOf(fields);
   const roots = liveFields(fields).filter((field) => !field.showWhen);

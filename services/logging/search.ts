@@ -11,6 +11,7 @@ import {
   noteMatches,
   numberReadsAs,
   ouncesAre,
+  type TextPattern,
   valueIsOneOf,
 } from "@/db/search";
 import { takesOunces } from "@/services/logging/amounts";
@@ -55,15 +56,14 @@ function accentedFormsOf(letter: string): string {
   return accentedForms.get(letter) ?? "";
 }
 
-/** GLOB, since LIKE ignores neither accents nor the case of letters outside ASCII. */
-function globOf(word: string): string {
+function patternOf(word: string): TextPattern {
   const letters = [...word].map((letter) => {
     const upper = letter.toUpperCase();
     const isCased = upper !== letter && [...upper].length === 1;
     if (isCased) return `[${letter}${upper}${accentedFormsOf(letter)}]`;
     return "*?[".includes(letter) ? `[${letter}]` : letter;
   });
-  return `*${letters.join("")}*`;
+  return { word, glob: `*${letters.join("")}*` };
 }
 
 const asInJson = (text: string) => JSON.stringify(text).slice(1, -1);
@@ -113,13 +113,13 @@ function fieldConditions(wording: Wording, field: Field, word: string): Conditio
 function wordCondition(wording: Wording, fields: readonly Field[], word: string): Condition {
   const textIds = fields.filter(({ type }) => type === "text").map(({ id }) => id);
   const inTexts =
-    textIds.length > 0 ? [anyTextMatches(textIds, globOf(word), globOf(asInJson(word)))] : [];
+    textIds.length > 0 ? [anyTextMatches(textIds, patternOf(word), patternOf(asInJson(word)))] : [];
   // Grouped by field, since SQLite limits how deep one chain of ORs may go.
   const inOthers = fields
     .map((field) => fieldConditions(wording, field, word))
     .filter((conditions) => conditions.length > 0)
     .map(anyOf);
-  return anyOf([noteMatches(globOf(word)), ...inTexts, ...inOthers]);
+  return anyOf([noteMatches(patternOf(word)), ...inTexts, ...inOthers]);
 }
 
 /** Matches entries whose note or values show every word, whatever its case and accents. */

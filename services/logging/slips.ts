@@ -10,7 +10,7 @@ import { medicineFields } from "@/services/medicines/fields";
 import { kindFieldOf, kindOf, shownFields } from "@/services/trackers/fields";
 import { dimensionOf, fromBase, toBase } from "@/services/trackers/units";
 import { median } from "@/utils/numbers";
-import { DAY, SECOND } from "@/utils/time";
+import { DAY, HOUR, SECOND } from "@/utils/time";
 
 export interface Slip {
   field: Field;
@@ -36,6 +36,7 @@ const NEAR_SHARE = 0.1;
 const MIN_TOTALS = 3;
 /** The kilometres that an odometer gains with no question: at once, and for each day. */
 const METER_GAIN = { once: 3000, daily: 300 };
+const HOUR_SECONDS = HOUR / SECOND;
 const DAY_SECONDS = DAY / SECOND;
 
 /** What can be measured at all, in base units, by a template field's key. For a first value. */
@@ -97,26 +98,13 @@ function meterVerdict(field: Field, value: number, last: number, days: number): 
   return value < last ? (likely ?? undefined) : likely;
 }
 
-function expectedFrom(history: number[], typical: number): Expected {
-  return { min: Math.min(...history) / FAR, max: Math.max(...history) * FAR, typical };
-}
-
 function durationVerdict(field: Field, value: number, history: number[]): Verdict {
-  const known = history.length >= MIN_TOTALS;
-  const { max, typical } = expectedFrom(history, median(history) ?? 3600);
-  // Short ones are everyday: a nap after a run of nights.
-  const expected = {
-    min: 0,
-    max: known ? Math.max(max, 3600) : Math.max(max, DAY_SECONDS),
-    typical,
-  };
-  if (isWithin(expected, value)) return undefined;
+  // A night among naps is everyday, so only more than a day, and more than before, is odd.
+  const max = Math.max(DAY_SECONDS, 2 * Math.max(0, ...history));
+  if (value <= max) return undefined;
   // A wrong date, or minutes typed as hours.
-  return nearest(
-    field,
-    value % 3600 === 0 ? [value % DAY_SECONDS, value / 60] : [value % DAY_SECONDS],
-    expected,
-  );
+  const candidates = [value % DAY_SECONDS, ...(value % HOUR_SECONDS === 0 ? [value / 60] : [])];
+  return nearest(field, candidates, { min: 0, max, typical: median(history) ?? 4 * HOUR_SECONDS });
 }
 
 function numberVerdict(field: Field, value: number, history: number[]): Verdict {
@@ -130,16 +118,18 @@ function numberVerdict(field: Field, value: number, history: number[]): Verdict 
     if (!possible || isWithin(possible, value) || history.includes(value)) return undefined;
     return nearest(field, otherUnits, possible) ?? nearest(field, candidates, possible);
   }
-  const expected = expectedFrom(history, isReading ? last : (median(history) ?? last));
-  const isTwiceOff = value > 2 * Math.max(...history) || value < Math.min(...history) / 2;
-  if (isReading && isTwiceOff) {
-    const near = { min: last * (1 - NEAR_SHARE), max: last * (1 + NEAR_SHARE), typical: last };
+  const typical = isReading ? last : (median(history) ?? last);
+  const around = (times: number): Expected => ({
+    min: Math.min(...history) / times,
+    max: Math.max(...history) * times,
+    typical,
+  });
+  if (isReading && !isWithin(around(2), value)) {
+    const near = { min: last * (1 - NEAR_SHARE), max: last * (1 + NEAR_SHARE), typical };
     const likely = nearest(field, otherUnits, near);
     if (likely !== null) return likely;
   }
-  if (isWithin(expected, value)) return undefined;
-  const usual = { ...expected, min: Math.min(...history) / 2, max: Math.max(...history) * 2 };
-  return nearest(field, candidates, usual);
+  return isWithin(around(FAR), value) ? undefined : nearest(field, candidates, around(2));
 }
 
 /** Only what differs from the values `before` is looked at. */

@@ -8,7 +8,7 @@ interface TimerChoice {
   fieldId?: string;
 }
 
-/** The selects' values under which a field shows, taking the first way there. */
+/** Values that make a field show: the first option of each select that it depends on. */
 function valuesShowing(fields: readonly Field[], field: Field): Values {
   const values: Values = {};
   let tie = field.showWhen;

@@ -1,11 +1,11 @@
 // Changes to a draft's list of fields. None is saved until the whole draft is.
 import type { FieldDraft } from "@/services/trackers/draft";
 
-/** Fields that hung on `id` show always. */
+/** Fields that showed only for some options of field `id` show always. */
 const untie = (fields: FieldDraft[], id: string) =>
   fields.map((field) => (field.showWhen?.fieldId === id ? { ...field, showWhen: null } : field));
 
-/** Adds the field, or takes it in place of its earlier self. */
+/** Adds the field, or replaces the one with its id. */
 export function putField(fields: FieldDraft[], field: FieldDraft, newId: () => string) {
   const before = fields.find(({ id }) => id === field.id);
   if (!before) return [...fields, field];

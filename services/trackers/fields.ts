@@ -29,7 +29,7 @@ export function ratingSteps(field: Field): number[] {
   return Array.from({ length: max - min + 1 }, (_, step) => min + step);
 }
 
-/** The select whose options are the tracker's kinds: the one that others hang on, or the first. */
+/** The select whose options are the tracker's kinds: the one that other fields depend on, or the first. */
 export function kindFieldOf(fields: readonly Field[]): Field | undefined {
   const live = liveFields(fields);
   const roots = live.filter((field) => field.type === "select" && !field.showWhen);

@@ -1,4 +1,4 @@
-// A draft stays open while other devices change its tracker. Only what the user changed is theirs.
+// Other devices may change a tracker while its Builder is open, so only the user's changes are saved.
 import { dequal } from "dequal";
 import type { ShowWhen } from "@/constants/model";
 import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
@@ -34,7 +34,7 @@ const rebaseTie: Rebase<ShowWhen | null> = (opened, edited, stored) =>
       }
     : whole(opened, edited, stored);
 
-/** One side's minimum may be above the other's maximum, so a scale goes whole. */
+/** One side's minimum may be above the other's maximum, so a scale is taken whole from one side. */
 const scaleOf = ({ min, max, faces }: FieldDraft) => ({ min, max, faces });
 
 const rebaseField: Rebase<FieldDraft> = (opened, edited, stored) => ({

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
-import { log, templateTracker } from "@/__tests__/helpers/testContext";
+import { log, templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
+import { listTrackers } from "@/db/trackers";
 import { interruptedEditor } from "@/services/logging/drafts";
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -53,9 +54,10 @@ test("a write that fails says so and keeps the draft", async () => {
 });
 
 test.each([
-  ["Home", () => "/"],
-  ["the editor's own address", ({ id }) => `/tracker/${id}/entry`],
-])("a draft comes back after the app was ended and opens at %s", async (_place, address) => {
+  ["the app was ended", "Home", () => "/"],
+  ["the app was ended", "the editor's own address", ({ id }) => `/tracker/${id}/entry`],
+  ["Android destroyed the activity", "Home", () => "/"],
+])("a draft comes back after %s and opens at %s", async (event, _place, address) => {
   const listeners = new Set();
   AppState.addEventListener.mockImplementation((_, listener) => {
     listeners.add(listener);
@@ -69,12 +71,73 @@ test.each([
     for (const listener of [...listeners]) listener("background");
   });
   await waitFor(async () => expect(await ctx.db.read(interruptedEditor.get)).toBeDefined());
-  // A killed app runs no clean-up, so nothing more may reach its database.
+  // A killed app runs no clean-up. Without its activity, React unmounts and the process lives on.
+  if (event !== "the app was ended") screen.unmount();
   await ctx.db.close();
-  screen.unmount();
+  if (event === "the app was ended") screen.unmount();
 
   await renderApp(address(baby));
   await waitFor(() => expect(screen.getByLabelText("Note")).toHaveDisplayValue("half typed"));
+});
+
+test("a discarded draft does not come back", async () => {
+  await withBaby();
+  const ctx = await renderApp();
+  await press("button", "Bottle");
+  await type("Note", "never mind");
+  await press("button", "Cancel");
+  await press("button", "Discard");
+  await waitFor(() => expect(screen.queryByLabelText("Note")).toBeNull());
+  expect(await ctx.db.read(interruptedEditor.get)).toBeUndefined();
+});
+
+test.each([
+  ["becomes a viewer", "update trackers set role = 'viewer'"],
+  ["loses the tracker", "delete from trackers"],
+])("a half-written entry is offered back when its author %s", async (_event, statement) => {
+  const baby = await withBaby();
+  const ctx = await renderApp();
+  await press("button", "Bottle");
+  await type("Amount", "90");
+  await type("Note", "half typed");
+  await act(() =>
+    ctx.db.write(async (tx) => {
+      await tx.query(statement, []);
+      tx.touch("trackers", baby.id);
+    }),
+  );
+  await screen.findByText(/^Bottle · 90.*half typed$/s);
+  await press("button", "Finish it in my own tracker");
+  await press("button", "Save");
+  await screen.findByText("Saved");
+  const own = (await ctx.db.read(listTrackers)).find(({ role }) => role === "owner");
+  expect(await entriesOf(ctx, own)).toMatchObject([{ kind: "bottle", note: "half typed" }]);
+  expect(screen.queryByText(/was not saved/)).toBeNull();
+});
+
+test("Log again asks about a slip, saves a new fill and leaves the old one; an edit can be undone", async () => {
+  const [car, old] = await beforeLaunch(async (ctx) => {
+    const tracker = await templateTracker(ctx, "car");
+    const at = new Date(Date.now() - 7 * 86_400_000).toISOString();
+    return [tracker, await log(ctx, tracker, { type: "fuel", odometer: 12110, volume: 40 }, at)];
+  });
+  const ctx = await renderApp(`/tracker/${car.id}`);
+  await press("button", /Fuel.*12,110/);
+  await type("Odometer", "124100");
+  await press("button", "Log again");
+  await press("button", /^Save as 12,410/);
+  await screen.findByText("Saved as a new entry");
+  expect(await entriesOf(ctx, car)).toMatchObject([
+    { values: valuesOf(car, { odometer: 12410 }) },
+    old,
+  ]);
+
+  await press("button", /Fuel.*12,410/);
+  await type("Volume", "41");
+  await press("button", "Save");
+  await screen.findByRole("button", { name: /Fuel.*41\sL/ });
+  await press("button", "Undo");
+  await screen.findByRole("button", { name: /Fuel.*12,410.*40\sL/ });
 });
 
 test("a viewer reads entries and has nothing to log with", async () => {

@@ -21,7 +21,7 @@ async function openPicker(name) {
       ? DateTimePickerAndroid.open.mock.calls[0][0]
       : screen.UNSAFE_getByType("DateTimePicker").props;
   expect([picker.timeZoneName, picker.value.getTime()]).toEqual(["UTC", WALL]);
-  return { onChange, pick: (iso) => picker.onValueChange({}, new Date(iso)) };
+  return { onChange, pick: (iso) => act(() => picker.onValueChange({}, new Date(iso))) };
 }
 
 test("picking a day keeps the time to the second", async () => {

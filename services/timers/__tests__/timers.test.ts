@@ -1,5 +1,7 @@
 import { log, templateTracker, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
+import { putRows } from "@/db/rows";
+import { timers } from "@/db/schema/records";
 import { saveEntry } from "@/services/logging/entries";
 import { elapsedSeconds, isLongRunning } from "@/services/timers/clock";
 import {
@@ -122,4 +124,52 @@ test("a timer counts as forgotten after 24 hours", async () => {
   const timer = await start("sleep");
   expect(isLongRunning(timer, timer.startedAt + 24 * HOUR)).toBe(false);
   expect(isLongRunning(timer, timer.startedAt + 24 * HOUR + 1)).toBe(true);
+});
+
+test("moving the start later and back restores each side, and years ago is refused", async () => {
+  const timer = await start("breastfeed");
+  ctx.clock.advance(10 * MINUTE);
+  await runTimerOn(ctx, timer, idOf("right"));
+  ctx.clock.advance(5 * MINUTE);
+  const sides = async () => {
+    const [current] = await running();
+    return ["left", "right"].map((key) => elapsedSeconds(current, ctx.now(), idOf(key)) / 60);
+  };
+  await correctTimerStart(ctx, timer, timer.startedAt + 12 * MINUTE);
+  expect(await sides()).toEqual([0, 3]);
+  await correctTimerStart(ctx, timer, timer.startedAt);
+  expect(await sides()).toEqual([10, 5]);
+  await expect(correctTimerStart(ctx, timer, Date.parse("2018-03-10"))).rejects.toThrow(
+    "timerStartTooEarly",
+  );
+});
+
+describe("a timer that another device started while offline", () => {
+  async function arrive(type, minutesLater) {
+    const first = await start("sleep");
+    ctx.clock.advance(minutesLater * MINUTE);
+    const [startedAt, values] = [ctx.now(), valuesOf(baby, { type })];
+    const segments = [{ fieldId: first.fieldId, from: startedAt, to: null }];
+    await ctx.db.write((tx) =>
+      putRows(tx, timers, [{ ...first, id: "other", startedAt, values, segments }]),
+    );
+    ctx.clock.advance(30 * MINUTE);
+    return first;
+  }
+
+  test.each([["first"], ["other"]])("is the same nap, whether the %s is stopped", async (which) => {
+    const first = await arrive("sleep", 2);
+    expect(await running()).toMatchObject([{ id: first.id }]);
+    await stopTimer(ctx, which === "first" ? first : { ...first, id: "other" });
+    expect(await running()).toEqual([]);
+    expect(await history()).toMatchObject([{ values: { [idOf("duration")]: 32 * 60 } }]);
+  });
+
+  test.each([
+    ["pump", 2],
+    ["sleep", 300],
+  ])("stays for the user to settle if it times %s from %i min later", async (type, minutes) => {
+    await stopTimer(ctx, await arrive(type, minutes));
+    expect(await running()).toMatchObject([{ id: "other" }]);
+  });
 });
