@@ -74,7 +74,7 @@ test("a wrong link code says so, and a scanned one links the device once", async
   await expect(shown(third, /wrong, has expired or was used/)).toBeVisible();
 });
 
-test("a device signed out from another keeps its trackers, and signs in again", async ({
+test("a device signed out from another keeps its trackers, and must be linked again", async ({
   page: a,
   newDevice,
 }) => {
@@ -83,9 +83,13 @@ test("a device signed out from another keeps its trackers, and signs in again", 
   const b = await newDevice();
   await linkDevice(a, b);
 
+  await button(b, "Rename this device").click();
+  await field(b, "Device name").fill("Kitchen");
+  await dialogButton(b, "Save").click();
+  await expect(shown(b, "Kitchen")).toBeVisible();
   await expectStatus(a, "Up to date");
   await expectAccessible(a);
-  await button(a, /^Sign out .+/).click();
+  await button(a, "Sign out Kitchen").click();
   await dialogButton(a, "Sign out").click();
   await expect(shown(b, /Another of your devices signed this one out/)).toBeVisible();
 
@@ -93,7 +97,11 @@ test("a device signed out from another keeps its trackers, and signs in again", 
   await logNote(b, "while signed out");
   await expectStatus(b, "Off");
   await button(b, "Sign in").click();
-  await expect(shown(b, "Up to date")).toBeVisible();
+  await button(b, "I already have one").click();
+  await field(b, "Link code").fill(await showLinkCode(a));
+  await button(b, "Link device").click();
+  await button(b, "Bring them along").click();
+  await expect(shown(a, "Kitchen is linked")).toBeVisible();
   await a.goto(`/tracker/${id}`);
   await expect(entry(a, "while signed out")).toBeVisible();
 });
@@ -110,9 +118,15 @@ test("new keys keep the trackers, and the old words and devices get nothing", as
   await linkDevice(page, stolen);
 
   await page.goto("/account");
+  await page.route(/\/auth\/delete$/, (route) => route.abort());
   await button(page, /^Replace my keys/).click();
   await dialogButton(page, "Replace my keys").click();
   await expect(page.getByRole("listitem")).toHaveCount(24);
+  await page.goto("/");
+  await expect(shown(page, "Your old keys still work")).toBeVisible();
+  await page.unrouteAll();
+  await expect(shown(page, "Your old keys still work")).toHaveCount(0);
+  await stolen.goto("/");
   await expect(shown(stolen, /its keys were replaced/)).toBeVisible();
 
   const fresh = await newDevice();
@@ -188,4 +202,5 @@ test("Delete synced data turns sync off and keeps this device's trackers", async
   await expect(shown(page, /^Off$/)).toBeVisible();
   await page.goto("/");
   await expect(button(page, /^Baby/)).toBeVisible();
+  await expect(shown(page, "Sync is off")).toHaveCount(0);
 });

@@ -41,6 +41,7 @@ export function createLedger() {
     copiedTrackers: new Set(),
     /** A long absence or a clock that is months off lets tombstones expire. */
     mayForgetDeletions: false,
+    hasMisuse: false,
 
     wasDeleted: (trackerId) => ledger.deletedTrackers.has(ledger.colors.get(trackerId)),
     knows: (id) => ledger.photos.has(id) || ledger.edits.has(lastingKey("entry", { id })),

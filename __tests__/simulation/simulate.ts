@@ -96,6 +96,7 @@ async function tellStory(world) {
   for (let step = 0, steps = dice.pick(LENGTHS); step < steps; step++) {
     const [action, device] = [dice.weighted(weights), dice.pick(world.devices)];
     world.say(`${step} ${device.name} ${action}`);
+    world.ledger.hasMisuse ||= action in MISUSE;
     await ACTIONS[action](world, device);
     await network.deliver(dice.below(messagesPerStep));
     await world.passTime(dice.pick([0, 1, 300, SECOND]));

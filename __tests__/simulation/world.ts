@@ -92,9 +92,9 @@ export async function createWorld(dice, trace) {
         device.hasChangedTrackers = false;
         const before = device.roles ?? new Map();
         const rows = await device.read(({ query }) =>
-          query("select id, role, color, version from trackers", []),
+          query("select id, role, color, name from trackers", []),
         );
-        for (const [id, , color, version] of rows) if (version > 0) ledger.colors.set(id, color);
+        for (const [id, , color, name] of rows) if (name) ledger.colors.set(id, color);
         device.roles = new Map(rows);
         for (const [trackerId, role] of before) {
           const now = device.roles.get(trackerId);

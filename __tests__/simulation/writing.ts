@@ -4,7 +4,8 @@ import { selectRows } from "@/db/rows";
 import { TABLES } from "@/db/sync/queue";
 import { openEntry, saveEdits } from "@/services/logging/edits";
 import { saveEntry } from "@/services/logging/entries";
-import { deleteEntry, restoreEntry, restoreTracker } from "@/services/logging/trash";
+import { restoreTracker } from "@/services/logging/trackerTrash";
+import { deleteEntry, restoreEntry } from "@/services/logging/trash";
 import { writePhoto } from "@/services/photos/photoFiles";
 import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/refetch";
 import {

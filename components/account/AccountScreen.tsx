@@ -1,7 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useReducer } from "react";
 import { useTranslation } from "react-i18next";
-import { AccountNotices } from "@/components/account/AccountNotices";
 import { AccountRows, showRecoveryKey } from "@/components/account/AccountRows";
 import { DeviceList } from "@/components/account/DeviceList";
 import { LeftBehind } from "@/components/account/LeftBehind";
@@ -32,13 +31,7 @@ export function AccountScreen() {
   if (account === undefined) return null;
   // What the other notices lead to is on this screen.
   const held = notices.held.filter(({ why }) => why === "newcomers");
-  const shown = { ...notices, hasError: false, ended: null, needsRecoveryKey: false, held };
-  const otherNotices = (
-    <>
-      <AccountNotices notices={accountNotices} />
-      <SyncNotices notices={shown} />
-    </>
-  );
+  const otherNotices = <SyncNotices notices={{ ...notices, held }} account={accountNotices} />;
   const frame = { title: t("title"), backTo: "/settings" } as const;
 
   if (account && !account.signedOut) {
