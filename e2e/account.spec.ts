@@ -100,7 +100,6 @@ test("a device signed out from another keeps its trackers, and must be linked ag
   await button(b, "I already have one").click();
   await field(b, "Link code").fill(await showLinkCode(a));
   await button(b, "Link device").click();
-  await button(b, "Bring them along").click();
   await expect(shown(a, "Kitchen is linked")).toBeVisible();
   await a.goto(`/tracker/${id}`);
   await expect(entry(a, "while signed out")).toBeVisible();

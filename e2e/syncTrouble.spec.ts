@@ -115,6 +115,7 @@ test("replaced versions show which photo, color, schedule and label each had", a
     await button(device, /feed/i).click();
     await input(device, /./).filter({ visible: true }).first().fill(hours);
     await button(device, "Save").click();
+    await button(device, "Not now").click();
     await button(device, "Back").click();
   }
   await b.context().setOffline(false);

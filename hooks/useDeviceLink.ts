@@ -17,9 +17,7 @@ export function useDeviceLink(attempt: SignInAttempt) {
   const { askToBring, acceptQr } = useAccountQuestions();
 
   async function enter(join: typeof joinWithLinkCode, typed: string, begun = attempt) {
-    const options = await askToBring();
-    if (!options) return;
-    await join(engineOf(ctx), begun, typed, options);
+    if (!(await join(engineOf(ctx), begun, typed, askToBring))) return;
     useSignInAttempt.setState({ attempt: null });
     showSnackbar(t("link.done"));
     goBack("/account");

@@ -237,7 +237,7 @@ async function checkStatus({ relay }, device) {
   check(
     status === "upToDate" || isWaiting,
     "A device is not up to date",
-    `${device.name} is ${status}`,
+    `${device.name} ${JSON.stringify(device.engine.getState())}`,
   );
   check(unreadable === 0, "Records do not open", device.name);
   check(!(await device.read(retiringSetting.get))?.length, "Old keys still work", device.name);

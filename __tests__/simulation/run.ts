@@ -28,7 +28,7 @@ async function main() {
   let failed = 0;
   for (let seed = from; seed < from + count; seed++) {
     try {
-      await simulate(seed, count === 1 ? printStep : undefined);
+      await simulate(seed, { trace: count === 1 ? printStep : undefined });
     } catch (error) {
       failed++;
       print(`Seed ${seed}: ${count === 1 ? error.stack : error.message}`);

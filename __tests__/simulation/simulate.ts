@@ -83,13 +83,13 @@ async function relaunchCrashed({ devices, say }) {
   }
 }
 
-async function tellStory(world) {
+async function tellStory(world, changesAccounts) {
   const { dice, network } = world;
   const halfOf = (all) => Object.fromEntries(Object.entries(all).filter(() => dice.chance(0.5)));
   const weights = {
     ...ALWAYS,
     ...halfOf(SOMETIMES),
-    ...(dice.chance(0.35) ? ACCOUNT_CHANGES : halfOf(RESTORES)),
+    ...(changesAccounts ? ACCOUNT_CHANGES : halfOf(RESTORES)),
   };
   const messagesPerStep = dice.pick([3, 8, 20]);
   network.lossRate = dice.pick([0, 0.03, 0.15]);
@@ -144,13 +144,13 @@ async function comeToRest(world) {
 }
 
 /** Plays the story that a seed stands for, and rejects if a promise of sync was broken. */
-export function simulate(seed, trace) {
+export function simulate(seed, { trace, changesAccounts = seed % 3 === 0 } = {}) {
   const dice = createDice(`story ${seed}`);
   return withSeededRuntime(createDice(`keys ${seed}`), async () => {
     const world = await createWorld(dice, trace);
     try {
       await begin(world);
-      await tellStory(world);
+      await tellStory(world, changesAccounts);
       await comeToRest(world);
       if (world.surprise) throw world.surprise;
       await judge(world);

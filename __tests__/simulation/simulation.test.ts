@@ -11,11 +11,41 @@ jest.mock("@/services/sync/merge", () => {
     merge: (...input) => (mockSabotage ? mockSabotage(merge, ...input) : merge(...input)),
   };
 });
+let mockAccountFault = null;
+jest.mock("@/services/account/deletion", () => {
+  const real = jest.requireActual("@/services/account/deletion");
+  return {
+    ...real,
+    ...Object.fromEntries(
+      ["replaceKeys", "deleteSyncedData"].map((name) => [
+        name,
+        (engine) => (mockAccountFault?.[name] ?? ((act) => act(engine)))(real[name], engine),
+      ]),
+    ),
+  };
+});
+jest.mock("@/services/sync/moveTracker", () => {
+  const real = jest.requireActual("@/services/sync/moveTracker");
+  const isBroken = () => mockAccountFault?.neverMerges;
+  return {
+    moveTracker: (tx, old, id) => real.moveTracker(tx, old, isBroken() ? tx.newId() : id),
+    mergeIntoSyncedCopy: async (...input) => !isBroken() && real.mergeIntoSyncedCopy(...input),
+  };
+});
 afterEach(() => {
+  mockAccountFault = null;
   mockSabotage = null;
 });
 
 const SEEDS = Array.from({ length: 20 }, (_, seed) => seed);
+
+async function firstComplaint(wanted, options) {
+  for (let seed = 0; seed < 60; seed++) {
+    const said = await simulate(seed, options).then(() => "", String);
+    if (said.match(wanted)) return said;
+  }
+  return "";
+}
 
 test.each(SEEDS)("in story %i everyone agrees and no edit is lost", (seed) => simulate(seed));
 
@@ -47,12 +77,27 @@ test.each([
   ],
 ])("a merge that %s is caught", async (_, sabotage, complaint) => {
   mockSabotage = sabotage;
-  let said = "";
-  for (const seed of SEEDS) {
-    said = await simulate(seed).then(() => "", String);
-    if (said.match(complaint)) break;
-  }
-  expect(said).toMatch(complaint);
+  expect(await firstComplaint(complaint)).toMatch(complaint);
+});
+
+test.each([
+  ["doubles trackers", { neverMerges: true }, "A tracker is doubled"],
+  [
+    "deletes before it has downloaded",
+    {
+      deleteSyncedData: (act, engine) => act(engine, { skipsDownload: true }),
+      replaceKeys: (act, engine) => act(engine, { skipsDownload: true }),
+    },
+    "Deleted before it was downloaded",
+  ],
+  [
+    "reports a success that has not happened",
+    { replaceKeys: async () => ({ areOldKeysDead: true }) },
+    "A deleted account is still there",
+  ],
+])("an account action that %s is caught", async (_, fault, complaint) => {
+  mockAccountFault = fault;
+  expect(await firstComplaint(complaint, { changesAccounts: true })).toMatch(complaint);
 });
 
 test("the quick curves give the same bytes as the app's", () => {

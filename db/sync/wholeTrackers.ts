@@ -107,6 +107,25 @@ export async function sharePhotoFiles(tx: Transaction, oneId: string, otherId: s
   );
 }
 
+/** For an unsynced tracker. A move keeps the time of creation and the ids of the fields. */
+export async function findSyncedCopy({ query }: Session, trackerId: string, userId: string | null) {
+  const [row] = await query(
+    `select copy.id from trackers own, trackers copy join links on links.trackerId = copy.id
+     where own.id = ? and own.deleted = 0 and own.id not in (select trackerId from links)
+       and links.userId = ? and copy.role = 'owner' and copy.deleted = 0
+       and copy.createdAt = own.createdAt and exists (
+         select 1 from fields a cross join fields b
+         where a.trackerId = own.id and b.trackerId = copy.id and b.id = a.id)`,
+    [trackerId, userId],
+  );
+  return row && String(row[0]);
+}
+
+export async function moveNotices(tx: Transaction, oldId: string, id: string): Promise<void> {
+  await tx.query("update notices set trackerId = ? where trackerId = ?", [id, oldId]);
+  tx.touch("notices");
+}
+
 /** From here on, a clean row without a nonce is one that the relay has not shown again. */
 export async function forgetRelayCopies(tx: Transaction, trackerId: string): Promise<void> {
   for (const kind of KINDS) {

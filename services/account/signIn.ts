@@ -90,12 +90,28 @@ export async function createAccount(
   await enter(sync, attempt, seed, { intent: "create", signUpCode, inviteCode }, options);
 }
 
+/** A function is asked only if the account turns out to be another one. Null calls the join off. */
+type JoinOptions = EntryOptions | (() => Promise<EntryOptions | null>);
+
+async function join(
+  sync: SyncEngine,
+  attempt: SignInAttempt,
+  { seed, linkCode }: { seed: Uint8Array; linkCode?: string },
+  options: JoinOptions,
+): Promise<boolean> {
+  const isSameAccount = masterKeysOf(seed).userId === sync.ctx.identity.userId;
+  const chosen = typeof options !== "function" ? options : isSameAccount ? {} : await options();
+  if (chosen) await enter(sync, attempt, seed, { intent: "join", linkCode }, chosen);
+  return !!chosen;
+}
+
+/** Resolves to whether the device has joined. */
 export async function joinWithLinkCode(
   sync: SyncEngine,
   attempt: SignInAttempt,
   typedCode: string,
-  options?: EntryOptions,
-): Promise<void> {
+  options: JoinOptions = {},
+): Promise<boolean> {
   const { lookup, parcelKey } = await typedCodeKeys("link", typedCode);
   try {
     const { parcel } = await withLiveToken(sync, attempt, () =>
@@ -103,7 +119,7 @@ export async function joinWithLinkCode(
     );
     const seed = openLinkParcel(parcelKey, parcel);
     if (!seed) throw new SyncError("linkInvalid");
-    await enter(sync, attempt, seed, { intent: "join", linkCode: lookup }, options);
+    return await join(sync, attempt, { seed, linkCode: lookup }, options);
   } catch (error) {
     throw isRefusal(error, "gone") ? new SyncError("linkInvalid") : error;
   }
@@ -113,11 +129,11 @@ export async function joinWithRecoveryKey(
   sync: SyncEngine,
   attempt: SignInAttempt,
   typedWords: string,
-  options?: EntryOptions,
-): Promise<void> {
+  options: JoinOptions = {},
+): Promise<boolean> {
   const reading = readRecoveryWords(typedWords);
   if ("fault" in reading) throw typingError(reading);
-  await enter(sync, attempt, reading.seed, { intent: "join" }, options);
+  return join(sync, attempt, reading, options);
 }
 
 interface ReturnOptions {

@@ -3,15 +3,18 @@ import { putRows } from "@/db/rows";
 import { type TrackerRow, trackers } from "@/db/schema/records";
 import {
   CHILD_KINDS,
+  findSyncedCopy,
   moveChildRows,
+  moveNotices,
   moveTrackerRows,
+  removeTrackerRows,
   sharePhotoFiles,
   takeOverCommonRows,
   UNSENT,
 } from "@/db/sync/wholeTrackers";
 import { findTrackerRow } from "@/db/trackers";
 import type { Pulled } from "@/services/sync/envelope";
-import { mergeKind } from "@/services/sync/receive";
+import { mergeKind } from "@/services/sync/mergeRecords";
 import { contentOf } from "@/services/sync/shapes";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
@@ -37,4 +40,18 @@ export async function moveTracker(tx: Transaction, old: TrackerRow, id: string):
   }
   await moveChildRows(tx, old, id);
   await refreshKindIndex(tx, id);
+}
+
+/**
+ * A tracker that is not on the relay yet may be one that the account has under another id: moved by
+ * an earlier release, say, or deleted and restored meanwhile. Returns whether it merged into that.
+ */
+export async function mergeIntoSyncedCopy(tx: Transaction, trackerId: string): Promise<boolean> {
+  const row = await findTrackerRow(tx, trackerId);
+  const id = row && (await findSyncedCopy(tx, trackerId, tx.identity.userId));
+  if (!id) return false;
+  await moveTracker(tx, row, id);
+  await removeTrackerRows(tx, trackerId);
+  await moveNotices(tx, trackerId, id);
+  return true;
 }

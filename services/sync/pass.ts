@@ -15,12 +15,14 @@ import { type Connection, commit, readLink, readLinks } from "@/services/sync/co
 import { SyncError } from "@/services/sync/errors";
 import { newestKey } from "@/services/sync/keyring";
 import { isRefetching, isViewing } from "@/services/sync/membership";
+import { mergeIntoSyncedCopy } from "@/services/sync/moveTracker";
 import { fetchPhotosOf, reviewBlobs, sendPhotosOf } from "@/services/sync/photoTransfers";
 import { loseTrackers } from "@/services/sync/pull";
 import { type PushOutcome, push } from "@/services/sync/push";
 import { retryUnread } from "@/services/sync/receive";
 import { settleRemovedPhotos } from "@/services/sync/removedPhotos";
 import { resealUnread } from "@/services/sync/resealUnread";
+import { joinRestoredTrackers } from "@/services/sync/restoredTrackers";
 import type { TrackerRetries } from "@/services/sync/retries";
 import { settleMembers } from "@/services/sync/rotation";
 import type { Fraction } from "@/services/sync/state";
@@ -31,7 +33,8 @@ import { isContested } from "@/services/sync/trust";
 const FRUITLESS_ROUNDS = 5;
 /** So that a new photo need not wait for a whole album to come down. */
 const FETCHES_PER_TURN = 20;
-/** Joins that were cut off take their turn, and fail, as one more tracker. */
+/** Work that belongs to no one tracker. Each takes its turn, and fails, as if it were one. */
+const RESTORED_ELSEWHERE = "restored";
 const UNFINISHED_JOINS = "joins";
 /** Refusals that the next pull explains. */
 const OUT_OF_STEP = ["history_lost", "unknown_tracker", "conflict"] as const;
@@ -177,10 +180,14 @@ export async function send(conn: Connection, retries: TrackerRetries): Promise<b
     await listUnpublished(session, master.userId),
     await listLinkedIds(session, master.userId),
   ]);
-  const ids = [...linked, ...unpublished, UNFINISHED_JOINS];
+  const ids = [RESTORED_ELSEWHERE, ...linked, ...unpublished, UNFINISHED_JOINS];
   return forEachTracker(conn, "records", retries, ids, async (trackerId) => {
+    if (trackerId === RESTORED_ELSEWHERE) return joinRestoredTrackers(conn).then(() => false);
     if (trackerId === UNFINISHED_JOINS) return resumeJoins(conn);
-    if (unpublished.includes(trackerId)) await publishOnce(conn, trackerId);
+    if (unpublished.includes(trackerId)) {
+      if (await commit(conn, (tx) => mergeIntoSyncedCopy(tx, trackerId))) return true;
+      await publishOnce(conn, trackerId);
+    }
     return sendTracker(conn, trackerId);
   });
 }

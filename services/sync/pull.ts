@@ -145,7 +145,9 @@ async function takeRecords(
 ) {
   for (const link of links) {
     const { trackerId } = link;
-    const records = page.records.filter((record) => record.trackerId === trackerId);
+    const records = [...page.records, ...(page.otherRecords ?? [])].filter(
+      (record) => record.trackerId === trackerId,
+    );
     const move = moves.find((one) => one.trackerId === trackerId);
     if (records.length === 0 && (!move || move.pulled === link.pulled)) continue;
     await forTracker(options, page, trackerId, () =>
@@ -167,7 +169,7 @@ export async function pull(conn: Connection, options: PullOptions): Promise<bool
   const { wait, signal, retries, skipped } = options;
   function request(links: Link[], moved: PullPage["cursor"] = [], seconds = 0) {
     const since = cursorOf(conn, options, links, moved);
-    const answer = conn.relay.pull({ since, wait: seconds }, signal);
+    const answer = conn.relay.pull({ since, wait: seconds, anyKind: true }, signal);
     // It is awaited later, or never if the page before it fails.
     answer.catch(() => {});
     return { since, answer };

@@ -16,8 +16,10 @@ import { signOutDevice } from "@/services/account/devices";
 import { listLeftBehind } from "@/services/account/move";
 import { bringAlong } from "@/services/account/signIn";
 import { accountSetting, retiringSetting } from "@/services/account/store";
+import { restoreTracker } from "@/services/logging/trackerTrash";
 import { formerLabelsOf } from "@/services/sync/formerMembers";
 import { listReplacedVersions } from "@/services/sync/replaced";
+import { deleteTracker } from "@/services/trackers/trackers";
 
 const trackersOn = ({ ctx }) => ctx.db.read(listTrackers);
 const accountsOn = async ({ relay }) =>
@@ -148,6 +150,19 @@ describe("one of each tracker", () => {
     expect(await b.ctx.db.read(listReplacedVersions)).toMatchObject([
       { content: { note: "loser" } },
     ]);
+  });
+
+  test("when it was deleted and restored under a new id before the keys were replaced", async () => {
+    const scene = await twoDevices();
+    const { world, a, b, baby } = scene;
+    await jot(b, baby, "b");
+    await deleteTracker(a.ctx, baby.id);
+    await a.sync();
+    await restoreTracker(a.ctx, baby.id);
+    await replaceKeys(a.engine);
+    await a.sync();
+    await world.link(a, b, { bringTrackers: true });
+    await expectMerged(scene, ["b"]);
   });
 
   test("after a device goes to another account and comes back", async () => {
