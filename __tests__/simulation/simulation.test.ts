@@ -6,8 +6,9 @@ jest.mock("@noble/hashes/scrypt.js", () => jest.requireActual("./cheap/scrypt"))
 
 let mockSabotage = null;
 jest.mock("@/services/sync/merge", () => {
-  const { merge } = jest.requireActual("@/services/sync/merge");
+  const { merge, ...rest } = jest.requireActual("@/services/sync/merge");
   return {
+    ...rest,
     merge: (...input) => (mockSabotage ? mockSabotage(merge, ...input) : merge(...input)),
   };
 });
