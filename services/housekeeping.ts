@@ -1,3 +1,4 @@
+import { dropUnfinishedRestore } from "@/services/backup/cleanUp";
 import type { Context } from "@/services/context";
 import { undoUnfinishedImports } from "@/services/csv/pending";
 import { eraseExpiredTrash } from "@/services/logging/trash";
@@ -9,6 +10,7 @@ const emptyLog = (ctx: Context) =>
 
 /** In order: the sweep and the log clear up after the others. */
 const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
+  dropUnfinishedRestore,
   undoUnfinishedImports,
   eraseExpiredTrash,
   sweepPhotos,

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { BackupNotice } from "@/components/backup/BackupNotice";
 import { UnsavedEntries } from "@/components/entry/UnsavedEntries";
 import { TrackerCard } from "@/components/home/TrackerCard";
 import { useHomeNotices } from "@/components/sync/SyncNotices";
@@ -28,6 +29,7 @@ export function HomeScreen() {
     <>
       <UnsavedEntries />
       {notices.list}
+      <BackupNotice />
     </>
   );
   return (
@@ -44,7 +46,7 @@ export function HomeScreen() {
 }
 
 function Welcome() {
-  const { t } = useTranslation("logging");
+  const { t } = useTranslation(["logging", "backup"]);
   return (
     <>
       <EmptyState
@@ -58,6 +60,11 @@ function Welcome() {
         mode="text"
         label={t("home.empty.account")}
         onPress={() => router.navigate("/account")}
+      />
+      <Button
+        mode="text"
+        label={t("backup:restore.title")}
+        onPress={() => router.navigate("/backup/restore")}
       />
     </>
   );

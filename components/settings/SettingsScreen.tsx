@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { BackupRow, RestoreRow } from "@/components/backup/BackupRows";
 import { RemindersRow } from "@/components/reminders/RemindersRow";
 import { LanguageRow, ThemeRow } from "@/components/settings/AppearanceRows";
 import { DeleteAllRow } from "@/components/settings/DeleteAllRow";
@@ -34,6 +35,8 @@ export function SettingsScreen() {
         <ThemeRow />
       </RowGroup>
       <RowGroup title={t("groups.data")}>
+        <BackupRow />
+        <RestoreRow />
         <Row
           icon="file-import-outline"
           label={t("import")}
