@@ -181,9 +181,13 @@ function checkNoStepBack({ ledger }, row, edits, isDeleted) {
 async function checkPhoto({ ledger, views }, { device }, trackerId, id, paths) {
   const photo = ledger.photos.get(id);
   const text = await textOf(device, paths.get(id));
-  const at = { trackerId, moment: photo.moment };
-  const isCutOff =
-    since(ledger.lostAt, photo.device, at) || since(ledger.silencedAt, photo.device, at);
+  // The tracker may have moved to another id since.
+  const isCutOff = [...ledger.colors]
+    .filter(([, color]) => color === ledger.colors.get(trackerId))
+    .map(([trackerId]) => ({ trackerId, moment: photo.moment }))
+    .some(
+      (at) => since(ledger.lostAt, photo.device, at) || since(ledger.silencedAt, photo.device, at),
+    );
   const isWithAuthor = isCutOff && views.some(({ allPhotos }) => allPhotos.has(photo.text));
   if (!text && (photo.isRemoved || isWithAuthor || ledger.copiedTrackers.has(trackerId))) return;
   check(text === photo.text, "A photo was lost", `${id} on ${device.name}`);
