@@ -1,3 +1,5 @@
+import { CURRENCY_SYMBOL } from "@/utils/numbers";
+
 const REGIONS_BY_SIGN = {
   $: "US CA AU NZ MX AR CL CO EC SV UY PR DO SG HK TW",
   "£": "GB",
@@ -20,9 +22,6 @@ export const CURRENCY_SIGNS: Record<string, string> = Object.fromEntries(
     regions.split(" ").map((region) => [region, sign]),
   ),
 );
-
-/** Signs that a locale places before or after the number, such as `€` and `R$`. */
-export const CURRENCY_SYMBOL = /^[A-Z]{0,2}[$£¥\u20A0-\u20BF]$/;
 
 export const isCurrencySign = (unit: string): boolean =>
   CURRENCY_SYMBOL.test(unit) || Object.hasOwn(REGIONS_BY_SIGN, unit);

@@ -1,6 +1,5 @@
-import { CURRENCY_SYMBOL } from "@/constants/currencies";
 import type { FormatSettings } from "@/utils/format";
-import { decimalMarkOf, roundTo } from "@/utils/numbers";
+import { CURRENCY_SYMBOL, decimalMarkOf, roundTo } from "@/utils/numbers";
 
 export const NO_BREAK_SPACE = "\u00A0";
 

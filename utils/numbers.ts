@@ -3,6 +3,9 @@ export type DecimalMark = "." | ",";
 export const decimalMarkOf = (locale: string): DecimalMark =>
   new Intl.NumberFormat(locale).format(1.5).includes(",") ? "," : ".";
 
+/** Signs that a locale places before or after the number, such as `€` and `R$`. */
+export const CURRENCY_SYMBOL = /^[A-Z]{0,2}[$£¥\u20A0-\u20BF]$/;
+
 const PLAIN = /^[-+]?(\d+\.?\d*|\.\d+)$/;
 // Threes, or India's twos before the last three.
 const GROUPED = /^[-+]?[1-9]\d{0,2}(_\d{2,3})*_\d{3}(\.\d*)?$/;

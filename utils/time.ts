@@ -24,6 +24,9 @@ export const momentAt = (instant: number): Moment => ({
   utcOffset: offsetAt(instant),
 });
 
+export const isSameMinute = (a: number, b: number): boolean =>
+  Math.floor(a / MINUTE) === Math.floor(b / MINUTE);
+
 /** What the clock on the wall read, as milliseconds to be read in UTC. */
 export const wallClock = ({ occurredAt, utcOffset }: Moment): number =>
   occurredAt + utcOffset * MINUTE;

@@ -32,7 +32,7 @@ export function UnsavedEntries({ trackerId }: { trackerId?: string }) {
 
 function UnsavedCard({ unsaved }: { unsaved: UnsavedEntry }) {
   const { tracker, opened, isNew, form } = unsaved;
-  const { t } = useTranslation(["logging", "common"]);
+  const { t } = useTranslation(["logging", "common", "sharing"]);
   const ctx = useAppContext();
   const attempt = useAttempt();
   const wording = useEntryWording();
@@ -45,7 +45,8 @@ function UnsavedCard({ unsaved }: { unsaved: UnsavedEntry }) {
   const facts = [kind, ...details, wording.format.dateTime(entry), photos].filter(Boolean);
 
   async function reopen() {
-    const draft = await attempt(reopenUnsaved(ctx, unsaved));
+    const copyName = t("sharing:notices.keptName", { name: tracker.name });
+    const draft = await attempt(reopenUnsaved(ctx, unsaved, copyName));
     if (draft) resumeEditor(draft.trackerId, draft);
   }
 

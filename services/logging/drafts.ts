@@ -1,4 +1,5 @@
 // What was typed in an editor that closed without the user asking.
+import { LIMITS } from "@/constants/limits";
 import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Transaction } from "@/db/database";
 import { defineSetting } from "@/db/settings";
@@ -67,16 +68,25 @@ export const fieldsFor = (tracker: TrackerWithFields, start: EditorStart): Field
   });
 
 /** Gives the draft a tracker to be finished in: its own if that is possible again, or a copy. */
-export const reopenUnsaved = (ctx: Context, unsaved: UnsavedEntry): Promise<EditorDraft> =>
+export const reopenUnsaved = (
+  ctx: Context,
+  unsaved: UnsavedEntry,
+  copyName: string,
+): Promise<EditorDraft> =>
   ctx.db.write(async (tx) => {
     const isPossible = await mayLogIn(tx, unsaved.trackerId);
-    const draft = isPossible ? unsaved : await inCopyOfTracker(tx, unsaved);
+    const draft = isPossible ? unsaved : await inCopyOfTracker(tx, unsaved, copyName);
     await keepDraft(tx, draft);
     return draft;
   });
 
-async function inCopyOfTracker(tx: Transaction, unsaved: UnsavedEntry): Promise<EditorDraft> {
-  const trackerId = await insertTracker(tx, draftOf(unsaved.tracker));
+async function inCopyOfTracker(
+  tx: Transaction,
+  unsaved: UnsavedEntry,
+  copyName: string,
+): Promise<EditorDraft> {
+  const name = [...copyName].slice(0, LIMITS.trackerName).join("");
+  const trackerId = await insertTracker(tx, { ...draftOf(unsaved.tracker), name });
   // The photos that a stored entry came with belong to its own tracker.
   const opened = { ...unsaved.opened, photos: [] };
   const photos = addedPhotos(unsaved.opened, unsaved.form);

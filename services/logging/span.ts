@@ -22,7 +22,7 @@ import {
 } from "@/services/logging/pauses";
 import {
   DAY,
-  MINUTE,
+  isSameMinute,
   type Moment,
   SECOND,
   sameZoneAt,
@@ -150,8 +150,6 @@ function choose(
 }
 
 // No picker shows seconds, so a time that is set back to its first minute gets them back.
-const isSameMinute = (a: number, b: number) => Math.floor(a / MINUTE) === Math.floor(b / MINUTE);
-
 export function withStart(rules: FormRules, form: EntryForm, moment: Moment): EntryForm {
   const isBack = isSameMinute(moment.occurredAt, rules.opened.occurredAt);
   const { occurredAt, utcOffset } = isBack ? rules.opened : moment;

@@ -22,7 +22,7 @@ import { groupDuplicates } from "@/services/timers/duplicates";
 import { lastSideValues, nextSideField } from "@/services/timers/sides";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { durationFields, kindOf } from "@/services/trackers/fields";
-import { offsetAt, SECOND } from "@/utils/time";
+import { isSameMinute, offsetAt, SECOND } from "@/utils/time";
 
 type TimerRef = Pick<Timer, "id" | "trackerId">;
 
@@ -117,8 +117,11 @@ export const runTimerOn = (ctx: Context, ref: TimerRef, fieldId: string) =>
     return { fieldId, segments: [...closeSegments(timer, now), { fieldId, from: now, to: null }] };
   });
 
-export const correctTimerStart = (ctx: Context, ref: TimerRef, startedAt: number) =>
+export const correctTimerStart = (ctx: Context, ref: TimerRef, picked: number) =>
   changeTimer(ctx, ref, (timer, now) => {
+    // No picker shows seconds, so a start that is set back to its first minute gets them back.
+    const original = timer.segments[0]?.originalFrom;
+    const startedAt = original !== undefined && isSameMinute(picked, original) ? original : picked;
     const pausedAt = timer.segments.at(-1)?.to ?? Infinity;
     if (!(startedAt <= now && startedAt < pausedAt)) throw refusal("timerStartTooLate");
     if (now - startedAt > LIMITS.durationSeconds * SECOND) throw refusal("timerStartTooEarly");

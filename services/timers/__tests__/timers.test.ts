@@ -127,6 +127,7 @@ test("a timer counts as forgotten after 24 hours", async () => {
 });
 
 test("moving the start later and back restores each side, and years ago is refused", async () => {
+  ctx.clock.advance(41_000);
   const timer = await start("breastfeed");
   ctx.clock.advance(10 * MINUTE);
   await runTimerOn(ctx, timer, idOf("right"));
@@ -137,7 +138,7 @@ test("moving the start later and back restores each side, and years ago is refus
   };
   await correctTimerStart(ctx, timer, timer.startedAt + 12 * MINUTE);
   expect(await sides()).toEqual([0, 3]);
-  await correctTimerStart(ctx, timer, timer.startedAt);
+  await correctTimerStart(ctx, timer, timer.startedAt - 41_000);
   expect(await sides()).toEqual([10, 5]);
   await expect(correctTimerStart(ctx, timer, Date.parse("2018-03-10"))).rejects.toThrow(
     "timerStartTooEarly",
