@@ -70,7 +70,11 @@ export async function updateAccount(tx: Transaction, changes: Partial<Account>):
 }
 
 /** A key in the secure store. */
-export const secretKey = ({ secrets }: Context, name: string, thisDeviceOnly = false) => ({
+export const secretKey = (
+  { secrets }: Pick<Context, "secrets">,
+  name: string,
+  thisDeviceOnly = false,
+) => ({
   async get() {
     const stored = await secrets.get(name);
     return stored === null ? null : fromBase64(stored);
@@ -79,7 +83,8 @@ export const secretKey = ({ secrets }: Context, name: string, thisDeviceOnly = f
   delete: () => secrets.delete(name),
 });
 
-export const storedSeed = (ctx: Context, userId: string) => secretKey(ctx, `seed.${userId}`);
+export const storedSeed = (ctx: Pick<Context, "secrets">, userId: string) =>
+  secretKey(ctx, `seed.${userId}`);
 export const storedDeviceKey = (ctx: Context) => secretKey(ctx, "deviceKey", true);
 
 const TOKEN = "token";
