@@ -86,7 +86,8 @@ test("check 8: a revoked member loses the tracker, and new entries use the next 
   await share(owner, id, "Editor", guest);
   const generations = () => {
     const database = new Sqlite(join(relay.dataDir, "relay.db"), { readonly: true });
-    const query = "select keyGeneration from records where trackerId = ? and kind = 'entry'";
+    const query =
+      "select keyGeneration from records where trackerId = unhex(?, '-') and kind = 'entry'";
     const found = database.prepare(query).pluck().all(id);
     database.close();
     return found;

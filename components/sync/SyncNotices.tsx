@@ -22,7 +22,6 @@ export function SyncNotices({ notices, account }: Props) {
   const { gone, replaced, held } = notices;
   const toAccount = leadTo(t("trouble.open"), "/account");
   const shown = [
-    !!account?.count && <AccountNotices key="account" notices={account} />,
     ...gone.map((notice) => <GoneNotice key={notice.id} notice={notice} />),
     ...held.map(({ trackerId, name, why }) => (
       <Notice
@@ -37,6 +36,7 @@ export function SyncNotices({ notices, account }: Props) {
         }
       />
     )),
+    !!account?.count && <AccountNotices key="account" notices={account} />,
     replaced > 0 && (
       <Notice
         key="replaced"

@@ -1,4 +1,5 @@
 // Entries that can no longer go to their tracker are offered back to the user, with their photos.
+import { dequal } from "dequal";
 import type { Entry } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
 import { findRow } from "@/db/records";
@@ -107,6 +108,14 @@ async function collectReplaced(session: Session, trackerId: string): Promise<Off
   return offered;
 }
 
+/** A bare entry adds nothing if its photos come with a replaced version. */
+function isCoveredBy(replaced: Offered[], { entry, photos: files }: Offered) {
+  const isBare = entry.photoIds.length === 0 && entry.note === "" && dequal(entry.values, {});
+  const isHeld = ({ localPath }: OfferedPhoto) =>
+    replaced.some((version) => version.photos.some((held) => held.localPath === localPath));
+  return isBare && files.length > 0 && files.every(isHeld);
+}
+
 /**
  * Takes someone else's tracker off this device. It offers back what is unsent, and all that the user
  * logged: a restore may have erased that or may yet, and only the relay could say otherwise.
@@ -118,10 +127,9 @@ export async function giveUpTracker(
 ): Promise<void> {
   const tracker = await findTracker(tx, trackerId);
   const link = await findLink(tx, trackerId);
-  const offered = [
-    ...(await collectOffer(tx, trackerId, "dirty = 1", link?.userId)),
-    ...(await collectReplaced(tx, trackerId)),
-  ];
+  const replaced = await collectReplaced(tx, trackerId);
+  const own = await collectOffer(tx, trackerId, "dirty = 1", link?.userId);
+  const offered = [...own.filter((one) => !isCoveredBy(replaced, one)), ...replaced];
   if (tracker && (offered.length > 0 || why !== "left")) {
     const people = tracker.ownerLabel ? [tracker.ownerLabel] : [];
     await addNotice(tx, why, tracker, { people, offer: { tracker, offered } });

@@ -122,7 +122,7 @@ describe("on loss of access", () => {
     bob.intercept = null;
     await revoke(scene, bob);
     await bob.sync();
-    expect(await offersOn(bob)).toEqual([["", "bath"]]);
+    expect(await offersOn(bob)).toEqual([["first", "bath"]]);
   });
 });
 
