@@ -12,11 +12,14 @@ interface Split {
 
 /** A field of an unknown type is not asked for here, as if archived, and its values still show. */
 function splitField(plain: Content): Split {
-  const { type, archived = false } = plain;
-  if (typeof type !== "string" || (FIELD_TYPES as readonly string[]).includes(type)) {
+  const { label, sortIndex, version: _version, authorDeviceId: _author, lineage: _lineage, ...settings } = plain;
+  if (typeof plain.type !== "string" || (FIELD_TYPES as readonly string[]).includes(plain.type)) {
     return { known: plain, extra: null };
   }
-  return { known: { ...plain, type: "text", archived: true }, extra: { type, archived } };
+  return {
+    known: { label, sortIndex, type: "text", archived: true },
+    extra: { archived: false, ...settings },
+  };
 }
 
 function splitValues(plain: Content): Split {
@@ -36,9 +39,8 @@ export const splitNewerContent = (kind: RecordKind, plain: Content): Split => {
 
 /** The reverse, which also returns the properties that this release has never heard of. */
 export function joinNewerContent(kind: RecordKind, known: Content, extra: Content): Content {
+  if (kind === "field" && extra.type) return { ...known, ...extra };
   const joined = { ...extra, ...known };
-  if (kind === "field" && extra.type)
-    return { ...joined, type: extra.type, archived: extra.archived };
   if (isContent(extra.values) && isContent(known.values)) {
     joined.values = { ...extra.values, ...known.values };
   }
