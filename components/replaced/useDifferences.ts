@@ -115,6 +115,12 @@ export function useDifferences(
   return differing(comparison, trackerLines);
 }
 
+/** A restored photo has a new id and its old file. */
+const shownOf = (line?: Line) => ({
+  ...line,
+  photos: line?.photos?.map(({ id, localPath }) => localPath ?? id),
+});
+
 /** Two versions of one record have the same lines. A deleted one has none to show. */
 function differing<Version>(
   versions: { replaced: Version; current?: Version },
@@ -125,6 +131,6 @@ function differing<Version>(
     return { replaced: replaced.filter(({ text, photos }) => text || photos), current: [] };
   }
   const current = linesOf(versions.current);
-  const differs = (_: Line, at: number) => !dequal(replaced[at], current[at]);
+  const differs = (_: Line, at: number) => !dequal(shownOf(replaced[at]), shownOf(current[at]));
   return { replaced: replaced.filter(differs), current: current.filter(differs) };
 }

@@ -13,20 +13,20 @@ import { momentAt } from "@/utils/time";
 interface Props {
   tracker: StoredTracker;
   version: EntryVersion;
-  current?: EntryVersion;
+  isCurrent: boolean;
+  /** Only what differs from this one is shown. */
+  comparedTo?: EntryVersion;
   author: string;
   onRestore?: () => void;
 }
 
-/** The current version in full, or an earlier one with only what differs from that. */
-export function VersionCard({ tracker, version, current, author, onRestore }: Props) {
+export function VersionCard({ tracker, version, isCurrent, comparedTo, author, onRestore }: Props) {
   const { t } = useTranslation("trash");
   const { format } = useEntryWording();
-  const isCurrent = version === current;
   const { replaced: lines } = useDifferences(tracker, {
     kind: "entry",
     replaced: version.entry,
-    current: isCurrent ? undefined : current?.entry,
+    current: comparedTo?.entry,
   });
   const when = format.dateTime(momentAt(version.editedAt));
   return (
@@ -38,7 +38,7 @@ export function VersionCard({ tracker, version, current, author, onRestore }: Pr
         detail={when}
         lines={lines}
       />
-      {lines.length === 0 && <Text tone="muted">{t("versions.same")}</Text>}
+      {lines.length === 0 && !isCurrent && <Text tone="muted">{t("versions.same")}</Text>}
       {onRestore && (
         <CardActions>
           <Button

@@ -54,7 +54,8 @@ export function VersionsScreen({ tracker }: { tracker: StoredTracker }) {
             <VersionCard
               tracker={tracker}
               version={item}
-              current={current}
+              isCurrent={item === current}
+              comparedTo={item === current ? earlier[0] : current}
               author={authorOf(item)}
               onRestore={
                 item !== current && canLog(tracker) ? () => attempt(restore(item.id)) : undefined

@@ -58,8 +58,6 @@ export const deleteEntry = (ctx: Context, trackerId: string, id: string): Promis
     await reviseRow(tx, entries, row, { deleted: true, trashedAt: tx.now });
   });
 
-export const undoEntry = deleteEntry;
-
 export const restoreEntry = (ctx: Context, trackerId: string, id: string): Promise<void> =>
   ctx.db.write(async (tx) => {
     const row = await findRow(tx, entries, trackerId, id);
