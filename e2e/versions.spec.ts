@@ -30,7 +30,9 @@ test("the owner restores what an editor overwrote and then deleted", async ({
   await expect(shown(owner, "Current version")).toBeVisible();
   await expect(owner.getByRole("group", { name: "Ben" })).toBeVisible();
   await expectAccessible(owner);
-  await button(owner, /^Restore the version/).last().click();
+  await button(owner, /^Restore the version/)
+    .last()
+    .click();
 
   await entry(ben, "first diaper").click();
   await expect(async () => expect((await photoOn(ben)).length).toBeGreaterThan(1000)).toPass();

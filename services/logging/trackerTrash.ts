@@ -9,6 +9,7 @@ import { emptyLog, eraseTrackerContent } from "@/db/trash";
 import { storedSeed } from "@/services/account/store";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
+import { clearDraft, interruptedEditor, unsavedEntries } from "@/services/logging/drafts";
 import { restoreUnderNewId } from "@/services/sync/restoredTrackers";
 import { SHAPES } from "@/services/sync/shapes";
 import { deleteTracker } from "@/services/trackers/trackers";
@@ -54,6 +55,12 @@ export async function emptyTracker(tx: Transaction, id: string) {
   const row = await findTrackerRow(tx, id);
   if (!row?.deleted) return;
   await eraseTrackerContent(tx, id);
+  for (const draft of [
+    await interruptedEditor.get(tx),
+    ...((await unsavedEntries.get(tx)) ?? []),
+  ]) {
+    if (draft?.trackerId === id) await clearDraft(tx, draft.opened.id);
+  }
   if (await findLink(tx, id)) await updateLink(tx, id, { labels: {} });
   const { usual, blank } = SHAPES.tracker;
   await putRows(tx, trackers, [{ ...row, ...usual, ...blank, extra: null, trashedAt: null }]);

@@ -12,7 +12,14 @@ interface Split {
 
 /** A field of an unknown type is not asked for here, as if archived, and its values still show. */
 function splitField(plain: Content): Split {
-  const { label, sortIndex, version: _version, authorDeviceId: _author, lineage: _lineage, ...settings } = plain;
+  const {
+    label,
+    sortIndex,
+    version: _version,
+    authorDeviceId: _author,
+    lineage: _lineage,
+    ...settings
+  } = plain;
   if (typeof plain.type !== "string" || (FIELD_TYPES as readonly string[]).includes(plain.type)) {
     return { known: plain, extra: null };
   }

@@ -13,6 +13,7 @@ import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { entriesOn, notesOn, testWorld } from "@/__tests__/helpers/testWorld";
 import { openNodeDriver } from "@/db/drivers/node";
 import { listTrackers } from "@/db/trackers";
+import { keepDraft } from "@/services/logging/drafts";
 import {
   deleteTrackerWithUndo,
   eraseTracker,
@@ -165,6 +166,8 @@ describe("what is erased for good", () => {
       });
     }
     await owner.sync();
+    const draft = { trackerId: baby.id, opened: { id: "new" }, form: { note: "planted draft" } };
+    await owner.ctx.db.write((tx) => keepDraft(tx, draft));
     await deleteTracker(owner.ctx, baby.id);
     await owner.sync();
     expect(onDisk()).toContain("planted note");
