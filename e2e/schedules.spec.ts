@@ -30,7 +30,7 @@ async function startMedicine(page: Page, answer: string, name: string, dose: str
   await expect(page.getByRole("radio", { checked: true })).toHaveCount(0);
   await radio(page, answer).click();
   await page.getByRole("textbox", { name: "Medicine" }).fill(name);
-  await page.getByRole("textbox", { name: "Dose" }).fill(dose);
+  await field(page, "Dose").fill(dose);
   await page.getByRole("radio", { name: "mg" }).click();
 }
 

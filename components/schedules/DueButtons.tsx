@@ -26,7 +26,6 @@ export function DueButtons({ tracker, item, label, compact }: Props) {
   const log = useQuickLog(tracker);
   const answers = useScheduleAnswers(tracker);
   const { schedule, name, values, status, plannedFor } = item;
-  const named = { label, plannedFor };
   const isOwner = canManage(tracker);
   const quiet = (text: string, onPress: () => void, mode: "text" | "outlined" = "outlined") => (
     <Button
@@ -75,7 +74,7 @@ export function DueButtons({ tracker, item, label, compact }: Props) {
           mode="text"
           label={t("skip")}
           aria-label={t("skipNamed", { name })}
-          onPress={() => log(values, { ...named, skipped: true })}
+          onPress={() => log(values, { label, plannedFor, skipped: true })}
           style={styles.skip}
         />
       )}
@@ -84,7 +83,7 @@ export function DueButtons({ tracker, item, label, compact }: Props) {
           mode="tonal"
           label={t(verb)}
           aria-label={t(`${verb}Named`, { name })}
-          onPress={() => log(values, { ...named, edit: item.needsEditor })}
+          onPress={() => log(values, { label, plannedFor, edit: item.needsEditor })}
           style={styles.main}
         />
       )}

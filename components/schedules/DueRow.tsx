@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: SPACE.xs,
+    gap: SPACE.xs,
     minHeight: TARGET,
   },
   about: {

@@ -32,6 +32,7 @@ test("the editor says what is missing, keeps what was typed, and saves a medicin
 
   fireEvent.changeText(screen.getByLabelText("Medicine"), "Syrup");
   await press("button", "Save");
+  await press("button", "Not now");
   await screen.findByText("Syrup · 2.5");
   const { schedules } = await loadTracker(ctx, me.id);
   expect(schedules).toMatchObject([{ rule: { type: "daily", times: [480, 1200] } }]);
