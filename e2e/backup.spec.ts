@@ -34,7 +34,8 @@ test("with no account, a backup file brings an entry and its photo to a new brow
   await expect(shown(page, "Backup made")).toBeVisible();
 
   const next = await newDevice();
-  await next.goto("/backup/restore");
+  await next.goto("/");
+  await button(next, "Restore a backup").click();
   async function choose(file: string) {
     const chooser = next.waitForEvent("filechooser");
     await button(next, "Choose a backup file").click();

@@ -42,11 +42,11 @@ test("a backup counts once the user has saved it, and restores on an empty phone
   screen.unmount();
   await eraseStorage();
 
+  const fresh = await renderApp("/backup/restore");
   const copy = new File(Paths.cache, "DocumentPicker", "picked.age");
   copy.create({ intermediates: true });
   copy.write(bytes);
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: copy.uri, name: "backup.zip.age" }] });
-  const fresh = await renderApp("/backup/restore");
   await press("button", "Choose a backup file");
   await typeWords(seed);
   await press("button", "Open the backup");
