@@ -55,7 +55,7 @@ export async function unwrapKeys(seed: Uint8Array): Promise<boolean> {
   const stored = await readWrappedKeys();
   const keys = stored && openValue(wrappingKey(seed), stored.sealed, binding());
   if (!v.is(KeysSchema, keys)) return false;
-  await storedSeed({ secrets } as Context, keys.userId).set(seed);
+  await storedSeed({ secrets }, keys.userId).set(seed);
   await secrets.set(PHOTO_KEY, keys.photos);
   await secrets.set(DATABASE_KEY, keys.database);
   return true;
