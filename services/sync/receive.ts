@@ -20,8 +20,6 @@ import { mergeKind } from "@/services/sync/mergeRecords";
 import { sealedTypeOf } from "@/services/sync/newerContent";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
-export { mergeKind };
-
 /** Records between two chances to yield. */
 export const RECORDS_PER_STEP = 5;
 /** Logging may wait behind a commit, so one holds only what this device opens in a few slices. */
