@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CardActions } from "@/components/sync/CardActions";
@@ -27,10 +28,12 @@ export function UnsavedEntries({ trackerId }: { trackerId?: string }) {
   const all = useLiveQuery(unsavedEntries.get, { tables: [unsavedEntries.table] }) ?? [];
   return all
     .filter((unsaved) => trackerId === undefined || unsaved.trackerId === trackerId)
-    .map((unsaved) => <UnsavedCard key={unsaved.opened.id} unsaved={unsaved} />);
+    .map((unsaved) => (
+      <UnsavedCard key={unsaved.opened.id} unsaved={unsaved} isInTracker={!!trackerId} />
+    ));
 }
 
-function UnsavedCard({ unsaved }: { unsaved: UnsavedEntry }) {
+function UnsavedCard({ unsaved, isInTracker }: { unsaved: UnsavedEntry; isInTracker: boolean }) {
   const { tracker, opened, isNew, form } = unsaved;
   const { t } = useTranslation(["logging", "common", "sharing"]);
   const ctx = useAppContext();
@@ -47,7 +50,10 @@ function UnsavedCard({ unsaved }: { unsaved: UnsavedEntry }) {
   async function reopen() {
     const copyName = t("sharing:notices.keptName", { name: tracker.name });
     const draft = await attempt(reopenUnsaved(ctx, unsaved, copyName));
-    if (draft) resumeEditor(draft.trackerId, draft);
+    if (!draft) return;
+    // The editor then closes onto the tracker that it saved in, not onto the one that was lost.
+    (isInTracker ? router.replace : router.navigate)(`/tracker/${draft.trackerId}`);
+    resumeEditor(draft.trackerId, draft);
   }
 
   async function discard() {

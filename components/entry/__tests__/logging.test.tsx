@@ -112,6 +112,7 @@ test.each([
   await screen.findByText("Saved");
   const own = (await ctx.db.read(listTrackers)).find(({ role }) => role === "owner");
   expect(await entriesOf(ctx, own)).toMatchObject([{ kind: "bottle", note: "half typed" }]);
+  expect(screen).toHavePathname(`/tracker/${own.id}`);
   expect(screen.queryByText(/was not saved/)).toBeNull();
 });
 
@@ -122,7 +123,7 @@ test("Log again asks about a slip, saves a new fill and leaves the old one; an e
     return [tracker, await log(ctx, tracker, { type: "fuel", odometer: 12110, volume: 40 }, at)];
   });
   const ctx = await renderApp(`/tracker/${car.id}`);
-  await press("button", /Fuel.*12,110/);
+  await press("button", /^12,110\skm · 40/);
   await type("Odometer", "124100");
   await press("button", "Log again");
   await press("button", /^Save as 12,410/);
@@ -132,12 +133,12 @@ test("Log again asks about a slip, saves a new fill and leaves the old one; an e
     old,
   ]);
 
-  await press("button", /Fuel.*12,410/);
+  await press("button", /^12,410\skm · 40/);
   await type("Volume", "41");
   await press("button", "Save");
-  await screen.findByRole("button", { name: /Fuel.*41\sL/ });
+  await screen.findByRole("button", { name: /^12,410\skm · 41/ });
   await press("button", "Undo");
-  await screen.findByRole("button", { name: /Fuel.*12,410.*40\sL/ });
+  await screen.findByRole("button", { name: /^12,410\skm · 40/ });
 });
 
 test("a viewer reads entries and has nothing to log with", async () => {
