@@ -247,6 +247,15 @@ async function checkStatus({ relay }, device) {
   check(!(await device.read(retiringSetting.get))?.length, "Old keys still work", device.name);
 }
 
+/** A member who publishes another's tracker id by hand is left with a copy that nobody else has. */
+async function isHeldOnlyBySquatter({ relay, ledger }, trackerId, holders) {
+  const members = await relay.store.find("members", { trackerId });
+  const owner = members.find(({ role }) => role === "owner");
+  return (
+    ledger.hasMisuse && holders.every(({ device }) => device.ctx.identity.userId === owner?.userId)
+  );
+}
+
 export async function judge(world) {
   const { ledger } = world;
   await checkScreens(world);
@@ -264,6 +273,7 @@ export async function judge(world) {
   for (const trackerId of live) {
     const holders = views.filter(({ trackers }) => trackers.has(trackerId));
     const owner = holders.find(({ trackers }) => trackers.get(trackerId).role === "owner");
+    if (!owner && (await isHeldOnlyBySquatter(world, trackerId, holders))) continue;
     check(owner, "A tracker outlived its owner's", trackerId);
     await checkMembers(world, trackerId, holders, views);
     checkAgreement(trackerId, holders, owner);
