@@ -29,10 +29,12 @@ export async function takeSeat(
   leastRole: Role,
 ): Promise<Seat> {
   const columns = ["userId", "role", "status"] as const;
-  const members = await reader.find("members", { trackerId }, { columns });
+  const [members, [tracker]] = await Promise.all([
+    reader.find("members", { trackerId }, { columns }),
+    reader.find("trackers", { trackerId }),
+  ]);
   const member = members.find((row) => row.userId === userId);
   if (!member) throw refusal("unknown_tracker");
-  const [tracker] = await reader.find("trackers", { trackerId });
   if (!tracker || member.status !== "active") throw noAccess([trackerId]);
   if (RANK[member.role] < RANK[leastRole]) {
     throw refusal("wrong_role", `This needs the ${leastRole} role`);

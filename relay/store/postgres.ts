@@ -1,9 +1,9 @@
-import { CompiledQuery, Kysely, PostgresDialect } from "kysely";
+import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import { migrate } from "./migrations";
 import { shareWakeUps } from "./postgresWakeUps";
 import type { AnyDatabase } from "./sqlQueries";
-import { createSqlStore, type Outage } from "./sqlStore";
+import { type Connection, createSqlStore, type Outage } from "./sqlStore";
 import type { Store, WakeListener } from "./store";
 
 /** Pages and photos are read on connections of their own, so a crowd of them delays no write. */
@@ -49,35 +49,35 @@ function withSessionSettings(address: string) {
   return url.href;
 }
 
-/** pg prepares only the queries that have a name, and Kysely gives none. */
-function withNamedStatements(pool: pg.Pool) {
-  const names = new Map<string, string>();
-  const nameOf = (text: string) => {
-    const name = names.get(text) ?? `q${names.size}`;
-    names.set(text, name);
-    return name;
-  };
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query(values.length > 0 ? { name: nameOf(text), text, values } : { text });
-      return { query: query as never, release: () => client.release() };
-    },
+const statementNames = new Map<string, string>();
+
+/** pg prepares only the queries that have a name. */
+function nameOf(text: string) {
+  const name = statementNames.get(text) ?? `q${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+function connectionOn(client: pg.PoolClient): Connection {
+  const { stream } = (client as unknown as pg.Client).connection;
+  return async ({ sql: text, parameters: values }) => {
+    // The queries of one turn leave in one packet.
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return (await client.query(values?.length ? { name: nameOf(text), text, values } : { text }))
+      .rows;
   };
 }
 
-function connect(config: pg.ClientConfig, max: number) {
+function createPool(config: pg.ClientConfig, max: number) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   // A new connection costs a sign-in and every statement's preparation, so idle ones stay.
-  const pool = new pg.Pool({ ...config, types, max, idleTimeoutMillis: 0 });
+  const pool = new pg.Pool({ ...config, types, max, idleTimeoutMillis: 0, pipeline: true });
   // A broken connection fails its query and leaves the pool; unheard, it would end the process.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
-  const dialect = new PostgresDialect({ pool: withNamedStatements(pool) });
-  return { pool, db: new Kysely<AnyDatabase>({ dialect }) };
+  return pool;
 }
 
 export async function openPostgresStore(url: string, onWake: WakeListener): Promise<Store> {
@@ -87,8 +87,9 @@ export async function openPostgresStore(url: string, onWake: WakeListener): Prom
     keepAliveInitialDelayMillis: 60_000,
     connectionTimeoutMillis: 5000,
   };
-  const { pool, db } = connect(config, WRITE_CONNECTIONS);
-  const { db: readDb } = connect(config, READ_CONNECTIONS);
+  const pool = createPool(config, WRITE_CONNECTIONS);
+  const readPool = createPool(config, READ_CONNECTIONS);
+  const db = new Kysely<AnyDatabase>({ dialect: new PostgresDialect({ pool }) });
 
   try {
     await migrate(db, "bytea");
@@ -96,19 +97,25 @@ export async function openPostgresStore(url: string, onWake: WakeListener): Prom
     return createSqlStore(
       {
         db,
-        readDb,
+        async connect(purpose, work) {
+          const client = await (purpose === "snapshot" ? readPool : pool).connect();
+          return work(connectionOn(client)).finally(() => client.release());
+        },
+        isPipelined: true,
         beginRead: "begin isolation level repeatable read read only",
         beginWrite: "begin isolation level read committed",
         selectBlob: SELECT_BLOB,
         // Unlike a row lock, this also covers a tracker or an account that is being created.
-        lock: (name) =>
-          CompiledQuery.raw("select pg_advisory_xact_lock(hashtextextended($1, 0))", [name]),
+        lock: (name) => ({
+          sql: "select pg_advisory_xact_lock(hashtextextended($1, 0))",
+          parameters: [name],
+        }),
         announce,
         outageOf,
         close: () =>
           stop()
             .then(() => db.destroy())
-            .then(() => readDb.destroy()),
+            .then(() => readPool.end()),
       },
       onWake,
     );

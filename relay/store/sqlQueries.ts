@@ -1,10 +1,15 @@
-import { type Compilable, CompiledQuery, type ExpressionBuilder, type Kysely } from "kysely";
+import type { Compilable, ExpressionBuilder, Kysely } from "kysely";
 import { encodeValue } from "./sqlColumns";
 import type { Condition } from "./store";
 import { PRIMARY_KEYS, type TableName } from "./tables";
 
 /** `Rows` types the store's callers; down here a table is any set of columns. */
 export type AnyDatabase = Record<string, Record<string, unknown>>;
+
+export interface Query {
+  sql: string;
+  parameters?: unknown[];
+}
 
 type Comparison = [column: string, operator: "=" | "in" | ">" | "<=", value: unknown];
 
@@ -52,10 +57,10 @@ const allOf = (comparisons: Comparison[]) => (eb: ExpressionBuilder<AnyDatabase,
 export function createQueries(db: Kysely<AnyDatabase>) {
   const texts = new Map<string, string>();
 
-  function compiled(shape: string, parameters: unknown[], build: () => Compilable) {
+  function compiled(shape: string, parameters: unknown[], build: () => Compilable): Query {
     const text = texts.get(shape) ?? build().compile().sql;
     texts.set(shape, text);
-    return CompiledQuery.raw(text, parameters);
+    return { sql: text, parameters };
   }
 
   function select(

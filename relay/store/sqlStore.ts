@@ -1,9 +1,9 @@
-import { CompiledQuery, type Kysely } from "kysely";
+import type { Kysely } from "kysely";
 import { refusal } from "@/protocol/errors";
 import { busy } from "@/relay/busy";
 import { groupCommits } from "./groupCommit";
 import { decodeRows } from "./sqlColumns";
-import { type AnyDatabase, createQueries } from "./sqlQueries";
+import { type AnyDatabase, createQueries, type Query } from "./sqlQueries";
 import type { Reader, Store, Writer } from "./store";
 
 const OUTAGES = {
@@ -12,18 +12,27 @@ const OUTAGES = {
 };
 export type Outage = keyof typeof OUTAGES | "busy";
 
+/** Runs queries in the order of the calls, and returns their rows. */
+export type Connection = (query: Query) => Promise<unknown[]>;
+
 /** The little that SQLite and PostgreSQL do differently. */
 interface SqlEngine {
+  /** Only builds the queries: running them through Kysely costs more than most of them take. */
   db: Kysely<AnyDatabase>;
-  /** Where `read` runs, if it has connections of its own. */
-  readDb?: Kysely<AnyDatabase>;
+  /** `snapshot` is for a transaction that only reads. */
+  connect<Result>(
+    purpose: "snapshot" | "other",
+    work: (connection: Connection) => Promise<Result>,
+  ): Promise<Result>;
+  /** True if a failed query fails the rest of its transaction, so that none need wait for another. */
+  isPipelined: boolean;
   beginRead: string;
   beginWrite: string;
   /** Selects a blob by tracker and photo, as rows of `part` in order. */
   selectBlob: string;
   scrub?: Store["scrub"];
   /** Absent where one write transaction runs at a time anyway. */
-  lock?(name: string): CompiledQuery;
+  lock?(name: string): Query;
   /** Called after a commit, to wake the devices that wait on other processes. */
   announce?(userIds: string[]): void;
   /** Null for a fault of the query, and not of the database as a whole. */
@@ -31,14 +40,27 @@ interface SqlEngine {
   close(): Promise<void>;
 }
 
-type Connection = Kysely<AnyDatabase>;
+/** `send` is for a query whose rows nobody needs. */
+interface Transaction {
+  ask: Connection;
+  send(query: Query): Promise<unknown>;
+}
 
-const run = (connection: Connection, text: string) =>
-  connection.executeQuery(CompiledQuery.raw(text));
+/** A sent query is not waited for. Its failure shows at the next `ask`, at the latest the commit. */
+function pipelined(connection: Connection): Transaction {
+  let sent: Promise<unknown> = Promise.resolve();
+  function ask(query: Query) {
+    const [earlier, rows] = [sent, connection(query)];
+    rows.catch(() => undefined);
+    const answer = earlier.then(() => rows);
+    sent = answer;
+    return answer;
+  }
+  return { ask, send: async (query) => void ask(query).catch(() => undefined) };
+}
 
 export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) => void): Store {
-  const { db, readDb = db } = engine;
-  const queries = createQueries(db);
+  const queries = createQueries(engine.db);
 
   function nameOutage(cause: unknown): never {
     const outage = engine.outageOf(cause);
@@ -49,29 +71,26 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
   const readerOn = (connection: Connection): Reader => ({
     async find(table, where, options = {}) {
       const query = queries.select(table, where, options);
-      return query ? decodeRows(table, (await connection.executeQuery(query)).rows) : [];
+      return query ? decodeRows(table, await connection(query)) : [];
     },
     async readBlob(trackerId, photoId) {
-      const query = CompiledQuery.raw(engine.selectBlob, [trackerId, photoId]);
-      const { rows } = await connection.executeQuery<{ part: Buffer }>(query);
-      const parts = rows.map((row) => row.part);
+      const rows = await connection({ sql: engine.selectBlob, parameters: [trackerId, photoId] });
+      const parts = (rows as { part: Buffer }[]).map((row) => row.part);
       return parts.length === 1 ? (parts[0] as Buffer) : Buffer.concat(parts);
     },
   });
 
-  const writerOn = (connection: Connection, woken: Set<string>): Writer => ({
-    ...readerOn(connection),
+  const writerOn = ({ ask, send }: Transaction, woken: Set<string>): Writer => ({
+    ...readerOn(ask),
     async lock(name) {
-      if (engine.lock) await connection.executeQuery(engine.lock(name));
+      if (engine.lock) await send(engine.lock(name));
     },
     async put(table, rows) {
-      for (const query of queries.upsertAll(table, rows)) {
-        await connection.executeQuery(query);
-      }
+      for (const query of queries.upsertAll(table, rows)) await send(query);
     },
     async remove(table, where) {
       const query = queries.remove(table, where);
-      if (query) await connection.executeQuery(query);
+      if (query) await send(query);
     },
     wake(userIds) {
       for (const userId of userIds) woken.add(userId);
@@ -79,38 +98,43 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
   });
 
   function transact<Result>(
-    on: Connection,
-    begin: string,
-    work: (connection: Connection) => Promise<Result>,
+    purpose: "snapshot" | "other",
+    work: (transaction: Transaction) => Promise<Result>,
   ) {
-    return on.connection().execute(async (connection) => {
-      await run(connection, begin);
+    return engine.connect(purpose, async (connection) => {
+      const transaction = engine.isPipelined
+        ? pipelined(connection)
+        : { ask: connection, send: connection };
+      // A write must not run outside a transaction, so it waits for its `begin`.
+      if (purpose === "snapshot") await transaction.send({ sql: engine.beginRead });
+      else await transaction.ask({ sql: engine.beginWrite });
       try {
-        const result = await work(connection);
-        await run(connection, "commit");
+        const result = await work(transaction);
+        await transaction.ask({ sql: "commit" });
         return result;
       } catch (error) {
         // After a full disk or a lost connection there is nothing left to roll back.
-        await run(connection, "rollback").catch(() => undefined);
+        await connection({ sql: "rollback" }).catch(() => undefined);
         throw error;
       }
     });
   }
 
-  const alone = <Result>(work: (connection: Connection) => Promise<Result>) =>
-    transact(db, engine.beginWrite, work);
+  const alone = <Result>(work: (transaction: Transaction) => Promise<Result>) =>
+    transact("other", work);
+  const run = ({ ask }: Transaction, sql: string) => ask({ sql });
   const isFatal = (error: unknown) => engine.outageOf(error) !== null;
-  const commit = engine.lock ? alone : groupCommits<Connection>({ transact: alone, run, isFatal });
+  const commit = engine.lock ? alone : groupCommits<Transaction>({ transact: alone, run, isFatal });
 
   return {
-    find: (table, where, options) => readerOn(db).find(table, where, options).catch(nameOutage),
-    read: (work) =>
-      transact(readDb, engine.beginRead, (connection) => work(readerOn(connection))).catch(
-        nameOutage,
-      ),
+    find: (table, where, options) =>
+      engine
+        .connect("other", (connection) => readerOn(connection).find(table, where, options))
+        .catch(nameOutage),
+    read: (work) => transact("snapshot", ({ ask }) => work(readerOn(ask))).catch(nameOutage),
     async write(work) {
       const woken = new Set<string>();
-      const result = await commit((connection) => work(writerOn(connection, woken))).catch(
+      const result = await commit((transaction) => work(writerOn(transaction, woken))).catch(
         nameOutage,
       );
       engine.announce?.([...woken]);

@@ -5,21 +5,19 @@ import { Kysely, SqliteDialect } from "kysely";
 import { migrate } from "./migrations";
 import { emptyLog, rewriteIfOwed, rewriteSoon } from "./sqliteErasure";
 import type { AnyDatabase } from "./sqlQueries";
-import { createSqlStore, type Outage } from "./sqlStore";
+import { type Connection, createSqlStore, type Outage } from "./sqlStore";
 import type { Store, WakeListener } from "./store";
 
 export const SQLITE_FILE = "relay.db";
 
-/** Kysely prepares a statement each time that it runs one. */
-function withStatementCache(file: Database.Database) {
+function connectionOn(file: Database.Database): Connection {
   const statements = new Map<string, Database.Statement>();
-  return {
-    close: () => file.close(),
-    prepare(text: string) {
-      const statement = statements.get(text) ?? file.prepare(text);
-      statements.set(text, statement);
-      return statement;
-    },
+  return async ({ sql, parameters = [] }) => {
+    const statement = statements.get(sql) ?? file.prepare(sql);
+    statements.set(sql, statement);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
   };
 }
 
@@ -47,7 +45,7 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
   appendFileSync(filePath, "", { mode: 0o600 });
   const file = new Database(filePath);
   const db = new Kysely<AnyDatabase>({
-    dialect: new SqliteDialect({ database: withStatementCache(file) }),
+    dialect: new SqliteDialect({ database: file }),
   });
   try {
     file.pragma("journal_mode = WAL");
@@ -62,17 +60,26 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
     throw error;
   }
 
+  const connection = connectionOn(file);
+  let lastWork: Promise<unknown> = Promise.resolve();
+  /** There is one connection, so each piece of work waits for the one before. */
+  function inTurn<Result>(work: () => Result | Promise<Result>) {
+    const result = lastWork.then(work);
+    lastWork = result.catch(() => undefined);
+    return result;
+  }
+
   return createSqlStore(
     {
       db,
+      connect: (_, work) => inTurn(() => work(connection)),
+      isPipelined: false,
       beginRead: "begin",
       beginWrite: "begin immediate",
       selectBlob: "select bytes as part from blobs where trackerId = ? and photoId = ?",
-      // Taking the connection waits for the open transaction.
-      scrub: (what) =>
-        db.connection().execute(async () => (what === "log" ? emptyLog : rewriteSoon)(file)),
+      scrub: (what) => inTurn(() => (what === "log" ? emptyLog : rewriteSoon)(file)),
       outageOf,
-      close: () => db.destroy(),
+      close: () => inTurn(() => db.destroy()),
     },
     onWake,
   );
