@@ -53,15 +53,14 @@ test("an account with too many trackers can neither make nor join another", asyn
   expect(await outcomeOf(join(await createTracker(await signUp(at)), owner))).toBe("too_many");
 });
 
-test("a tracker at its last generation can still be deleted", async () => {
+test("a tracker with a full chain of statements can still be rotated and deleted", async () => {
   const earlier = (index) => ({ generation: -index });
   const { owner, tracker } = await trackerWithCopies(
     "statements",
     RELAY_LIMITS.statementsPerTracker - 3,
     earlier,
   );
-  expect(await outcomeOf(rotate(tracker))).toBe("ok");
-  expect(await outcomeOf(rotate(tracker))).toBe("too_many");
+  for (let round = 0; round < 4; round++) expect(await outcomeOf(rotate(tracker))).toBe("ok");
   const deletion = {
     trackerId: tracker.trackerId,
     statement: nextStatement(tracker, [], { deleted: true }),
