@@ -15,6 +15,8 @@ const isSupported = "Notification" in globalThis && "serviceWorker" in navigator
 const isAllowed = () => isSupported && Notification.permission === "granted";
 
 const pending = new Map<string, { reminder: Reminder; snoozeLabel: string }>();
+/** False in a second tab, which cannot read the data and so could never cancel a snooze. */
+let keepsReminders = false;
 let clock: ReturnType<typeof setTimeout> | undefined;
 let report: (event: NotifierEvent) => Promise<void> = async () => {};
 
@@ -59,7 +61,10 @@ function watchClock() {
 export const notifier: Notifier = {
   canShowTimers: false,
   idleDays: Infinity,
-  listPending: async () => [...pending.values()].map(({ reminder }) => reminder),
+  async listPending() {
+    keepsReminders = true;
+    return [...pending.values()].map(({ reminder }) => reminder);
+  },
   listShownIds: async () => (await listShown()).map(({ tag }) => tag),
   async schedule(reminders, { snooze }) {
     for (const reminder of reminders) pending.set(reminder.id, { reminder, snoozeLabel: snooze });
@@ -91,7 +96,8 @@ export const openNotifierSettings = null;
 
 export function listenToNotifier(listener: typeof report): void {
   report = listener;
-  if (isSupported) navigator.serviceWorker.onmessage = ({ data }) => listener(data);
+  if (isSupported)
+    navigator.serviceWorker.onmessage = ({ data }) => keepsReminders && listener(data);
 }
 
 export const takeLaunchTap = async (): Promise<TapTarget> => null;

@@ -12,6 +12,9 @@ import { DAY, offsetAt, SECOND } from "@/utils/time";
 /** Past the longest interval that a schedule can have. */
 const LOOK_AHEAD = 21 * 366 * DAY;
 
+/** More than can be pending, so that the limit is still noticed. Wording the rest would only take time. */
+const MOST_AHEAD = 64;
+
 export interface Plan {
   /** By time. Those that are not ahead have rung, and still need doing. */
   reminders: Reminder[];
@@ -43,14 +46,14 @@ async function planSchedules({ session, choices, t }: Planning, tracker: StoredT
   const isChosen = (scheduleId: string) => choices.schedules[scheduleKey(tracker.id, scheduleId)];
   if (!tracker.schedules.some(({ id }) => isChosen(id))) return [];
   const upcoming = await listUpcoming(session, tracker, session.now + LOOK_AHEAD);
-  return upcoming
-    .filter(({ scheduleId }) => isChosen(scheduleId))
-    .map((item) =>
-      reminderAt(`${item.kind}/${scheduleKey(tracker.id, item.scheduleId)}`, item.at, {
-        ...scheduleText(t, tracker, item, choices.showsNames),
-        target: { trackerId: tracker.id, scheduleId: item.scheduleId },
-      }),
-    );
+  const chosen = upcoming.filter(({ scheduleId }) => isChosen(scheduleId));
+  const rung = chosen.filter(({ at }) => at <= session.now).length;
+  return chosen.slice(0, rung + MOST_AHEAD).map((item) =>
+    reminderAt(`${item.kind}/${scheduleKey(tracker.id, item.scheduleId)}`, item.at, {
+      ...scheduleText(t, tracker, item, choices.showsNames),
+      target: { trackerId: tracker.id, scheduleId: item.scheduleId },
+    }),
+  );
 }
 
 async function planTimer({ session, choices, t }: Planning, tracker: StoredTracker): Promise<Plan> {
@@ -76,7 +79,7 @@ async function planTimer({ session, choices, t }: Planning, tracker: StoredTrack
   return plan;
 }
 
-/** All that this device's choices ask for, before any limit of the system's. */
+/** What this device's choices ask for, before the system's limits are applied. */
 export async function planReminders(session: Session, t: ReminderT): Promise<Plan> {
   const planning = { session, choices: await readChoices(session), t };
   const plan: Plan = { reminders: [], timers: [] };
