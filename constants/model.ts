@@ -1,4 +1,5 @@
 // The shapes that every layer shares. Instants are epoch milliseconds; durations are seconds.
+import type { Goal } from "@/constants/goals";
 import type { Schedule } from "@/constants/schedule";
 import type { Role } from "@/protocol/values";
 
@@ -27,6 +28,9 @@ export type FieldValue = number | string | string[] | boolean;
 /** By field id. A field with no value has no key. */
 export type Values = Record<string, FieldValue>;
 
+/** Facts about what is tracked, such as a birth date, by the key that its template gives each. */
+export type Details = Record<string, string | number>;
+
 export interface Tracker {
   id: string;
   name: string;
@@ -37,6 +41,10 @@ export interface Tracker {
   templateKey: string;
   dayStartHour: number;
   schedules: Schedule[];
+  goals: Goal[] | null;
+  details: Details | null;
+  /** The id of the figure that the owner chose for the Home card. */
+  homeFigure: string | null;
   createdAt: number;
   /** This device's order on Home; never sent. */
   sortIndex: number;
@@ -54,6 +62,12 @@ export interface ShowWhen {
   optionalFor: string[];
 }
 
+/** How an option is drawn in rows, buttons and charts. */
+export interface OptionLook {
+  icon?: string;
+  color?: string;
+}
+
 export interface Field {
   id: string;
   trackerId: string;
@@ -67,6 +81,10 @@ export interface Field {
   options: string[];
   /** By stored value, removed options too, so that history keeps its words. */
   optionLabels: Record<string, string>;
+  /** What the Builder set, by stored value. */
+  optionLooks: Record<string, OptionLook> | null;
+  /** What a new entry starts with. */
+  defaultValue: FieldValue | null;
   /** Bounds are in the base unit, like values. */
   min: number | null;
   max: number | null;
@@ -151,6 +169,8 @@ export const FIELD_DEFAULTS = {
   unit: null,
   options: [],
   optionLabels: {},
+  optionLooks: null,
+  defaultValue: null,
   min: null,
   max: null,
   required: false,

@@ -1,6 +1,17 @@
 import { sql } from "drizzle-orm";
 import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import type { FieldType, Pause, Role, ShowWhen, Timer, Values } from "@/constants/model";
+import type { Goal } from "@/constants/goals";
+import type {
+  Details,
+  Field,
+  FieldType,
+  FieldValue,
+  Pause,
+  Role,
+  ShowWhen,
+  Timer,
+  Values,
+} from "@/constants/model";
 import type { Schedule } from "@/constants/schedule";
 
 const flag = () => integer({ mode: "boolean" }).notNull();
@@ -33,6 +44,9 @@ export const trackers = sqliteTable("trackers", {
   templateKey: text().notNull(),
   dayStartHour: integer().notNull(),
   schedules: json<Schedule[]>().notNull(),
+  goals: json<Goal[]>(),
+  details: json<Details>(),
+  homeFigure: text(),
   createdAt: integer().notNull(),
   /** What the members call the owner. */
   ownerLabel: text(),
@@ -67,6 +81,8 @@ export const fields = sqliteTable(
     unit: text(),
     options: json<string[]>().notNull(),
     optionLabels: json<Record<string, string>>().notNull(),
+    optionLooks: json<Field["optionLooks"]>(),
+    defaultValue: json<FieldValue>(),
     min: real(),
     max: real(),
     required: flag(),

@@ -1,6 +1,8 @@
 // What each kind of record holds. A pulled record is checked for shape, so that no member can crash
 // another's screens, and never against the rules of a form, which may have changed since.
+
 import * as v from "valibot";
+import { goalSchema } from "@/constants/goals";
 import { LIMITS } from "@/constants/limits";
 import { FIELD_DEFAULTS, FIELD_TYPES } from "@/constants/model";
 import { scheduleSchema } from "@/constants/schedule";
@@ -60,6 +62,8 @@ export const isFieldValue: Check = (value) =>
   text(value) || number(value) || flag(value) || texts(value);
 const values = mapOf(isFieldValue);
 const instant = v.custom(isInstant);
+const color = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i));
+const optionLook = v.object({ icon: v.optional(v.string()), color: v.optional(color) });
 const ratingBound = orNull(whole(0, LIMITS.ratingMax));
 
 interface Shape {
@@ -78,14 +82,17 @@ export const SHAPES: Record<RecordKind, Shape> = {
     checks: {
       name: text,
       icon: text,
-      color: schema(v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i))),
+      color: schema(color),
       templateKey: text,
       dayStartHour: whole(0, 23),
       schedules: schema(v.array(scheduleSchema)),
+      goals: orNull(schema(v.array(goalSchema))),
+      details: orNull(mapOf((value) => text(value) || number(value))),
+      homeFigure: orNull(text),
       createdAt: isInstant,
       ownerLabel: orNull(text),
     },
-    usual: { ownerLabel: null },
+    usual: { goals: null, details: null, homeFigure: null, ownerLabel: null },
     blank: {
       name: "",
       icon: "",
@@ -105,6 +112,8 @@ export const SHAPES: Record<RecordKind, Shape> = {
       unit: orNull(text),
       options: texts,
       optionLabels: mapOf(text),
+      optionLooks: orNull(mapOf(schema(optionLook))),
+      defaultValue: orNull(isFieldValue),
       min: orNull(number),
       max: orNull(number),
       required: flag,

@@ -29,6 +29,8 @@ function tidy(field: FieldDraft): FieldDraft {
     unit: (field.type === "number" && field.unit?.trim()) || null,
     options: hasOptions(field) ? field.options : [],
     optionLabels: hasOptions(field) ? Object.fromEntries(labels) : {},
+    optionLooks: hasOptions(field) ? field.optionLooks : null,
+    defaultValue: field.defaultValue,
     min: isBounded ? field.min : null,
     max: isBounded ? field.max : null,
     required: field.required,

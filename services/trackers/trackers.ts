@@ -53,6 +53,9 @@ export async function insertTracker(
       ...looksOf(draft),
       templateKey: draft.templateKey,
       schedules,
+      goals: null,
+      details: null,
+      homeFigure: null,
       ...(await newTrackerColumns(tx)),
     },
   ]);
