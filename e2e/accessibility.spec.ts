@@ -20,6 +20,8 @@ const WITH_NO_DATA: Visit[] = [
   ["join", "/join", "Invite code"],
   ["trash", "/trash", "Recently deleted"],
   ["replaced", "/replaced", "Nothing to compare"],
+  ["backup/index", "/backup", "How your data is protected"],
+  ["backup/restore", "/backup/restore", "Bring your trackers back"],
   ["+not-found", "/nowhere", "Nothing at this address"],
   ["tracker/[id]/index", "/tracker/gone", "This tracker is not here"],
 ];
@@ -34,6 +36,7 @@ const OF_A_TRACKER: Visit[] = [
   ["tracker/[id]/due", "/tracker/[id]/due?schedule=none", "was deleted or is paused"],
   ["tracker/[id]/schedule", "/tracker/[id]/schedule?open=feed", "Save"],
   ["tracker/[id]/export", "/tracker/[id]/export", "1 entry"],
+  ["tracker/[id]/versions", "/tracker/[id]/versions", "No earlier versions"],
   ["builder/index", "/builder?trackerId=[id]", "Add field"],
 ];
 
@@ -41,6 +44,7 @@ const SIGNED_IN: Visit[] = [
   ["account/index", "/account", "This device"],
   ["account/code", "/account/code", "Copy code"],
   ["account/recovery", "/account/recovery", "I wrote them down"],
+  ["backup/words", "/backup/words", "I wrote them down"],
   ["tracker/[id]/sharing", "/tracker/[id]/sharing", "Only you can see"],
   ["tracker/[id]/invite", "/tracker/[id]/invite", "Create invite"],
 ];
