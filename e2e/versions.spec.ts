@@ -27,7 +27,7 @@ test("the owner restores what an editor overwrote and then deleted", async ({
   await owner.goto(`/tracker/${id}`);
   await entry(owner, "spoilt").click();
   await button(owner, /earlier version/).click();
-  await expect(shown(owner, "Current version")).toBeVisible();
+  await expect(shown(owner, /^Current version/)).toBeVisible();
   await expect(owner.getByRole("group", { name: "Ben" })).toBeVisible();
   await expectAccessible(owner);
   await button(owner, /^Restore the version/)
