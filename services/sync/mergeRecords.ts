@@ -37,12 +37,6 @@ function followPhoto({ role }: TrackerRow, before: Stored, after: Stored): Store
   return role === "owner" && !after.localPath ? { ...after, dirty: true } : after;
 }
 
-/** A restored photo gets a new id, so only the number of photos is compared. */
-const withPhotoCount = (content: Record<string, unknown>) => ({
-  ...content,
-  photoIds: (content.photoIds as string[] | undefined)?.length,
-});
-
 /** Both sides are told of a conflict. Once one of them restores the loser, nothing is left to ask. */
 async function closeRestoredConflicts(
   tx: Transaction,
@@ -53,7 +47,7 @@ async function closeRestoredConflicts(
   for (const conflict of await listReplacedRows(tx, trackerId)) {
     const row = conflict.kind === kind && rows.get(conflict.recordId);
     if (!row || row.deleted || row.dirty) continue;
-    if (isSameContent(kind, withPhotoCount(row), withPhotoCount(conflict.content))) {
+    if (isSameContent(kind, row, conflict.content)) {
       await closeConflict(tx, conflict);
     }
   }

@@ -155,3 +155,14 @@ test("an album takes little more than one request for each photo on each running
   // The default limit is 6,000 a minute for an account: three for each of 2,000 photos.
   expect(requests).toBeLessThan(count * 3);
 });
+
+test("two edits that differ only in their photo are a conflict", async () => {
+  const { world, a, b, entry } = await withPhoto();
+  await world.sync(a, b);
+  await edit(a, entry, { photos: [await newPhoto(a, "loser's")] });
+  await edit(b, entry, { photos: [await newPhoto(b, "winner's")] });
+  await world.sync(b, a);
+  await restoreReplacedVersion(a.ctx, await replacedOn(a));
+  await world.sync(a, b);
+  expect(await photosOn(b, entry)).toEqual(["loser's"]);
+});
