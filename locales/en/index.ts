@@ -9,6 +9,7 @@ import errors from "./errors.json";
 import goals from "./goals.json";
 import insights from "./insights.json";
 import logging from "./logging.json";
+import meFigures from "./meFigures.json";
 import photos from "./photos.json";
 import reminders from "./reminders.json";
 import report from "./report.json";
@@ -32,6 +33,7 @@ export const en = {
   goals,
   insights,
   logging,
+  meFigures,
   photos,
   reminders,
   report,

@@ -27,7 +27,7 @@ export interface Amount extends Measure {
 
 /** One of the `insights` strings, with what fills it. */
 export interface Wording {
-  key: ParseKeys<["insights", "logging"]>;
+  key: ParseKeys<["insights", "logging", "meFigures", "goals", "compare", "starters"]>;
   params?: Record<string, Phrase>;
   count?: number;
 }
