@@ -1,5 +1,5 @@
 // The one place that lists the templates. Code outside this folder reaches them only through it.
-import { KIND_FIELD_KEY, type TrackerWithFields } from "@/constants/model";
+import { KIND_FIELD_KEY, type OptionLook, type TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { baby } from "@/services/templates/baby";
 import { car } from "@/services/templates/car";
@@ -31,6 +31,16 @@ const OPTION_ICONS = new Map<unknown, string>(
 
 /** The icon for an option of a template's field. */
 export const optionIcon = (value: unknown): string | undefined => OPTION_ICONS.get(value);
+
+const OPTION_COLORS = new Map(
+  Object.values(TEMPLATES).flatMap(({ optionColors = {} }) => Object.entries(optionColors)),
+);
+
+/** An option value that two templates share looks the same in both. */
+export const templateLook = (value: string): OptionLook => ({
+  icon: OPTION_ICONS.get(value),
+  color: OPTION_COLORS.get(value),
+});
 
 /** What the tracker's template finds odd in an entry that is about to be saved. */
 export const entryWarnings = async (

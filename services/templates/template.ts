@@ -23,6 +23,10 @@ export interface Template {
   fields: TemplateField[];
   /** Icons for its kinds and other options, by option value. */
   optionIcons?: Record<string, string>;
+  /** Colours for its kinds, from `TRACKER_COLORS`, by option value. */
+  optionColors?: Record<string, string>;
+  /** The facts that it asks for once, which are stored in `Tracker.details`. */
+  details?: TemplateDetail[];
   /** The buttons offered until there is history, as values by field key. */
   firstQuickAdds?: Record<string, string | number>[];
   schedules?: TemplateSchedules;
@@ -35,6 +39,17 @@ export interface Template {
   importHints?(): ImportHints;
   /** Made-up entries for the demo, the benchmarks and the tests that every template gets. */
   demo(): Story;
+}
+
+/** Its label is the `templates` string `fields.<key>`, and an option's is `options.<value>`. */
+export interface TemplateDetail {
+  key: string;
+  /** A date is stored as a `Day`, and a number in its base unit. */
+  type: "text" | "date" | "number" | "select";
+  unit?: string;
+  /** The key of the field whose unit or currency it shares. */
+  unitFrom?: string;
+  options?: string[];
 }
 
 /** `id` is that of the entry being edited, so that it is not compared with itself. */

@@ -1,14 +1,9 @@
 import { FIELD_DEFAULTS, KIND_FIELD_KEY } from "@/constants/model";
 import { REGIONAL_UNITS, type Region } from "@/constants/units";
-import de from "@/locales/de/templates.json";
-import en from "@/locales/en/templates.json";
-import es from "@/locales/es/templates.json";
 import type { TemplateField } from "@/services/templates/fields";
 import { TEMPLATES, type TemplateKey } from "@/services/templates/registry";
 import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
-
-type Words = Record<keyof typeof en, Record<string, string>>;
-const WORDS: Record<string, Words> = { en, es, de };
+import { templateWords } from "@/services/trackers/templateWords";
 
 export interface TemplateSettings {
   language: string;
@@ -27,7 +22,7 @@ export function draftFromTemplate(
   { language, region, newId }: TemplateSettings,
 ): TrackerDraft {
   const { icon, color, fields } = TEMPLATES[templateKey];
-  const words: Words = WORDS[language] ?? en;
+  const words = templateWords(language);
   const kindFieldId = newId();
 
   const toDraft = (field: TemplateField): FieldDraft => {

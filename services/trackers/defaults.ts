@@ -1,0 +1,27 @@
+import type { Field, FieldValue, Values } from "@/constants/model";
+import { fitsField } from "@/services/logging/validate";
+import { hasOptions, isEmptyValue, shownFields } from "@/services/trackers/fields";
+
+/** A duration is measured and a date is of the moment, so neither has a usual value. */
+export const takesDefault = ({ type }: Pick<Field, "type">): boolean =>
+  type !== "duration" && type !== "datetime";
+
+/** What a new entry's field starts with, unless its options or bounds have since ruled that out. */
+export function defaultOf(field: Field): FieldValue | undefined {
+  const value = field.defaultValue;
+  if (value === null || isEmptyValue(value) || !takesDefault(field)) return undefined;
+  const isOffered = [value].flat().every((option) => field.options.includes(String(option)));
+  return fitsField(field, value) && (isOffered || !hasOptions(field)) ? value : undefined;
+}
+
+/** A new entry's values, with a default for each empty field that shows. */
+export function withDefaults(fields: readonly Field[], values: Values): Values {
+  const added = shownFields(fields, values).flatMap((field) => {
+    const value = values[field.id] === undefined ? defaultOf(field) : undefined;
+    return value === undefined ? [] : [[field.id, value] as const];
+  });
+  // A select's default can bring more fields into view.
+  return added.length === 0
+    ? values
+    : withDefaults(fields, { ...values, ...Object.fromEntries(added) });
+}

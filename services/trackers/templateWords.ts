@@ -1,0 +1,9 @@
+import de from "@/locales/de/templates.json";
+import en from "@/locales/en/templates.json";
+import es from "@/locales/es/templates.json";
+
+export type TemplateWords = Record<"names" | "fields" | "options", Record<string, string>>;
+
+export const TEMPLATE_WORDS: Record<string, TemplateWords> = { en, es, de };
+
+export const templateWords = (language: string): TemplateWords => TEMPLATE_WORDS[language] ?? en;
