@@ -26,6 +26,9 @@ export const baby: Template = {
     growth: "ruler",
     temperature: "thermometer",
     tummyTime: "teddy-bear",
+    milkStore: "fridge-outline",
+    milestone: "flag-variant-outline",
+    vaccination: "needle",
   },
   firstQuickAdds: [
     { type: "breastfeed" },

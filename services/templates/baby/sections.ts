@@ -213,6 +213,9 @@ export const babyInsights: TemplateInsights = {
     growth: "health",
     temperature: "health",
     tummyTime: "health",
+    milkStore: "feeding",
+    milestone: "health",
+    vaccination: "health",
   },
   replaces: [
     ...["left", "right", "lastSide"].map((key) => `breastfeed.${key}`),

@@ -13,6 +13,12 @@ export const carFields: TemplateField[] = [
   amount("volume", { measures: "fuel", required: true, kinds: ["fuel"] }),
   amount("energy", { unit: "kWh", required: true, kinds: ["charge"] }),
   {
+    key: "chargedAt",
+    type: "select",
+    options: ["homeCharger", "publicCharger"],
+    kinds: ["charge"],
+  },
+  {
     key: "work",
     type: "multiselect",
     required: true,
@@ -33,7 +39,14 @@ export const carFields: TemplateField[] = [
     kinds: ["fuel", "charge", "service", "expense"],
     optionalFor: ["fuel", "charge", "service"],
   }),
+  reading("unitPrice", { measures: "money", kinds: ["fuel"] }),
+  reading("tariff", { measures: "money", kinds: ["charge"] }),
+  reading("batteryFrom", { unit: "%", max: 100, kinds: ["charge"] }),
+  reading("batteryTo", { unit: "%", max: 100, kinds: ["charge"] }),
   { key: "partial", type: "boolean", kinds: ["fuel"] },
   { key: "missed", type: "boolean", kinds: ["fuel"] },
+  { key: "grade", type: "text", kinds: ["fuel"] },
+  { key: "station", type: "text", kinds: ["fuel", "charge"] },
   { key: "shop", type: "text", kinds: ["service"] },
+  { key: "tireSet", type: "text", kinds: ["service"] },
 ];
