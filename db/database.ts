@@ -31,6 +31,8 @@ export interface Session {
   now: number;
   /** Lets waiting work go first, in a long read. It may commit. A transaction never gives way. */
   giveWay(): Promise<void>;
+  /** Declares something read that the SQL does not name, such as one setting. */
+  watch(table: string): void;
 }
 
 export interface Transaction extends Session {
@@ -39,6 +41,14 @@ export interface Transaction extends Session {
   /** Names what was written, so that its watchers hear of it after the commit. */
   touch(table: string, trackerId?: string): void;
 }
+
+const ormOver = (query: SqlDriver["query"]) =>
+  drizzle(async (sql, params, method) => {
+    const rows = await query(sql, params);
+    return { rows: method === "get" ? (rows[0] as SqlValue[]) : rows };
+  });
+
+const TABLE_IN_SQL = /\b(?:from|join)\s+"?(\w+)/gi;
 
 /**
  * One connection behind one queue: expo-sqlite's own transactions can interleave.
@@ -53,14 +63,20 @@ export class Database {
     private readonly driver: SqlDriver,
     private readonly environment: Environment,
   ) {
-    this.orm = drizzle(async (sql, params, method) => {
-      const rows = await this.query(sql, params);
-      return { rows: method === "get" ? (rows[0] as SqlValue[]) : rows };
-    });
+    this.orm = ormOver(this.query);
   }
 
   read<T>(work: (session: Session) => Promise<T>): Promise<T> {
     return this.enqueue((giveWay) => work(this.session(giveWay)));
+  }
+
+  /** A read that names each table which its queries use, so that the caller can watch those. */
+  readWatched<T>(work: (session: Session) => Promise<T>, watch: Session["watch"]): Promise<T> {
+    const query: SqlDriver["query"] = (sql, params) => {
+      for (const [, table = ""] of sql.matchAll(TABLE_IN_SQL)) watch(table);
+      return this.query(sql, params);
+    };
+    return this.read((session) => work({ ...session, query, orm: ormOver(query), watch }));
   }
 
   /** All or nothing, and durable once the promise resolves. */
@@ -105,7 +121,7 @@ export class Database {
     });
 
   private session(giveWay: Session["giveWay"]): Session {
-    return { orm: this.orm, query: this.query, now: this.environment.now(), giveWay };
+    return { orm: this.orm, query: this.query, now: this.environment.now(), giveWay, watch() {} };
   }
 
   /** Resolves, once all earlier turns have ended, to the function that ends this one. */

@@ -7,7 +7,8 @@ export function defineSetting<T>(key: string) {
   const table = `settings:${key}`;
   return {
     table,
-    async get({ orm }: Session): Promise<T | undefined> {
+    async get({ orm, watch }: Session): Promise<T | undefined> {
+      watch(table);
       const [row] = await orm.select().from(settings).where(eq(settings.key, key));
       return row?.value as T | undefined;
     },

@@ -12,6 +12,10 @@ const LIVE = "deleted = 0 and version > 0";
 export const findTrackerRow = async (session: Session, id: string) =>
   (await selectRows(session, trackers, "where id = ?", [id]))[0];
 
+/** Deleted ones too, after the others. */
+export const listTrackerRows = (session: Session) =>
+  selectRows(session, trackers, "order by deleted, rowid");
+
 export const listFields = (session: Session, trackerId: string) =>
   selectRows(session, fields, "where trackerId = ? and deleted = 0 order by sortIndex, id", [
     trackerId,

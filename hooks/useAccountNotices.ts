@@ -17,7 +17,7 @@ export function useAccountNotices(screen: "home" | "tracker" | "account") {
             devices: await knownDevicesSetting.get(session),
           }
         : null,
-    { tables: [retiringSetting.table, knownDevicesSetting.table] },
+    {},
     [showsKeys],
   );
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Entry, Tracker } from "@/constants/model";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
-import { readLabels, SHARING_TABLES } from "@/services/sharing/labels";
+import { readLabels } from "@/services/sharing/labels";
 
 /**
  * Names who logged an entry of one of these trackers. Once a tracker is no longer shared, only the
@@ -16,7 +16,7 @@ export function useAuthors(trackers: Pick<Tracker, "id" | "shared" | "ownerUserI
       for (const id of synced) byTracker.set(id, await readLabels(session, id));
       return byTracker;
     },
-    { tables: SHARING_TABLES },
+    {},
     synced,
   );
   return ({ trackerId, loggedBy }: Pick<Entry, "trackerId" | "loggedBy">): string | undefined => {

@@ -3,13 +3,11 @@ import { useCallback, useEffect, useState } from "react";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import type { RecoveryKey } from "@/services/account/recoveryKey";
-import { lastSyncSetting } from "@/services/account/store";
-import { PROTECTION_TABLES, readProtection } from "@/services/backup/protection";
+import { readProtection } from "@/services/backup/protection";
 import { mayBeCleared } from "@/services/device/storage";
 import { wrapKeys } from "@/services/device/wrappedKeys";
 
-export const useProtection = () =>
-  useLiveQuery(readProtection, { tables: [...PROTECTION_TABLES, lastSyncSetting.table] });
+export const useProtection = () => useLiveQuery(readProtection);
 
 export function useMayBeCleared(): boolean {
   const [isAtRisk, setAtRisk] = useState(false);

@@ -4,8 +4,6 @@ import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { monthOf } from "@/utils/months";
 import type { Day } from "@/utils/time";
 
-const WATCH = { tables: ["trackers", "fields", "entries"] };
-
 export function useMonthCounts(day: Day) {
   const month = monthOf(day);
   return useLiveQuery(
@@ -13,7 +11,7 @@ export function useMonthCounts(day: Day) {
       const trackers = await listTrackers(session);
       return { trackers, counts: await countEntriesByDay(session, trackers, month) };
     },
-    WATCH,
+    {},
     month,
   );
 }
@@ -21,6 +19,6 @@ export function useMonthCounts(day: Day) {
 export const useDayEntries = (day: Day, limit: number) =>
   useLiveQuery(
     async (session) => listDayEntries(session, await listTrackers(session), day, limit),
-    WATCH,
+    {},
     [day, limit],
   );

@@ -2,10 +2,7 @@ import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useNow } from "@/hooks/useNow";
-import { FIGURE_SETTINGS } from "@/services/insights/figureSettings";
 import { MINUTE } from "@/utils/time";
-
-const tables = ["entries", "timers", FIGURE_SETTINGS];
 
 /** A query on a tracker's entries that also follows its fields and, each minute, the clock. */
 export function useFigures<T>(
@@ -15,7 +12,7 @@ export function useFigures<T>(
   period = MINUTE,
 ): T | undefined {
   const tick = Math.floor(useNow(MINUTE) / period);
-  return useLiveQuery((session) => load(session, tracker), { tables, trackerId: tracker.id }, [
+  return useLiveQuery((session) => load(session, tracker), { trackerId: tracker.id }, [
     tracker.fields,
     tracker.dayStartHour,
     tick,

@@ -33,7 +33,7 @@ export function useHistory(tracker: TrackerWithFields, { search, kind, days }: H
       const rows = await listEntries(session, tracker, { ...filter, limit });
       return { key, rows, isWhole: rows.length < limit };
     },
-    { tables: ["entries"], trackerId: tracker.id },
+    { trackerId: tracker.id },
     key,
   );
   const [longer, setLonger] = useState<{ of: unknown; rows: EntryRow[]; isWhole: boolean }>();

@@ -5,10 +5,10 @@ import type { Change, Session } from "@/db/database";
 import { useAppContext } from "@/hooks/useAppContext";
 
 interface Watch {
-  /** Table names, or a setting's `table`. */
-  tables: string[];
   /** Narrows to one tracker's rows. */
   trackerId?: string;
+  /** Runs again only when the inputs change. */
+  ignoresCommits?: boolean;
 }
 
 /** A query rests this many times as long as it took, so that a bulk write keeps the connection. */
@@ -16,18 +16,17 @@ const REST_FACTOR = 3;
 
 const rest = (ms: number) => new Promise((wake) => setTimeout(wake, ms));
 
-const touches = ({ tables, trackerId }: Watch, change: Change) =>
-  tables.includes(change.table) &&
-  (!trackerId || change.trackerId === null || change.trackerId === trackerId);
+const isAbout = ({ trackerId, ignoresCommits }: Watch, change: Change) =>
+  !ignoresCommits && (!trackerId || change.trackerId === null || change.trackerId === trackerId);
 
 /**
- * Runs a query, and again when a commit touches what it watches or when `inputs` (plain data that
- * the query depends on) change. Undefined until the first answer; after that the last answer
+ * Runs a query, and again when a commit touches a table that it read or when `inputs` (plain data
+ * that the query depends on) change. Undefined until the first answer; after that the last answer
  * stays until the next. A screen that is covered catches up when it shows again.
  */
 export function useLiveQuery<T>(
   query: (session: Session) => Promise<T>,
-  watch: Watch,
+  watch: Watch = {},
   inputs: unknown = null,
 ): T | undefined {
   const { db } = useAppContext();
@@ -37,8 +36,11 @@ export function useLiveQuery<T>(
   const key = JSON.stringify([watch, inputs]);
   const answeredKey = useRef<string | null>(null);
   const latest = useRef<unknown>(answer);
-  const run = useEffectEvent(() => db.read(query));
-  const isWatched = useEffectEvent((change: Change) => touches(watch, change));
+  const tables = useRef(new Set<string>());
+  const run = useEffectEvent(() => db.readWatched(query, (table) => tables.current.add(table)));
+  const isWatched = useEffectEvent(
+    (change: Change) => tables.current.has(change.table) && isAbout(watch, change),
+  );
 
   useEffect(() => {
     let isActive = true;

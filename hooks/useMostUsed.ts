@@ -23,5 +23,9 @@ export function useMostUsed(tracker: TrackerWithFields): string[] | undefined {
 
   const fields = tracker.fields.map(({ id, options, archived }) => [id, options, archived]);
   const inputs = [absences, fields];
-  return useLiveQuery((session) => loadMostUsed(session, tracker), { tables: [] }, inputs);
+  return useLiveQuery(
+    (session) => loadMostUsed(session, tracker),
+    { ignoresCommits: true },
+    inputs,
+  );
 }

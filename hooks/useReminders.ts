@@ -7,7 +7,6 @@ import { useAttempt } from "@/hooks/useProblemText";
 import { notifierAccess, ringsWhenClosed } from "@/services/device/notifier";
 import {
   changeChoices,
-  choicesSetting,
   type ReminderChoices,
   readChoices,
   scheduleKey,
@@ -16,8 +15,7 @@ import { canRemind } from "@/services/schedules/upcoming";
 import { confirm } from "@/stores/dialogs";
 import { askForAccess } from "@/stores/reminders";
 
-export const useReminderChoices = () =>
-  useLiveQuery(readChoices, { tables: [choicesSetting.table] });
+export const useReminderChoices = () => useLiveQuery(readChoices);
 
 /** Saves a choice. With `needsAccess`, it also asks for the system's permission. */
 export function useChangeChoices() {

@@ -5,7 +5,6 @@ import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useNow } from "@/hooks/useNow";
 import { listClashes } from "@/services/medicines/clashes";
 import { medicineSummaries } from "@/services/medicines/summaries";
-import { answersSetting } from "@/services/schedules/answers";
 import { listDue } from "@/services/schedules/due";
 import { MINUTE, SECOND } from "@/utils/time";
 
@@ -15,11 +14,12 @@ function useMinutely<T>(
   query: (session: Session, tracker: StoredTracker) => Promise<T>,
 ) {
   const now = useNow(20 * SECOND);
-  const answer = useLiveQuery(
-    (session) => query(session, tracker),
-    { tables: ["entries", "timers", answersSetting.table], trackerId: tracker.id },
-    [Math.floor(now / MINUTE), tracker.schedules, tracker.fields, tracker.name],
-  );
+  const answer = useLiveQuery((session) => query(session, tracker), { trackerId: tracker.id }, [
+    Math.floor(now / MINUTE),
+    tracker.schedules,
+    tracker.fields,
+    tracker.name,
+  ]);
   return [answer, now] as const;
 }
 

@@ -1,12 +1,11 @@
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useRelayQuery } from "@/hooks/useRelayQuery";
 import { listInvites } from "@/services/sharing/invites";
-import { SHARING_TABLES } from "@/services/sharing/labels";
 import { type MemberView, readSharing } from "@/services/sharing/members";
 import { MINUTE } from "@/utils/time";
 
 export const useSharing = (trackerId: string) =>
-  useLiveQuery((session) => readSharing(session, trackerId), { tables: SHARING_TABLES, trackerId });
+  useLiveQuery((session) => readSharing(session, trackerId), { trackerId });
 
 /** A join spends an invite and a change of members cancels them all, so either asks again. */
 export const useOpenInvites = (trackerId: string, members: MemberView[]) =>

@@ -25,7 +25,7 @@ export function useShownPhotos(
   const awaited = drafts.filter(({ localPath }) => !localPath).map(({ id }) => id);
   const fetched = useLiveQuery(
     (session) => findPhotoFiles(session, trackerId, awaited),
-    { tables: ["photos"], trackerId },
+    { trackerId },
     awaited,
   );
   const [uris, setUris] = useState<Record<string, string | null>>({});

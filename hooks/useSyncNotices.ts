@@ -47,7 +47,7 @@ export function useSyncNotices(trackerId?: string) {
         replaced: await countReplaced(session, trackerId),
         held: isIn ? (await listHeld(session, account.userId)).filter(isAbout) : [],
       },
-    { tables: ["notices", "replacedVersions", "links", "trackers"], trackerId },
+    { trackerId },
     [account?.userId, isIn],
   );
   const { gone = [], replaced = 0, held = [] } = stored ?? {};

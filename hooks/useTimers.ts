@@ -24,7 +24,6 @@ import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 
 export const useRunningTimers = (trackerId: string) =>
   useLiveQuery((session) => listRunningTimers(session, trackerId), {
-    tables: ["timers", "entries"],
     trackerId,
   });
 

@@ -50,10 +50,6 @@ async function readTrash(session: Session, deviceId: string, limit: number) {
 export function useTrash() {
   const { identity } = useAppContext();
   const [limit, setLimit] = useState(PAGE);
-  const trash = useLiveQuery(
-    (session) => readTrash(session, identity.deviceId, limit),
-    { tables: ["trackers", "fields", "entries"] },
-    limit,
-  );
+  const trash = useLiveQuery((session) => readTrash(session, identity.deviceId, limit), {}, limit);
   return trash && { ...trash, showMore: () => trash.isFull && setLimit(limit + PAGE) };
 }

@@ -1,12 +1,9 @@
+import { emptyLog } from "@/db/trash";
 import { dropUnfinishedRestore } from "@/services/backup/cleanUp";
 import type { Context } from "@/services/context";
 import { undoUnfinishedImports } from "@/services/csv/pending";
 import { eraseExpiredTrash } from "@/services/logging/trash";
 import { sweepAfterChanges, sweepPhotos } from "@/services/photos/sweep";
-
-/** Until it is emptied, SQLite's log holds old versions of rows, erased ones included. */
-const emptyLog = (ctx: Context) =>
-  ctx.db.read(({ query }) => query("pragma wal_checkpoint(truncate)", []));
 
 /** In order: the sweep and the log clear up after the others. */
 const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
@@ -14,7 +11,7 @@ const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
   undoUnfinishedImports,
   eraseExpiredTrash,
   sweepPhotos,
-  emptyLog,
+  ({ db }) => db.read(emptyLog),
 ];
 
 const kept = new WeakSet<Context>();

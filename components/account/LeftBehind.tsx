@@ -15,7 +15,7 @@ export function LeftBehind() {
   const ctx = useAppContext();
   const { t } = useTranslation("account");
   const task = useSyncTask();
-  const trackers = useLiveQuery(listLeftBehind, { tables: ["trackers"] });
+  const trackers = useLiveQuery(listLeftBehind);
   if (!trackers?.length) return null;
 
   async function bring(id: string, name: string) {

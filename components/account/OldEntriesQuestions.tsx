@@ -14,7 +14,7 @@ export function OldEntriesQuestions() {
   const ctx = useAppContext();
   const { t } = useTranslation("account");
   const task = useSyncTask();
-  const questions = useLiveQuery(listOldEntriesQuestions, { tables: ["links", "entries"] });
+  const questions = useLiveQuery(listOldEntriesQuestions);
 
   async function decide(trackerId: string, answer: "keep" | "remove") {
     await answerOldEntries(ctx, trackerId, answer);

@@ -34,7 +34,7 @@ function useLastSync(isOn: boolean): string | undefined {
   const format = useFormat();
   const now = useNow(MINUTE / 4);
   const latest = useSync(({ state }) => state.lastSyncAt);
-  const stored = useLiveQuery(lastSyncSetting.get, { tables: [lastSyncSetting.table] });
+  const stored = useLiveQuery(lastSyncSetting.get);
   const lastSyncAt = (isOn && latest) || stored;
   if (lastSyncAt) return t("status.lastSync", { when: format.relative(lastSyncAt, now) });
   return isOn ? t("status.never") : undefined;

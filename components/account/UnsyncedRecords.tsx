@@ -15,7 +15,7 @@ function SetAside({ count }: { count: number }) {
   const ctx = useAppContext();
   const { t } = useTranslation(["account", "common"]);
   const task = useSyncTask();
-  const entries = useLiveQuery(listSetAsideEntries, { tables: ["setAside", "entries"] });
+  const entries = useLiveQuery(listSetAsideEntries);
   const retry = () => sendSetAsideAgain(ctx).then(() => showSnackbar(t("trouble.sendingAgain")));
   return (
     <Card title={t("trouble.setAsideTitle", { count })}>

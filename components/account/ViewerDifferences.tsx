@@ -13,7 +13,7 @@ export function ViewerDifferences() {
   const ctx = useAppContext();
   const { t } = useTranslation("account");
   const task = useSyncTask();
-  const trackers = useLiveQuery(listDiffering, { tables: ["links"] });
+  const trackers = useLiveQuery(listDiffering);
   return trackers?.map(({ id, name }) => (
     <Card key={id} title={t("differs.title", { name })}>
       <Text variant="small" tone="muted">

@@ -10,11 +10,7 @@ import { useMayBeCleared } from "@/hooks/useBackupStatus";
 import { useFormat } from "@/hooks/useFormat";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useAttempt } from "@/hooks/useProblemText";
-import {
-  dismissBackupNotice,
-  PROTECTION_TABLES,
-  readBackupNotice,
-} from "@/services/backup/protection";
+import { dismissBackupNotice, readBackupNotice } from "@/services/backup/protection";
 import { dayOf, momentAt } from "@/utils/time";
 
 /** Home's reminder that entries exist only on this device. */
@@ -24,7 +20,7 @@ export function BackupNotice() {
   const { date } = useFormat();
   const attempt = useAttempt();
   const mayBeCleared = useMayBeCleared();
-  const notice = useLiveQuery(readBackupNotice, { tables: [...PROTECTION_TABLES, "entries"] });
+  const notice = useLiveQuery(readBackupNotice);
   if (!notice) return null;
   const { backedUpAt } = notice;
   return (

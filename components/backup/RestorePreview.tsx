@@ -24,11 +24,7 @@ export function RestorePreview({ backup }: { backup: OpenedBackup }) {
   const key = useBackupKey();
   const isSyncing = useSync(isSignedIn);
   const { trackers, createdAt, wasSynced } = backup.manifest;
-  const plans = useLiveQuery(
-    (session) => planRestore(session, trackers),
-    { tables: ["trackers"] },
-    createdAt,
-  );
+  const plans = useLiveQuery((session) => planRestore(session, trackers), {}, createdAt);
 
   function noteFor(trackerId: string) {
     const plan = plans?.find(({ tracker }) => tracker.id === trackerId);

@@ -16,7 +16,7 @@ export function FieldScreen() {
       trackerHasEntries: !!stored && (await hasEntries(session, stored.trackerId)),
       fieldHasValues: !!stored && (await fieldHasValues(session, stored.trackerId, stored.id)),
     }),
-    { tables: ["entries", "timers"], trackerId: stored?.trackerId },
+    { trackerId: stored?.trackerId },
   );
   // Opened by a reload or a link, with no Builder beneath it.
   if (!editing) return <Redirect href="/" />;

@@ -39,7 +39,7 @@ export function ExportScreen({ tracker }: { tracker: TrackerWithFields }) {
   const days = scope === "range" ? range : undefined;
   const count = useLiveQuery(
     (session) => countEntries(session, tracker, { days }),
-    { tables: ["entries"], trackerId: tracker.id },
+    { trackerId: tracker.id },
     days,
   );
   const measured = tracker.fields.filter(({ unit, type }) => unit || type === "duration");

@@ -38,7 +38,7 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
         ? await recentValues(session, tracker, { limit: SUGGESTION_ENTRIES })
         : [],
     }),
-    { tables: [] },
+    { ignoresCommits: true },
     kind,
   );
   const [focusId] = useState(() => {

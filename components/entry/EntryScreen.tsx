@@ -43,7 +43,7 @@ function StoredEntry({ tracker, entryId }: Props & { entryId: string }) {
   const { t } = useTranslation("logging");
   // An editor keeps the entry as it opened it; a viewer's follows changes.
   const found = useLiveQuery((session) => openEntry(session, tracker.id, entryId), {
-    tables: canLog(tracker) ? [] : ["entries", "photos"],
+    ignoresCommits: canLog(tracker),
     trackerId: tracker.id,
   });
   if (found === undefined) return null;

@@ -25,7 +25,7 @@ import { confirm } from "@/stores/dialogs";
 
 /** Offers back what the user was typing when they lost the right to log, in one tracker or in any. */
 export function UnsavedEntries({ trackerId }: { trackerId?: string }) {
-  const all = useLiveQuery(unsavedEntries.get, { tables: [unsavedEntries.table] }) ?? [];
+  const all = useLiveQuery(unsavedEntries.get) ?? [];
   return all
     .filter((unsaved) => trackerId === undefined || unsaved.trackerId === trackerId)
     .map((unsaved) => (

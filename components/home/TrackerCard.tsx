@@ -24,7 +24,6 @@ function LastEntry({ tracker, isBrief }: { tracker: StoredTracker; isBrief: bool
   const { format, t } = useEntryWording();
   const now = useNow(MINUTE / 4);
   const last = useLiveQuery((session) => latestEntry(session, tracker), {
-    tables: ["entries"],
     trackerId: tracker.id,
   });
   const when = last && format.relative(last.occurredAt, now);

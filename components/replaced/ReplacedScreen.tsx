@@ -1,10 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  COMPARED_TABLES,
-  type Comparison,
-  listComparisons,
-} from "@/components/replaced/comparisons";
+import { type Comparison, listComparisons } from "@/components/replaced/comparisons";
 import { useDifferences } from "@/components/replaced/useDifferences";
 import { VersionPanel } from "@/components/replaced/VersionPanel";
 import { CardActions } from "@/components/sync/CardActions";
@@ -30,7 +26,7 @@ import { momentAt } from "@/utils/time";
 
 export function ReplacedScreen() {
   const { t } = useTranslation(["trash", "common"]);
-  const comparisons = useLiveQuery(listComparisons, { tables: COMPARED_TABLES });
+  const comparisons = useLiveQuery(listComparisons);
   return (
     <Screen title={t("replaced.title")}>
       {comparisons?.length === 0 && (

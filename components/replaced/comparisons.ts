@@ -58,8 +58,6 @@ async function versionsOf(
   };
 }
 
-export const COMPARED_TABLES = ["replacedVersions", "trackers", "fields", "entries", "photos"];
-
 /** The newest replaced versions, each with what stands in its place. */
 export async function listComparisons(session: Session): Promise<Comparison[]> {
   const trackers = await listTrackers(session);

@@ -17,7 +17,7 @@ export function NextTimes({ tracker, draft }: { tracker: StoredTracker; draft: S
   const now = useNow(MINUTE);
   const preview = useLiveQuery(
     (session) => previewOf(session, tracker, draft),
-    { tables: ["entries"], trackerId: tracker.id },
+    { trackerId: tracker.id },
     [draft.rule, draft.match, Math.floor(now / MINUTE)],
   );
   if (!preview) return null;

@@ -29,7 +29,7 @@ export function ScheduleEditor({ tracker, open }: { tracker: StoredTracker; open
   });
   const left = useLiveQuery(
     async (session) => (saved ? supplyLeft(session, tracker, saved) : null),
-    { tables: [] },
+    { ignoresCommits: true },
   );
   if (!purpose || !canManage(tracker)) return <Redirect href={schedulesHref(tracker.id)} />;
   if (saved?.supply && left === undefined) return null;

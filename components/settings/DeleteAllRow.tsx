@@ -16,7 +16,7 @@ function SyncAwareDialog({ onDismiss }: { onDismiss: () => void }) {
   const userId = account?.signedOut === "accountDeleted" ? undefined : account?.userId;
   const pending = useLiveQuery(
     async (session) => (userId ? countPending(session, userId) : undefined),
-    { tables: [] },
+    { ignoresCommits: true },
     [userId, useSync(({ state }) => state.queued + state.photosToSend)],
   );
   const unsent = pending ? pending.queued + pending.setAside + pending.photosToSend : 0;

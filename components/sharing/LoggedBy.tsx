@@ -12,7 +12,7 @@ export function LoggedBy({ tracker, entryId }: { tracker: Tracker; entryId: stri
   const authorOf = useAuthors([tracker]);
   const entry = useLiveQuery(
     (session) => findRow(session, entries, tracker.id, entryId),
-    { tables: [] },
+    { ignoresCommits: true },
     entryId,
   );
   const name = entry && authorOf(entry);

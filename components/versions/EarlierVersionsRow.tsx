@@ -15,7 +15,7 @@ export function EarlierVersionsRow({ trackerId, entryId }: Props) {
   const { t } = useTranslation("trash");
   const count = useLiveQuery(
     async (session) => await countVersionsOf(session, trackerId, entryId),
-    { tables: ["replacedVersions"], trackerId },
+    { trackerId },
     entryId,
   );
   if (!count) return null;

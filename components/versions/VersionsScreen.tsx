@@ -14,7 +14,7 @@ import { useAttempt } from "@/hooks/useProblemText";
 import { useVersionAuthor } from "@/hooks/useVersionAuthor";
 import { restoreReplacedVersion } from "@/services/sync/replaced";
 import { canLog } from "@/services/trackers/access";
-import { HISTORY_TABLES, readEntryHistory } from "@/services/versions/history";
+import { readEntryHistory } from "@/services/versions/history";
 import { showSnackbar } from "@/stores/snackbar";
 
 /** An entry as it is, and below it the versions that it has replaced. */
@@ -26,7 +26,7 @@ export function VersionsScreen({ tracker }: { tracker: StoredTracker }) {
   const authorOf = useVersionAuthor(tracker);
   const history = useLiveQuery(
     (session) => readEntryHistory(session, tracker.id, entryId),
-    { tables: HISTORY_TABLES, trackerId: tracker.id },
+    { trackerId: tracker.id },
     entryId,
   );
   const { current, earlier = [] } = history ?? {};

@@ -1,9 +1,9 @@
 // Decides which tracker on this device each tracker of a backup goes into.
+
 import type { Role } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { selectRows } from "@/db/rows";
-import { type TrackerRow, trackers } from "@/db/schema/records";
-import { listFields } from "@/db/trackers";
+import type { TrackerRow } from "@/db/schema/records";
+import { listFields, listTrackerRows } from "@/db/trackers";
 import type { TrackerSummary } from "@/services/backup/format";
 
 export type TrackerPlan = { tracker: TrackerSummary } & (
@@ -31,7 +31,7 @@ function planFor(tracker: TrackerSummary, row: TrackerRow): TrackerPlan {
 }
 
 export async function planRestore(session: Session, wanted: TrackerSummary[]) {
-  const all = await selectRows(session, trackers, "order by deleted, rowid");
+  const all = await listTrackerRows(session);
   const present = all.filter((row) => !isErased(row));
   const unmatched = new Set(present.filter((row) => wanted.every(({ id }) => id !== row.id)));
   const plans: TrackerPlan[] = [];

@@ -13,10 +13,6 @@ const NOTICE_INTERVAL = 30 * DAY;
 export const lastBackupSetting = defineSetting<{ madeAt: number; userId: string }>("lastBackup");
 const dismissedAtSetting = defineSetting<number>("backupNoticeDismissedAt");
 
-export const PROTECTION_TABLES = [lastBackupSetting, dismissedAtSetting, accountSetting].map(
-  ({ table }) => table,
-);
-
 export async function readProtection(session: Session) {
   const isSignedIn = (await accountSetting.get(session))?.signedOut === null;
   return {

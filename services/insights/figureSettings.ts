@@ -3,9 +3,6 @@ import type { Session } from "@/db/database";
 import { defineSetting } from "@/db/settings";
 import type { Context } from "@/services/context";
 
-/** Touched by every choice, so that figures are worked out again. */
-export const FIGURE_SETTINGS = "settings:figures";
-
 const settingNamed = (name: string) => defineSetting<Record<string, string>>(name);
 
 export const readFigureSetting = async (session: Session, name: string, trackerId: string) =>
@@ -15,5 +12,4 @@ export const chooseFigureSetting = (ctx: Context, name: string, trackerId: strin
   ctx.db.write(async (tx) => {
     const setting = settingNamed(name);
     await setting.set(tx, { ...(await setting.get(tx)), [trackerId]: value });
-    tx.touch(FIGURE_SETTINGS);
   });

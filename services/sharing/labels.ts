@@ -4,9 +4,6 @@ import { findTrackerRow } from "@/db/trackers";
 import { accountSetting } from "@/services/account/store";
 import { formerLabelsOf } from "@/services/sync/formerMembers";
 
-/** What queries of labels and members depend on. */
-export const SHARING_TABLES = ["links", "trackers"];
-
 /** Tells who an entry's `loggedBy` or a timer's `startedBy` is. The label is empty if it is not known. */
 export async function readLabels(session: Session, trackerId: string) {
   const tracker = await findTrackerRow(session, trackerId);

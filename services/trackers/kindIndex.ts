@@ -1,5 +1,5 @@
 import type { Transaction } from "@/db/database";
-import { valuePath } from "@/db/entries";
+import { setKindField } from "@/db/kinds";
 import { findTrackerRow, listFields } from "@/db/trackers";
 import { kindFieldOf } from "@/services/trackers/fields";
 
@@ -7,11 +7,5 @@ import { kindFieldOf } from "@/services/trackers/fields";
 export async function refreshKindIndex(tx: Transaction, trackerId: string): Promise<void> {
   const kindFieldId = kindFieldOf(await listFields(tx, trackerId))?.id ?? null;
   if ((await findTrackerRow(tx, trackerId))?.kindFieldId === kindFieldId) return;
-  await tx.query("update trackers set kindFieldId = ? where id = ?", [kindFieldId, trackerId]);
-  await tx.query(
-    `update entries set kind = json_extract("values", ?) where trackerId = ? and deleted = 0`,
-    [kindFieldId && valuePath(kindFieldId), trackerId],
-  );
-  tx.touch("trackers", trackerId);
-  tx.touch("entries", trackerId);
+  await setKindField(tx, trackerId, kindFieldId);
 }

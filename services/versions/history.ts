@@ -18,9 +18,6 @@ export interface EntryVersion {
   entry: EntryWithPhotos;
 }
 
-/** What `readEntryHistory` depends on. */
-export const HISTORY_TABLES = ["replacedVersions", "entries", "photos"];
-
 /** `current` is missing if the entry is deleted. The last version to be replaced comes first. */
 export async function readEntryHistory(session: Session, trackerId: string, entryId: string) {
   const row = await findRow(session, entries, trackerId, entryId);
