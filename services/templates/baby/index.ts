@@ -1,3 +1,4 @@
+import { TRACKER_COLORS } from "@/constants/themes";
 import { babyStory } from "@/services/templates/baby/demo";
 import { babyFields } from "@/services/templates/baby/fields";
 import { babyImportHints } from "@/services/templates/baby/importHints";
@@ -30,6 +31,26 @@ export const baby: Template = {
     milestone: "flag-variant-outline",
     vaccination: "needle",
   },
+  optionColors: {
+    breastfeed: TRACKER_COLORS.rose,
+    bottle: TRACKER_COLORS.blue,
+    solids: TRACKER_COLORS.olive,
+    sleep: TRACKER_COLORS.indigo,
+    diaper: TRACKER_COLORS.gold,
+    pump: TRACKER_COLORS.teal,
+    medicine: TRACKER_COLORS.red,
+    growth: TRACKER_COLORS.green,
+    temperature: TRACKER_COLORS.orange,
+    tummyTime: TRACKER_COLORS.purple,
+    milkStore: TRACKER_COLORS.teal,
+    milestone: TRACKER_COLORS.brown,
+    vaccination: TRACKER_COLORS.grey,
+  },
+  details: [
+    { key: "birthDate", type: "date" },
+    { key: "dueDate", type: "date" },
+    { key: "birthWeight", type: "number", unitFrom: "weight" },
+  ],
   firstQuickAdds: [
     { type: "breastfeed" },
     { type: "bottle" },

@@ -1,3 +1,4 @@
+import { TRACKER_COLORS } from "@/constants/themes";
 import { carStory } from "@/services/templates/car/demo";
 import { carFields } from "@/services/templates/car/fields";
 import { carImportHints } from "@/services/templates/car/importHints";
@@ -17,7 +18,25 @@ export const car: Template = {
     service: "wrench-outline",
     expense: "receipt-text-outline",
     reading: "counter",
+    homeCharger: "home-outline",
+    publicCharger: "map-marker-outline",
   },
+  optionColors: {
+    fuel: TRACKER_COLORS.orange,
+    charge: TRACKER_COLORS.green,
+    service: TRACKER_COLORS.blue,
+    expense: TRACKER_COLORS.purple,
+    reading: TRACKER_COLORS.grey,
+  },
+  details: [
+    { key: "make", type: "text" },
+    { key: "drive", type: "select", options: ["combustion", "electric", "plugIn"] },
+    { key: "plate", type: "text" },
+    { key: "vin", type: "text" },
+    { key: "purchaseDate", type: "date" },
+    { key: "purchasePrice", type: "number", unitFrom: "cost" },
+    { key: "purchaseOdometer", type: "number", unitFrom: "odometer" },
+  ],
   firstQuickAdds: [{ type: "fuel" }, { type: "service" }],
   schedules: carSchedules,
   headline: (session, tracker) => carHeadline(session, tracker),
