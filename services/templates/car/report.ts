@@ -1,0 +1,13 @@
+import type { TemplateReport } from "@/services/report/model";
+
+/** What a buyer asks for: all the work that was done, with its receipts. */
+export const carReport: TemplateReport = {
+  firstRange: "all",
+  leadCards: [],
+  history: {
+    title: "service",
+    kind: "service",
+    columns: ["odometer", "work", "shop", "cost"],
+    replaces: ["service.*"],
+  },
+};
