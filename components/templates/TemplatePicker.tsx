@@ -12,8 +12,10 @@ import { TrackerTint } from "@/components/ui/TrackerTint";
 import { RADIUS, SPACE } from "@/components/ui/theme";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
+import { useTrackers } from "@/hooks/useTracker";
 import { deviceRegion } from "@/services/device/region";
 import { TEMPLATE_KEYS, TEMPLATES, type TemplateKey } from "@/services/templates/registry";
+import { distinctFrom } from "@/services/trackers/distinct";
 import { draftFromTemplate } from "@/services/trackers/templates";
 import { createTracker } from "@/services/trackers/trackers";
 
@@ -48,13 +50,15 @@ export function TemplatePicker() {
   const { t, i18n } = useTranslation(["builder", "templates"]);
   const ctx = useAppContext();
   const attempt = useAttempt();
+  const others = useTrackers() ?? [];
   const isCreating = useRef(false);
 
   async function create(key: TemplateKey) {
     if (isCreating.current) return;
     isCreating.current = true;
     const settings = { language: i18n.language, region: deviceRegion(), newId: ctx.newId };
-    const id = await attempt(createTracker(ctx, draftFromTemplate(key, settings)));
+    const draft = distinctFrom(others, draftFromTemplate(key, settings));
+    const id = await attempt(createTracker(ctx, draft));
     if (id) router.replace(`/tracker/${id}`);
     else isCreating.current = false;
   }

@@ -3,8 +3,11 @@ import { KIND_FIELD_KEY, type OptionLook, type TrackerWithFields } from "@/const
 import type { Session } from "@/db/database";
 import { baby } from "@/services/templates/baby";
 import { car } from "@/services/templates/car";
+import type { TemplateField } from "@/services/templates/fields";
+import firstRelease from "@/services/templates/firstRelease.json";
 import { me } from "@/services/templates/me";
 import type { Template, WarnedEntry, Warning } from "@/services/templates/template";
+import type { TrackerDraft } from "@/services/trackers/draft";
 import { kindFieldOf } from "@/services/trackers/fields";
 
 /** In the Template Picker's order. A key is stored in its trackers, so it never changes. */
@@ -20,10 +23,14 @@ export const isTemplateKey = (key: string): key is TemplateKey => Object.hasOwn(
 export const templateOf = ({
   templateKey,
   fields,
-}: Pick<TrackerWithFields, "templateKey" | "fields">): Template | undefined =>
+}: Pick<TrackerDraft, "templateKey" | "fields">): Template | undefined =>
   isTemplateKey(templateKey) && kindFieldOf(fields)?.key === KIND_FIELD_KEY
     ? TEMPLATES[templateKey]
     : undefined;
+
+/** A template's fields as the first release made them, to tell a user's changes from the template's. */
+export const firstReleaseFields = (key: string): TemplateField[] | undefined =>
+  (firstRelease as Record<string, TemplateField[]>)[key];
 
 const OPTION_ICONS = new Map<unknown, string>(
   Object.values(TEMPLATES).flatMap(({ optionIcons = {} }) => Object.entries(optionIcons)),

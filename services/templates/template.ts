@@ -1,13 +1,16 @@
 // What a template's folder provides. docs/extending.md has the recipe for a new one.
 
-import type { Entry, TrackerWithFields } from "@/constants/model";
+import type { Entry, Field, TrackerWithFields, Values } from "@/constants/model";
 import type { Session } from "@/db/database";
 import type { Story } from "@/services/demo/story";
 import type { Figure, Phrase, Section, Topic } from "@/services/insights/model";
 import type { Range } from "@/services/insights/periods";
 import type { Scope } from "@/services/insights/scope";
+import type { TemplateReport } from "@/services/report/model";
 import type { TemplateSchedules } from "@/services/schedules/templateSchedules";
+import type { SetRules } from "@/services/sets/model";
 import type { TemplateField } from "@/services/templates/fields";
+import type { Day } from "@/utils/time";
 
 type Load<Result> = (session: Session, tracker: TrackerWithFields) => Promise<Result>;
 
@@ -29,6 +32,18 @@ export interface Template {
   details?: TemplateDetail[];
   /** The buttons offered until there is history, as values by field key. */
   firstQuickAdds?: Record<string, string | number>[];
+  /** Takes the place of `firstQuickAdds` where the tracker's details call for others, in their order. */
+  firstQuickAddsFor?(tracker: Pick<TrackerWithFields, "details">): Template["firstQuickAdds"];
+  /** A few words under the tracker's name, such as an age. */
+  subtitle?(tracker: TrackerWithFields, today: Day): Phrase | null;
+  /** The editor's values that follow from the one just typed. */
+  linkedValues?(typing: Typing): LinkedValues;
+  /** The key of a number field whose recent readings show on one timeline with the doses. */
+  timelineReading?: string;
+  /** For a kind that is logged set by set: last time's values, the rest and records. */
+  sets?(): SetRules;
+  /** The keys of fields that What goes with what leaves out, since they only restate an outcome. */
+  notCompared?: string[];
   schedules?: TemplateSchedules;
   /** The figures on its Home card, most useful first. */
   headline?: Load<Figure[]>;
@@ -36,6 +51,8 @@ export interface Template {
   summary?: Load<Figure[]>;
   warnings?(session: Session, tracker: TrackerWithFields, entry: WarnedEntry): Promise<Warning[]>;
   insights?(): TemplateInsights;
+  /** What its PDF report opens with. */
+  report?(): TemplateReport;
   importHints?(): ImportHints;
   /** Made-up entries for the demo, the benchmarks and the tests that every template gets. */
   demo(): Story;
@@ -51,6 +68,21 @@ export interface TemplateDetail {
   unitFrom?: string;
   options?: string[];
 }
+
+/** An entry in the editor, just after the user changed a field. */
+export interface Typing {
+  fields: readonly Field[];
+  values: Values;
+  /** What the entry held when the editor opened. */
+  opened: Values;
+  /** The ids of the fields that the user set and nothing has replaced since, the latest last. */
+  typed: readonly string[];
+  /** The latest entries of its kind, newest first. Empty when an entry is edited. */
+  recent: readonly Values[];
+}
+
+/** By field id, in base units. Undefined empties the field. */
+export type LinkedValues = Record<string, number | undefined>;
 
 /** `id` is that of the entry being edited, so that it is not compared with itself. */
 export type WarnedEntry = Pick<Entry, "occurredAt" | "values"> & { id?: string };

@@ -11,19 +11,23 @@ export interface FieldDraft extends Omit<Field, "trackerId" | "sortIndex"> {
 
 /** A tracker as the Builder holds it. The fields' order is their order in the list. */
 export interface TrackerDraft
-  extends Pick<Tracker, "name" | "icon" | "color" | "templateKey" | "dayStartHour"> {
+  extends Pick<Tracker, "name" | "icon" | "color" | "templateKey" | "dayStartHour">,
+    Partial<Pick<Tracker, "homeFigure" | "details">> {
   fields: FieldDraft[];
 }
 
 /** Leaves out the rest of a stored tracker. */
 export function draftOf(tracker: TrackerDraft): TrackerDraft {
-  const { name, icon, color, templateKey, dayStartHour, fields } = tracker;
-  return { name, icon, color, templateKey, dayStartHour, fields };
+  const { name, icon, color, templateKey, dayStartHour, homeFigure = null, fields } = tracker;
+  return { name, icon, color, templateKey, dayStartHour, homeFigure, fields };
 }
+
+export const nameProblems = (name: string): Problem[] =>
+  lengthProblems("name", name, LIMITS.trackerName);
 
 /** Everything wrong with a draft that can be told without the database. */
 export function draftProblems(draft: TrackerDraft): Problem[] {
-  const problems = lengthProblems("name", draft.name, LIMITS.trackerName);
+  const problems = nameProblems(draft.name);
   if (!/^#[0-9a-f]{6}$/i.test(draft.color)) problems.push({ path: "color", code: "invalid" });
   if (!Number.isInteger(draft.dayStartHour) || draft.dayStartHour < 0 || draft.dayStartHour > 23) {
     problems.push({ path: "dayStartHour", code: "invalid" });

@@ -2,11 +2,14 @@ import { isCurrencySign } from "@/constants/currencies";
 import { FACES } from "@/constants/kindIcons";
 import { type Field, type FieldValue, KIND_FIELD_KEY, type Values } from "@/constants/model";
 
-export const liveFields = (fields: readonly Field[]): Field[] =>
+/** A stored field, or one in the Builder's draft. */
+type AnyField = Omit<Field, "trackerId" | "sortIndex">;
+
+export const liveFields = <F extends AnyField>(fields: readonly F[]): F[] =>
   fields.filter((field) => !field.archived);
 
 /** A template's field, unless it was archived or removed. */
-export const fieldByKey = (fields: readonly Field[], key: string): Field | undefined =>
+export const fieldByKey = <F extends AnyField>(fields: readonly F[], key: string): F | undefined =>
   fields.find((field) => field.key === key && !field.archived);
 
 export const optionLabel = (field: Pick<Field, "optionLabels">, value: string): string =>
@@ -30,7 +33,7 @@ export function ratingSteps(field: Field): number[] {
 }
 
 /** The select whose options are the tracker's kinds: the one that other fields depend on, or the first. */
-export function kindFieldOf(fields: readonly Field[]): Field | undefined {
+export function kindFieldOf<F extends AnyField>(fields: readonly F[]): F | undefined {
   const live = liveFields(fields);
   const roots = live.filter((field) => field.type === "select" && !field.showWhen);
   return (

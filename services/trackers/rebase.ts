@@ -2,6 +2,8 @@
 import { dequal } from "dequal";
 import type { ShowWhen } from "@/constants/model";
 import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
+import { isTemplateWord } from "@/services/trackers/templateWords";
+import { foldText } from "@/utils/text";
 
 type Rebase<T> = (opened: T, edited: T, stored: T) => T;
 
@@ -42,16 +44,29 @@ const rebaseField: Rebase<FieldDraft> = (opened, edited, stored) => ({
   ...whole(scaleOf(opened), scaleOf(edited), scaleOf(stored)),
   options: byItem(opened.options, edited.options, stored.options),
   optionLabels: byKey(opened.optionLabels, edited.optionLabels, stored.optionLabels),
+  optionLooks:
+    edited.optionLooks && stored.optionLooks
+      ? byKey(opened.optionLooks ?? {}, edited.optionLooks, stored.optionLooks)
+      : whole(opened.optionLooks, edited.optionLooks, stored.optionLooks),
   showWhen: rebaseTie(opened.showWhen, edited.showWhen, stored.showWhen),
 });
 
-const rebaseFields: Rebase<FieldDraft[]> = (opened, edited, stored) => {
+export const rebaseFields: Rebase<FieldDraft[]> = (opened, edited, stored) => {
   const idsOf = (fields: FieldDraft[]) => fields.map(({ id }) => id);
-  return byItem(idsOf(opened), idsOf(edited), idsOf(stored)).flatMap((id) => {
+  const fields = byItem(idsOf(opened), idsOf(edited), idsOf(stored)).flatMap((id) => {
     const [was, mine, theirs] = [opened, edited, stored].map((fields) =>
       fields.find((field) => field.id === id),
     );
     return was && mine && theirs ? rebaseField(was, mine, theirs) : (mine ?? theirs ?? []);
+  });
+  // A template's field may be shown in another language than it is stored in. If the user has
+  // given its stored label to another field, it takes the label that they saw.
+  const hasTwin = ({ id, label }: FieldDraft) =>
+    edited.some((other) => other.id !== id && foldText(other.label) === foldText(label));
+  return fields.map((field) => {
+    const seen =
+      isTemplateWord("fields", field.key, field.label) && edited.find(({ id }) => id === field.id);
+    return seen && hasTwin(field) ? { ...field, label: seen.label } : field;
   });
 };
 

@@ -1,9 +1,9 @@
-import { FIELD_DEFAULTS, KIND_FIELD_KEY } from "@/constants/model";
+import { FIELD_DEFAULTS, type Field, KIND_FIELD_KEY } from "@/constants/model";
 import { REGIONAL_UNITS, type Region } from "@/constants/units";
 import type { TemplateField } from "@/services/templates/fields";
 import { TEMPLATES, type TemplateKey } from "@/services/templates/registry";
 import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
-import { templateWords } from "@/services/trackers/templateWords";
+import { type TemplateWords, templateWords } from "@/services/trackers/templateWords";
 
 export interface TemplateSettings {
   language: string;
@@ -11,9 +11,36 @@ export interface TemplateSettings {
   newId(): string;
 }
 
-function unitOf({ measures, unit }: TemplateField, region: Region): string | null {
+export function regionalUnit({ measures, unit }: TemplateField, region: Region): Field["unit"] {
   if (!measures) return unit ?? null;
   return measures === "money" ? region.currency : REGIONAL_UNITS[measures][region.system];
+}
+
+interface FieldSource {
+  words: Omit<TemplateWords, "names">;
+  unitOf(field: TemplateField): Field["unit"];
+  idOf(key: string): string;
+}
+
+export function draftFields(fields: TemplateField[], source: FieldSource): FieldDraft[] {
+  const { words, unitOf, idOf } = source;
+  const kindFieldId = idOf(KIND_FIELD_KEY);
+  return fields.map((field) => {
+    const { measures, kinds, optionalFor = [], options = [], ...settings } = field;
+    return {
+      ...FIELD_DEFAULTS,
+      ...settings,
+      id: field.key === KIND_FIELD_KEY ? kindFieldId : idOf(field.key),
+      label: words.fields[field.key] ?? field.key,
+      unit: unitOf(field),
+      money: measures === "money" ? true : null,
+      options,
+      optionLabels: Object.fromEntries(
+        options.map((value) => [value, words.options[value] ?? value]),
+      ),
+      showWhen: kinds ? { fieldId: kindFieldId, options: kinds, optionalFor } : null,
+    };
+  });
 }
 
 /** A template in the user's language and units. From here on it is theirs, like any tracker. */
@@ -23,24 +50,16 @@ export function draftFromTemplate(
 ): TrackerDraft {
   const { icon, color, fields } = TEMPLATES[templateKey];
   const words = templateWords(language);
-  const kindFieldId = newId();
-
-  const toDraft = (field: TemplateField): FieldDraft => {
-    const { measures, kinds, optionalFor = [], options = [], ...settings } = field;
-    return {
-      ...FIELD_DEFAULTS,
-      ...settings,
-      id: field.key === KIND_FIELD_KEY ? kindFieldId : newId(),
-      label: words.fields[field.key] ?? field.key,
-      unit: unitOf(field, region),
-      money: measures === "money" ? true : null,
-      options,
-      optionLabels: Object.fromEntries(
-        options.map((value) => [value, words.options[value] ?? value]),
-      ),
-      showWhen: kinds ? { fieldId: kindFieldId, options: kinds, optionalFor } : null,
-    };
+  return {
+    name: words.names[templateKey] ?? templateKey,
+    icon,
+    color,
+    templateKey,
+    dayStartHour: 0,
+    fields: draftFields(fields, {
+      words,
+      unitOf: (field) => regionalUnit(field, region),
+      idOf: () => newId(),
+    }),
   };
-  const name = words.names[templateKey] ?? templateKey;
-  return { name, icon, color, templateKey, dayStartHour: 0, fields: fields.map(toDraft) };
 }

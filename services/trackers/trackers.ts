@@ -18,11 +18,12 @@ import { isUnitCorrected, moveNumbers } from "@/services/trackers/meaning";
 import { rebaseDraft } from "@/services/trackers/rebase";
 import { type Move, saveFields } from "@/services/trackers/saveFields";
 
-const looksOf = ({ name, icon, color, dayStartHour }: Omit<TrackerDraft, "fields">) => ({
-  name: name.trim(),
-  icon,
-  color,
-  dayStartHour,
+const looksOf = (tracker: Omit<TrackerDraft, "fields">) => ({
+  name: tracker.name.trim(),
+  icon: tracker.icon,
+  color: tracker.color,
+  dayStartHour: tracker.dayStartHour,
+  homeFigure: tracker.homeFigure ?? null,
 });
 
 /** What every tracker that is made on this device starts with. */
@@ -54,8 +55,7 @@ export async function insertTracker(
       templateKey: draft.templateKey,
       schedules,
       goals: null,
-      details: null,
-      homeFigure: null,
+      details: draft.details ?? null,
       ...(await newTrackerColumns(tx)),
     },
   ]);

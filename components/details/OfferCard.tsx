@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Row";
+
+interface Props {
+  icon: string;
+  label: string;
+  detail: string;
+  onPress: () => void;
+  dismiss?: { label: string; onPress: () => void };
+}
+
+/** One tap takes the offer, and the cross turns it down. */
+export function OfferCard({ dismiss, ...row }: Props) {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <Row {...row} trailing={null} style={[styles.row, dismiss && styles.besideCross]} />
+        {dismiss && <IconButton icon="close" {...dismiss} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: "hidden" },
+  line: { flexDirection: "row", alignItems: "center" },
+  row: { flex: 1 },
+  besideCross: { paddingRight: 0 },
+});

@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { OfferCard } from "@/components/details/OfferCard";
+import type { TrackerWithFields } from "@/constants/model";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useAttempt } from "@/hooks/useProblemText";
+import { deviceRegion } from "@/services/device/region";
+import { canManage } from "@/services/trackers/access";
+import { detailField, detailsOf } from "@/services/trackers/details";
+import { dismissedOffers, dismissOffer, type Offer } from "@/services/trackers/offers";
+import { upgradeOf, upgradeTracker } from "@/services/trackers/upgrade";
+import { showSnackbar } from "@/stores/snackbar";
+import { firstFew } from "@/utils/firstFew";
+
+function OwnerOffers({ tracker }: { tracker: TrackerWithFields }) {
+  const { t, i18n } = useTranslation("builder");
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const { id } = tracker;
+  const dismissed = useLiveQuery((session) => dismissedOffers(session, id), {}, id);
+  if (!dismissed) return null;
+
+  const dismiss = (offer: Offer) => ({
+    label: t(`${offer}.dismiss`),
+    onPress: async () => {
+      const isDone = await attempt(dismissOffer(ctx, id, offer).then(() => true));
+      if (isDone) showSnackbar(t(`${offer}.later`));
+    },
+  });
+
+  async function takeUpgrade() {
+    const isDone = await attempt(upgradeTracker(ctx, id, deviceRegion()).then(() => true));
+    if (isDone) showSnackbar(t("upgrade.done"));
+  }
+
+  // One card at a time, so that the history stays in sight.
+  const upgrade = !dismissed.includes("upgrade") && upgradeOf(tracker, deviceRegion());
+  if (upgrade) {
+    return (
+      <OfferCard
+        icon="playlist-plus"
+        label={t("upgrade.action")}
+        detail={t("upgrade.detail", { added: firstFew(upgrade.added) })}
+        onPress={takeUpgrade}
+        dismiss={dismiss("upgrade")}
+      />
+    );
+  }
+  const details = detailsOf(tracker);
+  if (details.length === 0 || tracker.details || dismissed.includes("details")) return null;
+  return (
+    <OfferCard
+      icon="card-account-details-outline"
+      label={t("details.add")}
+      detail={firstFew(details.map((detail) => detailField(tracker, detail, i18n.language).label))}
+      onPress={() => router.navigate(`/tracker/${id}/details`)}
+      dismiss={dismiss("details")}
+    />
+  );
+}
+
+/** Offers the owner what the template has gained, and then asks for its details. */
+export function TrackerOffers({ tracker }: { tracker: TrackerWithFields }) {
+  return canManage(tracker) ? <OwnerOffers tracker={tracker} /> : null;
+}

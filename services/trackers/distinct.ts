@@ -1,0 +1,40 @@
+import { LIMITS } from "@/constants/limits";
+import type { Tracker } from "@/constants/model";
+import { TRACKER_COLORS } from "@/constants/themes";
+import { foldText } from "@/utils/text";
+
+/** The name itself if it is free, or else with the first number that is: `Baby 2`. */
+export function distinctName(name: string, taken: string[], max: number = LIMITS.trackerName) {
+  const folded = taken.map(foldText);
+  let candidate = name;
+  for (let count = 2; folded.includes(foldText(candidate)); count++) {
+    const suffix = ` ${count}`;
+    const stem = [...name.replace(/ \d$/, "")].slice(0, max - suffix.length).join("");
+    candidate = stem.trimEnd() + suffix;
+  }
+  return candidate;
+}
+
+/** The wanted colour if it is free, or else the least used one, far from it in hue. */
+export function unusedColor(wanted: string, taken: string[]): string {
+  if (!taken.includes(wanted)) return wanted;
+  const wheel: string[] = Object.values(TRACKER_COLORS);
+  // Five steps at a time go through all twelve colours, and never to a neighbour.
+  const start = Math.max(0, wheel.indexOf(wanted));
+  const order = wheel.map((_, step) => wheel[(start + 5 * step) % wheel.length] ?? wanted);
+  const uses = (color: string) => taken.filter((other) => other === color).length;
+  return order.reduce((best, color) => (uses(color) < uses(best) ? color : best));
+}
+
+type Named = Pick<Tracker, "name" | "color">;
+
+/** A new tracker with a name and a colour that tell it from the others. */
+export function distinctFrom<Draft extends Named>(others: Named[], draft: Draft): Draft {
+  const names = others.map(({ name }) => name);
+  const colors = others.map(({ color }) => color);
+  return {
+    ...draft,
+    name: distinctName(draft.name, names),
+    color: unusedColor(draft.color, colors),
+  };
+}
