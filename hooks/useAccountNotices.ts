@@ -1,6 +1,6 @@
 // Home and the Tracker screen use this, so it reads the database and loads none of the engine.
 import { useLiveQuery } from "@/hooks/useLiveQuery";
-import { knownDevicesSetting, retiringSetting } from "@/services/account/store";
+import { knownDevicesSetting, retiringSetting } from "@/services/accountStore";
 import { isSignedIn, statusOf, useSync } from "@/stores/sync";
 
 /** What the user should know of their account. A tracker shows only why it does not sync. */

@@ -5,7 +5,7 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { deleteSyncedData, replaceKeys } from "@/services/account/deletion";
 import { signOut } from "@/services/account/signIn";
 import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 
 export type Step = "signOut" | "replace" | "erase";
 
@@ -21,7 +21,7 @@ export function useAccountStep(step: Step, onDone: () => void) {
   useEffect(() => () => download.current?.abort(), []);
 
   async function act(): Promise<string> {
-    const engine = engineOf(ctx);
+    const engine = loadEngine(ctx);
     if (step === "signOut") return signOut(engine).then(() => t("signOut.done"));
     download.current = new AbortController();
     setHasDownloaded(wouldLoseData);
@@ -31,8 +31,8 @@ export function useAccountStep(step: Step, onDone: () => void) {
       onDownloaded: () => setHasDownloaded(true),
     };
     if (step === "erase") return deleteSyncedData(engine, options).then(() => t("erase.done"));
-    const { areOldKeysDead } = await replaceKeys(engine, { ...options, signUpCode });
-    return t(areOldKeysDead ? "replace.done" : "replace.oldKeysWork");
+    const { isOldAccountDeleted } = await replaceKeys(engine, { ...options, signUpCode });
+    return t(isOldAccountDeleted ? "replace.done" : "replace.oldKeysWork");
   }
 
   async function take() {

@@ -3,11 +3,11 @@ import { goBack } from "@/hooks/goBack";
 import { useAccountQuestions } from "@/hooks/useAccountQuestions";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import type { SignInAttempt } from "@/services/account/session";
 import { beginSignIn, joinWithLinkCode, joinWithRecoveryKey } from "@/services/account/signIn";
+import type { SignInAttempt } from "@/services/relay/session";
 import { useSignInAttempt } from "@/stores/signIn";
 import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 
 /** Each way in ends back on the screen that asked for the sign-in. */
 export function useDeviceLink(attempt: SignInAttempt) {
@@ -17,7 +17,7 @@ export function useDeviceLink(attempt: SignInAttempt) {
   const { askToBring, acceptQr } = useAccountQuestions();
 
   async function enter(join: typeof joinWithLinkCode, typed: string, begun = attempt) {
-    if (!(await join(engineOf(ctx), begun, typed, askToBring))) return;
+    if (!(await join(loadEngine(ctx), begun, typed, askToBring))) return;
     useSignInAttempt.setState({ attempt: null });
     showSnackbar(t("link.done"));
     goBack("/account");
@@ -30,7 +30,7 @@ export function useDeviceLink(attempt: SignInAttempt) {
     const begun =
       relayUrl === attempt.relayUrl
         ? attempt
-        : await beginSignIn(engineOf(ctx), { ...attempt, relayUrl });
+        : await beginSignIn(loadEngine(ctx), { ...attempt, relayUrl });
     await enter(joinWithLinkCode, code, begun);
   }
 

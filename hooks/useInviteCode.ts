@@ -5,10 +5,9 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { formatCode, readCode, readQr } from "@/services/crypto/codes";
 import { defaultRelayUrl } from "@/services/device/relayAddress";
 import { type InvitePreview, previewInvite } from "@/services/sharing/join";
-import { SyncError, typingError } from "@/services/sync/errors";
+import { SyncError, typingError } from "@/services/sync";
 import { useInviteLink } from "@/stores/inviteLink";
-import { isSignedIn, useSync } from "@/stores/sync";
-import { engineOf } from "@/stores/syncEngine";
+import { isSignedIn, loadEngine, useSync } from "@/stores/sync";
 
 /** Takes an invite from typing, a scan or a link, holds it through a sign-in, and opens it. */
 export function useInviteCode() {
@@ -23,7 +22,7 @@ export function useInviteCode() {
   const isIn = isSignedIn({ account });
   const ownRelay = account?.relayUrl ?? defaultRelayUrl();
 
-  const open = async (code: string) => setPreview(await previewInvite(engineOf(ctx), code));
+  const open = async (code: string) => setPreview(await previewInvite(loadEngine(ctx), code));
 
   async function take(code: string, relayUrl: string) {
     setTyped(formatCode(code));

@@ -4,16 +4,16 @@ import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useRelayQuery } from "@/hooks/useRelayQuery";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import type { Device } from "@/services/account/deviceList";
 import {
   cancelLinkCode,
   createLinkCode,
   listDevices,
   type ShownCode,
 } from "@/services/account/devices";
-import { acknowledgeDevice } from "@/services/account/store";
+import { acknowledgeDevice } from "@/services/accountStore";
+import type { Device } from "@/services/sync";
 import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 import { SECOND } from "@/utils/time";
 
 /** A link code that lives while its screen does. The screen closes once a device has used it. */
@@ -26,15 +26,15 @@ export function useLinkCode() {
   const make = () =>
     task.run(async () => {
       setMade(undefined);
-      const known = await listDevices(engineOf(ctx));
-      setMade({ known, shown: await createLinkCode(engineOf(ctx)) });
+      const known = await listDevices(loadEngine(ctx));
+      setMade({ known, shown: await createLinkCode(loadEngine(ctx)) });
     });
   const makeFirst = useEffectEvent(make);
   useEffect(() => void makeFirst(), []);
 
   useEffect(() => {
     if (!made) return;
-    const engine = engineOf(ctx);
+    const engine = loadEngine(ctx);
     return () => void cancelLinkCode(engine, made.shown.code).catch(() => {});
   }, [ctx, made]);
 

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { type Notice, unsentEntriesOf } from "@/db/sync/notices";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
 import { shareDocument } from "@/services/device/documents";
-import { dismissNotice, type Notice, unsentEntriesOf } from "@/services/sync/notices";
+import { dismissNotice, keepOffer } from "@/services/sync";
 import { confirm } from "@/stores/dialogs";
 
 /** What the user can do with a notice and the entries that it offers. */
@@ -27,7 +28,6 @@ export function useNoticeActions({ id, trackerName: name, unsentCount }: Notice)
   }
 
   async function makeTracker() {
-    const { keepOffer } = await import("@/services/sync/keepOffer");
     return keepOffer(ctx, id, t("notices.keptName", { name }));
   }
 

@@ -1,9 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useReducer, useState } from "react";
 import { useAppContext } from "@/hooks/useAppContext";
-import type { SyncEngine } from "@/services/sync/engine";
-import { statusOf, useSync } from "@/stores/sync";
-import { engineOf } from "@/stores/syncEngine";
+import type { SyncEngine } from "@/services/sync";
+import { loadEngine, statusOf, useSync } from "@/stores/sync";
 
 /**
  * Asks the relay while the screen shows: again when `inputs` change, when the connection comes or
@@ -20,7 +19,7 @@ export function useRelayQuery<T>(
   const [answer, setAnswer] = useState<{ value?: T; hasFailed?: boolean }>({});
   const [round, refresh] = useReducer((count: number) => count + 1, 0);
   const key = JSON.stringify([inputs, isOffline, round]);
-  const ask = useEffectEvent(() => query(engineOf(ctx)));
+  const ask = useEffectEvent(() => query(loadEngine(ctx)));
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new key is the reason to ask again.
   useEffect(() => {

@@ -4,14 +4,13 @@ import { useAccountQuestions } from "@/hooks/useAccountQuestions";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useSyncTask } from "@/hooks/useSyncTask";
 import { readRelayAddress } from "@/services/account/address";
-import type { SignInAttempt } from "@/services/account/session";
 import { beginSignIn, createAccount, signBackIn } from "@/services/account/signIn";
-import { canSignBackIn } from "@/services/account/store";
+import { canSignBackIn } from "@/services/accountStore";
 import { defaultRelayUrl } from "@/services/device/relayAddress";
-import { syncProblemOf } from "@/services/sync/errors";
+import type { SignInAttempt } from "@/services/relay/session";
+import { syncProblemOf } from "@/services/sync";
 import { useSignInAttempt } from "@/stores/signIn";
-import { useSync } from "@/stores/sync";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine, useSync } from "@/stores/sync";
 
 export interface SignInOptions {
   /** The invite that led here. It names the relay, and stands in for a sign-up code. */
@@ -38,21 +37,25 @@ export function useSignIn({ invite, onCreated, onInviteInvalid }: SignInOptions)
     canSignBackIn(account) &&
     account.contact.toLowerCase() === form.contact.trim().toLowerCase() &&
     (!invite || invite.relayUrl === account.relayUrl);
-  const begin = async () => setAttempt(await beginSignIn(engineOf(ctx), form));
+  const begin = async () => setAttempt(await beginSignIn(loadEngine(ctx), form));
   const resume = () =>
-    signBackIn(engineOf(ctx), form).catch(async (error: unknown) => {
+    signBackIn(loadEngine(ctx), form).catch(async (error: unknown) => {
       if (syncProblemOf(error).code !== "unknownAccount") throw error;
       const isSameRelay = readRelayAddress(form.relayUrl) === account?.relayUrl;
       const answer = isSameRelay ? await askToPutBack() : "afresh";
       if (answer === "afresh") await begin();
-      else if (answer) await signBackIn(engineOf(ctx), { ...form, putsAccountBack: true });
+      else if (answer) await signBackIn(loadEngine(ctx), { ...form, putsAccountBack: true });
     });
 
   async function create(begun: SignInAttempt) {
     const options = await askToBring();
     if (!options) return;
     const { signUpCode } = form;
-    await createAccount(engineOf(ctx), begun, { ...options, signUpCode, inviteCode: invite?.code });
+    await createAccount(loadEngine(ctx), begun, {
+      ...options,
+      signUpCode,
+      inviteCode: invite?.code,
+    });
     onCreated?.();
   }
 

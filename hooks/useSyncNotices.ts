@@ -1,27 +1,27 @@
 // Home and the Tracker screen use this, so it reads the database and loads none of the engine.
 import type { Session } from "@/db/database";
-import { type Link, listLinks } from "@/db/sync/links";
+import { listNotices } from "@/db/sync/notices";
 import { listReplacedRows } from "@/db/sync/replaced";
+import { listSyncedTrackers, type SyncedTracker } from "@/db/sync/syncedTrackers";
 import { findTrackerRow, listTrackers } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
-import { asksAboutOldEntries, differsFromOthers, unseenMembers } from "@/services/sync/membership";
-import { listNotices } from "@/services/sync/notices";
+import { asksAboutOldEntries, differsFromOthers, unseenMembers } from "@/services/sync";
 import { isSignedIn, useSync } from "@/stores/sync";
 
 type Hold = "newcomers" | "differs" | "oldEntries";
 
-function whyHeld(link: Link): Hold | null {
-  if (unseenMembers(link).length > 0) return "newcomers";
-  if (differsFromOthers(link)) return "differs";
-  return asksAboutOldEntries(link) ? "oldEntries" : null;
+function whyHeld(synced: SyncedTracker): Hold | null {
+  if (unseenMembers(synced).length > 0) return "newcomers";
+  if (differsFromOthers(synced)) return "differs";
+  return asksAboutOldEntries(synced) ? "oldEntries" : null;
 }
 
 /** Trackers that are out of step until the user has answered a question. */
 async function listHeld(session: Session, userId: string) {
   const held: { trackerId: string; name: string; why: Hold }[] = [];
-  for (const link of await listLinks(session, userId)) {
-    const why = whyHeld(link);
-    const tracker = why && (await findTrackerRow(session, link.trackerId));
+  for (const synced of await listSyncedTrackers(session, userId)) {
+    const why = whyHeld(synced);
+    const tracker = why && (await findTrackerRow(session, synced.trackerId));
     if (why && tracker) held.push({ trackerId: tracker.id, name: tracker.name, why });
   }
   return held;

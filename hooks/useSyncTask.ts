@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type SyncProblem, syncProblemOf } from "@/services/sync/errors";
+import { type SyncProblem, syncProblemOf } from "@/services/sync";
 import { showSnackbar } from "@/stores/snackbar";
 
 export function useSyncProblemText(): (problem: SyncProblem) => string {

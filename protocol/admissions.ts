@@ -99,7 +99,7 @@ export function verifyAdmission(admission: Admission, trackerId: string): Admitt
  * Orders one person's admissions. After a restore the relay and a device can each hold another, and
  * both settle on the later.
  */
-export const isLaterStay = (one: Admitted, other: Admitted): boolean =>
+export const isLaterAdmission = (one: Admitted, other: Admitted): boolean =>
   one.userId === other.userId &&
   (one.generation === other.generation
     ? one.addedAt + one.inviteKey > other.addedAt + other.inviteKey

@@ -115,7 +115,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
  * With no sign-up setting, being on this machine is the only credential. A web site that its user
  * has open, or a proxy in front, must not be able to borrow that.
  */
-export function admitsVisitor(
+export function acceptsHostAndOrigin(
   { SIGNUP, SIGNUP_CODE }: Settings,
   { host, origin }: IncomingHttpHeaders,
 ) {

@@ -1,9 +1,9 @@
 // What screens may know of sync without loading it.
 import { create } from "zustand";
-import { type Account, accountSetting } from "@/services/account/store";
+import { type Account, accountSetting } from "@/services/accountStore";
 import type { Context } from "@/services/context";
-import type { SyncEngine } from "@/services/sync/engine";
-import { SYNC_OFF, type SyncState, type SyncStatus } from "@/services/sync/state";
+import type { SyncEngine } from "@/services/sync";
+import { SYNC_OFF, type SyncState, type SyncStatus } from "@/services/sync";
 
 /** Long enough for the first screen's queries to go first. */
 const START_DELAY_MS = 300;
@@ -24,11 +24,15 @@ export function statusOf(sync: Sync): SyncStatus {
   return sync.state.status === "off" ? "syncing" : sync.state.status;
 }
 
-/** The engine's code first runs here. It is in the same bundle, so this works offline too. */
+/** The app's one engine, started at the first call. It is in the main bundle, so this works offline. */
 export function loadEngine(ctx: Context): SyncEngine {
+  const { running } = useSync.getState();
+  if (running) return running.engine;
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { engineOf }: typeof import("@/stores/syncEngine") = require("@/stores/syncEngine");
-  return engineOf(ctx);
+  const { startEngine }: typeof import("@/stores/syncEngine") = require("@/stores/syncEngine");
+  const started = startEngine(ctx, (state) => useSync.setState({ state }));
+  useSync.setState({ running: started });
+  return started.engine;
 }
 
 /** Keeps `account` current, and loads the engine once someone is signed in. Returns how to stop. */

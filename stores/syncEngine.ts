@@ -3,16 +3,12 @@ import type { Context } from "@/services/context";
 import { deviceName } from "@/services/device/deviceName";
 import { watchConnection } from "@/services/device/network";
 import { connectRelay } from "@/services/relay/httpClient";
-import { SyncEngine } from "@/services/sync/engine";
-import { useSync } from "@/stores/sync";
+import { SyncEngine, type SyncState } from "@/services/sync";
 
-/** The app's one engine, started at the first call. Nothing that Home needs may import this. */
-export function engineOf(ctx: Context): SyncEngine {
-  const { running } = useSync.getState();
-  if (running) return running.engine;
-
+/** Starts an engine that follows the network and the app's state. Only `loadEngine` may import this. */
+export function startEngine(ctx: Context, onState: (state: SyncState) => void) {
   const engine = new SyncEngine(ctx, { connect: connectRelay, deviceName: deviceName() });
-  const stopReporting = engine.subscribe(() => useSync.setState({ state: engine.getState() }));
+  const stopReporting = engine.subscribe(() => onState(engine.getState()));
   const stopWatching = watchConnection((isConnected) => engine.setOnline(isConnected));
   const appState = AppState.addEventListener("change", (state) =>
     engine.setForeground(state !== "background"),
@@ -26,6 +22,5 @@ export function engineOf(ctx: Context): SyncEngine {
     appState.remove();
     return engine.stop();
   }
-  useSync.setState({ running: { engine, stop } });
-  return engine;
+  return { engine, stop };
 }

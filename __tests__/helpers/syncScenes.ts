@@ -3,15 +3,15 @@ import { testWorld } from "@/__tests__/helpers/testWorld";
 import { listPhotoRows } from "@/db/entries";
 import { findRow } from "@/db/records";
 import { entries } from "@/db/schema/records";
+import { listNotices } from "@/db/sync/notices";
 import { listOffered } from "@/db/sync/offers";
 import { RelayUnreachable } from "@/protocol/errors";
 import { isReplacedCopy } from "@/relay/rules/replaced";
 import { openBlob, openRecord } from "@/services/crypto/records";
 import { saveEntry } from "@/services/logging/entries";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
-import { readLink } from "@/services/sync/connection";
-import { keyringOf } from "@/services/sync/keyring";
-import { listNotices } from "@/services/sync/notices";
+import { readSyncedTracker } from "@/services/sync/engine/connection";
+import { keyringOf } from "@/services/sync/keys/keyring";
 
 /** One person's two devices, in step on a Baby tracker. */
 export async function twoDevices(options) {
@@ -121,7 +121,7 @@ export async function sharedBaby(options) {
 /** Every tracker key that a device can derive now. */
 export const keysHeldBy = ({ engine }, trackerId) =>
   engine.ask(async (conn) => [
-    ...(await keyringOf(conn, await readLink(conn, trackerId))).values(),
+    ...(await keyringOf(conn, await readSyncedTracker(conn, trackerId))).values(),
   ]);
 
 /** How many of the relay's records and photos one of these keys opens. */

@@ -8,7 +8,7 @@ import { beginSignIn, createAccount, joinWithLinkCode } from "@/services/account
 import { memoryStore } from "@/services/nodeContext";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
-import { SyncEngine } from "@/services/sync/engine";
+import { SyncEngine } from "@/services/sync/engine/engine";
 
 export const RELAY_URL = "https://relay.example";
 

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { readRelayAddress } from "@/services/account/address";
 import { formatCode, formatQr, readCode, readQr } from "@/services/crypto/codes";
-import { SyncError } from "@/services/sync/errors";
+import { SyncError } from "@/services/sync/engine/errors";
 import { MANY_RUNS, spliced, splices } from "./fuzzing";
 
 const LENGTHS = { invite: 12, link: 20 };

@@ -14,7 +14,7 @@ import { loadHeadline, loadSummary } from "@/services/insights/summary";
 import { loadMostUsed } from "@/services/logging/quickAdd";
 import { listDue } from "@/services/schedules/due";
 import { saveSchedule } from "@/services/schedules/save";
-import { openRow } from "@/services/sync/envelope";
+import { openRow } from "@/services/sync/records/envelope";
 import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
 import { MANY_RUNS, RUNS, spliced, splices } from "./fuzzing";
 import { newestKeyOf, recordOf, syncWith } from "./lies";

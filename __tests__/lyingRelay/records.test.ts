@@ -5,8 +5,8 @@ import { newKey } from "@/services/crypto/cipher";
 import { openRecord, sealBlob, sealRecord } from "@/services/crypto/records";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
 import { changeRole } from "@/services/sharing/members";
-import { listOldEntriesQuestions } from "@/services/sync/refetch";
-import { listReplacedVersions } from "@/services/sync/replaced";
+import { listOldEntriesQuestions } from "@/services/sync/recovery/refetch";
+import { listReplacedVersions } from "@/services/versions/conflicts";
 import { falsify, newestKeyOf, recordOf, stateOf, syncWith } from "./lies";
 
 let world, owner, bob, baby, car;

@@ -1,13 +1,13 @@
 import { edit, jot, newPhoto, offersOn, sharedBaby } from "@/__tests__/helpers/syncScenes";
 import { templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
+import { listNotices, unsentEntriesOf } from "@/db/sync/notices";
 import { ERROR_STATUS, RelayError, refusal } from "@/protocol/errors";
 import { createLinkCode } from "@/services/account/devices";
 import { joinWithLinkCode, signBackIn } from "@/services/account/signIn";
 import { sweepPhotos } from "@/services/photos/sweep";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
-import { listNotices, unsentEntriesOf } from "@/services/sync/notices";
 import { accessOf, falsify, stateOf } from "./lies";
 
 function refuse(device, callName, error) {

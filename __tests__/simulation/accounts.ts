@@ -14,7 +14,7 @@ import {
   signBackIn,
   signOut,
 } from "@/services/account/signIn";
-import { accountSetting, canSignBackIn } from "@/services/account/store";
+import { accountSetting, canSignBackIn } from "@/services/accountStore";
 import { wordsOfSeed } from "@/services/crypto/recoveryWords";
 import { watchDeletion } from "./claims";
 
@@ -95,7 +95,7 @@ export const ACCOUNTS = {
   signIn,
   bringLeftBehind,
   signOut: (world, device) => void world.attempt(() => signOut(device.engine)),
-  replaceKeys: endingAccount(async (engine) => (await replaceKeys(engine)).areOldKeysDead),
+  replaceKeys: endingAccount(async (engine) => (await replaceKeys(engine)).isOldAccountDeleted),
   deleteSyncedData: endingAccount((engine) => deleteSyncedData(engine).then(() => true)),
   signOutOther: (world, device) =>
     oneAtATime(world, device, async () => {

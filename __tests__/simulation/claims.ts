@@ -1,5 +1,5 @@
 // Checks what a screen would say at the moment that it says it.
-import { accountSetting, retiringSetting } from "@/services/account/store";
+import { accountSetting, retiringSetting } from "@/services/accountStore";
 
 export function check(holds, kind, detail) {
   if (!holds) throw new Error(`${kind}: ${detail}`);

@@ -6,7 +6,7 @@ import { relayClientFrom } from "@/protocol/client";
 import { openContext } from "@/services/context";
 import { keepHouse } from "@/services/housekeeping";
 import { memoryStore } from "@/services/nodeContext";
-import { SyncEngine } from "@/services/sync/engine";
+import { SyncEngine } from "@/services/sync/engine/engine";
 
 export class Crash extends StorageError {
   constructor() {

@@ -1,14 +1,15 @@
 // Judges a world that has come to rest, from the ledger and from what each device would show.
 // It knows nothing of how conflicts are settled: any winner will do, if no edit vanishes.
-import { findLink } from "@/db/sync/links";
+
+import { listNotices } from "@/db/sync/notices";
 import { listOffered } from "@/db/sync/offers";
+import { findSyncedTracker } from "@/db/sync/syncedTrackers";
 import { isReplacedCopy } from "@/relay/rules/replaced";
-import { retiringSetting } from "@/services/account/store";
+import { retiringSetting } from "@/services/accountStore";
 import { readPhoto } from "@/services/photos/photoFiles";
 import { readSharing } from "@/services/sharing/members";
-import { listNotices } from "@/services/sync/notices";
-import { listReplacedVersions } from "@/services/sync/replaced";
 import { listRunningTimers } from "@/services/timers/timers";
+import { listReplacedVersions } from "@/services/versions/conflicts";
 import { check, checkScreens } from "./claims";
 import { isVersionIn, keyOfRow, lastingKey, recordKey, TEXT_OF } from "./ledger";
 import { rowsOn } from "./writing";
@@ -79,7 +80,7 @@ async function checkMembers(world, trackerId, holders, views) {
   for (const { device, trackers } of views) {
     const listed = lists[0].find((line) => line.startsWith(device.ctx.identity.userId));
     const role = trackers.get(trackerId)?.role;
-    const seat = `${device.person}/${trackerId}`;
+    const membership = `${device.person}/${trackerId}`;
     const grants = await world.relay.store.find("grants", {
       trackerId,
       userId: device.ctx.identity.userId,
@@ -92,14 +93,14 @@ async function checkMembers(world, trackerId, holders, views) {
       `${device.name} ${trackerId}`,
     );
     const { joinedAt, revokedAt, leftAt } = world.ledger;
-    const hasEnded = (times) => times.get(seat) > (joinedAt.get(seat) ?? 0);
-    check(!(role && hasEnded(revokedAt)), "A revoke was undone", seat);
-    check(!(role && hasEnded(leftAt)), "A departure was undone", seat);
+    const hasEnded = (times) => times.get(membership) > (joinedAt.get(membership) ?? 0);
+    check(!(role && hasEnded(revokedAt)), "A revoke was undone", membership);
+    check(!(role && hasEnded(leftAt)), "A departure was undone", membership);
   }
 }
 
 async function checkNewestKey({ relay }, trackerId, { device }) {
-  const { trust } = await device.read((session) => findLink(session, trackerId));
+  const { trust } = await device.read((session) => findSyncedTracker(session, trackerId));
   const records = await relay.store.find("records", { trackerId });
   for (const { recordId, kind, keyGeneration, deleted } of records.filter(
     (one) => !isReplacedCopy(one),

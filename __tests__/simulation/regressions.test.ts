@@ -21,10 +21,10 @@ import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { leaveTracker } from "@/services/sharing/leave";
 import { changeRole, readSharing, revokeMember } from "@/services/sharing/members";
-import { sendTracker } from "@/services/sync/pass";
-import { answerOldEntries } from "@/services/sync/refetch";
-import { listReplacedVersions, restoreReplacedVersion } from "@/services/sync/replaced";
+import { flushTracker } from "@/services/sync/engine/jobs";
+import { answerOldEntries } from "@/services/sync/recovery/refetch";
 import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
+import { listReplacedVersions, restoreReplacedVersion } from "@/services/versions/conflicts";
 import { DAY } from "@/utils/time";
 
 /** Returns the way back to the relay as it is now. */
@@ -256,10 +256,7 @@ test("an entry that the relay confirmed only by a conflict is sent again after a
   cutAt(a, "push", "after");
   await a.sync().catch(() => {});
   a.intercept = null;
-  await a.engine.ask((conn) => {
-    conn.memory.mustPull = false;
-    return sendTracker(conn, baby.id);
-  });
+  await a.engine.ask((conn) => flushTracker(conn, baby.id));
   await restore();
   await world.sync(a, b);
   expect(await notesOn(b, baby.id)).toEqual(["answer lost"]);

@@ -5,8 +5,8 @@ jest.mock("@noble/curves/ed25519.js", () => jest.requireActual("./cheap/curves")
 jest.mock("@noble/hashes/scrypt.js", () => jest.requireActual("./cheap/scrypt"));
 
 let mockSabotage = null;
-jest.mock("@/services/sync/merge", () => {
-  const { merge, ...rest } = jest.requireActual("@/services/sync/merge");
+jest.mock("@/services/sync/records/merge", () => {
+  const { merge, ...rest } = jest.requireActual("@/services/sync/records/merge");
   return {
     ...rest,
     merge: (...input) => (mockSabotage ? mockSabotage(merge, ...input) : merge(...input)),
@@ -25,8 +25,8 @@ jest.mock("@/services/account/deletion", () => {
     ),
   };
 });
-jest.mock("@/services/sync/moveTracker", () => {
-  const real = jest.requireActual("@/services/sync/moveTracker");
+jest.mock("@/services/sync/recovery/moveTracker", () => {
+  const real = jest.requireActual("@/services/sync/recovery/moveTracker");
   const isBroken = () => mockAccountFault?.neverMerges;
   return {
     moveTracker: (tx, old, id) => real.moveTracker(tx, old, isBroken() ? tx.newId() : id),
@@ -64,16 +64,16 @@ test.each([
   ],
   [
     "never takes another's edit",
-    (merge, kind, local, remote, merger) =>
+    (merge, kind, local, remote, mergeOptions) =>
       kind === "entry" && local && !local.dirty
         ? { row: local }
-        : merge(kind, local, remote, merger),
+        : merge(kind, local, remote, mergeOptions),
     "Devices disagree",
   ],
   [
     "lets the relay's copy win over an unsent one",
-    (merge, kind, local, remote, merger) =>
-      merge(kind, local && { ...local, version: 0, dirty: false }, remote, merger),
+    (merge, kind, local, remote, mergeOptions) =>
+      merge(kind, local && { ...local, version: 0, dirty: false }, remote, mergeOptions),
     /An edit was (lost|undone)/,
   ],
 ])("a merge that %s is caught", async (_, sabotage, complaint) => {
@@ -93,7 +93,7 @@ test.each([
   ],
   [
     "reports a success that has not happened",
-    { replaceKeys: async () => ({ areOldKeysDead: true }) },
+    { replaceKeys: async () => ({ isOldAccountDeleted: true }) },
     "A deleted account is still there",
   ],
 ])("an account action that %s is caught", async (_, fault, complaint) => {

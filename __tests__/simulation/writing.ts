@@ -7,13 +7,8 @@ import { saveEntry } from "@/services/logging/entries";
 import { restoreTracker } from "@/services/logging/trackerTrash";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
 import { writePhoto } from "@/services/photos/photoFiles";
-import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/refetch";
-import {
-  dismissReplacedVersion,
-  listReplacedVersions,
-  restoreReplacedVersion,
-} from "@/services/sync/replaced";
-import { listDiffering, matchOthers } from "@/services/sync/viewers";
+import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/recovery/refetch";
+import { listTrackersThatDiffer, matchOthers } from "@/services/sync/recovery/viewers";
 import {
   discardTimer,
   listRunningTimers,
@@ -22,6 +17,11 @@ import {
   stopTimer,
 } from "@/services/timers/timers";
 import { createTracker, deleteTracker, updateTracker } from "@/services/trackers/trackers";
+import {
+  dismissReplacedVersion,
+  listReplacedVersions,
+  restoreReplacedVersion,
+} from "@/services/versions/conflicts";
 import { keyOfRow, lastingKey, recordKey, TEXT_OF } from "./ledger";
 
 export const rowsOn = (device, kind, clause = "") =>
@@ -129,7 +129,7 @@ export async function answerQuestions(world, device) {
       isOnlyHere: true,
     });
   }
-  for (const { id } of await device.read(listDiffering)) {
+  for (const { id } of await device.read(listTrackersThatDiffer)) {
     world.say(`  ${device.name} matches the others in ${id}`);
     void world.attempt(() => matchOthers(device.engine, id));
   }

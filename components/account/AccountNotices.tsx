@@ -4,7 +4,7 @@ import { Notice } from "@/components/ui/Notice";
 import type { AccountNoticeList } from "@/hooks/useAccountNotices";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
-import { acknowledgeDevice } from "@/services/account/store";
+import { acknowledgeDevice } from "@/services/accountStore";
 
 export function AccountNotices({ notices }: { notices: AccountNoticeList }) {
   const ctx = useAppContext();

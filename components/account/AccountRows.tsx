@@ -5,7 +5,7 @@ import { StepDialog } from "@/components/account/StepDialog";
 import { RowGroup } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import type { Step } from "@/hooks/useAccountStep";
-import type { Account } from "@/services/account/store";
+import type { Account } from "@/services/accountStore";
 
 export const showRecoveryKey = () => router.navigate("/account/recovery");
 

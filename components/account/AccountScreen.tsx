@@ -16,7 +16,7 @@ import { useAccountNotices } from "@/hooks/useAccountNotices";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
 import { useSyncNotices } from "@/hooks/useSyncNotices";
-import { updateAccount } from "@/services/account/store";
+import { updateAccount } from "@/services/accountStore";
 import { useSync } from "@/stores/sync";
 
 export function AccountScreen() {

@@ -10,8 +10,8 @@ import { ChipGrid } from "@/components/ui/ChipGrid";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { useDeviceLink } from "@/hooks/useDeviceLink";
-import type { SignInAttempt } from "@/services/account/session";
 import { typedWords } from "@/services/crypto/recoveryWords";
+import type { SignInAttempt } from "@/services/relay/session";
 import { useSignInAttempt } from "@/stores/signIn";
 
 export function DeviceLinkScreen() {

@@ -10,11 +10,11 @@ import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useRelayQuery } from "@/hooks/useRelayQuery";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import type { Device } from "@/services/account/deviceList";
 import { listDevices, signOutDevice } from "@/services/account/devices";
+import type { Device } from "@/services/sync";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 import { MINUTE } from "@/utils/time";
 
 export function DeviceList() {
@@ -33,7 +33,7 @@ export function DeviceList() {
       confirmLabel: t("signOut.action"),
     });
     if (!isSure) return;
-    await signOutDevice(engineOf(ctx), deviceId);
+    await signOutDevice(loadEngine(ctx), deviceId);
     showSnackbar(t("devices.signedOut", { name }));
     refresh();
   }

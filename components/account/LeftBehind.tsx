@@ -8,7 +8,7 @@ import { listLeftBehind } from "@/services/account/move";
 import { bringAlong } from "@/services/account/signIn";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 
 /** The user's own trackers that stayed with an earlier account, and do not sync. */
 export function LeftBehind() {
@@ -25,7 +25,7 @@ export function LeftBehind() {
       confirmLabel: t("bring.one.confirm"),
     });
     if (!isSure) return;
-    await bringAlong(engineOf(ctx), id);
+    await bringAlong(loadEngine(ctx), id);
     showSnackbar(t("bring.one.done", { name }));
   }
 

@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/refetch";
+import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync";
 import { showSnackbar } from "@/stores/snackbar";
 
 /** After 90 days away: entries that only this device has, which may have been deleted elsewhere. */

@@ -6,14 +6,14 @@ import { TextField } from "@/components/ui/TextField";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useSyncTask } from "@/hooks/useSyncTask";
 import { renameThisDevice } from "@/services/account/devices";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 
 export function RenameDeviceDialog({ name, onClose }: { name: string; onClose: () => void }) {
   const ctx = useAppContext();
   const { t } = useTranslation(["account", "common"]);
   const task = useSyncTask();
   const [typed, setTyped] = useState(name);
-  const save = () => task.run(() => renameThisDevice(engineOf(ctx), typed).then(onClose));
+  const save = () => task.run(() => renameThisDevice(loadEngine(ctx), typed).then(onClose));
 
   return (
     <Dialog

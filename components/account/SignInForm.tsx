@@ -8,7 +8,7 @@ import { ExpandingRow, Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { type SignInOptions, useSignIn } from "@/hooks/useSignIn";
-import type { SyncProblemCode } from "@/services/sync/errors";
+import type { SyncProblemCode } from "@/services/sync";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false, spellCheck: false } as const;
 

@@ -13,9 +13,8 @@ import { useFormat } from "@/hooks/useFormat";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useNow } from "@/hooks/useNow";
 import { useSyncProblemText } from "@/hooks/useSyncTask";
-import { lastSyncSetting } from "@/services/account/store";
-import { statusOf, useSync } from "@/stores/sync";
-import { engineOf } from "@/stores/syncEngine";
+import { lastSyncSetting } from "@/services/accountStore";
+import { loadEngine, statusOf, useSync } from "@/stores/sync";
 import { MINUTE } from "@/utils/time";
 
 const LOOKS = {
@@ -63,7 +62,7 @@ export function SyncStatusPanel({ offReason }: { offReason?: string }) {
   const state = useSync((sync) => sync.state);
   const isOn = status !== "off";
   const isStuck = status === "offline" || status === "error";
-  const syncNow = () => engineOf(ctx).syncNow();
+  const syncNow = () => loadEngine(ctx).syncNow();
   const lastSync = useLastSync(isOn);
   const { fill, ink } = LOOKS[status];
   const inked = { color: colors[ink] };

@@ -4,10 +4,11 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { listSetAsideEntries } from "@/db/sync/setAside";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import { listSetAsideEntries, sendSetAsideAgain } from "@/services/sync/setAside";
+import { sendSetAsideAgain } from "@/services/sync";
 import { showSnackbar } from "@/stores/snackbar";
 import { useSync } from "@/stores/sync";
 

@@ -5,15 +5,15 @@ import { Text } from "@/components/ui/Text";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useSyncTask } from "@/hooks/useSyncTask";
-import { listDiffering, matchOthers } from "@/services/sync/viewers";
-import { engineOf } from "@/stores/syncEngine";
+import { listTrackersThatDiffer, matchOthers } from "@/services/sync";
+import { loadEngine } from "@/stores/sync";
 
 /** Trackers of which this device, as a viewer's, shows more than the relay has. */
 export function ViewerDifferences() {
   const ctx = useAppContext();
   const { t } = useTranslation("account");
   const task = useSyncTask();
-  const trackers = useLiveQuery(listDiffering);
+  const trackers = useLiveQuery(listTrackersThatDiffer);
   return trackers?.map(({ id, name }) => (
     <Card key={id} title={t("differs.title", { name })}>
       <Text variant="small" tone="muted">
@@ -22,7 +22,7 @@ export function ViewerDifferences() {
       <Button
         mode="tonal"
         label={t("differs.match")}
-        onPress={() => task.runOrTell(() => matchOthers(engineOf(ctx), id))}
+        onPress={() => task.runOrTell(() => matchOthers(loadEngine(ctx), id))}
       />
     </Card>
   ));

@@ -1,7 +1,7 @@
 import type { Field, Tracker } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { listTrackers, type StoredTracker } from "@/db/trackers";
-import { listReplacedVersions, type ReplacedVersion } from "@/services/sync/replaced";
+import { listReplacedVersions, type ReplacedVersion } from "@/services/versions/conflicts";
 import {
   type EntryVersion,
   type EntryWithPhotos,

@@ -14,7 +14,7 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import type { InviteRole } from "@/protocol/values";
 import { createInvite } from "@/services/sharing/invites";
 import { canManage } from "@/services/trackers/access";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 
 export function InviteScreen({ tracker }: { tracker: StoredTracker }) {
   const ctx = useAppContext();
@@ -31,7 +31,7 @@ export function InviteScreen({ tracker }: { tracker: StoredTracker }) {
   }
   const create = () =>
     task.run(async () =>
-      setInvite(await createInvite(engineOf(ctx), tracker.id, { role, ownerLabel })),
+      setInvite(await createInvite(loadEngine(ctx), tracker.id, { role, ownerLabel })),
     );
   return (
     <Screen

@@ -13,8 +13,7 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { useTracker } from "@/hooks/useTracker";
 import { type InvitePreview, joinTracker } from "@/services/sharing/join";
 import { showSnackbar } from "@/stores/snackbar";
-import { useSync } from "@/stores/sync";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine, useSync } from "@/stores/sync";
 
 export function JoinPreview({ preview, onBack }: { preview: InvitePreview; onBack: () => void }) {
   const ctx = useAppContext();
@@ -44,7 +43,7 @@ export function JoinPreview({ preview, onBack }: { preview: InvitePreview; onBac
   }
   const join = () =>
     task.run(async () => {
-      await joinTracker(engineOf(ctx), preview, label);
+      await joinTracker(loadEngine(ctx), preview, label);
       setJoined(true);
     });
   return (

@@ -8,7 +8,7 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { leaveTracker } from "@/services/sharing/leave";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 
 export function LeaveRow({ tracker: { id, name } }: { tracker: Tracker }) {
   const ctx = useAppContext();
@@ -23,7 +23,7 @@ export function LeaveRow({ tracker: { id, name } }: { tracker: Tracker }) {
       destructive: true,
     });
     if (!isSure) return;
-    if (!(await leaveTracker(engineOf(ctx), id, { onlyIfSent: true }))) {
+    if (!(await leaveTracker(loadEngine(ctx), id, { onlyIfSent: true }))) {
       const leavesAnyway = await confirm({
         title: t("leave.unsentTitle"),
         message: t("leave.unsent"),
@@ -31,7 +31,7 @@ export function LeaveRow({ tracker: { id, name } }: { tracker: Tracker }) {
         destructive: true,
       });
       if (!leavesAnyway) return;
-      await leaveTracker(engineOf(ctx), id);
+      await leaveTracker(loadEngine(ctx), id);
     }
     router.dismissTo("/");
     showSnackbar(t("leave.done", { name }));

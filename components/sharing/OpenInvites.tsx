@@ -11,7 +11,7 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { cancelInvite, type OpenInvite } from "@/services/sharing/invites";
 import type { MemberView } from "@/services/sharing/members";
 import { showSnackbar } from "@/stores/snackbar";
-import { engineOf } from "@/stores/syncEngine";
+import { loadEngine } from "@/stores/sync";
 import { MINUTE } from "@/utils/time";
 
 export function OpenInvites({ trackerId, members }: { trackerId: string; members: MemberView[] }) {
@@ -23,7 +23,7 @@ export function OpenInvites({ trackerId, members }: { trackerId: string; members
   const { value: invites, hasFailed, refresh } = useOpenInvites(trackerId, members);
 
   async function cancel(invite: OpenInvite) {
-    const used = await cancelInvite(engineOf(ctx), trackerId, invite);
+    const used = await cancelInvite(loadEngine(ctx), trackerId, invite);
     const name = used?.usedBy || t("members.unnamed");
     showSnackbar(used ? t("invite.used", { name }) : t("invite.cancelled"));
     refresh();

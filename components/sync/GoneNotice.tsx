@@ -6,8 +6,8 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
+import type { Notice } from "@/db/sync/notices";
 import { useNoticeActions } from "@/hooks/useNoticeActions";
-import type { Notice } from "@/services/sync/notices";
 
 /** Says why a tracker went, moved or changed, and offers back what the user would lose by it. */
 export function GoneNotice({ notice }: { notice: Notice }) {

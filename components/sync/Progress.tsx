@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
-import type { Fraction } from "@/services/sync/state";
+import type { Fraction } from "@/services/sync";
 
 export function Progress({ label, done, total }: Fraction & { label: string }) {
   const { t } = useTranslation("account");

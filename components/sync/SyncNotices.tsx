@@ -9,7 +9,10 @@ import { SPACE } from "@/components/ui/theme";
 import { type AccountNoticeList, useAccountNotices } from "@/hooks/useAccountNotices";
 import { type SyncNoticeList, useSyncNotices } from "@/hooks/useSyncNotices";
 
-const leadTo = (label: string, href: Href) => ({ label, onPress: () => router.navigate(href) });
+const navigationAction = (label: string, href: Href) => ({
+  label,
+  onPress: () => router.navigate(href),
+});
 
 interface Props {
   notices: SyncNoticeList;
@@ -20,7 +23,7 @@ interface Props {
 export function SyncNotices({ notices, account }: Props) {
   const { t } = useTranslation(["account", "sharing", "trash"]);
   const { gone, replaced, held } = notices;
-  const toAccount = leadTo(t("trouble.open"), "/account");
+  const toAccount = navigationAction(t("trouble.open"), "/account");
   const shown = [
     ...gone.map((notice) => <GoneNotice key={notice.id} notice={notice} />),
     ...held.map(({ trackerId, name, why }) => (
@@ -31,7 +34,7 @@ export function SyncNotices({ notices, account }: Props) {
         message={t(why === "differs" ? "differs.notice" : `trouble.${why}`)}
         action={
           why === "newcomers"
-            ? leadTo(t("trouble.review"), `/tracker/${trackerId}/sharing`)
+            ? navigationAction(t("trouble.review"), `/tracker/${trackerId}/sharing`)
             : toAccount
         }
       />
@@ -42,7 +45,7 @@ export function SyncNotices({ notices, account }: Props) {
         key="replaced"
         icon="history"
         message={t("trash:replaced.notice", { count: replaced })}
-        action={leadTo(t("trash:replaced.compare"), "/replaced")}
+        action={navigationAction(t("trash:replaced.compare"), "/replaced")}
       />
     ),
   ].filter(Boolean);
@@ -60,7 +63,7 @@ export function useHomeNotices() {
   const account = useAccountNotices("home");
   const count = notices.count + account.count;
   const icon = account.hasError ? STATUS_ICONS.error : "bell-badge-outline";
-  const bell = { icon, ...leadTo(t("trouble.bell", { count }), "/account") };
+  const bell = { icon, ...navigationAction(t("trouble.bell", { count }), "/account") };
   return {
     actions: count > 0 ? [bell] : [],
     list: <SyncNotices notices={notices} account={account} />,

@@ -1,4 +1,4 @@
-import type { SyncStatus } from "@/services/sync/state";
+import type { SyncStatus } from "@/services/sync";
 
 export const STATUS_ICONS: Record<SyncStatus, string> = {
   off: "sync-off",

@@ -12,8 +12,8 @@ import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useAttempt } from "@/hooks/useProblemText";
 import { useVersionAuthor } from "@/hooks/useVersionAuthor";
-import { restoreReplacedVersion } from "@/services/sync/replaced";
 import { canLog } from "@/services/trackers/access";
+import { restoreReplacedVersion } from "@/services/versions/conflicts";
 import { readEntryHistory } from "@/services/versions/history";
 import { showSnackbar } from "@/stores/snackbar";
 

@@ -1,11 +1,11 @@
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { Entry, TrackerWithFields } from "@/constants/model";
 import { json, recordKey, trackerId } from "@/db/schema/columns";
-import type { LinkState } from "@/db/sync/linkState";
+import type { TrackerSyncState } from "@/db/sync/trackerState";
 import type { SyncRecord } from "@/protocol/records";
 
 /** A tracker's tie to the relay, from the moment that the relay has committed its key. */
-export const links = sqliteTable("links", {
+export const syncedTrackers = sqliteTable("links", {
   trackerId: trackerId().primaryKey(),
   /** The account that it syncs under. It rests while another is signed in. */
   userId: text().notNull(),
@@ -13,7 +13,7 @@ export const links = sqliteTable("links", {
   revision: text(),
   pulled: text(),
   written: text(),
-  state: json<LinkState>().notNull(),
+  state: json<TrackerSyncState>().notNull(),
 });
 
 /** Pulled records that did not open. They are tried again when a key arrives, and at launch. */

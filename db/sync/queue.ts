@@ -120,7 +120,7 @@ export async function acknowledge(
 }
 
 /** Queues this device's copy of a record, if it has one, to replace a relay's copy that does not open. */
-export async function queueOver(
+export async function queueToOverwrite(
   tx: Transaction,
   record: { trackerId: string; kind: RecordKind; recordId: string; nonce: string },
 ): Promise<void> {

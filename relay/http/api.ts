@@ -17,7 +17,7 @@ import {
 import { busy } from "@/relay/busy";
 import type { Caller, Facilities } from "@/relay/rules/call";
 import { dispatch, identify } from "@/relay/rules/dispatch";
-import { admitsVisitor, type Settings } from "@/relay/settings";
+import { acceptsHostAndOrigin, type Settings } from "@/relay/settings";
 import { type Claim, createMemoryBudget } from "./memoryBudget";
 import { createRateLimits, PHOTO_CALLS } from "./rateLimits";
 
@@ -170,7 +170,7 @@ export async function serveApi(
       ...(name === "getBlob" ? { compress: false } : {}),
       async onRequest(request, reply) {
         reply.header("cache-control", "no-store");
-        if (!admitsVisitor(settings, request.headers)) {
+        if (!acceptsHostAndOrigin(settings, request.headers)) {
           throw refusal(
             "wrong_origin",
             "With no SIGNUP_CODE or SIGNUP, this relay serves only localhost",

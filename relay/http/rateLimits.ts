@@ -4,7 +4,7 @@ import { retryLater } from "@/protocol/errors";
 import type { CallName } from "@/protocol/routes";
 
 /** Calls through which a sign-up code, an invite or a link code could be guessed at. */
-const DOOR_CALLS: CallName[] = ["signIn", "registerDevice", "fetchLink", "acceptInvite"];
+const GUESSABLE_CALLS: CallName[] = ["signIn", "registerDevice", "fetchLink", "acceptInvite"];
 /** Calls that have many signatures checked, or go through a whole tracker. */
 const COSTLY_CALLS: CallName[] = ["publishTracker", "deleteAccount", "freeSpace"];
 /** Counted apart, so that an album's upload leaves the records their whole limit. */
@@ -31,7 +31,7 @@ export async function createRateLimits(app: FastifyInstance, perAccount: number)
 
   const accountOf = (request: FastifyRequest) => accounts.get(request) ?? "";
   const address = limiter(5);
-  const door = limiter(1 / 50);
+  const guessable = limiter(1 / 50);
   // One typed code takes up to four look-ups.
   const preview = limiter(4 / 50);
   const account = limiter(1, accountOf);
@@ -40,7 +40,8 @@ export async function createRateLimits(app: FastifyInstance, perAccount: number)
 
   return {
     async byAddress(name: CallName, request: FastifyRequest) {
-      const count = name === "previewInvite" ? preview : DOOR_CALLS.includes(name) ? door : address;
+      const count =
+        name === "previewInvite" ? preview : GUESSABLE_CALLS.includes(name) ? guessable : address;
       await count(request);
     },
     async byAccount(name: CallName, request: FastifyRequest, userId: string) {

@@ -10,7 +10,7 @@ export type Tracker = Rows["trackers"];
 export type Member = Rows["members"];
 
 /** A tracker as one of its members has opened it. */
-export interface Seat {
+export interface MemberAccess {
   tracker: Tracker;
   role: Role;
   activeUserIds: string[];
@@ -22,12 +22,12 @@ export const noAccess = (trackerIds: string[]) =>
   refusal("no_access", "You are no longer a member", trackerIds);
 
 /** The one check of membership and role. A stranger cannot tell a tracker from none. */
-export async function takeSeat(
+export async function requireMember(
   reader: Reader,
   { userId }: DeviceCall,
   trackerId: string,
   leastRole: Role,
-): Promise<Seat> {
+): Promise<MemberAccess> {
   const columns = ["userId", "role", "status"] as const;
   const [members, [tracker]] = await Promise.all([
     reader.find("members", { trackerId }, { columns }),
@@ -48,13 +48,13 @@ export function changeTracker<Result>(
   call: DeviceCall,
   trackerId: string,
   leastRole: Role,
-  work: (writer: Writer, seat: Seat) => Promise<Result>,
+  work: (writer: Writer, access: MemberAccess) => Promise<Result>,
 ): Promise<Result> {
   return call.store.write(async (writer) => {
     await writer.lock(trackerId);
-    const seat = await takeSeat(writer, call, trackerId, leastRole);
-    if (seat.tracker.deleted) throw refusal("conflict", "The tracker is deleted");
-    return work(writer, seat);
+    const access = await requireMember(writer, call, trackerId, leastRole);
+    if (access.tracker.deleted) throw refusal("conflict", "The tracker is deleted");
+    return work(writer, access);
   });
 }
 

@@ -2,15 +2,15 @@ import { refusal } from "@/protocol/errors";
 import { LIFETIMES, RELAY_LIMITS } from "@/protocol/limits";
 import type { Writer } from "@/relay/store/store";
 import { photoMetaKey, type Rows } from "@/relay/store/tables";
-import { changeTracker, requireGeneration, type Seat, takeSeat } from "./access";
+import { changeTracker, type MemberAccess, requireGeneration, requireMember } from "./access";
 import type { Rule } from "./call";
 import { advanceHead } from "./history";
 import { growthOf, ROW_OVERHEAD, requireSpace, totalSize, updateShares, writerIdOf } from "./space";
 
 export const putBlob: Rule<"putBlob"> = (call, { trackerId, photoId, generation, bytes }) =>
-  changeTracker(call, trackerId, "editor", async (writer, seat) => {
+  changeTracker(call, trackerId, "editor", async (writer, access) => {
     if (bytes.length > RELAY_LIMITS.blobBytes) throw refusal("too_large", "The photo is too large");
-    requireGeneration(seat.tracker, generation);
+    requireGeneration(access.tracker, generation);
     const key = photoMetaKey(trackerId, photoId);
     const [photo] = await writer.find("records", { key }, { columns: ["deleted"] });
     if (!photo) throw refusal("conflict", "Push the photo's photoMeta record first");
@@ -18,20 +18,20 @@ export const putBlob: Rule<"putBlob"> = (call, { trackerId, photoId, generation,
 
     const columns = ["generation", "size", "writerId"] as const;
     const removed = await writer.find("blobs", { trackerId, photoId }, { columns });
-    if (removed.some((stored) => seat.role !== "owner" || stored.generation >= generation)) {
+    if (removed.some((stored) => access.role !== "owner" || stored.generation >= generation)) {
       return {};
     }
 
     const size = bytes.length + ROW_OVERHEAD;
     const added = [
-      { trackerId, photoId, generation, size, bytes, writerId: writerIdOf(call, seat) },
+      { trackerId, photoId, generation, size, bytes, writerId: writerIdOf(call, access) },
     ];
     const growth = growthOf({ added, removed });
-    await requireSpace(writer, call, seat, growth);
+    await requireSpace(writer, call, access, growth);
     await writer.put("blobs", added);
-    await updateShares(writer, seat.tracker, { added, removed });
+    await updateShares(writer, access.tracker, { added, removed });
     // The next pull shows this write. It wakes nobody: the uploader's next push does that.
-    await advanceHead(writer, call, seat, { writes: 1, growth });
+    await advanceHead(writer, call, access, { writes: 1, growth });
     return {};
   });
 
@@ -41,7 +41,7 @@ export const putBlob: Rule<"putBlob"> = (call, { trackerId, photoId, generation,
  */
 export async function scheduleBlobs(
   writer: Writer,
-  { tracker: { trackerId }, role }: Seat,
+  { tracker: { trackerId }, role }: MemberAccess,
   records: Rows["records"][],
   now: number,
 ) {
@@ -63,7 +63,7 @@ export async function scheduleBlobs(
 
 export const getBlob: Rule<"getBlob"> = (call, { trackerId, photoId }) =>
   call.store.read(async (reader) => {
-    const { role } = await takeSeat(reader, call, trackerId, "viewer");
+    const { role } = await requireMember(reader, call, trackerId, "viewer");
     const hidden =
       role === "owner" ? [] : await reader.find("deletedBlobs", { trackerId, photoId });
     const columns = ["generation", "size"] as const;
@@ -75,7 +75,7 @@ export const getBlob: Rule<"getBlob"> = (call, { trackerId, photoId }) =>
 
 export const listBlobs: Rule<"listBlobs"> = (call, { trackerId, after = "" }) =>
   call.store.read(async (reader) => {
-    await takeSeat(reader, call, trackerId, "viewer");
+    await requireMember(reader, call, trackerId, "viewer");
     const limit = RELAY_LIMITS.blobsPerPage;
     const blobs: { photoId: string; generation: number }[] = [];
     for (let above = after; ; ) {

@@ -1,7 +1,7 @@
 // Large deletions run in slices, one transaction each, so that other requests hardly wait.
 // A row in `erasures` or `deletedBlobs` lets the clean-up finish what a crash has cut off.
 import type { Store, Writer } from "@/relay/store/store";
-import { releaseSpace, takeUpTo } from "./space";
+import { firstRowsWithin, releaseSpace } from "./space";
 
 export const SLICE_ROWS = 500;
 export const SLICE_BYTES = 2 * 1024 * 1024;
@@ -28,14 +28,14 @@ const CONTENT_SLICES: ((writer: Writer, trackerId: string) => Promise<boolean>)[
   async (writer, trackerId) => {
     const options = { columns: ["seq", "size"], orderBy: "seq", limit: SLICE_ROWS } as const;
     const rows = await writer.find("records", { trackerId }, options);
-    const taken = takeUpTo(rows, SLICE_BYTES);
+    const taken = firstRowsWithin(rows, SLICE_BYTES);
     await writer.remove("records", { trackerId, seq: { upTo: taken.at(-1)?.seq ?? 0 } });
     return taken.length < rows.length || rows.length === SLICE_ROWS;
   },
   async (writer, trackerId) => {
     const options = { columns: ["photoId", "size"], limit: SLICE_ROWS } as const;
     const rows = await writer.find("blobs", { trackerId }, options);
-    const photoId = takeUpTo(rows, SLICE_BYTES).map((row) => row.photoId);
+    const photoId = firstRowsWithin(rows, SLICE_BYTES).map((row) => row.photoId);
     await writer.remove("blobs", { trackerId, photoId });
     await writer.remove("deletedBlobs", { trackerId, photoId });
     return photoId.length < rows.length || rows.length === SLICE_ROWS;
@@ -75,7 +75,7 @@ export function eraseExpiredBlobs(store: Store, trackerId: string, now: number) 
       { trackerId, photoId: due.map((row) => row.photoId) },
       { columns: ["photoId", "size", "writerId"] },
     );
-    const taken = takeUpTo(blobs, SLICE_BYTES);
+    const taken = firstRowsWithin(blobs, SLICE_BYTES);
     const where = { trackerId, photoId: taken.map((blob) => blob.photoId) };
     await writer.remove("blobs", where);
     await writer.remove("deletedBlobs", where);

@@ -14,7 +14,7 @@ import {
 } from "./deletions";
 import { isDepartureOf, withoutAccess } from "./members";
 import { endDevices, requireOwnSession } from "./sessions";
-import { releaseSpace, takeUpTo } from "./space";
+import { firstRowsWithin, releaseSpace } from "./space";
 
 /** Leaves each other member a bare row, so that their next pull is told. */
 async function eraseTracker(writer: Writer, trackerId: string) {
@@ -70,8 +70,14 @@ async function endAccount(
     ordered.map((row) => ({ ...row, userId: null, signOutOrder: null })),
   );
   // Rows with no admission only tell this account of trackers that are gone.
-  const seats = await writer.find("members", { userId }, { columns: ["trackerId", "admission"] });
-  const trackerId = seats.filter((seat) => !seat.admission).map((seat) => seat.trackerId);
+  const memberships = await writer.find(
+    "members",
+    { userId },
+    { columns: ["trackerId", "admission"] },
+  );
+  const trackerId = memberships
+    .filter((membership) => !membership.admission)
+    .map((membership) => membership.trackerId);
   await writer.remove("members", { userId, trackerId });
   await writer.remove("links", { userId });
   await writer.remove("accounts", { userId });
@@ -93,7 +99,7 @@ function purgeRecords(store: Store, trackerId: string, now: number, seq: number[
     const rows = await writer.find("records", where, {
       columns: ["key", "seq", "size", "writerId", "deleted"],
     });
-    const taken = takeUpTo(rows, SLICE_BYTES);
+    const taken = firstRowsWithin(rows, SLICE_BYTES);
     await writer.remove("records", { key: taken.map((row) => row.key) });
     if (tracker && !tracker.deleted) {
       const purged = Math.max(tracker.purged, ...taken.map((row) => (row.deleted ? row.seq : 0)));

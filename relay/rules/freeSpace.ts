@@ -2,11 +2,11 @@ import { refusal } from "@/protocol/errors";
 import { isKnownKind } from "@/protocol/records";
 import type { Writer } from "@/relay/store/store";
 import { photoMetaKey } from "@/relay/store/tables";
-import { requireGeneration, type Tracker, takeSeat } from "./access";
+import { requireGeneration, requireMember, type Tracker } from "./access";
 import type { Rule } from "./call";
 import { inSlices, SLICE_BYTES, SLICE_ROWS } from "./deletions";
-import { parsePulled, recognise } from "./history";
-import { releaseSpace, takeUpTo } from "./space";
+import { checkPosition, parsePulled } from "./history";
+import { firstRowsWithin, releaseSpace } from "./space";
 
 /** Removes one slice, and returns where the next begins, or null at the end. */
 async function freeRecords(
@@ -21,7 +21,7 @@ async function freeRecords(
     { trackerId, seq: { above, upTo } },
     { columns, orderBy: "seq", limit: SLICE_ROWS },
   );
-  const slice = takeUpTo(rows, SLICE_BYTES);
+  const slice = firstRowsWithin(rows, SLICE_BYTES);
   // Tombstones and replaced copies stay until they expire, since a device may still need them.
   const stale = slice.filter(
     (row) =>
@@ -55,7 +55,7 @@ async function freeBlobs(writer: Writer, tracker: Tracker, above: string) {
       !isDeleted.has(row.photoId) ||
       (!isDeleted.get(row.photoId) && row.writerId !== null && row.generation < generation),
   );
-  const taken = takeUpTo(stale, SLICE_BYTES);
+  const taken = firstRowsWithin(stale, SLICE_BYTES);
   const where = { trackerId, photoId: taken.map((row) => row.photoId) };
   await writer.remove("blobs", where);
   await writer.remove("deletedBlobs", where);
@@ -71,9 +71,9 @@ export const freeSpace: Rule<"freeSpace"> = async (call, input) => {
   let seq: number | null | undefined = 0;
   let photoId: string | null | undefined = "";
   await inSlices(call.store, trackerId, async (writer) => {
-    const { tracker } = await takeSeat(writer, call, trackerId, "owner");
+    const { tracker } = await requireMember(writer, call, trackerId, "owner");
     requireGeneration(tracker, generation);
-    if ((await recognise(writer, tracker, pulled)) !== "known") throw refusal("history_lost");
+    if ((await checkPosition(writer, tracker, pulled)) !== "known") throw refusal("history_lost");
     if (typeof seq === "number") {
       seq = await freeRecords(writer, tracker, { above: seq, upTo: pulled.seq, anyKind });
     } else photoId = await freeBlobs(writer, tracker, photoId ?? "");

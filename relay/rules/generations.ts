@@ -9,17 +9,17 @@ import {
   loadChain,
   type Member,
   membersPartOf,
+  requireMember,
   requireQuota,
   saveAccess,
   type Tracker,
-  takeSeat,
 } from "./access";
 import type { DeviceCall, Facilities, Rule } from "./call";
 import { eraseContent } from "./deletions";
 import { checkReissued } from "./invites";
-import { settleMember, withGrants } from "./members";
+import { alignMemberWithStatement, withGrants } from "./members";
 
-export interface Link {
+export interface VerifiedStatement {
   signed: Signed;
   statement: Statement;
 }
@@ -38,24 +38,24 @@ export async function appendStatements(
   writer: Writer,
   call: DeviceCall,
   { tracker, members }: { tracker: Tracker; members: Member[] },
-  links: Link[],
+  verified: VerifiedStatement[],
 ): Promise<{ tracker: Tracker; members: Member[] }> {
-  const newest = links.at(-1)?.statement;
+  const newest = verified.at(-1)?.statement;
   if (!newest) return { tracker, members };
   const { trackerId, generation, deleted } = newest;
   const held = await loadChain(writer, trackerId);
   const last = held.at(-1);
   // After a restore, a full chain can start beyond the end of the one that is held.
-  const follows = last && links[0]?.statement.previousHash === hashStatement(last);
-  const chain = newestThatFit([...(follows ? held : []), ...links.map((link) => link.signed)]);
+  const follows = last && verified[0]?.statement.previousHash === hashStatement(last);
+  const chain = newestThatFit([...(follows ? held : []), ...verified.map((one) => one.signed)]);
   const growth = sizeOfChain(chain) - sizeOfChain(held);
   await requireQuota(writer, tracker, growth, call.policy.quotaBytes + QUOTA_GRACE);
   await writer.put(
     "statements",
-    links.map((link) => ({
+    verified.map((one) => ({
       trackerId,
-      generation: link.statement.generation,
-      statement: link.signed,
+      generation: one.statement.generation,
+      statement: one.signed,
     })),
   );
   const oldest = (chain[0] && trackerStatement.read(chain[0])) ?? newest;
@@ -68,7 +68,7 @@ export async function appendStatements(
     next = { ...next, ...emptyHistory(call), size: sizeOfChain(chain) };
   }
   const settle = (member: Member) =>
-    settleMember({ ...member, grants: [], keyParcel: null }, newest);
+    alignMemberWithStatement({ ...member, grants: [], keyParcel: null }, newest);
   return { tracker: next, members: members.map(settle) };
 }
 
@@ -94,7 +94,7 @@ function advanceGeneration(
   const { trackerId, statement: signed, revision, grants = [], invites = [] } = input;
   return call.store.write(async (writer) => {
     await writer.lock(trackerId);
-    const { tracker } = await takeSeat(writer, call, trackerId, "owner");
+    const { tracker } = await requireMember(writer, call, trackerId, "owner");
     const chain = await loadChain(writer, trackerId);
     if (chain.some(({ payload }) => payload === signed.payload)) {
       return describeAccess(writer, tracker, call.userId);

@@ -1,6 +1,6 @@
 import { LIFETIMES } from "@/protocol/limits";
 import type { Reader, Writer } from "@/relay/store/store";
-import type { Seat, Tracker } from "./access";
+import type { MemberAccess, Tracker } from "./access";
 import type { Facilities } from "./call";
 
 /** A head that a tracker once had. The random tag tells it from the same number after a restore. */
@@ -45,7 +45,7 @@ export function parseWritten(mark: string): Written {
 }
 
 /** `expired`: older than all that is remembered. `restored`: not part of this history. */
-export async function recognise(reader: Reader, tracker: Tracker, anchor: Anchor) {
+export async function checkPosition(reader: Reader, tracker: Tracker, anchor: Anchor) {
   if (anchor.head >= tracker.head) {
     return anchor.head === tracker.head && anchor.tag === tracker.tag ? "known" : "restored";
   }
@@ -60,7 +60,7 @@ export async function recognise(reader: Reader, tracker: Tracker, anchor: Anchor
 export async function advanceHead(
   writer: Writer,
   call: Facilities,
-  { tracker }: Seat,
+  { tracker }: MemberAccess,
   change: { writes: number; growth: number },
 ): Promise<Anchor> {
   const { trackerId, head, tag, size } = tracker;

@@ -7,11 +7,11 @@ import {
   changeTracker,
   describeAccess,
   requireGeneration,
+  requireMember,
   requireRoomForMembers,
   requireRoomForTracker,
   saveAccess,
   type Tracker,
-  takeSeat,
 } from "./access";
 import { type DeviceCall, lockAccount, type Rule, type TokenCall, toInstant } from "./call";
 import { admittedAs, newMember } from "./members";
@@ -78,7 +78,7 @@ export async function checkReissued(
 
 export const listInvites: Rule<"listInvites"> = (call, { trackerId }) =>
   call.store.read(async (reader) => {
-    await takeSeat(reader, call, trackerId, "owner");
+    await requireMember(reader, call, trackerId, "owner");
     const open = await findOpenInvites(reader, trackerId, call.now());
     return {
       invites: open.map(({ code, invite, role, expiresAt }) => ({

@@ -9,8 +9,8 @@ import {
   describeAccess,
   type Member,
   requireGeneration,
+  requireMember,
   saveAccess,
-  takeSeat,
 } from "./access";
 import type { DeviceCall, Rule } from "./call";
 
@@ -41,7 +41,7 @@ export const withoutAccess = (member: Member, status: "left" | "removed"): Membe
  * Brings a member in line with the newest statement. A statement adds nobody by itself, or an owner
  * could push trackers onto anyone whose public key they had seen.
  */
-export function settleMember(member: Member, newest: Statement): Member {
+export function alignMemberWithStatement(member: Member, newest: Statement): Member {
   const admitted = admittedAs(member);
   if (member.status === "removed" || (admitted && isIssuedFor(admitted, newest))) return member;
   const listed = newest.members.find(({ signingKey }) => userIdOf(signingKey) === member.userId);
@@ -88,7 +88,7 @@ export const putGrants: Rule<"putGrants"> = (call, { trackerId, generation, gran
 
 export const getTracker: Rule<"getTracker"> = (call, { trackerId }) =>
   call.store.read(async (reader) => {
-    const { tracker, role, activeUserIds } = await takeSeat(reader, call, trackerId, "viewer");
+    const { tracker, role, activeUserIds } = await requireMember(reader, call, trackerId, "viewer");
     const userId = role === "owner" ? activeUserIds : call.userId;
     return {
       ...(await describeAccess(reader, tracker, call.userId)),

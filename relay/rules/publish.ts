@@ -2,7 +2,7 @@ import {
   type Admission,
   type Admitted,
   inviteTerms,
-  isLaterStay,
+  isLaterAdmission,
   verifyAdmission,
 } from "@/protocol/admissions";
 import { countDroppedBy, isFullChain } from "@/protocol/chains";
@@ -22,10 +22,21 @@ import {
   type Tracker,
 } from "./access";
 import { type DeviceCall, lockAccount, type Rule } from "./call";
-import { appendStatements, emptyHistory, type Link, requireSoleMember } from "./generations";
-import { admittedAs, allowedGrants, newMember, settleMember, withGrants } from "./members";
+import {
+  appendStatements,
+  emptyHistory,
+  requireSoleMember,
+  type VerifiedStatement,
+} from "./generations";
+import {
+  admittedAs,
+  alignMemberWithStatement,
+  allowedGrants,
+  newMember,
+  withGrants,
+} from "./members";
 
-interface Entrant {
+interface VerifiedAdmission {
   admission: Admission;
   admitted: Admitted;
 }
@@ -41,26 +52,26 @@ async function verifyAll({ trackerId, statements, admissions }: CallInput<"publi
   const ownerKey = first && ownerOf(first)?.signingKey;
   if (!ownerKey) throw refusal("bad_signature", "The first statement names no owner");
 
-  const links: Link[] = [];
+  const verified: VerifiedStatement[] = [];
   const mayStartLate = isFullChain(statements);
   for (const signed of statements) {
-    const previous = links.at(-1)?.signed;
+    const previous = verified.at(-1)?.signed;
     const statement = verifyStatement(signed, { trackerId, ownerKey, previous, mayStartLate });
     if (!statement) throw refusal("bad_signature", "The statements are not the owner's chain");
     requireSoleMember(statement);
-    links.push({ signed, statement });
+    verified.push({ signed, statement });
     await takeTurn();
   }
 
-  const entrants: Entrant[] = [];
+  const verifiedAdmissions: VerifiedAdmission[] = [];
   for (const admission of admissions) {
     const admitted = verifyAdmission(admission, trackerId);
     if (admitted?.owner.signingKey !== ownerKey)
       throw refusal("bad_signature", "A false admission");
-    entrants.push({ admission, admitted });
+    verifiedAdmissions.push({ admission, admitted });
     await takeTurn();
   }
-  return { ownerKey, links, entrants };
+  return { ownerKey, verified, verifiedAdmissions };
 }
 
 async function startTracker(writer: Writer, call: DeviceCall, trackerId: string, ownerKey: string) {
@@ -76,29 +87,33 @@ async function startTracker(writer: Writer, call: DeviceCall, trackerId: string,
 }
 
 /** Takes back admissions that a restore lost. One that was used here already changes nothing. */
-function readmit(members: Member[], entrants: Entrant[], newest: Statement): Member[] {
+function readmit(
+  members: Member[],
+  verifiedAdmissions: VerifiedAdmission[],
+  newest: Statement,
+): Member[] {
   const byUser = new Map(members.map((member) => [member.userId, member]));
   const spentKeys = new Set(members.map((member) => admittedAs(member)?.inviteKey));
-  for (const { admission, admitted } of entrants) {
+  for (const { admission, admitted } of verifiedAdmissions) {
     const known = byUser.get(admitted.userId);
     const stay = known && admittedAs(known);
-    const isLater = stay ? isLaterStay(admitted, stay) : !known;
+    const isLater = stay ? isLaterAdmission(admitted, stay) : !known;
     const isNews = isLater && admitted.generation <= newest.generation;
     // If two people used one invite, the owner's statement says which of them belongs.
     const isListed = newest.members.some((one) => one.signingKey === admitted.member.signingKey);
     if (!isNews || (spentKeys.has(admitted.inviteKey) && !isListed)) continue;
     spentKeys.add(admitted.inviteKey);
-    byUser.set(admitted.userId, settleMember(newMember(admitted, admission), newest));
+    byUser.set(admitted.userId, alignMemberWithStatement(newMember(admitted, admission), newest));
   }
   return [...byUser.values()];
 }
 
-const countSeats = (members: Member[]) =>
+const countMembers = (members: Member[]) =>
   members.filter(({ status }) => status !== "removed").length;
 
 export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
   const { trackerId, grants } = input;
-  const { ownerKey, links, entrants } = await verifyAll(input);
+  const { ownerKey, verified, verifiedAdmissions } = await verifyAll(input);
 
   return call.store.write(async (writer) => {
     await lockAccount(writer, call);
@@ -110,7 +125,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     const before = await writer.find("members", { trackerId });
     const chain = await loadChain(writer, trackerId);
     const held = chain.slice(countDroppedBy(input.statements, chain));
-    const offered = links.slice(countDroppedBy(chain, input.statements));
+    const offered = verified.slice(countDroppedBy(chain, input.statements));
     const isFork = held.some(
       (signed, at) => signed.payload !== (offered[at]?.signed ?? signed).payload,
     );
@@ -119,7 +134,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
 
     const signedHead = added.at(-1)?.signed ?? chain.at(-1);
     const newest = signedHead && trackerStatement.read(signedHead);
-    const readmitted = newest ? readmit(next.members, entrants, newest) : next.members;
+    const readmitted = newest ? readmit(next.members, verifiedAdmissions, newest) : next.members;
     const own = readmitted.find((member) => member.userId === call.userId);
     const allowed = own?.status === "active" ? allowedGrants(call, readmitted, grants) : [];
     // On a fork the caller may be a member on the other branch, which is no reason for a 403.
@@ -131,7 +146,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     const isCurrent = offered.length >= held.length;
     const members = await withGrants(writer, readmitted, isCurrent ? allowed : []);
     const isChanged = added.length > 0 || JSON.stringify(members) !== JSON.stringify(before);
-    const isNobodyNew = added.length === 0 && countSeats(readmitted) === countSeats(before);
+    const isNobodyNew = added.length === 0 && countMembers(readmitted) === countMembers(before);
     const saved = isChanged
       ? await saveAccess(writer, call, next.tracker, members, { isNobodyNew })
       : tracker;

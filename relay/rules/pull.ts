@@ -5,11 +5,11 @@ import type { Reader } from "@/relay/store/store";
 import { recordKey } from "@/relay/store/tables";
 import { describeAccess, noAccess, type Tracker } from "./access";
 import type { DeviceCall, Rule } from "./call";
-import { formatPulled, parsePulled, parseWritten, recognise, type Written } from "./history";
+import { checkPosition, formatPulled, parsePulled, parseWritten, type Written } from "./history";
 import { COPIES_IN_ANSWER, WIRE_COLUMNS } from "./push";
 import { isReplacedCopy } from "./replaced";
 import { findCaller, noteSync } from "./sessions";
-import { takeUpTo, totalSize } from "./space";
+import { firstRowsWithin, totalSize } from "./space";
 
 const TRACKERS_PER_PAGE = 100;
 
@@ -40,9 +40,9 @@ async function resume(
   const pulled = cursor?.pulled ? parsePulled(cursor.pulled) : null;
   const own = cursor?.written ? parseWritten(cursor.written) : null;
 
-  const pulledIs = pulled ? await recognise(reader, tracker, pulled) : "known";
+  const pulledIs = pulled ? await checkPosition(reader, tracker, pulled) : "known";
   if (pulledIs !== "known") return { ...beginning, reset: pulledIs };
-  const ownIs = own ? await recognise(reader, tracker, own) : "known";
+  const ownIs = own ? await checkPosition(reader, tracker, own) : "known";
   // An old write is no fault in a device that has pulled since.
   if (ownIs === "restored" || (ownIs === "expired" && !pulled))
     return { ...beginning, reset: ownIs };
@@ -66,7 +66,7 @@ async function readRange(
     { trackerId, seq: { above, upTo } },
     { columns: ["seq", "size"], orderBy: "seq", limit: reading.recordsLeft },
   );
-  const taken = takeUpTo(sizes, reading.bytesLeft);
+  const taken = firstRowsWithin(sizes, reading.bytesLeft);
   const last = taken.at(-1);
   if (!last) return upTo;
   const isWhole = taken.length === sizes.length && sizes.length < reading.recordsLeft;
@@ -127,11 +127,19 @@ async function readPage(
   { since, limit, anyKind }: CallInput<"pull">,
 ) {
   const cursors = new Map(since.map((cursor) => [cursor.trackerId, cursor]));
-  const seats = await reader.find("members", { userId }, { columns: ["trackerId", "status"] });
-  const lost = seats.filter((seat) => seat.status !== "active" && cursors.has(seat.trackerId));
-  if (lost.length > 0) throw noAccess(lost.map((seat) => seat.trackerId));
+  const memberships = await reader.find(
+    "members",
+    { userId },
+    { columns: ["trackerId", "status"] },
+  );
+  const lost = memberships.filter(
+    (membership) => membership.status !== "active" && cursors.has(membership.trackerId),
+  );
+  if (lost.length > 0) throw noAccess(lost.map((membership) => membership.trackerId));
 
-  const held = new Set(seats.filter((seat) => seat.status === "active").map((s) => s.trackerId));
+  const held = new Set(
+    memberships.filter((membership) => membership.status === "active").map((s) => s.trackerId),
+  );
   const unknown = [...cursors.keys()].filter((trackerId) => !held.has(trackerId));
   const page: PullPage = {
     trackers: [],

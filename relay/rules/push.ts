@@ -4,17 +4,17 @@ import { hasKnownKind, mayWrite, type RefusedRecord } from "@/protocol/records";
 import type { CallInput } from "@/protocol/routes";
 import type { Reader } from "@/relay/store/store";
 import { type Rows, recordKey } from "@/relay/store/tables";
-import { changeTracker, type Seat } from "./access";
+import { changeTracker, type MemberAccess } from "./access";
 import { scheduleBlobs } from "./blobs";
 import type { DeviceCall, Rule } from "./call";
 import { eraseExpiredBlobs } from "./deletions";
-import { advanceHead, formatWritten, parseWritten, recognise } from "./history";
+import { advanceHead, checkPosition, formatWritten, parseWritten } from "./history";
 import { copiesOf, mustKeep } from "./replaced";
 import {
+  firstRowsWithin,
   growthOf,
   ROW_OVERHEAD,
   requireSpace,
-  takeUpTo,
   totalSize,
   updateShares,
   writerIdOf,
@@ -49,7 +49,11 @@ function toBatch(records: PushedRecord[]) {
   return { trackerId, batch };
 }
 
-function reasonToRefuse(record: PushedRecord, stored: Stored | undefined, { tracker, role }: Seat) {
+function reasonToRefuse(
+  record: PushedRecord,
+  stored: Stored | undefined,
+  { tracker, role }: MemberAccess,
+) {
   if (!mayWrite(role, record.kind)) return "role";
   if (record.ciphertext.length > RELAY_LIMITS.recordSize) return "too_large";
   if (record.keyGeneration !== tracker.generation) return "generation";
@@ -57,9 +61,14 @@ function reasonToRefuse(record: PushedRecord, stored: Stored | undefined, { trac
 }
 
 /** Splits a batch into rows to store and refusals. A repeat of a stored record is neither. */
-async function sortOut(reader: Reader, call: DeviceCall, seat: Seat, batch: Batch) {
+async function classifyRecords(
+  reader: Reader,
+  call: DeviceCall,
+  access: MemberAccess,
+  batch: Batch,
+) {
   const now = call.now();
-  const writerId = writerIdOf(call, seat);
+  const writerId = writerIdOf(call, access);
   const found = await reader.find(
     "records",
     { key: [...batch.keys()] },
@@ -79,13 +88,13 @@ async function sortOut(reader: Reader, call: DeviceCall, seat: Seat, batch: Batc
       record;
     const stored = storedByKey.get(key);
     if (stored?.nonce === nonce) continue;
-    const reason = reasonToRefuse(record, stored, seat);
+    const reason = reasonToRefuse(record, stored, access);
     if (reason) {
       refused.set(key, { recordId, kind, reason, current: null });
       if (stored && reason === "conflict") rivals.push(stored);
       continue;
     }
-    if (stored && mustKeep(seat, kind, stored)) {
+    if (stored && mustKeep(access, kind, stored)) {
       // The copies pass through memory, so the rest must come in another push.
       if (keptBytes >= RELAY_LIMITS.batchSize) {
         refused.set(key, { recordId, kind, reason: "conflict", current: null });
@@ -106,7 +115,7 @@ async function sortOut(reader: Reader, call: DeviceCall, seat: Seat, batch: Batc
       deleted,
       size: ciphertext.length + ROW_OVERHEAD,
       writerId,
-      seq: seat.tracker.head + accepted.length + 1,
+      seq: access.tracker.head + accepted.length + 1,
       expiresAt: deleted ? now + LIFETIMES.tombstone : null,
     };
     accepted.push(row);
@@ -114,7 +123,7 @@ async function sortOut(reader: Reader, call: DeviceCall, seat: Seat, batch: Batc
     if (deleted !== (stored?.deleted ?? false)) deletedOrRestored.push(row);
   }
 
-  const shown = takeUpTo(rivals, RELAY_LIMITS.batchSize);
+  const shown = firstRowsWithin(rivals, RELAY_LIMITS.batchSize);
   call.reserve((totalSize(shown) + keptBytes) * COPIES_IN_ANSWER);
   const key = shown.map((rival) => rival.key);
   const copies = await reader.find("records", { key }, { columns: WIRE_COLUMNS });
@@ -132,29 +141,30 @@ export const push: Rule<"push"> = async (call, { records, after }) => {
     call,
     trackerId,
     "editor",
-    async (writer, seat) => {
-      const { tracker } = seat;
+    async (writer, access) => {
+      const { tracker } = access;
       const last = after ? parseWritten(after) : null;
       // A new acknowledgement would hide that the last one was lost.
-      const isLost = last && (await recognise(writer, tracker, last)) === "restored";
+      const isLost = last && (await checkPosition(writer, tracker, last)) === "restored";
       if (isLost) throw refusal("history_lost");
 
-      const { accepted, kept, replaced, deletedOrRestored, refused } = await sortOut(
+      const { accepted, kept, replaced, deletedOrRestored, refused } = await classifyRecords(
         writer,
         call,
-        seat,
+        access,
         batch,
       );
       const space = { added: [...accepted, ...kept], removed: replaced };
       const growth = growthOf(space);
-      const dueBytes = await scheduleBlobs(writer, seat, deletedOrRestored, call.now());
-      await requireSpace(writer, call, seat, growth - dueBytes);
+      const dueBytes = await scheduleBlobs(writer, access, deletedOrRestored, call.now());
+      await requireSpace(writer, call, access, growth - dueBytes);
       await writer.put("records", space.added);
       await updateShares(writer, tracker, space);
       const change = { writes: accepted.length, growth };
       // A repeat or a conflict stores nothing, but the device learns of a write that a restore could lose.
-      const anchor = accepted.length > 0 ? await advanceHead(writer, call, seat, change) : tracker;
-      if (accepted.length > 0) writer.wake(seat.activeUserIds);
+      const anchor =
+        accepted.length > 0 ? await advanceHead(writer, call, access, change) : tracker;
+      if (accepted.length > 0) writer.wake(access.activeUserIds);
       const from = last?.head === tracker.head ? last.from : tracker.head;
       return { written: formatWritten({ ...anchor, from }), refused, dueBytes };
     },

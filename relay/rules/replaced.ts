@@ -3,7 +3,7 @@
 import { LIFETIMES } from "@/protocol/limits";
 import type { Reader } from "@/relay/store/store";
 import type { Rows } from "@/relay/store/tables";
-import type { Seat } from "./access";
+import type { MemberAccess } from "./access";
 import type { DeviceCall } from "./call";
 
 type Row = Rows["records"];
@@ -12,7 +12,7 @@ type Row = Rows["records"];
 export const isReplacedCopy = (row: Pick<Row, "deleted" | "expiresAt">) =>
   !row.deleted && row.expiresAt !== null;
 
-export const mustKeep = ({ role }: Seat, kind: string, stored: Pick<Row, "deleted">) =>
+export const mustKeep = ({ role }: MemberAccess, kind: string, stored: Pick<Row, "deleted">) =>
   role !== "owner" && !stored.deleted && (kind === "entry" || kind === "photoMeta");
 
 /** The copies count toward the share of the member who replaced them. */

@@ -117,7 +117,8 @@ export const registerDevice: Rule<"registerDevice", TokenCall> = async (call, in
 
     const earlier = devices.find((device) => device.deviceId === deviceId);
     if (earlier) await writer.remove("devices", { tokenHash: earlier.tokenHash });
-    else if (devices.length >= RELAY_LIMITS.devicesPerAccount) await makeRoom(writer, devices);
+    else if (devices.length >= RELAY_LIMITS.devicesPerAccount)
+      await signOutStalestDevice(writer, devices);
     const { addedAt = call.now(), lastSyncAt = null } = earlier ?? {};
     await writer.put("devices", [
       { tokenHash, userId, deviceId, certificate, sealedName, addedAt, lastSyncAt },
@@ -129,7 +130,7 @@ export const registerDevice: Rule<"registerDevice", TokenCall> = async (call, in
 };
 
 /** Signs out the device that has been silent longest: lost devices must not lock an account. */
-function makeRoom(writer: Writer, devices: Rows["devices"][]) {
+function signOutStalestDevice(writer: Writer, devices: Rows["devices"][]) {
   const lastSeen = (device: Rows["devices"]) => device.lastSyncAt ?? device.addedAt;
   const stalest = devices.sort((a, b) => lastSeen(a) - lastSeen(b)).slice(0, 1);
   return endDevices(writer, stalest, "signed_out");

@@ -1,6 +1,6 @@
 import { refusal } from "@/protocol/errors";
 import type { Reader, Writer } from "@/relay/store/store";
-import { requireQuota, type Seat, type Tracker } from "./access";
+import { type MemberAccess, requireQuota, type Tracker } from "./access";
 import type { DeviceCall } from "./call";
 
 /** What a row costs beyond its content, so that a quota also bounds very small ones. */
@@ -25,11 +25,11 @@ export const totalSize = (rows: { size: number }[]) => rows.reduce((sum, row) =>
 
 export const growthOf = ({ added, removed }: SpaceChange) => totalSize(added) - totalSize(removed);
 
-export const writerIdOf = ({ userId }: DeviceCall, { role }: Seat) =>
+export const writerIdOf = ({ userId }: DeviceCall, { role }: MemberAccess) =>
   role === "owner" ? null : userId;
 
 /** The leading rows that fit in a budget of bytes. The first always does. */
-export function takeUpTo<Row extends { size: number }>(rows: Row[], budget: number): Row[] {
+export function firstRowsWithin<Row extends { size: number }>(rows: Row[], budget: number): Row[] {
   let total = 0;
   return rows.filter((row) => {
     const fits = total < budget;
@@ -38,11 +38,16 @@ export function takeUpTo<Row extends { size: number }>(rows: Row[], budget: numb
   });
 }
 
-export async function requireSpace(reader: Reader, call: DeviceCall, seat: Seat, growth: number) {
+export async function requireSpace(
+  reader: Reader,
+  call: DeviceCall,
+  access: MemberAccess,
+  growth: number,
+) {
   const { quotaBytes } = call.policy;
-  await requireQuota(reader, seat.tracker, growth, quotaBytes);
-  if (growth <= 0 || seat.role === "owner") return;
-  const shares = await reader.find("shares", { ownerId: seat.tracker.ownerId });
+  await requireQuota(reader, access.tracker, growth, quotaBytes);
+  if (growth <= 0 || access.role === "owner") return;
+  const shares = await reader.find("shares", { ownerId: access.tracker.ownerId });
   const own = shares.filter((share) => share.userId === call.userId);
   if (
     totalSize(own) + growth > quotaBytes * ONE_MEMBERS_SHARE ||

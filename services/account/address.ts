@@ -1,5 +1,5 @@
 import { addressFault } from "@/services/account/addressFault";
-import { SyncError } from "@/services/sync/errors";
+import { SyncError } from "@/services/sync";
 
 const LOOPBACK = /^((.+\.)?localhost|\[::1\]|127(\.\d+){3})$/;
 const LOCAL_NETWORK = /^(.+\.local|10(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;

@@ -1,4 +1,4 @@
-import type { SyncProblemCode } from "@/services/sync/errors";
+import type { SyncProblemCode } from "@/services/sync";
 
 export type AddressFault = (address: {
   origin: string;

@@ -1,15 +1,20 @@
 // The two actions that delete the account from the relay.
-import { countPending } from "@/db/sync/counts";
+
 import { isRefusal, RelayUnreachable } from "@/protocol/errors";
 import { enterAccount, keysForNewAccount } from "@/services/account/enter";
-import { deleteAccount, retireOldAccounts } from "@/services/account/retire";
-import { requestToken } from "@/services/account/session";
-import { endsSession } from "@/services/account/sessionEnd";
-import { endSession, loadToken, retiringSetting } from "@/services/account/store";
-import { signDeparture } from "@/services/sharing/departures";
-import { type Connection, readLinks } from "@/services/sync/connection";
-import type { SyncEngine, SyncOnce } from "@/services/sync/engine";
-import { SyncError } from "@/services/sync/errors";
+import { endSession, loadToken, retiringSetting } from "@/services/accountStore";
+import { requestToken } from "@/services/relay/session";
+import type { SyncEngine, SyncOnce } from "@/services/sync";
+import { SyncError } from "@/services/sync";
+import {
+  type Connection,
+  deleteAccount,
+  endsSession,
+  hasUnreceivedData,
+  readSyncedTrackers,
+  retireOldAccounts,
+  signDeparture,
+} from "@/services/sync/actionSteps";
 
 interface DownloadOptions {
   /** The user accepts losing whatever is only on the relay. */
@@ -34,11 +39,7 @@ async function downloadEverything(conn: Connection, syncOnce: SyncOnce, signal?:
     if (signal?.aborted || isTemporary(error) || endsSession(error)) throw error;
     throw new SyncError("notAllReceived");
   }
-  const { ctx, master, memory } = conn;
-  const { unreadable } = await ctx.db.read((session) => countPending(session, master.userId));
-  if (unreadable + memory.unreadablePhotos.size + memory.denied.size > 0) {
-    throw new SyncError("notAllReceived");
-  }
+  if (await hasUnreceivedData(conn)) throw new SyncError("notAllReceived");
 }
 
 const afterDownload = <T>(
@@ -54,7 +55,7 @@ const afterDownload = <T>(
   });
 
 const departuresOf = async (conn: Connection) =>
-  (await readLinks(conn)).flatMap((link) => signDeparture(conn.master, link) ?? []);
+  (await readSyncedTrackers(conn)).flatMap((synced) => signDeparture(conn.master, synced) ?? []);
 
 /**
  * Erases the account and the user's own trackers from the relay, and resolves only once the relay
@@ -83,13 +84,13 @@ export async function deleteSyncedData(sync: SyncEngine, options: DownloadOption
 export const replaceKeys = (
   sync: SyncEngine,
   options: DownloadOptions & { signUpCode?: string } = {},
-): Promise<{ areOldKeysDead: boolean }> =>
+): Promise<{ isOldAccountDeleted: boolean }> =>
   afterDownload(sync, options, async (conn) => {
-    const { ctx, dialer } = conn;
+    const { ctx, relayOptions } = conn;
     const { userId, relayUrl, contact } = conn.account;
     const retiring = { userId, relayUrl, contact, departures: await departuresOf(conn) };
-    await enterAccount(ctx, dialer, {
-      attempt: await requestToken(dialer, conn.account),
+    await enterAccount(ctx, relayOptions, {
+      attempt: await requestToken(relayOptions, conn.account),
       master: await keysForNewAccount(ctx),
       registration: { intent: "create", signUpCode: options.signUpCode?.trim() || undefined },
       bringTrackers: true,
@@ -100,8 +101,8 @@ export const replaceKeys = (
       // It is the new account that was refused, and the present session goes on.
       throw isRefusal(error, "signup_closed") ? new SyncError("signUpCodeNeeded") : error;
     });
-    return retireOldAccounts(ctx, dialer).then(
-      () => ({ areOldKeysDead: true }),
-      () => ({ areOldKeysDead: false }),
+    return retireOldAccounts(ctx, relayOptions).then(
+      () => ({ isOldAccountDeleted: true }),
+      () => ({ isOldAccountDeleted: false }),
     );
   });

@@ -1,13 +1,13 @@
 import { signOutOrder } from "@/protocol/account";
 import { LIFETIMES } from "@/protocol/limits";
-import { type Device, fetchDevices } from "@/services/account/deviceList";
-import { DEVICE_NAME_LENGTH, register } from "@/services/account/session";
-import { acknowledgeDevice, deviceNameSetting, loadToken } from "@/services/account/store";
 import { typedCodeKeys } from "@/services/account/typedCode";
+import { acknowledgeDevice, deviceNameSetting, loadToken } from "@/services/accountStore";
 import { bindingOf, openKey, sealKey } from "@/services/crypto/cipher";
 import { formatCode, formatQr, newCode } from "@/services/crypto/codes";
-import type { SyncEngine } from "@/services/sync/engine";
-import { SyncError } from "@/services/sync/errors";
+import { DEVICE_NAME_LENGTH, register } from "@/services/relay/session";
+import type { SyncEngine } from "@/services/sync";
+import { type Device, SyncError } from "@/services/sync";
+import { fetchDevices } from "@/services/sync/actionSteps";
 
 /** A code to show once. This device does not keep it. */
 export interface ShownCode {
@@ -43,14 +43,16 @@ export const listDevices = (sync: SyncEngine): Promise<Device[]> => sync.ask(fet
 /** An empty name brings the model's name back. */
 export const renameThisDevice = (sync: SyncEngine, typed: string): Promise<void> =>
   sync.ask(async (conn) => {
-    const { ctx, dialer, account } = conn;
-    const deviceName = typed.trim() || dialer.deviceName;
+    const { ctx, relayOptions, account } = conn;
+    const deviceName = typed.trim() || relayOptions.deviceName;
     if (typed.trim().length > DEVICE_NAME_LENGTH) {
       throw new SyncError("labelTooLong", { max: DEVICE_NAME_LENGTH });
     }
     const token = await loadToken(ctx, account);
     if (!token) throw new SyncError("signedOut");
-    await register({ ...dialer, deviceName }, { ...account, token }, conn, { intent: "join" });
+    await register({ ...relayOptions, deviceName }, { ...account, token }, conn, {
+      intent: "join",
+    });
     await ctx.db.write((tx) => deviceNameSetting.set(tx, deviceName));
   });
 

@@ -3,14 +3,6 @@ import { defineSetting } from "@/db/settings";
 import { moveTrackers } from "@/services/account/move";
 import { handOverRecoveryKey, seedMadeWithoutAccount } from "@/services/account/recovery";
 import {
-  type DeviceKeys,
-  type Dialer,
-  type Registration,
-  register,
-  type SignInAttempt,
-  withChosenName,
-} from "@/services/account/session";
-import {
   accountSetting,
   knownDevicesSetting,
   lastSyncSetting,
@@ -18,11 +10,19 @@ import {
   saveToken,
   storedDeviceKey,
   storedSeed,
-} from "@/services/account/store";
+} from "@/services/accountStore";
 import { type Context, identitySetting } from "@/services/context";
 import { newKey } from "@/services/crypto/cipher";
 import { boxKeyPair, type MasterKeys, masterKeysOf } from "@/services/crypto/masterKeys";
-import { forgetKey } from "@/services/sync/keyring";
+import {
+  type DeviceKeys,
+  type Registration,
+  type RelayOptions,
+  register,
+  type SignInAttempt,
+  withChosenName,
+} from "@/services/relay/session";
+import { forgetKey } from "@/services/sync/actionSteps";
 
 /** The user id of a seed that is stored and whose account may or may not have been made. */
 const pendingAccountSetting = defineSetting<string>("unbornAccount");
@@ -56,7 +56,7 @@ async function deviceKeys(
   return { deviceId: ctx.identity.deviceId, box: boxKeyPair(secret) };
 }
 
-interface Entrance {
+interface EnterOptions {
   attempt: SignInAttempt;
   master: MasterKeys;
   registration: Registration;
@@ -70,27 +70,27 @@ interface Entrance {
 /** Registers this device with an account and makes that the device's own. The loop must be paused. */
 export async function enterAccount(
   ctx: Context,
-  dialer: Dialer,
-  entrance: Entrance,
+  relayOptions: RelayOptions,
+  options: EnterOptions,
 ): Promise<void> {
-  const { attempt, master, bringTrackers } = entrance;
+  const { attempt, master, bringTrackers } = options;
   const { relayUrl, contact } = attempt;
   const { userId } = master;
   const previous = await ctx.db.read(accountSetting.get);
-  const device = await deviceKeys(ctx, !!previous, entrance.isReturn);
+  const device = await deviceKeys(ctx, !!previous, options.isReturn);
   await register(
-    await withChosenName(ctx, dialer),
+    await withChosenName(ctx, relayOptions),
     attempt,
     { master, device },
-    entrance.registration,
+    options.registration,
   );
   await storedSeed(ctx, userId).set(master.seed);
   await saveToken(ctx, { userId, relayUrl }, attempt.token);
   await storedDeviceKey(ctx).set(device.box.secretKey);
 
   const left = previous && previous.userId !== userId ? previous.userId : null;
-  const { endedLinks, unusedSeeds } = await ctx.db.write(async (tx) => {
-    await entrance.beforeMove?.(tx);
+  const { endedTrackers, unusedSeeds } = await ctx.db.write(async (tx) => {
+    await options.beforeMove?.(tx);
     const pending = await pendingAccountSetting.get(tx);
     await pendingAccountSetting.clear(tx);
     const earlyWords = await handOverRecoveryKey(tx);
@@ -113,7 +113,7 @@ export async function enterAccount(
     const retiring = (await retiringSetting.get(tx)) ?? [];
     const needed = [userId, ...retiring.map((account) => account.userId)];
     return {
-      endedLinks: left
+      endedTrackers: left
         ? await moveTrackers(tx, { from: left, to: master, bringsOwn: bringTrackers })
         : [],
       unusedSeeds: [left, pending, earlyWords?.userId].flatMap((id) =>
@@ -122,6 +122,6 @@ export async function enterAccount(
     };
   });
   ctx.identity.userId = userId;
-  for (const link of endedLinks) await forgetKey(ctx, link);
+  for (const link of endedTrackers) await forgetKey(ctx, link);
   for (const id of unusedSeeds) await storedSeed(ctx, id).delete();
 }

@@ -1,12 +1,12 @@
 import { randomBytes } from "@noble/hashes/utils.js";
 import type { Transaction } from "@/db/database";
 import { keyWithoutAccountSetting, readRecoveryKey } from "@/services/account/recoveryKey";
-import { storedSeed, updateAccount } from "@/services/account/store";
+import { storedSeed, updateAccount } from "@/services/accountStore";
 import type { Context } from "@/services/context";
 import { newKey } from "@/services/crypto/cipher";
 import { masterKeysOf } from "@/services/crypto/masterKeys";
 import { RECOVERY_WORDS, typedWords, wordsOfSeed } from "@/services/crypto/recoveryWords";
-import { SyncError } from "@/services/sync/errors";
+import { SyncError } from "@/services/sync";
 
 const WORDS_ASKED = 3;
 

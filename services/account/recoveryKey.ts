@@ -1,7 +1,7 @@
 // Which 24 words this device uses. This file runs at start-up, so it imports no word list.
 import type { Session } from "@/db/database";
 import { defineSetting } from "@/db/settings";
-import { accountSetting, storedSeed } from "@/services/account/store";
+import { accountSetting, storedSeed } from "@/services/accountStore";
 import type { Context } from "@/services/context";
 import { createQueue } from "@/utils/queue";
 

@@ -4,18 +4,15 @@ import { RELAY_LIMITS } from "@/protocol/limits";
 import { readRelayAddress } from "@/services/account/address";
 import { openLinkParcel } from "@/services/account/devices";
 import { enterAccount, keysForNewAccount } from "@/services/account/enter";
-import { bringTracker } from "@/services/account/move";
-import { type Registration, requestToken, type SignInAttempt } from "@/services/account/session";
-import { endSessionFor } from "@/services/account/sessionEnd";
-import { accountSetting, endSession, storedSeed } from "@/services/account/store";
 import { typedCodeKeys } from "@/services/account/typedCode";
+import { accountSetting, endSession, storedSeed } from "@/services/accountStore";
 import { masterKeysOf } from "@/services/crypto/masterKeys";
 import { readRecoveryWords } from "@/services/crypto/recoveryWords";
+import { type Registration, requestToken, type SignInAttempt } from "@/services/relay/session";
 import { findInvite } from "@/services/sharing/findInvite";
-import { commit } from "@/services/sync/connection";
-import type { SyncEngine } from "@/services/sync/engine";
-import { SyncError, typingError } from "@/services/sync/errors";
-import { forgetKey } from "@/services/sync/keyring";
+import type { SyncEngine } from "@/services/sync";
+import { SyncError, typingError } from "@/services/sync";
+import { bringTracker, commit, endSessionFor, forgetKey } from "@/services/sync/actionSteps";
 
 export interface EntryOptions {
   /**
@@ -35,11 +32,11 @@ export async function beginSignIn(
   if (contact.length > RELAY_LIMITS.contactLength) {
     throw new SyncError("labelTooLong", { max: RELAY_LIMITS.contactLength });
   }
-  return requestToken(sync.dialer, { relayUrl: readRelayAddress(typed.relayUrl), contact });
+  return requestToken(sync.relayOptions, { relayUrl: readRelayAddress(typed.relayUrl), contact });
 }
 
-const provisionalClient = ({ dialer }: SyncEngine, { relayUrl, token }: SignInAttempt) =>
-  dialer.connect(relayUrl, token);
+const provisionalClient = ({ relayOptions }: SyncEngine, { relayUrl, token }: SignInAttempt) =>
+  relayOptions.connect(relayUrl, token);
 
 /** An attempt's token lasts an hour, and finding the recovery words can take longer. */
 async function withLiveToken<T>(sync: SyncEngine, attempt: SignInAttempt, work: () => Promise<T>) {
@@ -48,7 +45,7 @@ async function withLiveToken<T>(sync: SyncEngine, attempt: SignInAttempt, work: 
   } catch (error) {
     if (!isRefusal(error, "unknown_token")) throw error;
     // In place, since a link code that was fetched with one token works with no other.
-    Object.assign(attempt, await requestToken(sync.dialer, attempt));
+    Object.assign(attempt, await requestToken(sync.relayOptions, attempt));
     return work();
   }
 }
@@ -62,7 +59,7 @@ const enter = (
 ) =>
   sync.changeAccount(() =>
     withLiveToken(sync, attempt, () =>
-      enterAccount(sync.ctx, sync.dialer, {
+      enterAccount(sync.ctx, sync.relayOptions, {
         attempt,
         master: masterKeysOf(seed),
         registration,

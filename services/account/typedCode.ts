@@ -1,5 +1,5 @@
 import { type CodeKind, codeKeys, codeSecret, readCode } from "@/services/crypto/codes";
-import { typingError } from "@/services/sync/errors";
+import { typingError } from "@/services/sync";
 
 /** Refuses a code of the wrong form before any request is made. */
 export async function typedCodeKeys(kind: CodeKind, typed: string) {

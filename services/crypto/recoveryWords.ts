@@ -3,7 +3,7 @@ import { wordlist } from "@scure/bip39/wordlists/english.js";
 
 export const RECOVERY_WORDS = 24;
 // No two words of the list share their first four letters.
-const TELLING_LETTERS = 4;
+const UNIQUE_PREFIX_LENGTH = 4;
 
 type WordsReading =
   | { seed: Uint8Array }
@@ -23,7 +23,7 @@ export function readRecoveryWords(text: string): WordsReading {
   const words = typedWords(text);
   for (const [index, word] of words.slice(0, RECOVERY_WORDS).entries()) {
     if (wordlist.includes(word)) continue;
-    const start = word.slice(0, TELLING_LETTERS);
+    const start = word.slice(0, UNIQUE_PREFIX_LENGTH);
     const suggestion = wordlist.find((known) => known.startsWith(start)) ?? null;
     return { fault: "unknownWord", position: index + 1, word, suggestion };
   }

@@ -1,8 +1,13 @@
 import { type RelayClient, relayClientFrom } from "@/protocol/client";
-import { retryLater } from "@/protocol/errors";
+import { RelayError, retryLater } from "@/protocol/errors";
 import type { CallName } from "@/protocol/routes";
-import { waitAskedBy } from "@/services/sync/retries";
-import { SECOND } from "@/utils/time";
+import { MINUTE, SECOND } from "@/utils/time";
+
+const LONGEST_WAIT = 5 * MINUTE;
+
+/** How long a relay that is busy has asked this device to wait, or 0. */
+export const waitAskedBy = (error: unknown): number =>
+  error instanceof RelayError ? Math.min((error.retryAfterSeconds ?? 0) * SECOND, LONGEST_WAIT) : 0;
 
 export const call = (relay: RelayClient, name: CallName, input: object, signal?: AbortSignal) =>
   relay[name](input as never, signal);

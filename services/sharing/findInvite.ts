@@ -1,7 +1,7 @@
 import type { RelayClient } from "@/protocol/client";
 import { isRefusal } from "@/protocol/errors";
 import { codeKeys, codeSecret, invitePeriodAt, readCode } from "@/services/crypto/codes";
-import { SyncError, typingError } from "@/services/sync/errors";
+import { SyncError, typingError } from "@/services/sync";
 
 /** A code does not say which period salted it, so each that can still be open is tried. */
 export async function findInvite(relay: RelayClient, typedCode: string, now: number) {

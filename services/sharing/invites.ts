@@ -1,6 +1,6 @@
 import { reviseRow } from "@/db/records";
 import { trackers } from "@/db/schema/records";
-import type { Link } from "@/db/sync/links";
+import type { SyncedTracker } from "@/db/sync/syncedTrackers";
 import { findTracker } from "@/db/trackers";
 import { inviteTerms, readAdmission } from "@/protocol/admissions";
 import { isRefusal } from "@/protocol/errors";
@@ -16,15 +16,23 @@ import {
   invitePeriodAt,
   newCode,
 } from "@/services/crypto/codes";
+import { sealKeyParcel, sealOwnerCopy, sealPreview } from "@/services/crypto/inviteParcels";
 import { labelKeyOf } from "@/services/crypto/trackerKeys";
-import { readLabel, sealKeyParcel, sealOwnerCopy, sealPreview } from "@/services/sharing/parcels";
-import { type Connection, commit, readLink } from "@/services/sync/connection";
-import type { SyncEngine } from "@/services/sync/engine";
-import { SyncError } from "@/services/sync/errors";
-import { newestKey, writingKey } from "@/services/sync/keyring";
-import { publishOnce } from "@/services/sync/pass";
-import { changeKey, settleMembers } from "@/services/sync/rotation";
-import { refreshAccess } from "@/services/sync/statements";
+import { parseLabel } from "@/services/sharing/typedLabel";
+import type { SyncEngine } from "@/services/sync";
+import { SyncError } from "@/services/sync";
+import {
+  type Connection,
+  changeKey,
+  commit,
+  newestKey,
+  publishOnce,
+  readSyncedTracker,
+  refreshAccess,
+  syncMembers,
+  withSigningLock,
+  writingKey,
+} from "@/services/sync/actionSteps";
 
 export interface OpenInvite {
   /** Stands for the code, which neither the relay nor this device keeps. */
@@ -35,7 +43,7 @@ export interface OpenInvite {
   expiresAt: number;
 }
 
-const nameOwner = (conn: Connection, trackerId: string, ownerLabel: string) =>
+const saveOwnerLabel = (conn: Connection, trackerId: string, ownerLabel: string) =>
   commit(conn, async (tx) => {
     const tracker = await findTracker(tx, trackerId);
     if (!tracker) throw new SyncError("trackerGone");
@@ -52,10 +60,10 @@ export async function createInvite(
   trackerId: string,
   { role, ownerLabel: typedLabel }: { role: InviteRole; ownerLabel: string },
 ): Promise<ShownCode & OpenInvite> {
-  const ownerLabel = readLabel(typedLabel);
+  const ownerLabel = parseLabel(typedLabel);
   return sync.withRelay(async (conn) => {
     const { ctx, master, relay, account } = conn;
-    const { name: trackerName, icon, color } = await nameOwner(conn, trackerId, ownerLabel);
+    const { name: trackerName, icon, color } = await saveOwnerLabel(conn, trackerId, ownerLabel);
     await publishOnce(conn, trackerId);
     const code = newCode("invite");
     const secret = await codeSecret("invite", code, invitePeriodAt(ctx.now()));
@@ -63,9 +71,9 @@ export async function createInvite(
     const { inviteKey } = inviteKeyPair(secret);
     const expiresAt = ctx.now() + LIFETIMES.invite;
 
-    async function leaveOnRelay() {
-      const link = await settleMembers(conn, trackerId);
-      const current = link && (await writingKey(conn, link));
+    async function uploadInvite() {
+      const synced = await syncMembers(conn, trackerId);
+      const current = synced && (await writingKey(conn, synced));
       if (!current) throw new SyncError("membersChanging");
       const { key, generation } = current;
       const terms = {
@@ -93,11 +101,11 @@ export async function createInvite(
         keyParcel: sealKeyParcel(parcelKey, key),
       });
     }
-    await leaveOnRelay().catch(async (error: unknown) => {
+    await uploadInvite().catch(async (error: unknown) => {
       if (!isRefusal(error, "conflict")) throw error;
       // Another of the owner's devices has changed the key.
       await refreshAccess(conn, trackerId);
-      await leaveOnRelay();
+      await uploadInvite();
     });
     const qr = formatQr({ kind: "invite", relayUrl: account.relayUrl, code });
     return { id: lookup, inviteKey, role, code: formatCode(code), qr, expiresAt };
@@ -107,7 +115,7 @@ export async function createInvite(
 /** Asks the relay. Ask again when the members change: a join spends an invite, a revoke cancels all. */
 export const listInvites = (sync: SyncEngine, trackerId: string): Promise<OpenInvite[]> =>
   sync.ask(async (conn) => {
-    if (!(await readLink(conn, trackerId))) return [];
+    if (!(await readSyncedTracker(conn, trackerId))) return [];
     const { invites } = await conn.relay.listInvites({ trackerId });
     return invites.flatMap(({ code: id, invite, role, expiresAt }) => {
       const inviteKey = inviteTerms.read(invite)?.inviteKey;
@@ -116,21 +124,22 @@ export const listInvites = (sync: SyncEngine, trackerId: string): Promise<OpenIn
   });
 
 /** The member whom this invite let in. */
-const joinedBy = ({ trust }: Link, inviteKey: string) =>
+const joinedBy = ({ trust }: SyncedTracker, inviteKey: string) =>
   trust.members.find(
     ({ admission }) => admission && readAdmission(admission)?.inviteKey === inviteKey,
   );
 
 async function cancelOnce(conn: Connection, trackerId: string, inviteKey: string) {
   const current = await refreshAccess(conn, trackerId);
-  const link = await readLink(conn, trackerId);
-  if (!link || link.trust.isEnded) throw new SyncError("trackerGone");
-  const member = joinedBy(link, inviteKey);
-  if (member) return { usedBy: link.labels[member.userId] ?? "" };
-  if (link.mustPublish || !(await newestKey(conn, link))) throw new SyncError("membersChanging");
-  await changeKey(conn, link, current, inviteKey);
-  const after = await readLink(conn, trackerId);
-  if (after?.key?.keyId === link.key?.keyId) throw new SyncError("relayFailed");
+  const synced = await readSyncedTracker(conn, trackerId);
+  if (!synced || synced.trust.isEnded) throw new SyncError("trackerGone");
+  const member = joinedBy(synced, inviteKey);
+  if (member) return { usedBy: synced.labels[member.userId] ?? "" };
+  if (synced.mustPublish || !(await newestKey(conn, synced)))
+    throw new SyncError("membersChanging");
+  await changeKey(conn, synced, current, inviteKey);
+  const after = await readSyncedTracker(conn, trackerId);
+  if (after?.key?.keyId === synced.key?.keyId) throw new SyncError("relayFailed");
   return null;
 }
 
@@ -144,8 +153,8 @@ export const cancelInvite = (
   { inviteKey }: Pick<OpenInvite, "inviteKey">,
 ): Promise<{ usedBy: string } | null> =>
   sync.withRelay(async (conn) => {
-    await settleMembers(conn, trackerId);
-    return conn.memory.signing(() =>
+    await syncMembers(conn, trackerId);
+    return withSigningLock(conn, () =>
       cancelOnce(conn, trackerId, inviteKey).catch((error: unknown) => {
         // Someone has joined, perhaps by this invite, or another of the owner's devices was first.
         if (!isRefusal(error, "conflict")) throw error;

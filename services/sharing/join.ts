@@ -1,16 +1,16 @@
-import { findLink } from "@/db/sync/links";
+import { findSyncedTracker } from "@/db/sync/syncedTrackers";
 import { findTrackerRow } from "@/db/trackers";
 import { signAcceptance } from "@/protocol/admissions";
 import type { InviteRole } from "@/protocol/values";
 import { codeKeys, inviteKeyPair } from "@/services/crypto/codes";
+import { openPreview, type Preview } from "@/services/crypto/inviteParcels";
 import { sealLabel } from "@/services/crypto/trackerKeys";
-import { startJoin } from "@/services/sharing/admission";
 import { findInvite } from "@/services/sharing/findInvite";
-import { openPreview, type Preview, readLabel } from "@/services/sharing/parcels";
-import type { Connection } from "@/services/sync/connection";
-import type { SyncEngine } from "@/services/sync/engine";
-import { SyncError } from "@/services/sync/errors";
-import { settleMembers } from "@/services/sync/rotation";
+import { parseLabel } from "@/services/sharing/typedLabel";
+import type { SyncEngine } from "@/services/sync";
+import { SyncError } from "@/services/sync";
+import type { Connection } from "@/services/sync/actionSteps";
+import { startJoin, syncMembers } from "@/services/sync/actionSteps";
 
 export interface InvitePreview {
   trackerId: string;
@@ -27,11 +27,11 @@ export interface InvitePreview {
 /** A tracker's owner is pinned for good, so an invite to its id from anyone else is refused. */
 async function refuseIfHeld({ ctx, master }: Connection, { trackerId, owner }: Preview) {
   if (owner.signingKey === master.identity.signingKey) throw new SyncError("alreadyMember");
-  const [row, link] = await ctx.db.read(async (session) => [
+  const [row, synced] = await ctx.db.read(async (session) => [
     await findTrackerRow(session, trackerId),
-    await findLink(session, trackerId),
+    await findSyncedTracker(session, trackerId),
   ]);
-  const isSame = link?.userId === master.userId && link.trust.ownerKey === owner.signingKey;
+  const isSame = synced?.userId === master.userId && synced.trust.ownerKey === owner.signingKey;
   if (row && !isSame) throw new SyncError("trackerHeld");
 }
 
@@ -52,7 +52,7 @@ export async function previewInvite(sync: SyncEngine, typedCode: string): Promis
  * with `offline`, it finishes by itself later.
  */
 export async function joinTracker(sync: SyncEngine, { sealed }: InvitePreview, ownLabel: string) {
-  const label = readLabel(ownLabel);
+  const label = parseLabel(ownLabel);
   const { trackerId, owner, labelKey } = sealed.preview;
   await sync.withRelay(async (conn) => {
     const { ctx, master } = conn;
@@ -80,6 +80,6 @@ export async function joinTracker(sync: SyncEngine, { sealed }: InvitePreview, o
     };
     await startJoin(conn, joining, parcelKey);
     // The grants for the user's other devices are marked as due, so sync makes up for a failure.
-    await settleMembers(conn, trackerId).catch(() => {});
+    await syncMembers(conn, trackerId).catch(() => {});
   });
 }

@@ -1,13 +1,13 @@
 import type { Role } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
-import type { MemberChange } from "@/db/sync/linkState";
-import { findLink, type Link, updateLink } from "@/db/sync/links";
+import { findSyncedTracker, type SyncedTracker, updateSyncState } from "@/db/sync/syncedTrackers";
+import type { MemberChange } from "@/db/sync/trackerState";
 import { findTrackerRow } from "@/db/trackers";
 import type { InviteRole } from "@/protocol/values";
 import type { Context } from "@/services/context";
 import { readLabels } from "@/services/sharing/labels";
-import { SyncError } from "@/services/sync/errors";
-import { outstanding, unseenMembers } from "@/services/sync/membership";
+import { SyncError, unseenMembers } from "@/services/sync";
+import { effectiveChanges } from "@/services/sync/actionSteps";
 
 export interface MemberView {
   userId: string;
@@ -30,35 +30,35 @@ export interface Sharing {
 }
 
 export async function readSharing(session: Session, trackerId: string): Promise<Sharing> {
-  const link = await findLink(session, trackerId);
-  if (!link) return { members: [], isReencrypting: false };
+  const synced = await findSyncedTracker(session, trackerId);
+  if (!synced) return { members: [], isReencrypting: false };
   const labelOf = await readLabels(session, trackerId);
-  const unseen = unseenMembers(link);
-  const members = link.trust.members
+  const unseen = unseenMembers(synced);
+  const members = synced.trust.members
     .filter(({ hasLeft }) => !hasLeft)
     .map((member): MemberView => {
       const { userId, role } = member;
-      const change = link.changes.find((one) => one.userId === userId);
+      const change = synced.changes.find((one) => one.userId === userId);
       return {
         userId,
         label: labelOf(userId).label,
         role,
         addedAt: Date.parse(member.addedAt),
-        isMe: userId === link.userId,
+        isMe: userId === synced.userId,
         pending: change ? (change.role ?? "revoke") : null,
         isUnseen: unseen.includes(member),
       };
     });
   const isOwner = members.some(({ isMe, role }) => isMe && role === "owner");
-  const isRekeyed = isOwner && link.trust.statements.length > 1;
-  return { members, isReencrypting: isRekeyed && (link.mustReseal || link.mustReviewBlobs) };
+  const isRekeyed = isOwner && synced.trust.statements.length > 1;
+  return { members, isReencrypting: isRekeyed && (synced.mustReseal || synced.mustReviewBlobs) };
 }
 
-async function linkToManage(tx: Transaction, trackerId: string): Promise<Link> {
-  const link = await findLink(tx, trackerId);
-  if (link?.userId !== tx.identity.userId) throw new SyncError("notSynced");
+async function syncedTrackerToManage(tx: Transaction, trackerId: string): Promise<SyncedTracker> {
+  const synced = await findSyncedTracker(tx, trackerId);
+  if (synced?.userId !== tx.identity.userId) throw new SyncError("notSynced");
   if ((await findTrackerRow(tx, trackerId))?.role !== "owner") throw new SyncError("ownerOnly");
-  return link;
+  return synced;
 }
 
 /** Stores the changes with the list that the owner had before them. Sync does the rest. */
@@ -68,14 +68,14 @@ const reviseChanges = (
   revise: (changes: MemberChange[]) => MemberChange[],
 ) =>
   ctx.db.write(async (tx) => {
-    const { trust, changes, shownStays } = await linkToManage(tx, trackerId);
+    const { trust, changes, confirmedMembers } = await syncedTrackerToManage(tx, trackerId);
     const others = trust.members.filter(({ role }) => role !== "owner");
     const shown = trust.members.filter(({ hasLeft }) => !hasLeft).map(({ userId }) => userId);
-    await updateLink(tx, trackerId, {
+    await updateSyncState(tx, trackerId, {
       changes: revise(changes).filter(
-        (change) => changes.includes(change) || outstanding([change], others).length > 0,
+        (change) => changes.includes(change) || effectiveChanges([change], others).length > 0,
       ),
-      shownStays: [...new Set([...(changes.length > 0 ? shownStays : []), ...shown])],
+      confirmedMembers: [...new Set([...(changes.length > 0 ? confirmedMembers : []), ...shown])],
     });
   });
 

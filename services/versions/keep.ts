@@ -5,7 +5,7 @@ import type { EntryRow, RecordMeta } from "@/db/schema/records";
 import type { Author } from "@/db/schema/versions";
 import { keepReplaced, replacedIdOf } from "@/db/sync/replaced";
 import type { RecordKind } from "@/protocol/records";
-import { contentOf } from "@/services/sync/shapes";
+import { contentOf } from "@/services/sync/format";
 
 type Row = RecordMeta & Partial<Pick<EntryRow, "loggedBy" | "photoIds">> & { id: string };
 

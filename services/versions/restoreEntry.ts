@@ -6,7 +6,7 @@ import { putRows } from "@/db/rows";
 import { type EntryRow, entries, type PhotoRow, photos } from "@/db/schema/records";
 import { listHeldFiles } from "@/db/sync/replaced";
 import { type PhotoDraft, savePhotos } from "@/services/logging/entries";
-import { SHAPES } from "@/services/sync/shapes";
+import { SHAPES } from "@/services/sync/format";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { kindOf } from "@/services/trackers/fields";
 import { keepEarlierVersion } from "@/services/versions/keep";

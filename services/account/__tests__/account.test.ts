@@ -9,6 +9,7 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { entriesOn, notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { listNotices } from "@/db/sync/notices";
 import { listTrackers } from "@/db/trackers";
 import { RelayError } from "@/protocol/errors";
 import { readRelayAddress } from "@/services/account/address";
@@ -29,11 +30,10 @@ import {
   signBackIn,
   signOut,
 } from "@/services/account/signIn";
-import { accountSetting } from "@/services/account/store";
+import { accountSetting } from "@/services/accountStore";
 import { wordsOfSeed } from "@/services/crypto/recoveryWords";
-import { syncProblemOf } from "@/services/sync/errors";
-import { listNotices } from "@/services/sync/notices";
-import { listReplacedVersions } from "@/services/sync/replaced";
+import { syncProblemOf } from "@/services/sync/engine/errors";
+import { listReplacedVersions } from "@/services/versions/conflicts";
 import { MINUTE } from "@/utils/time";
 
 const problem = (promise) => promise.then(() => null, syncProblemOf);

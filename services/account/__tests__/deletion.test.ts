@@ -15,11 +15,11 @@ import { deleteSyncedData, replaceKeys } from "@/services/account/deletion";
 import { signOutDevice } from "@/services/account/devices";
 import { listLeftBehind } from "@/services/account/move";
 import { bringAlong } from "@/services/account/signIn";
-import { accountSetting, retiringSetting } from "@/services/account/store";
+import { accountSetting, retiringSetting } from "@/services/accountStore";
 import { restoreTracker } from "@/services/logging/trackerTrash";
-import { formerLabelsOf } from "@/services/sync/formerMembers";
-import { listReplacedVersions } from "@/services/sync/replaced";
+import { formerLabelsOf } from "@/services/sync/recovery/formerMembers";
 import { deleteTracker } from "@/services/trackers/trackers";
+import { listReplacedVersions } from "@/services/versions/conflicts";
 
 const trackersOn = ({ ctx }) => ctx.db.read(listTrackers);
 const accountsOn = async ({ relay }) =>
@@ -94,7 +94,7 @@ test("a deletion whose answer is lost is not undone by the next sync", async () 
 test("cut off after the new account is made, Replace my keys says that the old keys work, until they do not", async () => {
   const { world, a, b } = await twoDevices();
   cutAt(a, "deleteAccount");
-  expect(await replaceKeys(a.engine)).toEqual({ areOldKeysDead: false });
+  expect(await replaceKeys(a.engine)).toEqual({ isOldAccountDeleted: false });
   await b.sync();
   await a.restart();
   expect(await a.ctx.db.read(retiringSetting.get)).toHaveLength(1);

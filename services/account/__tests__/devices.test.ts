@@ -4,7 +4,7 @@ import { signOutOrder } from "@/protocol/account";
 import { signedOut } from "@/protocol/errors";
 import { listDevices, renameThisDevice, signOutDevice } from "@/services/account/devices";
 import { signBackIn, signOut } from "@/services/account/signIn";
-import { accountSetting, acknowledgeDevice, knownDevicesSetting } from "@/services/account/store";
+import { accountSetting, acknowledgeDevice, knownDevicesSetting } from "@/services/accountStore";
 import { masterKeysOf } from "@/services/crypto/masterKeys";
 
 const endOn = async ({ ctx }) => (await ctx.db.read(accountSetting.get)).signedOut;

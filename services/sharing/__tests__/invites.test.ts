@@ -12,12 +12,12 @@ import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
 import { RelayUnreachable } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
 import { codeKeys, codeSecret, invitePeriodAt } from "@/services/crypto/codes";
+import { openKeyParcel } from "@/services/crypto/inviteParcels";
 import { findInvite } from "@/services/sharing/findInvite";
 import { cancelInvite, createInvite, listInvites } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { leaveTracker } from "@/services/sharing/leave";
 import { readSharing } from "@/services/sharing/members";
-import { openKeyParcel } from "@/services/sharing/parcels";
 import { HOUR } from "@/utils/time";
 
 const inviteTo = ({ engine }, { id }) =>

@@ -9,11 +9,11 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
+import { listNotices } from "@/db/sync/notices";
 import { refusal } from "@/protocol/errors";
 import { leaveTracker } from "@/services/sharing/leave";
 import { readSharing, revokeMember } from "@/services/sharing/members";
-import { keepOffer } from "@/services/sync/keepOffer";
-import { listNotices } from "@/services/sync/notices";
+import { keepOffer } from "@/services/sync/recovery/noticeActions";
 
 const jotWithPhoto = async (device, baby, note) =>
   jot(device, baby, note, { photos: [await newPhoto(device, "bath")] });

@@ -4,10 +4,10 @@ import { notesOn } from "@/__tests__/helpers/testWorld";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import { leaveTracker } from "@/services/sharing/leave";
 import { changeRole, revokeMember } from "@/services/sharing/members";
-import { readLink } from "@/services/sync/connection";
+import { readSyncedTracker } from "@/services/sync/engine/connection";
 
 const trustOn = async ({ engine }, { id }) =>
-  (await engine.ask((conn) => readLink(conn, id))).trust;
+  (await engine.ask((conn) => readSyncedTracker(conn, id))).trust;
 
 async function changeKeys({ owner, bob, baby }, times) {
   for (let done = 0; done < times; done++) {

@@ -1,10 +1,10 @@
 import { jot, newPhoto, offersOn, photosOn, sharedBaby } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { listNotices } from "@/db/sync/notices";
 import { listTrackers } from "@/db/trackers";
 import { createInvite } from "@/services/sharing/invites";
 import { changeRole, readSharing, revokeMember } from "@/services/sharing/members";
-import { listNotices } from "@/services/sync/notices";
 import { redeem, sealUnpadded, takeTrackerId } from "./misuse";
 
 const membersOn = async ({ ctx }, { id }) =>

@@ -5,10 +5,10 @@ import { concatBytes, randomBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import { departureNotice, signAcceptance } from "@/protocol/admissions";
 import { bindingOf } from "@/services/crypto/cipher";
 import { inviteKeyPair } from "@/services/crypto/codes";
+import { openPreview } from "@/services/crypto/inviteParcels";
 import { sealLabel } from "@/services/crypto/trackerKeys";
 import { findInvite } from "@/services/sharing/findInvite";
-import { openPreview } from "@/services/sharing/parcels";
-import { grantsFor, signStatement } from "@/services/sync/statements";
+import { grantsFor, signStatement } from "@/services/sync/keys/statements";
 
 export function sealUnpadded(labelKey, label) {
   const nonce = randomBytes(24);

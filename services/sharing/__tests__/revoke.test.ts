@@ -12,6 +12,7 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
+import { listNotices, unsentEntriesOf } from "@/db/sync/notices";
 import { newKey } from "@/services/crypto/cipher";
 import { openRecord, sealRecord } from "@/services/crypto/records";
 import { deleteEntry } from "@/services/logging/trash";
@@ -25,10 +26,9 @@ import {
   readSharing,
   revokeMember,
 } from "@/services/sharing/members";
-import { readLink } from "@/services/sync/connection";
-import { listNotices, unsentEntriesOf } from "@/services/sync/notices";
-import { listReplacedVersions } from "@/services/sync/replaced";
-import { grantsFor } from "@/services/sync/statements";
+import { readSyncedTracker } from "@/services/sync/engine/connection";
+import { grantsFor } from "@/services/sync/keys/statements";
+import { listReplacedVersions } from "@/services/versions/conflicts";
 
 const sharingOn = ({ ctx }, { id }) => ctx.db.read((session) => readSharing(session, id));
 const labelsOn = async (device, baby) =>
@@ -228,7 +228,7 @@ test.each(["putGrants", "publishTracker"])(
     const { owner, bob, baby } = await sharedBaby();
     const sendGrant = () =>
       bob.engine.ask(async (conn) => {
-        const { statements, members } = (await readLink(conn, baby.id)).trust;
+        const { statements, members } = (await readSyncedTracker(conn, baby.id)).trust;
         const own = members.filter(({ userId }) => userId === bob.userId);
         const grants = await grantsFor(conn, newKey(), own);
         const input = { trackerId: baby.id, generation: 1, statements, admissions: [], grants };

@@ -3,14 +3,14 @@ import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { entriesOn, notesOn, testWorld } from "@/__tests__/helpers/testWorld";
 import { putRows } from "@/db/rows";
 import { trackers } from "@/db/schema/records";
+import { listNotices } from "@/db/sync/notices";
 import { createAccount } from "@/services/account/signIn";
 import { cancelInvite, createInvite, listInvites } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { readLabels } from "@/services/sharing/labels";
 import { leaveTracker } from "@/services/sharing/leave";
 import { readSharing } from "@/services/sharing/members";
-import { syncProblemOf } from "@/services/sync/errors";
-import { listNotices } from "@/services/sync/notices";
+import { syncProblemOf } from "@/services/sync/engine/errors";
 import { deleteTracker } from "@/services/trackers/trackers";
 import { HOUR } from "@/utils/time";
 

@@ -14,7 +14,7 @@ import { signOutDevice } from "@/services/account/devices";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { readSharing, revokeMember } from "@/services/sharing/members";
-import { LONG_POLL_OVERDUE } from "@/services/sync/loop";
+import { LONG_POLL_OVERDUE } from "@/services/sync/engine/loop";
 import { SECOND } from "@/utils/time";
 
 const started = [];

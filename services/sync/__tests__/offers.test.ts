@@ -9,18 +9,19 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { entriesOn, notesOn } from "@/__tests__/helpers/testWorld";
+import { listNotices } from "@/db/sync/notices";
 import { deleteEntry } from "@/services/logging/trash";
 import { sweepPhotos } from "@/services/photos/sweep";
 import { changeRole, revokeMember } from "@/services/sharing/members";
-import { keepOffer } from "@/services/sync/keepOffer";
-import { dismissNotice, listNotices } from "@/services/sync/notices";
-import { listOldEntriesQuestions } from "@/services/sync/refetch";
-import { listDiffering, matchOthers } from "@/services/sync/viewers";
+import { dismissNotice, keepOffer } from "@/services/sync/recovery/noticeActions";
+import { listOldEntriesQuestions } from "@/services/sync/recovery/refetch";
+import { listTrackersThatDiffer, matchOthers } from "@/services/sync/recovery/viewers";
 import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
 import { DAY } from "@/utils/time";
 
 const noticeOn = async ({ ctx }) => (await ctx.db.read(listNotices))[0];
-const differingOn = async ({ ctx }) => (await ctx.db.read(listDiffering)).map(({ name }) => name);
+const differingOn = async ({ ctx }) =>
+  (await ctx.db.read(listTrackersThatDiffer)).map(({ name }) => name);
 
 async function revoke({ owner, baby }, member) {
   await revokeMember(owner.ctx, baby.id, member.userId);

@@ -16,7 +16,7 @@ import {
   dismissReplacedVersion,
   listReplacedVersions,
   restoreReplacedVersion,
-} from "@/services/sync/replaced";
+} from "@/services/versions/conflicts";
 
 const rowsOn = ({ ctx }, { trackerId, id }) =>
   ctx.db.read((session) => listPhotoRows(session, trackerId, id));

@@ -9,20 +9,20 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { entriesOn, notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { listNotices } from "@/db/sync/notices";
 import { listTrackers } from "@/db/trackers";
 import { RelayError } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
 import { insertEntries } from "@/services/logging/entries";
 import { restoreTracker } from "@/services/logging/trackerTrash";
 import { deleteEntry, eraseEntry, listTrash } from "@/services/logging/trash";
-import { listNotices } from "@/services/sync/notices";
+import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
+import { deleteTracker, updateTracker } from "@/services/trackers/trackers";
 import {
   dismissReplacedVersion,
   listReplacedVersions,
   restoreReplacedVersion,
-} from "@/services/sync/replaced";
-import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
-import { deleteTracker, updateTracker } from "@/services/trackers/trackers";
+} from "@/services/versions/conflicts";
 import { DAY, MINUTE } from "@/utils/time";
 
 const replacedOn = ({ ctx }) => ctx.db.read(listReplacedVersions);

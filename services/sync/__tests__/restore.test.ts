@@ -14,9 +14,9 @@ import { signBackIn, signOut } from "@/services/account/signIn";
 import { deleteEntry, eraseExpiredTrash, listTrash } from "@/services/logging/trash";
 import { leaveTracker } from "@/services/sharing/leave";
 import { readSharing, revokeMember } from "@/services/sharing/members";
-import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/refetch";
-import { listReplacedVersions } from "@/services/sync/replaced";
+import { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/recovery/refetch";
 import { deleteTracker } from "@/services/trackers/trackers";
+import { listReplacedVersions } from "@/services/versions/conflicts";
 import { DAY } from "@/utils/time";
 
 const AWAITING_OWNER = { status: "error", problem: { code: "awaitingOwner" } };

@@ -24,8 +24,8 @@ import {
 import { sweepPhotos } from "@/services/photos/sweep";
 import { readLabels } from "@/services/sharing/labels";
 import { revokeMember } from "@/services/sharing/members";
-import { listReplacedVersions, restoreReplacedVersion } from "@/services/sync/replaced";
 import { correctTimerStart, pauseTimer, startTimer, stopTimer } from "@/services/timers/timers";
+import { listReplacedVersions, restoreReplacedVersion } from "@/services/versions/conflicts";
 import { readEntryHistory } from "@/services/versions/history";
 import { authorOf } from "@/services/versions/keep";
 import { DAY, MINUTE } from "@/utils/time";

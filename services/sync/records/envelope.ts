@@ -1,0 +1,120 @@
+// Between a row and the sealed record that the relay holds.
+
+import type { RecordMeta } from "@/db/schema/records";
+import type { RecordRow } from "@/db/sync/queue";
+import type { PushedRecord, RecordKind, SyncRecord } from "@/protocol/records";
+import { openRecord, sealRecord } from "@/services/crypto/records";
+import type { Keyring } from "@/services/crypto/trackerKeys";
+import { joinNewerContent, splitNewerContent } from "@/services/sync/records/newerContent";
+import {
+  type Content,
+  isContent,
+  isLineage,
+  isShallow,
+  isVersion,
+  SHAPES,
+} from "@/services/sync/records/shapes";
+
+/** A record that opened: a whole row, less the columns that only this device has. */
+export type Pulled = RecordMeta & Content & { id: string; trackerId: string };
+
+export interface SealingKey {
+  trackerId: string;
+  generation: number;
+  key: Uint8Array;
+}
+
+const STAMPS = ["version", "authorDeviceId", "lineage"];
+
+const isUsual = (value: unknown, usual: unknown) =>
+  value === usual || (Array.isArray(usual) && Array.isArray(value) && value.length === 0);
+
+export function sealRow(
+  { trackerId, generation, key }: SealingKey,
+  kind: RecordKind,
+  row: RecordRow,
+): PushedRecord {
+  const plain: Content = { version: row.version, authorDeviceId: row.authorDeviceId };
+  if (row.lineage) plain.lineage = row.lineage;
+  if (row.deleted) plain.editedBy = row.extra?.editedBy;
+  else {
+    const { checks, usual } = SHAPES[kind];
+    for (const name in checks) {
+      const value = (row as Content)[name];
+      if (!isUsual(value, usual[name])) plain[name] = value;
+    }
+  }
+  const record: PushedRecord = {
+    recordId: row.id,
+    trackerId,
+    kind,
+    keyGeneration: generation,
+    updatedAt: new Date(row.updatedAt).toISOString(),
+    deleted: row.deleted,
+    replaces: row.relayNonce,
+    nonce: "",
+    ciphertext: "",
+  };
+  const content = row.extra && !row.deleted ? joinNewerContent(kind, plain, row.extra) : plain;
+  return Object.assign(record, sealRecord(key, record, content));
+}
+
+/** Null if it does not decrypt, or is not what its kind should be. */
+export function openRow(keyring: Keyring, record: SyncRecord): Pulled | null {
+  const key = keyring.get(record.keyGeneration);
+  return key ? readRow(record, openRecord(key, record)) : null;
+}
+
+type Header = Pick<SyncRecord, "kind" | "recordId" | "trackerId" | "updatedAt" | "deleted"> & {
+  nonce: string | null;
+  keyGeneration: number | null;
+};
+
+/** The row for a record's decrypted content. Null if that is not what its kind should be. */
+export function readRow(record: Header, plain: unknown): Pulled | null {
+  if (!isContent(plain)) return null;
+  const { version, authorDeviceId, lineage = null } = plain;
+  const updatedAt = Date.parse(record.updatedAt);
+  if (!isVersion(version) || typeof authorDeviceId !== "string") return null;
+  if (!isLineage(lineage) || Number.isNaN(updatedAt)) return null;
+  // Only a signed statement deletes a tracker.
+  const isTracker = record.kind === "tracker";
+  if (isTracker && (record.deleted || version === 0 || record.recordId !== record.trackerId)) {
+    return null;
+  }
+
+  const { checks, usual, blank, isCoherent } = SHAPES[record.kind];
+  const row: Pulled = {
+    id: record.recordId,
+    trackerId: record.trackerId,
+    version: version as number,
+    updatedAt,
+    authorDeviceId,
+    deleted: record.deleted,
+    dirty: false,
+    syncedVersion: version as number,
+    relayNonce: record.nonce,
+    keyGeneration: record.keyGeneration,
+    lineage: lineage as Pulled["lineage"],
+    extra: null,
+  };
+  if (record.deleted) {
+    const { editedBy } = plain;
+    if (editedBy && isShallow(editedBy)) row.extra = { editedBy };
+    return Object.assign(row, usual, blank);
+  }
+  const { known, extra } = splitNewerContent(record.kind, plain);
+  row.extra = extra;
+  for (const name in checks) {
+    const value = known[name] ?? usual[name];
+    if (!checks[name]?.(value)) return null;
+    row[name] = value;
+  }
+  for (const name in plain) {
+    if (Object.hasOwn(checks, name) || STAMPS.includes(name)) continue;
+    row.extra = { ...row.extra, [name]: plain[name] };
+  }
+  // A plain entry's checks have bounded it already.
+  if ((row.extra || record.kind !== "entry") && !isShallow(plain)) return null;
+  return !isCoherent || isCoherent(row) ? row : null;
+}

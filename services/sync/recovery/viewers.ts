@@ -1,0 +1,78 @@
+// A viewer sends nothing, so what only their device holds must be offered back for it to agree.
+
+import type { Session, Transaction } from "@/db/database";
+import { addNotice } from "@/db/sync/notices";
+import type { OfferScope } from "@/db/sync/offers";
+import {
+  findSyncedTracker,
+  listSyncedTrackers,
+  type SyncedTracker,
+  updateSyncState,
+} from "@/db/sync/syncedTrackers";
+import { dropUnsharedRows, hasUnsharedRows, withdrawEdits } from "@/db/sync/unshared";
+import { findTracker } from "@/db/trackers";
+import { accountSetting } from "@/services/accountStore";
+import { type Connection, commit, readSyncedTrackers } from "@/services/sync/engine/connection";
+import type { SyncEngine } from "@/services/sync/engine/engine";
+import { differsFromOthers } from "@/services/sync/keys/membership";
+import { collectOffer } from "@/services/sync/recovery/offers";
+import { resendMissingAndGoLive, startRefetch } from "@/services/sync/recovery/refetch";
+
+async function offerBack(
+  tx: Transaction,
+  trackerId: string,
+  why: "madeViewer" | "matchedOthers",
+  scope: OfferScope,
+) {
+  const tracker = await findTracker(tx, trackerId);
+  const offered = await collectOffer(tx, trackerId, scope);
+  if (tracker && offered.length > 0) {
+    await addNotice(tx, why, tracker, { offer: { tracker, offered } });
+  }
+}
+
+/** For when the owner's statement makes the user a viewer. Re-encryption then brings each record. */
+export async function withdrawUnsent(tx: Transaction, trackerId: string): Promise<void> {
+  await offerBack(tx, trackerId, "madeViewer", "unsentEdits");
+  await withdrawEdits(tx, trackerId);
+  await updateSyncState(tx, trackerId, { hasUnshared: await hasUnsharedRows(tx, trackerId) });
+}
+
+/** After a pull, by which those who may write may have sent the same versions back. */
+export async function reviewUnshared(conn: Connection): Promise<void> {
+  for (const { trackerId } of (await readSyncedTrackers(conn)).filter(differsFromOthers)) {
+    await commit(conn, async (tx) => {
+      if (!(await hasUnsharedRows(tx, trackerId))) await resendMissingAndGoLive(tx, trackerId);
+    });
+  }
+}
+
+/** The trackers to ask the user about. Watch `links`. */
+export async function listTrackersThatDiffer(
+  session: Session,
+): Promise<{ id: string; name: string }[]> {
+  const account = await accountSetting.get(session);
+  const syncedTrackers: SyncedTracker[] =
+    account && !account.signedOut ? await listSyncedTrackers(session, account.userId) : [];
+  const differing = [];
+  for (const { trackerId: id } of syncedTrackers.filter(differsFromOthers)) {
+    const tracker = await findTracker(session, id);
+    if (tracker) differing.push({ id, name: tracker.name });
+  }
+  return differing;
+}
+
+/**
+ * Offers back the versions that the relay once had and now lacks, and takes its copies instead.
+ * Only the user may ask for this, since a restored relay looks just like one that lies.
+ */
+export const matchOthers = (sync: SyncEngine, trackerId: string): Promise<void> =>
+  sync.changeSession((conn) =>
+    commit(conn, async (tx) => {
+      const synced = await findSyncedTracker(tx, trackerId);
+      if (!synced || !differsFromOthers(synced)) return;
+      await offerBack(tx, trackerId, "matchedOthers", "unshared");
+      await dropUnsharedRows(tx, trackerId);
+      await startRefetch(tx, synced, false);
+    }),
+  );
