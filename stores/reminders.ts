@@ -6,6 +6,7 @@ import { firstSupportedLanguage } from "@/locales/languages";
 import type { Context } from "@/services/context";
 import { setBackgroundTask } from "@/services/device/backgroundTask";
 import { askNotifierAccess, notifier, notifierAccess } from "@/services/device/notifier";
+import { archivedSetting } from "@/services/home/settings";
 import { choicesSetting } from "@/services/reminders/choices";
 import type { NotifierAccess, Reminder, TapTarget } from "@/services/reminders/notifier";
 import { snoozed, updateReminders } from "@/services/reminders/update";
@@ -25,6 +26,7 @@ const WATCHED_TABLES = [
   "fields",
   choicesSetting.table,
   answersSetting.table,
+  archivedSetting.table,
 ];
 
 interface Reminders {

@@ -1,20 +1,16 @@
 import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { listLogged } from "@/db/insights";
+import { activityFigures } from "@/services/goals/activity";
 import type { Figure } from "@/services/insights/model";
-import { ago, amountOf, COUNT, figure, known, say } from "@/services/insights/phrases";
-import { entriesToday, sinceEachKind, subjectFigures, tooMany } from "@/services/insights/recent";
+import { ago, figure, say } from "@/services/insights/phrases";
+import { sinceEachKind, subjectFigures } from "@/services/insights/recent";
 import { subjectsOf } from "@/services/insights/scope";
 import { templateOf } from "@/services/templates/registry";
 import { kindFieldOf } from "@/services/trackers/fields";
 
 /** Few enough that history starts on the first screen. Insights has the rest. */
-const MOST_FIGURES = { fields: 3, kinds: 3, added: 2, headline: 2 };
-
-async function countToday(session: Session, tracker: TrackerWithFields): Promise<Figure> {
-  const today = await entriesToday(session, tracker);
-  return today ? figure("entriesToday", amountOf(COUNT, today.length)) : tooMany("entriesToday");
-}
+const MOST_FIGURES = { fields: 3, kinds: 3, added: 2, headline: 2, activity: 2 };
 
 async function plainSummary(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
   const [last] = await listLogged(session, tracker, { until: session.now, limit: 1 });
@@ -23,7 +19,7 @@ async function plainSummary(session: Session, tracker: TrackerWithFields): Promi
   return [
     ...(await subjectFigures(session, tracker, subjectsOf(tracker), MOST_FIGURES.fields)),
     figure("lastEntry", ago(last, session.now)),
-    await countToday(session, tracker),
+    ...(await activityFigures(session, tracker)).slice(0, MOST_FIGURES.activity),
     ...(await sinceEachKind(session, tracker, kinds)).slice(0, MOST_FIGURES.kinds),
   ];
 }
@@ -51,7 +47,11 @@ export async function loadSummary(session: Session, tracker: TrackerWithFields):
 
 /** The figures of a tracker's Home card, most useful first. The card itself says when it was last used. */
 export async function loadHeadline(session: Session, tracker: TrackerWithFields) {
-  const figures = await (templateOf(tracker)?.headline?.(session, tracker) ??
-    subjectFigures(session, tracker, subjectsOf(tracker), MOST_FIGURES.headline));
-  return figures.length > 0 ? figures : known([await countToday(session, tracker)]);
+  const own = await templateOf(tracker)?.headline?.(session, tracker);
+  if (own?.length) return own;
+  const subjects = own ? [] : subjectsOf(tracker);
+  return [
+    ...(await subjectFigures(session, tracker, subjects, MOST_FIGURES.headline)),
+    ...(await activityFigures(session, tracker)),
+  ];
 }

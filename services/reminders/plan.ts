@@ -1,5 +1,6 @@
 import type { Session } from "@/db/database";
 import { listTrackers, type StoredTracker } from "@/db/trackers";
+import { readArchivedIds } from "@/services/home/settings";
 import { type ReminderChoices, readChoices, scheduleKey } from "@/services/reminders/choices";
 import { longRunLimit } from "@/services/reminders/longTimers";
 import type { Reminder, TimerNotification } from "@/services/reminders/notifier";
@@ -83,9 +84,11 @@ async function planTimer({ session, choices, t }: Planning, tracker: StoredTrack
 export async function planReminders(session: Session, t: ReminderT): Promise<Plan> {
   const planning = { session, choices: await readChoices(session), t };
   const plan: Plan = { reminders: [], timers: [] };
+  const archivedIds = await readArchivedIds(session);
   for (const tracker of await listTrackers(session)) {
     const { reminders, timers } = await planTimer(planning, tracker);
-    plan.reminders.push(...reminders, ...(await planSchedules(planning, tracker)));
+    const due = archivedIds.includes(tracker.id) ? [] : await planSchedules(planning, tracker);
+    plan.reminders.push(...reminders, ...due);
     plan.timers.push(...timers);
     await session.giveWay();
   }

@@ -1,0 +1,72 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import type { KnownGoal } from "@/constants/goals";
+import type { TrackerWithFields } from "@/constants/model";
+import { goBack } from "@/hooks/goBack";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useFormat } from "@/hooks/useFormat";
+import { goalsHref } from "@/hooks/useGoals";
+import { useAttempt } from "@/hooks/useProblemText";
+import { useWholeForm } from "@/hooks/useWholeForm";
+import { blankForm, formOf, type GoalForm, readForm } from "@/services/goals/form";
+import { inputOf } from "@/services/goals/rules";
+import { changeTarget, createGoal, deleteGoal } from "@/services/goals/save";
+import { confirm } from "@/stores/dialogs";
+import { showSnackbar } from "@/stores/snackbar";
+
+/** The goal editor's form, its Save and its Delete. */
+export function useGoalForm(tracker: TrackerWithFields, saved: KnownGoal | undefined) {
+  const { t } = useTranslation(["goals", "common"]);
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const { decimalMark, firstWeekday } = useFormat();
+  const isWriting = useRef(false);
+  const read = (form: GoalForm) => readForm(tracker.fields, form, decimalMark);
+  const { form, methods, errors, change, release } = useWholeForm(
+    () => (saved ? formOf(tracker.fields, inputOf(saved), decimalMark) : blankForm(tracker)),
+    (typed) => read(typed).problems,
+  );
+
+  /** A second tap does nothing, unless the first one failed. */
+  async function writeAndLeave(write: () => Promise<void>, message: string) {
+    if (isWriting.current) return;
+    isWriting.current = true;
+    if (!(await attempt(write().then(() => true)))) {
+      isWriting.current = false;
+      return;
+    }
+    release();
+    showSnackbar(message);
+    goBack(goalsHref(tracker.id));
+  }
+
+  const save = () =>
+    methods.handleSubmit(async (typed) => {
+      const { input } = read(typed);
+      if (!input) return;
+      const write = () =>
+        saved
+          ? changeTarget(ctx, tracker.id, saved.id, input.amount)
+          : createGoal(ctx, tracker.id, input, firstWeekday);
+      await writeAndLeave(write, t("editor.saved"));
+    })();
+
+  async function remove(id: string) {
+    const isSure = await confirm({
+      title: t("editor.deleteTitle"),
+      message: t("editor.deleteMessage"),
+      confirmLabel: t("common:delete"),
+      destructive: true,
+    });
+    if (isSure) await writeAndLeave(() => deleteGoal(ctx, tracker.id, id), t("editor.deleted"));
+  }
+
+  return {
+    form,
+    change: (changes: Partial<GoalForm>) => change((before) => ({ ...before, ...changes })),
+    amountError: errors.amount?.message,
+    draft: read(form).input,
+    save,
+    remove,
+  };
+}
