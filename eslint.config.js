@@ -40,7 +40,25 @@ const NO_TEMPLATE_NAMES = [
   `:matches(Property, MemberExpression) > Identifier[name=/^(${TEMPLATES})$/]`,
 ].map((selector) => ({ selector, message: "Only services/templates/ names a template." }));
 
-function forbidImports(folder, forbidden, morePatterns = [], moreSyntax = NO_TEMPLATE_NAMES) {
+// Sync is used through its API, and depends on nothing that is built on it.
+const SYNC_IS_PRIVATE = {
+  regex: "^@/services/sync/(?!format$)",
+  message: "Import sync from @/services/sync or @/services/sync/format.",
+};
+const SYNC_FOR_ACTIONS = {
+  ...SYNC_IS_PRIVATE,
+  regex: "^@/services/sync/(?!(format|actionSteps)$)",
+};
+const SYNC_STANDS_ALONE = {
+  regex: "^@/services/(account/|sharing/|sync$)",
+  message: "Account and sharing build on sync, not the reverse.",
+};
+
+function forbidImports(
+  folder,
+  forbidden,
+  { patterns = [SYNC_IS_PRIVATE], syntax = NO_TEMPLATE_NAMES } = {},
+) {
   const message = "Imports run one way.";
   return {
     files: [`${folder}/**`],
@@ -52,7 +70,7 @@ function forbidImports(folder, forbidden, morePatterns = [], moreSyntax = NO_TEM
           patterns: [
             { group: forbidden.map((name) => `@/${name}/**`), message },
             { group: ["../**"], message: "Use the @/ alias." },
-            ...morePatterns,
+            ...patterns,
           ],
         },
       ],
@@ -60,7 +78,7 @@ function forbidImports(folder, forbidden, morePatterns = [], moreSyntax = NO_TEM
       "no-restricted-syntax": [
         "error",
         NO_CONTEXT_IN_SESSION,
-        ...moreSyntax,
+        ...syntax,
         { selector: `ImportExpression[source.value=/^@.(${forbidden.join("|")})/]`, message },
       ],
     },
@@ -89,9 +107,16 @@ module.exports = defineConfig([
   },
   ...LAYERS.map((layer) => forbidImports(layer, above(layer))),
   {
-    ...forbidImports("services", above("services"), [NO_PHONE]),
+    ...forbidImports("services", above("services"), { patterns: [NO_PHONE, SYNC_IS_PRIVATE] }),
     ignores: ["**/__tests__/**", "services/device/**"],
   },
-  forbidImports("services/templates", above("services"), [NO_PHONE], []),
+  forbidImports("services/templates", above("services"), {
+    patterns: [NO_PHONE, SYNC_IS_PRIVATE],
+    syntax: [],
+  }),
+  forbidImports("services/{account,sharing}", above("services"), {
+    patterns: [NO_PHONE, SYNC_FOR_ACTIONS],
+  }),
+  forbidImports("services/sync", above("services"), { patterns: [NO_PHONE, SYNC_STANDS_ALONE] }),
   forbidImports("relay", [...LAYERS.slice(0, -1), ...OUTSIDE_THE_APP.slice(1)]),
 ]);

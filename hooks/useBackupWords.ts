@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSyncTask } from "@/hooks/useSyncTask";
 import { readRecoveryWords } from "@/services/crypto/recoveryWords";
-import { typingError } from "@/services/sync/errors";
+import { typingError } from "@/services/sync";
 
 /**
  * The state of a field for all 24 words. `tryWords` resolves to false for well-formed words that

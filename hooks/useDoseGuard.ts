@@ -3,7 +3,7 @@ import type { TrackerWithFields } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDoseWords } from "@/hooks/useDoseWords";
 import { useAttempt } from "@/hooks/useProblemText";
-import { lastSyncSetting } from "@/services/account/store";
+import { lastSyncSetting } from "@/services/accountStore";
 import { clashKey } from "@/services/medicines/clashes";
 import { medicineIn } from "@/services/medicines/conflicts";
 import { checkDose, type DoseDraft, isBehind } from "@/services/medicines/guard";

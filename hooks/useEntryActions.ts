@@ -17,7 +17,7 @@ import { type EditedEntry, type EntryForm, entryOf, repeatOf } from "@/services/
 import { withValues } from "@/services/logging/span";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
 import { entryProblems } from "@/services/logging/validate";
-import { restoreReplacedVersion } from "@/services/sync/replaced";
+import { restoreReplacedVersion } from "@/services/versions/conflicts";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
 

@@ -1,6 +1,6 @@
 // What the system can start with no screens: the periodic task, and a notification's events.
 
-import { accountSetting } from "@/services/account/store";
+import { accountSetting } from "@/services/accountStore";
 import { defineBackgroundTask } from "@/services/device/backgroundTask";
 import { listenToNotifier } from "@/services/device/notifier";
 import { refreshReminders, snooze, useReminders } from "@/stores/reminders";

@@ -2,7 +2,7 @@
 import * as v from "valibot";
 import type { RecordKind } from "@/protocol/records";
 import { UuidSchema } from "@/protocol/values";
-import { SHAPES } from "@/services/sync/shapes";
+import { SHAPES } from "@/services/sync/format";
 
 /** Rises when an older app could not restore the file whole. A new property needs no new format. */
 export const FORMAT = 1;

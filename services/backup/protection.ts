@@ -2,7 +2,7 @@
 import { sampleLatestEntries } from "@/db/backup/read";
 import type { Session } from "@/db/database";
 import { defineSetting } from "@/db/settings";
-import { accountSetting, lastSyncSetting } from "@/services/account/store";
+import { accountSetting, lastSyncSetting } from "@/services/accountStore";
 import type { Context } from "@/services/context";
 import { DAY } from "@/utils/time";
 

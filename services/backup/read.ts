@@ -13,8 +13,7 @@ import {
   ManifestSchema,
 } from "@/services/backup/format";
 import { readZip, type ZipPart } from "@/services/backup/zipReader";
-import { type Pulled, readRow } from "@/services/sync/envelope";
-import { isContent, isVersion } from "@/services/sync/shapes";
+import { isContent, isVersion, type Pulled, readRow } from "@/services/sync/format";
 
 function parseJson(bytes: Uint8Array): unknown {
   try {

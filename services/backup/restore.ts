@@ -19,9 +19,8 @@ import type { ZipPart } from "@/services/backup/zipReader";
 import type { Context } from "@/services/context";
 import { masterKeysOf } from "@/services/crypto/masterKeys";
 import { writePhoto } from "@/services/photos/photoFiles";
-import type { Pulled } from "@/services/sync/envelope";
-import type { Stored } from "@/services/sync/merge";
-import { SHAPES } from "@/services/sync/shapes";
+import type { Pulled, Stored } from "@/services/sync/format";
+import { SHAPES } from "@/services/sync/format";
 
 /** Where one of the backup's trackers goes. */
 interface Target {

@@ -1,7 +1,7 @@
 // A phone's backup copies the database, and the device id in it, to a second phone.
 import { forgetMissingPhotoFiles } from "@/db/backup/photos";
 import { defineSetting } from "@/db/settings";
-import { storedDeviceKey } from "@/services/account/store";
+import { storedDeviceKey } from "@/services/accountStore";
 import { type Context, identitySetting } from "@/services/context";
 
 /** Kept out of backups, so a database that expects it and finds none came from another phone. */

@@ -5,7 +5,7 @@ import { KINDS, type RecordRow } from "@/db/sync/queue";
 import { listTrackers, type StoredTracker } from "@/db/trackers";
 import type { RecordKind } from "@/protocol/records";
 import { readRecoveryKey } from "@/services/account/recoveryKey";
-import { accountSetting } from "@/services/account/store";
+import { accountSetting } from "@/services/accountStore";
 import { encrypt } from "@/services/backup/encryption";
 import {
   BackupError,

@@ -4,7 +4,7 @@ import { dequal } from "dequal";
 import { File } from "expo-file-system";
 import * as v from "valibot";
 import type { RecoveryKey } from "@/services/account/recoveryKey";
-import { storedSeed } from "@/services/account/store";
+import { storedSeed } from "@/services/accountStore";
 import type { Context } from "@/services/context";
 import { bindingOf, deriveKey, openValue, sealValue } from "@/services/crypto/cipher";
 import { databaseFolder } from "@/services/device/files";

@@ -3,47 +3,39 @@ import type { Transaction } from "@/db/database";
 import { reviseRow } from "@/db/records";
 import { putRows } from "@/db/rows";
 import { trackers } from "@/db/schema/records";
-import { findLink, updateLink } from "@/db/sync/links";
+import { findSyncedTracker, updateSyncState } from "@/db/sync/syncedTrackers";
 import { findTrackerRow } from "@/db/trackers";
 import { emptyLog, eraseTrackerContent } from "@/db/trash";
-import { storedSeed } from "@/services/account/store";
+import { storedSeed } from "@/services/accountStore";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
 import { clearDraft, interruptedEditor, unsavedEntries } from "@/services/logging/drafts";
-import { restoreUnderNewId } from "@/services/sync/restoredTrackers";
-import { SHAPES } from "@/services/sync/shapes";
+import { holdDeletion, restoreUnderNewId } from "@/services/sync";
+import { SHAPES } from "@/services/sync/format";
 import { deleteTracker } from "@/services/trackers/trackers";
-
-// In memory, since the offer of Undo ends with the app.
-const undoOffers = new WeakMap<Context["db"], Set<string>>();
-
-/** While this holds, sync does not tell the relay, which would erase the tracker and its members. */
-export const isUndoOffered = (ctx: Context, id: string): boolean =>
-  undoOffers.get(ctx.db)?.has(id) ?? false;
 
 /** Deletes it on this device. The deletion is sent once the returned function has been called. */
 export async function deleteTrackerWithUndo(ctx: Context, id: string) {
-  const offers = undoOffers.get(ctx.db) ?? new Set();
-  undoOffers.set(ctx.db, offers.add(id));
+  const release = holdDeletion(ctx, id);
   await deleteTracker(ctx, id).catch((error: unknown) => {
-    offers.delete(id);
+    release();
     throw error;
   });
   return () =>
     ctx.db.write(async (tx) => {
-      offers.delete(id);
+      release();
       tx.touch("trackers", id);
     });
 }
 
 /** Returns its id, which is a new one if the relay has heard of the deletion: that is final. */
 export async function restoreTracker(ctx: Context, id: string): Promise<string> {
-  const userId = (await ctx.db.read((session) => findLink(session, id)))?.userId;
+  const userId = (await ctx.db.read((session) => findSyncedTracker(session, id)))?.userId;
   const seed = userId ? await storedSeed(ctx, userId).get() : null;
   return ctx.db.write(async (tx) => {
     const row = await findTrackerRow(tx, id);
     if (!row?.trashedAt) throw refusal("trackerGone");
-    const link = await findLink(tx, id);
+    const link = await findSyncedTracker(tx, id);
     if (link?.trust.isEnded || link?.isDeletionSent) return restoreUnderNewId(tx, row, link, seed);
     await reviseRow(tx, trackers, row, { deleted: false, trashedAt: null });
     return id;
@@ -61,7 +53,7 @@ export async function emptyTracker(tx: Transaction, id: string) {
   ]) {
     if (draft?.trackerId === id) await clearDraft(tx, draft.opened.id);
   }
-  if (await findLink(tx, id)) await updateLink(tx, id, { labels: {} });
+  if (await findSyncedTracker(tx, id)) await updateSyncState(tx, id, { labels: {} });
   const { usual, blank } = SHAPES.tracker;
   await putRows(tx, trackers, [{ ...row, ...usual, ...blank, extra: null, trashedAt: null }]);
 }

@@ -18,7 +18,7 @@ import {
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
 import { emptyTracker } from "@/services/logging/trackerTrash";
-import { SHAPES } from "@/services/sync/shapes";
+import { SHAPES } from "@/services/sync/format";
 import { canLog, trackerToLogIn } from "@/services/trackers/access";
 import { keepEarlierVersion } from "@/services/versions/keep";
 import { restoreEntryContent } from "@/services/versions/restoreEntry";

@@ -3,7 +3,7 @@ import type { Session } from "@/db/database";
 import { findTracker } from "@/db/trackers";
 import { type Conflict, conflictsOf, medicineIn, reachOf } from "@/services/medicines/conflicts";
 import { findLogged, type Logged } from "@/services/schedules/history";
-import type { SyncStatus } from "@/services/sync/state";
+import type { SyncStatus } from "@/services/sync";
 import { MINUTE, offsetAt } from "@/utils/time";
 
 /** An entry that is about to be saved. With the id of a stored one, it is an edit. */

@@ -15,7 +15,7 @@ import { countEntries } from "@/db/entries";
 import { connectRelay } from "@/services/relay/httpClient";
 import { changeChoices, scheduleKey } from "@/services/reminders/choices";
 import { saveSchedule } from "@/services/schedules/save";
-import { SyncEngine } from "@/services/sync/engine";
+import { SyncEngine } from "@/services/sync/engine/engine";
 import { startTimer, stopTimer } from "@/services/timers/timers";
 import { fieldByKey } from "@/services/trackers/fields";
 import "@/stores/backgroundWork";

@@ -12,6 +12,7 @@ import {
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { entriesOn, notesOn, testWorld } from "@/__tests__/helpers/testWorld";
 import { openNodeDriver } from "@/db/drivers/node";
+import { listNotices } from "@/db/sync/notices";
 import { listTrackers } from "@/db/trackers";
 import { keepDraft } from "@/services/logging/drafts";
 import {
@@ -23,7 +24,6 @@ import { deleteEntry, eraseEntry, listTrash, restoreEntry } from "@/services/log
 import { sweepPhotos } from "@/services/photos/sweep";
 import { readLabels } from "@/services/sharing/labels";
 import { readSharing, revokeMember } from "@/services/sharing/members";
-import { listNotices } from "@/services/sync/notices";
 import { deleteTracker, updateTracker } from "@/services/trackers/trackers";
 
 const trackerIdsOn = async ({ ctx }) => (await ctx.db.read(listTrackers)).map(({ id }) => id);

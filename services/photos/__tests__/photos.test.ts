@@ -3,12 +3,13 @@ import { LIMITS } from "@/constants/limits";
 import { defineSetting } from "@/db/settings";
 import { keepHouse } from "@/services/housekeeping";
 import { saveEntry } from "@/services/logging/entries";
-import { deleteEntry, eraseEntry } from "@/services/logging/trash";
+import { deleteEntry, eraseEntry, eraseExpiredTrash } from "@/services/logging/trash";
 import { memoryStore } from "@/services/nodeContext";
 import { keepPictures } from "@/services/photos/intake";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { keptSize } from "@/services/photos/size";
 import { holdFiles, SWEEP_DELAY_MS, sweepPhotos } from "@/services/photos/sweep";
+import { DAY } from "@/utils/time";
 
 const picture = (text) => new TextEncoder().encode(text.repeat(100));
 const draftOf = (ctx, localPath) => ({ id: ctx.newId(), localPath, width: 4, height: 3 });
@@ -94,7 +95,14 @@ describe("while the app runs", () => {
     const draft = { id: ctx.newId(), values: valuesOf(car, { type: "reading", odometer: 1 }) };
     await saveEntry(ctx, car.id, { ...draft, photos: [draftOf(ctx, name)] });
     expect(await filesSoon(ctx)).toEqual([name]);
-    return { ctx, name, removePhoto: () => saveEntry(ctx, car.id, { ...draft, photos: [] }) };
+    async function removePhoto() {
+      await saveEntry(ctx, car.id, { ...draft, photos: [] });
+      // The earlier version keeps it for 30 days.
+      expect(await filesSoon(ctx)).toContain(name);
+      ctx.clock.advance(31 * DAY);
+      await eraseExpiredTrash(ctx);
+    }
+    return { ctx, name, removePhoto };
   }
 
   async function filesSoon(ctx) {
@@ -102,7 +110,7 @@ describe("while the app runs", () => {
     return ctx.files.list();
   }
 
-  test("a removed photo's file goes", async () => {
+  test("a removed photo's file goes with the entry's earlier version", async () => {
     const { ctx, removePhoto } = await withSavedPhoto();
     await removePhoto();
     expect(await filesSoon(ctx)).toEqual([]);

@@ -2,10 +2,10 @@ import { type SyncedTracker, updateSyncState } from "@/db/sync/syncedTrackers";
 import type { Member, TrackerSyncState } from "@/db/sync/trackerState";
 import { findTrackerRow } from "@/db/trackers";
 import { isRefusal } from "@/protocol/errors";
-import { isUndoOffered } from "@/services/logging/trackerTrash";
 import { type Connection, commit, readSyncedTracker } from "@/services/sync/engine/connection";
 import { SyncError } from "@/services/sync/engine/errors";
 import { applyAccess } from "@/services/sync/keys/access";
+import { isDeletionHeld } from "@/services/sync/keys/heldDeletions";
 import { newestKey } from "@/services/sync/keys/keyring";
 import { isOwnedHere, unseenMembers } from "@/services/sync/keys/membership";
 import { reissueInvites } from "@/services/sync/keys/reissueInvites";
@@ -95,7 +95,7 @@ async function dueStep(conn: Connection, synced: SyncedTracker, hasPublished: bo
   if (synced.trust.isEnded || synced.revision === null) return null;
   if (isOwnedHere(conn, synced)) {
     const isDeleted = await isDeletedHere(conn, trackerId);
-    if (isDeleted && !isUndoOffered(conn.ctx, trackerId)) return () => endTracker(conn, trackerId);
+    if (isDeleted && !isDeletionHeld(conn.ctx, trackerId)) return () => endTracker(conn, trackerId);
     if (isRotationDue(synced)) return () => rotate(conn, trackerId);
   }
   return synced.mustGrant ? () => putGrants(conn, synced) : null;

@@ -1,13 +1,13 @@
 import { twoDevices } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, log, METRIC, testContext } from "@/__tests__/helpers/testContext";
 import { field } from "@/services/logging/__tests__/support";
-import { listReplacedVersions } from "@/services/sync/replaced";
 import { firstReleaseFields, TEMPLATE_KEYS, TEMPLATES } from "@/services/templates/registry";
 import { fieldByKey } from "@/services/trackers/fields";
 import { draftFields, draftFromTemplate, regionalUnit } from "@/services/trackers/templates";
 import { templateWords } from "@/services/trackers/templateWords";
 import { createTracker, updateTracker } from "@/services/trackers/trackers";
 import { upgradeOf, upgradeTracker } from "@/services/trackers/upgrade";
+import { listReplacedVersions } from "@/services/versions/conflicts";
 
 const US = { system: "us", currency: "$" };
 

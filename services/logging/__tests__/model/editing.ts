@@ -7,8 +7,8 @@ import { entryOf, formProblems, repeatOf } from "@/services/logging/form";
 import { findSlips } from "@/services/logging/slips";
 import { withEnd, withInputs, withStart } from "@/services/logging/span";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
-import { restoreReplacedVersion } from "@/services/sync/replaced";
 import { ratingRange, ratingSteps, shownFields } from "@/services/trackers/fields";
+import { restoreReplacedVersion } from "@/services/versions/conflicts";
 import { DAY, HOUR, MINUTE, momentAt, wallClock, withWallClock } from "@/utils/time";
 
 /** An input for a field, and what the user means by it. */
