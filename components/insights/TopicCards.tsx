@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { GoalCards } from "@/components/goals/GoalCards";
 import { Afterwards } from "@/components/insights/later";
 import { MonthCard } from "@/components/insights/MonthCard";
 import { SectionCard } from "@/components/insights/SectionCard";
@@ -33,6 +34,7 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
   ));
   return (
     <>
+      {topic === insights.topics[0] && <GoalCards tracker={tracker} />}
       {topic === topicOf.medicines && <MedicineCards tracker={tracker} />}
       {topic === topicOf.schedules && <DueList tracker={tracker} />}
       {cards.slice(0, 1)}

@@ -20,6 +20,8 @@ export const SETTINGS_IN_BACKUP: Record<string, v.GenericSchema<unknown, object>
       remindsOfLongTimers: v.boolean(),
     }),
   ),
+  archivedTrackers: v.record(v.string(), v.boolean()),
+  homeLayout: v.object({ isCompact: v.boolean() }),
   scheduleAnswers: v.record(v.string(), v.number()),
 };
 
