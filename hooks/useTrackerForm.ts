@@ -1,18 +1,29 @@
 import { dequal } from "dequal";
 import { router } from "expo-router";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { TrackerWithFields } from "@/constants/model";
+import type { Tracker, TrackerWithFields } from "@/constants/model";
 import { TRACKER_COLORS } from "@/constants/themes";
 import { TRACKER_ICONS } from "@/constants/trackerIcons";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormat } from "@/hooks/useFormat";
 import { useProblemResolver } from "@/hooks/useProblemResolver";
 import { useAttempt, useProblemText } from "@/hooks/useProblemText";
+import { deviceRegion } from "@/services/device/region";
+import {
+  createWithGoal,
+  draftFromStarter,
+  goalFor,
+  type StarterDraft,
+} from "@/services/starters/draft";
+import type { StarterKey } from "@/services/starters/starters";
+import { distinctFrom } from "@/services/trackers/distinct";
 import { draftOf, draftProblems, type TrackerDraft } from "@/services/trackers/draft";
+import { copyOf } from "@/services/trackers/duplicate";
 import { rebaseDraft } from "@/services/trackers/rebase";
-import { createTracker, undoTrackerEdit, updateTracker } from "@/services/trackers/trackers";
+import { undoTrackerEdit, updateTracker } from "@/services/trackers/trackers";
 import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 
 const BLANK: TrackerDraft = {
@@ -21,25 +32,59 @@ const BLANK: TrackerDraft = {
   color: TRACKER_COLORS.teal,
   templateKey: "none",
   dayStartHour: 0,
+  homeFigure: null,
   fields: [],
 };
 
+export interface BuilderStart {
+  /** The tracker as it is saved now; none while a new one is being built. */
+  stored?: TrackerWithFields;
+  /** The tracker that the new one is a copy of. */
+  original?: TrackerWithFields;
+  /** Every tracker, so that a new one can differ from them. */
+  others: Tracker[];
+}
+
+function firstDraft({ stored, original, others }: BuilderStart): TrackerDraft {
+  if (stored) return draftOf(stored);
+  return distinctFrom(others, original ? copyOf(original) : BLANK);
+}
+
 /** The Builder's draft and its Save. Changes from other devices join it only when it is saved. */
-export function useTrackerForm(stored?: TrackerWithFields) {
-  const { t } = useTranslation(["builder", "common"]);
+export function useTrackerForm(start: BuilderStart) {
+  const { stored, original, others } = start;
+  const { t, i18n } = useTranslation(["builder", "common"]);
   const ctx = useAppContext();
+  const { firstWeekday } = useFormat();
   const word = useProblemText();
   const attempt = useAttempt();
-  const [opened, setOpened] = useState(() => (stored ? draftOf(stored) : BLANK));
+  const [opened, setOpened] = useState(() => firstDraft(start));
+  const [starter, setStarter] = useState<StarterDraft | null>(null);
   const { control, handleSubmit, formState, getValues, reset } = useForm<TrackerDraft>({
     defaultValues: opened,
     resolver: useProblemResolver(draftProblems),
   });
   const release = useDiscardGuard(formState.isDirty);
 
+  const fields = useWatch({ control, name: "fields" });
+  const goal = starter && goalFor(starter, fields);
+
+  function chooseStarter(key: StarterKey | null) {
+    const settings = { language: i18n.language, region: deviceRegion(), newId: ctx.newId };
+    const next = key && draftFromStarter(key, settings);
+    const chosen = next && { ...next, draft: distinctFrom(others, next.draft) };
+    // A name or a look that the user chose stays.
+    const own = rebaseDraft(starter?.draft ?? opened, getValues(), chosen?.draft ?? opened);
+    reset(own, { keepDefaultValues: true });
+    setStarter(chosen);
+  }
+  // Once the user has changed the fields, a starter would overwrite their work.
+  const offersStarters =
+    !stored && !original && (fields.length === 0 || dequal(fields, starter?.draft.fields));
+
   /** Resolves once it is saved, with the edit if the tracker is not new. */
   async function write(draft: TrackerDraft) {
-    if (!stored) return { id: await createTracker(ctx, draft) };
+    if (!stored) return { id: await createWithGoal(ctx, draft, goal, firstWeekday) };
     const joined = rebaseDraft(opened, draft, draftOf(stored));
     if (draftProblems(joined).length === 0) {
       return { id: stored.id, edit: await updateTracker(ctx, stored.id, draft, opened) };
@@ -71,5 +116,6 @@ export function useTrackerForm(stored?: TrackerWithFields) {
     },
   );
 
-  return { control, isSaving: formState.isSubmitting, save };
+  const starters = offersStarters && { value: starter?.key, onChange: chooseStarter };
+  return { control, isSaving: formState.isSubmitting, save, starters, goal };
 }

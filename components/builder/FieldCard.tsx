@@ -8,8 +8,7 @@ import { Row } from "@/components/ui/Row";
 import { SPACE } from "@/components/ui/theme";
 import type { FieldDraft } from "@/services/trackers/draft";
 import { optionLabel } from "@/services/trackers/fields";
-
-const NAMED_OPTIONS = 3;
+import { firstFew } from "@/utils/firstFew";
 
 /** The options under which a field shows, in a few words. Null if it always does. */
 export function useTieText(fields: FieldDraft[], tie: FieldDraft["showWhen"]): string | null {
@@ -20,9 +19,7 @@ export function useTieText(fields: FieldDraft[], tie: FieldDraft["showWhen"]): s
     .filter((value) => tie.options.includes(value))
     .map((value) => optionLabel(controller, value));
   if (labels.length === 0) return t("tie.never");
-  const named = labels.slice(0, NAMED_OPTIONS).join(", ");
-  const more = labels.length - NAMED_OPTIONS;
-  return t("tie.onlyFor", { options: more > 0 ? `${named} +${more}` : named });
+  return t("tie.onlyFor", { options: firstFew(labels) });
 }
 
 interface Props {

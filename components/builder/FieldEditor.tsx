@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import { FormProvider, useController, useForm, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { DefaultRow } from "@/components/builder/DefaultRow";
 import {
   FacesRow,
   MoneyRow,
@@ -12,17 +13,17 @@ import { OptionsEditor } from "@/components/builder/OptionsEditor";
 import { SavedValuesNotice } from "@/components/builder/SavedValuesNotice";
 import { TieRow } from "@/components/builder/TieRow";
 import { TypePicker } from "@/components/builder/TypePicker";
+import { useHandBack } from "@/components/builder/useHandBack";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Notice } from "@/components/ui/Notice";
 import { Row, SwitchRow } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormat } from "@/hooks/useFormat";
 import { useProblemResolver } from "@/hooks/useProblemResolver";
+import { takesDefault } from "@/services/trackers/defaults";
 import type { FieldDraft } from "@/services/trackers/draft";
 import {
   type FieldForm,
@@ -54,7 +55,7 @@ function Revalidate() {
 }
 
 export function FieldEditor(props: Props) {
-  const { field, fields, stored, onChange, trackerHasEntries, fieldHasValues } = props;
+  const { field, fields, stored, trackerHasEntries, fieldHasValues } = props;
   const { t } = useTranslation(["builder", "common"]);
   const { newId } = useAppContext();
   const [replacing, setReplacing] = useState(false);
@@ -73,28 +74,15 @@ export function FieldEditor(props: Props) {
   const { control, handleSubmit, formState } = form;
   const type = useWatch({ control, name: "type" });
   const required = useController({ control, name: "required" }).field;
-  const release = useDiscardGuard(formState.isDirty);
-  const hasLeft = useRef(false);
+  const { leaveWith, leaveWithUndo } = useHandBack(props, formState.isDirty);
 
-  function leaveWith(next: FieldDraft[]) {
-    // A second tap would go back once more, out of the Builder.
-    if (hasLeft.current) return;
-    hasLeft.current = true;
-    onChange(next);
-    release();
-    goBack();
-  }
-
-  function takeOut(next: FieldDraft[], done: "archived.done" | "deleted") {
-    leaveWith(next);
-    const undo = { label: t("common:undo"), onPress: () => onChange(fields) };
-    showSnackbar(t(done, { label: field.label }), undo);
-  }
+  const takeOut = (next: FieldDraft[], done: "archived.done" | "deleted") =>
+    leaveWithUndo(next, t(done, { label: field.label }));
 
   const finish = () =>
     handleSubmit((inputs) => {
       leaveWith((replacing ? replaceField : putField)(fields, fieldOf(rules, inputs), newId));
-      // It lands at the end of the list, which in a long one is out of sight.
+      // In a long list, it may land out of sight.
       if (isNew && rules.others.length >= FIELDS_IN_SIGHT) {
         showSnackbar(t("added", { label: inputs.label.trim() }));
       }
@@ -137,6 +125,7 @@ export function FieldEditor(props: Props) {
             value={required.value}
             onChange={required.onChange}
           />
+          {takesDefault({ type }) && <DefaultRow rules={rules} />}
           <TieRow others={rules.others} />
         </RowGroup>
         {!isNew && !replacing && (

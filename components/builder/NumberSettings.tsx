@@ -33,6 +33,9 @@ export function UnitSetting() {
     for (const bound of ["min", "max"] as const) {
       setValue(bound, convertBound(getValues(bound), unit, next, decimalMark));
     }
+    const usual = getValues("defaultInput");
+    if (typeof usual === "string")
+      setValue("defaultInput", convertBound(usual, unit, next, decimalMark));
     setValue("unit", next, { shouldDirty: true });
   }
 

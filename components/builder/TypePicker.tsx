@@ -18,7 +18,7 @@ interface Props {
 
 export function TypePicker({ open, locked, onReplace }: Props) {
   const { t } = useTranslation(["builder", "errors"]);
-  const { control } = useFormContext<FieldForm>();
+  const { control, setValue } = useFormContext<FieldForm>();
   const { value, onChange } = useController({ control, name: "type" }).field;
   const chips = (
     <ChipGrid
@@ -31,7 +31,10 @@ export function TypePicker({ open, locked, onReplace }: Props) {
         icon: FIELD_ICONS[type],
       }))}
       value={value}
-      onChange={onChange}
+      onChange={(type) => {
+        if (type !== value) setValue("defaultInput", null);
+        onChange(type);
+      }}
     />
   );
   if (open) return chips;

@@ -28,7 +28,7 @@ export function DetailsEditor({ tracker }: { tracker: TrackerWithFields }) {
   const attempt = useAttempt();
   const [opened] = useState(tracker);
   const rules = { opened, language: i18n.language, mark: useFormat().decimalMark };
-  const read = (form: DetailsForm) => readDetails(rules, form, ctx.now());
+  const read = (form: DetailsForm) => readDetails(rules, form);
   const { control, handleSubmit, formState } = useForm<DetailsForm>({
     defaultValues: detailsFormOf(rules),
     resolver: useProblemResolver((form: DetailsForm) => read(form).problems),

@@ -3,7 +3,7 @@ import { IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 
-interface Props {
+export interface OfferCardProps {
   icon: string;
   label: string;
   detail: string;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** One tap takes the offer, and the cross turns it down. */
-export function OfferCard({ dismiss, ...row }: Props) {
+export function OfferCard({ dismiss, ...row }: OfferCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.line}>

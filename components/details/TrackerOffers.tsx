@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { OfferCard } from "@/components/details/OfferCard";
+import { UpgradeCard } from "@/components/details/UpgradeCard";
 import type { TrackerWithFields } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
@@ -37,15 +38,7 @@ function OwnerOffers({ tracker }: { tracker: TrackerWithFields }) {
   // One card at a time, so that the history stays in sight.
   const upgrade = !dismissed.includes("upgrade") && upgradeOf(tracker, deviceRegion());
   if (upgrade) {
-    return (
-      <OfferCard
-        icon="playlist-plus"
-        label={t("upgrade.action")}
-        detail={t("upgrade.detail", { added: firstFew(upgrade.added) })}
-        onPress={takeUpgrade}
-        dismiss={dismiss("upgrade")}
-      />
-    );
+    return <UpgradeCard upgrade={upgrade} onPress={takeUpgrade} dismiss={dismiss("upgrade")} />;
   }
   const details = detailsOf(tracker);
   if (details.length === 0 || tracker.details || dismissed.includes("details")) return null;

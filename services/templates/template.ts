@@ -6,6 +6,7 @@ import type { Story } from "@/services/demo/story";
 import type { Figure, Phrase, Section, Topic } from "@/services/insights/model";
 import type { Range } from "@/services/insights/periods";
 import type { Scope } from "@/services/insights/scope";
+import type { TemplateRows } from "@/services/logging/templateRows";
 import type { TemplateReport } from "@/services/report/model";
 import type { TemplateSchedules } from "@/services/schedules/templateSchedules";
 import type { SetRules } from "@/services/sets/model";
@@ -49,6 +50,8 @@ export interface Template {
   headline?: Load<Figure[]>;
   /** The figures above its history. The first one leads. */
   summary?: Load<Figure[]>;
+  /** How its history reads. */
+  rows?(): TemplateRows;
   warnings?(session: Session, tracker: TrackerWithFields, entry: WarnedEntry): Promise<Warning[]>;
   insights?(): TemplateInsights;
   /** What its PDF report opens with. */

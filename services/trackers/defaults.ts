@@ -1,5 +1,6 @@
 import type { Field, FieldValue, Values } from "@/constants/model";
-import { fitsField } from "@/services/logging/validate";
+import type { Problem } from "@/services/errors";
+import { entryProblems, fitsField } from "@/services/logging/validate";
 import { hasOptions, isEmptyValue, shownFields } from "@/services/trackers/fields";
 
 /** A duration is measured and a date is of the moment, so neither has a usual value. */
@@ -24,4 +25,11 @@ export function withDefaults(fields: readonly Field[], values: Values): Values {
   return added.length === 0
     ? values
     : withDefaults(fields, { ...values, ...Object.fromEntries(added) });
+}
+
+/** What is wrong with one value outside any entry, such as a default or a detail. */
+export function valueProblems(field: Field, value: FieldValue, path: string): Problem[] {
+  const alone = { ...field, required: false, showWhen: null, archived: false };
+  const entry = { values: { [field.id]: value }, occurredAt: 0, note: "" };
+  return entryProblems([alone], entry, 0).map((problem) => ({ ...problem, path }));
 }

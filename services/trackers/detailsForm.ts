@@ -1,8 +1,8 @@
 import { dequal } from "dequal";
-import type { TrackerWithFields, Values } from "@/constants/model";
+import type { TrackerWithFields } from "@/constants/model";
 import type { Problem } from "@/services/errors";
 import { fromInput, type InputValue, toInput } from "@/services/logging/inputs";
-import { entryProblems } from "@/services/logging/validate";
+import { valueProblems } from "@/services/trackers/defaults";
 import { detailField, detailsOf, detailValue } from "@/services/trackers/details";
 import { nameProblems } from "@/services/trackers/draft";
 import type { DetailChanges } from "@/services/trackers/saveDetails";
@@ -36,7 +36,7 @@ export function detailsFormOf(rules: DetailsRules): DetailsForm {
 }
 
 /** Only what the user changed, so that an edit from another device meanwhile is kept. */
-export function readDetails(rules: DetailsRules, form: DetailsForm, now: number) {
+export function readDetails(rules: DetailsRules, form: DetailsForm) {
   const opened = detailsFormOf(rules);
   const changes: DetailChanges = {};
   const problems: Problem[] = [];
@@ -49,8 +49,7 @@ export function readDetails(rules: DetailsRules, form: DetailsForm, now: number)
     if (problem) problems.push({ path: field.id, code: problem });
     if (!isFilled) continue;
     if (detail.type !== "date") {
-      const values: Values = { [field.id]: value };
-      problems.push(...entryProblems([field], { values, occurredAt: now, note: "" }, now));
+      problems.push(...valueProblems(field, value, field.id));
     } else if (Number(value) < FIRST_DAY || Number(value) > LAST_DAY) {
       problems.push({ path: field.id, code: "badDate" });
     }

@@ -9,6 +9,9 @@ export interface FieldDraft extends Omit<Field, "trackerId" | "sortIndex"> {
   correctsUnit?: boolean;
 }
 
+/** For the parts that draw and check a stored field's values. */
+export const asField = (draft: FieldDraft): Field => ({ ...draft, trackerId: "", sortIndex: 0 });
+
 /** A tracker as the Builder holds it. The fields' order is their order in the list. */
 export interface TrackerDraft
   extends Pick<Tracker, "name" | "icon" | "color" | "templateKey" | "dayStartHour">,

@@ -1,6 +1,9 @@
+import { dequal } from "dequal";
 import { LIMITS } from "@/constants/limits";
 import type { Problem } from "@/services/errors";
-import { type FieldDraft, fieldProblems } from "@/services/trackers/draft";
+import { fromInput, type InputValue, toInput } from "@/services/logging/inputs";
+import { defaultOf, valueProblems } from "@/services/trackers/defaults";
+import { asField, type FieldDraft, fieldProblems } from "@/services/trackers/draft";
 import { hasOptions, optionLabel, ratingRange } from "@/services/trackers/fields";
 import { lockedSetting } from "@/services/trackers/meaning";
 import { dimensionOf, fromBase, toBase } from "@/services/trackers/units";
@@ -27,6 +30,7 @@ export interface FieldForm
   lowest: string;
   highest: string;
   options: OptionInput[];
+  defaultInput: InputValue;
 }
 
 export interface FieldRules {
@@ -64,6 +68,7 @@ export function fieldFormOf({ opened, mark }: Pick<FieldRules, "opened" | "mark"
     lowest: String(rating.min),
     highest: String(rating.max),
     options: options.length > 0 ? options : [{ value: null, label: "" }],
+    defaultInput: toInput(asField(opened), defaultOf(asField(opened)), mark),
   };
 }
 
@@ -102,7 +107,7 @@ const isOption = ({ value, label }: OptionInput) => value !== null || label.trim
  * A new option is stored as its first label. One that was removed and is typed again gets its
  * old value back, so that its history joins up.
  */
-function optionsOf(opened: FieldDraft, inputs: OptionInput[]) {
+export function optionsOf(opened: FieldDraft, inputs: OptionInput[]) {
   const known = new Set([...opened.options, ...Object.keys(opened.optionLabels)]);
   const used = new Set(inputs.map(({ value }) => value));
   const labelled = inputs.filter(isOption).map(({ value, label }): [string, string] => {
@@ -122,8 +127,7 @@ function optionsOf(opened: FieldDraft, inputs: OptionInput[]) {
   };
 }
 
-/** The field that the inputs spell. */
-export function fieldOf(rules: FieldRules, form: FieldForm): FieldDraft {
+function settingsOf(rules: FieldRules, form: FieldForm): FieldDraft {
   const { label, type, required, showWhen, aggregate } = form;
   return {
     ...rules.opened,
@@ -144,6 +148,36 @@ export function fieldOf(rules: FieldRules, form: FieldForm): FieldDraft {
       optionalFor: showWhen.optionalFor.filter((value) => showWhen.options.includes(value)),
     },
   };
+}
+
+/** A default that was not touched keeps its stored value exactly. */
+function readDefault(
+  rules: FieldRules,
+  form: FieldForm,
+  field: FieldDraft,
+): ReturnType<typeof fromInput> {
+  const { opened, mark } = rules;
+  const isUntouched =
+    field.type === opened.type &&
+    field.unit === opened.unit &&
+    dequal(form.defaultInput, fieldFormOf(rules).defaultInput);
+  if (isUntouched) return { value: opened.defaultValue ?? undefined };
+  return fromInput(asField(field), form.defaultInput, mark);
+}
+
+/** The field that the inputs spell. A default that it does not allow is dropped. */
+export function fieldOf(rules: FieldRules, form: FieldForm): FieldDraft {
+  const field = settingsOf(rules, form);
+  const { value = null } = readDefault(rules, form, field);
+  return { ...field, defaultValue: defaultOf(asField({ ...field, defaultValue: value })) ?? null };
+}
+
+/** Only what is typed can be wrong. A choice that is no longer on offer just goes. */
+function defaultProblems(rules: FieldRules, form: FieldForm, field: FieldDraft): Problem[] {
+  if (field.type !== "number" && field.type !== "text") return [];
+  const { value, problem } = readDefault(rules, form, field);
+  if (problem) return [{ path: "defaultInput", code: problem }];
+  return value === undefined ? [] : valueProblems(asField(field), value, "defaultInput");
 }
 
 function unreadableBounds({ mark }: FieldRules, form: FieldForm): Problem[] {
@@ -170,6 +204,7 @@ export function fieldFormProblems(rules: FieldRules, form: FieldForm): Problem[]
   const broken = fieldProblems(field, [...rules.others, field]);
   const problems = [
     ...unreadableBounds(rules, form),
+    ...defaultProblems(rules, form, field),
     ...broken.map((problem) => ({ ...problem, path: inputOf(problem.path) })),
   ];
   const locked = rules.withValues && lockedSetting(rules.withValues, field);

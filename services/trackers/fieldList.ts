@@ -39,8 +39,9 @@ export const removeField = (fields: FieldDraft[], id: string) =>
     id,
   );
 
-/** Archived fields keep their places, so that a restored one returns to where it was. */
-export function reorderLive(fields: FieldDraft[], live: FieldDraft[]): FieldDraft[] {
-  const queue = [...live];
-  return fields.map((field) => (field.archived ? field : (queue.shift() ?? field)));
+/** The fields in `ordered` swap places among themselves. The others keep theirs. */
+export function reorderFields(fields: FieldDraft[], ordered: FieldDraft[]): FieldDraft[] {
+  const queue = [...ordered];
+  const isMoved = (field: FieldDraft) => ordered.some(({ id }) => id === field.id);
+  return fields.map((field) => (isMoved(field) ? (queue.shift() ?? field) : field));
 }

@@ -43,6 +43,18 @@ export function kindFieldOf<F extends AnyField>(fields: readonly F[]): F | undef
   );
 }
 
+/** The kinds that a field is tied to, through any selects between; null if it belongs to all. */
+export function kindsOf(fields: readonly AnyField[], field: AnyField): string[] | null {
+  const kindFieldId = kindFieldOf(fields)?.id;
+  let tied: AnyField | undefined = field;
+  for (let steps = 0; tied?.showWhen && steps < fields.length; steps++) {
+    const { fieldId, options }: NonNullable<Field["showWhen"]> = tied.showWhen;
+    if (fieldId === kindFieldId) return options;
+    tied = fields.find(({ id, archived }) => id === fieldId && !archived);
+  }
+  return null;
+}
+
 export function kindOf(kindFieldId: string | null | undefined, values: Values): string | null {
   const value = kindFieldId ? values[kindFieldId] : undefined;
   return typeof value === "string" ? value : null;

@@ -1,4 +1,5 @@
 // Which changes to a field would make its saved values read as something else.
+import type { Values } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
 import { hasEntries, listEntries } from "@/db/entries";
 import { stamp } from "@/db/records";
@@ -37,11 +38,22 @@ export function lockedSetting(before: FieldDraft, after: FieldDraft) {
   return dimension !== null && dimension === dimensionOf(after.unit) ? null : "unit";
 }
 
-type Measured = Pick<FieldDraft, "id" | "unit">;
+export type Measured = Pick<FieldDraft, "id" | "unit">;
 
 /** Numbers are stored in base units, so some corrections of a unit have to rewrite them. */
 export const storesAlike = (a: Measured, b: Measured): boolean =>
   [0, 1].every((number) => toBase(number, a.unit) === toBase(number, b.unit));
+
+/** From a number stored for `from` to the one that reads the same in `to`. */
+export const withSameDigits = (from: Measured, to: Measured) => (stored: number) =>
+  toBase(fromBase(stored, from.unit), to.unit);
+
+export function withValueMoved(values: Values, from: Measured, to: Measured): Values {
+  const { [from.id]: number, ...rest } = values;
+  return typeof number === "number"
+    ? { ...rest, [to.id]: withSameDigits(from, to)(number) }
+    : values;
+}
 
 const PAGE = 1000;
 
@@ -60,10 +72,8 @@ export async function moveNumbers(
   let page = await listEntries(tx, tracker, query);
   while (page.length > 0) {
     const moved = page.map((row) => {
-      const { [from.id]: number, ...values } = row.values;
-      if (typeof number !== "number") return row;
-      values[to.id] = toBase(fromBase(number, from.unit), to.unit);
-      return { ...row, values, ...stamp(tx, row) };
+      const values = withValueMoved(row.values, from, to);
+      return values === row.values ? row : { ...row, values, ...stamp(tx, row) };
     });
     await putRows(tx, entries, moved);
     page = await listEntries(tx, tracker, { ...query, after: page.at(-1) });

@@ -15,6 +15,7 @@ import {
   moveNumbers,
   storesAlike,
 } from "@/services/trackers/meaning";
+import { moveReferences } from "@/services/trackers/references";
 import { dimensionOf } from "@/services/trackers/units";
 
 /** Drops settings left over from another type. */
@@ -79,6 +80,7 @@ export async function saveFields(
   const dropped = new Map(stored.map((field) => [field.id, field]));
   const rows: FieldRow[] = [];
   const moves: Move[] = [];
+  const corrected: Move[] = [];
   // Once a field has been sent, another device may hold values for it that are not here yet.
   const mayHoldValues = async (field: FieldRow) =>
     field.syncedVersion > 0 || fieldHasValues(tx, trackerId, field.id);
@@ -101,6 +103,7 @@ export async function saveFields(
         if (isRewritten) moves.push({ from: before, to: successor });
         continue;
       }
+      if (isRewritten) corrected.push({ from: before, to: after });
     }
     dropped.delete(draft.id);
     after.optionLabels = { ...before?.optionLabels, ...after.optionLabels };
@@ -116,6 +119,8 @@ export async function saveFields(
   }
   await putRows(tx, fields, rows);
   for (const { from, to } of moves) await moveNumbers(tx, trackerId, from, to);
+  for (const { from, to } of [...moves, ...corrected])
+    await moveReferences(tx, trackerId, from, to);
   await refreshKindIndex(tx, trackerId);
   return moves;
 }

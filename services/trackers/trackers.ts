@@ -16,6 +16,7 @@ import {
 } from "@/services/trackers/draft";
 import { isUnitCorrected, moveNumbers } from "@/services/trackers/meaning";
 import { rebaseDraft } from "@/services/trackers/rebase";
+import { moveReferences } from "@/services/trackers/references";
 import { type Move, saveFields } from "@/services/trackers/saveFields";
 
 const looksOf = (tracker: Omit<TrackerDraft, "fields">) => ({
@@ -108,7 +109,10 @@ export const updateTracker = (
 
 export const undoTrackerEdit = (ctx: Context, id: string, edit: TrackerEdit): Promise<void> =>
   ctx.db.write(async (tx) => {
-    for (const { from, to } of edit.moves) await moveNumbers(tx, id, to, from);
+    for (const { from, to } of edit.moves) {
+      await moveNumbers(tx, id, to, from);
+      await moveReferences(tx, id, to, from);
+    }
     await writeTracker(tx, id, edit.before, edit.after);
   });
 

@@ -36,16 +36,18 @@ test("a blank tracker is built from a name and a bounded number", async () => {
 test("a screen reader can move a field, and leaving asks before dropping the change", async () => {
   const car = await beforeLaunch((ctx) => templateTracker(ctx, "car"));
   const ctx = await renderApp(`/builder?trackerId=${car.id}`);
-  const handle = await screen.findByRole("button", { name: "Reorder Odometer" });
+  await press("button", /^Fuel/);
+  const handle = await screen.findByRole("button", { name: "Reorder Volume" });
   const up = { nativeEvent: { actionName: "up" } };
   await act(async () => fireEvent(handle, "accessibilityAction", up));
   await press("button", "Cancel");
   await press("button", "Keep editing");
+  await press("button", "Done");
   await press("button", "Save");
 
   await waitFor(() => expect(screen.getPathname()).toBe(`/tracker/${car.id}`));
   const { fields } = await loadTracker(ctx, car.id);
-  expect(fields.slice(0, 2).map(({ label }) => label)).toEqual(["Odometer", "Type"]);
+  expect(fields.slice(1, 3).map(({ label }) => label)).toEqual(["Volume", "Odometer"]);
 });
 
 test("an entry restored from Recently deleted is back in the calendar", async () => {

@@ -7,7 +7,7 @@ import {
   fieldFormProblems,
   fieldOf,
 } from "@/services/trackers/fieldForm";
-import { putField, removeField, reorderLive, replaceField } from "@/services/trackers/fieldList";
+import { putField, removeField, reorderFields, replaceField } from "@/services/trackers/fieldList";
 import { fieldByKey, ratingRange } from "@/services/trackers/fields";
 import { updateTracker } from "@/services/trackers/trackers";
 
@@ -117,7 +117,7 @@ describe("the list of fields", () => {
 
   test("reordering leaves archived fields where they were", () => {
     const archived = field({ id: "old", archived: true });
-    expect(reorderLive([kind, archived, tied], [tied, kind])).toEqual([tied, archived, kind]);
+    expect(reorderFields([kind, archived, tied], [tied, kind])).toEqual([tied, archived, kind]);
   });
 
   test("a field whose type is locked can be replaced under the same label", async () => {

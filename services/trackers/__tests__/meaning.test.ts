@@ -1,5 +1,8 @@
 import { loadTracker, testContext } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
+import { putRows } from "@/db/rows";
+import { trackers } from "@/db/schema/records";
+import { createGoal } from "@/services/goals/save";
 import { customTracker, detailsOf, field } from "@/services/logging/__tests__/support";
 import { saveEntry } from "@/services/logging/entries";
 import { startTimer, stopTimer } from "@/services/timers/timers";
@@ -76,4 +79,40 @@ test("deleting the field that a timer runs on archives it, and the time is kept"
   ctx.clock.advance(20 * MINUTE);
   await stopTimer(ctx, timer);
   expect(await rows()).toEqual(["20 min"]);
+});
+
+test.each([
+  ["with entries", 150],
+  ["with none", undefined],
+])("%s, schedules and goals follow a number that is given a unit, and Undo", async (_, value) => {
+  await trackerWith("number", {}, value);
+  const naming = (id, factor) => {
+    const rule = { type: "service", months: null, lastDay: null, meterFieldId: id };
+    const version = {
+      rule: { ...rule, distance: 10 * factor, lastReading: 100 * factor },
+      values: { [id]: 5 * factor },
+      since: 0,
+    };
+    return {
+      schedules: [
+        { id: "s", label: "", match: [], ...version, earlier: [{ ...version, until: 1 }] },
+      ],
+      homeFigure: `${id}.today`,
+    };
+  };
+  const { fields: _fields, ...row } = tracker;
+  await ctx.db.write((tx) => putRows(tx, trackers, [{ ...row, ...naming("F", 1) }]));
+  const goal = { type: "atLeast", per: "day", kind: null, fieldIds: ["F"], amount: 2 };
+  await createGoal(ctx, tracker.id, goal);
+  tracker = await loadTracker(ctx, tracker.id);
+
+  const edit = await change({ unit: "L" });
+  const after = await loadTracker(ctx, tracker.id);
+  const { id } = after.fields.find(({ archived }) => !archived);
+  expect(after).toMatchObject(naming(id, 1000));
+  expect(after.goals).toMatchObject([{ fieldIds: [id], targets: [{ amount: 2000 }] }]);
+
+  await undoTrackerEdit(ctx, tracker.id, edit);
+  const undone = await loadTracker(ctx, tracker.id);
+  expect(undone).toMatchObject({ ...naming("F", 1), goals: tracker.goals });
 });

@@ -98,7 +98,7 @@ describe("details", () => {
     const rules = { opened, language: "en", mark: "." };
     const form = detailsFormOf(rules);
     const edited = { ...form, inputs: { ...form.inputs, ...inputs } };
-    return { id: opened.id, ...readDetails(rules, edited, ctx.now()) };
+    return { id: opened.id, ...readDetails(rules, edited) };
   }
 
   test("are stored in base units, beside what arrived meanwhile, and read as typed", async () => {
