@@ -15,6 +15,7 @@ export function useFigures<T>(
   return useLiveQuery((session) => load(session, tracker), { trackerId: tracker.id }, [
     tracker.fields,
     tracker.dayStartHour,
+    tracker.details,
     tick,
     inputs,
   ]);

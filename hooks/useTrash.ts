@@ -2,12 +2,13 @@ import { useState } from "react";
 import type { Session } from "@/db/database";
 import { findRow } from "@/db/records";
 import { type EntryRow, entries } from "@/db/schema/records";
-import { listTrackers, type StoredTracker } from "@/db/trackers";
+import type { StoredTracker } from "@/db/trackers";
 import { countDeletedElsewhere } from "@/db/trash";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { listTrash } from "@/services/logging/trash";
 import { canLog } from "@/services/trackers/access";
+import { listShownTrackers } from "@/stores/trackers";
 
 const PAGE = 100;
 
@@ -27,7 +28,7 @@ export interface TrashGroup {
 
 async function readTrash(session: Session, deviceId: string, limit: number) {
   const trash = await listTrash(session, limit);
-  const live = new Map((await listTrackers(session)).map((tracker) => [tracker.id, tracker]));
+  const live = new Map((await listShownTrackers(session)).map((tracker) => [tracker.id, tracker]));
   const items: TrashItem[] = trash.trackers.map((row) => ({
     tracker: { ...row, fields: [] },
     trashedAt: row.trashedAt ?? 0,

@@ -22,6 +22,7 @@ export const SETTINGS_IN_BACKUP: Record<string, v.GenericSchema<unknown, object>
   ),
   archivedTrackers: v.record(v.string(), v.boolean()),
   homeLayout: v.object({ isCompact: v.boolean() }),
+  dismissedOffers: v.record(v.string(), v.array(v.string())),
   scheduleAnswers: v.record(v.string(), v.number()),
 };
 
