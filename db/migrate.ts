@@ -2,6 +2,9 @@ import type { SqlDriver } from "@/db/driver";
 import { asStorageError, StorageError } from "@/db/storageError";
 import migrations from "@/drizzle/migrations.json";
 
+/** The number of migrations in this release. */
+export const DATABASE_FORMAT = migrations.length;
+
 /** Sets the connection up and applies what is missing, each migration whole or not at all. */
 export async function migrate(driver: SqlDriver): Promise<void> {
   try {

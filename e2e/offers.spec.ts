@@ -47,7 +47,7 @@ test("a viewer keeps what the relay has lost until they choose to match the othe
     await route.fulfill({ json: { ...page, records, resets: resets.splice(0) } });
   });
   await guest.goto(`/tracker/${trackerId}`);
-  await expect(shown(guest, "Baby looks different to the others")).toBeVisible();
+  await expect(shown(guest, "Your copy of Baby differs from the others’")).toBeVisible();
   await expect(entry(guest, "first diaper")).toBeVisible();
 
   await button(guest, "Open Sync & Account").click();

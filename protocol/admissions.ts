@@ -105,7 +105,9 @@ export const isLaterAdmission = (one: Admitted, other: Admitted): boolean =>
     ? one.addedAt + one.inviteKey > other.addedAt + other.inviteKey
     : one.generation > other.generation);
 
-/** A member's master key says that they left. The invite key tells this stay from a later one. */
+/**
+ * A member's signed notice that they left. The invite key tells this membership from a later one.
+ */
 export const departureNotice = signedDocument(
   "departure",
   v.object({ trackerId: UuidSchema, inviteKey: Bytes32Schema }),

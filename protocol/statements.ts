@@ -35,14 +35,14 @@ const StatementSchema = v.object({
 });
 export type Statement = v.InferOutput<typeof StatementSchema>;
 
-/** The owner's word on one generation of a tracker: its key and its members. */
+/** The owner's signed description of one generation of a tracker: its key and its members. */
 export const trackerStatement = signedDocument("tracker-statement", StatementSchema);
 
 export const ownerOf = (statement: Statement) =>
   statement.members.find((member) => member.role === "owner");
 
 /**
- * Checks one link of a tracker's chain, and returns null if it fails. Generations rise but may
+ * Checks one statement of a tracker's chain, and returns null if it fails. Generations rise but may
  * skip, which lets the statement that settles a fork outrank both branches. `mayStartLate` is
  * for a chain that has dropped its oldest statements.
  */

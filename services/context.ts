@@ -1,7 +1,8 @@
 import { Database, type Environment } from "@/db/database";
 import type { SqlDriver } from "@/db/driver";
-import { migrate } from "@/db/migrate";
+import { DATABASE_FORMAT, migrate } from "@/db/migrate";
 import { defineSetting } from "@/db/settings";
+import { moveExtraToColumns } from "@/services/sync/format";
 import { newUuid } from "@/utils/ids";
 
 /** The device's keychain. Names match `[\w.-]+` and values stay under 2 KB. */
@@ -36,6 +37,15 @@ export interface Facilities extends Pick<Context, "secrets" | "files"> {
 /** Whoever changes this also updates `ctx.identity`, in place, once the change is committed. */
 export const identitySetting = defineSetting<Environment["identity"]>("identity");
 
+/** The database format for which `moveExtraToColumns` has last run to its end. */
+const upgradedFormatSetting = defineSetting<number>("upgradedFormat");
+
+async function finishUpgrade(db: Database) {
+  if ((await db.read(upgradedFormatSetting.get)) === DATABASE_FORMAT) return;
+  await moveExtraToColumns(db);
+  await db.write((tx) => upgradedFormatSetting.set(tx, DATABASE_FORMAT));
+}
+
 export async function openContext({
   driver,
   secrets,
@@ -47,7 +57,14 @@ export async function openContext({
   const environment: Environment = { now, newId, identity: { deviceId: newId(), userId: null } };
   const db = new Database(driver, environment);
   const stored = await db.read(identitySetting.get);
-  if (stored) Object.assign(environment.identity, stored);
-  else await db.write((tx) => identitySetting.set(tx, environment.identity));
+  if (stored) {
+    Object.assign(environment.identity, stored);
+    await finishUpgrade(db);
+  } else {
+    await db.write(async (tx) => {
+      await identitySetting.set(tx, environment.identity);
+      await upgradedFormatSetting.set(tx, DATABASE_FORMAT);
+    });
+  }
   return { ...environment, db, secrets, files };
 }

@@ -4,10 +4,12 @@ import { json, recordKey, trackerId } from "@/db/schema/columns";
 import type { TrackerSyncState } from "@/db/sync/trackerState";
 import type { SyncRecord } from "@/protocol/records";
 
-/** A tracker's tie to the relay, from the moment that the relay has committed its key. */
+/**
+ * A tracker's sync state and position. The row exists from when the relay has committed its key.
+ */
 export const syncedTrackers = sqliteTable("links", {
   trackerId: trackerId().primaryKey(),
-  /** The account that it syncs under. It rests while another is signed in. */
+  /** The account that it syncs under. It does not sync while another is signed in. */
   userId: text().notNull(),
   // The cursor.
   revision: text(),

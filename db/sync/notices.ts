@@ -41,7 +41,7 @@ export async function addNotice(
   tx.touch("notices");
 }
 
-/** Oldest first. Watch `notices`. */
+/** Oldest first. */
 export function listNotices({ orm }: Session): Promise<Notice[]> {
   const { unsent: _unsent, ...columns } = getTableColumns(notices);
   return orm.select(columns).from(notices).orderBy(notices.createdAt);

@@ -5,6 +5,7 @@ import { type PhotoRow, photos } from "@/db/schema/records";
 // Each starts with the condition of a partial index.
 export const PHOTOS_TO_SEND = "deleted = 0 and uploadState != 'uploaded' and localPath is not null";
 export const PHOTOS_TO_FETCH = "deleted = 0 and localPath is null";
+export const PHOTOS_REMOVED = "deleted = 1 and (dirty = 1 or localPath is not null)";
 
 const idsOf = async ({ query }: Session, clause: string, trackerId: string) =>
   (await query(`select id from photos where trackerId = ? and ${clause}`, [trackerId])).map(
@@ -39,12 +40,7 @@ export const listUnconfirmedUploads = async ({ query }: Session) =>
 
 /** Deleted photos that still hold a file, or whose tombstone is unsent. */
 export const listRemovedPhotos = (session: Session, trackerId: string) =>
-  selectRows(
-    session,
-    photos,
-    "where trackerId = ? and deleted = 1 and (dirty = 1 or localPath is not null)",
-    [trackerId],
-  );
+  selectRows(session, photos, `where trackerId = ? and ${PHOTOS_REMOVED}`, [trackerId]);
 
 type Transfer = Partial<Pick<PhotoRow, "localPath" | "blobUrl" | "uploadState"> & { dirty: 1 }>;
 

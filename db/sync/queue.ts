@@ -34,7 +34,7 @@ export const findRecords = (session: Session, trackerId: string, kind: RecordKin
     [JSON.stringify(ids), trackerId],
   );
 
-/** Rows that wait although they are marked. */
+/** By kind, the condition for a queued row to be sent now. */
 const NOT_HELD: Partial<Record<RecordKind, string>> = {
   // A deletion travels as a signed statement, and version 0 is a placeholder.
   tracker: "deleted = 0 and version > 0",

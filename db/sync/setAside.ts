@@ -20,7 +20,7 @@ export async function retrySetAside(tx: Transaction, trackerId: string): Promise
   tx.touch("setAside", trackerId);
 }
 
-/** The latest few. Watch `setAside` and `entries`. */
+/** The latest few. */
 export const listSetAsideEntries = (session: Session): Promise<Entry[]> =>
   selectRows(
     session,

@@ -36,11 +36,6 @@ export const listSyncedTrackers = async (
 ): Promise<SyncedTracker[]> =>
   (await query(`${SELECT} where userId = ? order by rowid`, [userId])).map(syncedTrackerOf);
 
-export const listSyncedIds = async ({ query }: Session, userId: string): Promise<string[]> =>
-  (await query("select trackerId from links where userId = ? order by rowid", [userId])).map(
-    ([id]) => String(id),
-  );
-
 export const findSyncedTracker = async (
   { query }: Session,
   trackerId: string,

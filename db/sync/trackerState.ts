@@ -7,7 +7,7 @@ import type { InviteRole, Role } from "@/protocol/values";
 export interface Member extends Identity {
   userId: string;
   role: Role;
-  /** With `userId`, it tells this stay from an earlier or a later one. */
+  /** With `userId`, it tells this membership from an earlier or a later one. */
   addedAt: string;
   admission: Admission | null;
   /** They signed that they left, and the owner has yet to change the key. */
@@ -20,7 +20,7 @@ export interface MemberChange {
   role: InviteRole | null;
 }
 
-/** What signatures have proved about a tracker. Nothing here rests on the relay's word. */
+/** What signatures have proved about a tracker. Nothing here is taken on trust from the relay. */
 export interface Trust {
   /** The owner's master signing key, pinned for good. */
   ownerKey: string;
@@ -36,7 +36,7 @@ export interface Trust {
   removedIn: Record<string, number>;
   /** The newest generation of a branch that the relay has lost or hides; 0 if there is none. */
   rivalGeneration: number;
-  /** What that branch had taken from members who still have it on this one. */
+  /** The revokes and demotions of that branch which this one lacks. */
   rivalChanges: MemberChange[];
 }
 
@@ -58,7 +58,7 @@ export interface TrackerSyncState {
   changes: MemberChange[];
   /** The members whom the owner saw when asking for them. Each starts with a user id. */
   confirmedMembers: string[];
-  /** A last statement has left this device, whatever the answer was. */
+  /** The statement that deletes the tracker has been sent, whether or not an answer came. */
   isDeletionSent: boolean;
   /** As a viewer, this device holds versions that the relay lacks. */
   hasUnshared?: boolean;

@@ -3,7 +3,9 @@ import type { Session, Transaction } from "@/db/database";
 
 const LOGGED_TABLES = ["entries", "photos", "timers"];
 
-/** A tombstone with no copy on the relay differs in nothing that shows. */
+/**
+ * Rows that the relay lacks. A tombstone that it never had does not count, since nothing shows it.
+ */
 export const UNSHARED =
   "(dirty = 1 or (relayNonce is null and (deleted = 0 or keyGeneration is not null)))";
 
@@ -30,8 +32,8 @@ export const dropUnsharedRows = (tx: Transaction, trackerId: string): Promise<vo
   dropRows(tx, trackerId, UNSHARED);
 
 /**
- * New records go. An edit leaves the queue, and a row that is above its synced version without
- * being queued gives way to the relay's copy when that comes.
+ * Deletes unsent new records, and takes unsent edits out of the queue. The relay's copy replaces
+ * such an edit when it next arrives.
  */
 export async function withdrawEdits(tx: Transaction, trackerId: string): Promise<void> {
   await dropRows(tx, trackerId, `dirty = 1 and ${NEVER_SYNCED}`);

@@ -46,7 +46,7 @@ async function moveRows(
   );
 }
 
-/** Moves all that belongs to a tracker, and leaves its own row empty. No record may be in both. */
+/** Moves all that belongs to a tracker, but for its own row. No record may be in both. */
 export async function moveChildRows(tx: Transaction, old: TrackerRow, id: string): Promise<void> {
   for (const kind of CHILD_KINDS) await moveRows(tx, kind, old, id);
   const from = "where trackerId = ?";
@@ -55,9 +55,6 @@ export async function moveChildRows(tx: Transaction, old: TrackerRow, id: string
     [id, id, old.id],
   );
   await tx.query(`update pendingImports set trackerId = ? ${from}`, [id, old.id]);
-  await putRows(tx, trackers, [
-    { ...old, name: "", schedules: [], deleted: true, trashedAt: null },
-  ]);
   touchAll(tx, old.id);
   touchAll(tx, id);
 }
@@ -126,7 +123,10 @@ export async function moveNotices(tx: Transaction, oldId: string, id: string): P
   tx.touch("notices");
 }
 
-/** From here on, a clean row without a nonce is one that the relay has not shown again. */
+/**
+ * Forgets which rows the relay has. Pulling a row restores its nonce, so an unqueued row that still
+ * has none after a full pull is missing on the relay.
+ */
 export async function forgetRelayCopies(tx: Transaction, trackerId: string): Promise<void> {
   for (const kind of KINDS) {
     await tx.query(
@@ -164,7 +164,10 @@ export async function queueMissing(tx: Transaction, trackerId: string, kinds: Re
   }
 }
 
-/** Tells nobody: to everyone else they are gone already. Entries go to Recently deleted. */
+/**
+ * Deletes the rows that the relay lacks without queueing that, since the other devices do not have
+ * them. Entries go to Recently deleted.
+ */
 export async function trashMissing(tx: Transaction, trackerId: string): Promise<void> {
   const where = `where trackerId = ? and deleted = 0 and ${MISSING}`;
   await tx.query(`update entries set deleted = 1, trashedAt = ? ${where}`, [tx.now, trackerId]);

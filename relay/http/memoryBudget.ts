@@ -5,7 +5,10 @@ const MIB = 1024 * KIB;
 
 /** Node, the database's driver, and one request's short-lived copies. */
 const FIXED_BYTES = 192 * MIB;
-/** Of the rest. Freed memory returns only with the next garbage collection. */
+/**
+ * The share of the remaining memory that requests may hold. Freed memory returns only with the next
+ * garbage collection.
+ */
 const HELD_PART = 0.4;
 /** What any open request holds: its socket, its headers and its state. */
 const REQUEST_BYTES = 20 * KIB;

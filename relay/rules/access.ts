@@ -9,7 +9,7 @@ import type { DeviceCall } from "./call";
 export type Tracker = Rows["trackers"];
 export type Member = Rows["members"];
 
-/** A tracker as one of its members has opened it. */
+/** A tracker, with the caller's role in it. */
 export interface MemberAccess {
   tracker: Tracker;
   role: Role;

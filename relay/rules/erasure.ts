@@ -16,7 +16,7 @@ import { isDepartureOf, withoutAccess } from "./members";
 import { endDevices, requireOwnSession } from "./sessions";
 import { firstRowsWithin, releaseSpace } from "./space";
 
-/** Leaves each other member a bare row, so that their next pull is told. */
+/** Keeps a row with no content for each other member, so that their next pull reports the loss. */
 async function eraseTracker(writer: Writer, trackerId: string) {
   const members = await writer.find("members", { trackerId });
   const others = members.filter((member) => member.role !== "owner");
@@ -69,7 +69,7 @@ async function endAccount(
     "endedTokens",
     ordered.map((row) => ({ ...row, userId: null, signOutOrder: null })),
   );
-  // Rows with no admission only tell this account of trackers that are gone.
+  // A row with no admission only served to tell this account that a tracker is gone.
   const memberships = await writer.find(
     "members",
     { userId },

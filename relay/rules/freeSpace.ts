@@ -64,7 +64,9 @@ async function freeBlobs(writer: Writer, tracker: Tracker, above: string) {
   return rows.length < SLICE_ROWS ? null : rows.at(-1)?.photoId;
 }
 
-/** The owner has resealed all that opens, so what members wrote under older keys is unreadable. */
+/**
+ * The owner has re-encrypted all that decrypts, so what members left under older keys is unusable.
+ */
 export const freeSpace: Rule<"freeSpace"> = async (call, input) => {
   const { trackerId, generation, anyKind } = input;
   const pulled = parsePulled(input.pulled);

@@ -3,7 +3,10 @@ import type { Reader, Writer } from "@/relay/store/store";
 import type { MemberAccess, Tracker } from "./access";
 import type { Facilities } from "./call";
 
-/** A head that a tracker once had. The random tag tells it from the same number after a restore. */
+/**
+ * A position in a tracker's history: a write's number and its random tag. After a restore the same
+ * number has another tag.
+ */
 interface Anchor {
   head: number;
   tag: string;
@@ -23,7 +26,7 @@ export interface Written extends Anchor {
 const formatMark = ({ tag, head }: Anchor, ...numbers: number[]) =>
   [tag, head, ...numbers].join(".");
 
-/** A mark that this relay did not make reads as one that it does not know. */
+/** A cursor that this relay did not make counts as an unknown position. */
 function splitMark(mark: string) {
   const [tag = "", ...parts] = mark.split(".");
   return { tag, numbers: parts.map((part) => (/^\d{1,15}$/.test(part) ? Number(part) : 0)) };

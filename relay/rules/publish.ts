@@ -137,7 +137,7 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     const readmitted = newest ? readmit(next.members, verifiedAdmissions, newest) : next.members;
     const own = readmitted.find((member) => member.userId === call.userId);
     const allowed = own?.status === "active" ? allowedGrants(call, readmitted, grants) : [];
-    // On a fork the caller may be a member on the other branch, which is no reason for a 403.
+    // After a fork the caller may be a member only on the other branch, so they must not get a 403.
     if (isFork) throw refusal("conflict", "The relay holds another statement for a generation");
     if (!own) throw refusal("unknown_tracker");
     if (own.status !== "active") throw noAccess([trackerId]);

@@ -43,7 +43,7 @@ async function resume(
   const pulledIs = pulled ? await checkPosition(reader, tracker, pulled) : "known";
   if (pulledIs !== "known") return { ...beginning, reset: pulledIs };
   const ownIs = own ? await checkPosition(reader, tracker, own) : "known";
-  // An old write is no fault in a device that has pulled since.
+  // An expired `written` position does not matter if the device has pulled since.
   if (ownIs === "restored" || (ownIs === "expired" && !pulled))
     return { ...beginning, reset: ownIs };
   if (pulled && tracker.purged > Math.max(pulled.seq, pulled.base)) {
@@ -102,7 +102,8 @@ async function readRecords(
   }
   seq = await readRange(reader, page, reading, tracker, { above: seq, upTo: head });
   if (start.seq === 0 && seq < head) {
-    // A tracker shows once its own record is there, and a rename puts that last. It comes twice.
+    // A device shows a tracker once it has the tracker's own record, which a rename moves to the
+    // end of the history. So that record is sent first too.
     const key = recordKey({ trackerId, recordId: trackerId, kind: "tracker" });
     const [late] = await reader.find(
       "records",

@@ -144,7 +144,7 @@ export const push: Rule<"push"> = async (call, { records, after }) => {
     async (writer, access) => {
       const { tracker } = access;
       const last = after ? parseWritten(after) : null;
-      // A new acknowledgement would hide that the last one was lost.
+      // Acknowledging this push would hide from the device that a restore has lost its last one.
       const isLost = last && (await checkPosition(writer, tracker, last)) === "restored";
       if (isLost) throw refusal("history_lost");
 

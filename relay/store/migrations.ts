@@ -244,7 +244,7 @@ export const migrations = (bytes: BytesType): Record<string, Migration> => ({
 export async function migrate(db: Database, bytes: BytesType) {
   const provider = { getMigrations: async () => migrations(bytes) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  // Kysely's word for a step that the database has taken and this version does not have.
+  // Kysely's message when the database has a migration that this version lacks.
   const isNewer = /previously executed migration .* is missing/.test(String(error));
   if (error) throw isNewer ? new Error("a newer version of the relay has changed it") : error;
 }

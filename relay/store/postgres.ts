@@ -74,7 +74,8 @@ function createPool(config: pg.ClientConfig, max: number) {
   types.setTypeParser(pg.types.builtins.INT8, Number);
   // A new connection costs a sign-in and every statement's preparation, so idle ones stay.
   const pool = new pg.Pool({ ...config, types, max, idleTimeoutMillis: 0, pipeline: true });
-  // A broken connection fails its query and leaves the pool; unheard, it would end the process.
+  // A broken connection fails its query and leaves the pool. Without a listener, its error would
+  // end the process.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
   return pool;

@@ -19,13 +19,16 @@ export async function hasTrackersToBring(session: Session): Promise<boolean> {
   return !!account && ownsAnyTracker(session, account.userId);
 }
 
-/** The user's own trackers that stayed with an earlier account, and do not sync. Watch `trackers`. */
+/** The user's own trackers that stayed with an earlier account, and do not sync. */
 export async function listLeftBehind(session: Session): Promise<Pick<TrackerRow, "id" | "name">[]> {
   const account = await accountSetting.get(session);
   return account ? listOwnedByOtherAccounts(session, account.userId) : [];
 }
 
-/** Returns the links that have ended. Trackers that were left with an earlier account stay there. */
+/**
+ * Returns the old sync states, whose keys can be forgotten. Trackers that were left with an earlier
+ * account stay there.
+ */
 export async function moveTrackers(
   tx: Transaction,
   { from, to, bringsOwn }: { from: string; to: MasterKeys; bringsOwn: boolean },

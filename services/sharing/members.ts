@@ -61,7 +61,7 @@ async function syncedTrackerToManage(tx: Transaction, trackerId: string): Promis
   return synced;
 }
 
-/** Stores the changes with the list that the owner had before them. Sync does the rest. */
+/** Stores the changes, and the members whom the owner saw when making them. Sync does the rest. */
 const reviseChanges = (
   ctx: Context,
   trackerId: string,

@@ -30,7 +30,7 @@ export type ReplacedVersion = Omit<ConflictRow, "kind" | "content"> &
     | { kind: "tracker"; content: TrackerContent }
   );
 
-/** The conflicts that wait for the user, newest first. Watch `replacedVersions` and `trackers`. */
+/** The conflicts that wait for the user, newest first. */
 export const listReplacedVersions = async (session: Session, trackerId?: string) =>
   (await listReplacedRows(session, trackerId)) as ReplacedVersion[];
 

@@ -223,7 +223,10 @@ describe("the queue", () => {
   });
 
   test("work over quota stays queued, and deleting makes room for it", async () => {
-    const { world, a, b, baby } = await twoDevices({ quotaBytes: 18_000 });
+    const empty = await twoDevices();
+    const [{ size }] = await storedOnRelay(empty.world, "trackers", empty.baby.id);
+    // Room for the tracker and one of the two entries.
+    const { world, a, b, baby } = await twoDevices({ quotaBytes: size + 4500 });
     const old = await jot(a, baby, "x".repeat(2000));
     await a.sync();
     await jot(a, baby, "y".repeat(2000));

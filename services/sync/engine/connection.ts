@@ -15,10 +15,10 @@ import { type DeviceKeys, type RelayOptions, sessionClient } from "@/services/re
 import type { Progress } from "@/services/sync/engine/state";
 import type { Pace } from "@/utils/pace";
 
-/** Marks sync's own commits, which need not wake it. */
+/** Marks sync's own commits, so that they do not wake the loop. */
 export const SYNC_WRITE = "sync";
 
-/** What a signed-in device works from. */
+/** The keys and the relay client of a signed-in device. */
 export interface Connection {
   ctx: Context;
   relayOptions: RelayOptions;
@@ -28,7 +28,7 @@ export interface Connection {
   relay: RelayClient;
   pace: Pace;
   report(progress: Partial<Progress>): void;
-  /** Only for `connectionState`. */
+  /** Holds the state that modules declare with `connectionState`. Nothing else reads it. */
   states: Map<symbol, unknown>;
 }
 
@@ -76,7 +76,7 @@ export const commit = <T>({ ctx }: Connection, work: (tx: Transaction) => Promis
 export const readSyncedTrackers = ({ ctx, master }: Connection) =>
   ctx.db.read((session) => listSyncedTrackers(session, master.userId));
 
-/** Undefined too for a tracker that syncs under another account. */
+/** Undefined if the tracker has never synced, or syncs under another account. */
 export async function readSyncedTracker({ ctx, master }: Connection, trackerId: string) {
   const synced = await ctx.db.read((session) => findSyncedTracker(session, trackerId));
   return synced?.userId === master.userId ? synced : undefined;

@@ -14,7 +14,10 @@ export interface Device {
   isThisDevice: boolean;
 }
 
-/** Those that are in the account's first list came before this device, and are no news. */
+/**
+ * Marks new devices for a notice. Those in the first list that this device fetches came before it,
+ * and get none.
+ */
 async function noteNewDevices(tx: Transaction, devices: Device[]) {
   const known = await knownDevicesSetting.get(tx);
   const added = devices

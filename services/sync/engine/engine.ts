@@ -128,7 +128,7 @@ export class SyncEngine {
     return this.ask((conn) => fetchPhoto(conn, trackerId, photoId));
   }
 
-  /** For a request of the user's, beside the loop. */
+  /** Runs a request of the user's while the loop goes on. */
   async ask<T>(work: (conn: Connection) => Promise<T>): Promise<T> {
     const conn = await this.inTurn(() => this.connector.signedIn());
     try {
@@ -139,17 +139,17 @@ export class SyncEngine {
     }
   }
 
-  /** The same, for one that may leave the loop something to do. */
+  /** Like `ask`, and then wakes the loop, for a request that may leave something to send. */
   withRelay<T>(work: (conn: Connection) => Promise<T>): Promise<T> {
     return this.ask(work).finally(() => this.wake());
   }
 
-  /** For work after which the device may be in another account, or in none. */
+  /** Pauses the loop for work that may sign the device in or out, and then connects afresh. */
   changeAccount<T>(work: () => Promise<T>): Promise<T> {
     return this.whilePaused(() => work().finally(() => this.connector.drop()));
   }
 
-  /** The same, for work that needs the present account. It may sync once first. */
+  /** Like `changeAccount`, for work that needs the present account's connection. */
   changeSession<T>(work: (conn: Connection, syncOnce: SyncOnce) => Promise<T>): Promise<T> {
     return this.changeAccount(() =>
       this.connector.guarded((conn) => work(conn, (signal) => this.runOnce(conn, signal))),
@@ -240,7 +240,9 @@ export class SyncEngine {
     this.status.update();
   }
 
-  /** What failed quietly, such as work over quota, gets another try in each round. */
+  /**
+   * Every few minutes, retries the work that has no backoff of its own, such as work over quota.
+   */
   private planRound(delay: number) {
     this.cancelRound = this.setTimer(() => {
       this.planRound(ROUND);

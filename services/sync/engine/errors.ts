@@ -27,7 +27,7 @@ export type SyncProblemCode =
   | "unknownAccount"
   | "linkNeeded"
   | "notAllReceived"
-  // What the user typed. `params` holds the rest of the reading that names the fault.
+  // A mistake in what the user typed. `params` holds its details.
   | "codeLength"
   | "codeCharacter"
   | "linkInvalid"
@@ -68,7 +68,7 @@ export class SyncError extends Error implements SyncProblem {
   }
 }
 
-/** From a reading of a code or of recovery words. */
+/** The error for a mistyped code or recovery key. */
 export const typingError = ({ fault, ...params }: { fault: SyncProblemCode }) =>
   new SyncError(fault, params);
 

@@ -1,10 +1,11 @@
 // What one run of each of the loop's jobs does, tracker by tracker.
 
+import { findTrackersWithPhotoWork, findTrackersWithRecordWork } from "@/db/sync/pendingWork";
 import { countQueue, type Selection } from "@/db/sync/queue";
 import { retrySetAside } from "@/db/sync/setAside";
 import {
   generationOf,
-  listSyncedIds,
+  listSyncedTrackers,
   listUnpublished,
   moveCursor,
   type SyncedTracker,
@@ -26,7 +27,7 @@ import { updateAwaitingOwner } from "@/services/sync/keys/awaitingOwner";
 import { resumeJoins } from "@/services/sync/keys/joins";
 import { newestKey } from "@/services/sync/keys/keyring";
 import { isRefetching, isViewing } from "@/services/sync/keys/membership";
-import { syncMembers } from "@/services/sync/keys/rotation";
+import { hasMemberWork, syncMembers } from "@/services/sync/keys/rotation";
 import { publishOnce, refreshAccess } from "@/services/sync/keys/statements";
 import { reconcileRemovedPhotos } from "@/services/sync/photos/removedPhotos";
 import { fetchPhotosOf, reviewBlobs, sendPhotosOf } from "@/services/sync/photos/transfers";
@@ -39,19 +40,21 @@ import { joinRestoredTrackers } from "@/services/sync/recovery/restoredTrackers"
 
 /** Pushes in a row that may all be refused before the relay counts as failing. */
 const MAX_ROUNDS_WITHOUT_PROGRESS = 5;
-/** So that a new photo need not wait for a whole album to come down. */
+/**
+ * Downloads in one run of the job, so that a new photo's upload does not wait for a whole album.
+ */
 const FETCHES_PER_TURN = 20;
-/** Work that belongs to no one tracker. Each takes its turn, and fails, as if it were one. */
+/** Ids for work that belongs to no tracker. Each is run and retried as if it were a tracker. */
 const RESTORED_ELSEWHERE = "restored";
 const UNFINISHED_JOINS = "joins";
-/** Refusals that the next pull explains. */
+/** Refusals which mean that this device is behind the relay. */
 const REFUSALS_NEEDING_PULL = ["history_lost", "unknown_tracker", "conflict"] as const;
 
 const stateOf = connectionState(() => ({
   isPrepared: false,
   overQuota: { records: false, photos: false },
-  /** By tracker and job, how many runs in a row have ended by requesting a pull. */
-  pullsInARow: new Map<string, number>(),
+  /** By job and tracker, how many runs in a row have ended by requesting a pull. */
+  pullsInARow: { records: new Map<string, number>(), photos: new Map<string, number>() },
   /** By upload, how many records its earlier turns have sent. */
   sentSoFar: new Map<string, number>(),
 }));
@@ -95,14 +98,17 @@ async function forEachTracker(
   trackerIds: string[],
   work: (trackerId: string) => Promise<boolean>,
 ): Promise<boolean> {
-  const { pullsInARow, overQuota } = stateOf(conn);
+  const { overQuota } = stateOf(conn);
+  const pullsInARow = stateOf(conn).pullsInARow[job];
+  for (const trackerId of [...pullsInARow.keys()]) {
+    if (!trackerIds.includes(trackerId)) pullsInARow.delete(trackerId);
+  }
   const outcomes = new Set<boolean | string | undefined>();
   async function attempt(trackerId: string) {
     const outcome = await work(trackerId).catch((error: unknown) => handleRefusal(conn, error));
     // Without a limit, a tracker that asks for a pull every time would keep the others from their turn.
-    const name = `${trackerId}/${job}`;
-    const pulls = isPullRequested(conn) ? (pullsInARow.get(name) ?? 0) + 1 : 0;
-    pullsInARow.set(name, pulls);
+    const pulls = isPullRequested(conn) ? (pullsInARow.get(trackerId) ?? 0) + 1 : 0;
+    pullsInARow.set(trackerId, pulls);
     if (pulls >= MAX_ROUNDS_WITHOUT_PROGRESS) throw new SyncError("relayFailed");
     return outcome;
   }
@@ -179,16 +185,23 @@ async function sendTracker(conn: Connection, trackerId: string): Promise<boolean
   throw new SyncError("relayFailed");
 }
 
-/** Returns whether there may be more to send. */
+const idsOf = (trackers: SyncedTracker[]) => trackers.map(({ trackerId }) => trackerId);
+
+/** The send job. Trackers with nothing to send cost no query. Returns whether there may be more. */
 export async function send(conn: Connection, retries: TrackerRetries): Promise<boolean> {
   const { ctx, master } = conn;
-  const [unpublished, syncedIds] = await ctx.db.read(async (session) => [
+  const [unpublished, all, withRows] = await ctx.db.read(async (session) => [
     await listUnpublished(session, master.userId),
-    await listSyncedIds(session, master.userId),
+    await listSyncedTrackers(session, master.userId),
+    await findTrackersWithRecordWork(session),
   ]);
-  const ids = [RESTORED_ELSEWHERE, ...syncedIds, ...unpublished, UNFINISHED_JOINS];
+  for (const synced of all) updateAwaitingOwner(conn, synced.trackerId, synced);
+  const due = all.filter(
+    (synced) => withRows.has(synced.trackerId) || synced.mustReseal || hasMemberWork(synced),
+  );
+  const ids = [RESTORED_ELSEWHERE, ...idsOf(due), ...unpublished, UNFINISHED_JOINS];
   return forEachTracker(conn, "records", retries, ids, async (trackerId) => {
-    if (trackerId === RESTORED_ELSEWHERE) return joinRestoredTrackers(conn).then(() => false);
+    if (trackerId === RESTORED_ELSEWHERE) return joinRestoredTrackers(conn);
     if (trackerId === UNFINISHED_JOINS) return resumeJoins(conn);
     if (unpublished.includes(trackerId)) {
       if (await commit(conn, (tx) => mergeIntoSyncedCopy(tx, trackerId))) return true;
@@ -198,10 +211,13 @@ export async function send(conn: Connection, retries: TrackerRetries): Promise<b
   });
 }
 
-/** Returns whether there may be more to send or to fetch. */
+/** The photo job. Returns whether there may be more to upload or download. */
 export async function movePhotos(conn: Connection, retries: TrackerRetries, onEach: () => void) {
-  const syncedIds = await conn.ctx.db.read((session) => listSyncedIds(session, conn.master.userId));
-  return forEachTracker(conn, "photos", retries, syncedIds, async (trackerId) => {
+  const withPhotos = await conn.ctx.db.read(findTrackersWithPhotoWork);
+  const due = (await readSyncedTrackers(conn)).filter(
+    ({ trackerId, mustReviewBlobs }) => mustReviewBlobs || withPhotos.has(trackerId),
+  );
+  return forEachTracker(conn, "photos", retries, idsOf(due), async (trackerId) => {
     const synced = await readSyncedTracker(conn, trackerId);
     if (!synced || synced.trust.isEnded || isRefetching(synced)) return false;
     let hasMore = false;

@@ -81,7 +81,7 @@ export class Loop {
       pull: new RetryingJob(() => this.pullJob(), setTimer, onChange),
       send: new RetryingJob(() => this.sendJob(), setTimer, onChange),
       photos: new RetryingJob(() => this.photoJob(), setTimer, onChange),
-      // Its failures are not the status's: they may be those of an earlier account.
+      // Its failures do not show in the status, since they may concern an earlier account.
       account: new RetryingJob(
         () => this.accountJob(),
         setTimer,
@@ -100,7 +100,7 @@ export class Loop {
     return this.jobs.send.isBusy || this.jobs.photos.isBusy || this.isPollOverdue;
   }
 
-  /** Of the work that is failing now. */
+  /** One count for each job or tracker that is failing now. */
   get failures(): FailureCount[] {
     return this.backoffs
       .filter((backoff) => backoff !== this.jobs.account.backoff && backoff.failures.all > 0)
@@ -116,7 +116,7 @@ export class Loop {
     for (const job of Object.values(this.jobs)) job.wake();
   }
 
-  /** The same, unless the relay as a whole is failing, whose backoff should run its course. */
+  /** Like `retryNow`, unless pulls are failing, whose backoff should not be cut short. */
   retryUnlessBackingOff(): void {
     if (this.jobs.pull.backoff.failures.all === 0) this.retryNow();
   }
@@ -127,7 +127,9 @@ export class Loop {
     for (const backoff of this.backoffs) backoff.shorten();
   }
 
-  /** Timers stop in the background, where a held request would only run out. */
+  /**
+   * For when the app goes to the background, where timers stop and a long poll would only time out.
+   */
   endLongPoll(): void {
     if (!isPullRequested(this.conn)) this.poll?.abort();
   }
@@ -167,7 +169,9 @@ export class Loop {
     this.jobs.pull.wake();
   }
 
-  /** A long poll would bring the upload's first batch straight back. */
+  /**
+   * Ends the long poll when a long upload starts, or it would download the upload's first batch.
+   */
   private noteLongUpload(done: number) {
     if (!this.isUploading && done === 0 && this.isLongPoll) {
       this.poll?.abort();
@@ -189,7 +193,10 @@ export class Loop {
     });
   }
 
-  /** The request itself is given longer, since it may be bringing a large page over a slow line. */
+  /**
+   * Shows Syncing once a long poll is overdue. The request goes on, since it may be bringing a
+   * large page over a slow line.
+   */
   private watchForOverduePoll(): () => void {
     const cancel = this.options.setTimer(() => {
       this.isPollOverdue = true;

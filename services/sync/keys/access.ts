@@ -36,13 +36,13 @@ import { forgetKey, keyringOf, storedTrackerKey } from "@/services/sync/keys/key
 import { effectiveChanges, roleIn } from "@/services/sync/keys/membership";
 import { chainOf, type VerifiedAccess, verifyAccess } from "@/services/sync/keys/trust";
 import { retryUnread } from "@/services/sync/records/receive";
-import { SHAPES } from "@/services/sync/records/shapes";
+import { blankContent, SHAPES } from "@/services/sync/records/shapes";
 import { forgetUnverifiedCursor } from "@/services/sync/records/unverifiedCursors";
 import { resendMissingAndGoLive } from "@/services/sync/recovery/refetch";
 import { withdrawUnsent } from "@/services/sync/recovery/viewers";
 import { createQueue } from "@/utils/queue";
 
-/** What the caller knows first-hand, from making the key or from an invite. */
+/** What the caller knows without the relay, because it made the key or opened an invite. */
 interface KnownLocally {
   key?: Uint8Array | null;
   ownerKey?: string;
@@ -59,7 +59,9 @@ const INITIAL_STATE = {
   mustReviewBlobs: false,
 } satisfies Partial<TrackerSyncState>;
 
-/** The owner that the user's own signature names: in their admission, or else themselves. */
+/**
+ * The owner's key as the user's own admission names it. With no admission, the user is the owner.
+ */
 function ownerKeyOf({ master }: Connection, { trackerId, members }: TrackerAccess): string {
   const admission = members.find(({ userId }) => userId === master.userId)?.admission;
   const admitted = admission && verifyAdmission(admission, trackerId);
@@ -103,8 +105,7 @@ function labelsOf(chain: Statement[], { trust, admitted }: VerifiedAccess, key: 
 /** Hidden until its record arrives. */
 const placeholder = async (tx: Transaction, id: string) =>
   ({
-    ...SHAPES.tracker.usual,
-    ...SHAPES.tracker.blank,
+    ...blankContent("tracker"),
     ...SHAPES.tracker.own,
     id,
     role: "viewer",
@@ -131,7 +132,8 @@ async function updateTrackerRow(tx: Transaction, id: string, trust: Trust, keyId
     ownerUserId: userIdOf(trust.ownerKey),
     shared: trust.members.filter(({ hasLeft }) => !hasLeft).length > 1,
   };
-  // A member's copy goes with the relay's 403, which offers them their unsent entries.
+  // On the owner's devices, a deleted tracker goes to Recently deleted. A member's copy is removed
+  // later, when the relay answers 403.
   if (trust.isEnded && role === "owner" && !row.deleted) {
     const isKnown = row.version > 0;
     Object.assign(next, { deleted: true, trashedAt: isKnown ? tx.now : null });
@@ -139,7 +141,7 @@ async function updateTrackerRow(tx: Transaction, id: string, trust: Trust, keyId
   }
   await putRows(tx, trackers, [next]);
   if (role === "viewer" && row.role === "editor") await withdrawUnsent(tx, id);
-  // A viewer could not send back what the relay lacks.
+  // A former viewer can send the rows that the relay lacks, which they could not before.
   if (role !== row.role && (await findSyncedTracker(tx, id))?.phase === "live")
     await resendMissingAndGoLive(tx, id);
 }
@@ -172,7 +174,8 @@ async function verifyAndStore(conn: Connection, access: TrackerAccess, knownLoca
   if (!synced && !(isMember && (key || trust.isEnded))) return false;
 
   if (!synced) {
-    // A made-up 403 must not be the way back to a key that someone was revoked from.
+    // A relay could remove the tracker with a false 403 and then offer an older generation, whose
+    // key a revoked member holds. Treating that as a fork keeps this device from writing under it.
     const seen = (await ctx.db.read(formerGenerations.get))?.[formerKey(trackerId, ownerKey)] ?? 0;
     if (trust.generation < seen) trust.rivalGeneration = seen - 1;
   }
@@ -204,7 +207,8 @@ async function verifyAndStore(conn: Connection, access: TrackerAccess, knownLoca
         : effectiveChanges(current.changes, trust.members);
       await updateSyncState(tx, trackerId, { ...state, changes });
     } else await insertSyncedTracker(tx, trackerId, master.userId, { ...INITIAL_STATE, ...state });
-    // The role that the relay went by may have been one that this device never saw.
+    // The relay may have refused records for a role that has changed since, so they get another
+    // try.
     if (current?.revision !== revision) await retrySetAside(tx, trackerId);
     await moveCursor(tx, trackerId, { revision });
   });

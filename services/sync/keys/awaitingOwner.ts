@@ -7,7 +7,10 @@ import { hasUnresolvedFork } from "@/services/sync/keys/trust";
 
 const waitingOf = connectionState(() => new Set<string>());
 
-/** A fork to settle, a key to grant or a lost tracker to publish: only the owner's device can. */
+/**
+ * Only the owner's device can resolve a fork, grant a missing key or publish a tracker that the
+ * relay has lost.
+ */
 function awaitsOwner(conn: Connection, synced: SyncedTracker) {
   const { trust, key, revision } = synced;
   const isLost = revision === null && isRefetching(synced);

@@ -11,7 +11,7 @@ import type { Connection } from "@/services/sync/engine/connection";
 
 type Members = { userId: string; admission: Admission | null }[];
 
-/** The stays that the user has ended, each named by its account and invite key. */
+/** The memberships that the user has ended, each named by its account, tracker and invite key. */
 const endedMemberships = defineSetting<string[]>("endedStays");
 
 /** Null for the owner, who was never admitted. */
@@ -44,7 +44,9 @@ export async function sendDeparture({ relay }: Connection, trackerId: string, de
   });
 }
 
-/** Returns whether the relay is offering a stay that the user has ended. */
+/**
+ * Leaves again if the relay offers a membership that the user has ended. Returns whether it did.
+ */
 export async function leaveAgain(conn: Connection, access: TrackerAccess): Promise<boolean> {
   const { ctx, master } = conn;
   const membership = membershipOf(master, access.members);

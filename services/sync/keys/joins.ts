@@ -33,7 +33,7 @@ async function listJoining({ ctx, master }: Connection) {
   );
 }
 
-/** The relay will give the same answer however often it is asked. */
+/** Whether trying the join again would fail the same way. */
 const isFinal = (error: unknown) =>
   isRefusal(
     error,

@@ -35,7 +35,10 @@ export async function newestKey(
   return key ? { trackerId: synced.trackerId, generation, key } : null;
 }
 
-/** A change of members goes before any record, or someone who is to go would read it. */
+/**
+ * A pending change of members must be committed before any record is sent, or the person who is
+ * being removed could read that record.
+ */
 const isHeld = ({ trust, changes }: TrackerSyncState) =>
   trust.isEnded || changes.length > 0 || hasUnresolvedFork(trust);
 

@@ -19,7 +19,7 @@ export const asksAboutOldEntries = (synced: SyncedTracker): boolean =>
 export const differsFromOthers = (synced: SyncedTracker): boolean =>
   !!synced.hasUnshared && isViewing(synced) && !isRefetching(synced);
 
-/** Those of the changes that would still change something. */
+/** The changes that have not taken effect yet. */
 export const effectiveChanges = (changes: MemberChange[], members: Member[]): MemberChange[] =>
   changes.filter((change) =>
     members.some(({ userId, role }) => userId === change.userId && role !== change.role),

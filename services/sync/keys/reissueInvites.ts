@@ -1,4 +1,4 @@
-// An open invite holds the tracker's key, so it outlives a change of key only if it is issued again.
+// An open invite holds the tracker's key, so it must be issued again when the key changes.
 import type { SyncedTracker } from "@/db/sync/syncedTrackers";
 import { inviteTerms, isIssuedFor } from "@/protocol/admissions";
 import { openOwnerCopy, sealKeyParcel } from "@/services/crypto/inviteParcels";

@@ -22,7 +22,7 @@ import { fetchPhotosOf } from "@/services/sync/photos/transfers";
 
 const TRIES = 5;
 
-/** Who the next statement lists. Never anyone whom the relay merely reports. */
+/** Who the next statement lists. Only signatures add a member, never the relay's own list. */
 function nextMembers({ trust, changes }: TrackerSyncState): Member[] {
   const latestFirst = [...trust.rivalChanges, ...changes].reverse();
   return trust.members.flatMap((member) => {
@@ -39,7 +39,10 @@ const isRotationDue = (synced: TrackerSyncState) =>
     hasUnresolvedFork(synced.trust) ||
     synced.trust.members.some(({ hasLeft }) => hasLeft));
 
-/** Open invites end with a revoke, a change of role or a fork, and outlive any other new key. */
+/**
+ * Starts the next generation. A revoke, a change of role or a fork cancels open invites. Otherwise
+ * they are issued again under the new key.
+ */
 export async function changeKey(
   conn: Connection,
   synced: SyncedTracker,
@@ -88,6 +91,10 @@ async function endTracker(conn: Connection, trackerId: string): Promise<void> {
   await applyAccess(conn, await conn.relay.deleteTracker({ trackerId, statement }));
 }
 
+/** Whether `syncMembers` may have work, apart from a deletion, which shows on the tracker's row. */
+export const hasMemberWork = (synced: SyncedTracker): boolean =>
+  synced.mustPublish || synced.mustGrant || isRotationDue(synced);
+
 async function dueStep(conn: Connection, synced: SyncedTracker, hasPublished: boolean) {
   const { trackerId } = synced;
   if (synced.mustPublish && !hasPublished) return () => publishAgain(conn, synced);
@@ -101,7 +108,9 @@ async function dueStep(conn: Connection, synced: SyncedTracker, hasPublished: bo
   return synced.mustGrant ? () => putGrants(conn, synced) : null;
 }
 
-/** Brings the relay's statements and grants up to date, and returns the link as it is then. */
+/**
+ * Brings the relay's statements and grants up to date, and returns the tracker's state after that.
+ */
 export const syncMembers = (
   conn: Connection,
   trackerId: string,

@@ -1,4 +1,4 @@
-// Weighs what the relay says of a tracker against what signatures have proved so far.
+// Verifies what the relay says of a tracker's keys and members against the signatures known so far.
 
 import { dequal } from "dequal";
 import type { Member, MemberChange, Trust } from "@/db/sync/trackerState";
@@ -21,7 +21,7 @@ import type { Pace } from "@/utils/pace";
 export const chainOf = ({ statements }: Pick<Trust, "statements">): Statement[] =>
   statements.flatMap((signed) => trackerStatement.read(signed) ?? []);
 
-/** Two branches of statements are known, and the owner has yet to settle them. */
+/** Whether two branches of statements are known, and the owner has yet to sign one above both. */
 export const hasUnresolvedFork = (trust: Trust): boolean =>
   trust.generation <= trust.rivalGeneration || trust.rivalChanges.length > 0;
 
@@ -66,7 +66,7 @@ async function verifyMembers(
     const { userId, member, role, addedAt, inviteKey, generation } = admitted;
     const listed = members.get(userId);
     if (listed?.role === "owner") return;
-    // An invite key admits once, which also keeps an earlier stay from being played again.
+    // An invite key admits only once, which also keeps an old admission from being replayed.
     const earlier = listed?.admission && readAdmission(listed.admission);
     const isFresh =
       !isNew || !spentInviteKeys.has(inviteKey) || (earlier && isLaterAdmission(admitted, earlier));
@@ -98,7 +98,8 @@ async function verifyMembers(
     }
     const member = members.get(admitted.userId);
     if (!member || !dequal(member.admission, admission)) continue;
-    // A restore can lose a departure. The owner then acts on it; to the others it never happened.
+    // If a restore has lost a member's departure, the owner still removes them, and other devices
+    // list them as present until then.
     if (!departure && !options.isOwner) member.hasLeft = false;
     if (!departure || member.hasLeft) continue;
     const notice = departureNotice.verify(departure, member.signingKey);
@@ -109,8 +110,9 @@ async function verifyMembers(
 }
 
 /**
- * What our branch took from people who keep it on theirs. When theirs does not outrank ours, only
- * the members common to both stay. When it does, it may have been settled already.
+ * After a fork: the revokes and demotions of our branch that the relay's branch lacks. If theirs
+ * has no higher generation, only the members of both branches remain. If it has, the owner may have
+ * resolved the fork already, and later statements are respected.
  */
 function rivalChangesOf(ours: Trust, theirs: Statement[], members: Member[], forkedAfter: number) {
   const later = theirs.filter(({ generation }) => generation > ours.generation);
@@ -125,7 +127,10 @@ function rivalChangesOf(ours: Trust, theirs: Statement[], members: Member[], for
   });
 }
 
-/** Only one that the relay would take back counts, or the device would offer it for ever. */
+/**
+ * Whether the relay has lost a member's admission. One that it would refuse does not count, or the
+ * device would send it for ever.
+ */
 function isAdmissionLost({ admission, hasLeft }: Member, access: TrackerAccess, head: Statement) {
   const ours = admission && !hasLeft && readAdmission(admission);
   if (!ours) return false;
@@ -141,7 +146,7 @@ function sharedLength(ours: Signed[], theirs: Signed[]): number {
   return differs < 0 ? ours.length : differs;
 }
 
-/** Null if the relay's account does not hold up. */
+/** Null if a signature or the order of the statements is wrong. */
 export async function verifyAccess(
   access: TrackerAccess,
   options: VerifyOptions,
@@ -178,8 +183,9 @@ export async function verifyAccess(
   if (!head) return null;
 
   const rival = isFork ? known : undefined;
-  // An owner who never heard that a statement was committed signs its generation again, and knows of
-  // no fork to settle. A member can follow if the new key reaches nobody whom theirs shuts out.
+  // If the answer to a statement was lost and the relay was then restored, the owner signs that
+  // generation again and knows of no fork. A member accepts the new statement if it lists nobody
+  // whom the old one left out.
   const isSignedAgain =
     !options.isOwner &&
     head.generation === rival?.generation &&
@@ -213,7 +219,8 @@ export async function verifyAccess(
       .slice(skipped + shared)
       .every((one) => one.members.some((m) => userIdOf(m.signingKey) === change.userId)),
   );
-  // A restore lets a used code in again, for someone whom no device lists. A new key shuts them out.
+  // After a restore, a second person can join with a used code. No device lists them, so the owner
+  // changes the key to shut them out.
   const hasUnlistedJoiner = checked.some(
     ({ userId, generation }) =>
       generation === head.generation && members.every((member) => member.userId !== userId),

@@ -174,7 +174,8 @@ export async function fetchPhotosOf(
     onEach?.();
     if (fetched === limit) return true;
   }
-  // A deleted photo's tombstone was waiting for this, and a reused file has yet to go up.
+  // Sending may be due: a deleted photo's tombstone waits for its download, and a reused file must
+  // be uploaded.
   return fetched > 0 || wanted.some((id) => isDeleted.has(id));
 }
 
@@ -196,7 +197,8 @@ export async function sendPhotosOf(conn: Connection, synced: SyncedTracker, onEa
     try {
       isSent = await upload(conn, trackerId, photoId, plain);
     } finally {
-      // Its record goes again, so that a restore which loses the blob also loses a known write.
+      // The photo's record is queued again. If a restore then loses the blob, it also loses that
+      // write, which this device notices.
       const blobUrl = blobUrlOf(trackerId, photoId);
       await note(
         isSent ? { uploadState: "uploaded", blobUrl, dirty: 1 } : { uploadState: "failed" },
@@ -218,7 +220,10 @@ async function listBlobs({ relay }: Connection, trackerId: string) {
   }
 }
 
-/** All that opens is under the newest key, so what members left under older ones is junk. */
+/**
+ * Asks the relay to erase what is left under older keys. All that the owner can decrypt has been
+ * re-encrypted, so nobody can use the rest.
+ */
 async function freeSpace(
   conn: Connection,
   { trackerId, trust: { generation }, pulled }: SyncedTracker,

@@ -1,4 +1,4 @@
-// Between a row and the sealed record that the relay holds.
+// Converts between a row and the sealed record that the relay holds.
 
 import type { RecordMeta } from "@/db/schema/records";
 import type { RecordRow } from "@/db/sync/queue";
@@ -29,21 +29,28 @@ const STAMPS = ["version", "authorDeviceId", "lineage"];
 const isUsual = (value: unknown, usual: unknown) =>
   value === usual || (Array.isArray(usual) && Array.isArray(value) && value.length === 0);
 
+/** A row's properties as they are sealed: without usual values, and with all that `extra` holds. */
+export function sealedContentOf(kind: RecordKind, row: RecordRow): Content {
+  const { checks, usual } = SHAPES[kind];
+  const content: Content = {};
+  for (const name in checks) {
+    const value = (row as Content)[name];
+    if (!isUsual(value, usual[name])) content[name] = value;
+  }
+  return row.extra ? joinNewerContent(kind, content, row.extra) : content;
+}
+
 export function sealRow(
   { trackerId, generation, key }: SealingKey,
   kind: RecordKind,
   row: RecordRow,
 ): PushedRecord {
-  const plain: Content = { version: row.version, authorDeviceId: row.authorDeviceId };
-  if (row.lineage) plain.lineage = row.lineage;
-  if (row.deleted) plain.editedBy = row.extra?.editedBy;
-  else {
-    const { checks, usual } = SHAPES[kind];
-    for (const name in checks) {
-      const value = (row as Content)[name];
-      if (!isUsual(value, usual[name])) plain[name] = value;
-    }
-  }
+  const plain = row.deleted ? { editedBy: row.extra?.editedBy } : sealedContentOf(kind, row);
+  Object.assign(
+    plain,
+    { version: row.version, authorDeviceId: row.authorDeviceId },
+    row.lineage && { lineage: row.lineage },
+  );
   const record: PushedRecord = {
     recordId: row.id,
     trackerId,
@@ -55,8 +62,7 @@ export function sealRow(
     nonce: "",
     ciphertext: "",
   };
-  const content = row.extra && !row.deleted ? joinNewerContent(kind, plain, row.extra) : plain;
-  return Object.assign(record, sealRecord(key, record, content));
+  return Object.assign(record, sealRecord(key, record, plain));
 }
 
 /** Null if it does not decrypt, or is not what its kind should be. */
@@ -114,7 +120,7 @@ export function readRow(record: Header, plain: unknown): Pulled | null {
     if (Object.hasOwn(checks, name) || STAMPS.includes(name)) continue;
     row.extra = { ...row.extra, [name]: plain[name] };
   }
-  // A plain entry's checks have bounded it already.
+  // An entry with no `extra` needs no check of its depth, since its shape allows no deep nesting.
   if ((row.extra || record.kind !== "entry") && !isShallow(plain)) return null;
   return !isCoherent || isCoherent(row) ? row : null;
 }

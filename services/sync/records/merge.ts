@@ -64,14 +64,14 @@ function adopt(kind: RecordKind, local: Stored, remote: Pulled): Stored {
   // Recently deleted keeps an entry's content, and a photo stays findable until its file goes.
   const keepsContent = remote.deleted && (kind === "photoMeta" || !!local.trashedAt);
   if (keepsContent) return withContentOf(kind, local, row);
-  // A photo stays with its first entry, or a member could take it away by naming another.
+  // A photo cannot move to another entry, or a member could remove it from someone else's.
   if (kind === "photoMeta") return { ...row, entryId: local.entryId || remote.entryId };
   return kind === "entry" ? { ...row, trashedAt: null, importId: null } : row;
 }
 
 /**
- * An unsent edit that was offered back when its author became a viewer. The relay's copy replaces
- * it, unless that is older than the last one synced.
+ * Whether the local row is an unsent edit that was offered back when its author became a viewer.
+ * The relay's copy replaces it, unless that copy is older than the last one synced.
  */
 const isWithdrawnFor = (local: Stored, remote: Pulled) =>
   !local.dirty && local.version > local.syncedVersion && remote.version >= local.syncedVersion;
@@ -94,8 +94,8 @@ export function merge(
   if (isWithdrawnFor(local, remote)) return { row: adopt(kind, local, remote) };
   const order = compare(local, remote, now);
   if (order <= 0) {
-    // Its author is told of a lost edit. So is whoever holds one that the relay does not have,
-    // since the winner's device may never have seen it.
+    // A losing edit is kept on its author's device, and on any device that holds it while the relay
+    // does not, since the winner's device may never have seen it.
     const isOffRelay = local.dirty || (mayWrite && local.relayNonce === null);
     const isAuthor = local.authorDeviceId === deviceId && (mayWrite || local.relayNonce === null);
     const isLost = order < 0 && (isAuthor || isOffRelay) && isLostEdit(kind, remote, local);
@@ -106,7 +106,8 @@ export function merge(
       ...local,
       dirty: local.dirty || mayWrite,
       syncedVersion: Math.max(local.syncedVersion, remote.version),
-      // Without a nonce it is sent once the role allows, and meets the relay's copy again then.
+      // A null nonce marks it to be sent once the role allows. It is compared with the relay's copy
+      // again then.
       relayNonce: mayWrite ? remote.relayNonce : null,
       keyGeneration: remote.keyGeneration,
     },

@@ -104,8 +104,8 @@ async function applyTrackerChanges(conn: Connection, options: PullOptions, page:
 }
 
 /**
- * The page's new positions that follow on from the stored ones. A tracker that was passed over on
- * earlier pages has none, and must be asked for again from its beginning.
+ * Picks the page's positions that continue the stored ones. A tracker whose earlier pages were not
+ * stored has no such position, and must be asked for again.
  */
 function classifyCursors(
   conn: Connection,

@@ -133,7 +133,7 @@ export async function push(
   );
   const outcome: PushOutcome = { settled: 0, refused: 0, isKeyStale: false, isCutShort: false };
 
-  // An entry that was just saved goes at once, without standing back for its own save.
+  // A short queue, such as an entry that was just saved, is sent without yielding to the screens.
   const pace = () => total > RECORDS_PER_STEP && conn.pace();
   let { written } = synced;
   const removals = countRemovals(conn);
@@ -161,7 +161,8 @@ export async function push(
     batch = outcome.isCutShort ? [] : await nextBatch();
     const result = await answer;
     written = result.written ?? written;
-    // A tracker that went and came back meanwhile lacks the records that `written` says it has.
+    // If a tracker was removed meanwhile and has come back, it lacks the records that `written`
+    // covers, so the result must not be stored.
     storePreviousResult = async () => {
       if (countRemovals(conn) === removals) await storeResult(conn, synced, sent, result);
     };

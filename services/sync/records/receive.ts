@@ -22,7 +22,7 @@ import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
 /** Records between two chances to yield. */
 export const RECORDS_PER_STEP = 5;
-/** Logging may wait behind a commit, so one holds only what this device opens in a few slices. */
+/** A save waits for any commit under way, so each commit holds only a few slices of work. */
 const YIELDS_PER_COMMIT = 6;
 
 interface Slice {
@@ -92,8 +92,8 @@ function isRetyped(types: Map<string, unknown>, field: Pulled) {
 }
 
 /**
- * Opens and merges one tracker's records, and returns those that did not open. Merging twice
- * changes nothing, so they are committed in slices, and `note` goes with each.
+ * Opens and merges one tracker's records, and returns those that did not open. Merging twice is
+ * harmless, so they are committed in slices. `note` runs inside each commit.
  */
 export async function receive(
   conn: Connection,

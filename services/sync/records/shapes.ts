@@ -68,7 +68,7 @@ const ratingBound = orNull(whole(0, LIMITS.ratingMax));
 
 interface Shape {
   checks: Record<string, Check>;
-  /** Left out of the sealed record when they hold these. */
+  /** Default values. A property that has its default is left out of the sealed record. */
   usual: Content;
   /** With `usual`, the content of a tombstone's row. */
   blank: Content;
@@ -204,3 +204,9 @@ export function contentOf(kind: RecordKind, row: object): Content {
   for (const name in SHAPES[kind].checks) content[name] = (row as Content)[name];
   return content;
 }
+
+/** Every synced property at its empty value: the content of an erased record's row. */
+export const blankContent = (kind: RecordKind): Content => ({
+  ...SHAPES[kind].usual,
+  ...SHAPES[kind].blank,
+});

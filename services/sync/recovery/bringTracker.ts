@@ -33,7 +33,10 @@ const nextIdOf = ({ id, ownerUserId }: TrackerRow, to: MasterKeys) =>
     ? trackerIdInAccount(id, ownerUserId, to.userId)
     : movedTrackerId(to.seed, id);
 
-/** Entries go on naming who logged them. It is no edit, so it cannot override another device's. */
+/**
+ * Keeps the members' names, for the entries that they logged. It does not count as an edit, so it
+ * cannot override another device's.
+ */
 function withMemberNames(row: TrackerRow, synced: SyncedTracker | undefined): TrackerRow {
   const labels = Object.entries(synced?.labels ?? {}).filter(([, label]) => label);
   if (labels.length === 0) return row;
@@ -43,7 +46,7 @@ function withMemberNames(row: TrackerRow, synced: SyncedTracker | undefined): Tr
 
 /**
  * Moves a tracker to a new id in that account, where it gets a new key and no members. Returns its
- * old link, whose key can then be forgotten.
+ * old sync state, whose key the caller then forgets.
  */
 export async function bringTracker(tx: Transaction, row: TrackerRow, to: MasterKeys) {
   const synced = await findSyncedTracker(tx, row.id);

@@ -11,7 +11,7 @@ export function formerLabelsOf(tracker?: Pick<TrackerRow, "extra"> | null): Reco
   return Object.fromEntries(labels.filter(([, label]) => typeof label === "string"));
 }
 
-/** Stores the names that the old link knew with the tracker's new row. */
+/** Stores the old tracker's member names in the new tracker's row. */
 export async function keepMemberNames(
   tx: Transaction,
   trackerId: string,

@@ -15,17 +15,11 @@ import {
 import { findTrackerRow } from "@/db/trackers";
 import type { Pulled } from "@/services/sync/records/envelope";
 import { mergeKind } from "@/services/sync/records/mergeRecords";
-import { contentOf } from "@/services/sync/records/shapes";
+import { blankContent, contentOf } from "@/services/sync/records/shapes";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
-/**
- * Moves one of the user's own trackers to another id, and leaves its old row empty. If this device
- * has a tracker of that id already, the two merge by the rule for records from the relay.
- */
-export async function moveTracker(tx: Transaction, old: TrackerRow, id: string): Promise<void> {
-  const target = await findTrackerRow(tx, id);
-  if (!target) return moveTrackerRows(tx, old, id);
-
+async function mergeInto(tx: Transaction, old: TrackerRow, target: TrackerRow) {
+  const { id } = target;
   const { version, updatedAt, authorDeviceId, lineage, extra } = old;
   const content = { ...contentOf("tracker", old), version, updatedAt, authorDeviceId };
   await putRows(tx, trackers, [{ ...target, ...content, lineage, extra, ...UNSENT }]);
@@ -40,6 +34,19 @@ export async function moveTracker(tx: Transaction, old: TrackerRow, id: string):
   }
   await moveChildRows(tx, old, id);
   await refreshKindIndex(tx, id);
+}
+
+/**
+ * Moves one of the user's own trackers to another id, and erases the content of its old row. If this
+ * device has a tracker of that id already, the two merge by the rule for records from the relay.
+ */
+export async function moveTracker(tx: Transaction, old: TrackerRow, id: string): Promise<void> {
+  const target = await findTrackerRow(tx, id);
+  if (target) await mergeInto(tx, old, target);
+  else await moveTrackerRows(tx, old, id);
+  await putRows(tx, trackers, [
+    { ...old, ...blankContent("tracker"), extra: null, deleted: true, trashedAt: null },
+  ]);
 }
 
 /**

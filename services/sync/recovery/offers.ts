@@ -111,7 +111,10 @@ async function collectReplaced(session: Session, trackerId: string): Promise<Off
   return offered;
 }
 
-/** A bare entry adds nothing if its photos come with a replaced version. */
+/**
+ * An entry with no content of its own is not offered if a replaced version already offers its
+ * photos.
+ */
 function isCoveredBy(replaced: Offered[], { entry, photos: files }: Offered) {
   const isBare = entry.photoIds.length === 0 && entry.note === "" && dequal(entry.values, {});
   const isHeld = ({ localPath }: OfferedPhoto) =>

@@ -1,5 +1,5 @@
-// Absence never deletes: when the relay has lost this device's place, everything is pulled again
-// and what never comes is sent back.
+// A record that is missing on the relay is never deleted here. When the relay has lost this
+// device's position, everything is pulled again, and the rows that did not come are sent back.
 
 import type { Entry } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
@@ -66,7 +66,10 @@ export async function startRefetches(conn: Connection, { resets, unknown }: Pull
   }
 }
 
-/** A restore between a blob's upload and its record loses no write that this device knows of. */
+/**
+ * A restore between a blob's upload and its record's would go unnoticed, so these trackers' blobs
+ * are checked against the relay's list.
+ */
 export async function recheckUnconfirmedUploads(conn: Connection): Promise<void> {
   for (const trackerId of await conn.ctx.db.read(listUnconfirmedUploads)) {
     await commit(conn, (tx) => updateSyncState(tx, trackerId, { mustReviewBlobs: true }));
@@ -119,7 +122,6 @@ interface OldEntriesQuestion {
   latest: Entry[];
 }
 
-/** Watch `links`. */
 export async function listOldEntriesQuestions(session: Session): Promise<OldEntriesQuestion[]> {
   const account = await accountSetting.get(session);
   const questions: OldEntriesQuestion[] = [];

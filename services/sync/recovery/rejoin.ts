@@ -1,4 +1,4 @@
-// Once the user is back in a tracker, the notices about losing it are untrue.
+// Updates the notices about losing a tracker once the user has joined it again.
 import { dequal } from "dequal";
 import type { Transaction } from "@/db/database";
 import { findRow } from "@/db/records";

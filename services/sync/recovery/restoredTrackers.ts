@@ -61,13 +61,17 @@ async function listRestoredElsewhere(session: Session, seed: Uint8Array) {
   return found;
 }
 
-/** Adds this device's deleted copy, with its unsent entries, to a tracker that another has restored. */
-export async function joinRestoredTrackers(conn: Connection): Promise<void> {
+/**
+ * When another device has restored a tracker, merges this device's deleted copy into it, unsent
+ * entries included. Returns whether there was any.
+ */
+export async function joinRestoredTrackers(conn: Connection): Promise<boolean> {
   const { seed } = conn.master;
   const found = await conn.ctx.db.read((session) => listRestoredElsewhere(session, seed));
-  if (found.length === 0) return;
+  if (found.length === 0) return false;
   await commit(conn, async (tx) => {
     for (const { row, id } of await listRestoredElsewhere(tx, seed))
       await moveOutOfTrash(tx, row, id);
   });
+  return true;
 }

@@ -1,4 +1,5 @@
-// A viewer sends nothing, so what only their device holds must be offered back for it to agree.
+// A viewer cannot send anything. For their copy to match the others', the rows that only they hold
+// are taken out of the tracker and offered back to them.
 
 import type { Session, Transaction } from "@/db/database";
 import { addNotice } from "@/db/sync/notices";
@@ -38,7 +39,7 @@ export async function withdrawUnsent(tx: Transaction, trackerId: string): Promis
   await updateSyncState(tx, trackerId, { hasUnshared: await hasUnsharedRows(tx, trackerId) });
 }
 
-/** After a pull, by which those who may write may have sent the same versions back. */
+/** Runs after a pull, since an editor or the owner may have sent the missing versions back. */
 export async function reviewUnshared(conn: Connection): Promise<void> {
   for (const { trackerId } of (await readSyncedTrackers(conn)).filter(differsFromOthers)) {
     await commit(conn, async (tx) => {
@@ -47,7 +48,7 @@ export async function reviewUnshared(conn: Connection): Promise<void> {
   }
 }
 
-/** The trackers to ask the user about. Watch `links`. */
+/** The trackers to ask the user about. */
 export async function listTrackersThatDiffer(
   session: Session,
 ): Promise<{ id: string; name: string }[]> {
