@@ -1,99 +1,97 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { BackupNotice } from "@/components/backup/BackupNotice";
 import { UnsavedEntries } from "@/components/entry/UnsavedEntries";
-import { TrackerCard } from "@/components/home/TrackerCard";
+import { TrackerList } from "@/components/home/TrackerList";
+import { Welcome } from "@/components/home/Welcome";
 import { useHomeNotices } from "@/components/sync/SyncNotices";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { ReorderableList } from "@/components/ui/ReorderableList";
+import type { ListHandle } from "@/components/ui/ReorderableList";
 import { Screen } from "@/components/ui/Screen";
-import { TrackerTint } from "@/components/ui/TrackerTint";
-import type { StoredTracker } from "@/db/trackers";
+import { SPACE } from "@/components/ui/theme";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useAttempt } from "@/hooks/useProblemText";
 import { useResumeEditor } from "@/hooks/useResumeEditor";
 import { useTrackers } from "@/hooks/useTracker";
-import { reorderTrackers } from "@/services/trackers/trackers";
+import { readHomeSettings, setCompact } from "@/services/home/settings";
+
+/** Fewer cards than this fit on a screen as they are. */
+const COMPACT_FROM = 3;
 
 const addTracker = () => router.navigate("/new");
 
 export function HomeScreen() {
-  const { t } = useTranslation("logging");
+  const { t } = useTranslation(["logging", "goals"]);
+  const ctx = useAppContext();
+  const attempt = useAttempt();
   const trackers = useTrackers();
-  const notices = useHomeNotices();
+  const settings = useLiveQuery(readHomeSettings);
+  const syncNotices = useHomeNotices();
+  const list = useRef<ListHandle>(null);
+  const [hasNotices, setHasNotices] = useState(false);
   useResumeEditor();
-  const isEmpty = trackers?.length === 0;
-  const noticeList = (
+
+  const notices = (
     <>
       <UnsavedEntries />
-      {notices.list}
+      {syncNotices.list}
       <BackupNotice />
     </>
   );
+  const add = { icon: "plus", label: t("home.add"), onPress: addTracker };
+  if (trackers?.length === 0) {
+    return (
+      <Screen
+        tab
+        title={t("home.title")}
+        actions={[...syncNotices.actions, add]}
+        footer={<Button grow icon="plus" label={t("home.empty.action")} onPress={addTracker} />}
+      >
+        {notices}
+        <Welcome />
+      </Screen>
+    );
+  }
+
+  // Notices follow the cards so that they move no button, and the bar points to them.
+  const toNotices = {
+    icon: "message-alert-outline",
+    label: t("goals:home.notices"),
+    onPress: () => list.current?.scrollToEnd(),
+  };
+  const isCompact = settings?.isCompact ?? false;
+  const layout = {
+    icon: isCompact ? "view-agenda-outline" : "view-list-outline",
+    label: t(isCompact ? "goals:home.full" : "goals:home.compact"),
+    onPress: () => attempt(setCompact(ctx, !isCompact)),
+  };
+  const actions = [
+    ...(hasNotices && syncNotices.actions.length === 0 ? [toNotices] : syncNotices.actions),
+    ...(isCompact || (trackers?.length ?? 0) >= COMPACT_FROM ? [layout] : []),
+    add,
+  ];
   return (
-    <Screen
-      tab
-      title={t("home.title")}
-      scroll={isEmpty}
-      actions={[...notices.actions, { icon: "plus", label: t("home.add"), onPress: addTracker }]}
-    >
-      {isEmpty && noticeList}
-      {isEmpty ? <Welcome /> : trackers && <Cards stored={trackers} footer={noticeList} />}
+    <Screen tab title={t("home.title")} scroll={false} actions={actions}>
+      {trackers && settings && (
+        <TrackerList
+          ref={list}
+          stored={trackers}
+          {...settings}
+          notices={
+            <View
+              style={styles.notices}
+              onLayout={({ nativeEvent }) => setHasNotices(nativeEvent.layout.height > 0)}
+            >
+              {notices}
+            </View>
+          }
+        />
+      )}
     </Screen>
   );
 }
 
-function Welcome() {
-  const { t } = useTranslation(["logging", "backup"]);
-  return (
-    <>
-      <EmptyState
-        icon="shield-lock-outline"
-        title={t("home.empty.title")}
-        message={t("home.empty.message")}
-        action={{ icon: "plus", label: t("home.empty.action"), onPress: addTracker }}
-      />
-      <Button mode="text" label={t("home.empty.join")} onPress={() => router.navigate("/join")} />
-      <Button
-        mode="text"
-        label={t("home.empty.account")}
-        onPress={() => router.navigate("/account")}
-      />
-      <Button
-        mode="text"
-        label={t("backup:restore.title")}
-        onPress={() => router.navigate("/backup/restore")}
-      />
-    </>
-  );
-}
-
-function Cards({ stored, footer }: { stored: StoredTracker[]; footer: ReactElement }) {
-  const ctx = useAppContext();
-  const attempt = useAttempt();
-  const [dragged, setDragged] = useState<{ from: unknown; order: StoredTracker[] }>();
-  return (
-    <ReorderableList
-      items={dragged?.from === stored ? dragged.order : stored}
-      footer={footer}
-      keyOf={({ id }) => id}
-      nameOf={({ name }) => name}
-      onReorder={(order) => {
-        setDragged({ from: stored, order });
-        void attempt(
-          reorderTrackers(
-            ctx,
-            order.map(({ id }) => id),
-          ),
-        );
-      }}
-      renderItem={(tracker, handle) => (
-        <TrackerTint color={tracker.color}>
-          <TrackerCard tracker={tracker} handle={handle} />
-        </TrackerTint>
-      )}
-    />
-  );
-}
+const styles = StyleSheet.create({ notices: { gap: SPACE.md } });

@@ -10,42 +10,33 @@ import { SPACE } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { schedulesHref } from "@/hooks/navigation";
 import { useDue } from "@/hooks/useSchedules";
-import { dueOnHome, isCurrent } from "@/services/schedules/due";
+import { isCurrent } from "@/services/schedules/due";
 import { templateOf } from "@/services/templates/registry";
 import { canManage } from "@/services/trackers/access";
 
-interface Props {
-  tracker: StoredTracker;
-  /** For a Home card: only what is pressing, with no frame and no way to the schedules. */
-  compact?: boolean;
-}
-
-function CurrentRows({ tracker, compact }: Props) {
+function CurrentRows({ tracker }: { tracker: StoredTracker }) {
   const [all = [], now] = useDue(tracker);
-  const items = compact ? dueOnHome(all, now) : all.filter(isCurrent);
+  const items = all.filter(isCurrent);
   if (items.length === 0) return null;
   return (
-    <View style={compact ? styles.rows : [styles.rows, styles.framed]}>
-      {compact && <Divider />}
-      <DueRows tracker={tracker} items={items} now={now} compact={compact} />
-      {!compact && <Divider />}
+    <View style={styles.rows}>
+      <DueRows tracker={tracker} items={items} now={now} />
+      <Divider />
     </View>
   );
 }
 
 /** When each of a tracker's schedules is next due, with the buttons that log it. */
-export function DueList({ tracker, compact }: Props) {
+export function DueList({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("schedules");
   const hasSchedules = tracker.schedules.length > 0;
-  const rows = hasSchedules && <CurrentRows tracker={tracker} compact={compact} />;
   const setUp = templateOf(tracker)?.schedules?.setUp ?? "any";
   return (
     <>
       <DoseClashes tracker={tracker} />
-      {compact && rows}
-      {!compact && (hasSchedules || canManage(tracker)) && (
+      {(hasSchedules || canManage(tracker)) && (
         <Card style={styles.card}>
-          {rows}
+          {hasSchedules && <CurrentRows tracker={tracker} />}
           <Row
             leading={<Icon name="calendar-clock-outline" size={20} tone="accent" />}
             style={styles.link}
@@ -61,6 +52,5 @@ export function DueList({ tracker, compact }: Props) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
   link: { gap: SPACE.sm },
-  rows: { gap: SPACE.sm },
-  framed: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+  rows: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 });

@@ -10,16 +10,18 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import type { Schedule } from "@/constants/schedule";
 import type { StoredTracker } from "@/db/trackers";
+import { useIsArchived } from "@/hooks/useArchive";
 import { openScheduleEditor, useDue } from "@/hooks/useSchedules";
 import { isKnown, scheduleName } from "@/services/schedules/match";
 import { ANY_ENTRY, purposeOf, purposesOf } from "@/services/schedules/purposes";
 import { canManage } from "@/services/trackers/access";
 
 export function SchedulesScreen({ tracker }: { tracker: StoredTracker }) {
-  const { t } = useTranslation("schedules");
+  const { t } = useTranslation(["schedules", "goals"]);
   const words = useScheduleWords(tracker.fields);
   const [items, now] = useDue(tracker);
   const isOwner = canManage(tracker);
+  const isArchived = useIsArchived(tracker.id);
 
   function rowFor(schedule: Schedule) {
     const name = scheduleName(tracker, schedule);
@@ -47,6 +49,7 @@ export function SchedulesScreen({ tracker }: { tracker: StoredTracker }) {
 
   return (
     <Screen title={t("title")} subtitle={tracker.name} backTo={`/tracker/${tracker.id}`}>
+      {isArchived && <Notice icon="archive-outline" message={t("goals:archive.silent")} />}
       {tracker.schedules.length > 0 ? (
         <RowGroup>{tracker.schedules.map(rowFor)}</RowGroup>
       ) : (

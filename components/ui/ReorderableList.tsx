@@ -1,11 +1,16 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
+import type { FlatList } from "react-native-gesture-handler";
 import { IconButton } from "@/components/ui/Button";
 import { LIST_PADDING } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/components/ui/theme";
+
+export interface ListHandle {
+  scrollToEnd(): void;
+}
 
 interface Props<Item> {
   items: Item[];
@@ -19,6 +24,7 @@ interface Props<Item> {
   header?: ReactElement | null;
   footer?: ReactElement | null;
   gap?: number;
+  ref?: Ref<ListHandle>;
 }
 
 const KEY_STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
@@ -67,6 +73,7 @@ export function ReorderableList<Item>(props: Props<Item>) {
   return (
     <>
       <DraggableFlatList
+        ref={props.ref as Ref<FlatList<Item>>}
         data={items}
         keyExtractor={keyOf}
         onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}

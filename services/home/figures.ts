@@ -1,7 +1,15 @@
 import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
+import { currentGoals } from "@/services/goals/rules";
 import type { Figure } from "@/services/insights/model";
 import { loadHeadline, loadSummary } from "@/services/insights/summary";
+import { templateOf } from "@/services/templates/registry";
+
+/** Goals take the place of the general figures, which would say the same. */
+export const leadsWithFigure = (tracker: TrackerWithFields): boolean =>
+  tracker.homeFigure !== null ||
+  templateOf(tracker)?.headline !== undefined ||
+  currentGoals(tracker).length === 0;
 
 /** The figures that the owner can put first on the Home card. */
 export async function listHomeFigures(session: Session, tracker: TrackerWithFields) {

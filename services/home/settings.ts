@@ -18,8 +18,15 @@ export const setTrackerArchived = (ctx: Context, trackerId: string, isArchived: 
     archivedSetting.set(tx, { ...(await archivedSetting.get(tx)), [trackerId]: isArchived }),
   );
 
-export const readIsCompact = async (session: Session): Promise<boolean> =>
-  (await layoutSetting.get(session))?.isCompact ?? false;
+export interface HomeSettings {
+  archivedIds: string[];
+  isCompact: boolean;
+}
+
+export const readHomeSettings = async (session: Session): Promise<HomeSettings> => ({
+  archivedIds: await readArchivedIds(session),
+  isCompact: (await layoutSetting.get(session))?.isCompact ?? false,
+});
 
 export const setCompact = (ctx: Context, isCompact: boolean) =>
   ctx.db.write((tx) => layoutSetting.set(tx, { isCompact }));

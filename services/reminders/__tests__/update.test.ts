@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { sharedBaby } from "@/__tests__/helpers/syncScenes";
 import { log, valuesOf } from "@/__tests__/helpers/testContext";
 import { i18n } from "@/locales/index";
+import { setTrackerArchived } from "@/services/home/settings";
 import { deleteEntry } from "@/services/logging/trash";
 import { changeChoices, scheduleKey } from "@/services/reminders/choices";
 import { MOST_PENDING, snoozed, updateReminders } from "@/services/reminders/update";
@@ -265,4 +266,14 @@ describe("a timer", () => {
     await discardTimer(ctx, timer);
     expect([await system.update(), system.shown()]).toEqual([[], []]);
   });
+});
+
+test("an archived tracker rings nothing, and its reminders come back with it", async () => {
+  const { ctx, tracker, system } = await withIron(daily("08:00"));
+  const pending = await system.update();
+  expect(pending.length).toBeGreaterThan(0);
+  await setTrackerArchived(ctx, tracker.id, true);
+  expect(await system.update()).toEqual([]);
+  await setTrackerArchived(ctx, tracker.id, false);
+  expect(await system.update()).toEqual(pending);
 });

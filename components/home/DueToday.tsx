@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { DueRows } from "@/components/schedules/DueRows";
+import { Card, Divider, SectionTitle } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { TrackerTint } from "@/components/ui/TrackerTint";
+import { SPACE, TARGET } from "@/components/ui/theme";
+import type { StoredTracker } from "@/db/trackers";
+import { useDue } from "@/hooks/useSchedules";
+import type { DueGroup } from "@/services/home/dueToday";
+
+interface GroupProps {
+  tracker: StoredTracker;
+  scheduleIds: string[];
+  visit: number;
+}
+
+/** It does not shrink during a visit, so that no button slides under a thumb once a row is done. */
+function Group({ tracker, scheduleIds, visit }: GroupProps) {
+  const [all = [], now] = useDue(tracker);
+  const items = all.filter(({ schedule }) => scheduleIds.includes(schedule.id));
+  const [tallest, setTallest] = useState({ visit, height: 0 });
+  const kept = tallest.visit === visit ? tallest.height : 0;
+  return (
+    <View role="group" aria-label={tracker.name}>
+      <View style={styles.name}>
+        <Icon name={tracker.icon} size={20} tone="accent" />
+        <Text variant="label" tone="accent" numberOfLines={1} style={styles.shrink}>
+          {tracker.name}
+        </Text>
+      </View>
+      <View style={{ minHeight: Math.max(kept, scheduleIds.length * TARGET) }}>
+        <View
+          style={styles.rows}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > kept && setTallest({ visit, height: layout.height })
+          }
+        >
+          <DueRows compact tracker={tracker} items={items} now={now} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  trackers: StoredTracker[];
+  groups: DueGroup[];
+  visit: number;
+}
+
+/** What is due today or overdue, in every tracker. */
+export function DueToday({ trackers, groups, visit }: Props) {
+  const { t } = useTranslation("goals");
+  const shown = groups.flatMap(({ trackerId, scheduleIds }) =>
+    trackers.filter(({ id }) => id === trackerId).map((tracker) => ({ tracker, scheduleIds })),
+  );
+  if (shown.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <SectionTitle>{t("home.dueToday")}</SectionTitle>
+      <Card style={styles.card}>
+        {shown.map((group, index) => (
+          <TrackerTint key={group.tracker.id} color={group.tracker.color}>
+            {index > 0 && <Divider />}
+            <Group {...group} visit={visit} />
+          </TrackerTint>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.sm, paddingBottom: SPACE.lg },
+  card: { padding: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
+  name: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  shrink: { flexShrink: 1 },
+  rows: { gap: SPACE.xs },
+});
