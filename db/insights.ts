@@ -64,12 +64,14 @@ export async function listLogged(
   const instants = [since, until].filter((bound) => bound !== undefined);
   const [order, past] = oldestFirst ? ["asc", ">"] : ["desc", "<"];
   const afterLast = `occurredAt ${past}= ? and (occurredAt ${past} ? or rowid ${past} ?) and `;
+  // Between two instants, SQLite would rather walk through the entries of every kind.
+  const index = filter.kind === undefined ? "" : "indexed by entries_by_kind";
   const logged: Logged[] = [];
   let position: SqlValue[] = [];
   for (;;) {
     const rows = await readCells(
       session,
-      `where ${position.length > 0 ? afterLast : ""}${sql} ${bounds} and skipped = 0
+      `${index} where ${position.length > 0 ? afterLast : ""}${sql} ${bounds} and skipped = 0
        order by occurredAt ${order}, rowid ${order} limit ?`,
       [...position, ...params, ...instants, Math.min(LOGGED_PAGE, limit - logged.length)],
     );

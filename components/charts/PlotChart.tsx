@@ -5,7 +5,7 @@ import { Bars } from "@/components/charts/Bars";
 import { Lines } from "@/components/charts/Lines";
 import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
 import { useChartWords } from "@/components/charts/useChartWords";
-import { useSeriesColors } from "@/components/charts/useSeriesColors";
+import { useLookTheme, useSeriesColors } from "@/components/charts/useSeriesColors";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
@@ -20,18 +20,11 @@ const ICON = 20;
 const LETTER_WIDTH = 7.5;
 const TICK_WIDTH = 72;
 
-function useValueLabels({ measure, icons }: Plot, { ticks, factor }: ValueAxis) {
-  const { t } = useTranslation();
+function useValueLabels({ icons }: Plot, { ticks }: ValueAxis) {
   const format = useFormat();
   const labels = ticks.map((tick) => ({ text: format.number(tick, 6), icon: icons?.[tick] }));
   const widths = labels.map(({ text, icon }) => (icon ? ICON : text.length * LETTER_WIDTH));
-  const timeUnit = t(factor === 3600 ? "duration.hours" : "duration.minutes");
-  const unit = [measure.unit, measure.per].filter(Boolean).join("/");
-  return {
-    labels,
-    unit: measure.kind === "duration" ? timeUnit : unit,
-    gutter: Math.max(...widths) + SPACE.sm,
-  };
+  return { labels, gutter: Math.max(...widths) + SPACE.sm };
 }
 
 interface Props {
@@ -44,6 +37,7 @@ export function PlotChart({ plot, title }: Props) {
   const { t } = useTranslation("insights");
   const theme = useAppTheme();
   const colorAt = useSeriesColors();
+  const themeOf = useLookTheme();
   const word = useWording();
   const words = useChartWords();
   const [width, setWidth] = useState(0);
@@ -51,8 +45,12 @@ export function PlotChart({ plot, title }: Props) {
 
   const { points, series } = plot;
   const axis = valueAxis(plot);
-  const { labels, unit, gutter } = useValueLabels(plot, axis);
-  const colors = plot.places?.map(colorAt) ?? [theme.colors.mark];
+  const { labels, gutter } = useValueLabels(plot, axis);
+  const unit = words.unit(plot, axis);
+  const colors = series.map((_, at) => {
+    const [look, place] = [plot.looks?.[at], plot.places?.[at]];
+    return look || place === undefined ? themeOf(look).colors.mark : colorAt(place);
+  });
   const isBars = plot.type === "bars";
   const Marks = isBars ? Bars : Lines;
   const places = points.map((point, at) =>

@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Line, Rect } from "react-native-svg";
 import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
 import { useChartWords } from "@/components/charts/useChartWords";
-import { useSeriesColors } from "@/components/charts/useSeriesColors";
+import { useLookTheme } from "@/components/charts/useSeriesColors";
 import { Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
 import type { Rhythm, RhythmMark } from "@/services/insights/model";
+import { RHYTHM_PLACES, seriesColor } from "@/services/insights/seriesColors";
 import { DAY, type Day, HOUR } from "@/utils/time";
 
 const GUTTER = 52;
@@ -18,22 +19,27 @@ const ROOMY = { rowHeight: 32, band: 18, dot: 2.5 };
 /** A month has to fit on the screen together with its readout. */
 const TIGHT = { rowHeight: 14, band: 8, dot: 1.25 };
 const SHAPES = { night: "block", nap: "block", feed: "tick", diaper: "dot" } as const;
-/** Places among the series colours. Night and naps match the sleep chart. */
-const PLACES = { night: 0, nap: 1, feed: 2, diaper: 3 };
 
 /** A row for each day, from the day's start to its end: sleep as bands, feeds as ticks. */
 export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }) {
   const { t } = useTranslation("insights");
   const { colors } = useAppTheme();
-  const colorAt = useSeriesColors();
+  const themeOf = useLookTheme();
   const format = useFormat();
   const words = useChartWords();
   const [width, setWidth] = useState(0);
   const [touch, setTouch] = useState<{ x: number; y: number } | null>(null);
 
-  const { rows, dayStartHour } = rhythm;
+  const { rows, dayStartHour, looks } = rhythm;
   const { rowHeight, band, dot } = rows.length > 14 ? TIGHT : ROOMY;
-  const colorOf = (activity: RhythmMark["activity"]) => colorAt(PLACES[activity]);
+  const sleepColor = seriesColor(themeOf(looks?.sleep));
+  // Night and naps match the sleep chart.
+  const palette = {
+    night: sleepColor(RHYTHM_PLACES.night),
+    nap: sleepColor(RHYTHM_PLACES.nap),
+    feed: themeOf(looks?.feed).colors.mark,
+    diaper: themeOf(looks?.diaper).colors.mark,
+  };
   const xOf = (day: Day, wall: number) => (width * (wall - day * DAY - dayStartHour * HOUR)) / DAY;
 
   const row = touch
@@ -55,7 +61,7 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
   function draw(day: Day, mark: RhythmMark, index: number) {
     const x = xOf(day, mark.from);
     const paint = {
-      fill: colorOf(mark.activity),
+      fill: palette[mark.activity],
       ...(mark === chosen && { stroke: colors.onSurface, strokeWidth: 1.5 }),
     };
     if (mark.activity === "diaper")
@@ -142,7 +148,7 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
       <Legend
         items={(["night", "nap", "feed", "diaper"] as const).map((activity) => ({
           label: t(`activities.${activity}`),
-          color: colorOf(activity),
+          color: palette[activity],
           shape: SHAPES[activity],
         }))}
       />

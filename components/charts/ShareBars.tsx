@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useLookTheme } from "@/components/charts/useSeriesColors";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
@@ -8,9 +9,10 @@ import type { Shares } from "@/services/insights/model";
 /** Each part is named and numbered beside its bar, so it is its own text equivalent. */
 export function ShareBars({ shares }: { shares: Shares }) {
   const { colors } = useAppTheme();
+  const themeOf = useLookTheme();
   const format = useFormat();
   const word = useWording();
-  return shares.parts.map(({ label, amount, share }, rank) => (
+  return shares.parts.map(({ label, amount, share, look }, rank) => (
     // biome-ignore lint/suspicious/noArrayIndexKey: two parts can share a label, and hold no state.
     <View key={rank} accessible style={styles.part}>
       <View style={styles.line}>
@@ -23,7 +25,12 @@ export function ShareBars({ shares }: { shares: Shares }) {
         </Text>
       </View>
       <View style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
-        <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: colors.mark }]} />
+        <View
+          style={[
+            styles.bar,
+            { width: `${share * 100}%`, backgroundColor: themeOf(look).colors.mark },
+          ]}
+        />
       </View>
     </View>
   ));

@@ -1,13 +1,17 @@
-import { useAppTheme } from "@/components/ui/theme";
-import { shadeOf } from "@/utils/color";
+import { themeFor, useAppTheme } from "@/components/ui/theme";
+import type { Look } from "@/services/insights/model";
+import { seriesColor } from "@/services/insights/seriesColors";
+import { lookOf } from "@/services/trackers/looks";
 
-/**
- * The colour of a series by its place among its chart's. The first two are the tracker's own in
- * two lightnesses, which also tells them apart without colour vision.
- */
-export function useSeriesColors(): (place: number) => string {
-  const { colors, chartColors, dark } = useAppTheme();
-  const tint = shadeOf(colors.mark, dark ? [0.52, 0.08] : [0.76, 0.1]);
-  const palette = [colors.primary, tint, ...chartColors.slice(1)];
-  return (place) => palette[place % palette.length] ?? colors.mark;
+export const useSeriesColors = () => seriesColor(useAppTheme());
+
+export const accentOf = (look: Look | undefined) => look && lookOf(look.field, look.option).color;
+
+/** Gives the theme in a kind's colour or, for no kind, the one in use. */
+export function useLookTheme() {
+  const theme = useAppTheme();
+  return (look: Look | undefined) => {
+    const accent = accentOf(look);
+    return accent ? themeFor(accent, theme.dark) : theme;
+  };
 }

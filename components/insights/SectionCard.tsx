@@ -6,11 +6,13 @@ import { FigureRows } from "@/components/charts/FigureRows";
 import { PlotChart } from "@/components/charts/PlotChart";
 import { RhythmChart } from "@/components/charts/RhythmChart";
 import { ShareBars } from "@/components/charts/ShareBars";
+import { accentOf } from "@/components/charts/useSeriesColors";
 import { FigureTile } from "@/components/insights/FigureTile";
 import { SettingChoice } from "@/components/insights/SettingChoice";
 import { IconButton } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
+import { TrackerTint } from "@/components/ui/TrackerTint";
 import { SPACE } from "@/components/ui/theme";
 import { useWording } from "@/hooks/useWording";
 import type { Chart, Figure, Section } from "@/services/insights/model";
@@ -69,11 +71,13 @@ export function SectionCard({ section, trackerId }: Props) {
         )
       }
     >
-      {figures.length > 0 && <Figures figures={figures} />}
-      {figures.length > 0 && chart && <Divider />}
-      {chart && <Drawing chart={chart} title={title} asList={asList} />}
+      <TrackerTint color={accentOf(section.look)}>
+        {figures.length > 0 && <Figures figures={figures} />}
+        {figures.length > 0 && chart && <Divider />}
+        {chart && <Drawing chart={chart} title={title} asList={asList} />}
+      </TrackerTint>
       {note ? (
-        <Text variant={chart ? "caption" : "small"} tone="muted">
+        <Text variant={chart || figures.length > 0 ? "caption" : "small"} tone="muted">
           {word(note)}
         </Text>
       ) : null}

@@ -5,6 +5,7 @@ import { insertEntries } from "@/services/logging/entries";
 import { TEMPLATE_KEYS, type TemplateKey } from "@/services/templates/registry";
 import { draftFromTemplate } from "@/services/trackers/templates";
 import { insertTracker } from "@/services/trackers/trackers";
+import { dayOf, momentAt } from "@/utils/time";
 
 interface DemoSettings {
   language: string;
@@ -23,8 +24,10 @@ export function seedTracker(
     const draft = draftFromTemplate(templateKey, { language, region, newId: tx.newId });
     const script = { templateKey, fields: draft.fields, language, now: tx.now, seed };
     const entries = demoEntries(script, size);
-    const schedules = demoSchedules(script, entries[0]?.occurredAt ?? tx.now, tx.newId);
-    const trackerId = await insertTracker(tx, draft, schedules);
+    const began = entries[0]?.occurredAt ?? tx.now;
+    const schedules = demoSchedules(script, began, tx.newId);
+    const details = storyOf(templateKey).details?.(dayOf(momentAt(began)));
+    const trackerId = await insertTracker(tx, { ...draft, details }, schedules);
     await insertEntries(tx, trackerId, entries);
     return trackerId;
   });

@@ -1,4 +1,4 @@
-import type { FieldValue } from "@/constants/model";
+import type { Details, FieldValue } from "@/constants/model";
 import type { Rule, Supply } from "@/constants/schedule";
 import type { Random } from "@/services/demo/random";
 import type { DemoWords } from "@/services/demo/words";
@@ -37,6 +37,7 @@ export interface Story {
   /** A little under the real rate, so that days worked out from it hold enough entries. */
   entriesPerDay: number;
   entries(setting: Setting): Iterable<DemoEntry>;
+  details?(firstDay: Day): Details;
   schedules(words: DemoWords, today: Day): DemoSchedule[];
 }
 

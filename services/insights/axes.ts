@@ -1,4 +1,4 @@
-import type { Plot, Span, Step } from "@/services/insights/model";
+import type { LabelledSpan, Plot, Span, Step } from "@/services/insights/model";
 import { fittedPeriod, spansOf } from "@/services/insights/periods";
 import { present } from "@/services/insights/phrases";
 import { sum } from "@/utils/numbers";
@@ -50,7 +50,11 @@ export const placeOf = (plot: Span, { from, to }: Span): number =>
   ((from + to + 1) / 2 - plot.from) / (plot.to + 1 - plot.from);
 
 /** The days, weeks, months or years to label, thinned from the latest back to fit `most`. */
-export function timeAxis(plot: Plot, most: (step: Step) => number): { step: Step; spans: Span[] } {
+export function timeAxis(
+  plot: Plot,
+  most: (step: Step) => number,
+): { step: Step; spans: LabelledSpan[] } {
+  if (plot.ticks) return { step: plot.step, spans: plot.ticks };
   const isRegular = plot.step !== "day" || plot.points.length === plot.to - plot.from + 1;
   const fitted = fittedPeriod(plot, { today: plot.to, weekStart: 1 });
   const isOwn = isRegular && (plot.step !== "day" || fitted.step === "day");

@@ -21,6 +21,7 @@ import {
   entriesAsked,
   isReading,
   kindLabel,
+  kindLook,
   type Scope,
   type Subject,
 } from "@/services/insights/scope";
@@ -98,9 +99,11 @@ export function readingsContent(period: Period, field: Field, data: Datum[]): Co
 export function choiceShares(entries: readonly Logged[], field: Field) {
   const chosen = entries.flatMap(({ values }) => values[field.id] ?? []).map(String);
   const isText = field.type === "text";
+  const isKind = field.type === "select" && !field.showWhen;
   const parts = [...groupBy(chosen, isText ? foldText : String).values()].map((group) => {
     const last = group.at(-1) ?? "";
-    return { label: isText ? last : optionLabel(field, last), value: group.length };
+    const look = isKind ? { field, option: last } : undefined;
+    return { label: isText ? last : optionLabel(field, last), value: group.length, look };
   });
   return sharesOf(COUNT, parts, { whole: entries.length });
 }
@@ -149,7 +152,11 @@ function byKindContent({ tracker }: Scope, { field, kind }: Subject, entries: Lo
     const value = totalOf(dataOf(group, field));
     return value === null
       ? []
-      : { label: name === null ? say("others") : optionLabel(kindField, name), value };
+      : {
+          label: name === null ? say("others") : optionLabel(kindField, name),
+          value,
+          look: kindLook(tracker, name),
+        };
   });
   const title = say("sections.by", { what: field.label, choice: kindField.label });
   return parts.length > 1
@@ -166,7 +173,8 @@ export function subjectSections(
   const entries = entriesAsked(scope.tracker.fields, scope.entries, subject);
   const content = contentOf(scope, subject, entries);
   if (!content?.chart) return [];
-  const sections: Section[] = [{ id: subject.id, topic, title: subject.label, ...content }];
+  const look = kindLook(scope.tracker, subject.kind);
+  const sections: Section[] = [{ id: subject.id, topic, title: subject.label, look, ...content }];
   const byKind = byKindContent(scope, subject, entries);
   if (byKind?.chart) sections.push({ id: `${subject.id}.byKind`, topic, figures: [], ...byKind });
   return sections;

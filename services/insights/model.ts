@@ -59,7 +59,18 @@ export interface Span {
   to: Day;
 }
 
-export interface Point extends Span {
+/** The option, usually a kind, whose colour something is drawn in. `lookOf` gives the colour. */
+export interface Look {
+  field: Field;
+  option: string;
+}
+
+export interface LabelledSpan extends Span {
+  /** Such as the age on that day. */
+  label?: Phrase;
+}
+
+export interface Point extends LabelledSpan {
   /** One for each series. Null is a gap: nothing was logged. */
   values: (number | null)[];
 }
@@ -70,6 +81,10 @@ export interface Plot extends Span {
   series: Phrase[];
   /** Where a plot can have several series, each one's place among them, so that it keeps its colour. */
   places?: number[];
+  /** For each series that is a kind. */
+  looks?: (Look | undefined)[];
+  /** Labels for the time axis, in place of dates. */
+  ticks?: LabelledSpan[];
   /** How long a point lasts. */
   step: Step;
   points: Point[];
@@ -84,7 +99,7 @@ export interface Plot extends Span {
 export interface Shares {
   type: "shares";
   /** Largest first, unless the choices have an order of their own. */
-  parts: { label: Phrase; amount: Amount; share: number }[];
+  parts: { label: Phrase; amount: Amount; share: number; look?: Look }[];
 }
 
 export interface RhythmMark {
@@ -97,6 +112,7 @@ export interface RhythmMark {
 export interface Rhythm {
   type: "rhythm";
   dayStartHour: number;
+  looks?: Record<"sleep" | "feed" | "diaper", Look | undefined>;
   /** Newest first. */
   rows: { day: Day; marks: RhythmMark[] }[];
 }
@@ -124,6 +140,8 @@ export interface Section {
   id: string;
   topic: Topic;
   title: Phrase;
+  /** For a card about one kind. */
+  look?: Look;
   figures: Figure[];
   /** Null when there is nothing to draw; the note then says what it needs. */
   chart: Chart | null;

@@ -20,9 +20,12 @@ export const sentences = (...parts: (Phrase | null | undefined | false)[]): Phra
 });
 
 export const COUNT: Measure = { kind: "number", unit: null, digits: 1 };
+export const PERCENT: Measure = { kind: "number", unit: "%", digits: 1 };
 export const DURATION: Measure = { kind: "duration", unit: "s", digits: 0 };
 
 export const amountOf = (measure: Measure, value: number): Amount => ({ ...measure, value });
+
+export const signed = (amount: Amount): Amount => ({ ...amount, isSigned: true });
 
 /** Null stays null, so that an unknown never reads as a zero. */
 export const maybeAmount = (measure: Measure, value: number | null): Amount | null =>

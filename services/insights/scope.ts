@@ -1,7 +1,7 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
-import type { Section } from "@/services/insights/model";
+import type { Look, Section } from "@/services/insights/model";
 import type { Period } from "@/services/insights/periods";
 import { kindFieldOf, optionLabel, shownFields } from "@/services/trackers/fields";
 
@@ -31,6 +31,11 @@ export async function stepByStep({ pause }: Scope, steps: (() => Found | Promise
 export function kindLabel({ fields }: TrackerWithFields, kind: string | null): string {
   const kindField = kindFieldOf(fields);
   return kindField && kind !== null ? optionLabel(kindField, kind) : "";
+}
+
+export function kindLook({ fields }: TrackerWithFields, kind: string | null): Look | undefined {
+  const field = kindFieldOf(fields);
+  return field && kind !== null ? { field, option: kind } : undefined;
 }
 
 /** The kinds that a field is tied to, through any selects between; null if it belongs to all. */

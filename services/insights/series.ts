@@ -1,10 +1,10 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import type { Measure, Phrase, Plot, Shares } from "@/services/insights/model";
+import type { Look, Measure, Phrase, Plot, Shares } from "@/services/insights/model";
 import { isWithin, type Period, spansOf } from "@/services/insights/periods";
 import { amountOf, say } from "@/services/insights/phrases";
 import { fromBase } from "@/services/trackers/units";
-import { sum } from "@/utils/numbers";
+import { median, sum } from "@/utils/numbers";
 import type { Day } from "@/utils/time";
 
 export interface Datum {
@@ -60,6 +60,9 @@ export const meanOf = (data: readonly Datum[]): number | null =>
     sum(data.map(({ weight = 1 }) => weight)),
   );
 
+export const medianOf = (data: readonly Datum[]): number | null =>
+  median(data.map(({ value }) => value));
+
 export const highestOf = (data: readonly Pick<Datum, "value">[]): number | null =>
   data.length > 0 ? data.reduce((most, { value }) => Math.max(most, value), -Infinity) : null;
 
@@ -81,18 +84,26 @@ export function dailyAverages(series: readonly Datum[][], today: Day): (number |
 }
 
 /** How a week's or a month's data become one bar or point. */
-type Fold = "total" | "mean" | "perDay";
+const FOLDS = { total: totalOf, mean: meanOf, median: medianOf };
+type Fold = keyof typeof FOLDS | "perDay";
+
+export interface Series {
+  label: Phrase;
+  data: Datum[];
+  look?: Look;
+}
 
 interface PlotSettings extends Pick<Plot, "type" | "measure" | "scale" | "icons"> {
   fold: Fold;
-  series: { label: Phrase; data: Datum[] }[];
+  series: Series[];
 }
 
 /** Null when nothing was logged in the period. */
 export function plotOf(period: Period, { fold, series, ...settings }: PlotSettings): Plot | null {
   const drawn = series
-    .map(({ label, data }, place) => ({
+    .map(({ label, data, look }, place) => ({
       label,
+      look,
       place,
       data: data.filter(({ day }) => isWithin(period, day)),
     }))
@@ -104,7 +115,7 @@ export function plotOf(period: Period, { fold, series, ...settings }: PlotSettin
     const days = Array.from({ length: span.to - span.from + 1 }, (_, index) => span.from + index);
     const parts = byDay.map((groups) => days.flatMap((day) => groups.get(day) ?? []));
     if (fold === "perDay") return { ...span, values: dailyAverages(parts, period.today) };
-    return { ...span, values: parts.map(fold === "total" ? totalOf : meanOf) };
+    return { ...span, values: parts.map(FOLDS[fold]) };
   });
   return {
     ...settings,
@@ -114,6 +125,7 @@ export function plotOf(period: Period, { fold, series, ...settings }: PlotSettin
     isPerDay: fold === "perDay",
     series: drawn.map(({ label }) => label),
     places: series.length > 1 ? drawn.map(({ place }) => place) : undefined,
+    looks: drawn.some(({ look }) => look) ? drawn.map(({ look }) => look) : undefined,
     points,
   };
 }
@@ -135,13 +147,16 @@ export function lineThrough(
 
 const MOST_SHARES = 12;
 
-/** Each part against `whole`, which is their sum unless given. A part below zero has no share. */
+/**
+ * Each part against `whole`, which is their sum unless given. A part below zero has no share.
+ * Null where every part is the whole or nothing, since a bar of 100% says nothing.
+ */
 export function sharesOf(
   measure: Measure,
-  parts: { label: Phrase; value: number }[],
+  parts: { label: Phrase; value: number; look?: Look }[],
   { whole = sum(parts.map(({ value }) => Math.max(0, value))), keepOrder = false } = {},
 ): Shares | null {
-  if (!(whole > 0) || parts.length === 0) return null;
+  if (!(whole > 0) || parts.every(({ value }) => value === whole || value === 0)) return null;
   const ordered = keepOrder ? [...parts] : [...parts].sort((a, b) => b.value - a.value);
   if (ordered.length > MOST_SHARES) {
     const rest = ordered.splice(MOST_SHARES - 1);
@@ -149,8 +164,9 @@ export function sharesOf(
   }
   return {
     type: "shares",
-    parts: ordered.map(({ label, value }) => ({
+    parts: ordered.map(({ label, value, look }) => ({
       label,
+      look,
       amount: amountOf(measure, value),
       share: Math.min(1, Math.max(0, value) / whole),
     })),

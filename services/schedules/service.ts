@@ -5,6 +5,7 @@ import type { StoredTracker } from "@/db/trackers";
 import { type Logged, upToNow } from "@/services/schedules/history";
 import { liveField } from "@/services/schedules/match";
 import { currentOccurrences, dayAt } from "@/services/schedules/occurrences";
+import { dayOfReading } from "@/services/schedules/pace";
 import type { Timing } from "@/services/schedules/rules";
 import { type DueState, type ServiceStatus, stateOnDay } from "@/services/schedules/status";
 import { DAY, dayOf, startOfDay } from "@/utils/time";
@@ -80,7 +81,11 @@ export async function serviceStatus(
         );
   const notedIn = logged ? "entry" : "rule";
   const lacksReading = meterField && doneAt !== null && !meter ? notedIn : null;
-  return { state, dueDay, dueReading, distanceLeft, lacksReading };
+  const distanceDay =
+    meterField && dueReading !== null && Number(distanceLeft) > NOISE
+      ? await dayOfReading(session, tracker, meterField, dueReading)
+      : undefined;
+  return { state, dueDay, dueReading, distanceLeft, distanceDay, lacksReading };
 }
 
 /** Whether the rule's own "last done" is more recent than an entry. */

@@ -21,6 +21,8 @@ export interface ServiceStatus extends DayStatus {
   /** These two are in the meter's base unit. What is left is negative once it has passed. */
   dueReading: number | null;
   distanceLeft: number | null;
+  /** The day on which the due reading will be reached at the recent pace, if that is known. */
+  distanceDay?: Day;
   /** Where the last work is noted with no meter reading, so that no distance can be counted. */
   lacksReading: "entry" | "rule" | null;
 }

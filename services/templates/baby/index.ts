@@ -1,7 +1,11 @@
 import { TRACKER_COLORS } from "@/constants/themes";
+import { babySubtitle } from "@/services/templates/baby/age";
 import { babyStory } from "@/services/templates/baby/demo";
 import { babyFields } from "@/services/templates/baby/fields";
 import { babyImportHints } from "@/services/templates/baby/importHints";
+import { babyLinkedValues } from "@/services/templates/baby/linkedValues";
+import { babyReport } from "@/services/templates/baby/report";
+import { babyRows } from "@/services/templates/baby/rows";
 import { babySchedules } from "@/services/templates/baby/schedules";
 import { babyInsights } from "@/services/templates/baby/sections";
 import { babyHeadline, babySummary } from "@/services/templates/baby/summary";
@@ -58,9 +62,14 @@ export const baby: Template = {
     { type: "diaper", diaper: "wet" },
     { type: "diaper", diaper: "dirty" },
   ],
+  subtitle: (tracker, today) => babySubtitle(tracker, today),
+  linkedValues: (typing) => babyLinkedValues(typing),
+  timelineReading: "temperature",
   schedules: babySchedules,
   headline: (session, tracker) => babyHeadline(session, tracker),
   summary: (session, tracker) => babySummary(session, tracker),
+  rows: () => babyRows,
+  report: () => babyReport,
   insights: () => babyInsights,
   demo: () => babyStory,
   importHints: () => babyImportHints,

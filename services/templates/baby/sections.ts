@@ -1,9 +1,8 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { keptWhenEmpty } from "@/services/insights/fieldSections";
-import type { Measure, Phrase, Section } from "@/services/insights/model";
-import { averageNote } from "@/services/insights/notes";
-import { isWithin, type Period } from "@/services/insights/periods";
+import type { Section } from "@/services/insights/model";
+import { isWithin } from "@/services/insights/periods";
 import {
   COUNT,
   DURATION,
@@ -15,50 +14,46 @@ import {
   sayCount,
   sentences,
 } from "@/services/insights/phrases";
-import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
+import { kindLabel, kindLook, type Scope, stepByStep } from "@/services/insights/scope";
 import {
   countsOf,
-  type Datum,
   dailyAverages,
   dataOf,
   groupBy,
   highestOf,
   ofKind,
-  plotOf,
 } from "@/services/insights/series";
+import { ageSection } from "@/services/templates/baby/age";
 import { FEED_KINDS } from "@/services/templates/baby/fields";
+import { firstsSections } from "@/services/templates/baby/firsts";
 import { growthSections } from "@/services/templates/baby/growth";
+import { milkStoreSection, pumpingSection } from "@/services/templates/baby/milk";
+import { perDay } from "@/services/templates/baby/perDay";
 import { rhythmOf } from "@/services/templates/baby/rhythm";
 import { type SleepPiece, sleepData, splitSleeps } from "@/services/templates/baby/sleep";
+import { sleepTrendSections } from "@/services/templates/baby/sleepTrends";
 import { diapersThatAre, ongoingEntry, sleepsBefore } from "@/services/templates/baby/summary";
 import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, optionLabel } from "@/services/trackers/fields";
-import { median, sum } from "@/utils/numbers";
+import { median } from "@/utils/numbers";
 import { SECOND } from "@/utils/time";
 
 const RHYTHM_DAYS = 30;
 
-/** Stacked bars of a day's total or, over longer steps, of the average day. */
-function perDay(period: Period, measure: Measure, series: { label: Phrase; data: Datum[] }[]) {
-  const all = series.map(({ data }) => data);
-  const averages = dailyAverages(all, period.today);
-  const logged = present(averages);
-  return {
-    averages: averages.map((average) => maybeAmount(measure, average)),
-    overall: figure("average", maybeAmount(measure, logged.length > 0 ? sum(logged) : null)),
-    chart: plotOf(period, { type: "bars", fold: "perDay", measure, series }),
-    note: averageNote(all, period.today),
-  };
-}
-
 function rhythmSection({ period, tracker, entries }: Scope, sleep: SleepPiece[]): Section {
   const from = Math.max(period.from, period.to - RHYTHM_DAYS + 1);
+  const rhythm = rhythmOf({ from, to: period.to }, tracker.dayStartHour, entries, sleep);
+  const looks = {
+    sleep: kindLook(tracker, "sleep"),
+    feed: kindLook(tracker, "breastfeed"),
+    diaper: kindLook(tracker, "diaper"),
+  };
   return keptWhenEmpty({
     id: "rhythm",
     topic: "overview",
     title: say("sections.rhythm"),
     figures: [],
-    chart: rhythmOf({ from, to: period.to }, tracker.dayStartHour, entries, sleep),
+    chart: rhythm && { ...rhythm, looks },
     note: sentences(
       say("notes.rhythm"),
       from > period.from && sayCount("notes.lastDays", RHYTHM_DAYS),
@@ -66,7 +61,11 @@ function rhythmSection({ period, tracker, entries }: Scope, sleep: SleepPiece[])
   });
 }
 
-function sleepSection({ period, entries }: Scope, sleep: SleepPiece[], duration: Field): Section {
+function sleepSection(
+  { period, tracker, entries }: Scope,
+  sleep: SleepPiece[],
+  duration: Field,
+): Section {
   const { averages, overall, chart, note } = perDay(period, DURATION, [
     { label: say("figures.night"), data: sleepData(sleep.filter(({ isNap }) => !isNap)) },
     { label: say("figures.naps"), data: sleepData(sleep.filter(({ isNap }) => isNap)) },
@@ -76,6 +75,7 @@ function sleepSection({ period, entries }: Scope, sleep: SleepPiece[], duration:
     id: "sleep",
     topic: "sleep",
     title: say("sections.sleep"),
+    look: kindLook(tracker, "sleep"),
     figures: known([
       overall,
       figure("longestSleep", maybeAmount(DURATION, longest)),
@@ -101,6 +101,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
     COUNT,
     FEED_KINDS.map((kind) => ({
       label: kindLabel(tracker, kind),
+      look: kindLook(tracker, kind),
       data: countsOf(ofKind(entries, kind)),
     })),
   );
@@ -134,6 +135,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
       id: "nursing",
       topic: "feeding",
       title: say("sections.nursing"),
+      look: kindLook(tracker, "breastfeed"),
       figures: known([nursing.overall, ...bySide]),
       chart: nursing.chart,
       note: nursing.note,
@@ -142,6 +144,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
       id: "solids",
       topic: "feeding",
       title: say("sections.perDay", { what: solidsLabel }),
+      look: kindLook(tracker, "solids"),
       figures: known([solids.overall]),
       chart: solids.chart,
       note: solids.note,
@@ -149,7 +152,7 @@ function feedingSections({ period, tracker, entries }: Scope): Section[] {
   ]);
 }
 
-function diaperSection({ period, entries }: Scope, field: Field): Section {
+function diaperSection({ period, tracker, entries }: Scope, field: Field): Section {
   const diapers = ofKind(entries, "diaper");
   const byState = groupBy(diapers, ({ values }) => String(values[field.id] ?? ""));
   const states = [...new Set([...field.options, ...byState.keys()])];
@@ -171,6 +174,7 @@ function diaperSection({ period, entries }: Scope, field: Field): Section {
     id: "diapers",
     topic: "diapers",
     title: say("sections.diapers"),
+    look: kindLook(tracker, "diaper"),
     figures: known([
       overall,
       figure("wetPerDay", average("wet")),
@@ -183,7 +187,9 @@ function diaperSection({ period, entries }: Scope, field: Field): Section {
 
 async function babySections(scope: Scope): Promise<Section[]> {
   const { session, tracker, period, entries } = scope;
-  const [duration, diaper] = ["duration", "diaper"].map((key) => fieldByKey(tracker.fields, key));
+  const [amount, duration, diaper] = ["amount", "duration", "diaper"].map((key) =>
+    fieldByKey(tracker.fields, key),
+  );
   const earlier = await sleepsBefore(session, tracker, period.from);
   const ongoing = await ongoingEntry(session, tracker);
   const sleeps = ofKind(present([...earlier, ...entries, ongoing]), "sleep");
@@ -193,9 +199,14 @@ async function babySections(scope: Scope): Promise<Section[]> {
   return stepByStep(scope, [
     () => rhythmSection(scope, sleep),
     () => feedingSections(scope),
+    () => amount && pumpingSection(scope, amount),
+    () => amount && milkStoreSection(scope, amount),
     () => duration && sleepSection(scope, sleep, duration),
+    () => duration && sleepTrendSections(scope, duration),
     () => diaper && diaperSection(scope, diaper),
+    () => ageSection(scope),
     () => growthSections(scope),
+    () => firstsSections(scope),
   ]);
 }
 
@@ -220,6 +231,12 @@ export const babyInsights: TemplateInsights = {
   replaces: [
     ...["left", "right", "lastSide"].map((key) => `breastfeed.${key}`),
     ...["weight", "length", "head"].map((key) => `growth.${key}`),
+    ...["amount", "leftAmount", "rightAmount"].map((key) => `pump.${key}`),
+    "milkStore.inStore",
+    "solids.food",
+    "solids.reaction",
+    "milestone.milestone",
+    "vaccination.vaccine",
     "sleep.duration",
     "diaper.diaper",
     // Doses of different medicines do not add up.

@@ -2,9 +2,22 @@ import { LIMITS } from "@/constants/limits";
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { storedNumber } from "@/services/insights/series";
-import { DAY, type Day, HOUR, SECOND, sameZoneAt, wallClock, withWallClock } from "@/utils/time";
+import {
+  DAY,
+  type Day,
+  HOUR,
+  type Moment,
+  SECOND,
+  sameZoneAt,
+  wallClock,
+  withWallClock,
+} from "@/utils/time";
 
-const NAP_HOURS = { from: 6, before: 18 };
+export const NAP_HOURS = { from: 6, before: 18 };
+
+export const clockHour = (moment: Moment): number => new Date(wallClock(moment)).getUTCHours();
+export const isNapHour = (hour: number): boolean =>
+  hour >= NAP_HOURS.from && hour < NAP_HOURS.before;
 
 /** The part of one sleep that falls on one day. */
 export interface SleepPiece {
@@ -43,8 +56,7 @@ export function splitSleeps(
     if (end === null || end <= sleep.occurredAt) continue;
     const length = end - sleep.occurredAt;
     const asleep = storedNumber(sleep, duration) ?? length / SECOND;
-    const hour = new Date(wallClock(sleep)).getUTCHours();
-    const isNap = hour >= NAP_HOURS.from && hour < NAP_HOURS.before;
+    const isNap = isNapHour(clockHour(sleep));
 
     let start = Math.max(sleep.occurredAt, coveredUntil);
     for (let day = sleep.day; start < end; day++) {

@@ -26,6 +26,7 @@ import {
 import { kindLabel } from "@/services/insights/scope";
 import { dataOf, ofKind, totalOf } from "@/services/insights/series";
 import { FEED_KINDS } from "@/services/templates/baby/fields";
+import { nextNapFigure } from "@/services/templates/baby/nextNap";
 import { sleepData, sleepEnd, splitSleeps } from "@/services/templates/baby/sleep";
 import { elapsedSeconds, isPaused } from "@/services/timers/clock";
 import { lastSideValues, nextSideField } from "@/services/timers/sides";
@@ -108,10 +109,14 @@ async function statusOf(session: Session, tracker: TrackerWithFields, ongoing: O
         ]),
       )
     : figure("lastFeed", null, say("needs.feed"));
+  const sleep =
+    duration && sleepState(await latestEntries(session, tracker, "sleep"), ongoing, duration, now);
+  const isUp = sleep?.id === "awake" && ongoing?.kind !== "sleep";
   return known([
     lastFeed,
     side && figure("nextSide", side.label),
-    duration && sleepState(await latestEntries(session, tracker, "sleep"), ongoing, duration, now),
+    sleep,
+    duration && isUp && (await nextNapFigure(session, tracker, duration)),
     diaper && figure("lastDiaper", ago(diaper, now)),
   ]);
 }

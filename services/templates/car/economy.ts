@@ -1,15 +1,12 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
 import { UNITS } from "@/constants/units";
 import type { Session } from "@/db/database";
-import type { Logged } from "@/db/insights";
 import { readFigureSetting } from "@/services/insights/figureSettings";
 import type { Amount, Measure } from "@/services/insights/model";
-import { amountOf, maybeAmount } from "@/services/insights/phrases";
-import { dataOf, ratio, totalOf } from "@/services/insights/series";
+import { amountOf } from "@/services/insights/phrases";
 import type { Stretch } from "@/services/templates/car/fills";
-import { inDrivingOrder } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
-import { dimensionOf, fromBase } from "@/services/trackers/units";
+import { dimensionOf } from "@/services/trackers/units";
 
 export const ECONOMY_UNITS = ["L/100 km", "km/L", "US mpg", "UK mpg"] as const;
 export type EconomyUnit = (typeof ECONOMY_UNITS)[number];
@@ -48,27 +45,4 @@ export function economyOf({ km, ml }: Pick<Stretch, "km" | "ml">, unit: EconomyU
     "UK mpg": miles / (ml / UNITS["UK gal"].factor),
   }[unit];
   return amountOf(economyMeasure(unit), value);
-}
-
-/**
- * The energy charged after the first charge with an odometer, up to the last such, per 100 units
- * of distance. Charges do not end at a known level, so there is no figure for a single one.
- */
-export function energyUse(fields: readonly Field[], charges: readonly Logged[]): Amount | null {
-  const [odometer, energy] = [fieldByKey(fields, "odometer"), fieldByKey(fields, "energy")];
-  if (!odometer || !energy) return null;
-  const stops = inDrivingOrder(charges, odometer);
-  const read = stops.filter((stop) => stop.odometer !== null && !stop.isOutOfOrder);
-  const [first, last] = [read[0], read.at(-1)];
-  if (!first || !last) return null;
-  const between = stops.slice(stops.indexOf(first) + 1, stops.indexOf(last) + 1);
-  const charged = totalOf(
-    dataOf(
-      between.map(({ entry }) => entry),
-      energy,
-    ),
-  );
-  const distance = fromBase(Number(last.odometer) - Number(first.odometer), odometer.unit);
-  const unit = `${energy.unit ?? ""}/100 ${odometer.unit ?? ""}`;
-  return maybeAmount({ kind: "number", unit, digits: 1 }, ratio(charged || null, distance / 100));
 }

@@ -1,7 +1,11 @@
 import { TRACKER_COLORS } from "@/constants/themes";
 import { carStory } from "@/services/templates/car/demo";
+import { chargingQuickAdds } from "@/services/templates/car/drive";
 import { carFields } from "@/services/templates/car/fields";
 import { carImportHints } from "@/services/templates/car/importHints";
+import { carLinkedValues } from "@/services/templates/car/linkedValues";
+import { carReport } from "@/services/templates/car/report";
+import { carRows } from "@/services/templates/car/rows";
 import { carSchedules } from "@/services/templates/car/schedules";
 import { carInsights } from "@/services/templates/car/sections";
 import { carHeadline, carSummary } from "@/services/templates/car/summary";
@@ -38,10 +42,18 @@ export const car: Template = {
     { key: "purchaseOdometer", type: "number", unitFrom: "odometer" },
   ],
   firstQuickAdds: [{ type: "fuel" }, { type: "service" }],
+  firstQuickAddsFor: (tracker) => chargingQuickAdds(tracker),
+  subtitle: ({ details }) => {
+    const names = [details?.make, details?.plate].filter((name) => typeof name === "string");
+    return names.length > 0 ? names : null;
+  },
+  linkedValues: (typing) => carLinkedValues(typing),
   schedules: carSchedules,
   headline: (session, tracker) => carHeadline(session, tracker),
   summary: (session, tracker) => carSummary(session, tracker),
   warnings: (session, tracker, entry) => carWarnings(session, tracker, entry),
+  rows: () => carRows,
+  report: () => carReport,
   insights: () => carInsights,
   demo: () => carStory,
   importHints: () => carImportHints,

@@ -2,11 +2,21 @@ import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import type { Measure, Span } from "@/services/insights/model";
 import { measureOf } from "@/services/insights/phrases";
-import { type Datum, storedNumber } from "@/services/insights/series";
+import { type Datum, ratio, storedNumber } from "@/services/insights/series";
 
 /** An odometer's figures are whole numbers. Any other field keeps its decimals. */
 export const carMeasure = (field: Field): Measure =>
   field.key === "odometer" ? { ...measureOf(field), digits: 0 } : measureOf(field);
+
+export const perDistanceMeasure = (cost: Field, odometer: Field | undefined): Measure => ({
+  ...measureOf(cost),
+  digits: 3,
+  per: odometer?.unit ?? odometer?.label,
+});
+
+/** A total over so many days, per month. Null for less than four weeks. */
+export const perMonth = (total: number | null, days: number): number | null =>
+  days >= 28 ? ratio(total, days / (365.25 / 12)) : null;
 
 export interface Stop {
   entry: Logged;
@@ -42,6 +52,10 @@ export function inDrivingOrder(entries: readonly Logged[], field: Field | undefi
   return stops;
 }
 
+/** The stops with an odometer that is in order. */
+export const soundReadings = (stops: readonly Stop[]): Stop[] =>
+  stops.filter(({ odometer, isOutOfOrder }) => odometer !== null && !isOutOfOrder);
+
 /** Kilometres for each day of a span: what lies between two readings is spread evenly. */
 export function dailyDistances(stops: readonly Stop[], span: Span): Datum[] {
   const data: Datum[] = [];
@@ -61,7 +75,7 @@ export function dailyDistances(stops: readonly Stop[], span: Span): Datum[] {
 
 /** The entries after the first odometer reading, up to the day of the last one. */
 export function entriesWhileMeasured(stops: readonly Stop[]): Logged[] {
-  const readings = stops.filter(({ odometer, isOutOfOrder }) => odometer !== null && !isOutOfOrder);
+  const readings = soundReadings(stops);
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last) return [];
   return stops

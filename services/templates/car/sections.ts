@@ -1,19 +1,10 @@
 import type { Field } from "@/constants/model";
-import { type Logged, listLogged } from "@/db/insights";
+import type { Logged } from "@/db/insights";
 import { keptWhenEmpty } from "@/services/insights/fieldSections";
-import type { Measure, Section } from "@/services/insights/model";
+import type { Section } from "@/services/insights/model";
 import { isWithin } from "@/services/insights/periods";
-import {
-  amountOf,
-  figure,
-  known,
-  maybeAmount,
-  measureOf,
-  say,
-  sayCount,
-  sentences,
-} from "@/services/insights/phrases";
-import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
+import { figure, known, maybeAmount, measureOf, say, sentences } from "@/services/insights/phrases";
+import { kindLabel, kindLook, type Scope, stepByStep } from "@/services/insights/scope";
 import {
   type Datum,
   dataOf,
@@ -24,6 +15,8 @@ import {
   sharesOf,
   totalOf,
 } from "@/services/insights/series";
+import { chargingSections } from "@/services/templates/car/chargingSections";
+import { isElectric } from "@/services/templates/car/drive";
 import { economyUnitOf, hasEconomy } from "@/services/templates/car/economy";
 import { economyReport } from "@/services/templates/car/economyReport";
 import {
@@ -32,32 +25,29 @@ import {
   stretchesOf,
   withoutRepeats,
 } from "@/services/templates/car/fills";
-import {
-  chargingSection,
-  economySection,
-  fillsSection,
-  priceSection,
-} from "@/services/templates/car/fuelSections";
+import { economySection, fillsSection } from "@/services/templates/car/fuelSections";
 import { withNeighbours } from "@/services/templates/car/history";
 import {
   carMeasure,
   dailyDistances,
   entriesWhileMeasured,
   inDrivingOrder,
+  perDistanceMeasure,
+  perMonth,
   type Stop,
 } from "@/services/templates/car/odometer";
+import { ownershipSection } from "@/services/templates/car/ownership";
+import { priceSection, stationsSection } from "@/services/templates/car/prices";
+import { serviceSections } from "@/services/templates/car/serviceSections";
 import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, kindFieldOf, optionLabel } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
 
-const MOST_SERVICES = 1000;
-const DAYS_IN_A_MONTH = 365.25 / 12;
-
 function distanceSection({ period }: Scope, odometer: Field, data: Datum[]): Section {
   const measure = carMeasure(odometer);
   const days = new Set(data.map(({ day }) => day)).size;
-  const monthly = days >= 28 ? ratio(totalOf(data), days / DAYS_IN_A_MONTH) : null;
+  const monthly = perMonth(totalOf(data), days);
   const title = say("sections.distance");
   return keptWhenEmpty(
     {
@@ -92,11 +82,12 @@ function costsSection(
   const kinds = new Set([...(kindFieldOf(tracker.fields)?.options ?? []), ...byKind.keys()]);
   const series = [...kinds].map((kind) => ({
     label: kindLabel(tracker, kind) || say("others"),
+    look: kindLook(tracker, kind),
     data: dataOf(byKind.get(kind) ?? [], cost),
   }));
   const total = totalOf(dataOf(entries, cost));
   const odometer = fieldByKey(tracker.fields, "odometer");
-  const perDistance: Measure = { ...measure, digits: 3, per: odometer?.unit ?? odometer?.label };
+  const perDistance = perDistanceMeasure(cost, odometer);
   const measured = entriesWhileMeasured(stops).filter(({ day }) => isWithin(period, day));
   const rate = ratio(totalOf(dataOf(measured, cost)), totalOf(driven));
   const [from, to] = [driven[0], driven.at(-1)];
@@ -151,62 +142,12 @@ function categoriesSection({ tracker, entries }: Scope, cost: Field): Section | 
   );
 }
 
-/** Each kind of work with every time it was done, the most recent first, whatever the range. */
-async function serviceSections(
-  { session, tracker, period }: Scope,
-  work: Field,
-): Promise<Section[]> {
-  const query = { kind: "service", days: { to: period.to }, limit: MOST_SERVICES };
-  const services = await listLogged(session, tracker, query);
-  const [odometer, cost, shop] = ["odometer", "cost", "shop"].map((key) =>
-    fieldByKey(tracker.fields, key),
-  );
-  const jobs = services.flatMap((entry) =>
-    [entry.values[work.id] ?? []].flat().map((job) => ({ job: String(job), entry })),
-  );
-  const amountIn = (entry: Logged, field?: Field) =>
-    field ? dataOf([entry], field).map(({ value }) => amountOf(carMeasure(field), value)) : [];
-  if (jobs.length === 0) {
-    const title = kindLabel(tracker, "service");
-    return [
-      {
-        id: "service",
-        topic: "service",
-        title,
-        figures: [],
-        chart: null,
-        note: say("needs.service"),
-      },
-    ];
-  }
-  return [...groupBy(jobs, ({ job }) => job)].map(([job, times]) => ({
-    id: `service.${job}`,
-    topic: "service",
-    title: [optionLabel(work, job), sayCount("times", times.length)],
-    figures: [],
-    chart: {
-      type: "list",
-      rows: times.map(({ entry }) => ({
-        id: entry.id,
-        label: { day: entry.day },
-        value: amountIn(entry, odometer)[0] ?? null,
-        note: [...amountIn(entry, cost), String((shop && entry.values[shop.id]) ?? "")],
-      })),
-    },
-    note: say("notes.service"),
-  }));
-}
-
 async function carSections(whole: Scope): Promise<Section[]> {
   const { session, tracker, period, pause } = whole;
   const { fields } = tracker;
-  const [odometer, volume, energy, cost, work] = [
-    "odometer",
-    "volume",
-    "energy",
-    "cost",
-    "work",
-  ].map((key) => fieldByKey(fields, key));
+  const [odometer, volume, energy, cost] = ["odometer", "volume", "energy", "cost"].map((key) =>
+    fieldByKey(fields, key),
+  );
   const fuel = await withNeighbours(
     session,
     tracker,
@@ -229,23 +170,26 @@ async function carSections(whole: Scope): Promise<Section[]> {
   }));
   const unit = await economyUnitOf(session, tracker);
   const [bought, charges] = [ofKind(scope.entries, "fuel"), ofKind(scope.entries, "charge")];
-  const showsEconomy = hasEconomy(fields) && (fuel.length > 0 || charges.length === 0);
+  const takesFuel = fuel.length > 0 || (charges.length === 0 && !isElectric(tracker));
+  const showsEconomy = hasEconomy(fields) && takesFuel;
   return stepByStep(scope, [
     () => showsEconomy && economySection(scope, fills, unit),
     () => priceSection(scope, "fuel", bought, volume),
+    () => stationsSection(scope, "fuel", bought, volume),
     () => showsEconomy && fillsSection(scope, fills, unit),
-    () => chargingSection(scope),
-    () => priceSection(scope, "charging", charges, energy),
+    () => chargingSections(scope),
+    () => stationsSection(scope, "charging", charges, energy),
     () => cost && costsSection(scope, cost, fills, stops, driven),
+    () => cost && ownershipSection(scope, cost),
     () => cost && categoriesSection(scope, cost),
     () => odometer && distanceSection(scope, odometer, driven),
-    () => work && serviceSections(scope, work),
+    () => serviceSections(scope),
   ]);
 }
 
 export const carInsights: TemplateInsights = {
   topics: ["fuel", "charging", "costs", "service", "overview"],
-  // A car seldom has both.
+  // Only a plug-in hybrid has both.
   optionalTopics: ["fuel", "charging"],
   schedulesTopic: "service",
   firstRange: "year",
@@ -261,8 +205,11 @@ export const carInsights: TemplateInsights = {
       `${kind}.odometer`,
       `${kind}.cost`,
     ]),
-    ...["volume", "partial", "missed"].map((key) => `fuel.${key}`),
-    "charge.energy",
+    ...["volume", "unitPrice", "station", "partial", "missed"].map((key) => `fuel.${key}`),
+    ...["energy", "chargedAt", "tariff", "batteryFrom", "batteryTo", "station"].map(
+      (key) => `charge.${key}`,
+    ),
+    "service.tireSet",
     "service.work",
     "service.shop",
     "expense.category",

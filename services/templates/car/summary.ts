@@ -1,6 +1,6 @@
 import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { listLogged } from "@/db/insights";
+import { type Logged, listLogged } from "@/db/insights";
 import type { Figure } from "@/services/insights/model";
 import { spanAround, todayOf } from "@/services/insights/periods";
 import {
@@ -10,12 +10,15 @@ import {
   known,
   maybeAmount,
   measureOf,
+  present,
   say,
   sayCount,
 } from "@/services/insights/phrases";
 import { entriesWithin, latestEntries, tooMany } from "@/services/insights/recent";
 import { dataOf, ofKind, totalOf } from "@/services/insights/series";
-import { economyOf, economyUnitOf, energyUse, hasEconomy } from "@/services/templates/car/economy";
+import { isElectric } from "@/services/templates/car/drive";
+import { economyOf, economyUnitOf, hasEconomy } from "@/services/templates/car/economy";
+import { energyUse } from "@/services/templates/car/energy";
 import {
   analyseFills,
   joinStretches,
@@ -29,30 +32,37 @@ import { fromBase } from "@/services/trackers/units";
 /** About ten years of weekly fills. Past that, the average says which fills it covers. */
 const AVERAGED_FILLS = 500;
 
-export async function carHeadline(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
-  const { fields } = tracker;
-  const latest = (kind: string) =>
-    listLogged(session, tracker, { kind, limit: AVERAGED_FILLS + 1 });
-  const entries = await latest("fuel");
-  if (entries.length === 0) {
-    const charges = (await latest("charge")).reverse();
-    if (charges.length > 0 && fieldByKey(fields, "energy") && fieldByKey(fields, "odometer")) {
-      const use = energyUse(fields, charges);
-      const isCut = charges.length > AVERAGED_FILLS;
-      const covered = isCut ? sayCount("overLastCharges", AVERAGED_FILLS) : undefined;
-      return [figure("energyUse", use, use ? covered : say("needs.charges"))];
-    }
-  }
-  if (!hasEconomy(fields)) return [];
-  const stretches = stretchesOf(analyseFills(fields, entries.reverse()));
+/** `fills` is oldest first. */
+async function fuelFigures(session: Session, tracker: TrackerWithFields, fills: Logged[]) {
+  if (!hasEconomy(tracker.fields)) return [];
+  const stretches = stretchesOf(analyseFills(tracker.fields, fills));
   const [all, last] = [joinStretches(stretches), stretches.at(-1)];
   if (!all || !last) return [figure("economy", null, say("needs.fills"))];
   const unit = await economyUnitOf(session, tracker);
   const note =
-    entries.length > AVERAGED_FILLS
+    fills.length > AVERAGED_FILLS
       ? sayCount("overLastFills", AVERAGED_FILLS)
       : sayCount("overTanks", stretches.length);
   return [figure("economy", economyOf(all, unit), note), figure("lastTank", economyOf(last, unit))];
+}
+
+function energyFigure({ fields }: TrackerWithFields, charges: Logged[], fills: Logged[]) {
+  if (!fieldByKey(fields, "energy") || !fieldByKey(fields, "odometer")) return null;
+  const use = energyUse(fields, [...charges, ...fills]);
+  const isCut = charges.length > AVERAGED_FILLS;
+  const covered = isCut ? sayCount("overLastCharges", AVERAGED_FILLS) : undefined;
+  return figure("energyUse", use, use ? covered : say("needs.charges"));
+}
+
+export async function carHeadline(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
+  const latest = async (kind: string) =>
+    (await listLogged(session, tracker, { kind, limit: AVERAGED_FILLS + 1 })).reverse();
+  const [fills, charges] = [await latest("fuel"), await latest("charge")];
+  const isCharged = charges.length > 0 || isElectric(tracker);
+  const energy = isCharged ? energyFigure(tracker, charges, fills) : null;
+  if (energy && fills.length === 0) return [energy];
+  const [economy, lastTank] = await fuelFigures(session, tracker, fills);
+  return present([economy, energy?.value ? energy : null, lastTank]);
 }
 
 async function costThisMonth(session: Session, tracker: TrackerWithFields) {

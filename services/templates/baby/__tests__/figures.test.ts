@@ -66,7 +66,7 @@ describe("feeds", () => {
     await log(ctx, tracker, { type: "pump", amount: 100 }, at("11:00"));
     const { summary, sections } = await report(ctx, tracker);
     expect(summary.feedsToday).toMatchObject({ value: 2, note: "178.3\u00A0ml by bottle" });
-    expect(sections["pump.amount"].figures.total.value).toBe(100);
+    expect(sections.pumping.figures.total.value).toBe(100);
   });
 
   test("solids have their own figures, and are no feed", async () => {
