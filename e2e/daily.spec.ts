@@ -47,6 +47,8 @@ test("a newborn's full day, logged from Home", async ({ page }) => {
   }
 
   await tap(/^Baby/);
+  await expect(shown(page, "10 feeds · 15 h of sleep · 15 diapers")).toBeVisible();
+  await tap("More figures and schedules");
   await expect(shown(page, /270\sml by bottle/)).toBeVisible();
   await expect(shown(page, /^15 h$/)).toBeVisible();
   await expect(shown(page, "10 wet · 5 dirty")).toBeVisible();

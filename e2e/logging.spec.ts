@@ -110,7 +110,7 @@ test("nursing switches sides and pauses, and a second timer asks", async ({ page
 
   await button(page, "Sleep").click();
   await button(page, "Stop Breastfeed, start Sleep").click();
-  await expect(button(page, /Left 4\smin · Right 6\smin · Last side Right/)).toBeVisible();
+  await expect(button(page, /4\smin left, then 6\smin right/)).toBeVisible();
 
   await expect(button(page, /^Sleep 00:00/)).toBeVisible();
   await at(26 * 60);
@@ -155,6 +155,7 @@ test("history is searched, filtered, repeated, deleted and restored", async ({ p
   await expect(diaper).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, "Search").click();
   await field(page, "Search entries").fill("pear");
   await expect(diaper).toHaveCount(0);
   await expect(pear).toHaveCount(1);
@@ -231,10 +232,10 @@ test("history keeps its place while an entry is open, and its order for the Tab 
   await button(page, "More").click();
   for (let count = 0; count < 20; count++) await button(page, count % 2 ? "Wet" : "Dry").click();
   // Afresh, so that no entry reaches the list after it is scrolled.
-  await expect(shown(page, /^10 wet/)).toBeVisible();
+  await expect(shown(page, "21 diapers")).toBeVisible();
   await page.reload();
   const oldest = button(page, /^Diaper Dirty/);
-  await page.mouse.move(180, 400);
+  await page.mouse.move(180, 300);
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(oldest).toBeInViewport({ timeout: 1000 });

@@ -15,7 +15,7 @@ test("the second half of a double tap presses nothing on the next screen", async
   await expect(button(page, "Add entry")).toBeVisible();
   await page.mouse.down({ clickCount: 2 });
   await page.mouse.up({ clickCount: 2 });
-  await button(page, "History").click();
+  await button(page, "Search").click();
   await expect(button(page, /^Bottle 4/)).toBeInViewport();
   await expect(button(page, "Wet")).toHaveCount(0);
   await button(page, "Back").click();

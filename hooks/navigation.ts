@@ -22,14 +22,17 @@ export const openEntryEditor = (trackerId: string, entryId: string) =>
   router.navigate(entryHref(trackerId, entryId));
 
 // Held here and not in the address, which a browser keeps in its history and sends on a reload.
-const presets = new Map<string, Values>();
+const presets = new Map<string, { values: Values; at?: number }>();
 
-export function openNewEntry(trackerId: string, values: Values = {}): void {
-  presets.set(trackerId, values);
+/** `at` is when it happened, or ended if it has a duration. By default that is now. */
+export function openNewEntry(trackerId: string, values: Values = {}, at?: number): void {
+  presets.set(trackerId, { values, at });
   router.navigate(`/tracker/${trackerId}/entry`);
 }
 
-export const presetFor = (trackerId: string): Values => presets.get(trackerId) ?? {};
+export const presetFor = (trackerId: string) => presets.get(trackerId) ?? { values: {} };
+
+export const openButtons = (trackerId: string) => router.navigate(`/tracker/${trackerId}/buttons`);
 
 // Held here since the stored copy goes when any editor closes, also one that this replaces.
 const interrupted = new Map<string, EditorStart>();

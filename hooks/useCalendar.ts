@@ -1,6 +1,6 @@
 import { countEntriesByDay, listDayEntries } from "@/db/calendar";
-import { listTrackers } from "@/db/trackers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { listShownTrackers } from "@/stores/trackers";
 import { monthOf } from "@/utils/months";
 import type { Day } from "@/utils/time";
 
@@ -8,7 +8,7 @@ export function useMonthCounts(day: Day) {
   const month = monthOf(day);
   return useLiveQuery(
     async (session) => {
-      const trackers = await listTrackers(session);
+      const trackers = await listShownTrackers(session);
       return { trackers, counts: await countEntriesByDay(session, trackers, month) };
     },
     {},
@@ -18,7 +18,7 @@ export function useMonthCounts(day: Day) {
 
 export const useDayEntries = (day: Day, limit: number) =>
   useLiveQuery(
-    async (session) => listDayEntries(session, await listTrackers(session), day, limit),
+    async (session) => listDayEntries(session, await listShownTrackers(session), day, limit),
     {},
     [day, limit],
   );

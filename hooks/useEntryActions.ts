@@ -10,19 +10,26 @@ import type { EntryFormState } from "@/hooks/useEntryForm";
 import { useEntryWarnings } from "@/hooks/useEntryWarnings";
 import { useAttempt, useProblemText } from "@/hooks/useProblemText";
 import { useQuickLog } from "@/hooks/useQuickLog";
+import { useTwins } from "@/hooks/useTwins";
 import { tick } from "@/services/device/haptics";
 import { problemOf } from "@/services/errors";
+import { pinValues } from "@/services/logging/buttonLayout";
 import { type SavedEntry, saveEdits } from "@/services/logging/edits";
 import { type EditedEntry, type EntryForm, entryOf, repeatOf } from "@/services/logging/form";
 import { withValues } from "@/services/logging/span";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
+import { usualValues } from "@/services/logging/usual";
 import { entryProblems } from "@/services/logging/validate";
 import { restoreReplacedVersion } from "@/services/versions/conflicts";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
 
 /** Save, Delete and Log again. A write that fails is named in `failure`, and the draft stays. */
-export function useEntryActions(tracker: TrackerWithFields, state: EntryFormState) {
+export function useEntryActions(
+  tracker: TrackerWithFields,
+  state: EntryFormState,
+  twinIds: string[],
+) {
   const { rules, methods, change, isDirty, release } = state;
   const { opened, isNew } = rules;
   const ctx = useAppContext();
@@ -32,6 +39,7 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
   const warnings = useEntryWarnings(tracker);
   const mayLog = useDoseGuard(tracker);
   const quickLog = useQuickLog(tracker);
+  const twins = useTwins(tracker);
   const [failure, setFailure] = useState<string>();
   const isBusy = useRef(false);
 
@@ -71,19 +79,29 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
     onPress: () => attempt(undoWrite()),
   });
 
-  function confirmSave(text: string, { id, earlierVersionId }: SavedEntry) {
+  /** Logs the twins' copies, and confirms with Undo and, for values that keep coming up, a button. */
+  async function confirmSave(text: string, saved: SavedEntry) {
     tick();
-    if (earlierVersionId)
-      showSnackbar(
-        text,
-        undo(() => restoreReplacedVersion(ctx, earlierVersionId)),
-      );
-    else if (isNew || id !== opened.id)
-      showSnackbar(
-        text,
-        undo(() => deleteEntry(ctx, tracker.id, id)),
-      );
-    else showSnackbar(text);
+    const { id, earlierVersionId, values } = saved;
+    const isAdded = !earlierVersionId && (isNew || id !== opened.id);
+    const added = isAdded ? [saved] : [];
+    for (const twin of twins.twinsOf(values)) {
+      if (!twinIds.includes(twin.tracker.id)) continue;
+      const copy = await twins.copy(twin, saved);
+      // Its failure is on show.
+      if (!copy) return;
+      added.push(copy);
+    }
+    const takeBack = undo(async () => {
+      if (earlierVersionId) await restoreReplacedVersion(ctx, earlierVersionId);
+      for (const row of added) await deleteEntry(ctx, row.trackerId, row.id);
+    });
+    const usual =
+      isAdded && (await attempt(ctx.db.read((session) => usualValues(session, tracker, values))));
+    if (!usual)
+      return showSnackbar(text, earlierVersionId || added.length > 0 ? takeBack : undefined);
+    const onPress = () => attempt(pinValues(ctx, tracker, usual));
+    showSnackbar(t("buttons.offer"), takeBack, { label: t("buttons.save"), onPress });
   }
 
   const save = () =>
@@ -102,7 +120,7 @@ export function useEntryActions(tracker: TrackerWithFields, state: EntryFormStat
       // Its fields may ask for more today than when it was logged.
       const isComplete = entryProblems(rules.fields, again, now).length === 0;
       const leave = async () => true;
-      if (!isDirty) {
+      if (!isDirty && twinIds.length === 0) {
         // The very same odometer or fill is a slip, so that repeat goes to the editor.
         const edit = !isComplete || (await warnings.find(again, again.values)).messages.length > 0;
         return finish(leave, () => quickLog(again.values, { edit }));

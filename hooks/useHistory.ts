@@ -1,10 +1,9 @@
 import { useRef, useState } from "react";
 import type { TrackerWithFields } from "@/constants/model";
-import { listEntries } from "@/db/entries";
-import type { EntryRow } from "@/db/schema/records";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { type HistoryPage, joinPages, loadHistoryPage } from "@/services/logging/historyPage";
 import { searchCondition } from "@/services/logging/search";
 import type { DayRange } from "@/utils/time";
 
@@ -30,13 +29,12 @@ export function useHistory(tracker: TrackerWithFields, { search, kind, days }: H
     async (session) => {
       if (shown.current.key !== key) shown.current = { key, count: PAGE, isLoading: false };
       const limit = shown.current.count;
-      const rows = await listEntries(session, tracker, { ...filter, limit });
-      return { key, rows, isWhole: rows.length < limit };
+      return { key, ...(await loadHistoryPage(session, tracker, { ...filter, limit })) };
     },
     { trackerId: tracker.id },
-    key,
+    [key, tracker.fields],
   );
-  const [longer, setLonger] = useState<{ of: unknown; rows: EntryRow[]; isWhole: boolean }>();
+  const [longer, setLonger] = useState<HistoryPage & { of: unknown }>();
   const list = longer && longer.of === first ? longer : first;
 
   async function loadMore() {
@@ -45,15 +43,15 @@ export function useHistory(tracker: TrackerWithFields, { search, kind, days }: H
     progress.isLoading = true;
     const page = await db
       .read((session) =>
-        listEntries(session, tracker, { ...filter, limit: PAGE, after: list.rows.at(-1) }),
+        loadHistoryPage(session, tracker, { ...filter, limit: PAGE, after: list.rows.at(-1) }),
       )
       .finally(() => {
         progress.isLoading = false;
       });
-    const rows = [...list.rows, ...page];
-    progress.count = rows.length + 1;
-    setLonger({ of: first, rows, isWhole: page.length < PAGE });
+    const joined = joinPages(list, page);
+    progress.count = joined.rows.length + 1;
+    setLonger({ ...joined, of: first });
   }
 
-  return { entries: list?.rows, loadMore };
+  return { page: list, loadMore };
 }

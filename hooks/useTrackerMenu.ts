@@ -1,22 +1,25 @@
 import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "@/constants/limits";
-import type { Tracker } from "@/constants/model";
+import type { StoredTracker } from "@/db/trackers";
 import { schedulesHref } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useGoalAndArchiveItems } from "@/hooks/useGoalAndArchiveItems";
 import { useAttempt } from "@/hooks/useProblemText";
 import { deleteTrackerWithUndo, restoreTracker } from "@/services/logging/trackerTrash";
 import { canLog, canManage } from "@/services/trackers/access";
+import { detailsOf } from "@/services/trackers/details";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar, useSnackbar } from "@/stores/snackbar";
 import type { DayRange } from "@/utils/time";
 
 /** The Tracker screen's menu, less what the user's role forbids. `days` is the date filter. */
-export function useTrackerMenu(tracker: Tracker, days: DayRange | undefined) {
+export function useTrackerMenu(tracker: StoredTracker, days: DayRange | undefined) {
   const ctx = useAppContext();
   const attempt = useAttempt();
-  const { t } = useTranslation(["logging", "common"]);
+  const { t } = useTranslation(["logging", "common", "builder"]);
   const { id, name } = tracker;
+  const { goalsItem, archiveItem } = useGoalAndArchiveItems(tracker);
 
   async function remove() {
     const message = tracker.shared ? "tracker.deleteSharedMessage" : "tracker.deleteMessage";
@@ -47,11 +50,17 @@ export function useTrackerMenu(tracker: Tracker, days: DayRange | undefined) {
   const exportHref = { pathname: `/tracker/${id}/export`, params: { ...days } };
   return [
     canManage(tracker) && link("pencil-outline", t("tracker.edit"), `/builder?trackerId=${id}`),
+    canLog(tracker) && link("tune", t("buttons.title"), `/tracker/${id}/buttons`),
+    detailsOf(tracker).length > 0 &&
+      link("card-account-details-outline", t("builder:details.title"), `/tracker/${id}/details`),
     link("chart-box-outline", t("tracker.insights"), `/tracker/${id}/insights`),
     link("calendar-clock-outline", t("tracker.schedules"), schedulesHref(id)),
+    goalsItem,
     link("account-multiple-outline", t("tracker.sharing"), `/tracker/${id}/sharing`),
     link("tray-arrow-up", t("tracker.export"), exportHref),
     canLog(tracker) && link("tray-arrow-down", t("tracker.import"), `/import?trackerId=${id}`),
+    link("content-copy", t("builder:duplicate"), `/builder?copyOf=${id}`),
+    archiveItem,
     canManage(tracker) && {
       icon: "delete-outline",
       label: t("tracker.delete"),

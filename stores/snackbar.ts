@@ -5,8 +5,14 @@ interface SnackbarAction {
   onPress: () => void;
 }
 
+/** Something to add to what was just saved. */
+export interface SnackbarChip extends SnackbarAction {
+  selected: boolean;
+}
+
 export interface SnackbarMessage {
   text: string;
+  chips?: SnackbarChip[];
   actions: SnackbarAction[];
   /** By `performance.now()`. Its time runs from here, across any screens that it follows onto. */
   shownAt: number;
@@ -21,6 +27,10 @@ export function showSnackbar(
 ): void {
   const offered = actions.filter((action) => !!action);
   useSnackbar.setState({ message: { text, actions: offered, shownAt: performance.now() } });
+}
+
+export function showSnackbarWithChips(message: Omit<SnackbarMessage, "shownAt">): void {
+  useSnackbar.setState({ message: { ...message, shownAt: performance.now() } });
 }
 
 export const hideSnackbar = (): void => useSnackbar.setState({ message: null });

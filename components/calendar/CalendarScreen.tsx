@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AddToDay } from "@/components/calendar/AddToDay";
 import { DayEntries } from "@/components/calendar/DayEntries";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { type DayMark, MonthCalendar } from "@/components/ui/MonthCalendar";
@@ -74,6 +75,7 @@ export function CalendarScreen() {
             ))}
         </View>
       </View>
+      {day <= today && <AddToDay day={day} />}
       {month && <DayEntries day={day} today={today} />}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EntryRow } from "@/components/entry/EntryRow";
@@ -39,8 +38,7 @@ export function DayEntries({ day, today }: Props) {
           <Row
             icon="calendar-blank-outline"
             label={t("emptyDay.title")}
-            detail={t(found.day === today ? "emptyDay.today" : "emptyDay.other")}
-            onPress={found.day === today ? () => router.navigate("/") : undefined}
+            detail={t("emptyDay.other")}
           />
         )}
       </RowGroup>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EntryFields } from "@/components/entry/EntryFields";
 import { EntryTime } from "@/components/entry/EntryTime";
+import { SaveAsButtonRow, TwinRows } from "@/components/entry/ReuseRows";
 import { PhotoField } from "@/components/photos/PhotoField";
 import { LoggedBy } from "@/components/sharing/LoggedBy";
 import { Button } from "@/components/ui/Button";
@@ -36,7 +37,8 @@ export function EntryEditor({ tracker, start, notice }: Props) {
   const wording = useEntryWording();
   const state = useEntryForm(tracker, start);
   const { rules, form, errors, change, keepDraft } = state;
-  const { save, remove, logAgain, failure } = useEntryActions(tracker, state);
+  const [twinIds, setTwinIds] = useState<string[]>([]);
+  const { save, remove, logAgain, failure } = useEntryActions(tracker, state, twinIds);
   const [isAddingPhotos, setAddingPhotos] = useState(false);
 
   const { values } = readInputs(rules, form.inputs);
@@ -93,6 +95,7 @@ export function EntryEditor({ tracker, start, notice }: Props) {
         {...inputs}
         fields={shown.filter((field) => field !== foldedKind)}
       />
+      <TwinRows tracker={tracker} values={values} chosenIds={twinIds} onChange={setTwinIds} />
       <EntryTime state={state} />
       <TextField
         multiline
@@ -108,6 +111,7 @@ export function EntryEditor({ tracker, start, notice }: Props) {
         onBeforeCamera={keepDraft}
         onBusyChange={setAddingPhotos}
       />
+      <SaveAsButtonRow tracker={tracker} values={values} />
       <LoggedBy tracker={tracker} entryId={start.opened.id} />
       {!rules.isNew && <EarlierVersionsRow trackerId={tracker.id} entryId={start.opened.id} />}
       {former.length > 0 && <SectionTitle>{t("entry.archived")}</SectionTitle>}

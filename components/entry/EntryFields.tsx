@@ -1,10 +1,10 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { EntryField, type FieldActions } from "@/components/entry/EntryField";
 import type { Field, TrackerWithFields, Values } from "@/constants/model";
 import { recentValues } from "@/db/entries";
 import type { EntryFormState } from "@/hooks/useEntryForm";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
-import { readInputs } from "@/services/logging/form";
+import { type EntryForm, readInputs } from "@/services/logging/form";
 import { withInputs, withValues } from "@/services/logging/span";
 import {
   isSharedMeter,
@@ -13,6 +13,7 @@ import {
   suggestionsFor,
   valuesFromSuggestion,
 } from "@/services/logging/suggestions";
+import { templateOf } from "@/services/templates/registry";
 import { isRequired, kindFieldOf, kindOf } from "@/services/trackers/fields";
 
 interface Props {
@@ -46,21 +47,43 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
     return rules.isNew && firstEmpty && isTyped(firstEmpty) ? firstEmpty.id : null;
   });
 
+  // Refs, so that the actions stay the same and an untouched input is not drawn again.
+  const typedIds = useRef<string[]>([]);
+  const earlier = useRef<Values[]>([]);
+  useEffect(() => {
+    earlier.current = rules.isNew && recent ? recent.values : [];
+  }, [rules, recent]);
+
   const { control } = methods;
-  const actions = useMemo<FieldActions>(
-    () => ({
+  const linkedValues = templateOf(tracker)?.linkedValues;
+  const actions = useMemo<FieldActions>(() => {
+    /** Adds what follows from the field that was just set, as a cost does from a price. */
+    function withLinked(field: Field, next: EntryForm): EntryForm {
+      if (!linkedValues) return next;
+      const typed = [...typedIds.current.filter((id) => id !== field.id), field.id];
+      const linked = linkedValues({
+        fields: rules.fields,
+        values: readInputs(rules, next.inputs).values,
+        opened: rules.opened.values,
+        typed,
+        recent: earlier.current,
+      });
+      typedIds.current = typed.filter((id) => !(id in linked));
+      return Object.keys(linked).length > 0 ? withValues(rules, next, linked) : next;
+    }
+    return {
       control,
-      type: ({ id }, input) => change((current) => withInputs(rules, current, { [id]: input })),
+      type: (field, input) =>
+        change((current) => withLinked(field, withInputs(rules, current, { [field.id]: input }))),
       take: (field, suggestion) =>
         change((current) => {
           const typed = readInputs(rules, current.inputs).values;
           const filled = valuesFromSuggestion(rules.fields, field, suggestion, typed);
-          return withValues(rules, current, filled);
+          return withLinked(field, withValues(rules, current, filled));
         }),
       inputs: new Map(),
-    }),
-    [rules, control, change],
-  );
+    };
+  }, [rules, control, change, linkedValues]);
 
   function suggestionsOf(field: Field) {
     const input = form.inputs[field.id];

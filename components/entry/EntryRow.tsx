@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { Icon, IconBadge } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { TrackerTint } from "@/components/ui/TrackerTint";
 import { SPACE } from "@/components/ui/theme";
 import type { Entry, TrackerWithFields } from "@/constants/model";
 import { openEntryEditor } from "@/hooks/navigation";
 import { useEntryWording } from "@/hooks/useEntryWording";
-import { describeEntry } from "@/services/logging/describe";
+import { describeRow } from "@/services/logging/describe";
 import { NO_BREAK_SPACE } from "@/utils/formatNumbers";
 
 interface Props {
@@ -18,23 +19,31 @@ interface Props {
   showTracker?: boolean;
   /** Who logged it, in a shared tracker. */
   author?: string;
+  /** A fact worked out from other entries, such as a fill's economy. */
+  extra?: string;
 }
 
 /** One entry in a list. It opens the editor. A list that is read again redraws only changed rows. */
-export const EntryRow = memo(function EntryRow({ tracker, entry, showTracker, author }: Props) {
+export const EntryRow = memo(function EntryRow(props: Props) {
+  const { tracker, entry, showTracker, author, extra } = props;
   const wording = useEntryWording();
   const { format, t } = wording;
-  const { kind, icon, details } = describeEntry(wording, tracker, entry.values);
-  const [headline = tracker.name, ...rest] = kind ? [kind, ...details] : details;
+  const { title: headline, facts: rest, icon, color } = describeRow(wording, tracker, entry);
   const title =
     showTracker && headline !== tracker.name ? `${tracker.name} · ${headline}` : headline;
-  const facts = entry.skipped ? [t("entry.skipped"), ...rest] : rest;
+  const facts = [
+    ...(entry.skipped ? [t("entry.skipped")] : []),
+    ...rest,
+    ...(extra ? [extra] : []),
+  ];
   // A line never ends between a number and its unit.
   const detail = facts.map((fact) => fact.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`)).join(" · ");
   const photoCount = entry.photoIds.length;
   return (
     <Touchable onPress={() => openEntryEditor(tracker.id, entry.id)} style={styles.row}>
-      <IconBadge name={icon} size={40} />
+      <TrackerTint color={color}>
+        <IconBadge name={icon} size={40} />
+      </TrackerTint>
       <View style={styles.text}>
         <Text variant="strong" numberOfLines={2}>
           {title}
@@ -74,8 +83,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.md,
-    minHeight: 60,
-    paddingVertical: SPACE.sm,
+    minHeight: 56,
+    paddingVertical: 6,
     paddingHorizontal: SPACE.md,
     outlineOffset: -2,
   },

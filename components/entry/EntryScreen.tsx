@@ -13,6 +13,7 @@ import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { blankEntry, openEntry } from "@/services/logging/edits";
 import { durationOf } from "@/services/logging/entries";
 import { canLog } from "@/services/trackers/access";
+import { withDefaults } from "@/services/trackers/defaults";
 import { SECOND } from "@/utils/time";
 
 interface Props {
@@ -33,8 +34,9 @@ export function EntryScreen({ tracker }: Props) {
 function NewEntry({ tracker }: Props) {
   const { newId, now } = useAppContext();
   const [opened] = useState(() => {
-    const values = presetFor(tracker.id);
-    return blankEntry(newId(), now() - (durationOf(tracker.fields, values) ?? 0) * SECOND, values);
+    const { values: preset, at = now() } = presetFor(tracker.id);
+    const values = withDefaults(tracker.fields, preset);
+    return blankEntry(newId(), at - (durationOf(tracker.fields, values) ?? 0) * SECOND, values);
   });
   return <EntryEditor tracker={tracker} start={{ opened, isNew: true }} />;
 }

@@ -7,10 +7,11 @@ import { ErrorText, Labelled } from "@/components/ui/Labelled";
 import { SwitchRow } from "@/components/ui/Row";
 import { TextField } from "@/components/ui/TextField";
 import { Tile, TileGrid, tileColumns } from "@/components/ui/Tile";
+import { TrackerTint } from "@/components/ui/TrackerTint";
 import { TARGET } from "@/components/ui/theme";
 import type { Field } from "@/constants/model";
 import { useEntryWording } from "@/hooks/useEntryWording";
-import { valueIcon, valueText } from "@/services/logging/describe";
+import { faceColor, valueIcon, valueText } from "@/services/logging/describe";
 import type { InputValue } from "@/services/logging/inputs";
 import { faceOf, optionLabel, ratingSteps } from "@/services/trackers/fields";
 import { instantOfWallClock, momentAt, wallClock } from "@/utils/time";
@@ -139,25 +140,29 @@ function BooleanInput({ field, value, onChange, error, required }: FieldInputPro
 function RatingInput({ field, value, onChange, error, required }: FieldInputProps) {
   const wording = useEntryWording();
   const steps = ratingSteps(field);
+  // Stars would say that more is better.
+  const isSeverity = field.key === "severity";
   return (
     <Labelled label={field.label} error={error}>
       <TileGrid role="radiogroup" aria-label={field.label}>
         {steps.map((step) => {
           const face = faceOf(field, step);
           const isLit = face ? step === value : typeof value === "number" && step <= value;
+          const star = isLit ? "star" : "star-outline";
           const text = valueText(wording, field, step);
           return (
-            <Tile
-              key={step}
-              role="radio"
-              aria-label={text}
-              aria-checked={step === value}
-              quiet={!isLit}
-              icon={face?.icon ?? (isLit ? "star" : "star-outline")}
-              label={face ? text : wording.format.number(step)}
-              columns={tileColumns(steps.length)}
-              onPress={() => onChange(step === value && !required ? null : step)}
-            />
+            <TrackerTint key={step} color={faceColor(field, step)}>
+              <Tile
+                role="radio"
+                aria-label={text}
+                aria-checked={step === value}
+                quiet={!isLit}
+                icon={face?.icon ?? (isSeverity ? undefined : star)}
+                label={face ? text : wording.format.number(step)}
+                columns={tileColumns(steps.length)}
+                onPress={() => onChange(step === value && !required ? null : step)}
+              />
+            </TrackerTint>
           );
         })}
       </TileGrid>

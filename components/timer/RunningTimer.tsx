@@ -1,28 +1,22 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Shortcuts } from "@/components/entry/Shortcuts";
-import { DateTimeField } from "@/components/ui/DateTimeField";
 import { Text } from "@/components/ui/Text";
 import { Tile, TileGrid } from "@/components/ui/Tile";
-import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
+import { RADIUS, useAppTheme } from "@/components/ui/theme";
 import type { Timer, TrackerWithFields } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { useNow } from "@/hooks/useNow";
-import { useAttempt, useProblemText } from "@/hooks/useProblemText";
-import { problemOf } from "@/services/errors";
+import { useAttempt } from "@/hooks/useProblemText";
 import { elapsedSeconds, isPaused } from "@/services/timers/clock";
-import { correctTimerStart, runTimerOn } from "@/services/timers/timers";
+import { runTimerOn } from "@/services/timers/timers";
 import { canLog } from "@/services/trackers/access";
 import { durationFields } from "@/services/trackers/fields";
-import { MINUTE, SECOND, wallClock, withWallClock } from "@/utils/time";
+import { SECOND } from "@/utils/time";
 
 interface Props {
   tracker: TrackerWithFields;
   timer: Timer;
 }
-
-const EARLIER_MINUTES = [1, 5, 15];
 
 /** The big clock, and its sides if it has any. */
 export function TimerClock({ tracker, timer }: Props) {
@@ -73,46 +67,7 @@ export function TimerClock({ tracker, timer }: Props) {
   );
 }
 
-/** For a timer that was started late. */
-export function TimerStart({ timer }: Pick<Props, "timer">) {
-  const ctx = useAppContext();
-  const word = useProblemText();
-  const { t } = useEntryWording();
-  const [refused, setRefused] = useState<{ wall: number; error: string }>();
-  const start = { occurredAt: timer.startedAt, utcOffset: timer.utcOffset };
-
-  const correct = (instant: number) =>
-    correctTimerStart(ctx, timer, instant).then(
-      () => setRefused(undefined),
-      (error: unknown) =>
-        setRefused({
-          wall: wallClock({ ...start, occurredAt: instant }),
-          error: word(problemOf(error)),
-        }),
-    );
-
-  return (
-    <View style={styles.start}>
-      <DateTimeField
-        mode="datetime"
-        label={t("timer.started")}
-        wall={refused?.wall ?? wallClock(start)}
-        error={refused?.error}
-        onChange={(wall) => correct(withWallClock(start, wall).occurredAt)}
-      />
-      <Shortcuts
-        even
-        items={EARLIER_MINUTES.map((minutes) => ({
-          label: t("timer.earlier", { minutes }),
-          onPress: () => correct(timer.startedAt - minutes * MINUTE),
-        }))}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   face: { alignItems: "center", paddingVertical: 40, borderRadius: RADIUS.card },
   digits: { fontSize: 60, lineHeight: 72, fontWeight: "500" },
-  start: { gap: SPACE.sm },
 });

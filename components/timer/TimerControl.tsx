@@ -9,6 +9,9 @@ import { useRunningTimers, useTimerActions } from "@/hooks/useTimers";
 import { timerChoices } from "@/services/timers/choices";
 import { canLog } from "@/services/trackers/access";
 
+/** For the footer's two buttons: with large text their labels wrap, and they stay side by side. */
+export const SHARED_ROW = { flexBasis: 140 };
+
 function StartTimer({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("logging");
   const { start } = useTimerActions(tracker);
@@ -18,7 +21,14 @@ function StartTimer({ tracker }: { tracker: StoredTracker }) {
     if (another || (await start(first.values, first.fieldId))) openTimer(tracker.id);
   };
   return (
-    <Button grow mode="tonal" icon="timer-outline" label={t("tracker.startTimer")} onPress={open} />
+    <Button
+      grow
+      style={SHARED_ROW}
+      mode="tonal"
+      icon="timer-outline"
+      label={t("tracker.startTimer")}
+      onPress={open}
+    />
   );
 }
 

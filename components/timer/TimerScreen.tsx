@@ -1,5 +1,6 @@
 import { router } from "expo-router";
-import { TimerClock, TimerStart } from "@/components/timer/RunningTimer";
+import { TimerClock } from "@/components/timer/RunningTimer";
+import { TimerStart } from "@/components/timer/TimerStart";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChipGrid } from "@/components/ui/ChipGrid";
@@ -25,11 +25,9 @@ interface BarProps extends Props {
   /** Whether the panel of dates and kinds shows. */
   isOpen: boolean;
   onToggle: () => void;
-  /** Asks for history alone, without the figures above it. */
-  onSearch: () => void;
 }
 
-export function HistoryFilters({ isOpen, onToggle, onSearch, ...props }: BarProps) {
+export function HistoryFilters({ isOpen, onToggle, ...props }: BarProps) {
   const { tracker, filter, onChange } = props;
   const { format, t } = useEntryWording();
   const kindField = kindFieldOf(tracker.fields);
@@ -52,12 +50,8 @@ export function HistoryFilters({ isOpen, onToggle, onSearch, ...props }: BarProp
             label={t("history.search")}
             placeholder={t("history.search")}
             value={filter.search}
-            // In a browser, the Tab key passes through here on its way to the entries.
-            onFocus={Platform.OS === "web" ? undefined : onSearch}
-            onChangeText={(search) => {
-              onChange({ ...filter, search });
-              onSearch();
-            }}
+            autoFocus={!isOpen}
+            onChangeText={(search) => onChange({ ...filter, search })}
             trailing={
               filter.search !== "" && (
                 <IconButton

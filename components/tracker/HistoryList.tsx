@@ -1,9 +1,16 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type RefObject, useDeferredValue, useMemo } from "react";
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import {
+  type ReactElement,
+  type RefObject,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+} from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { EntryRow } from "@/components/entry/EntryRow";
+import { DayHeading } from "@/components/tracker/DayHeading";
+import { EmptyHistory } from "@/components/tracker/EmptyHistory";
 import { TAB_STOP, useTabOrder } from "@/components/tracker/useTabOrder";
-import { SectionTitle } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LIST_PADDING } from "@/components/ui/Screen";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
@@ -11,8 +18,8 @@ import type { TrackerWithFields } from "@/constants/model";
 import { useAuthors } from "@/hooks/useAuthors";
 import { useEntryWording } from "@/hooks/useEntryWording";
 import { type HistoryFilter, useHistory } from "@/hooks/useHistory";
+import { useWording } from "@/hooks/useWording";
 import { groupByDay, type HistoryItem } from "@/services/logging/history";
-import { canLog } from "@/services/trackers/access";
 import type { Day } from "@/utils/time";
 
 interface Props {
@@ -20,15 +27,22 @@ interface Props {
   today: Day;
   filter: HistoryFilter;
   header: ReactElement;
+  /** Told whether the tracker has no entries at all. */
+  onEmptyChange: (isEmpty: boolean) => void;
   ref: RefObject<FlashListRef<HistoryItem> | null>;
 }
 
 const NO_ANCHORING = { disabled: true };
 
-export function HistoryList({ tracker, today, filter, header, ref }: Props) {
+export function HistoryList({ tracker, today, filter, header, onEmptyChange, ref }: Props) {
   const { format, t } = useEntryWording();
   const { colors } = useAppTheme();
-  const { entries, loadMore } = useHistory(tracker, useDeferredValue(filter));
+  const word = useWording();
+  const { page, loadMore } = useHistory(tracker, useDeferredValue(filter));
+  const entries = page?.rows;
+  const isFiltered = page?.isFiltered;
+  const isEmpty = entries?.length === 0 && !isFiltered;
+  useLayoutEffect(() => onEmptyChange(isEmpty), [isEmpty, onEmptyChange]);
   useTabOrder(ref);
   const authorOf = useAuthors([tracker]);
   const items = useMemo(
@@ -36,12 +50,19 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
     [entries, tracker.dayStartHour],
   );
 
-  function renderItem({ item }: { item: HistoryItem }) {
+  const dayIndices = useMemo(
+    () => items.flatMap(({ type }, index) => (type === "day" ? [index] : [])),
+    [items],
+  );
+
+  function renderItem({ item, target }: ListRenderItemInfo<HistoryItem>) {
     if (item.type === "day") {
       return (
-        <View style={styles.day}>
-          <SectionTitle>{format.dayHeading(item.day, today)}</SectionTitle>
-        </View>
+        <DayHeading
+          title={format.dayHeading(item.day, today)}
+          totals={word(page?.totals[item.day] ?? [])}
+          isStuck={target === "StickyHeader"}
+        />
       );
     }
     const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
@@ -50,20 +71,27 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
         {...TAB_STOP}
         style={[styles.entry, paint, item.isFirst && styles.first, item.isLast && styles.last]}
       >
-        <EntryRow tracker={tracker} entry={item.entry} author={authorOf(item.entry)} />
+        <EntryRow
+          tracker={tracker}
+          entry={item.entry}
+          author={authorOf(item.entry)}
+          extra={word(page?.extras[item.entry.id] ?? "")}
+        />
       </View>
     );
   }
 
-  const isFiltered = filter.search.trim() !== "" || filter.kind !== undefined || !!filter.days;
-  const emptyMessage = canLog(tracker) ? "history.empty.message" : "history.empty.viewer";
   const empty = entries && (
     <View style={styles.empty}>
-      <EmptyState
-        icon={isFiltered ? "magnify" : "playlist-plus"}
-        title={t(isFiltered ? "history.noMatch.title" : "history.empty.title")}
-        message={t(isFiltered ? "history.noMatch.message" : emptyMessage)}
-      />
+      {isFiltered ? (
+        <EmptyState
+          icon="magnify"
+          title={t("history.noMatch.title")}
+          message={t("history.noMatch.message")}
+        />
+      ) : (
+        <EmptyHistory tracker={tracker} />
+      )}
     </View>
   );
 
@@ -76,6 +104,7 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
+      stickyHeaderIndices={dayIndices}
       drawDistance={200}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
@@ -90,9 +119,8 @@ export function HistoryList({ tracker, today, filter, header, ref }: Props) {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
   entry: { overflow: "hidden", borderWidth: 1, borderTopWidth: 0 },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  empty: { paddingTop: SPACE.lg },
+  empty: { paddingTop: SPACE.sm },
 });

@@ -2,13 +2,11 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { SummaryCards } from "@/components/insights/SummaryCards";
-import { DueList } from "@/components/schedules/DueList";
-import { TrackerNotices } from "@/components/sync/SyncNotices";
-import { SecondTimer, TimerControl } from "@/components/timer/TimerControl";
+import { SHARED_ROW, TimerControl } from "@/components/timer/TimerControl";
 import { HistoryFilters } from "@/components/tracker/HistoryFilters";
 import { HistoryList } from "@/components/tracker/HistoryList";
 import { QuickAddGrid } from "@/components/tracker/QuickAddGrid";
+import { TrackerOverview } from "@/components/tracker/TrackerOverview";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { SPACE } from "@/components/ui/theme";
@@ -17,7 +15,9 @@ import { openNewEntry } from "@/hooks/navigation";
 import { NO_FILTER } from "@/hooks/useHistory";
 import { useNow } from "@/hooks/useNow";
 import { useTrackerMenu } from "@/hooks/useTrackerMenu";
+import { useWording } from "@/hooks/useWording";
 import type { HistoryItem } from "@/services/logging/history";
+import { templateOf } from "@/services/templates/registry";
 import { canLog } from "@/services/trackers/access";
 import { dayOf, MINUTE, momentAt } from "@/utils/time";
 
@@ -27,6 +27,8 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
   const menu = useTrackerMenu(tracker, filter.days);
   const today = dayOf(momentAt(useNow(MINUTE)), tracker.dayStartHour);
   const isLogger = canLog(tracker);
+  const word = useWording();
+  const [isEmpty, setEmpty] = useState(false);
 
   // History alone leaves room for what a search finds, above the keyboard.
   const [isHistoryAlone, setHistoryAlone] = useState(false);
@@ -48,41 +50,36 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
     showHistoryAlone();
   }
 
-  // The buttons come first: the figures below them grow as entries are logged.
   const header = (
     <View style={styles.header}>
-      {!isHistoryAlone && (
-        <>
-          {isLogger && <QuickAddGrid tracker={tracker} />}
-          {isLogger && <SecondTimer tracker={tracker} />}
-          {!isLogger && <TimerControl tracker={tracker} />}
-          <TrackerNotices trackerId={tracker.id} />
-          <SummaryCards tracker={tracker} />
-          <DueList tracker={tracker} />
-        </>
+      {isHistoryAlone ? (
+        <HistoryFilters
+          isOpen={isFiltering}
+          onToggle={toggleFilters}
+          tracker={tracker}
+          today={today}
+          filter={filter}
+          onChange={setFilter}
+        />
+      ) : (
+        <TrackerOverview tracker={tracker} isEmpty={isEmpty} />
       )}
-      <HistoryFilters
-        isOpen={isFiltering}
-        onToggle={toggleFilters}
-        onSearch={showHistoryAlone}
-        tracker={tracker}
-        today={today}
-        filter={filter}
-        onChange={setFilter}
-      />
     </View>
   );
-  const subtitle = tracker.shared ? t(isLogger ? "home.shared" : "home.viewOnly") : undefined;
+  const subtitle = word([
+    templateOf(tracker)?.subtitle?.(tracker, today) ?? "",
+    tracker.shared ? t(isLogger ? "home.shared" : "home.viewOnly") : "",
+  ]);
+  const actions = [
+    { icon: "magnify", label: t("history.openSearch"), onPress: showHistoryAlone },
+    { icon: "filter-outline", label: t("history.filter"), onPress: toggleFilters },
+  ];
 
   return (
     <Screen
       title={tracker.name}
       subtitle={isHistoryAlone ? t("history.title") : subtitle}
-      actions={
-        isHistoryAlone
-          ? []
-          : [{ icon: "format-list-bulleted", label: t("history.title"), onPress: showHistoryAlone }]
-      }
+      actions={isHistoryAlone || isEmpty ? [] : actions}
       onBack={isHistoryAlone ? showAll : undefined}
       menu={menu}
       scroll={false}
@@ -93,9 +90,11 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
         ) : (
           isLogger && (
             <>
+              {!isHistoryAlone && <QuickAddGrid docked tracker={tracker} />}
               <TimerControl tracker={tracker} />
               <Button
                 grow
+                style={SHARED_ROW}
                 icon="plus"
                 label={t("tracker.add")}
                 onPress={() => openNewEntry(tracker.id)}
@@ -105,9 +104,16 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
         )
       }
     >
-      <HistoryList ref={list} tracker={tracker} today={today} filter={filter} header={header} />
+      <HistoryList
+        ref={list}
+        tracker={tracker}
+        today={today}
+        filter={filter}
+        header={header}
+        onEmptyChange={setEmpty}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACE.md } });
+const styles = StyleSheet.create({ header: { gap: SPACE.sm } });

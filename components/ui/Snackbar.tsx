@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { Chip } from "@/components/ui/ChipGrid";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
@@ -56,6 +57,14 @@ function Bar({ message }: { message: SnackbarMessage }) {
           </Touchable>
         ))}
       </View>
+      {message.chips?.length ? (
+        <View style={styles.chips}>
+          {message.chips.map((chip, index) => (
+            // biome-ignore lint/suspicious/noArrayIndexKey: two labels can be alike, and none moves.
+            <Chip key={index} {...chip} style={styles.chip} />
+          ))}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -80,6 +89,15 @@ const styles = StyleSheet.create({
     boxShadow: "0 2px 8px rgba(0, 0, 0, 0.22)",
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: SPACE.md },
+  chips: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.xs,
+    paddingRight: SPACE.md,
+    paddingBottom: SPACE.md,
+  },
+  chip: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: SPACE.sm },
   actions: { flexDirection: "row", minWidth: SPACE.md },
   action: { minHeight: TARGET, justifyContent: "center", paddingHorizontal: SPACE.md },
 });

@@ -1,17 +1,21 @@
 import type { TFunction } from "i18next";
 import type { Field, FieldValue, TrackerWithFields, Values } from "@/constants/model";
+import { TRACKER_COLORS } from "@/constants/themes";
 import { poundsAndOunces, shownNumber } from "@/services/logging/amounts";
+import type { WordedEntry } from "@/services/logging/templateRows";
 import { type Dose, doseOf } from "@/services/medicines/dose";
-import { optionIcon } from "@/services/templates/registry";
+import { templateOf } from "@/services/templates/registry";
 import { LAST_SIDE_KEY } from "@/services/timers/sides";
 import {
   faceOf,
   isMoney,
   kindFieldOf,
+  kindOf,
   optionLabel,
   ratingRange,
   shownFields,
 } from "@/services/trackers/fields";
+import { lookOf } from "@/services/trackers/looks";
 import type { Format } from "@/utils/format";
 import { decimalsOf } from "@/utils/numbers";
 import { momentAt } from "@/utils/time";
@@ -65,9 +69,40 @@ export function doseText({ format, t }: Wording, { amount, unit }: Dose): string
   return format.quantity(amount, counted ? t(`value.justOne.${counted}`) : unit, 6);
 }
 
-/** The icon of a template's option or of a face. */
+/** The icon of an option or of a face. */
 export const valueIcon = (field: Field, value: FieldValue | undefined): string | undefined =>
-  faceOf(field, value)?.icon ?? (field.key ? optionIcon(value) : undefined);
+  field.type === "select" && typeof value === "string"
+    ? lookOf(field, value).icon
+    : faceOf(field, value)?.icon;
+
+const FACE_COLORS = {
+  awful: TRACKER_COLORS.red,
+  bad: TRACKER_COLORS.orange,
+  okay: TRACKER_COLORS.gold,
+  good: TRACKER_COLORS.olive,
+  great: TRACKER_COLORS.teal,
+};
+
+export function faceColor(field: Field, value: FieldValue | undefined): string | undefined {
+  const face = faceOf(field, value);
+  return face && FACE_COLORS[face.name];
+}
+
+/** An entry's icon and accent: its face's, else its kind's, else its tracker's. */
+export function entryLook({ fields, icon, color }: TrackerWithFields, values: Values) {
+  const kindField = kindFieldOf(fields);
+  const kind = kindOf(kindField?.id, values);
+  const kindLook = kindField && kind !== null ? lookOf(kindField, kind) : undefined;
+  const own = fields.filter(
+    (field) => field !== kindField && field.id in values && (field.required || !kindField),
+  );
+  const first = (look: typeof valueIcon) =>
+    own.map((field) => look(field, values[field.id])).find(Boolean);
+  return {
+    icon: first(valueIcon) ?? kindLook?.icon ?? icon,
+    color: first(faceColor) ?? kindLook?.color ?? color,
+  };
+}
 
 /** `90 ml` says what it is. A bare `3` needs its label, and so does one of two like fields. */
 function needsLabel(field: Field, value: FieldValue, shown: Field[]): boolean {
@@ -102,13 +137,30 @@ export function describeEntry(wording: Wording, tracker: TrackerWithFields, valu
     if (field.key === "dose" && dose?.unit) return [doseText(wording, dose)];
     return [needsLabel(field, value, shown) ? `${field.label} ${textOf(field)}` : textOf(field)];
   });
-  const icons = [
-    ...filled.filter(({ required }) => required),
-    ...(kindField ? [kindField] : []),
-  ].map((field) => valueIcon(field, values[field.id]));
   return {
     kind: kindField && kind !== undefined ? textOf(kindField) : null,
-    icon: icons.find(Boolean) ?? tracker.icon,
+    ...entryLook(tracker, values),
     details,
   };
+}
+
+/** A history row's title and the facts under it, in its template's words where it has some. */
+export function describeRow(wording: Wording, tracker: TrackerWithFields, entry: WordedEntry) {
+  const { fields } = tracker;
+  const kind = kindOf(kindFieldOf(fields)?.id, entry.values);
+  const rowWording = { ...wording, valueText: valueText.bind(null, wording) };
+  const words = templateOf(tracker)?.rows?.().words?.(rowWording, fields, entry, kind);
+  const values = { ...entry.values };
+  for (const { id, key, archived } of fields) {
+    if (key && !archived && words?.covers.includes(key)) delete values[id];
+  }
+  const rest = describeEntry(wording, tracker, values);
+  const headline = words?.title ?? rest.kind;
+  const [title = tracker.name, ...facts] = [
+    ...(headline ? [headline] : []),
+    ...(words?.details ?? []),
+    ...rest.details,
+    ...(words?.lastDetails ?? []),
+  ];
+  return { title, facts, ...entryLook(tracker, entry.values) };
 }

@@ -5,6 +5,7 @@ import { durationOf, type PhotoDraft } from "@/services/logging/entries";
 import { fromInput, type InputValue, toInput } from "@/services/logging/inputs";
 import { pausesOf } from "@/services/logging/pauses";
 import { entryProblems } from "@/services/logging/validate";
+import { defaultOf } from "@/services/trackers/defaults";
 import { isEmptyValue, shownFields } from "@/services/trackers/fields";
 import type { DecimalMark } from "@/utils/numbers";
 import { type Moment, momentAt, SECOND } from "@/utils/time";
@@ -61,7 +62,11 @@ export function openedSpan({ fields, opened }: FormRules): Pick<EntryForm, "end"
 export function formOf(rules: FormRules): EntryForm {
   const { fields, opened, mark } = rules;
   const { occurredAt, utcOffset, values, note, photos } = opened;
-  const inputs = fields.map((field) => [field.id, toInput(field, values[field.id], mark)]);
+  // A new entry's hidden fields hold their defaults, ready for a change of kind.
+  const shown = shownFields(fields, values);
+  const startOf = (field: Field) =>
+    values[field.id] ?? (rules.isNew && !shown.includes(field) ? defaultOf(field) : undefined);
+  const inputs = fields.map((field) => [field.id, toInput(field, startOf(field), mark)]);
   return {
     inputs: Object.fromEntries(inputs),
     moment: { occurredAt, utcOffset },

@@ -1,5 +1,5 @@
 import type { Entry } from "@/constants/model";
-import { type Day, dayOf } from "@/utils/time";
+import { DAY, type Day, dayOf, instantOfWallClock, momentAt, wallClock } from "@/utils/time";
 
 export type HistoryItem =
   | { type: "day"; key: string; day: Day }
@@ -26,4 +26,10 @@ export function groupByDay(entries: readonly Entry[], dayStartHour: number): His
         isLast: index === group.length - 1,
       })),
     ]);
+}
+
+/** The present time of day, on an earlier day of a tracker. Undefined unless that day is over. */
+export function sameTimeOn(day: Day, now: number, dayStartHour: number): number | undefined {
+  const daysBack = dayOf(momentAt(now), dayStartHour) - day;
+  return daysBack > 0 ? instantOfWallClock(wallClock(momentAt(now)) - daysBack * DAY) : undefined;
 }

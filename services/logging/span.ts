@@ -195,7 +195,7 @@ export function resumedForm(rules: FormRules, draft: EntryForm): EntryForm {
 }
 
 /** As if the values had been typed. */
-export function withValues(rules: FormRules, form: EntryForm, values: Values): EntryForm {
+export function withValues(rules: FormRules, form: EntryForm, values: Partial<Values>): EntryForm {
   const inputs = rules.fields
     .filter(({ id }) => id in values)
     .map((field) => [field.id, toInput(field, values[field.id], rules.mark)]);

@@ -1,5 +1,5 @@
 import type { ParseKeys } from "i18next";
-import type { Entry, Field, TrackerWithFields } from "@/constants/model";
+import type { Entry, Field, FieldValue, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
 import type { Phrase } from "@/services/insights/model";
@@ -7,6 +7,10 @@ import type { Wording } from "@/services/logging/describe";
 import type { Day } from "@/utils/time";
 
 export type WordedEntry = Pick<Entry, "occurredAt" | "utcOffset" | "endedAt" | "values">;
+
+export interface RowWording extends Wording {
+  valueText(field: Field, value: FieldValue): string;
+}
 
 /** A template's own words for some of an entry's values. The others follow in the usual way. */
 export interface RowWords {
@@ -28,7 +32,7 @@ export interface PreviewLine {
 /** How a template's history reads. */
 export interface TemplateRows {
   words?(
-    wording: Wording,
+    wording: RowWording,
     fields: readonly Field[],
     entry: WordedEntry,
     kind: string | null,

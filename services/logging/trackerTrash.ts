@@ -9,6 +9,7 @@ import { emptyLog, eraseTrackerContent } from "@/db/trash";
 import { storedSeed } from "@/services/accountStore";
 import type { Context } from "@/services/context";
 import { refusal } from "@/services/errors";
+import { forgetButtons } from "@/services/logging/buttonLayout";
 import { clearDraft, interruptedEditor, unsavedEntries } from "@/services/logging/drafts";
 import { holdDeletion, restoreUnderNewId } from "@/services/sync";
 import { SHAPES } from "@/services/sync/format";
@@ -47,6 +48,7 @@ export async function emptyTracker(tx: Transaction, id: string) {
   const row = await findTrackerRow(tx, id);
   if (!row?.deleted) return;
   await eraseTrackerContent(tx, id);
+  await forgetButtons(tx, id);
   for (const draft of [
     await interruptedEditor.get(tx),
     ...((await unsavedEntries.get(tx)) ?? []),

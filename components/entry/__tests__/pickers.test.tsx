@@ -1,16 +1,18 @@
 // A phone's pickers give a date and a time apart, so the editor sees states that nobody meant.
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, screen } from "expo-router/testing-library";
+import { act, screen, waitFor } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
-import { log, templateTracker } from "@/__tests__/helpers/testContext";
+import { log, templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
+import { listRunningTimers, startTimer } from "@/services/timers/timers";
 import { fieldByKey } from "@/services/trackers/fields";
+import { isSameMinute } from "@/utils/time";
 
 /** Picks a `2025-03-09` or a `23:40`. A real picker changes that part of its value alone. */
 async function pick(input, text) {
   const isDate = text.includes("-");
-  await press("button", new RegExp(`^${input}, .*${isDate ? "2025" : ":"}`));
+  await press("button", new RegExp(`^${input}, .*${isDate ? "\\d{4}" : ":"}`));
   const picker =
     Platform.OS === "android"
       ? DateTimePickerAndroid.open.mock.calls.at(-1)[0]
@@ -20,7 +22,7 @@ async function pick(input, text) {
   await act(async () => picker.onValueChange({}, picked));
   // On iOS the picker stays open until its button is tapped again.
   if (Platform.OS === "ios")
-    await press("button", new RegExp(`^${input}, .*${isDate ? "2025" : ":"}`));
+    await press("button", new RegExp(`^${input}, .*${isDate ? "\\d{4}" : ":"}`));
 }
 
 const inBothOrders = (start, minutes, picks, wanted) =>
@@ -84,3 +86,24 @@ test.each([
     ]);
   },
 );
+
+test("a timer's start is stored once, on Save, and not at the steps before", async () => {
+  const baby = await beforeLaunch(async (ctx) => {
+    const tracker = await templateTracker(ctx, "baby");
+    await startTimer(ctx, tracker.id, valuesOf(tracker, { type: "sleep" }));
+    return tracker;
+  });
+  const ctx = await renderApp(`/tracker/${baby.id}/timer`);
+  const stored = async () =>
+    (await ctx.db.read((session) => listRunningTimers(session, baby.id)))[0];
+  const before = await stored();
+  const date = new Date(before.startedAt - 3 * 86_400_000).toISOString().slice(0, 10);
+
+  await press("button", /Started/);
+  await pick("Started", date);
+  await pick("Started", "12:10");
+  expect(await stored()).toEqual(before);
+  await press("button", "Save");
+  const wanted = new Date(`${date}T12:10`).getTime();
+  await waitFor(async () => expect(isSameMinute((await stored()).startedAt, wanted)).toBe(true));
+});

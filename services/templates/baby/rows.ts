@@ -11,6 +11,8 @@ import { fieldByKey } from "@/services/trackers/fields";
 
 const SIDES = ["left", "right"] as const;
 
+const spoken = (seconds: number) => (seconds < 60 ? seconds : Math.round(seconds / 60) * 60);
+
 /** `9 min left, then 6 min right`. The order says which side was last, where the entry does. */
 function breastfeedWords(
   { format, t }: Wording,
@@ -20,7 +22,9 @@ function breastfeedWords(
   const lastSide = entry.values[fieldByKey(fields, LAST_SIDE_KEY)?.id ?? ""];
   const fed = SIDES.flatMap((side) => {
     const seconds = numberByKey(fields, entry, side);
-    return seconds ? { side, text: t(`rows.${side}`, { duration: format.duration(seconds) }) } : [];
+    return seconds
+      ? { side, text: t(`rows.${side}`, { duration: format.duration(spoken(seconds)) }) }
+      : [];
   });
   if (fed.length === 0) return undefined;
   const last = fed.find(({ side }) => side === lastSide);

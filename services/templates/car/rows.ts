@@ -13,9 +13,9 @@ const MOST_FILLS = 2000;
 
 export const carRows: TemplateRows = {
   words({ format }, fields, { values }) {
-    const price = fields.find(({ key, id }) => key === "unitPrice" && id in values);
+    const price = fieldByKey(fields, "unitPrice");
     const per = fieldByKey(fields, "volume")?.unit;
-    if (!price || !per) return undefined;
+    if (!price || !per || !(price.id in values)) return undefined;
     const text = `${format.money(Number(values[price.id]), price.unit, 3)}/${per}`;
     return { lastDetails: [text], covers: ["unitPrice"] };
   },

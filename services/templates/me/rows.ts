@@ -1,13 +1,17 @@
 import type { Field } from "@/constants/model";
 import { present } from "@/services/insights/phrases";
 import { kindLabel, subjectsOf } from "@/services/insights/scope";
-import { numberText, type Wording } from "@/services/logging/describe";
 import { entriesOn, namedTotal, numberByKey, sleepWords } from "@/services/logging/rowParts";
-import type { RowWords, TemplateRows, WordedEntry } from "@/services/logging/templateRows";
+import type {
+  RowWording,
+  RowWords,
+  TemplateRows,
+  WordedEntry,
+} from "@/services/logging/templateRows";
 import { fieldByKey } from "@/services/trackers/fields";
 
 type Words = (
-  wording: Wording,
+  wording: RowWording,
   fields: readonly Field[],
   entry: WordedEntry,
 ) => RowWords | undefined;
@@ -23,7 +27,7 @@ const strengthWords: Words = (wording, fields, entry) => {
   const [loadField, load] = [fieldByKey(fields, "load"), numberByKey(fields, entry, "load")];
   const set =
     loadField && load !== null
-      ? `${format.number(reps)} × ${numberText(wording, loadField, load)}`
+      ? `${format.number(reps)} × ${wording.valueText(loadField, load)}`
       : t("rows.reps", { count: reps });
   return {
     title: exercise,
@@ -38,7 +42,7 @@ const bloodPressureWords: Words = (wording, fields, entry) => {
   const systolic = numberByKey(fields, entry, "systolic");
   const diastolic = numberByKey(fields, entry, "diastolic");
   if (!lower || systolic === null || diastolic === null) return undefined;
-  const text = `${wording.format.number(systolic)}/${numberText(wording, lower, diastolic)}`;
+  const text = `${wording.format.number(systolic)}/${wording.valueText(lower, diastolic)}`;
   return { details: [text], covers: ["systolic", "diastolic"] };
 };
 

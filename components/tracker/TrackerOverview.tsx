@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { TrackerOffers } from "@/components/details/TrackerOffers";
+import { GoalStrip } from "@/components/goals/GoalStrip";
+import { MedicineSummary } from "@/components/insights/MedicineSummary";
+import { DoseClashes } from "@/components/medicines/DoseClashes";
+import { DueList } from "@/components/schedules/DueList";
+import { TrackerNotices } from "@/components/sync/SyncNotices";
+import { SecondTimer, TimerControl } from "@/components/timer/TimerControl";
+import { BriefDue } from "@/components/tracker/BriefDue";
+import { TrackerFigures } from "@/components/tracker/TrackerFigures";
+import type { StoredTracker } from "@/db/trackers";
+import { canLog } from "@/services/trackers/access";
+
+/** What stands above a tracker's history. It is kept short, and the rest opens in place. */
+export function TrackerOverview({
+  tracker,
+  isEmpty,
+}: {
+  tracker: StoredTracker;
+  isEmpty: boolean;
+}) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      {canLog(tracker) ? <SecondTimer tracker={tracker} /> : <TimerControl tracker={tracker} />}
+      <TrackerNotices trackerId={tracker.id} />
+      {!isEmpty && (
+        <TrackerFigures tracker={tracker} isOpen={isOpen} onToggle={() => setOpen(!isOpen)} />
+      )}
+      {isOpen && <MedicineSummary tracker={tracker} />}
+      {isOpen || isEmpty ? (
+        <DueList tracker={tracker} />
+      ) : (
+        <>
+          <DoseClashes tracker={tracker} />
+          {tracker.schedules.length > 0 && (
+            <BriefDue tracker={tracker} onMore={() => setOpen(true)} />
+          )}
+        </>
+      )}
+      <GoalStrip tracker={tracker} />
+      <TrackerOffers tracker={tracker} />
+    </>
+  );
+}

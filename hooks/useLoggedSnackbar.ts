@@ -1,0 +1,80 @@
+import { useTranslation } from "react-i18next";
+import type { TrackerWithFields } from "@/constants/model";
+import type { EntryRow } from "@/db/schema/records";
+import { openEntryEditor } from "@/hooks/navigation";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useAttempt } from "@/hooks/useProblemText";
+import { useTwins } from "@/hooks/useTwins";
+import { tagFieldFor, tagsOf, toggleTag } from "@/services/logging/followUps";
+import { deleteEntry } from "@/services/logging/trash";
+import type { Twin } from "@/services/logging/twins";
+import { optionLabel } from "@/services/trackers/fields";
+import { type SnackbarChip, showSnackbarWithChips, useSnackbar } from "@/stores/snackbar";
+import { createQueue } from "@/utils/queue";
+
+/** More would cover the screen. Edit has the rest. */
+const MOST_TAGS = 8;
+
+/** Confirms a one-tap save with Undo and Edit, and chips: a mood's feelings, or else a twin's name. */
+export function useLoggedSnackbar(tracker: TrackerWithFields) {
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const twins = useTwins(tracker);
+  const { t } = useTranslation(["logging", "common"]);
+
+  return function confirmLogged(text: string, saved: EntryRow, onUndo: () => void) {
+    const tagField = tagFieldFor(tracker.fields, saved.values);
+    const others = tagField || saved.skipped ? [] : twins.twinsOf(saved.values);
+    const copies = new Map<Twin, EntryRow>();
+    let { values } = saved;
+    // One write at a time, so that Undo also takes back a copy that is still being saved.
+    const inTurn = createQueue();
+    const remove = (row: EntryRow) =>
+      attempt(deleteEntry(ctx, row.trackerId, row.id).then(() => true));
+
+    async function undo() {
+      for (const row of [saved, ...copies.values()]) await remove(row);
+    }
+    const actions = [
+      {
+        label: t("common:undo"),
+        onPress() {
+          onUndo();
+          void inTurn(undo);
+        },
+      },
+      { label: t("common:edit"), onPress: () => openEntryEditor(tracker.id, saved.id) },
+    ];
+
+    const chip = (label: string, selected: boolean, write: () => Promise<void>): SnackbarChip => ({
+      label,
+      selected,
+      async onPress() {
+        await inTurn(write);
+        if (useSnackbar.getState().message?.actions === actions) show();
+      },
+    });
+
+    async function toggleCopy(twin: Twin) {
+      const copy = copies.get(twin);
+      if (copy && (await remove(copy))) copies.delete(twin);
+      const added = !copy && (await twins.copy(twin, saved));
+      if (added) copies.set(twin, added);
+    }
+
+    function show() {
+      const tags = tagField?.options.slice(0, MOST_TAGS).map((option) =>
+        chip(optionLabel(tagField, option), tagsOf(values, tagField).includes(option), async () => {
+          values = (await attempt(toggleTag(ctx, saved, tagField, option)))?.values ?? values;
+        }),
+      );
+      const also = others.map((twin) =>
+        chip(t("quick.alsoFor", { name: twin.tracker.name }), copies.has(twin), () =>
+          toggleCopy(twin),
+        ),
+      );
+      showSnackbarWithChips({ text, actions, chips: tags ?? also });
+    }
+    show();
+  };
+}

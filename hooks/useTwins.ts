@@ -1,0 +1,30 @@
+import type { Entry, TrackerWithFields, Values } from "@/constants/model";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useAttempt } from "@/hooks/useProblemText";
+import { useTrackers } from "@/hooks/useTracker";
+import { readArchivedIds } from "@/services/home/settings";
+import { saveEntry } from "@/services/logging/entries";
+import { siblingsOf, type Twin, twinsFor } from "@/services/logging/twins";
+
+/** The other trackers that an entry can also be logged for. `twinsFor` offers no dose, so none is guarded. */
+export function useTwins(tracker: TrackerWithFields) {
+  const ctx = useAppContext();
+  const attempt = useAttempt();
+  const siblings = siblingsOf(tracker, useTrackers() ?? []);
+  // Most trackers have no sibling, and read nothing.
+  const archivedIds = useLiveQuery(
+    async (session) => (siblings.length > 0 ? readArchivedIds(session) : undefined),
+    {},
+    siblings.length,
+  );
+  const all = siblings.filter(({ id }) => !archivedIds?.includes(id));
+  return {
+    twinsOf: (values: Values) => twinsFor(tracker, all, values),
+    /** With the entry's times and note, and not its photos. */
+    copy(twin: Twin, { occurredAt, utcOffset, endedAt, pauses, note }: Entry) {
+      const draft = { occurredAt, utcOffset, endedAt, pauses, note, values: twin.values };
+      return attempt(saveEntry(ctx, twin.tracker.id, draft));
+    },
+  };
+}

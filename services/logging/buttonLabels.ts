@@ -1,0 +1,65 @@
+import type { TrackerWithFields } from "@/constants/model";
+import { describeEntry, describeRow, valueText, type Wording } from "@/services/logging/describe";
+import { planOf, type QuickAdd } from "@/services/logging/quickAdd";
+import { kindFieldOf } from "@/services/trackers/fields";
+import { foldText } from "@/utils/text";
+
+const joined = (parts: (string | null | undefined)[]) =>
+  [...new Set(parts.filter(Boolean))].join(" · ");
+
+/** A button's possible labels, the shortest first. */
+function labelChoices(wording: Wording, tracker: TrackerWithFields, button: QuickAdd): string[] {
+  const { choice, values } = button;
+  const { kind, details } = describeEntry(wording, tracker, values);
+  const filled = tracker.fields.filter(({ id }) => id in values);
+  const spelled = joined(
+    filled.map((field) => `${field.label} ${valueText(wording, field, values[field.id] ?? "")}`),
+  );
+  if (choice) {
+    const text = valueText(wording, choice.field, choice.value);
+    return [text, joined([kind ?? choice.field.label, text]), spelled];
+  }
+  if (filled.length === 0) {
+    const isTimed = planOf(tracker.fields, values) === "timer";
+    return [wording.t(isTimed ? "tracker.startTimer" : "quick.log")];
+  }
+
+  const withKind = joined([kind, ...details]);
+  const own = filled.filter((field) => field !== kindFieldOf(tracker.fields));
+  const [only, another] = own;
+  const isAmount = only?.type === "number" && only.aggregate === "total" && only.unit !== null;
+  if (isAmount && !another && Number(values[only.id]) > 0)
+    return [`+${details[0]}`, withKind, spelled];
+  if (!own.some(({ type }) => type === "text" || type === "select")) return [withKind, spelled];
+  const row = describeRow(wording, tracker, { values, occurredAt: 0, utcOffset: 0, endedAt: null });
+  return [joined([row.title === kind ? null : row.title, ...row.facts]), withKind, spelled];
+}
+
+/** By button id. Buttons that would read alike get longer labels, and numbers if that is not enough. */
+export function buttonLabels(
+  wording: Wording,
+  tracker: TrackerWithFields,
+  buttons: readonly QuickAdd[],
+): Map<string, string> {
+  const choices = buttons.map((button) => labelChoices(wording, tracker, button));
+  for (;;) {
+    const shown = choices.map(([label = ""]) => foldText(label));
+    const alike = choices.filter(
+      (own, index) =>
+        own.length > 1 && shown.some((text, at) => at !== index && text === shown[index]),
+    );
+    if (alike.length === 0) break;
+    for (const own of alike) own.shift();
+  }
+
+  const taken = new Set<string>();
+  return new Map(
+    buttons.map(({ id }, index) => {
+      const plain = choices[index]?.[0] ?? "";
+      let label = plain;
+      for (let number = 2; taken.has(foldText(label)); number++) label = `${plain} (${number})`;
+      taken.add(foldText(label));
+      return [id, label];
+    }),
+  );
+}
