@@ -7,10 +7,11 @@ export function defineSetting<T>(key: string) {
   const table = `settings:${key}`;
   return {
     table,
-    async get({ orm, watch }: Session): Promise<T | undefined> {
+    async get({ query, watch }: Session): Promise<T | undefined> {
       watch(table);
-      const [row] = await orm.select().from(settings).where(eq(settings.key, key));
-      return row?.value as T | undefined;
+      // Plain SQL: Drizzle takes far longer to build this query than SQLite to run it.
+      const [row] = await query("select value from settings where key = ?", [key]);
+      return row && JSON.parse(String(row[0]));
     },
     async set(tx: Transaction, value: NonNullable<T>): Promise<void> {
       await tx.orm

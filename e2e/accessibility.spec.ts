@@ -37,6 +37,8 @@ const OF_A_TRACKER: Visit[] = [
   ["tracker/[id]/schedule", "/tracker/[id]/schedule?open=feed", "Save"],
   ["tracker/[id]/export", "/tracker/[id]/export", "1 entry"],
   ["tracker/[id]/versions", "/tracker/[id]/versions", "No earlier versions"],
+  ["tracker/[id]/details", "/tracker/[id]/details", /^Fill in what you know/],
+  ["tracker/[id]/buttons", "/tracker/[id]/buttons", "Under More"],
   ["builder/index", "/builder?trackerId=[id]", "Add field"],
 ];
 
@@ -54,6 +56,11 @@ const REACHED_BY_STEPS: Record<string, (page: Page) => Promise<void>> = {
   async "account/link"(page) {
     await openDeviceLink(page);
     await field(page, "Link code").waitFor();
+  },
+  async "builder/kind"(page) {
+    await page.goto("/builder");
+    await button(page, /^Add a kind/).click();
+    await field(page, "Kind").waitFor();
   },
   async "builder/field"(page) {
     await page.goto("/builder");

@@ -2,6 +2,7 @@ import { emptyLog } from "@/db/trash";
 import { dropUnfinishedRestore } from "@/services/backup/cleanUp";
 import type { Context } from "@/services/context";
 import { undoUnfinishedImports } from "@/services/csv/pending";
+import { forgetButtonsOfGoneTrackers } from "@/services/logging/buttonLayout";
 import { eraseExpiredTrash } from "@/services/logging/trash";
 import { sweepAfterChanges, sweepPhotos } from "@/services/photos/sweep";
 
@@ -10,6 +11,7 @@ const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
   dropUnfinishedRestore,
   undoUnfinishedImports,
   eraseExpiredTrash,
+  forgetButtonsOfGoneTrackers,
   sweepPhotos,
   ({ db }) => db.read(emptyLog),
 ];

@@ -23,6 +23,16 @@ export const SETTINGS_IN_BACKUP: Record<string, v.GenericSchema<unknown, object>
   archivedTrackers: v.record(v.string(), v.boolean()),
   homeLayout: v.object({ isCompact: v.boolean() }),
   dismissedOffers: v.record(v.string(), v.array(v.string())),
+  buttons: v.record(
+    v.string(),
+    v.object({
+      saved: v.array(
+        v.record(v.string(), v.union([v.number(), v.string(), v.boolean(), v.array(v.string())])),
+      ),
+      order: v.array(v.string()),
+      places: v.record(v.string(), v.picklist(["pinned", "more", "hidden"])),
+    }),
+  ),
   scheduleAnswers: v.record(v.string(), v.number()),
 };
 

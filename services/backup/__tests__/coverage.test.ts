@@ -30,6 +30,7 @@ const SETTINGS_LEFT_OUT = [
     "deviceName",
     "appLock",
     "lastBackup",
+    "upgradedFormat",
     "lastLooked",
     "lastImport",
     "backupNoticeDismissedAt",
