@@ -5,8 +5,13 @@ import { Platform } from "react-native";
 import { StorageError } from "@/db/storageError";
 import { deleteIfPresent } from "@/services/device/files";
 import { withSystemScreen } from "@/services/device/systemScreen";
+import { MINUTE } from "@/utils/time";
 
 const MOST_BYTES_PER_CHARACTER = 3;
+const ANDROID_READING_TIME = 10 * MINUTE;
+
+const exportsFolder = () => new Directory(Paths.cache, "exports");
+let pendingDiscard: ReturnType<typeof setTimeout> | undefined;
 
 /** `bytes` is null for a file over the limit, which is not read. */
 export interface PickedDocument {
@@ -19,7 +24,7 @@ export interface OutgoingDocument {
   mimeType: string;
   /** Apple's name for the type. */
   uti: string;
-  parts: Iterable<string> | AsyncIterable<string>;
+  parts: Iterable<string | Uint8Array> | AsyncIterable<string>;
 }
 
 /** Null if the user chose nothing. Any type is offered: providers label CSV in many ways. */
@@ -38,10 +43,11 @@ export async function pickDocument(maxBytes: number): Promise<PickedDocument | n
 
 /**
  * Hands a file to the share sheet. On Android the chosen app may read it well after the sheet
- * has closed, so the plain copy is left for the next export or `sweepCache`.
+ * has closed, so the plain copy is left for `discardShared`, the next export or `sweepCache`.
  */
 export async function shareDocument({ name, mimeType, uti, parts }: OutgoingDocument) {
-  const folder = new Directory(Paths.cache, "exports");
+  clearTimeout(pendingDiscard);
+  const folder = exportsFolder();
   deleteIfPresent(folder);
   const file = new File(folder, safeFileName(name));
   file.create({ intermediates: true });
@@ -53,6 +59,13 @@ export async function shareDocument({ name, mimeType, uti, parts }: OutgoingDocu
     file.write(part, { append: true });
   }
   await withSystemScreen(() => shareAsync(file.uri, { mimeType, UTI: uti }));
+}
+
+/** Deletes the plain copy that `shareDocument` made, as soon as the chosen app can do without it. */
+export function discardShared(): void {
+  const discard = () => deleteIfPresent(exportsFolder());
+  if (Platform.OS === "android") pendingDiscard = setTimeout(discard, ANDROID_READING_TIME);
+  else discard();
 }
 
 const safeFileName = (name: string) => name.replace(/[\p{Cc}/\\:*?"<>|%#[\]^]|^\./gu, "_");

@@ -13,8 +13,11 @@ export async function pickDocument(maxBytes: number): Promise<PickedDocument | n
 /** A download. The browser makes the name safe for the disk. */
 export async function shareDocument({ name, mimeType, parts }: OutgoingDocument) {
   const blobs: Blob[] = [];
-  for await (const part of parts) blobs.push(new Blob([part]));
+  for await (const part of parts) blobs.push(new Blob([part as BlobPart]));
   const href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
 }
+
+/** A download leaves no copy with the app. */
+export function discardShared(): void {}

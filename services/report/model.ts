@@ -7,26 +7,29 @@ export interface TemplateReport {
   firstRange: Range;
   /** The first page has as many of these cards as fit. Each name stands for one card. */
   leadCards: string[];
+  /** Cards that are only true for the moment, or that repeat the heading or `history`. */
+  leftOutCards?: string[];
+  /** The keys of details that its reader has no business with. */
+  privateDetails?: string[];
   /** A table of one kind's entries, before the cards. Their photos are the receipts. */
   history?: {
     title: keyof typeof strings.histories;
     kind: string;
     /** Field keys. */
     columns: string[];
-    /** The cards that say the same. */
-    replaces: string[];
   };
 }
 
-/** What a report holds beyond its figures. */
-export interface Extras {
+/** The parts of a report that can be switched off. */
+export interface Parts {
+  figures: boolean;
   receipts: boolean;
   entries: boolean;
   notes: boolean;
   photos: boolean;
 }
 
-export interface ReportRequest extends Extras {
+export interface ReportRequest extends Parts {
   days: Span;
 }
 
@@ -70,6 +73,8 @@ export interface Gallery {
 /** Everything that a report says, before it is laid out. */
 export interface ReportContent {
   title: string;
+  /** Such as the age on the range's last day. */
+  tagline: string;
   subtitle: string;
   footer: string;
   color: string;

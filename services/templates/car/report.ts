@@ -4,10 +4,11 @@ import type { TemplateReport } from "@/services/report/model";
 export const carReport: TemplateReport = {
   firstRange: "all",
   leadCards: [],
+  leftOutCards: ["service.*"],
+  privateDetails: ["purchasePrice"],
   history: {
     title: "service",
     kind: "service",
     columns: ["odometer", "work", "shop", "cost"],
-    replaces: ["service.*"],
   },
 };
