@@ -34,14 +34,14 @@ test("a refused entry is named, deleting all data warns of it, and it can be sen
   await button(page, "Cancel").click();
 
   await button(page, /^Sync & Account/).click();
-  await expect(shown(page, "The relay would not take 1 change")).toBeVisible();
+  await expect(shown(page, "The relay refused 1 change")).toBeVisible();
   await expect(button(page, /^Diaper · Wet/)).toBeVisible();
   await expectAccessible(page);
   await page.unrouteAll({ behavior: "ignoreErrors" });
   const taken = page.waitForResponse((reply) => reply.request().method() === "PUT" && reply.ok());
   await button(page, "Try again").click();
   await taken;
-  await expect(shown(page, /would not take|waiting to be sent/)).toHaveCount(0);
+  await expect(shown(page, /refused|waiting to be sent/)).toHaveCount(0);
 });
 
 test("a relay that lost the account gets it back, and after 90 days the user decides", async ({
@@ -107,8 +107,11 @@ test("replaced versions show which photo, color, schedule and label each had", a
     await fromMenu(device, "Edit tracker");
     await button(device, /^Icon and color/).click();
     await device.getByRole("radio", { name: color }).click();
+    await button(device, /^Bottle/).click();
     await button(device, /^Amount/).click();
     await input(device, "Label").fill(label);
+    await button(device, "Done").click();
+    await device.waitForURL(/builder\/kind/);
     await button(device, "Done").click();
     await button(device, "Save").click();
     await fromMenu(device, "Schedules");

@@ -12,16 +12,11 @@ import { useFormat } from "@/hooks/useFormat";
 import { useProblemResolver } from "@/hooks/useProblemResolver";
 import { useAttempt, useProblemText } from "@/hooks/useProblemText";
 import { deviceRegion } from "@/services/device/region";
-import {
-  createWithGoal,
-  draftFromStarter,
-  goalFor,
-  type StarterDraft,
-} from "@/services/starters/draft";
+import { draftFromStarter, type StarterDraft } from "@/services/starters/draft";
 import type { StarterKey } from "@/services/starters/starters";
 import { distinctFrom } from "@/services/trackers/distinct";
 import { draftOf, draftProblems, type TrackerDraft } from "@/services/trackers/draft";
-import { copyOf } from "@/services/trackers/duplicate";
+import { copyOf, keptGoals, type NewTracker, saveNewTracker } from "@/services/trackers/newTracker";
 import { rebaseDraft } from "@/services/trackers/rebase";
 import { undoTrackerEdit, updateTracker } from "@/services/trackers/trackers";
 import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
@@ -45,9 +40,10 @@ export interface BuilderStart {
   others: Tracker[];
 }
 
-function firstDraft({ stored, original, others }: BuilderStart): TrackerDraft {
-  if (stored) return draftOf(stored);
-  return distinctFrom(others, original ? copyOf(original) : BLANK);
+function firstOf({ stored, original, others }: BuilderStart): NewTracker {
+  if (stored) return { draft: draftOf(stored), goals: [] };
+  const { draft, goals } = original ? copyOf(original) : { draft: BLANK, goals: [] };
+  return { draft: distinctFrom(others, draft), goals };
 }
 
 /** The Builder's draft and its Save. Changes from other devices join it only when it is saved. */
@@ -58,7 +54,8 @@ export function useTrackerForm(start: BuilderStart) {
   const { firstWeekday } = useFormat();
   const word = useProblemText();
   const attempt = useAttempt();
-  const [opened, setOpened] = useState(() => firstDraft(start));
+  const [first] = useState(() => firstOf(start));
+  const [opened, setOpened] = useState(first.draft);
   const [starter, setStarter] = useState<StarterDraft | null>(null);
   const { control, handleSubmit, formState, getValues, reset } = useForm<TrackerDraft>({
     defaultValues: opened,
@@ -67,7 +64,7 @@ export function useTrackerForm(start: BuilderStart) {
   const release = useDiscardGuard(formState.isDirty);
 
   const fields = useWatch({ control, name: "fields" });
-  const goal = starter && goalFor(starter, fields);
+  const goals = keptGoals(starter ?? first, fields);
 
   function chooseStarter(key: StarterKey | null) {
     const settings = { language: i18n.language, region: deviceRegion(), newId: ctx.newId };
@@ -84,7 +81,7 @@ export function useTrackerForm(start: BuilderStart) {
 
   /** Resolves once it is saved, with the edit if the tracker is not new. */
   async function write(draft: TrackerDraft) {
-    if (!stored) return { id: await createWithGoal(ctx, draft, goal, firstWeekday) };
+    if (!stored) return { id: await saveNewTracker(ctx, { draft, goals }, firstWeekday) };
     const joined = rebaseDraft(opened, draft, draftOf(stored));
     if (draftProblems(joined).length === 0) {
       return { id: stored.id, edit: await updateTracker(ctx, stored.id, draft, opened) };
@@ -111,11 +108,11 @@ export function useTrackerForm(start: BuilderStart) {
     },
     // The field at fault may have scrolled out of sight.
     (errors) => {
-      const [first] = draftProblems(getValues());
-      if (first && !errors.name) showSnackbar(word(first));
+      const [problem] = draftProblems(getValues());
+      if (problem && !errors.name) showSnackbar(word(problem));
     },
   );
 
   const starters = offersStarters && { value: starter?.key, onChange: chooseStarter };
-  return { control, isSaving: formState.isSubmitting, save, starters, goal };
+  return { control, isSaving: formState.isSubmitting, save, starters, goals };
 }

@@ -26,7 +26,7 @@ import { hideSnackbar } from "@/stores/snackbar";
 export function TrackerForm(start: BuilderStart) {
   const { stored, original } = start;
   const { t } = useTranslation(["builder", "common"]);
-  const { control, isSaving, save, starters, goal } = useTrackerForm(start);
+  const { control, isSaving, save, starters, goals } = useTrackerForm(start);
   const [name, icon, color] = useWatch({ control, name: ["name", "icon", "color"] });
   const { value: fields, onChange: setFields } = useController({ control, name: "fields" }).field;
   const isBlank = !stored && !original;
@@ -70,7 +70,13 @@ export function TrackerForm(start: BuilderStart) {
                 placeholder={isBlank ? t("nameExample") : undefined}
               />
               {starters && <StarterPicker {...starters} />}
-              {goal && <GoalPreview tracker={{ name, fields: fields.map(asField) }} goal={goal} />}
+              {goals.map((goal) => (
+                <GoalPreview
+                  key={JSON.stringify(goal)}
+                  tracker={{ name, fields: fields.map(asField) }}
+                  goal={goal}
+                />
+              ))}
               <TrackerSettings control={control} stored={stored} />
               {upgrade && (
                 <UpgradeCard upgrade={upgrade} onPress={() => onChange(upgrade.fields)} />

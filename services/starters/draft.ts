@@ -1,24 +1,19 @@
-import type { GoalInput } from "@/constants/goals";
 import { KIND_FIELD_KEY } from "@/constants/model";
 import de from "@/locales/de/starters.json";
 import en from "@/locales/en/starters.json";
 import es from "@/locales/es/starters.json";
-import type { Context } from "@/services/context";
-import { addGoal } from "@/services/goals/save";
 import { type RegionalAmount, STARTERS, type StarterKey } from "@/services/starters/starters";
-import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
+import type { FieldDraft } from "@/services/trackers/draft";
 import { fieldByKey } from "@/services/trackers/fields";
+import type { NewTracker } from "@/services/trackers/newTracker";
 import { draftFields, regionalUnit, type TemplateSettings } from "@/services/trackers/templates";
 import type { TemplateWords } from "@/services/trackers/templateWords";
-import { insertTracker } from "@/services/trackers/trackers";
-import { dimensionOf, toBase } from "@/services/trackers/units";
+import { toBase } from "@/services/trackers/units";
 
 const WORDS: Record<string, TemplateWords> = { en, es, de };
 
-export interface StarterDraft {
+export interface StarterDraft extends NewTracker {
   key: StarterKey;
-  draft: TrackerDraft;
-  goal: GoalInput | null;
 }
 
 /** A starter in the user's language and units. */
@@ -52,36 +47,16 @@ export function draftFromStarter(key: StarterKey, settings: TemplateSettings): S
   return {
     key,
     draft: { name, icon, color, templateKey: "none", dayStartHour: 0, homeFigure: null, fields },
-    goal: goal
-      ? {
-          type: goal.type,
-          per: goal.per,
-          kind: null,
-          fieldIds: measured ? [measured.id] : [],
-          amount: inBase(goal.amount, measured?.unit),
-        }
-      : null,
+    goals: goal
+      ? [
+          {
+            type: goal.type,
+            per: goal.per,
+            kind: null,
+            fieldIds: measured ? [measured.id] : [],
+            amount: inBase(goal.amount, measured?.unit),
+          },
+        ]
+      : [],
   };
 }
-
-/** The starter's goal, unless the field that it adds up is gone or measures something else. */
-export function goalFor({ draft, goal }: StarterDraft, fields: FieldDraft[]): GoalInput | null {
-  const isKept = (id: string) => {
-    const [was, is] = [draft.fields, fields].map((list) => list.find((field) => field.id === id));
-    return was && is && dimensionOf(was.unit) === dimensionOf(is.unit);
-  };
-  return goal?.fieldIds.every(isKept) ? goal : null;
-}
-
-/** Returns the new tracker's id. */
-export const createWithGoal = (
-  ctx: Context,
-  draft: TrackerDraft,
-  goal: GoalInput | null,
-  weekStart: number,
-): Promise<string> =>
-  ctx.db.write(async (tx) => {
-    const id = await insertTracker(tx, draft);
-    if (goal) await addGoal(tx, id, goal, weekStart);
-    return id;
-  });

@@ -32,12 +32,9 @@ export const templateOf = ({
 export const firstReleaseFields = (key: string): TemplateField[] | undefined =>
   (firstRelease as Record<string, TemplateField[]>)[key];
 
-const OPTION_ICONS = new Map<unknown, string>(
+const OPTION_ICONS = new Map(
   Object.values(TEMPLATES).flatMap(({ optionIcons = {} }) => Object.entries(optionIcons)),
 );
-
-/** The icon for an option of a template's field. */
-export const optionIcon = (value: unknown): string | undefined => OPTION_ICONS.get(value);
 
 const OPTION_COLORS = new Map(
   Object.values(TEMPLATES).flatMap(({ optionColors = {} }) => Object.entries(optionColors)),

@@ -1,6 +1,7 @@
 // The facts that a template asks about what is tracked, such as a birth date or a number plate.
 import { FIELD_DEFAULTS, type Field, type TrackerWithFields } from "@/constants/model";
 import { numberText } from "@/services/logging/describe";
+import { detailValue } from "@/services/templates/detailValue";
 import { templateOf } from "@/services/templates/registry";
 import type { TemplateDetail } from "@/services/templates/template";
 import { optionLabel } from "@/services/trackers/fields";
@@ -33,20 +34,6 @@ export function detailField(
       options.map((value) => [value, words.options[value] ?? value]),
     ),
   };
-}
-
-/** Beyond this many days from 1970, a date cannot be written. */
-const MOST_DAYS = 2_000_000;
-
-/** Undefined if it was left empty, or if another device sent something else in its place. */
-export function detailValue(
-  { details }: Pick<TrackerWithFields, "details">,
-  { key, type }: Pick<TemplateDetail, "key" | "type">,
-): string | number | undefined {
-  const value = details?.[key];
-  if (type === "text" || type === "select") return typeof value === "string" ? value : undefined;
-  if (typeof value !== "number") return undefined;
-  return type === "number" || Math.abs(value) < MOST_DAYS ? value : undefined;
 }
 
 /** The details that were filled in, in words and in the template's order. */

@@ -7,6 +7,7 @@ import { reviseRow } from "@/db/records";
 import { trackers } from "@/db/schema/records";
 import { findTrackerRow } from "@/db/trackers";
 import { retargetGoals } from "@/services/goals/rules";
+import { retargetButtons } from "@/services/logging/buttonLayout";
 import { type Measured, withSameDigits, withValueMoved } from "@/services/trackers/meaning";
 
 type Version = Pick<Schedule, "rule" | "values">;
@@ -38,6 +39,7 @@ export async function moveReferences(
   const row = await findTrackerRow(tx, trackerId);
   if (!row) return;
   const convert = withSameDigits(from, to);
+  await retargetButtons(tx, trackerId, from.id, to.id, convert);
   const changes = {
     schedules: row.schedules.map((schedule) => ({
       ...followedVersion(schedule, from, to),

@@ -1,14 +1,15 @@
 import { loadTracker, METRIC, testContext } from "@/__tests__/helpers/testContext";
 import { inputOf } from "@/services/goals/rules";
-import { createWithGoal, draftFromStarter, goalFor } from "@/services/starters/draft";
+import { draftFromStarter } from "@/services/starters/draft";
 import { STARTER_KEYS } from "@/services/starters/starters";
 import { withDefaults } from "@/services/trackers/defaults";
+import { keptGoals, saveNewTracker } from "@/services/trackers/newTracker";
 import { fromBase } from "@/services/trackers/units";
 
 async function start(key, language = "en", region = METRIC) {
   const ctx = await testContext();
   const starter = draftFromStarter(key, { language, region, newId: ctx.newId });
-  const id = await createWithGoal(ctx, starter.draft, starter.goal, 1);
+  const id = await saveNewTracker(ctx, starter, 1);
   return { starter, tracker: await loadTracker(ctx, id) };
 }
 
@@ -34,7 +35,7 @@ test.each([
 test("the goal goes with its field, or when that measures something else", async () => {
   const { starter } = await start("water");
   const [amount] = starter.draft.fields;
-  expect(goalFor(starter, [{ ...amount, unit: "L" }])).toBe(starter.goal);
-  expect(goalFor(starter, [{ ...amount, unit: "cups" }])).toBeNull();
-  expect(goalFor(starter, [])).toBeNull();
+  expect(keptGoals(starter, [{ ...amount, unit: "L" }])).toHaveLength(1);
+  expect(keptGoals(starter, [{ ...amount, unit: "cups" }])).toEqual([]);
+  expect(keptGoals(starter, [])).toEqual([]);
 });

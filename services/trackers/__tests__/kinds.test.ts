@@ -1,6 +1,6 @@
-import { loadTracker, log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
+import { loadTracker, templateTracker, testContext } from "@/__tests__/helpers/testContext";
+import { createGoal } from "@/services/goals/save";
 import { field } from "@/services/logging/__tests__/support";
-import { copyOf } from "@/services/trackers/duplicate";
 import { setArchived } from "@/services/trackers/fieldList";
 import { fieldByKey, kindFieldOf } from "@/services/trackers/fields";
 import {
@@ -14,7 +14,7 @@ import {
   shareFields,
   startKind,
 } from "@/services/trackers/kinds";
-import { createTracker } from "@/services/trackers/trackers";
+import { copyOf, saveNewTracker } from "@/services/trackers/newTracker";
 
 let ctx;
 beforeEach(async () => {
@@ -66,13 +66,17 @@ test("a kind takes and gives up another's fields, and keeps its own", async () =
   expect(fieldsOfKind(shared, "service").length).toBe(fieldsOfKind(fields, "service").length);
 });
 
-test("a copy has the live fields, and no entries or details", async () => {
-  const car = await templateTracker(ctx, "car");
-  await log(ctx, car, { type: "reading", odometer: 5 });
+test("a copy has the live fields and the goals, and no details", async () => {
+  const { id } = await templateTracker(ctx, "car");
+  await createGoal(ctx, id, { type: "atMost", per: "week", kind: "fuel", fieldIds: [], amount: 2 });
+  const car = await loadTracker(ctx, id);
   const fields = setArchived(car.fields, fieldByKey(car.fields, "shop").id, true);
-  const id = await createTracker(ctx, copyOf({ ...car, details: { vin: "1" }, fields }));
-  const copy = await loadTracker(ctx, id);
+  const copyId = await saveNewTracker(ctx, copyOf({ ...car, details: { vin: "1" }, fields }), 1);
+  const copy = await loadTracker(ctx, copyId);
   expect(labelsOf(copy.fields)).toEqual(labelsOf(car.fields).filter((label) => label !== "Shop"));
-  expect(copy.details).toBeNull();
-  expect(await loadTracker(ctx, car.id)).toEqual(car);
+  expect(copy).toMatchObject({
+    details: null,
+    goals: [{ kind: "fuel", targets: [{ amount: 2 }] }],
+  });
+  expect(await loadTracker(ctx, id)).toEqual(car);
 });
