@@ -17,9 +17,10 @@ const INSET: Record<Mark, number> = { met: 2, partly: 1.6, other: 4.6 };
 function Marks({ mark, cells, height }: { mark: Mark; cells: number[][]; height: number }) {
   const { colors } = useAppTheme();
   const inset = INSET[mark];
-  const [across, down] = [CELL - 2 * inset, height - 2 * inset];
+  const across = CELL - 2 * inset;
+  const down = mark === "other" ? across : height - 2 * inset;
   const outline = ([column = 0, row = 0]: number[]) =>
-    `M${column * CELL + inset} ${row * CELL + inset}h${across}v${down}h${-across}z`;
+    `M${column * CELL + inset} ${row * CELL + (height - down) / 2}h${across}v${down}h${-across}z`;
   const ink = mark === "other" ? colors.outline : colors.primary;
   return (
     <Path

@@ -19,7 +19,7 @@ function ArchivedRow({ tracker }: { tracker: StoredTracker }) {
         tracker={tracker}
         badge={<IconBadge name={tracker.icon} size={40} />}
         caption={useLastEntryText(tracker)}
-        nameVariant="strong"
+        isCompact
       />
       <IconButton
         tonal

@@ -14,19 +14,20 @@ interface Props {
   badge: ReactNode;
   /** The line under the name. It keeps its height while it is empty. */
   caption: string | undefined;
-  nameVariant: "title" | "strong";
+  /** A smaller name, and more lines for the caption. */
+  isCompact?: boolean;
   afterName?: ReactNode;
 }
 
 /** The part of a Home card that opens the tracker. */
-export function CardHeading({ tracker, badge, caption, nameVariant, afterName }: Props) {
+export function CardHeading({ tracker, badge, caption, isCompact, afterName }: Props) {
   const { t } = useTranslation("logging");
   return (
     <Touchable onPress={() => openTracker(tracker.id)} style={styles.open}>
       {badge}
       <View style={styles.titles}>
         <View style={styles.name}>
-          <Text variant={nameVariant} numberOfLines={1} style={styles.shrink}>
+          <Text variant={isCompact ? "strong" : "title"} numberOfLines={1} style={styles.shrink}>
             {tracker.name}
           </Text>
           {tracker.shared && (
@@ -39,7 +40,7 @@ export function CardHeading({ tracker, badge, caption, nameVariant, afterName }:
         <Text
           variant="caption"
           tone="muted"
-          numberOfLines={nameVariant === "strong" ? 2 : 1}
+          numberOfLines={isCompact ? 3 : 1}
           style={styles.caption}
         >
           {caption}

@@ -35,7 +35,7 @@ function GoalHeading({ tracker, goal }: { tracker: StoredTracker; goal: KnownGoa
       tracker={tracker}
       badge={<GoalRing {...ring} icon={tracker.icon} />}
       caption={streakLength ? `${about}\n${t("streakOf", { length: streakLength })}` : about}
-      nameVariant="strong"
+      isCompact
     />
   );
 }
@@ -49,7 +49,7 @@ function FigureHeading({ tracker }: { tracker: StoredTracker }) {
       tracker={tracker}
       badge={<IconBadge name={tracker.icon} size={40} />}
       caption={lead?.value ? `${word(lead.label)}: ${word(lead.value)}\n${lastEntry}` : lastEntry}
-      nameVariant="strong"
+      isCompact
     />
   );
 }

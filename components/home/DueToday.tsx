@@ -6,20 +6,23 @@ import { Card, Divider, SectionTitle } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TrackerTint } from "@/components/ui/TrackerTint";
-import { SPACE, TARGET } from "@/components/ui/theme";
+import { SPACE } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { useDue } from "@/hooks/useSchedules";
-import type { DueGroup } from "@/services/home/dueToday";
+import { type DueGroup, scheduleIdsOf } from "@/services/home/dueToday";
+import type { DueItem } from "@/services/schedules/due";
 
 interface GroupProps {
   tracker: StoredTracker;
-  scheduleIds: string[];
+  /** As they stood when the visit began. */
+  chosen: DueItem[];
   visit: number;
 }
 
 /** It does not shrink during a visit, so that no button slides under a thumb once a row is done. */
-function Group({ tracker, scheduleIds, visit }: GroupProps) {
-  const [all = [], now] = useDue(tracker);
+function Group({ tracker, chosen, visit }: GroupProps) {
+  const [all = chosen, now] = useDue(tracker);
+  const scheduleIds = scheduleIdsOf(chosen);
   const items = all.filter(({ schedule }) => scheduleIds.includes(schedule.id));
   const [tallest, setTallest] = useState({ visit, height: 0 });
   const kept = tallest.visit === visit ? tallest.height : 0;
@@ -31,7 +34,7 @@ function Group({ tracker, scheduleIds, visit }: GroupProps) {
           {tracker.name}
         </Text>
       </View>
-      <View style={{ minHeight: Math.max(kept, scheduleIds.length * TARGET) }}>
+      <View style={{ minHeight: kept }}>
         <View
           style={styles.rows}
           onLayout={({ nativeEvent: { layout } }) =>
@@ -54,8 +57,8 @@ interface Props {
 /** What is due today or overdue, in every tracker. */
 export function DueToday({ trackers, groups, visit }: Props) {
   const { t } = useTranslation("goals");
-  const shown = groups.flatMap(({ trackerId, scheduleIds }) =>
-    trackers.filter(({ id }) => id === trackerId).map((tracker) => ({ tracker, scheduleIds })),
+  const shown = groups.flatMap(({ trackerId, items }) =>
+    trackers.filter(({ id }) => id === trackerId).map((tracker) => ({ tracker, chosen: items })),
   );
   if (shown.length === 0) return null;
   return (
@@ -76,7 +79,7 @@ export function DueToday({ trackers, groups, visit }: Props) {
 const styles = StyleSheet.create({
   section: { gap: SPACE.sm, paddingBottom: SPACE.lg },
   card: { padding: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
-  name: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  name: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingBottom: SPACE.xs },
   shrink: { flexShrink: 1 },
   rows: { gap: SPACE.xs },
 });

@@ -64,7 +64,7 @@ export function HomeScreen() {
   };
   const isCompact = settings?.isCompact ?? false;
   const layout = {
-    icon: isCompact ? "view-agenda-outline" : "view-list-outline",
+    icon: isCompact ? "view-agenda-outline" : "view-sequential-outline",
     label: t(isCompact ? "goals:home.full" : "goals:home.compact"),
     onPress: () => attempt(setCompact(ctx, !isCompact)),
   };

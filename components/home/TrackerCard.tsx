@@ -33,7 +33,6 @@ function Heading({ tracker, hasTimer }: { tracker: StoredTracker; hasTimer: bool
       tracker={tracker}
       badge={<IconBadge name={tracker.icon} />}
       caption={useLastEntryText(tracker, hasTimer)}
-      nameVariant="title"
       afterName={!hasTimer && <Icon name="chevron-right" size={20} />}
     />
   );

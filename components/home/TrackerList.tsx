@@ -11,6 +11,7 @@ import type { StoredTracker } from "@/db/trackers";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDueToday } from "@/hooks/useDueToday";
 import { useAttempt } from "@/hooks/useProblemText";
+import { scheduleIdsOf } from "@/services/home/dueToday";
 import type { HomeSettings } from "@/services/home/settings";
 import { reorderTrackers } from "@/services/trackers/trackers";
 
@@ -56,10 +57,10 @@ export function TrackerList({ stored, archivedIds, isCompact, notices, ref }: Pr
       nameOf={({ name }) => name}
       onReorder={reorder}
       renderItem={(tracker, handle) => {
-        const listed = groups.find(({ trackerId }) => trackerId === tracker.id)?.scheduleIds;
+        const listed = groups.find(({ trackerId }) => trackerId === tracker.id)?.items;
         return (
           <TrackerTint color={tracker.color}>
-            <Card tracker={tracker} handle={handle} listedAbove={listed ?? []} />
+            <Card tracker={tracker} handle={handle} listedAbove={scheduleIdsOf(listed)} />
           </TrackerTint>
         );
       }}

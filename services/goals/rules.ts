@@ -10,22 +10,14 @@ import { spanAround } from "@/services/insights/periods";
 import { addsUp } from "@/services/insights/scope";
 import { isKnown } from "@/services/schedules/match";
 import { isForDoses } from "@/services/schedules/rules";
-import { kindFieldOf, liveFields } from "@/services/trackers/fields";
+import { kindFieldOf, kindsOf, liveFields } from "@/services/trackers/fields";
 import type { Day } from "@/utils/time";
 
 type Counted = Pick<TrackerWithFields, "fields" | "schedules">;
 
 /** Whether a field is asked for under a kind. Under null, which is every entry, all are. */
-export function belongsTo(fields: readonly Field[], field: Field, kind: string | null): boolean {
-  const kindFieldId = kindFieldOf(fields)?.id;
-  let tie = field.showWhen;
-  for (let steps = 0; tie && kind !== null && steps < fields.length; steps++) {
-    const { fieldId, options } = tie;
-    if (fieldId === kindFieldId) return options.includes(kind);
-    tie = fields.find(({ id }) => id === fieldId)?.showWhen ?? null;
-  }
-  return true;
-}
+export const belongsTo = (fields: readonly Field[], field: Field, kind: string | null): boolean =>
+  kind === null || (kindsOf(fields, field)?.includes(kind) ?? true);
 
 /**
  * Whether a dose of a medicine can be among a kind's entries. These take no goal of any type: a

@@ -6,8 +6,11 @@ import { startOfDay } from "@/utils/time";
 
 export interface DueGroup {
   trackerId: string;
-  scheduleIds: string[];
+  items: DueItem[];
 }
+
+export const scheduleIdsOf = (items: readonly DueItem[] = []): string[] =>
+  items.map(({ schedule }) => schedule.id);
 
 /** When it falls or fell due, if that is before tomorrow. An as-needed medicine never does. */
 function dueTimeToday({ status }: DueItem, now: number): number | null {
@@ -28,10 +31,10 @@ export async function listDueToday(
   for (const tracker of trackers.filter(({ schedules }) => schedules.length > 0)) {
     const due = (await listDue(session, tracker)).flatMap((item) => {
       const at = dueTimeToday(item, session.now);
-      return at === null ? [] : [{ id: item.schedule.id, at }];
+      return at === null ? [] : [{ item, at }];
     });
     if (due.length === 0) continue;
-    const group = { trackerId: tracker.id, scheduleIds: due.map(({ id }) => id) };
+    const group = { trackerId: tracker.id, items: due.map(({ item }) => item) };
     found.push({ group, earliest: Math.min(...due.map(({ at }) => at)) });
   }
   return found.sort((a, b) => a.earliest - b.earliest).map(({ group }) => group);

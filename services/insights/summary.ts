@@ -6,11 +6,17 @@ import type { Figure } from "@/services/insights/model";
 import { ago, figure, say } from "@/services/insights/phrases";
 import { sinceEachKind, subjectFigures } from "@/services/insights/recent";
 import { subjectsOf } from "@/services/insights/scope";
+import { usualGaps } from "@/services/insights/usualGap";
 import { templateOf } from "@/services/templates/registry";
 import { kindFieldOf } from "@/services/trackers/fields";
 
 /** Few enough that history starts on the first screen. Insights has the rest. */
-const MOST_FIGURES = { fields: 3, kinds: 3, added: 2, headline: 2, activity: 2 };
+const MOST_FIGURES = { fields: 3, kinds: 3, added: 2, headline: 2, activity: 2, gaps: 2 };
+
+function gapFigures(session: Session, tracker: TrackerWithFields, most: number) {
+  const kinds = kindFieldOf(tracker.fields)?.options ?? [];
+  return usualGaps(session, tracker, kinds.length > 0 ? kinds : [null], most);
+}
 
 async function plainSummary(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
   const [last] = await listLogged(session, tracker, { until: session.now, limit: 1 });
@@ -19,6 +25,7 @@ async function plainSummary(session: Session, tracker: TrackerWithFields): Promi
   return [
     ...(await subjectFigures(session, tracker, subjectsOf(tracker), MOST_FIGURES.fields)),
     figure("lastEntry", ago(last, session.now)),
+    ...(await gapFigures(session, tracker, MOST_FIGURES.gaps)),
     ...(await activityFigures(session, tracker)).slice(0, MOST_FIGURES.activity),
     ...(await sinceEachKind(session, tracker, kinds)).slice(0, MOST_FIGURES.kinds),
   ];
@@ -49,9 +56,15 @@ export async function loadSummary(session: Session, tracker: TrackerWithFields):
 export async function loadHeadline(session: Session, tracker: TrackerWithFields) {
   const own = await templateOf(tracker)?.headline?.(session, tracker);
   if (own?.length) return own;
-  const subjects = own ? [] : subjectsOf(tracker);
+  if (own) return activityFigures(session, tracker);
+  const ofFields = await subjectFigures(
+    session,
+    tracker,
+    subjectsOf(tracker),
+    MOST_FIGURES.headline,
+  );
   return [
-    ...(await subjectFigures(session, tracker, subjects, MOST_FIGURES.headline)),
+    ...(ofFields.length > 0 ? ofFields : await gapFigures(session, tracker, 1)),
     ...(await activityFigures(session, tracker)),
   ];
 }

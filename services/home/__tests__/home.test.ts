@@ -1,5 +1,5 @@
 import { loadTracker, log, templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
-import { listDueToday } from "@/services/home/dueToday";
+import { listDueToday, scheduleIdsOf } from "@/services/home/dueToday";
 import { listHomeFigures, loadHomeFigures } from "@/services/home/figures";
 import { start } from "@/services/insights/__tests__/helpers";
 import { asNeeded, daily, every, scheduling } from "@/services/schedules/__tests__/helpers";
@@ -25,9 +25,10 @@ test("due today has the earliest tracker first, and nothing as needed or for tom
 
   ctx.clock.set("2025-03-10T13:00+01:00");
   const trackers = [await me.load(), await loadTracker(ctx, baby.id)];
-  expect(await ctx.db.read((session) => listDueToday(session, trackers))).toEqual([
-    { trackerId: baby.id, scheduleIds: ["feed"] },
-    { trackerId: me.tracker.id, scheduleIds: ["evening"] },
+  const groups = await ctx.db.read((session) => listDueToday(session, trackers));
+  expect(groups.map(({ trackerId, items }) => [trackerId, scheduleIdsOf(items)])).toEqual([
+    [baby.id, ["feed"]],
+    [me.tracker.id, ["evening"]],
   ]);
 });
 
