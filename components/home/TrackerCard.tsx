@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { GoalLine } from "@/components/goals/GoalLine";
 import { CardHeading } from "@/components/home/CardHeading";
 import { useLastEntryText } from "@/components/home/useLastEntryText";
+import { DoseTimeline } from "@/components/insights/DoseTimeline";
 import { HomeFigure } from "@/components/insights/HomeFigure";
 import { DueOnCard } from "@/components/schedules/DueOnCard";
 import { SecondTimerNotice } from "@/components/timer/SecondTimerNotice";
@@ -57,6 +58,7 @@ export function TrackerCard({ tracker, handle, listedAbove }: CardProps) {
       {secondTimer && canLog(tracker) && (
         <SecondTimerNotice tracker={tracker} timer={secondTimer} />
       )}
+      <DoseTimeline plain tracker={tracker} />
       <DueOnCard tracker={tracker} listedAbove={listedAbove} />
     </Card>
   );

@@ -55,16 +55,22 @@ export function useScheduleWords(fields: readonly Field[]) {
     return status.state === "overdue" ? t("overdueSince", { when }) : t("status", { state, when });
   }
 
+  /** The meter's reading at which a service falls due, and about when that will be reached. */
+  function dueReading({ schedule, status }: DueItem): string | null {
+    if (!("dueReading" in status) || status.dueReading === null) return null;
+    const { distanceDay } = status;
+    return joined([
+      t("dueReading", { reading: distance(schedule.rule, status.dueReading) }),
+      distanceDay !== undefined && t("atRecentPace", { date: format.date(distanceDay) }),
+    ]);
+  }
+
   return {
     dose: (dose: Dose) => doseText(wording, dose),
     rule,
     instant,
     status: describeStatus,
-    /** The meter's reading at which a service falls due. */
-    dueReading: ({ schedule, status }: DueItem) =>
-      "dueReading" in status && status.dueReading !== null
-        ? t("dueReading", { reading: distance(schedule.rule, status.dueReading) })
-        : null,
+    dueReading,
     supply: ({ supply }: DueItem) =>
       supply &&
       joined([
