@@ -19,8 +19,8 @@ test("fills give an economy that can be read by touch, as a list and in another 
   page,
 }) => {
   await createTracker(page, "Car");
-  await expect(shown(page, "Needs two full fills in a row.").first()).toBeVisible();
   await addFill(page, "2024-06-01", "10000", "40");
+  await expect(shown(page, "Needs two full fills in a row.").first()).toBeVisible();
   await addFill(page, "2024-06-20", "10500", "35");
   await addFill(page, "2025-03-01", "11000", "45");
   await expect(shown(page, "8 L/100 km").first()).toBeVisible();
@@ -45,6 +45,14 @@ test("fills give an economy that can be read by touch, as a list and in another 
   await expect(shown(page, "12.5 km/L").first()).toBeVisible();
 });
 
+test("a volume and a unit price give the cost", async ({ page }) => {
+  await createTracker(page, "Car");
+  await button(page, "Fuel").click();
+  await page.getByRole("textbox", { name: /^Volume/ }).fill("40");
+  await page.getByRole("textbox", { name: /^Unit price/ }).pressSequentially("1.759");
+  await expect(page.getByRole("textbox", { name: /^Cost/ })).toHaveValue("70.36");
+});
+
 test("an odometer that runs backwards is questioned before it is saved", async ({ page }) => {
   await createTracker(page, "Car");
   await addFill(page, "2025-03-01", "10000", "40");
@@ -55,6 +63,7 @@ test("an odometer that runs backwards is questioned before it is saved", async (
 test("a baby's figures follow each tap and the clock, and ranges page back", async ({ page }) => {
   await createTracker(page, "Baby");
   await button(page, "Wet").click();
+  await button(page, "More figures and schedules").click();
   await expect(shown(page, "1 wet · 0 dirty").first()).toBeVisible();
   await page.clock.fastForward(8 * 24 * 3600 * 1000);
   await expect(shown(page, "8 days ago").first()).toBeVisible();

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Bars } from "@/components/charts/Bars";
@@ -20,7 +20,7 @@ const ICON = 20;
 const LETTER_WIDTH = 7.5;
 const TICK_WIDTH = 72;
 
-function useValueLabels({ icons }: Plot, { ticks }: ValueAxis) {
+export function useValueLabels({ icons }: Plot, { ticks }: ValueAxis) {
   const format = useFormat();
   const labels = ticks.map((tick) => ({ text: format.number(tick, 6), icon: icons?.[tick] }));
   const widths = labels.map(({ text, icon }) => (icon ? ICON : text.length * LETTER_WIDTH));
@@ -30,10 +30,15 @@ function useValueLabels({ icons }: Plot, { ticks }: ValueAxis) {
 interface Props {
   plot: Plot;
   title: string;
+  /** More marks in the plot's frame, and a legend for the point that is chosen. */
+  extra?: {
+    marks(frame: { width: number; height: number; chosen: number }): ReactNode;
+    legend(chosen: number): ReactNode;
+  };
 }
 
 /** Bars or lines over time, with labelled axes and the value of the point last touched. */
-export function PlotChart({ plot, title }: Props) {
+export function PlotChart({ plot, title, extra }: Props) {
   const { t } = useTranslation("insights");
   const theme = useAppTheme();
   const colorAt = useSeriesColors();
@@ -112,6 +117,7 @@ export function PlotChart({ plot, title }: Props) {
               )}
             </View>
           ))}
+          {width > 0 && extra?.marks({ width, height: HEIGHT, chosen })}
           {width > 0 && <Marks {...{ plot, axis, width, colors, chosen }} height={HEIGHT} />}
           {time.spans.map((span) => (
             <Text
@@ -135,6 +141,7 @@ export function PlotChart({ plot, title }: Props) {
           }))}
         />
       )}
+      {extra?.legend(chosen)}
     </View>
   );
 }

@@ -102,6 +102,12 @@ function ruleFor(script: Script, rule: Rule): Rule {
   return { ...rule, meterFieldId: id, distance: rule.distance && inThousands(rule.distance) };
 }
 
+export const demoGoals = (script: Script) =>
+  (storyOf(script.templateKey).goals ?? []).map(({ fields, ...goal }) => ({
+    ...goal,
+    fieldIds: fields.map((key) => fieldFor(script, key).id),
+  }));
+
 export function demoSchedules(script: Script, since: number, newId: () => string): Schedule[] {
   const idOf = (key: string) => fieldFor(script, key).id;
   return storyOf(script.templateKey)

@@ -1,6 +1,13 @@
 import type { Region } from "@/constants/units";
 import type { Context } from "@/services/context";
-import { type DemoSize, demoEntries, demoSchedules, storyOf } from "@/services/demo/generate";
+import {
+  type DemoSize,
+  demoEntries,
+  demoGoals,
+  demoSchedules,
+  storyOf,
+} from "@/services/demo/generate";
+import { addGoal } from "@/services/goals/save";
 import { insertEntries } from "@/services/logging/entries";
 import { TEMPLATE_KEYS, type TemplateKey } from "@/services/templates/registry";
 import { draftFromTemplate } from "@/services/trackers/templates";
@@ -29,6 +36,7 @@ export function seedTracker(
     const details = storyOf(templateKey).details?.(dayOf(momentAt(began)));
     const trackerId = await insertTracker(tx, { ...draft, details }, schedules);
     await insertEntries(tx, trackerId, entries);
+    for (const goal of demoGoals(script)) await addGoal(tx, trackerId, goal);
     return trackerId;
   });
 }

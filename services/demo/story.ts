@@ -1,3 +1,4 @@
+import type { GoalInput } from "@/constants/goals";
 import type { Details, FieldValue } from "@/constants/model";
 import type { Rule, Supply } from "@/constants/schedule";
 import type { Random } from "@/services/demo/random";
@@ -38,6 +39,8 @@ export interface Story {
   entriesPerDay: number;
   entries(setting: Setting): Iterable<DemoEntry>;
   details?(firstDay: Day): Details;
+  /** Each names its fields by key. */
+  goals?: (Omit<GoalInput, "fieldIds"> & { fields: string[] })[];
   schedules(words: DemoWords, today: Day): DemoSchedule[];
 }
 

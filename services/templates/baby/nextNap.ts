@@ -11,8 +11,8 @@ import { DAY, dayOf, MINUTE, type Moment, momentAt, SECOND, wallClock } from "@/
 const LOOK_BACK = 14 * DAY;
 const MOST_SLEEPS = 300;
 export const ENOUGH = { wakings: 14, days: 5 };
-/** The share of naps that may begin before the range, and the share that may begin after it. */
-const MISSED_ON_EACH_SIDE = 0.1;
+/** One nap in this many may begin before the range, and one after it. A surer range is too wide to plan by. */
+const MISSED_ONE_IN = 6;
 const ROUNDING = 5 * MINUTE;
 
 const isByDay = (woke: Moment) => isNapHour(clockHour(woke));
@@ -27,7 +27,7 @@ export function napWindow(wakings: readonly Waking[], woke: Moment) {
   const days = new Set(recent.map((earlier) => dayOf(earlier.woke))).size;
   if (recent.length < ENOUGH.wakings || days < ENOUGH.days) return null;
   // A new value is as likely to take any of the n + 1 places among n earlier ones.
-  const rank = Math.floor((recent.length + 1) * MISSED_ON_EACH_SIDE);
+  const rank = Math.floor((recent.length + 1) / MISSED_ONE_IN);
   const ends = recent
     .map(({ seconds }) => woke.occurredAt + seconds * SECOND)
     .sort((a, b) => a - b);
