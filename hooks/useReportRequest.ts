@@ -1,7 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import type { StoredTracker } from "@/db/trackers";
 import { useAppContext } from "@/hooks/useAppContext";
+import { useDayParams } from "@/hooks/useDayParams";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { type Range, todayOf } from "@/services/insights/periods";
 import { historySpan } from "@/services/insights/sections";
@@ -9,13 +9,10 @@ import type { Parts } from "@/services/report/model";
 import { checkRequest, reportDays, reportPlanOf } from "@/services/report/scope";
 import type { DayRange } from "@/utils/time";
 
-const dayParam = (text = "") => (/^-?\d{1,6}$/.test(text) ? Number(text) : undefined);
-
 /** The choices on the Report screen. They start from history's date filter, if one is on. */
 export function useReportRequest(tracker: StoredTracker) {
   const ctx = useAppContext();
-  const params = useLocalSearchParams<{ from?: string; to?: string }>();
-  const filter = { from: dayParam(params.from), to: dayParam(params.to) };
+  const filter = useDayParams();
   const [range, setRange] = useState<Range | DayRange>(
     (filter.from ?? filter.to) === undefined ? reportPlanOf(tracker).firstRange : filter,
   );

@@ -1,38 +1,33 @@
+import { readFileSync } from "node:fs";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { beforeLaunch } from "@/__tests__/helpers/renderApp";
 import { loadTracker, METRIC } from "@/__tests__/helpers/testContext";
-import { i18n } from "@/locales/index";
 import { seedTracker } from "@/services/demo/seed";
 import { discardShared, shareDocument } from "@/services/device/documents";
 import { devicePaper } from "@/services/device/paperSize";
 import { readReportFonts } from "@/services/device/reportFonts";
 import { todayOf } from "@/services/insights/periods";
+import { wordsIn } from "@/services/report/__tests__/words";
 import { makeReport } from "@/services/report/makeReport";
-import { createReportWords } from "@/services/report/words";
-import { createFormat } from "@/utils/format";
 import { MINUTE } from "@/utils/time";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf", () => 1);
 jest.mock("dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf", () => 2);
-jest.mock("expo-asset", () => {
-  const { File, Paths } = require("expo-file-system");
-  const font = require.resolve("dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf");
-  async function downloadAsync() {
-    const copy = new File(Paths.cache, "font.ttf");
-    copy.create({ overwrite: true });
-    copy.write(new Uint8Array(jest.requireActual("node:fs").readFileSync(font)));
-    return { localUri: copy.uri };
-  }
-  return { Asset: { fromModule: () => ({ downloadAsync }) } };
-});
+jest.mock("expo-asset", () => ({ Asset: { fromModule: () => ({ downloadAsync: mockCopyFont }) } }));
+
+async function mockCopyFont() {
+  const font = readFileSync(require.resolve("dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf"));
+  const copy = new File(Paths.cache, "font.ttf");
+  copy.create({ overwrite: true });
+  copy.write(new Uint8Array(font));
+  return { localUri: copy.uri };
+}
 
 test("a phone makes a PDF with its own text decoder, shares it and deletes its copy", async () => {
-  const t = i18n.getFixedT("en", "common");
-  const format = createFormat({ locale: "en", uses24hourClock: true, firstWeekday: 1, t });
-  const words = createReportWords("en", format, ({ type }) => type);
+  const words = wordsIn("en");
   const { name, bytes } = await beforeLaunch(async (ctx) => {
     const id = await seedTracker(ctx, "baby", { days: 2 }, { language: "en", region: METRIC });
     const tracker = await loadTracker(ctx, id);

@@ -9,16 +9,14 @@ import {
   testContext,
   valuesOf,
 } from "@/__tests__/helpers/testContext";
-import { i18n } from "@/locales/index";
 import { seedTracker } from "@/services/demo/seed";
 import { insertEntries } from "@/services/logging/entries";
 import { writePhoto } from "@/services/photos/photoFiles";
+import { wordsIn } from "@/services/report/__tests__/words";
 import { makeReport } from "@/services/report/makeReport";
 import { paperOf } from "@/services/report/paper";
 import { checkRequest, REPORT_LIMITS, reportDays } from "@/services/report/scope";
-import { createReportWords } from "@/services/report/words";
 import { TEMPLATE_KEYS } from "@/services/templates/registry";
-import { createFormat } from "@/utils/format";
 import { isoToDay } from "@/utils/time";
 
 const fontFile = (name) => readFileSync(require.resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
@@ -39,9 +37,7 @@ const NO_EXTRAS = {
 };
 
 function make(ctx, tracker, request = {}, { language = "en", region = "DE", ...job } = {}) {
-  const t = i18n.getFixedT(language, "common");
-  const format = createFormat({ locale: language, uses24hourClock: true, firstWeekday: 1, t });
-  const words = createReportWords(language, format, ({ type }) => type);
+  const words = wordsIn(language);
   return makeReport(
     ctx,
     tracker,
