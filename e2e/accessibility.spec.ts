@@ -39,6 +39,7 @@ const OF_A_TRACKER: Visit[] = [
   ["tracker/[id]/versions", "/tracker/[id]/versions", "No earlier versions"],
   ["tracker/[id]/details", "/tracker/[id]/details", /^Fill in what you know/],
   ["tracker/[id]/buttons", "/tracker/[id]/buttons", "Under More"],
+  ["tracker/[id]/report", "/tracker/[id]/report", "In this range"],
   ["builder/index", "/builder?trackerId=[id]", "Add field"],
 ];
 

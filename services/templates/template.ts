@@ -11,6 +11,7 @@ import type { TemplateReport } from "@/services/report/model";
 import type { TemplateSchedules } from "@/services/schedules/templateSchedules";
 import type { SetRules } from "@/services/sets/model";
 import type { TemplateField } from "@/services/templates/fields";
+import type { ImportHints } from "@/services/templates/importHints";
 import type { Day } from "@/utils/time";
 
 type Load<Result> = (session: Session, tracker: TrackerWithFields) => Promise<Result>;
@@ -114,10 +115,4 @@ export interface TemplateInsights {
   sections(scope: Scope): Promise<Section[]>;
   /** More properties for the import command's JSON report. */
   commandReport?: Load<object>;
-}
-
-/** What other apps' files call its fields and options, by field key and by option value. */
-export interface ImportHints {
-  fields: Record<string, string[]>;
-  options: Record<string, string[]>;
 }

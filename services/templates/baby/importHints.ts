@@ -1,4 +1,4 @@
-import type { ImportHints } from "@/services/templates/template";
+import type { ImportHints } from "@/services/templates/importHints";
 
 export const babyImportHints: ImportHints = {
   fields: {
