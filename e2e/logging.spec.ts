@@ -74,15 +74,15 @@ test("from Home a mood takes one tap, a nap one, and a repeat bottle three", asy
   await expect(button(page, /^Bottle.*4\sfl oz/)).toBeVisible();
   await page.goto("/");
 
-  await button(page, "Good").click();
-  await expect(shown(page, "Logged Mood · Good")).toBeVisible();
-
   const places = () => Promise.all(["Wet", "Good"].map((name) => button(page, name).boundingBox()));
   await button(page, "Sleep").scrollIntoViewIfNeeded();
   const before = await places();
   await button(page, "Sleep").click();
   await expect(button(page, "Stop")).toBeVisible();
   expect(await places()).toEqual(before);
+
+  await button(page, "Good").click();
+  await expect(shown(page, "Logged Mood · Good")).toBeVisible();
 
   await button(page, "Bottle").click();
   await button(page, /^Last: 4/).click();

@@ -17,7 +17,7 @@ import type { DayRange } from "@/utils/time";
 export function useTrackerMenu(tracker: StoredTracker, days: DayRange | undefined) {
   const ctx = useAppContext();
   const attempt = useAttempt();
-  const { t } = useTranslation(["logging", "common", "builder"]);
+  const { t } = useTranslation(["logging", "common", "builder", "report"]);
   const { id, name } = tracker;
   const { goalsItem, archiveItem } = useGoalAndArchiveItems(tracker);
 
@@ -57,6 +57,10 @@ export function useTrackerMenu(tracker: StoredTracker, days: DayRange | undefine
     link("calendar-clock-outline", t("tracker.schedules"), schedulesHref(id)),
     goalsItem,
     link("account-multiple-outline", t("tracker.sharing"), `/tracker/${id}/sharing`),
+    link("file-pdf-box", t("report:menu"), {
+      pathname: `/tracker/${id}/report`,
+      params: { ...days },
+    }),
     link("tray-arrow-up", t("tracker.export"), exportHref),
     canLog(tracker) && link("tray-arrow-down", t("tracker.import"), `/import?trackerId=${id}`),
     link("content-copy", t("builder:duplicate"), `/builder?copyOf=${id}`),

@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { TrackerOffers } from "@/components/details/TrackerOffers";
 import { GoalStrip } from "@/components/goals/GoalStrip";
+import { DoseTimeline } from "@/components/insights/DoseTimeline";
 import { MedicineSummary } from "@/components/insights/MedicineSummary";
+import { SinceLastLooked } from "@/components/insights/SinceLastLooked";
 import { DoseClashes } from "@/components/medicines/DoseClashes";
 import { DueList } from "@/components/schedules/DueList";
 import { TrackerNotices } from "@/components/sync/SyncNotices";
@@ -27,6 +29,8 @@ export function TrackerOverview({
       {!isEmpty && (
         <TrackerFigures tracker={tracker} isOpen={isOpen} onToggle={() => setOpen(!isOpen)} />
       )}
+      <SinceLastLooked tracker={tracker} />
+      <DoseTimeline tracker={tracker} />
       {isOpen && <MedicineSummary tracker={tracker} />}
       {isOpen || isEmpty ? (
         <DueList tracker={tracker} />

@@ -4,6 +4,7 @@ import { beforeLaunch, press, renderApp } from "@/__tests__/helpers/renderApp";
 import { log, templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { listEntries } from "@/db/entries";
 import { listTrackers } from "@/db/trackers";
+import { pinValues } from "@/services/logging/buttonLayout";
 import { interruptedEditor } from "@/services/logging/drafts";
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -156,4 +157,40 @@ test("a viewer reads entries and has nothing to log with", async () => {
   fireEvent.press(row);
   await screen.findByText("Food");
   expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+});
+
+test.each([
+  ["a tap", "/", () => press("button", "Iron")],
+  [
+    "a long press",
+    "/",
+    async () => {
+      fireEvent(await screen.findByRole("button", { name: "Iron" }), "longPress");
+      await press("button", "Save");
+    },
+  ],
+  [
+    "Calendar",
+    "/calendar",
+    async () => {
+      await press("button", "Add to this day");
+      await press("button", "Iron");
+    },
+  ],
+])("a saved medicine button asks about a repeat, by %s", async (_way, address, logDose) => {
+  const me = await beforeLaunch(async (ctx) => {
+    const tracker = await templateTracker(ctx, "me");
+    const { values } = await log(
+      ctx,
+      tracker,
+      { type: "medication", medicine: "Iron" },
+      new Date().toISOString(),
+    );
+    await pinValues(ctx, tracker, values);
+    return tracker;
+  });
+  const ctx = await renderApp(address);
+  await logDose();
+  await press("button", "Don’t log");
+  expect(await entriesOf(ctx, me)).toHaveLength(1);
 });
