@@ -4,7 +4,9 @@ import type { Session } from "@/db/database";
 import type { Phrase } from "@/services/insights/model";
 
 export interface SetValues {
-  /** Such as "80 kg × 5". */
+  /** Of the entry that it comes from. */
+  id: string;
+  /** Such as "5 × 80 kg". */
   label: Phrase;
   values: Values;
 }

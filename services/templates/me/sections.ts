@@ -1,9 +1,9 @@
 import type { Field } from "@/constants/model";
-import { type Logged, listLogged } from "@/db/insights";
+import { listLogged } from "@/db/insights";
 import { keptWhenEmpty, readingsContent } from "@/services/insights/fieldSections";
-import type { Figure, Section } from "@/services/insights/model";
+import type { Section } from "@/services/insights/model";
 import { emptyNote, sharesNote } from "@/services/insights/notes";
-import { isWithin, type Period, spanAround } from "@/services/insights/periods";
+import { isWithin } from "@/services/insights/periods";
 import {
   amountOf,
   COUNT,
@@ -19,24 +19,16 @@ import {
 } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
 import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
-import {
-  dataOf,
-  groupBy,
-  meanOf,
-  ofKind,
-  plotOf,
-  sharesOf,
-  storedNumber,
-  totalOf,
-} from "@/services/insights/series";
+import { dataOf, groupBy, ofKind, plotOf, sharesOf, totalOf } from "@/services/insights/series";
 import { sleepEnd } from "@/services/templates/baby/sleep";
+import { liftSections } from "@/services/templates/me/liftSections";
+import { pressureSection } from "@/services/templates/me/pressure";
 import { symptomSections } from "@/services/templates/me/symptoms";
+import { inWeeks } from "@/services/templates/me/weeks";
+import { weightSection } from "@/services/templates/me/weight";
 import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, ratingSteps } from "@/services/trackers/fields";
-import { foldText } from "@/utils/text";
 import { dayOf } from "@/utils/time";
-
-const FEWEST_WEEKS = 8;
 
 function moodSections({ period, entries }: Scope, mood: Field): Section[] {
   const data = dataOf(ofKind(entries, "mood"), mood);
@@ -67,22 +59,6 @@ function moodSections({ period, entries }: Scope, mood: Field): Section[] {
       note: sharesNote(data.length, mood.label),
     },
   ]);
-}
-
-/** Training is planned by the week, so a range of days widens to whole weeks. */
-function inWeeks(period: Period): Period {
-  if (period.step !== "day") return period;
-  const lastWeek = spanAround(period.to, "week", period.weekStart);
-  const from = Math.min(
-    spanAround(period.from, "week", period.weekStart).from,
-    lastWeek.from - 7 * (FEWEST_WEEKS - 1),
-  );
-  return {
-    ...period,
-    step: "week",
-    from,
-    to: Math.max(period.to, Math.min(lastWeek.to, period.today)),
-  };
 }
 
 async function workoutSections({ session, tracker, period }: Scope): Promise<Section[]> {
@@ -121,39 +97,6 @@ async function workoutSections({ session, tracker, period }: Scope): Promise<Sec
   });
 }
 
-/** The heaviest load of each exercise; of equal loads, the one with the most reps. */
-function bestLoadsSection({ tracker, entries }: Scope): Section | null {
-  const [exercise, load, reps] = ["exercise", "load", "reps"].map((key) =>
-    fieldByKey(tracker.fields, key),
-  );
-  if (!exercise || !load) return null;
-  const nameOf = ({ values }: Logged) => String(values[exercise.id] ?? "");
-  const lifts = ofKind(entries, "strength").filter(
-    (entry) => nameOf(entry) && storedNumber(entry, load) !== null,
-  );
-  const compare = (a: Logged, b: Logged, field?: Field) =>
-    Number(storedNumber(a, field)) - Number(storedNumber(b, field));
-  const rows = [...groupBy(lifts, (entry) => foldText(nameOf(entry)))].map(([id, sets]): Figure => {
-    const best = sets.reduce((top, set) =>
-      (compare(set, top, load) || compare(set, top, reps)) > 0 ? set : top,
-    );
-    const value = maybeAmount(measureOf(load), totalOf(dataOf([best], load)));
-    const count = storedNumber(best, reps);
-    const note = present([count !== null && sayCount("reps", count), { day: best.day }]);
-    return { id, label: nameOf(best), value, note };
-  });
-  if (rows.length === 0) return null;
-  rows.sort((a, b) => a.id.localeCompare(b.id));
-  return {
-    id: "bestLoads",
-    topic: "exercise",
-    title: say("sections.bestLoads"),
-    figures: [],
-    chart: { type: "list", rows },
-    note: say("notes.bestLoads"),
-  };
-}
-
 /** A night counts on the day of waking, whether it began before midnight or after. */
 async function sleepSection({ session, tracker, period, entries }: Scope, duration: Field) {
   const query = { kind: "sleep", days: { to: period.from - 1 }, limit: LOOK_BACK };
@@ -183,42 +126,15 @@ async function sleepSection({ session, tracker, period, entries }: Scope, durati
   } as const;
 }
 
-function pressureSection({ tracker, period, entries }: Scope): Section | null {
-  const readings = ofKind(entries, "bloodPressure");
-  const fields = present(["systolic", "diastolic"].map((key) => fieldByKey(tracker.fields, key)));
-  const series = fields.map((field) => ({ label: field.label, data: dataOf(readings, field) }));
-  const measure = fields[0] ? measureOf(fields[0]) : COUNT;
-  const chart = plotOf(period, { type: "line", fold: "mean", measure, series });
-  const pair = (values: (number | null | undefined)[]) => {
-    const [systolic, diastolic] = values.map((value) =>
-      maybeAmount({ ...COUNT, digits: 0 }, value ?? null),
-    );
-    return systolic && diastolic ? say("pressure", { systolic, diastolic }) : null;
-  };
-  const figures = known([
-    figure("latest", pair(fields.map((field) => totalOf(dataOf(readings.slice(-1), field))))),
-    readings.length > 1 && figure("average", pair(series.map(({ data }) => meanOf(data)))),
-  ]);
-  return (
-    chart && {
-      id: "bloodPressure",
-      topic: "health",
-      title: kindLabel(tracker, "bloodPressure"),
-      figures,
-      chart,
-      note: sayCount(`notes.readings.${period.step}`, readings.length),
-    }
-  );
-}
-
 async function meSections(scope: Scope): Promise<Section[]> {
   const [mood, duration] = ["mood", "duration"].map((key) => fieldByKey(scope.tracker.fields, key));
   return stepByStep(scope, [
     () => mood && moodSections(scope, mood),
     () => workoutSections(scope),
-    () => bestLoadsSection(scope),
+    () => liftSections(scope),
     () => duration && sleepSection(scope, duration),
     () => symptomSections(scope),
+    () => weightSection(scope),
     () => pressureSection(scope),
   ]);
 }
@@ -242,10 +158,15 @@ export const meInsights: TemplateInsights = {
     "workout.duration",
     "workout.distance",
     "sleep.duration",
+    "weight.weight",
     "bloodPressure.systolic",
     "bloodPressure.diastolic",
     // These mean nothing across different exercises, symptoms or medicines.
     "symptom.severity",
+    "symptom.duration",
+    "symptom.triggers",
+    "symptom.helped",
+    "strength.warmup",
     "strength.reps",
     "strength.load",
     "medication.dose",

@@ -1,0 +1,94 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useFigureOrigin } from "@/components/compare/FigurePicker";
+import { SplitBars, useSplitWords } from "@/components/compare/SplitBars";
+import { Card, RowGroup } from "@/components/ui/Card";
+import { ExpandingRow } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useWording } from "@/hooks/useWording";
+import { compare, FEWEST_DAYS, FEWEST_EACH, isLink } from "@/services/compare/comparisons";
+import type { DailyFigure } from "@/services/compare/dailyFigures";
+import type { History } from "@/services/compare/history";
+import { groupBy } from "@/services/insights/series";
+
+interface Props {
+  trackerId: string;
+  history: History;
+  outcome: DailyFigure;
+}
+
+/** Links get a card each. The other factors are rows that open to the same counts. */
+export function Comparisons({ trackerId, history, outcome }: Props) {
+  const { t } = useTranslation("compare");
+  const word = useWording();
+  const words = useSplitWords(outcome);
+  const originOf = useFigureOrigin(trackerId);
+  const comparisons = useMemo(() => compare(history, outcome), [history, outcome]);
+  const groups = groupBy(comparisons, ({ figure, splits }) => {
+    if (figure.isMedicine) return "medicines";
+    if (splits.some(isLink)) return "links";
+    return splits.some(({ verdict }) => verdict === "unclear") ? "unclear" : "tooFew";
+  });
+  const splits = comparisons.flatMap((comparison) => comparison.splits);
+  const isTested = splits.some(({ verdict }) => verdict !== "tooFew");
+  const notice = isTested ? "noLinks" : "tooLittle";
+
+  const rows = (group: "unclear" | "medicines" | "tooFew") =>
+    groups.has(group) && (
+      <RowGroup title={t(group)}>
+        {groups.get(group)?.map((comparison) => {
+          const { figure, label, splits: own } = comparison;
+          const [sameDay] = own;
+          const link = own.find(isLink);
+          const days = sameDay ? t("days", { count: sameDay.with.days }) : "";
+          return (
+            <ExpandingRow
+              key={figure.id}
+              label={word(label)}
+              detail={word([originOf(figure), days, link ? words.verdict(comparison, link) : ""])}
+            >
+              <SplitBars outcome={outcome} comparison={comparison} />
+            </ExpandingRow>
+          );
+        })}
+      </RowGroup>
+    );
+
+  return (
+    <>
+      {!splits.some(isLink) && (
+        <Card title={t(`${notice}.title`)}>
+          <Text variant="small" tone="muted">
+            {t(`${notice}.message`, { days: FEWEST_DAYS, each: FEWEST_EACH })}
+          </Text>
+        </Card>
+      )}
+      {groups.get("links")?.map((comparison) => (
+        <Card
+          key={comparison.figure.id}
+          title={word(comparison.label)}
+          trailing={
+            <Text variant="caption" tone="muted" style={{ maxWidth: "45%" }}>
+              {originOf(comparison.figure)}
+            </Text>
+          }
+        >
+          <SplitBars outcome={outcome} comparison={comparison} />
+        </Card>
+      ))}
+      {isTested && (
+        <Text variant="caption" tone="muted">
+          {t("note")}
+        </Text>
+      )}
+      {rows("medicines")}
+      {groups.has("medicines") && (
+        <Text variant="caption" tone="muted">
+          {t("medicineNote")}
+        </Text>
+      )}
+      {rows("unclear")}
+      {rows("tooFew")}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+// Any tracker's entries as figures with one value a day, which can be set against each other.
+import type { Field, TrackerWithFields } from "@/constants/model";
+import type { Logged } from "@/db/insights";
+import type { Measure, Phrase } from "@/services/insights/model";
+import { COUNT, measureOf, say } from "@/services/insights/phrases";
+import {
+  addsUp,
+  entriesOf,
+  isReading,
+  kindLabel,
+  type Subject,
+  subjectsOf,
+} from "@/services/insights/scope";
+import {
+  countsOf,
+  type Datum,
+  dataOf,
+  groupBy,
+  meanOf,
+  ofKind,
+  storedNumber,
+  totalOf,
+} from "@/services/insights/series";
+import { medicineFields } from "@/services/medicines/fields";
+import { templateOf } from "@/services/templates/registry";
+import { hasOptions, kindFieldOf, optionLabel } from "@/services/trackers/fields";
+import { foldText } from "@/utils/text";
+import { type Day, dayOf, SECOND } from "@/utils/time";
+
+export interface DailyFigure {
+  id: string;
+  trackerId: string;
+  label: Phrase;
+  /** The field that an option or a text belongs to. */
+  fieldLabel?: string;
+  /** An event happened or did not, and its values are counts. An amount is unknown on other days. */
+  type: "event" | "amount";
+  measure: Measure;
+  byDay: Map<Day, number>;
+  /** The entries that it comes from: see `sourceOf`. */
+  source: string;
+  /** Null when it only counts those entries. */
+  field: Field | null;
+  /** What to call it as a factor, or null if it makes no sense as one. */
+  factorName: string | null;
+  isMedicine?: boolean;
+}
+
+/** Names a tracker's entries of one kind, or all of them. */
+export const sourceOf = (trackerId: string, kind: string | null) => `${trackerId}/${kind ?? ""}`;
+
+/** Of one field's options or texts, the most often logged. */
+const MOST_CHOICES = 30;
+
+function perDay(data: readonly Datum[], fold: typeof totalOf): Map<Day, number> {
+  const days = [...groupBy(data, ({ day }) => day)];
+  return new Map(days.map(([day, parts]) => [day, Number(fold(parts))]));
+}
+
+const eventOf = (entries: readonly Logged[]) =>
+  ({ type: "event", measure: COUNT, byDay: perDay(countsOf(entries), totalOf) }) as const;
+
+function choicesIn(entries: readonly Logged[], field: Field) {
+  const chosen = entries.flatMap((entry) =>
+    [entry.values[field.id] ?? []].flat().map((value) => ({ entry, text: String(value) })),
+  );
+  return [...groupBy(chosen, ({ text }) => (hasOptions(field) ? text : foldText(text)))]
+    .filter(([key]) => key !== "")
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, MOST_CHOICES)
+    .map(([key, group]) => ({
+      key,
+      name: optionLabel(field, group.at(-1)?.text.trim() ?? key),
+      entries: group.map(({ entry }) => entry),
+    }));
+}
+
+/** A duration counts on the day that it ended, so that a night belongs to the day after it. */
+function onLastDay(tracker: TrackerWithFields, entry: Logged, field: Field, today: Day): Logged {
+  const occurredAt =
+    entry.endedAt ?? entry.occurredAt + Number(storedNumber(entry, field)) * SECOND;
+  const day = dayOf({ ...entry, occurredAt }, tracker.dayStartHour);
+  return { ...entry, day: Math.max(entry.day, Math.min(day, today)) };
+}
+
+function subjectFigures(
+  tracker: TrackerWithFields,
+  subject: Subject,
+  entries: Logged[],
+  today: Day,
+): DailyFigure[] {
+  const { field, kind, label } = subject;
+  const id = `${tracker.id}/${subject.id}`;
+  const base = { id, trackerId: tracker.id, source: sourceOf(tracker.id, kind), field, label };
+  if (field.type === "boolean") {
+    const ticked = entries.filter(({ values }) => values[field.id] === true);
+    return [{ ...base, ...eventOf(ticked), factorName: label }];
+  }
+  if (field.type === "text" || hasOptions(field)) {
+    const isMedicine = field === medicineFields(tracker.fields)?.name;
+    return choicesIn(entries, field).map(({ key, name, entries: chosen }) => ({
+      ...base,
+      ...eventOf(chosen),
+      id: `${id}/${key}`,
+      label: name,
+      fieldLabel: label,
+      factorName: name,
+      isMedicine,
+    }));
+  }
+  if (!addsUp(field) && !isReading(field)) return [];
+  const isDuration = field.type === "duration";
+  const dated = isDuration ? entries.map((one) => onLastDay(tracker, one, field, today)) : entries;
+  const byDay = perDay(dataOf(dated, field), addsUp(field) ? totalOf : meanOf);
+  const isPlainDuration = field.key === "duration" && kind !== null;
+  const name = isPlainDuration ? kindLabel(tracker, kind) : label;
+  // A reading such as a weight moves too slowly for its low days to stand for anything.
+  const factorName = addsUp(field) || field.type === "rating" ? name : null;
+  return [{ ...base, type: "amount", measure: measureOf(field), byDay, factorName }];
+}
+
+/** The entries of each kind, or of a tracker that has no kinds. */
+function kindFigures(tracker: TrackerWithFields, entries: Logged[], subjects: Subject[]) {
+  const medicine = medicineFields(tracker.fields)?.name;
+  return (kindFieldOf(tracker.fields)?.options ?? [null]).flatMap((kind): DailyFigure[] => {
+    const fields = subjects.filter((subject) => subject.kind === kind).map(({ field }) => field);
+    if (medicine && fields.includes(medicine)) return [];
+    const own = kind === null ? entries : ofKind(entries, kind);
+    const label = kind === null ? tracker.name : kindLabel(tracker, kind);
+    const source = sourceOf(tracker.id, kind);
+    const counted = { ...eventOf(own), trackerId: tracker.id, source, field: null };
+    // That a weight or a mood was noted says nothing, and a symptom is known by its name.
+    const saysNothing = fields.some(
+      (field) => field.required && (isReading(field) || field.type === "text"),
+    );
+    if (saysNothing) return [];
+    const event: DailyFigure = { ...counted, id: source, label, factorName: label };
+    if (own.length < 2 * counted.byDay.size) return [event];
+    const timesADay = say("compare:timesADay", { name: label });
+    return [
+      event,
+      { ...counted, id: `${source}/count`, label: timesADay, type: "amount", factorName: null },
+    ];
+  });
+}
+
+/** Those that have a value, in the order of the tracker's fields. `entries` are oldest first. */
+export function dailyFiguresOf(
+  tracker: TrackerWithFields,
+  entries: Logged[],
+  today: Day,
+): DailyFigure[] {
+  const { dose, unit } = medicineFields(tracker.fields) ?? {};
+  const leftOut = templateOf(tracker)?.notCompared ?? [];
+  const subjects = subjectsOf(tracker);
+  const byField = subjects
+    .filter(({ field }) => field !== dose && field !== unit && !leftOut.includes(field.key ?? ""))
+    .flatMap((subject) => subjectFigures(tracker, subject, entriesOf(entries, subject), today));
+  return [...byField, ...kindFigures(tracker, entries, subjects)].filter(
+    ({ byDay }) => byDay.size > 0,
+  );
+}

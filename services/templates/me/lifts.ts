@@ -1,0 +1,85 @@
+// Strength entries as sets: reading them, estimating from them and finding records.
+import type { Field, TrackerWithFields } from "@/constants/model";
+import type { Logged } from "@/db/insights";
+import type { Phrase } from "@/services/insights/model";
+import { amountOf, COUNT, measureOf, say, sayCount } from "@/services/insights/phrases";
+import { highestOf, ofKind, storedNumber, withoutNoise } from "@/services/insights/series";
+import { fieldByKey } from "@/services/trackers/fields";
+import { fromBase } from "@/services/trackers/units";
+import { roundTo } from "@/utils/numbers";
+import { foldText } from "@/utils/text";
+
+/** One entry: a set, or several equal ones. */
+export interface Lift {
+  entry: Logged;
+  name: string;
+  /** The same however the name was typed. */
+  exercise: string;
+  /** In the unit shown. Null for body weight. */
+  load: number | null;
+  reps: number | null;
+  sets: number;
+  isWarmup: boolean;
+}
+
+/** From longer sets, an estimate is too far off. */
+const MOST_REPS = 12;
+
+export function liftsOf({ fields }: TrackerWithFields, entries: readonly Logged[]): Lift[] {
+  const [exercise, load, reps] = ["exercise", "load", "reps"].map((key) => fieldByKey(fields, key));
+  // Archiving these must not turn old warm-ups into records, or three sets into one.
+  const [sets, warmup] = ["sets", "warmup"].map((key) => fields.find((field) => field.key === key));
+  return ofKind(entries, "strength").flatMap((entry) => {
+    const name = String(entry.values[exercise?.id ?? ""] ?? "").trim();
+    if (!name) return [];
+    const stored = storedNumber(entry, load);
+    return {
+      entry,
+      name,
+      exercise: foldText(name),
+      load: load && stored ? withoutNoise(fromBase(stored, load.unit)) : null,
+      reps: storedNumber(entry, reps),
+      sets: storedNumber(entry, sets) ?? 1,
+      isWarmup: entry.values[warmup?.id ?? ""] === true,
+    };
+  });
+}
+
+/** A warm-up, or an attempt with no rep, is in no figure. */
+export const isWorkSet = ({ isWarmup, reps }: Lift) => !isWarmup && reps !== 0;
+
+/** Epley's formula, to one decimal. A single is its own maximum. */
+export function oneRepMax({ load, reps }: Lift): number | null {
+  if (load === null || reps === null || reps < 1 || reps > MOST_REPS) return null;
+  return reps === 1 ? load : roundTo(load * (1 + reps / 30), 1);
+}
+
+export const bestOf = (lifts: readonly Lift[], read: (lift: Lift) => number | null) =>
+  highestOf(lifts.flatMap((lift) => read(lift) ?? []).map((value) => ({ value })));
+
+/** `5 × 80 kg` */
+export function setPhrase({ load, reps, sets, isWarmup }: Lift, loadField?: Field): Phrase {
+  const weight = loadField && load !== null ? amountOf(measureOf(loadField), load) : null;
+  let set: Phrase = weight ?? (reps === null ? say("unknown") : sayCount("reps", reps));
+  if (weight && reps !== null)
+    set = say("meFigures:lift.set", { reps: amountOf(COUNT, reps), load: weight });
+  if (sets > 1) set = say("meFigures:lift.times", { set, sets: amountOf(COUNT, sets) });
+  return isWarmup ? say("meFigures:lift.warmup", { set }) : set;
+}
+
+/** What a set did better than all earlier ones. An exercise's first day sets no record. */
+export function recordOf(lift: Lift, earlier: readonly Lift[], loadField: Field): Phrase | null {
+  const others = earlier.filter((other) => other.exercise === lift.exercise && isWorkSet(other));
+  if (!isWorkSet(lift) || others.every(({ entry }) => entry.day === lift.entry.day)) return null;
+  const beaten = (read: (lift: Lift) => number | null) => {
+    const [value, best] = [read(lift), bestOf(others, read)];
+    return value !== null && best !== null && value > best ? value : null;
+  };
+  const measure = measureOf(loadField);
+  const load = beaten((one) => one.load);
+  if (load) return say("meFigures:record.load", { value: amountOf(measure, load) });
+  const estimate = beaten(oneRepMax);
+  if (estimate) return say("meFigures:record.estimate", { value: amountOf(measure, estimate) });
+  const reps = beaten((one) => (one.load === null ? one.reps : null));
+  return reps ? say("meFigures:record.load", { value: sayCount("reps", reps) }) : null;
+}
