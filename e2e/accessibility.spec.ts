@@ -40,6 +40,9 @@ const OF_A_TRACKER: Visit[] = [
   ["tracker/[id]/details", "/tracker/[id]/details", /^Fill in what you know/],
   ["tracker/[id]/buttons", "/tracker/[id]/buttons", "Under More"],
   ["tracker/[id]/report", "/tracker/[id]/report", "In this range"],
+  ["tracker/[id]/compare", "/tracker/[id]/compare", "What goes with what"],
+  ["tracker/[id]/goals", "/tracker/[id]/goals", "Add a goal"],
+  ["tracker/[id]/goal", "/tracker/[id]/goal", "Save"],
   ["builder/index", "/builder?trackerId=[id]", "Add field"],
 ];
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { CompareLink } from "@/components/compare/CompareLink";
 import { GoalCards } from "@/components/goals/GoalCards";
 import { Afterwards } from "@/components/insights/later";
 import { MonthCard } from "@/components/insights/MonthCard";
@@ -28,16 +29,18 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
   const { period, topicOf } = insights;
   const sections = insights.sections.filter((section) => section.topic === topic);
   const mood = topic === topicOf.moods ? moodFieldOf(tracker) : undefined;
+  const isFirstTab = topic === insights.topics[0];
   const hasCalendar = topic === "overview" || mood;
   const cards = sections.map((section) => (
     <SectionCard key={section.id} section={section} trackerId={tracker.id} />
   ));
   return (
     <>
-      {topic === insights.topics[0] && <GoalCards tracker={tracker} />}
+      {isFirstTab && <GoalCards tracker={tracker} />}
       {topic === topicOf.medicines && <MedicineCards tracker={tracker} />}
       {topic === topicOf.schedules && <DueList tracker={tracker} />}
       {cards.slice(0, 1)}
+      {isFirstTab && <CompareLink trackerId={tracker.id} />}
       {hasCalendar && (
         <MonthCard
           key={period.to}

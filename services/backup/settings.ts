@@ -33,6 +33,7 @@ export const SETTINGS_IN_BACKUP: Record<string, v.GenericSchema<unknown, object>
       places: v.record(v.string(), v.picklist(["pinned", "more", "hidden"])),
     }),
   ),
+  restSeconds: v.record(v.string(), v.string()),
   scheduleAnswers: v.record(v.string(), v.number()),
 };
 
