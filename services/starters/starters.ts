@@ -24,13 +24,13 @@ export type StarterKey = keyof typeof strings.names;
 export const STARTERS: Record<StarterKey, Starter> = {
   habit: {
     icon: ICONS.tick,
-    color: COLORS.purple,
+    color: COLORS.indigo,
     fields: [],
     goal: { type: "atLeast", per: "day", amount: 1 },
   },
   water: {
     icon: ICONS.water,
-    color: COLORS.blue,
+    color: COLORS.teal,
     fields: [amount("amount", { measures: "drink", required: true })],
     defaults: { amount: { metric: 250, us: 8 } },
     goal: { type: "atLeast", per: "day", field: "amount", amount: { metric: 2000, us: 64 } },
@@ -94,7 +94,7 @@ export const STARTERS: Record<StarterKey, Starter> = {
   },
   pumping: {
     icon: ICONS.bottle,
-    color: COLORS.rose,
+    color: COLORS.purple,
     fields: [
       { key: "duration", type: "duration" },
       amount("amount", { measures: "drink" }),
@@ -114,7 +114,7 @@ export const STARTERS: Record<StarterKey, Starter> = {
   },
   spending: {
     icon: ICONS.money,
-    color: COLORS.green,
+    color: COLORS.grey,
     fields: [
       kindField("groceries", "eatingOut", "transport", "other"),
       amount("cost", { measures: "money", min: null, required: true }),
