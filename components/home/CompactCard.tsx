@@ -16,6 +16,7 @@ import { IconBadge } from "@/components/ui/Icon";
 import { SPACE } from "@/components/ui/theme";
 import type { KnownGoal } from "@/constants/goals";
 import type { StoredTracker } from "@/db/trackers";
+import { useMainQuickAdd } from "@/hooks/useButtons";
 import { useFigures } from "@/hooks/useFigures";
 import { useGoalQuery } from "@/hooks/useGoals";
 import { useRunningTimers } from "@/hooks/useTimers";
@@ -54,25 +55,27 @@ function FigureHeading({ tracker }: { tracker: StoredTracker }) {
   );
 }
 
-/** One row for a tracker. Its buttons open in place. */
+/** One row for a tracker. A lone button is in the row, and several open in place. */
 export function CompactCard({ tracker, handle, listedAbove }: CardProps) {
   const { t } = useTranslation("goals");
   const [timer, secondTimer] = useRunningTimers(tracker.id) ?? [];
   const [isOpen, setOpen] = useState(false);
+  const main = useMainQuickAdd(tracker);
+  const action =
+    main && !isOpen
+      ? { icon: "plus", label: `${tracker.name}: ${main.label}`, onPress: main.onPress }
+      : {
+          icon: isOpen ? "chevron-up" : "chevron-down",
+          label: t("home.buttonsOf", { name: tracker.name }),
+          "aria-expanded": isOpen,
+          onPress: () => setOpen(!isOpen),
+        };
   const [goal] = leadsWithFigure(tracker) ? [] : currentGoals(tracker);
   return (
     <Card style={styles.card}>
       <View style={[styles.heading, handle ? styles.withHandle : null]}>
         {goal ? <GoalHeading tracker={tracker} goal={goal} /> : <FigureHeading tracker={tracker} />}
-        {canLog(tracker) && (
-          <IconButton
-            tonal
-            icon={isOpen ? "chevron-up" : "plus"}
-            label={t("home.buttonsOf", { name: tracker.name })}
-            aria-expanded={isOpen}
-            onPress={() => setOpen(!isOpen)}
-          />
-        )}
+        {canLog(tracker) && <IconButton tonal {...action} />}
         {handle}
       </View>
       {isOpen && canLog(tracker) && <QuickAddGrid tracker={tracker} />}
