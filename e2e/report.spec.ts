@@ -3,6 +3,7 @@ import { PDFDocument } from "@cantoo/pdf-lib";
 import { expect, test } from "./support/fixtures";
 import { button } from "./support/locators";
 import { createTracker, expectAccessible, wetButton } from "./support/steps";
+import { fromMenu } from "./support/trackers";
 
 test("a first report is made offline, and its libraries and font load only then", async ({
   relaunch,
@@ -11,13 +12,13 @@ test("a first report is made offline, and its libraries and font load only then"
   const loaded: string[] = [];
   page.on("request", (request) => loaded.push(request.url()));
   const reportFiles = () => loaded.filter((url) => /DejaVu|makeReport/.test(url));
-  const id = await createTracker(page, "Baby");
+  await createTracker(page, "Baby");
   await wetButton(page).click();
   await expect(button(page, "Undo")).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
   await page.context().setOffline(true);
-  await page.goto(`/tracker/${id}/report`);
-  await expect(page.getByText("1 entry")).toBeVisible();
+  await fromMenu(page, "PDF report");
+  await expect(page.getByText("1 entry", { exact: true }).last()).toBeVisible();
   await expectAccessible(page);
   expect(reportFiles()).toEqual([]);
 

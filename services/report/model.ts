@@ -7,7 +7,7 @@ export interface TemplateReport {
   firstRange: Range;
   /** The first page has as many of these cards as fit. Each name stands for one card. */
   leadCards: string[];
-  /** Cards that are only true for the moment, or that repeat the heading or `history`. */
+  /** Cards that are private, only true for the moment, or a repeat of the heading or `history`. */
   leftOutCards?: string[];
   /** The keys of details that its reader has no business with. */
   privateDetails?: string[];

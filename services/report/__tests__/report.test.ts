@@ -134,7 +134,9 @@ readingTest(
     const { ctx, tracker } = await withTracker("car");
     await log(ctx, tracker, { type: "expense", cost: 57 });
     const owned = { ...tracker, details: { plate: "B-XY 123", purchasePrice: 14000 } };
-    expect(textOf(await make(ctx, owned))).toContain("€57.00");
+    const withFigures = textOf(await make(ctx, owned));
+    expect(withFigures).toContain("€57.00");
+    expect(withFigures).not.toMatch(/14,0\d\d/);
     const text = textOf(await make(ctx, owned, { figures: false }));
     expect(text).toContain("B-XY 123");
     expect(text).not.toContain("€");

@@ -4,7 +4,8 @@ import type { TemplateReport } from "@/services/report/model";
 export const carReport: TemplateReport = {
   firstRange: "all",
   leadCards: [],
-  leftOutCards: ["service.*"],
+  // The cost of ownership would give the purchase price away.
+  leftOutCards: ["service.*", "ownership"],
   privateDetails: ["purchasePrice"],
   history: {
     title: "service",
