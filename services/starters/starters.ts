@@ -122,7 +122,7 @@ export const STARTERS: Record<StarterKey, Starter> = {
     kindIcons: {
       groceries: ICONS.money,
       eatingOut: ICONS.food,
-      transport: ICONS.car,
+      transport: ICONS.bicycle,
       other: ICONS.star,
     },
   },

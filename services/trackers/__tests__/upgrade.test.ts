@@ -1,5 +1,10 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { gunzipSync } from "node:zlib";
 import { twoDevices } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, log, METRIC, testContext } from "@/__tests__/helpers/testContext";
+import { openNodeDriver } from "@/db/drivers/node";
+import { listTrackers } from "@/db/trackers";
 import { field } from "@/services/logging/__tests__/support";
 import { firstReleaseFields, TEMPLATE_KEYS, TEMPLATES } from "@/services/templates/registry";
 import { fieldByKey } from "@/services/trackers/fields";
@@ -107,4 +112,24 @@ test("two devices that upgrade offline get each field once, and no conflict", as
     expect(entry.values[fieldByKey(fields, "vaccine").id]).toBe("MMR");
     expect(await ctx.db.read(listReplacedVersions)).toEqual([]);
   }
+});
+
+test("the trackers in a database that the first release wrote get every new field", async () => {
+  const scratch = mkdtempSync(`${tmpdir()}/upgrade-`);
+  const stored = readFileSync("__tests__/fixtures/format1/device.db.gz");
+  writeFileSync(`${scratch}/device.db`, gunzipSync(stored));
+  const ctx = await testContext({ driver: openNodeDriver(`${scratch}/device.db`) });
+  const olds = (await ctx.db.read(listTrackers)).filter(
+    ({ role, templateKey }) => role === "owner" && templateKey in TEMPLATES,
+  );
+  expect(olds.length).toBeGreaterThan(0);
+  for (const old of olds) {
+    const { fields } = await upgraded(ctx, old);
+    const keys = TEMPLATES[old.templateKey].fields.map(({ key }) => key);
+    expect(fields.map(({ key }) => key).filter(Boolean)).toEqual(keys);
+    expect(fields.map(({ id }) => id)).toEqual(
+      expect.arrayContaining(old.fields.map(({ id }) => id)),
+    );
+  }
+  rmSync(scratch, { recursive: true });
 });
