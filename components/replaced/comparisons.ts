@@ -11,10 +11,12 @@ import {
 /** More appear as these are decided. */
 const SHOWN_AT_ONCE = 30;
 
+/** One that the first release stored has no goals, details or Home figure. */
 export type TrackerVersion = Pick<
   Tracker,
   "name" | "icon" | "color" | "dayStartHour" | "schedules"
->;
+> &
+  Partial<Pick<Tracker, "goals" | "details" | "homeFigure">>;
 
 /** `current` is missing if the record has been deleted since. */
 type Pair<Kind, Version> = { kind: Kind; replaced: Version; current?: Version };

@@ -8,10 +8,15 @@ import { TRACKER_COLORS } from "@/constants/themes";
 import { TRACKER_ICONS } from "@/constants/trackerIcons";
 import type { StoredTracker } from "@/db/trackers";
 import { useEntryWording } from "@/hooks/useEntryWording";
+import { useWording } from "@/hooks/useWording";
+import { inputOf, knownGoals } from "@/services/goals/rules";
+import { goalName, ruleText } from "@/services/goals/wording";
 import { valueText } from "@/services/logging/describe";
 import type { PhotoDraft } from "@/services/logging/entries";
 import { isKnown, scheduleName } from "@/services/schedules/match";
+import { detailLines } from "@/services/trackers/details";
 import { optionLabel } from "@/services/trackers/fields";
+import { lookOf } from "@/services/trackers/looks";
 import type { EntryWithPhotos } from "@/services/versions/history";
 
 export interface Line {
@@ -33,9 +38,17 @@ export function useDifferences(
   comparison: Versions,
 ): Record<"replaced" | "current", Line[]> {
   const { fields } = tracker;
-  const { t } = useTranslation(["trash", "builder", "logging", "photos", "schedules"]);
+  const { t, i18n } = useTranslation([
+    "trash",
+    "builder",
+    "logging",
+    "photos",
+    "schedules",
+    "goals",
+  ]);
   const wording = useEntryWording();
   const scheduleWords = useScheduleWords(fields);
+  const word = useWording();
   const { format } = wording;
   const line = (label: string, text: string, more?: Partial<Line>): Line => ({
     id: label,
@@ -69,11 +82,24 @@ export function useDifferences(
       of ? options.map((option) => optionLabel(of, option)).join(", ") : "";
     const controller = fields.find(({ id }) => id === field.showWhen?.fieldId);
     const shownFor = listed(controller, field.showWhen?.options);
+    const versions = comparison.kind === "field" ? [comparison.replaced, comparison.current] : [];
+    const styled = new Set(versions.flatMap((one) => Object.keys(one?.optionLooks ?? {})));
+    const { defaultValue = null } = field;
     const isNumber = field.type === "number";
     return [
       line(t("builder:label"), field.label),
       line(t("builder:number.unit"), field.unit ?? ""),
       line(t("builder:options.title"), listed(field, field.options)),
+      ...[...styled].map((option) =>
+        line(optionLabel(field, option), t("builder:looks"), {
+          id: `look.${option}`,
+          ...lookOf(field, option),
+        }),
+      ),
+      line(
+        t("builder:default.title"),
+        defaultValue === null ? "" : valueText(wording, field, defaultValue),
+      ),
       line(t("builder:number.min"), bound(field.min)),
       line(t("builder:number.max"), bound(field.max)),
       line(t("builder:number.aggregate"), isNumber ? t(`builder:number.${field.aggregate}`) : ""),
@@ -99,7 +125,15 @@ export function useDifferences(
     return parts.filter(Boolean).join(" · ");
   }
 
-  function trackerLines({ name, icon, color, dayStartHour, schedules }: TrackerVersion): Line[] {
+  function trackerLines(version: TrackerVersion): Line[] {
+    const { name, icon, color, dayStartHour, schedules, goals = null, details = null } = version;
+    const goalTexts = knownGoals({ goals })
+      .map(inputOf)
+      .map((goal) => word([goalName(tracker, goal), ruleText(fields, goal)]));
+    const detailTexts = detailLines(
+      { ...tracker, details },
+      { language: i18n.language, format },
+    ).map(({ label, text }) => `${label}: ${text}`);
     const [iconName, colorName] = [nameIn(TRACKER_ICONS, icon), nameIn(TRACKER_COLORS, color)];
     return [
       line(t("builder:name"), name),
@@ -107,6 +141,12 @@ export function useDifferences(
       line(t("builder:color"), colorName ? t(`builder:colors.${colorName}`) : color, { color }),
       line(t("builder:dayStart.label"), format.timeOfDay(dayStartHour * 60)),
       line(t("schedules:title"), schedules.map(scheduleText).join("\n")),
+      line(t("goals:title"), goalTexts.join("\n")),
+      line(t("builder:details.title"), detailTexts.join("\n")),
+      line(
+        t("builder:homeFigure.title"),
+        version.homeFigure ? yesOrNo(true) : t("builder:homeFigure.automatic"),
+      ),
     ];
   }
 
