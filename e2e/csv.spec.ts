@@ -43,8 +43,7 @@ test("check 10: three exported entries import into a new tracker with the same v
 
   await page.goto("/import");
   await pickFile(page, original.name, original.text);
-  await button(page, /^Import into/).click();
-  await page.getByRole("radio", { name: "New Car tracker" }).click();
+  await expect(button(page, /^Import into/)).toContainText("New Car tracker");
   await button(page, /^Volume/).click();
   const uses = page.getByRole("radiogroup", { name: "Use Volume as" });
   await uses.getByRole("radio", { name: "Not imported" }).click();
@@ -59,6 +58,12 @@ test("check 10: three exported entries import into a new tracker with the same v
 
   await button(page, "Open the tracker").click();
   expect(await exportFile(page)).toEqual(original);
+
+  await page.goto("/import");
+  await button(page, "Undo the import").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Undo the import" }).click();
+  await expect(page.getByText("The import was undone").last()).toBeVisible();
+  await expect(button(page, "Undo the import")).toBeHidden();
 });
 
 test("closing the browser during an import leaves nothing of it", async ({ relaunch }) => {

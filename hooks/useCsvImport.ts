@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useProblemText } from "@/hooks/useProblemText";
 import type { Plan } from "@/services/csv/plan";
+import { type Preview, previewImport } from "@/services/csv/preview";
 import { CsvRefusal, MAX_CSV_BYTES } from "@/services/csv/problems";
-import { proposePlan, type TargetChoice } from "@/services/csv/propose";
+import { proposePlan, proposeTarget, type TargetChoice } from "@/services/csv/propose";
 import { openSheet, type Sheet } from "@/services/csv/sheet";
 import { refusalText, summaryText } from "@/services/csv/wording";
 import { pickDocument } from "@/services/device/documents";
@@ -16,12 +17,12 @@ import { showSnackbar } from "@/stores/snackbar";
 export const useCsvWords = () => useTranslation(["csv", "errors"]).t;
 
 /** The file and the plan for it, from picking to the start of the import. */
-export function useCsvImport(firstTarget: TargetChoice) {
+export function useCsvImport(firstTarget?: TargetChoice) {
   const ctx = useAppContext();
   const t = useCsvWords();
   const { language } = useTranslation().i18n;
   const problemText = useProblemText();
-  const [draft, setDraft] = useState<{ sheet: Sheet; plan: Plan; isEdited?: true } | null>(null);
+  const [draft, setDraft] = useState<{ file: Sheet; plan: Plan; isEdited?: true } | null>(null);
   const [isReading, setIsReading] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
@@ -35,9 +36,9 @@ export function useCsvImport(firstTarget: TargetChoice) {
     };
   }, [isFocused]);
 
-  function propose(sheet: Sheet, choice: TargetChoice) {
+  function propose(file: Sheet, choice: TargetChoice = proposeTarget(file)) {
     const settings = { language, region: deviceRegion(), newId: ctx.newId };
-    setDraft({ sheet, plan: proposePlan(sheet, choice, settings) });
+    setDraft({ file, plan: proposePlan(file, choice, settings) });
   }
 
   async function pick() {
@@ -57,7 +58,7 @@ export function useCsvImport(firstTarget: TargetChoice) {
   async function start() {
     if (!draft || useImportJob.getState().progress) return;
     setError(null);
-    const outcome = await startImport(ctx, draft.sheet, draft.plan);
+    const outcome = await startImport(ctx, draft.plan);
     if (!outcome) return showSnackbar(t("progress.cancelled"));
     if ("code" in outcome) {
       const message = `${t("progress.failed")}. ${problemText(outcome)}`;
@@ -76,6 +77,20 @@ export function useCsvImport(firstTarget: TargetChoice) {
     pick,
     start,
     setPlan: (plan: Plan) => setDraft(draft && { ...draft, plan, isEdited: true }),
-    setTarget: (choice: TargetChoice) => draft && propose(draft.sheet, choice),
+    setTarget: (choice: TargetChoice) => draft && propose(draft.file, choice),
   };
+}
+
+/** The previous preview stays on screen while a changed plan is being checked. */
+export function useImportPreview(plan: Plan) {
+  const ctx = useAppContext();
+  const [last, setLast] = useState<{ plan: Plan; preview: Preview }>();
+  useEffect(() => {
+    const controller = new AbortController();
+    void previewImport(plan, ctx.now(), controller.signal).then((preview) => {
+      if (!controller.signal.aborted) setLast({ plan, preview });
+    });
+    return () => controller.abort();
+  }, [ctx, plan]);
+  return { preview: last?.preview, isCurrent: last?.plan === plan };
 }

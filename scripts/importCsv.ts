@@ -4,24 +4,26 @@ import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import type { Field } from "@/constants/model";
 import { i18n } from "@/locales/index";
-import { importReport } from "@/scripts/importReport";
+import { printReport } from "@/scripts/importReport";
 import { readClock } from "@/services/csv/cells/dates";
 import { keyOf } from "@/services/csv/cells/words";
 import { optionFinder } from "@/services/csv/options";
 import {
   COLUMN_ROLES,
-  isFromColumns,
+  kindFieldIn,
+  newFieldOf,
   type Plan,
   withAnswer,
   withField,
   withFixed,
+  withKindUse,
   withUse,
 } from "@/services/csv/plan";
+import { type Preview, previewImport } from "@/services/csv/preview";
 import { CsvRefusal, MAX_CSV_BYTES } from "@/services/csv/problems";
-import { proposePlan } from "@/services/csv/propose";
-import { previewImport } from "@/services/csv/rowReader";
+import { proposePlan, proposeTarget } from "@/services/csv/propose";
 import { runImport } from "@/services/csv/runImport";
-import { mostly, openSheet, type Sheet } from "@/services/csv/sheet";
+import { mostly, openSheet } from "@/services/csv/sheet";
 import { choiceText, questionText, refusalText, skipText } from "@/services/csv/wording";
 import { Refusal } from "@/services/errors";
 import { openNodeContext } from "@/services/nodeContext";
@@ -31,18 +33,21 @@ import { optionLabel } from "@/services/trackers/fields";
 const HELP = `Usage: npm run -s import-csv -- FILE [options]
 
 Imports FILE into a new tracker in an empty in-memory database, and prints JSON:
-imported, skipped, skippedRows, units, entries and insights.
+imported, skipped, skippedByReason, skippedRows, kinds, leftOut, units, details, entries and insights.
 
-  --template baby|car|me  Import into that template. Without it, the columns become the fields.
+  --template KEY          Import into that template: ${TEMPLATE_KEYS.join(", ")}. Without it, this app's
+                          own export gets its template, and another file's columns become the fields.
   --map COLUMN=FIELD      Change the proposed mapping. FIELD is a field's label, or one of
                           ${COLUMN_ROLES.join(", ")}. Without a template, any other word
                           is the label of the column's new field.
+  --map COLUMN=FIELD@KIND The same, only for the rows of one kind.
+  --note COLUMN           Put the column's left-out values into the note.
   --set FIELD=OPTION      Give a select field one value for every row.
   --answer ID=CHOICE      Answer a question. The question names its ID and its choices.
   --units metric|us|uk    The template's units. Without it they are the file's, or else metric.
   --help
 
---map, --set and --answer can be repeated. Times with no offset are read in this machine's zone.
+--map, --note, --set and --answer can be repeated. Times with no offset are read in this machine's zone.
 A refusal (exit code 1) or an open question (exit code 2) goes to standard error, as does each
 proposed answer that was used.`;
 
@@ -82,30 +87,43 @@ const pairsOf = (flag: string, settings: string[] = []) =>
 
 const labelOf = ({ label }: Field) => label;
 
-function mapColumn(sheet: Sheet, plan: Plan, header: string, name: string): Plan {
-  const column = pick("column", header, sheet.columns, (column) => column.header);
+/** A known layout can add a column with the same header as an emptied one. */
+const pickColumn = ({ sheet }: Plan, header: string) =>
+  pick(
+    "column",
+    header,
+    [...sheet.columns].sort((a, b) => Number(!a.filled) - Number(!b.filled)),
+    (column) => column.header,
+  );
+
+const pickOption = (field: Field, option: string) =>
+  optionFinder(field)(option) ??
+  pick("option", option, field.options, (value) => optionLabel(field, value));
+
+function mapColumn(plan: Plan, header: string, setting: string): Plan {
+  const column = pickColumn(plan, header);
   const { index } = column;
-  const role = COLUMN_ROLES.find((role) => keyOf(role) === keyOf(name));
-  const isClock = mostly(column, (cell) => cell.includes(":") && readClock(cell));
-  if (role) return withUse(plan, index, role === "occurredAt" && isClock ? "time" : role);
   const { fields } = plan.target;
-  const own = isFromColumns(plan.target) && fields[index];
-  if (own) return withField(withUse(plan, index, own.id), { ...own, label: name });
-  const field = fields.find(({ key }) => key === name) ?? pick("field", name, fields, labelOf);
-  return withUse(plan, index, field.id);
+  const kindField = kindFieldIn(fields);
+  const [name = "", kind] = kindField ? setting.split("@") : [setting];
+  const role = COLUMN_ROLES.find((role) => keyOf(role) === keyOf(name));
+  const own = !kindField && newFieldOf(plan, index);
+  if (own && !role) return withField(withUse(plan, index, own.id), { ...own, label: name });
+  const use =
+    role ?? (fields.find(({ key }) => key === name) ?? pick("field", name, fields, labelOf)).id;
+  if (kindField && kind) return withKindUse(plan, pickOption(kindField, kind), index, use);
+  const isClock = mostly(column, (cell) => cell.includes(":") && readClock(cell));
+  return withUse(plan, index, use === "occurredAt" && isClock ? "time" : use);
 }
 
 function fixOption(plan: Plan, name: string, option: string): Plan {
   const selects = plan.target.fields.filter(({ type }) => type === "select");
   const field = pick("select field", name, selects, labelOf);
-  const value =
-    optionFinder(field)(option) ??
-    pick("option", option, field.options, (value) => optionLabel(field, value));
-  return withFixed(plan, field.id, value);
+  return withFixed(plan, field.id, pickOption(field, option));
 }
 
-function checkQuestions(sheet: Sheet, plan: Plan, now: number) {
-  const { hasDate, isReady, questions, fields } = previewImport(sheet, plan, now);
+function checkQuestions(plan: Plan, { hasDate, isReady, questions, warnings }: Preview) {
+  const { sheet } = plan;
   if (!hasDate) {
     const rows = sheet.firstRows
       .slice(0, 5)
@@ -119,11 +137,12 @@ function checkQuestions(sheet: Sheet, plan: Plan, now: number) {
     .filter(({ id, answer }) => !(id in plan.answers) && (isReady || answer === undefined))
     .map((question) => {
       const { id, answer, choices } = question;
-      const taken = answer ? ` Taken as: ${choiceText(t, question, answer, fields)}.` : "";
-      return `${questionText(t, question)}${taken}\n  --answer ${id}=${choices.join("|")}`;
+      const taken = answer ? ` Taken as: ${choiceText(t, question, answer)}.` : "";
+      return `${questionText(t, question)}${taken}\n  --answer ${id}=${choices.map((choice) => choice.replace(/^:/, "")).join("|")}`;
     });
   if (!isReady) throw new Stop(lines.join("\n"), 2);
   for (const line of lines) console.error(line);
+  for (const warning of warnings) console.error(t("preview.currency", { ...warning }));
 }
 
 async function main() {
@@ -132,6 +151,7 @@ async function main() {
     options: {
       template: { type: "string" },
       map: { type: "string", multiple: true },
+      note: { type: "string", multiple: true },
       set: { type: "string", multiple: true },
       answer: { type: "string", multiple: true },
       units: { type: "string" },
@@ -140,28 +160,37 @@ async function main() {
   });
   if (flags.help) return console.log(HELP);
   if (!positionals[0] || positionals.length > 1) throw new Stop(HELP);
-  const template = flags.template ? pick("template", flags.template, TEMPLATE_KEYS) : "none";
+  const asked =
+    flags.template && pick("template", flags.template, [...TEMPLATE_KEYS, "none"] as const);
   const system = pick("system of units", flags.units ?? "metric", ["metric", "us", "uk"] as const);
 
   // npm runs a script in the project's root, and says where it was called from.
   const path = resolve(process.env.INIT_CWD ?? "", positionals[0]);
   const bytes = statSync(path).size > MAX_CSV_BYTES ? null : readFileSync(path);
   const sheet = await openSheet({ name: basename(path), bytes });
+  const template = asked || (sheet.isOwnFormat ? proposeTarget(sheet) : "none");
+  const known = sheet.rewritten?.known;
+  if (known?.layout.app && known.templateKey !== template) {
+    console.error(
+      `This is an export from ${known.layout.app}. To have it mapped, use --template ${known.templateKey}.`,
+    );
+  }
   const ctx = await openNodeContext();
   const region = { system, currency: { metric: "€", us: "$", uk: "£" }[system] };
   let plan = proposePlan(sheet, template, { language: "en", region, newId: ctx.newId });
   if (flags.units) plan = { ...plan, target: { ...plan.target, takesFileUnits: false } };
-  for (const [header, name] of pairsOf("map", flags.map))
-    plan = mapColumn(sheet, plan, header, name);
+  for (const [header, name] of pairsOf("map", flags.map)) plan = mapColumn(plan, header, name);
   for (const [name, option] of pairsOf("set", flags.set)) plan = fixOption(plan, name, option);
   for (const [id, choice] of pairsOf("answer", flags.answer)) {
-    const { questions } = previewImport(sheet, plan, ctx.now());
+    const { questions } = await previewImport(plan, ctx.now());
     const question = pick("question", id, questions, (question) => question.id);
     plan = withAnswer(plan, question.id, pick("choice", choice, question.choices));
   }
-  checkQuestions(sheet, plan, ctx.now());
-  const result = await runImport(ctx, sheet, plan);
-  if (result) console.log(JSON.stringify(await importReport(ctx, t, result), null, 2));
+  plan = { ...plan, noted: (flags.note ?? []).map((header) => pickColumn(plan, header).index) };
+  const preview = await previewImport(plan, ctx.now());
+  checkQuestions(plan, preview);
+  const result = await runImport(ctx, plan);
+  if (result) await printReport(ctx, t, preview, result);
 }
 
 function messageOf(error: Error): string {

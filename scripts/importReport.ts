@@ -1,12 +1,16 @@
 // What the command-line importer prints.
+
+import { once } from "node:events";
 import type { Entry, Field } from "@/constants/model";
 import { findTracker } from "@/db/trackers";
 import type { Context } from "@/services/context";
-import { convertPages, momentToIso } from "@/services/csv/export";
+import { momentToIso } from "@/services/csv/cells/dates";
+import { convertPages } from "@/services/csv/export";
 import { shownValue } from "@/services/csv/format";
+import type { Preview } from "@/services/csv/preview";
 import type { SkippedRow } from "@/services/csv/problems";
 import type { ImportResult } from "@/services/csv/runImport";
-import { type CsvWords, skipText } from "@/services/csv/wording";
+import { type CsvWords, groupSkips, skipText } from "@/services/csv/wording";
 import { trackerReport } from "@/services/insights/report";
 
 const entryJson = (fields: readonly Field[], entry: Entry) => ({
@@ -32,18 +36,42 @@ function skipsJson(t: CsvWords, skipped: SkippedRow[]) {
   });
 }
 
-export async function importReport(ctx: Context, t: CsvWords, result: ImportResult) {
+/** Waits for a full pipe, whose backlog would otherwise be held in memory. */
+async function print(text: string | Buffer) {
+  if (!process.stdout.write(text)) await once(process.stdout, "drain");
+}
+
+/** The entries are printed a page at a time, one to a line. */
+export async function printReport(
+  ctx: Context,
+  t: CsvWords,
+  preview: Preview,
+  result: ImportResult,
+) {
   const { trackerId, imported, skipped } = result;
   const tracker =
     trackerId === null ? null : await ctx.db.read((session) => findTracker(session, trackerId));
   const fields = tracker?.fields ?? [];
-  const toJson = (page: Entry[]) => page.map((entry) => entryJson(fields, entry));
-  return {
+  const summary = {
     imported,
     skipped: skipped.length,
+    skippedByReason: Object.fromEntries(
+      groupSkips(t, skipped).map(({ reason, rows }) => [reason, rows.length]),
+    ),
     skippedRows: skipsJson(t, skipped),
+    kinds: Object.fromEntries(preview.kinds.map(({ label, count }) => [label, count])),
+    leftOut: preview.leftOut.map(({ column, ...rest }) => ({ column: column.header, ...rest })),
     units: Object.fromEntries(fields.flatMap(({ label, unit }) => (unit ? [[label, unit]] : []))),
-    entries: tracker ? (await convertPages(ctx, tracker, toJson)).flat() : [],
+    details: tracker?.details ?? {},
     insights: tracker && (await ctx.db.read((session) => trackerReport(session, tracker))),
   };
+  const toLines = (page: Entry[]) =>
+    Buffer.from(page.map((entry) => `    ${JSON.stringify(entryJson(fields, entry))}`).join(",\n"));
+  const pages = tracker ? await convertPages(ctx, tracker, toLines) : [];
+  await print(`${JSON.stringify(summary, null, 2).slice(0, -2)},\n  "entries": [\n`);
+  for (const [index, page] of pages.filter(({ length }) => length > 0).entries()) {
+    if (index > 0) await print(",\n");
+    await print(page);
+  }
+  await print("\n  ]\n}\n");
 }

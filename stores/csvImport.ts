@@ -3,7 +3,6 @@ import { create } from "zustand";
 import type { Context } from "@/services/context";
 import type { Plan } from "@/services/csv/plan";
 import { type ImportResult, runImport } from "@/services/csv/runImport";
-import type { Sheet } from "@/services/csv/sheet";
 import { type Problem, problemOf } from "@/services/errors";
 
 export interface ImportProgress {
@@ -24,15 +23,14 @@ export const dismissImportResult = (): void => useImportJob.setState({ result: n
 /** Resolves to the result, to what went wrong, or to null if it was cancelled. */
 export async function startImport(
   ctx: Context,
-  sheet: Sheet,
   plan: Plan,
 ): Promise<ImportResult | Problem | null> {
   const controller = new AbortController();
   const onProgress = (rows: number) =>
-    useImportJob.setState({ progress: { rows, total: sheet.rowCount, controller } });
+    useImportJob.setState({ progress: { rows, total: plan.sheet.rowCount, controller } });
   onProgress(0);
   try {
-    const result = await runImport(ctx, sheet, plan, { onProgress, signal: controller.signal });
+    const result = await runImport(ctx, plan, { onProgress, signal: controller.signal });
     useImportJob.setState({ progress: null, result });
     return result;
   } catch (error) {

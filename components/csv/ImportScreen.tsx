@@ -5,6 +5,7 @@ import { MappingStep } from "@/components/csv/MappingStep";
 import { PreviewStep } from "@/components/csv/PreviewStep";
 import { ProgressStep } from "@/components/csv/ProgressStep";
 import { ResultStep } from "@/components/csv/ResultStep";
+import { UndoImport } from "@/components/csv/UndoImport";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
@@ -21,9 +22,7 @@ export function ImportScreen() {
   const { trackerId } = useLocalSearchParams<{ trackerId?: string }>();
   const trackers = useTrackers();
   const asked = trackers?.find(({ id }) => id === trackerId);
-  const { draft, isReading, error, pick, start, setPlan, setTarget } = useCsvImport(
-    asked ?? "none",
-  );
+  const { draft, isReading, error, pick, start, setPlan, setTarget } = useCsvImport(asked);
   const { progress, result } = useImportJob();
   const [isPreviewing, setIsPreviewing] = useState(false);
   useDiscardGuard(Boolean(draft?.isEdited) && !progress && !result);
@@ -39,7 +38,7 @@ export function ImportScreen() {
   if (draft && isPreviewing) {
     return (
       <PreviewStep
-        {...draft}
+        plan={draft.plan}
         error={error}
         onChange={setPlan}
         onBack={() => setIsPreviewing(false)}
@@ -50,7 +49,8 @@ export function ImportScreen() {
   if (draft) {
     return (
       <MappingStep
-        {...draft}
+        file={draft.file}
+        plan={draft.plan}
         trackers={trackers.filter(canLog)}
         onChange={setPlan}
         onTarget={setTarget}
@@ -73,6 +73,7 @@ export function ImportScreen() {
           <Button label={t("pick.action")} busy={isReading} onPress={pickFile} />
         </EmptyState>
       )}
+      <UndoImport />
     </Screen>
   );
 }

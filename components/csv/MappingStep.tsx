@@ -17,7 +17,7 @@ import type { Sheet } from "@/services/csv/sheet";
 import { TEMPLATE_KEYS } from "@/services/templates/registry";
 
 interface Props {
-  sheet: Sheet;
+  file: Sheet;
   plan: Plan;
   trackers: TrackerWithFields[];
   onChange(plan: Plan): void;
@@ -59,10 +59,14 @@ function TargetRow({
   );
 }
 
-export function MappingStep({ sheet, plan, trackers, onChange, onTarget, onPick, onNext }: Props) {
+export function MappingStep({ file, plan, trackers, onChange, onTarget, onPick, onNext }: Props) {
   const t = useCsvWords();
   const problemText = useProblemText();
-  const { target } = plan;
+  const { sheet, target } = plan;
+  const templates = useTranslation("templates").t;
+  const { layout, templateKey } = file.rewritten?.known ?? {};
+  // A layout empties the columns that it has rewritten, and adds some that a file has no use for.
+  const columns = sheet.known ? sheet.columns.filter(({ filled }) => filled > 0) : sheet.columns;
   const problems = targetProblems(plan);
   const errorAt = (path: string) =>
     problems.filter((problem) => problem.path === path).map(problemText)[0];
@@ -94,12 +98,20 @@ export function MappingStep({ sheet, plan, trackers, onChange, onTarget, onPick,
           onChangeText={(name) => onChange({ ...plan, target: { ...target, name } })}
         />
       )}
+      {layout?.app && templateKey && (
+        <Notice
+          kind={sheet.known ? "info" : "warning"}
+          message={t(sheet.known ? "target.recognized" : "target.otherTemplate", {
+            app: layout.app,
+            name: templates(`names.${templateKey}`),
+          })}
+        />
+      )}
       {blocker && <Notice kind="warning" message={blocker} />}
       <RowGroup title={t("columns.title")}>
-        {sheet.columns.map((column) => (
+        {columns.map((column) => (
           <ColumnRow
             key={column.index}
-            sheet={sheet}
             column={column}
             plan={plan}
             error={errorAt(plan.uses[column.index] ?? "")}

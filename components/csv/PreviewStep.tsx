@@ -1,21 +1,19 @@
 import { Button } from "@/components/ui/Button";
 import { Card, FigureRow, SectionTitle } from "@/components/ui/Card";
-import { ChipGrid } from "@/components/ui/ChipGrid";
+import { Chip, ChipGrid } from "@/components/ui/ChipGrid";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import type { Field } from "@/constants/model";
-import { useAppContext } from "@/hooks/useAppContext";
-import { useCsvWords } from "@/hooks/useCsvImport";
+import { useCsvWords, useImportPreview } from "@/hooks/useCsvImport";
 import { useEntryWording } from "@/hooks/useEntryWording";
-import { columnsUsedAs, type Plan, withAnswer } from "@/services/csv/plan";
-import { type ImportedEntry, isSkipped, previewImport } from "@/services/csv/rowReader";
-import type { Sheet } from "@/services/csv/sheet";
-import { choiceText, questionText, skipText } from "@/services/csv/wording";
+import { type Plan, withAnswer } from "@/services/csv/plan";
+import type { Preview } from "@/services/csv/preview";
+import { type ImportedEntry, isSkipped } from "@/services/csv/rowReader";
+import { choiceText, questionText, shorten, skipText } from "@/services/csv/wording";
 import { valueText } from "@/services/logging/describe";
 
 interface Props {
-  sheet: Sheet;
   plan: Plan;
   error: string | null;
   onChange(plan: Plan): void;
@@ -49,11 +47,72 @@ function EntryCard({ fields, entry }: { fields: Field[]; entry: ImportedEntry })
   );
 }
 
-export function PreviewStep({ sheet, plan, error, onChange, onBack, onImport }: Props) {
+type PartProps = Pick<Props, "plan" | "onChange"> & { preview: Preview };
+
+function Questions({ plan, preview, onChange }: PartProps) {
   const t = useCsvWords();
-  const ctx = useAppContext();
-  const { fields, questions, rows, isReady } = previewImport(sheet, plan, ctx.now());
-  const leftOut = columnsUsedAs(sheet, plan, "ignore").filter(({ filled }) => filled > 0);
+  return (
+    <Card title={t("preview.questions")}>
+      {preview.questions.map((question) => (
+        <ChipGrid
+          key={question.id}
+          label={questionText(t, question)}
+          hint={question.answer ? undefined : t("preview.open")}
+          options={question.choices.map((value) => ({
+            value,
+            label: choiceText(t, question, value),
+          }))}
+          value={plan.answers[question.id] ?? question.answer}
+          onChange={(answer) => onChange(withAnswer(plan, question.id, answer))}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function Outcome({ preview: { kinds, entries, skipped } }: Pick<PartProps, "preview">) {
+  const t = useCsvWords();
+  const counts = [
+    ...(kinds.length > 0 ? kinds : [{ label: t("preview.entries"), count: entries }]),
+    ...(skipped > 0 ? [{ label: t("preview.skippedRows"), count: skipped }] : []),
+  ];
+  return (
+    <Card title={t("preview.outcome")}>
+      {counts.map(({ label, count }) => (
+        <FigureRow key={label} label={label} value={t("rows", { count })} />
+      ))}
+    </Card>
+  );
+}
+
+function LeftOut({ plan, preview, onChange }: PartProps) {
+  const t = useCsvWords();
+  return (
+    <Card title={t("preview.leftOut")}>
+      <Text variant="small" tone="muted">
+        {t("preview.leftOutHint")}
+      </Text>
+      {preview.leftOut.map(({ column: { index, header }, count, examples }) => {
+        const isNoted = plan.noted.includes(index);
+        const noted = isNoted
+          ? plan.noted.filter((other) => other !== index)
+          : [...plan.noted, index];
+        return (
+          <Chip
+            key={index}
+            label={`${header} (${t("rows", { count })}): ${shorten(examples.join(" · "))}`}
+            selected={isNoted}
+            onPress={() => onChange({ ...plan, noted })}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+export function PreviewStep({ plan, error, onChange, onBack, onImport }: Props) {
+  const t = useCsvWords();
+  const { preview, isCurrent } = useImportPreview(plan);
 
   return (
     <Screen
@@ -63,52 +122,46 @@ export function PreviewStep({ sheet, plan, error, onChange, onBack, onImport }: 
       footer={
         <Button
           grow
-          label={t("import", { count: sheet.rowCount })}
-          disabled={!isReady}
+          label={t("import", { count: plan.sheet.rowCount })}
+          disabled={!isCurrent || !preview?.isReady}
           onPress={onImport}
         />
       }
     >
       {error && <Notice kind="error" message={error} />}
-      {questions.length > 0 && (
-        <Card title={t("question.title")}>
-          {questions.map((question) => (
-            <ChipGrid
-              key={question.id}
-              label={questionText(t, question)}
-              hint={question.answer ? undefined : t("question.open")}
-              options={question.choices.map((value) => ({
-                value,
-                label: choiceText(t, question, value, fields),
-              }))}
-              value={question.answer}
-              onChange={(answer) => onChange(withAnswer(plan, question.id, answer))}
-            />
-          ))}
-        </Card>
+      {!preview && <Text tone="muted">{t("preview.reading")}</Text>}
+      {preview && preview.questions.length > 0 && (
+        <Questions plan={plan} preview={preview} onChange={onChange} />
       )}
-      {leftOut.length > 0 && (
+      {preview?.warnings.map((warning) => (
         <Notice
-          message={t("preview.leftOut", {
-            columns: leftOut.map(({ header }) => header).join(", "),
-          })}
+          key={warning.column}
+          kind="warning"
+          message={t("preview.currency", { ...warning })}
         />
+      ))}
+      {preview && !preview.isReady && <Text tone="muted">{t("preview.waiting")}</Text>}
+      {preview?.isReady && (
+        <>
+          <Outcome preview={preview} />
+          {preview.leftOut.length > 0 && (
+            <LeftOut plan={plan} preview={preview} onChange={onChange} />
+          )}
+          <SectionTitle>{t("preview.firstRows")}</SectionTitle>
+          {preview.rows.map(({ position, result }) =>
+            isSkipped(result) ? (
+              <Notice
+                key={position}
+                kind="warning"
+                title={t("preview.skipped", { row: result.row })}
+                message={skipText(t, result)}
+              />
+            ) : (
+              <EntryCard key={position} fields={preview.fields} entry={result} />
+            ),
+          )}
+        </>
       )}
-      <SectionTitle>{t("preview.firstRows")}</SectionTitle>
-      {!isReady && <Text tone="muted">{t("preview.waiting")}</Text>}
-      {isReady &&
-        rows.map(({ number, result }) =>
-          isSkipped(result) ? (
-            <Notice
-              key={number}
-              kind="warning"
-              title={t("preview.skipped", { row: number })}
-              message={skipText(t, result)}
-            />
-          ) : (
-            <EntryCard key={number} fields={fields} entry={result} />
-          ),
-        )}
     </Screen>
   );
 }

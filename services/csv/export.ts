@@ -2,6 +2,8 @@ import Papa from "papaparse";
 import type { Entry, Field, TrackerWithFields } from "@/constants/model";
 import { listEntries } from "@/db/entries";
 import type { Context } from "@/services/context";
+import { momentToIso } from "@/services/csv/cells/dates";
+import { csvFileName } from "@/services/csv/fileName";
 import {
   escapeText,
   fieldHeaders,
@@ -11,10 +13,10 @@ import {
   shownValue,
   TIME_HEADER,
 } from "@/services/csv/format";
-import { isConvertible } from "@/services/trackers/units";
-import { twoDigits } from "@/utils/numbers";
 import { createPace } from "@/utils/pace";
-import { type DayRange, dayOf, dayToIso, type Moment, momentAt, wallClock } from "@/utils/time";
+import type { DayRange } from "@/utils/time";
+
+export { csvFileName };
 
 type Exported = Pick<Entry, "occurredAt" | "utcOffset" | "values" | "note" | "skipped">;
 
@@ -23,14 +25,6 @@ export const CSV_DOCUMENT = { mimeType: "text/csv", uti: "public.comma-separated
 const PAGE = 500;
 /** Without it, Excel reads UTF-8 as the local code page. */
 const BYTE_ORDER_MARK = "\uFEFF";
-
-/** As `2024-10-26T22:00:00+02:00`: the clock as it read where the entry was logged. */
-export function momentToIso(moment: Moment): string {
-  const clock = new Date(wallClock(moment)).toISOString().replace(/(\.000)?Z$/, "");
-  const minutes = Math.abs(moment.utcOffset);
-  const sign = moment.utcOffset < 0 ? "-" : "+";
-  return `${clock}${sign}${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
-}
 
 function fieldCell(field: Field, { values }: Exported) {
   const stored = values[field.id];
@@ -60,16 +54,6 @@ const entryLines = (fields: readonly Field[], entries: readonly Exported[]) =>
 /** A whole file, with the entries in the order given. */
 export const entriesToCsv = (fields: readonly Field[], entries: readonly Exported[]): string =>
   headerLine(fields) + entryLines(fields, entries);
-
-/** The headers are bare labels, so the name carries the units, for readers and for import. */
-export function csvFileName(
-  { name, fields }: Pick<TrackerWithFields, "name" | "fields">,
-  now: number,
-): string {
-  const units = [...new Set(fields.map(({ unit }) => unit).filter(isConvertible))];
-  const suffix = units.length > 0 ? ` (${units.join(", ")})` : "";
-  return `${name} ${dayToIso(dayOf(momentAt(now)))}${suffix}.csv`;
-}
 
 /** What `convert` makes of each page of entries, oldest first. Logging goes on between pages. */
 export async function convertPages<T>(

@@ -12,10 +12,6 @@ const MEANINGS = {
   note: "note|notes|comment|comments|remark|remarks|memo|notiz|notizen|bemerkung|kommentar|nota|notas|comentario|comentarios",
   duration: "duration|elapsed|dauer|duracion",
   rate: "per|pro|por|ppg|ppl|unit|unitario|literpreis",
-  price: "price|preis|precio|ppg|ppl|literpreis",
-  total: "total|cost|paid|gesamt|gesamtpreis|kosten|coste|importe",
-  full: "full|voll|vollgetankt|lleno",
-  not: "not|nicht|no|partial",
 };
 
 const WORDS = new Map(Object.entries(MEANINGS).map(([key, list]) => [key, list.split("|")]));
@@ -32,9 +28,15 @@ export const namesDate = (header: string): boolean =>
 export const isRate = (header: string): boolean =>
   /\/\s*\d*\s*(l|lit\w+|gal\w*|kwh|km|mi|h)\b/i.test(header) || hasWord(header, "rate");
 
-const BRACKETED = /^(.*\S)\s*[([]([^()[\]]+)[)\]]$/;
+export const BRACKETED = /^(.*\S)\s*[([]([^()[\]]+)[)\]]$/;
 
-/** Parts `Weight (kg)`, `weight_kg` and `gallons` into a name and a unit, which may be empty. */
+/** Words that state a unit as they begin, such as `Kilometerstand` and `Km-Stand`. */
+const UNIT_PREFIXES: [RegExp, string][] = [
+  [/^(kilomet|km$|kmstand)/, "km"],
+  [/^(meilen|millaje)/, "mi"],
+];
+
+/** Splits `Weight (kg)`, `weight_kg` and `gallons` into a name and a unit, which may be empty. */
 export function splitHeader(header: string): { name: string; unit: string } {
   const [, name, inside = ""] = BRACKETED.exec(header) ?? [];
   if (name && (isUnitName(inside) || timeUnitNamed(inside))) return { name, unit: inside.trim() };
@@ -44,7 +46,8 @@ export function splitHeader(header: string): { name: string; unit: string } {
   // Alone, a single letter names a column; and these words end headers in other senses.
   const isUnit = (text: string) =>
     unitsNamed(text).length > 0 && header.length > 1 && !/^(in|of|c|f)$/.test(text);
-  return { name: header, unit: endings.find(isUnit) ?? "" };
+  const implied = UNIT_PREFIXES.find(([prefix]) => prefix.test(words[0] ?? ""))?.[1];
+  return { name: header, unit: endings.find(isUnit) ?? implied ?? "" };
 }
 
 export function timeUnitOf(header: string): TimeUnit | undefined {

@@ -11,6 +11,7 @@ import {
 import { isWrittenDate, readNumberDate } from "@/services/csv/cells/dates";
 import { readSpelledDuration, TWO_PARTS } from "@/services/csv/cells/durations";
 import { readBoolean } from "@/services/csv/cells/words";
+import { fieldIn } from "@/services/csv/fileName";
 import { FIELD_MARK } from "@/services/csv/format";
 import { hasWord, namesDate, splitHeader, timeUnitOf } from "@/services/csv/headers";
 import { listSeparator, splitList } from "@/services/csv/options";
@@ -110,13 +111,15 @@ export function asType(sheet: Sheet, column: Column, field: Field, type: FieldTy
   };
 }
 
-/** One for each column, in order. */
-export function fieldsFromColumns(sheet: Sheet, newId: () => string): Field[] {
-  const taken = new Set<string>();
+/** One for each column, in order, with labels that differ from those of the fields `beside` them. */
+export function fieldsFromColumns(sheet: Sheet, newId: () => string, beside: Field[]): Field[] {
+  const taken = new Set(beside.map(({ label }) => foldText(label)));
   return sheet.columns.map((column) => {
-    const type = proposeType(sheet, column);
+    const exported = sheet.isOwnFormat ? fieldIn(sheet.fileName, column.index) : undefined;
+    const type = exported?.type ?? proposeType(sheet, column);
     const header = column.header.replace(FIELD_MARK, "").replace(/\s+/g, " ");
-    const name = type === "number" || type === "duration" ? splitHeader(header).name : header;
+    const hasUnit = !exported && (type === "number" || type === "duration");
+    const name = hasUnit ? splitHeader(header).name : header;
     let label = clip(name, LIMITS.fieldLabel);
     for (let count = 2; taken.has(foldText(label)); count++) {
       label = `${clip(name, LIMITS.fieldLabel - 4)} ${count}`;
@@ -131,6 +134,8 @@ export function fieldsFromColumns(sheet: Sheet, newId: () => string): Field[] {
       type,
       aggregate: isReadingName(name) ? ("reading" as const) : FIELD_DEFAULTS.aggregate,
     };
-    return asType(sheet, column, field, type);
+    const typed = { ...asType(sheet, column, field, type), ...exported };
+    // A select needs an option, and an empty column has none to give.
+    return hasOptions(typed) && typed.options.length === 0 ? { ...typed, type: "text" } : typed;
   });
 }

@@ -1,15 +1,13 @@
 // Matching cells to a select's options.
-import { LIMITS } from "@/constants/limits";
 import type { Field } from "@/constants/model";
 import { keyOf, keyword } from "@/services/csv/cells/words";
 import { OPTION_SEPARATOR } from "@/services/csv/format";
-import { CSV_LIMITS, Unreadable } from "@/services/csv/problems";
 import { type Column, type Sheet, shareOf } from "@/services/csv/sheet";
 import { optionNames } from "@/services/csv/vocabulary";
 import { optionLabel } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 
-/** Other apps part their lists with a bar or a comma. */
+/** Other apps separate their lists with a bar or a comma. */
 export function listSeparator({ isOwnFormat }: Sheet, column: Column): string {
   const isUsed = (mark: string) => shareOf(column, (cell) => cell.includes(mark)) > 0;
   return (!isOwnFormat && [OPTION_SEPARATOR, "|", ","].find(isUsed)) || OPTION_SEPARATOR;
@@ -35,22 +33,4 @@ export function optionFinder(field: Field): (text: string) => string | undefined
   return (text) =>
     exact.get(foldText(text)) ??
     (field.key ? (loose.get(keyword(text)) ?? known.get(keyOf(text))) : undefined);
-}
-
-/** Reads one option. An unknown one is added to `field` under `newValue`, if that is given. */
-export function optionReader(field: Field, newValue?: (index: number) => string) {
-  const find = optionFinder(field);
-  const added = new Map<string, string>();
-  return (text: string): string | Unreadable => {
-    const found = find(text) ?? added.get(foldText(text));
-    if (found !== undefined) return found;
-    if (!newValue) return new Unreadable("unknownOption");
-    const splits = field.type === "multiselect" && text.includes(OPTION_SEPARATOR);
-    if (splits || [...text].length > LIMITS.optionLabel) return new Unreadable("badOption");
-    if (added.size >= CSV_LIMITS.addedOptions) return new Unreadable("tooManyOptions");
-    const value = newValue(added.size);
-    added.set(foldText(text), value);
-    field.optionLabels[value] = text;
-    return value;
-  };
 }

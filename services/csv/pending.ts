@@ -8,7 +8,9 @@ import { hasEntries } from "@/db/entries";
 import {
   addPendingImport,
   clearPendingImport,
+  type FinishedImport,
   hasValueContaining,
+  lastImport,
   listPendingImports,
   type PendingImport,
   removeImportedSlice,
@@ -18,8 +20,9 @@ import { fields, trackers } from "@/db/schema/records";
 import { findTrackerRow, listFields } from "@/db/trackers";
 import type { Context } from "@/services/context";
 import { eraseTracker } from "@/services/logging/trash";
-import { trackerToLogIn, trackerToManage } from "@/services/trackers/access";
+import { canManage, trackerToLogIn, trackerToManage } from "@/services/trackers/access";
 import type { TrackerDraft } from "@/services/trackers/draft";
+import { writeDetails } from "@/services/trackers/saveDetails";
 import { insertTracker } from "@/services/trackers/trackers";
 import { createPace } from "@/utils/pace";
 
@@ -52,41 +55,58 @@ export async function storeAddedOptions(tx: Transaction, pending: PendingImport,
 }
 
 /** Options past a field's limit stay as removed ones do: in history, and not on offer. */
-export const finishImport = (ctx: Context, pending: PendingImport): Promise<void> =>
+export const finishImport = (
+  ctx: Context,
+  pending: FinishedImport,
+  details: Record<string, string | number> = {},
+): Promise<void> =>
   ctx.db.write(async (tx) => {
-    for (const row of (await trackerToLogIn(tx, pending.trackerId)).fields) {
+    const tracker = await trackerToLogIn(tx, pending.trackerId);
+    for (const row of tracker.fields) {
       const added = addedOptions(pending, row);
       const options = [...row.options, ...added].slice(0, LIMITS.optionsPerField);
       if (added.length > 0) await reviseRow(tx, fields, row, { options });
     }
+    // A detail that the user has set is kept.
+    const missing = Object.entries(details).filter(
+      ([key]) => canManage(tracker) && tracker.details?.[key] === undefined,
+    );
+    if (missing.length > 0) await writeDetails(tx, tracker.id, Object.fromEntries(missing));
     await clearPendingImport(tx, pending);
+    await lastImport.set(tx, { ...pending, addedDetails: missing.map(([key]) => key) });
   });
 
 async function removeAddedOptions(tx: Transaction, pending: PendingImport) {
   for (const row of await listFields(tx, pending.trackerId)) {
     const added = addedOptions(pending, row);
-    // An entry that was edited while the import ran is the user's, and needs its words.
+    // An entry that the user logged or edited may use one, and then needs its label.
     if (added.length === 0 || (await hasValueContaining(tx, row.trackerId, pending.id))) continue;
     const kept = Object.entries(row.optionLabels).filter(([value]) => !added.includes(value));
-    await reviseRow(tx, fields, row, { optionLabels: Object.fromEntries(kept) });
+    const options = row.options.filter((value) => !added.includes(value));
+    await reviseRow(tx, fields, row, { options, optionLabels: Object.fromEntries(kept) });
   }
 }
 
-/** Leaves a tombstone, since sync may have sent it. One that was logged in meanwhile stays. */
+/** Leaves a tombstone, since sync may have sent it. It stays if it has other entries or members. */
 async function deleteCreatedTracker(tx: Transaction, { id, trackerId }: PendingImport) {
   const row = await findTrackerRow(tx, trackerId);
-  if (!row || id !== trackerId || (await hasEntries(tx, trackerId))) return false;
+  if (!row || id !== trackerId || row.shared || (await hasEntries(tx, trackerId))) return false;
   await reviseRow(tx, trackers, row, { deleted: true });
   return true;
 }
 
 /** Safe to run again if it is cut short itself. */
-export async function undoImport(ctx: Context, pending: PendingImport): Promise<void> {
+export async function rollBackImport(ctx: Context, pending: PendingImport): Promise<void> {
   const pace = createPace();
   for (let next: number | null = 0; next !== null; await pace()) {
     const after: number = next;
     next = await ctx.db.write((tx) => removeImportedSlice(tx, pending, after));
   }
+  await removeCreatedParts(ctx, pending);
+}
+
+/** Once its entries are gone, removes the tracker or the options that an import created. */
+export async function removeCreatedParts(ctx: Context, pending: PendingImport): Promise<void> {
   const isDeleted = await ctx.db.write((tx) => deleteCreatedTracker(tx, pending));
   if (isDeleted) await eraseTracker(ctx, pending.trackerId);
   await ctx.db.write(async (tx) => {
@@ -97,5 +117,5 @@ export async function undoImport(ctx: Context, pending: PendingImport): Promise<
 
 /** For start-up: takes back any import that was cut short when the app last closed. */
 export async function undoUnfinishedImports(ctx: Context): Promise<void> {
-  for (const pending of await ctx.db.read(listPendingImports)) await undoImport(ctx, pending);
+  for (const pending of await ctx.db.read(listPendingImports)) await rollBackImport(ctx, pending);
 }

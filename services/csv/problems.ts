@@ -29,6 +29,16 @@ export class Unreadable {
   constructor(readonly code: SkipCode) {}
 }
 
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+  /** The file's own cells, where a layout has rewritten them. */
+  original?: string[];
+  /** Why a layout made no entry of it. */
+  skip?: SkipCode;
+}
+
 export interface SkippedRow {
   /** As a spreadsheet numbers it. */
   row: number;

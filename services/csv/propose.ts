@@ -1,19 +1,28 @@
 // The mapping that an import starts from.
 import { LIMITS } from "@/constants/limits";
 import type { Field, TrackerWithFields } from "@/constants/model";
-import { isWrittenDate, readClock, readDate, readNumberDate } from "@/services/csv/cells/dates";
+import {
+  DATE_ORDERS,
+  isWrittenDate,
+  readClock,
+  readDate,
+  readNumberDate,
+} from "@/services/csv/cells/dates";
 import { keyOf, wordsOf } from "@/services/csv/cells/words";
+import { fieldIn, trackerNameIn, unitsIn } from "@/services/csv/fileName";
 import { fieldHeaders, NOTE_HEADER, TIME_HEADER } from "@/services/csv/format";
 import { hasWord, isRate, namesDate, splitHeader } from "@/services/csv/headers";
+import { columnsNamed } from "@/services/csv/layouts";
 import { clip, fieldsFromColumns } from "@/services/csv/newFields";
 import { optionFinder } from "@/services/csv/options";
-import { isFromColumns, type Plan, type Target } from "@/services/csv/plan";
+import { COLUMN_ROLES, type Plan, type Target } from "@/services/csv/plan";
 import { type Column, mostly, type Sheet, shareOf } from "@/services/csv/sheet";
-import { fieldNames } from "@/services/csv/vocabulary";
-import type { TemplateKey } from "@/services/templates/registry";
+import { addedHeader, fieldNames, isFallback, templateOfExport } from "@/services/csv/vocabulary";
+import { TEMPLATES, type TemplateKey, templateOf } from "@/services/templates/registry";
 import { canManage } from "@/services/trackers/access";
-import { kindFieldOf, liveFields } from "@/services/trackers/fields";
+import { fieldByKey, kindFieldOf, liveFields } from "@/services/trackers/fields";
 import { draftFromTemplate, type TemplateSettings } from "@/services/trackers/templates";
+import { dimensionOf, isConvertible } from "@/services/trackers/units";
 import { foldText } from "@/utils/text";
 
 /** An existing tracker, a new one from a template, or with `none` a new one from the columns. */
@@ -21,20 +30,34 @@ export type TargetChoice = TrackerWithFields | TemplateKey | "none";
 
 const PLAIN_LOOK = { icon: "table", color: "#5B6B8C", dayStartHour: 0 };
 
+/** The template of a known layout or of an export, or else a new tracker from the columns. */
+export function proposeTarget({ rewritten, isOwnFormat, headers }: Sheet): TemplateKey | "none" {
+  if (rewritten?.known?.layout.app) return rewritten.known.templateKey;
+  return (isOwnFormat && templateOfExport(headers)) || "none";
+}
+
 function targetOf(sheet: Sheet, choice: TargetChoice, settings: TemplateSettings): Target {
   if (typeof choice !== "string") {
-    return { ...choice, canAddOptions: canManage(choice), takesFileUnits: false };
+    return { ...choice, isManaged: canManage(choice), takesFileUnits: false };
   }
-  const fresh = { id: null, canAddOptions: true, takesFileUnits: true };
-  if (choice === "none") {
-    const stem = sheet.fileName.replace(/( \d{4}-\d\d-\d\d.*)?\.\w+$/, "");
-    const name = clip(stem, LIMITS.trackerName) || "CSV";
-    const fields = fieldsFromColumns(sheet, settings.newId);
-    return { ...fresh, ...PLAIN_LOOK, name, templateKey: "none", fields };
-  }
+  const fresh = { id: null, isManaged: true, takesFileUnits: true };
+  const name = clip(trackerNameIn(sheet.fileName), LIMITS.trackerName) || "CSV";
+  if (choice === "none") return { ...fresh, ...PLAIN_LOOK, name, templateKey: "none", fields: [] };
   const draft = draftFromTemplate(choice, settings);
-  const fields = draft.fields.map((field, sortIndex) => ({ ...field, trackerId: "", sortIndex }));
-  return { ...fresh, ...draft, fields };
+  const listed = sheet.isOwnFormat ? unitsIn(sheet.fileName) : [];
+  const fields = draft.fields.map((field, sortIndex) => {
+    const units = listed.filter(
+      (unit) => isConvertible(unit) && dimensionOf(unit) === dimensionOf(field.unit),
+    );
+    return {
+      ...field,
+      trackerId: "",
+      sortIndex,
+      unit: (units.length === 1 && units[0]) || field.unit,
+    };
+  });
+  const isNamed = sheet.isOwnFormat && / \d{4}-\d\d-\d\d/.test(sheet.fileName);
+  return { ...fresh, ...draft, fields, name: isNamed ? name : draft.name };
 }
 
 /** The first of the items with the highest score, if that is above zero. */
@@ -59,7 +82,7 @@ function dateScore(column: Column): number {
 
 function findTimeColumn(sheet: Sheet, date: Column): Column | undefined {
   const hasTimes = shareOf(date, (cell) =>
-    date.orders.some((order) => readDate(cell, order)?.clock?.ms),
+    DATE_ORDERS.some((order) => readDate(cell, order)?.clock?.ms),
   );
   if (hasTimes > 0 || sheet.isOwnFormat) return undefined;
   return best(sheet.columns, (column) => {
@@ -81,13 +104,13 @@ function nameScore(column: Column, field: Field, exported: string | undefined): 
   if (keys.includes(keyOf(field.label))) return 8;
   if (!field.key) return 0;
   const names = fieldNames(field.key);
-  if (field.key === "cost" && hasWord(header, "price") && !hasWord(header, "total")) return 3;
-  if (isRate(header)) return 0;
   if (keys.some((key) => names.includes(key))) return 7;
+  if (isFallback(field.key, header)) return 3;
+  if (isRate(header)) return 0;
   const isEnd =
     hasWord(header, "end") &&
     namesDate(header) &&
-    mostly(column, (cell) => readDate(cell, column.orders[0] ?? "day-first") || readClock(cell));
+    mostly(column, (cell) => isWrittenDate(cell) || readNumberDate(cell) || readClock(cell));
   if (field.key === "duration" && isEnd) return 2;
   // `partial_fuelup` and `odometer_km`, but not `fuel_type`.
   const [first = "", ...rest] = wordsOf(header);
@@ -122,15 +145,59 @@ function matchFields(columns: Column[], fields: Field[], uses: string[]) {
   }
 }
 
-export function proposePlan(sheet: Sheet, choice: TargetChoice, settings: TemplateSettings): Plan {
-  const target = targetOf(sheet, choice, settings);
-  const uses = sheet.columns.map(() => "ignore");
-  const free = () => sheet.columns.filter(({ index }) => uses[index] === "ignore");
+/** The file through its layout, if that is for the target's template. Added columns get labels. */
+function sheetFor(file: Sheet, target: Target, language: string): Sheet {
+  const { rewritten } = file;
+  if (!rewritten?.known || templateOf(target) !== TEMPLATES[rewritten.known.templateKey])
+    return file;
+  const columns = rewritten.columns.map((column) => {
+    const key = column.header;
+    if (column.index < file.columns.length) return column;
+    return {
+      ...column,
+      header: fieldByKey(target.fields, key)?.label ?? addedHeader(key, language),
+    };
+  });
+  return { ...rewritten, columns };
+}
+
+function layoutUses({ known, headers, columns }: Sheet, fields: Field[]): string[] {
+  const uses = columns.map(() => "ignore");
+  function give(index: number | undefined, key: string) {
+    const use = COLUMN_ROLES.find((role) => role === key) ?? fieldByKey(fields, key)?.id;
+    if (index !== undefined && use && columns[index]?.filled) uses[index] = use;
+  }
+  for (const [key, names] of Object.entries(known?.layout.columns ?? {})) {
+    give(columnsNamed(headers, names)[0], key);
+  }
+  known?.added.forEach((key, index) => void give(headers.length + index, key));
+  return uses;
+}
+
+export function proposePlan(file: Sheet, choice: TargetChoice, settings: TemplateSettings): Plan {
+  const target = targetOf(file, choice, settings);
+  const sheet = sheetFor(file, target, settings.language);
+  const uses = layoutUses(sheet, target.fields);
+  const { region } = settings;
+  const plan = {
+    sheet,
+    target,
+    region,
+    uses,
+    kindUses: {},
+    newFields: {},
+    fixed: {},
+    noted: [],
+    answers: {},
+  };
+  if (sheet.known?.layout.app) return plan;
+
+  const free = () =>
+    sheet.columns.filter(({ index }) => index < sheet.headers.length && uses[index] === "ignore");
   const give = (column: Column | undefined, use: string) => {
     if (column) uses[column.index] = use;
   };
   const isNote = ({ header }: Column) => wordsOf(header).length === 1 && hasWord(header, "note");
-
   const date = best(sheet.columns, dateScore);
   give(date, "occurredAt");
   give(date && findTimeColumn(sheet, date), "time");
@@ -138,13 +205,19 @@ export function proposePlan(sheet: Sheet, choice: TargetChoice, settings: Templa
     free().find(({ header }) => foldText(header) === NOTE_HEADER),
     "note",
   );
-  if (!isFromColumns(target)) matchFields(free(), target.fields, uses);
+  matchFields(free(), target.fields, uses);
   if (!uses.includes("note")) give(free().find(isNote), "note");
-  if (isFromColumns(target)) {
-    const kept = free()
-      .filter(({ filled }) => filled > 0)
-      .slice(0, LIMITS.fieldsPerTracker);
-    for (const column of kept) give(column, target.fields[column.index]?.id ?? "ignore");
-  }
-  return { target, region: settings.region, uses, fixed: {}, answers: {} };
+
+  // An export also brings back the fields that the user added to a template.
+  if (target.id !== null || (choice !== "none" && !sheet.isOwnFormat)) return plan;
+  const created = fieldsFromColumns(sheet, settings.newId, target.fields);
+  const kept = free()
+    .filter(({ filled, index }) => filled > 0 || fieldIn(sheet.fileName, index))
+    .slice(0, LIMITS.fieldsPerTracker - target.fields.length);
+  for (const column of kept) give(column, created[column.index]?.id ?? "ignore");
+  return {
+    ...plan,
+    target: { ...target, fields: [...target.fields, ...created] },
+    newFields: Object.fromEntries(created.map(({ id }, index) => [index, id])),
+  };
 }

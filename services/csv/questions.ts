@@ -1,62 +1,93 @@
 // Settles what a column leaves open: from its other cells, from the rest of the file, or by asking.
 import type { Field } from "@/constants/model";
 import { REGIONAL_UNITS, UNITS, type UnitId } from "@/constants/units";
-import { unitsNamed } from "@/services/csv/cells/amounts";
-import { DATE_ORDERS, type DateOrder, readWrittenDate } from "@/services/csv/cells/dates";
+import { readDigits, unitsNamed } from "@/services/csv/cells/amounts";
+import type { DateOrder } from "@/services/csv/cells/dates";
 import { keyword } from "@/services/csv/cells/words";
+import { fieldIn, unitsIn } from "@/services/csv/fileName";
 import { splitHeader } from "@/services/csv/headers";
 import { isNumber } from "@/services/csv/newFields";
-import type { Plan, Question } from "@/services/csv/plan";
-import { type Column, mostly, type Sheet } from "@/services/csv/sheet";
+import { columnsUsedAs, type Plan, type Question } from "@/services/csv/plan";
+import { type Column, mostly } from "@/services/csv/sheet";
+import { templateOf } from "@/services/templates/registry";
 import { isRequired, shownFields } from "@/services/trackers/fields";
-import { dimensionOf, isConvertible } from "@/services/trackers/units";
+import { dimensionOf } from "@/services/trackers/units";
 import type { DecimalMark } from "@/utils/numbers";
 
-/** One reading of a file under a plan. It collects the questions that come up. */
-export interface Reading {
-  sheet: Sheet;
-  plan: Plan;
-  questions: Question[];
+/** A money column in another currency than its field's. */
+export interface CurrencyWarning {
+  column: string;
+  found: string;
+  own: string;
 }
 
-interface Asked<Choice> extends Pick<Question, "topic" | "example"> {
+/** One pass over a file under a plan, with what it has collected so far. */
+export interface Reading {
+  plan: Plan;
+  questions: Question[];
+  warnings: CurrencyWarning[];
+  /** By field id and folded label, the stored values of the options that were added. */
+  addedOptions: Map<string, Map<string, string>>;
+  newOptionValue(index: number): string;
+}
+
+interface Asked<Choice> extends Pick<Question, "topic" | "example" | "field"> {
   column?: Column;
+  /** The value in question, where a column can have several questions of one topic. */
+  about?: string;
   choices: readonly Choice[];
   proposed?: Choice;
   /** One answer serves every column. */
   isForFile?: boolean;
 }
 
+export const isOpen = ({ answer }: Question): boolean => answer === undefined;
+
+/** Adds the question, or updates it, and returns its answer. */
 export function ask<Choice extends string>(
   { plan, questions }: Reading,
-  { topic, column, example, choices, proposed, isForFile }: Asked<Choice>,
+  { topic, column, field, about, example, choices, proposed, isForFile }: Asked<Choice>,
 ): Choice | undefined {
-  const id = isForFile || !column ? topic : `${topic}:${column.index}`;
-  const answer = choices.find((choice) => choice === plan.answers[id]) ?? proposed;
-  if (questions.every((question) => question.id !== id)) {
-    questions.push({ id, topic, column: column?.header ?? "", example, choices, answer });
-  }
+  // A column that is mapped by kind fills several fields, and each has its own question.
+  const otherField =
+    field && column && plan.uses[column.index] !== field.id ? field.label : undefined;
+  const parts = isForFile ? [topic] : [topic, column?.index, otherField, about];
+  const id = parts.filter((part) => part !== undefined).join(":");
+  const saved = plan.answers[id] ?? plan.sheet.known?.layout.answers?.[topic];
+  const answer = choices.find((choice) => choice === saved) ?? proposed;
+  const known = questions.find((question) => question.id === id);
+  if (!known)
+    questions.push({ id, topic, column: column?.header ?? "", example, choices, field, answer });
+  else if (!isForFile) known.example = example;
   return answer;
 }
 
+/** Asked whenever the column has such dates, so that the order can always be changed. */
 export function dateOrderOf(reading: Reading, column: Column): DateOrder {
-  const { orders, unsure, cells } = column;
-  const inFile = orders.filter((order) =>
-    reading.sheet.columns.every((other) => other.orders.includes(order)),
-  );
-  const fitting = inFile.length > 0 ? inFile : orders;
-  if (fitting[0] && (fitting.length === 1 || !unsure.date)) return fitting[0];
-  // Where no order fits every date, the user picks one and the other rows are skipped.
-  const isOrdered = (cell: string) => DATE_ORDERS.some((order) => !readWrittenDate(cell, order));
-  const example = unsure.date ?? [...cells.keys()].find(isOrdered) ?? "";
-  const choices = fitting.length > 0 ? fitting : DATE_ORDERS.slice(0, 2);
-  return (
-    ask(reading, { topic: "dateOrder", column, example, choices, isForFile: true }) ?? "day-first"
-  );
+  const { choices, order, ambiguous } = reading.plan.sheet.dates;
+  if (!column.unsure.date) return "day-first";
+  const example = ambiguous ?? column.unsure.date;
+  const asked = { column, example, choices, proposed: order, isForFile: true };
+  return ask(reading, { topic: "dateOrder", ...asked }) ?? "day-first";
+}
+
+const MOST_SUBJECTS = 30;
+
+/** For a file about several children or cars: the one whose rows are imported. */
+export function subjectOf(reading: Reading) {
+  const [column] = columnsUsedAs(reading.plan, "subject");
+  if (!column) return undefined;
+  const choices = [...column.cells.keys()].slice(0, MOST_SUBJECTS);
+  if (choices.length < 2) return { column, chosen: choices[0] };
+  return {
+    column,
+    chosen: ask(reading, { topic: "subject", column, example: "", choices, isForFile: true }),
+  };
 }
 
 export function decimalMarkOf(reading: Reading, column: Column): DecimalMark {
-  const { sheet, plan } = reading;
+  const { plan } = reading;
+  const { sheet } = plan;
   const example = column.unsure.number;
   if (!example) return ".";
   // Between commas, a point is nearly always the decimal mark, and in an export it always is.
@@ -86,7 +117,7 @@ export function unitFor(field: Field, name: string, { region }: Plan): UnitId | 
 }
 
 /** The unit that goes with those in the other headers: an odometer beside gallons counts miles. */
-function unitByCompany({ sheet }: Reading, own: UnitId): UnitId {
+function unitBesideOthers({ sheet }: Plan, own: UnitId): UnitId {
   const families: Record<string, UnitId>[] = Object.values(REGIONAL_UNITS);
   const measures = (unit: UnitId) =>
     families.find((family) => Object.values(family).includes(unit));
@@ -98,6 +129,18 @@ function unitByCompany({ sheet }: Reading, own: UnitId): UnitId {
   return units.includes(own) ? own : (units[0] ?? own);
 }
 
+/** The template's guess from the size of the numbers: a bottle of 4 is not in millilitres. */
+function unitBySize(plan: Plan, column: Column, field: Field): UnitId | undefined {
+  if (!field.key || plan.sheet.isOwnFormat) return undefined;
+  const mark = column.marks.has(",") ? "," : ".";
+  const numbers = [...column.cells.keys()]
+    .flatMap((cell) => readDigits(cell, mark) || [])
+    .sort((a, b) => a - b);
+  const median = numbers[numbers.length >> 1];
+  const name = median && templateOf(plan.target)?.importHints?.().unitBySize?.(field.key, median);
+  return name ? unitFor(field, name, plan) : undefined;
+}
+
 /** The unit in a column's header. An export of a field labelled Miles may well be in km. */
 export function headerUnit({ header }: Column, field: Field): string {
   const { unit } = splitHeader(header);
@@ -107,20 +150,23 @@ export function headerUnit({ header }: Column, field: Field): string {
 
 /** The unit of a column's bare numbers, for a field in `own`. Undefined if it does not convert. */
 export function bareUnitOf(reading: Reading, column: Column, field: Field, own: UnitId) {
-  const stated = headerUnit(column, field);
-  if (stated) return unitFor(field, stated, reading.plan);
-  const example = column.unsure.noUnit;
-  if (!example) return own;
+  const { plan } = reading;
+  const { fileName, isOwnFormat } = plan.sheet;
   const choices = (Object.keys(UNITS) as UnitId[]).filter(
     (unit) => dimensionOf(unit) === dimensionOf(own),
   );
-  // An export lists its units in brackets in its name.
-  const listed = [...reading.sheet.fileName.matchAll(/\(([^()]+)\)/g)]
-    .flatMap(([, list = ""]) => list.split(", "))
-    .filter(isConvertible)
-    .filter((unit) => choices.includes(unit));
-  const proposed = listed.length > 1 ? undefined : (listed[0] ?? unitByCompany(reading, own));
-  return ask(reading, { topic: "unit", column, example, choices, proposed }) ?? own;
+  const exported = isOwnFormat ? fieldIn(fileName, column.index)?.unit : undefined;
+  if (exported) return choices.find((unit) => unit === exported);
+  const stated = headerUnit(column, field);
+  if (stated) return unitFor(field, stated, plan);
+  const example = column.unsure.noUnit;
+  if (!example) return own;
+  const listed = choices.filter((unit) => unitsIn(fileName).includes(unit));
+  const proposed =
+    listed.length > 1
+      ? undefined
+      : (listed[0] ?? unitBySize(plan, column, field) ?? unitBesideOthers(plan, own));
+  return ask(reading, { topic: "unit", column, field, example, choices, proposed }) ?? own;
 }
 
 /** For a file with no column for the tracker's kinds: the one that the mapped fields point to. */
@@ -138,6 +184,7 @@ export function kindOfRows(reading: Reading, kindField: Field): string | undefin
   const top = kindField.options.filter((_, index) => scores[index] === Math.max(...scores));
   return ask(reading, {
     topic: "kind",
+    field: kindField,
     example: kindField.label,
     choices: kindField.options,
     proposed: top.length === 1 ? top[0] : undefined,

@@ -1,25 +1,31 @@
 // From a row to an entry, or to the reason why it is skipped.
 
-import type { Entry, Values } from "@/constants/model";
+import { LIMITS } from "@/constants/limits";
+import type { Entry, Field, Values } from "@/constants/model";
 import { cellReader, type Source } from "@/services/csv/cellReaders";
 import { momentOf, readClock, readDate } from "@/services/csv/cells/dates";
+import { isPlaceholder } from "@/services/csv/cells/words";
+import { templateCorrections } from "@/services/csv/corrections";
 import { NOTE_HEADER, readNoteCell } from "@/services/csv/format";
-import { partialFromBlank } from "@/services/csv/fullFills";
+import { clip } from "@/services/csv/newFields";
+import { optionFinder } from "@/services/csv/options";
 import { addedOptionValue } from "@/services/csv/pending";
-import { columnsUsedAs, type Plan, plannedFields } from "@/services/csv/plan";
-import { costFromPrice } from "@/services/csv/prices";
-import { type SkippedRow, Unreadable } from "@/services/csv/problems";
-import { dateOrderOf, kindOfRows, type Reading } from "@/services/csv/questions";
-import type { Column, Sheet } from "@/services/csv/sheet";
-import type { Row } from "@/services/csv/table";
+import { columnsUsedAs, kindFieldIn, type Plan, plannedFields } from "@/services/csv/plan";
+import { type Row, type SkippedRow, Unreadable } from "@/services/csv/problems";
+import { dateOrderOf, kindOfRows, type Reading, subjectOf } from "@/services/csv/questions";
+import type { Column } from "@/services/csv/sheet";
 import { entryProblems } from "@/services/logging/validate";
-import { isEmptyValue, kindFieldOf } from "@/services/trackers/fields";
+import { hasOptions, isEmptyValue, shownFields } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 import { HOUR, type Moment } from "@/utils/time";
 
 export type ImportedEntry = Pick<Entry, "occurredAt" | "utcOffset" | "values" | "note" | "skipped">;
 
-const PREVIEW_ROWS = 5;
+export interface ReadRow {
+  entry: ImportedEntry;
+  /** The row's values that are in no field and not mapped to the note. */
+  leftOut: { column: Column; text: string }[];
+}
 
 const skip = (row: Row, reason: SkippedRow["reason"], column?: Column): SkippedRow => ({
   row: row.number,
@@ -31,9 +37,9 @@ const skip = (row: Row, reason: SkippedRow["reason"], column?: Column): SkippedR
 export const isSkipped = (result: object): result is SkippedRow => "reason" in result;
 
 function momentReader(reading: Reading): (row: Row) => Moment | SkippedRow {
-  const { sheet, plan } = reading;
-  const [date] = columnsUsedAs(sheet, plan, "occurredAt");
-  const [time] = columnsUsedAs(sheet, plan, "time");
+  const { plan } = reading;
+  const [date] = columnsUsedAs(plan, "occurredAt");
+  const [time] = columnsUsedAs(plan, "time");
   if (!date) return (row) => skip(row, "noDate");
   const order = dateOrderOf(reading, date);
   const dayStart = { ms: plan.target.dayStartHour * HOUR };
@@ -42,95 +48,187 @@ function momentReader(reading: Reading): (row: Row) => Moment | SkippedRow {
     const stamp = cell && readDate(cell, order);
     if (!stamp) return skip(row, cell ? "badDate" : "noDate", date);
     const timeCell = time && row.cells[time.index];
-    const clock = timeCell ? readClock(timeCell) : (stamp.clock ?? dayStart);
+    const hasTime = timeCell && !isPlaceholder(timeCell);
+    const clock = hasTime ? readClock(timeCell) : (stamp.clock ?? dayStart);
     return clock ? momentOf(stamp.day, clock) : skip(row, "badTime", time);
   };
 }
 
-/**
- * `fields` are the target's as the import leaves them: reading a row can add an option to one.
- * Reading is pure apart from that, so the preview and the import give the same results.
- */
-export function createRowReader(sheet: Sheet, plan: Plan, now: number, importId = "preview") {
-  const { target, uses } = plan;
-  const reading: Reading = { sheet, plan, questions: [] };
-  const fields = plannedFields(plan).map((field) => ({
-    ...field,
-    optionLabels: { ...field.optionLabels },
-  }));
-  const newValue = target.canAddOptions
-    ? (index: number) => addedOptionValue(importId, index)
-    : undefined;
+/** Returns whether a field shows with these values. An archived field takes any value. */
+function visibility(fields: Field[]) {
+  const controllers = [...new Set(fields.flatMap(({ showWhen }) => showWhen?.fieldId ?? []))];
+  const known = new Map<string, Field[]>();
+  return (field: Field, values: Values): boolean => {
+    if (!field.showWhen || field.archived) return true;
+    let key = "";
+    for (const id of controllers) key += `${values[id]},`;
+    const shown = known.get(key) ?? shownFields(fields, values);
+    known.set(key, shown);
+    return shown.includes(field);
+  };
+}
 
-  const readMoment = momentReader(reading);
-  const sources = fields.flatMap((field) =>
-    columnsUsedAs(sheet, plan, field.id).map(
-      (column): Source => ({ column, field, read: cellReader(reading, column, field, newValue) }),
-    ),
-  );
-  const settleCost = costFromPrice(reading, sources);
-  const settlePartial = partialFromBlank(fields, sources);
-  const fixed: Values = { ...plan.fixed };
-  const kindField = kindFieldOf(fields);
-  const hasKinds = fields.some(({ showWhen }) => showWhen && showWhen.fieldId === kindField?.id);
-  if (kindField && hasKinds && !uses.includes(kindField.id) && !(kindField.id in fixed)) {
-    const kind = kindOfRows(reading, kindField);
-    if (kind) fixed[kindField.id] = kind;
-  }
-  const notes = columnsUsedAs(sheet, plan, "note");
-  // Read even when it is not mapped, so that a skipped dose never comes back as a taken one.
-  const marked = sheet.columns.find(({ header }) => foldText(header) === NOTE_HEADER);
-  // The rules of an entry pass over archived and hidden fields, which a file can fill.
-  const unhidden = sources.map(({ field }) => ({
+/** What each column is for in one kind's rows. */
+function columnMapping(
+  plan: Plan,
+  uses: string[],
+  sourceOf: (column: Column, field: Field) => Source,
+  fields: Field[],
+) {
+  const usedAs = (use: string) =>
+    plan.sheet.columns.filter(({ index, filled }) => uses[index] === use && filled > 0);
+  // A select is read before the fields that depend on it.
+  const depth = ({ showWhen }: Field, steps = 0): number => {
+    const above = steps < fields.length && fields.find(({ id }) => id === showWhen?.fieldId);
+    return above ? depth(above, steps + 1) : steps;
+  };
+  const sources = [...fields]
+    .sort((a, b) => depth(a) - depth(b))
+    .flatMap((field) => usedAs(field.id).map((column) => sourceOf(column, field)));
+  // Every value is checked, though the editor's rules pass over archived fields. None is required.
+  const checked = sources.map(({ field }) => ({
     ...field,
     archived: false,
     showWhen: null,
     required: false,
   }));
+  return { sources, checked, notes: usedAs("note"), ignored: usedAs("ignore") };
+}
 
-  function read(row: Row): ImportedEntry | SkippedRow {
-    const { cells } = row;
-    if (cells.some((cell, index) => cell && index >= uses.length)) return skip(row, "extraCells");
+/**
+ * The preview and the import read rows with this, so they give the same results.
+ * Reading a row can add a question to `questions`, and an option to one of `fields`.
+ */
+export function createRowReader(plan: Plan, now: number, importId = "preview") {
+  const { sheet, uses } = plan;
+  const reading: Reading = {
+    plan,
+    questions: [],
+    warnings: [],
+    addedOptions: new Map(),
+    newOptionValue: (index) => addedOptionValue(importId, index),
+  };
+  const fields = plannedFields(plan).map((field) => ({
+    ...field,
+    optionLabels: { ...field.optionLabels },
+  }));
+  const subject = subjectOf(reading);
+  const readMoment = momentReader(reading);
+  const sources: Source[] = [];
+  function sourceOf(column: Column, field: Field): Source {
+    const known = sources.find((source) => source.column === column && source.field === field);
+    const source = known ?? { column, field, read: cellReader(reading, column, field) };
+    if (!known) sources.push(source);
+    return source;
+  }
+  const general = columnMapping(plan, uses, sourceOf, fields);
+  const byKind = new Map<unknown, typeof general>(
+    Object.entries(plan.kindUses).map(([kind, own]) => {
+      const replaced = (use: string) => use !== "note" && Object.values(own).includes(use);
+      const kindUses = uses.map((use, index) => own[index] ?? (replaced(use) ? "ignore" : use));
+      return [kind, columnMapping(plan, kindUses, sourceOf, fields)];
+    }),
+  );
+  // A new tracker's fields that no column fills follow those that took the file's unit.
+  for (const { field } of sources) {
+    const before = plan.target.fields.find(({ id }) => id === field.id)?.unit;
+    for (const other of before === field.unit ? [] : fields) {
+      const isFilled = sources.some((source) => source.field === other);
+      if (other.key && !isFilled && other.unit === before) other.unit = field.unit;
+    }
+  }
+  const corrections = templateCorrections(reading, fields, sources);
+  const isShown = visibility(fields);
+
+  const fixed: Values = { ...plan.fixed };
+  const kindField = kindFieldIn(fields);
+  const kindSource = general.sources.find(({ field }) => field === kindField);
+  if (kindField && !kindSource && !(kindField.id in fixed)) {
+    const kind = kindOfRows(reading, kindField);
+    if (kind) fixed[kindField.id] = kind;
+  }
+  // Read even when it is not mapped, so that a skipped dose never comes back as a taken one.
+  const marked = sheet.columns.find(({ header }) => foldText(header) === NOTE_HEADER);
+
+  /** In an export, `-` is what the user wrote. Elsewhere it is so only as an option's label. */
+  function cellOf({ cells }: Row, column: Column, field?: Field): string {
+    const cell = cells[column.index] ?? "";
+    if (!cell || !isPlaceholder(cell)) return cell;
+    const isText = !field || field.type === "text" || hasOptions(field);
+    return (isText && sheet.isOwnFormat) || (field && optionFinder(field)(cell)) ? cell : "";
+  }
+
+  function readKind(row: Row, moment: Moment, values: Values): SkippedRow | undefined {
+    if (!kindSource) return;
+    const { column, field, read } = kindSource;
+    const cell = cellOf(row, column, field);
+    if (!cell)
+      return field.required ? skip(row, { path: field.id, code: "required" }, column) : undefined;
+    const kind = read(cell, moment, () => {});
+    if (kind === undefined) return skip(row, "omittedKind", column);
+    if (kind instanceof Unreadable) return skip(row, kind.code, column);
+    values[field.id] = kind;
+  }
+
+  function noteOf(row: Row, notes: Column[], leftOut: ReadRow["leftOut"]) {
+    const mark = readNoteCell(marked ? cellOf(row, marked) : "");
+    const parts = notes.map((column) => (column === marked ? mark.note : cellOf(row, column)));
+    const own = parts.filter(Boolean).join("\n");
+    const kept = leftOut
+      .filter(({ column }) => plan.noted.includes(column.index))
+      .map(({ column, text }) => `${column.header}: ${text}`);
+    const hasRoom = kept.length > 0 && own.length < LIMITS.note;
+    return {
+      note: hasRoom ? clip([own, ...kept].join("\n"), LIMITS.note) : own,
+      skipped: mark.skipped,
+    };
+  }
+
+  function read(row: Row): ReadRow | SkippedRow {
+    if (row.skip) return skip(row, row.skip);
+    if (row.cells.slice(uses.length).some(Boolean)) return skip(row, "extraCells");
+    const about = subject && cellOf(row, subject.column);
+    if (about && subject.chosen && about !== subject.chosen) return skip(row, "otherSubject");
     const moment = readMoment(row);
     if (isSkipped(moment)) return moment;
     const values = { ...fixed };
-    for (const { column, field, read } of sources) {
-      const cell = cells[column.index];
-      if (!cell) continue;
-      const value = read(cell, moment);
-      if (value instanceof Unreadable) return skip(row, value.code, column);
-      if (!isEmptyValue(value)) values[field.id] = value;
-    }
-    settleCost(values);
-    settlePartial(values);
-    const mark = readNoteCell((marked && cells[marked.index]) ?? "");
-    const parts = notes.map((column) => (column === marked ? mark.note : cells[column.index]));
-    const entry = {
-      ...moment,
-      values,
-      note: parts.filter(Boolean).join("\n"),
-      skipped: mark.skipped,
-    };
+    const kindFault = readKind(row, moment, values);
+    if (kindFault) return kindFault;
 
-    const problem = entryProblems(unhidden, entry, now)[0] ?? entryProblems(fields, entry, now)[0];
-    if (!problem) return entry;
-    const [column] = columnsUsedAs(sheet, plan, problem.path);
-    const label = fields.find(({ id }) => id === problem.path)?.label;
-    return column
-      ? skip(row, problem, column)
-      : { row: row.number, reason: problem, column: label };
+    const mapping = (kindField && byKind.get(values[kindField.id])) ?? general;
+    const leftOut: ReadRow["leftOut"] = [];
+    let isBlank = !kindSource && mapping.sources.length > 0 && !sheet.isOwnFormat;
+    for (const { column, field, read } of mapping.sources) {
+      const cell = field === kindField ? "" : cellOf(row, column, field);
+      if (!cell) continue;
+      isBlank = false;
+      const leaveOut = (text: string) => leftOut.push({ column, text });
+      const value = isShown(field, values) ? read(cell, moment, leaveOut) : void leaveOut(cell);
+      if (value instanceof Unreadable) return skip(row, value.code, column);
+      if (value !== undefined && !isEmptyValue(value)) values[field.id] = value;
+    }
+    for (const column of mapping.ignored) {
+      const text = cellOf(row, column);
+      if (text) leftOut.push({ column, text });
+    }
+    for (const correct of corrections) correct(values);
+    for (const field of fields) {
+      if (field.id in fixed && !isShown(field, values)) delete values[field.id];
+    }
+
+    const { note, skipped } = noteOf(row, mapping.notes, leftOut);
+    if (isBlank && !note && kindField) return skip(row, "noValues");
+    const { occurredAt, utcOffset } = moment;
+    const entry = { occurredAt, utcOffset, values, note, skipped };
+    const [problem] = entryProblems(mapping.checked, entry, now);
+    if (!problem) return { entry, leftOut };
+    const source = mapping.sources.find(({ field }) => field.id === problem.path);
+    return skip(row, problem, source?.column ?? columnsUsedAs(plan, problem.path)[0]);
   }
 
-  return { fields, questions: reading.questions, read };
-}
-
-/** What the user checks before importing. */
-export function previewImport(sheet: Sheet, plan: Plan, now: number) {
-  const { fields, questions, read } = createRowReader(sheet, plan, now);
-  const hasDate = plan.uses.includes("occurredAt");
-  const isReady = hasDate && questions.every(({ answer }) => answer !== undefined);
-  const rows = sheet.firstRows
-    .slice(0, PREVIEW_ROWS)
-    .map((row) => ({ number: row.number, result: read(row) }));
-  return { fields, questions, hasDate, isReady, rows };
+  const { questions, warnings } = reading;
+  const details =
+    sheet.details.get(subject?.chosen ?? "") ??
+    (subject?.chosen ? undefined : [...sheet.details.values()][0]);
+  return { fields, questions, warnings, details, read };
 }

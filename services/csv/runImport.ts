@@ -1,21 +1,24 @@
 import type { Field } from "@/constants/model";
 import type { Transaction } from "@/db/database";
-import { listEntriesAt, type PendingImport } from "@/db/imports";
+import { importMark, type PendingImport } from "@/db/imports";
+import { putRows } from "@/db/rows";
+import { entries } from "@/db/schema/records";
 import type { Context } from "@/services/context";
-import { shownValue } from "@/services/csv/format";
-import { beginImport, finishImport, storeAddedOptions, undoImport } from "@/services/csv/pending";
-import type { Plan } from "@/services/csv/plan";
-import { CsvRefusal, type SkippedRow } from "@/services/csv/problems";
+import { duplicateFinder, rowHash } from "@/services/csv/duplicates";
 import {
-  createRowReader,
-  type ImportedEntry,
-  isSkipped,
-  previewImport,
-} from "@/services/csv/rowReader";
-import type { Sheet } from "@/services/csv/sheet";
-import { type Row, rowsOf } from "@/services/csv/table";
-import { insertEntries } from "@/services/logging/entries";
+  beginImport,
+  finishImport,
+  rollBackImport,
+  storeAddedOptions,
+} from "@/services/csv/pending";
+import type { Plan } from "@/services/csv/plan";
+import { CsvRefusal, type Row, type SkippedRow } from "@/services/csv/problems";
+import { isOpen } from "@/services/csv/questions";
+import { createRowReader, type ImportedEntry, isSkipped } from "@/services/csv/rowReader";
+import { type Sheet, sheetRows } from "@/services/csv/sheet";
+import { entryRow } from "@/services/logging/entries";
 import { politePace } from "@/services/politePace";
+import { trackerToLogIn } from "@/services/trackers/access";
 import { hasOptions } from "@/services/trackers/fields";
 import type { Pace } from "@/utils/pace";
 
@@ -33,51 +36,8 @@ interface ImportControls {
   signal?: AbortSignal;
 }
 
-/** Rows in one transaction: as long as a tap on a quick-add button ever waits. */
+/** Rows in one transaction. A tap on a quick-add button waits for at most one. */
 const BATCH = 250;
-
-/** Equal for entries that an export would write alike. */
-const fingerprint = (fields: Field[], { occurredAt, values, note, skipped }: ImportedEntry) =>
-  JSON.stringify([
-    occurredAt,
-    note,
-    skipped,
-    fields.map((field) => {
-      const value = values[field.id];
-      if (value === undefined) return null;
-      if (field.type === "datetime") return Date.parse(String(value));
-      const shown = shownValue(field, value);
-      return typeof shown === "number" ? shown.toPrecision(10) : shown;
-    }),
-  ]);
-
-/** Each stored entry stands for one row, so two identical rows are two entries, once. */
-function duplicateFinder(trackerId: string, fields: Field[]) {
-  const stored = new Map<string, number>();
-  // An instant is looked up before anything is written at it, so the import never meets itself.
-  const lookedUp = new Map<number, boolean>();
-  return {
-    async lookUp(tx: Transaction, entries: ImportedEntry[]) {
-      const instants = entries
-        .map(({ occurredAt }) => occurredAt)
-        .filter((at) => !lookedUp.has(at));
-      for (const instant of instants) lookedUp.set(instant, false);
-      for (const entry of await listEntriesAt(tx, trackerId, instants)) {
-        const key = fingerprint(fields, entry);
-        stored.set(key, (stored.get(key) ?? 0) + 1);
-        lookedUp.set(entry.occurredAt, true);
-      }
-    },
-    take(entry: ImportedEntry): boolean {
-      if (!lookedUp.get(entry.occurredAt)) return false;
-      const key = fingerprint(fields, entry);
-      const left = stored.get(key) ?? 0;
-      if (left > 1) stored.set(key, left - 1);
-      else stored.delete(key);
-      return left > 0;
-    },
-  };
-}
 
 /** Tells which of the options that reading added are in use and not stored yet. */
 function addedOptionFinder(fields: Field[]) {
@@ -99,7 +59,7 @@ function addedOptionFinder(fields: Field[]) {
 
 function* batchesOf(sheet: Sheet): Generator<Row[]> {
   let batch: Row[] = [];
-  for (const row of rowsOf(sheet)) {
+  for (const row of sheetRows(sheet)) {
     if (batch.push(row) < BATCH) continue;
     yield batch;
     batch = [];
@@ -107,77 +67,88 @@ function* batchesOf(sheet: Sheet): Generator<Row[]> {
   if (batch.length > 0) yield batch;
 }
 
+interface NewEntry {
+  entry: ImportedEntry;
+  hash: number;
+}
+
+/** The row reader has checked them, by rules under which history may lack a required value. */
+async function storeEntries(tx: Transaction, pending: PendingImport, added: NewEntry[]) {
+  const tracker = await trackerToLogIn(tx, pending.trackerId);
+  const rows = added.map(({ entry, hash }) =>
+    Object.assign(entryRow(tx, tracker, entry), importMark(pending, hash)),
+  );
+  // Screens hear of them at the end; asking after each batch would hold up logging.
+  await putRows({ ...tx, touch() {} }, entries, rows);
+}
+
 async function writeRows(
   ctx: Context,
-  sheet: Sheet,
   plan: Plan,
   pending: PendingImport,
-  controls: ImportControls & { pace: Pace },
+  { pace, signal, onProgress }: ImportControls & { pace: Pace },
 ) {
-  const { fields, read } = createRowReader(sheet, plan, ctx.now(), pending.id);
-  const duplicates = plan.target.id === null ? null : duplicateFinder(pending.trackerId, fields);
+  const { sheet, target } = plan;
+  const { fields, questions, read } = createRowReader(plan, ctx.now(), pending.id);
+  const duplicates =
+    target.id === null ? null : await duplicateFinder(ctx, target.id, fields, pace);
   const addedOptionsIn = addedOptionFinder(fields);
   const skipped: SkippedRow[] = [];
   let imported = 0;
 
   for (const rows of batchesOf(sheet)) {
-    if (controls.signal?.aborted) break;
-    const results: { row: number; result: ReturnType<typeof read> }[] = [];
+    if (signal?.aborted) break;
+    const results: (SkippedRow | (NewEntry & { row: number }))[] = [];
     for (const row of rows) {
-      results.push({ row: row.number, result: read(row) });
-      await controls.pace();
+      const result = read(row);
+      const hash = rowHash(sheet.headers, row);
+      results.push(isSkipped(result) ? result : { row: row.number, entry: result.entry, hash });
+      await pace();
     }
+    if (questions.some(isOpen)) throw new CsvRefusal("unanswered");
     await ctx.db.write(async (tx) => {
       await duplicates?.lookUp(
         tx,
-        results.flatMap(({ result }) => (isSkipped(result) ? [] : result)),
+        results.flatMap((result) => (isSkipped(result) ? [] : result.entry)),
       );
-      const entries: ImportedEntry[] = [];
-      for (const { row, result } of results) {
+      const added: NewEntry[] = [];
+      for (const result of results) {
         if (isSkipped(result)) skipped.push(result);
-        else if (duplicates?.take(result)) skipped.push({ row, reason: "duplicate" });
-        else entries.push(result);
+        else if (!duplicates?.isDuplicate(result.entry, result.hash)) added.push(result);
+        else skipped.push({ row: result.row, reason: "duplicate" });
       }
-      await storeAddedOptions(tx, pending, addedOptionsIn(entries));
-      // Screens hear of them at the end; asking after each batch would hold up logging.
-      await insertEntries({ ...tx, touch() {} }, pending.trackerId, entries, pending.id);
-      imported += entries.length;
+      await storeAddedOptions(tx, pending, addedOptionsIn(added.map(({ entry }) => entry)));
+      await storeEntries(tx, pending, added);
+      imported += added.length;
     });
-    controls.onProgress?.(imported + skipped.length);
+    onProgress?.(imported + skipped.length);
   }
   return { imported, skipped };
 }
 
-/** All or nothing. Resolves to null once a cancelled import has been taken back. */
+/** All or nothing. Resolves to null once a cancelled import has been rolled back. */
 export async function runImport(
   ctx: Context,
-  sheet: Sheet,
   plan: Plan,
   controls: ImportControls = {},
 ): Promise<ImportResult | null> {
-  const { fields, isReady } = previewImport(sheet, plan, ctx.now());
-  if (!isReady) throw new CsvRefusal("unanswered");
-  const { target } = plan;
-  // The preview may have added options; those are stored with the rows that use them.
-  const labelsOf = (id: string) =>
-    target.fields.find((field) => field.id === id)?.optionLabels ?? {};
-  const draft = {
-    ...target,
-    fields: fields.map((field) => ({ ...field, optionLabels: labelsOf(field.id) })),
-  };
-  const pending = await beginImport(ctx, target.id ?? draft);
+  const { target, uses } = plan;
+  // This reader gives a new tracker's fields the file's units.
+  const { fields, questions, details } = createRowReader(plan, ctx.now());
+  if (!uses.includes("occurredAt") || questions.some(isOpen)) throw new CsvRefusal("unanswered");
+  const pending = await beginImport(ctx, target.id ?? { ...target, fields });
   const { pace, giveWay } = politePace(ctx.db);
   const unsubscribe = ctx.db.subscribe(giveWay);
   let isKept = false;
   try {
-    const result = await writeRows(ctx, sheet, plan, pending, { ...controls, pace });
+    const result = await writeRows(ctx, plan, pending, { ...controls, pace });
     if (controls.signal?.aborted) return null;
     if (result.imported === 0) return { ...result, trackerId: target.id };
-    await finishImport(ctx, pending);
+    await finishImport(ctx, { ...pending, imported: result.imported }, details);
     isKept = true;
     return { ...result, trackerId: pending.trackerId };
   } finally {
     unsubscribe();
-    if (!isKept) await undoImport(ctx, pending);
+    if (!isKept) await rollBackImport(ctx, pending);
   }
 }

@@ -1,14 +1,17 @@
-// One pass over a file learns what each column holds, so that changing the mapping needs no other.
-import { markProvedBy, splitAmount } from "@/services/csv/cells/amounts";
-import {
-  DATE_ORDERS,
-  type DateOrder,
-  isWrittenDate,
-  readWrittenDate,
-} from "@/services/csv/cells/dates";
+// What a pass over the whole file learns about each column.
+import { isCurrency, markProvedBy, splitAmount } from "@/services/csv/cells/amounts";
+import { isWrittenDate } from "@/services/csv/cells/dates";
 import { TWO_PARTS } from "@/services/csv/cells/durations";
-import { CsvRefusal } from "@/services/csv/problems";
-import { openTable, type Row, rowsOf, type Table } from "@/services/csv/table";
+import { isPlaceholder } from "@/services/csv/cells/words";
+import { type DateEvidence, SHORT_DATE, weighDates } from "@/services/csv/dateOrder";
+import {
+  type FileDetails,
+  findLayout,
+  type KnownLayout,
+  rewrittenRows,
+} from "@/services/csv/layouts";
+import { CsvRefusal, type Row } from "@/services/csv/problems";
+import { openTable, rowsOf, type Table } from "@/services/csv/table";
 import type { DecimalMark } from "@/utils/numbers";
 import { createPace } from "@/utils/pace";
 
@@ -18,10 +21,9 @@ export interface Column {
   filled: number;
   /** The first distinct cells, with how often each occurs. */
   cells: Map<string, number>;
-  /** The orders that fit every date in it. */
-  orders: DateOrder[];
   /** The decimal marks that its numbers prove. */
   marks: Set<DecimalMark>;
+  currencies: Set<string>;
   /** The first cell of each spelling that can be read in more than one way. */
   unsure: { date?: string; number?: string; twoParts?: string; noUnit?: string };
 }
@@ -31,69 +33,84 @@ export interface Sheet extends Table {
   columns: Column[];
   rowCount: number;
   firstRows: Row[];
+  dates: DateEvidence;
+  details: FileDetails;
+  /** The layout that has rewritten this sheet's rows. */
+  known?: KnownLayout;
+  /** The same file through its layout, if it has a known one. */
+  rewritten?: Sheet;
 }
 
 const DISTINCT_CELLS = 200;
+const DISTINCT_DATES = 2000;
 const FIRST_ROWS = 200;
-const SHORT_DATE = /^(\D{2,12} )?\d{1,2}[-/.] ?\d{1,2}[-/.]/;
 
 const isTotalsRow = ({ cells }: Row) =>
   /^(totals?|sum|summe|gesamt|suma):?$/i.test(cells.find(Boolean) ?? "") &&
   !cells.some(isWrittenDate);
 
-function learnDate(column: Column, cell: string) {
-  const days = DATE_ORDERS.map((order) => readWrittenDate(cell, order)?.day);
-  const distinct = new Set(days.filter((day) => day !== undefined));
-  if (distinct.size === 0) return;
-  column.orders = column.orders.filter((order) => days[DATE_ORDERS.indexOf(order)] !== undefined);
-  if (distinct.size > 1) column.unsure.date ??= cell;
-}
-
-function learn(column: Column, cell: string) {
+function learn(column: Column, cell: string, dates: Set<string>) {
   const { cells, unsure } = column;
   column.filled++;
   const seen = cells.get(cell);
   if (seen || cells.size < DISTINCT_CELLS) cells.set(cell, (seen ?? 0) + 1);
   if (seen) return;
-  if (SHORT_DATE.test(cell)) learnDate(column, cell);
+  const date = dates.size < DISTINCT_DATES || !unsure.date ? SHORT_DATE.exec(cell)?.[1] : undefined;
+  if (date && isWrittenDate(cell)) {
+    dates.add(date);
+    unsure.date ??= cell;
+  }
   if (TWO_PARTS.test(cell)) unsure.twoParts ??= cell;
   const amount = splitAmount(cell);
   if (!amount) return;
   if (!amount.unit) unsure.noUnit ??= cell;
+  else if (amount.unit.length < 8 && isCurrency(amount.unit)) column.currencies.add(amount.unit);
   const mark = markProvedBy(amount.digits);
   if (mark === "either") unsure.number ??= cell;
   else if (mark) column.marks.add(mark);
 }
 
-/** Throws a `CsvRefusal` for a file that cannot be imported at all. */
-export async function openSheet(file: { name: string; bytes: Uint8Array | null }): Promise<Sheet> {
-  const table = openTable(file.bytes);
-  const columns = table.headers.map(
+export const sheetRows = (sheet: Sheet): Iterable<Row> =>
+  sheet.known ? rewrittenRows(sheet, sheet.known) : rowsOf(sheet);
+
+async function readSheet(table: Table, fileName: string, known?: KnownLayout): Promise<Sheet> {
+  const columns = [...table.headers, ...(known?.added ?? [])].map(
     (header, index): Column => ({
       index,
       header,
       filled: 0,
       cells: new Map(),
-      orders: [...DATE_ORDERS],
       marks: new Set(),
+      currencies: new Set(),
       unsure: {},
     }),
   );
   const pace = createPace();
   const firstRows: Row[] = [];
+  const dates = new Set<string>();
+  const details: FileDetails = new Map();
   let rowCount = 0;
-  for (const row of rowsOf(table)) {
+  for (const row of known ? rewrittenRows(table, known, details) : rowsOf(table)) {
     if (rowCount++ < FIRST_ROWS) firstRows.push(row);
     // It is skipped for having no date, and its sums say nothing of the columns.
     if (isTotalsRow(row)) continue;
     for (const column of columns) {
       const cell = row.cells[column.index];
-      if (cell) learn(column, cell);
+      if (cell && (table.isOwnFormat || !isPlaceholder(cell))) learn(column, cell, dates);
     }
     if (rowCount % 50 === 0) await pace();
   }
   if (rowCount === 0) throw new CsvRefusal("noRows");
-  return { ...table, fileName: file.name, columns, rowCount, firstRows };
+  const evidence = weighDates([...dates]);
+  return { ...table, fileName, columns, rowCount, firstRows, dates: evidence, details, known };
+}
+
+/** Throws a `CsvRefusal` for a file that cannot be imported at all. */
+export async function openSheet(file: { name: string; bytes: Uint8Array | null }): Promise<Sheet> {
+  const table = openTable(file.bytes);
+  const known = findLayout(table);
+  const sheet = await readSheet(table, file.name);
+  return { ...sheet, rewritten: known && (await readSheet(table, file.name, known)) };
 }
 
 /** The share of a column's cells that pass a test. */

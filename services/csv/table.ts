@@ -7,13 +7,15 @@ import { isWrittenDate } from "@/services/csv/cells/dates";
 import { keyOf } from "@/services/csv/cells/words";
 import { TIME_HEADER, unescapeText } from "@/services/csv/format";
 import { hasWord } from "@/services/csv/headers";
-import { CSV_LIMITS, CsvRefusal, MAX_CSV_BYTES } from "@/services/csv/problems";
-
-export interface Row {
-  /** As a spreadsheet numbers it. */
-  number: number;
-  cells: string[];
-}
+import { CSV_LIMITS, CsvRefusal, MAX_CSV_BYTES, type Row } from "@/services/csv/problems";
+import {
+  columnLetters,
+  joinHeaders,
+  joinRows,
+  mendNumberedHeaders,
+  type Sections,
+  sectionNamed,
+} from "@/services/csv/sections";
 
 /** The rows stay text and are parsed again on each pass, which takes a tenth of the memory. */
 export interface Table {
@@ -24,6 +26,7 @@ export interface Table {
   headerRow: number;
   /** It has the header that export writes. */
   isOwnFormat: boolean;
+  sections?: Sections;
 }
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -101,11 +104,6 @@ const unbracketed = (cell: string) => cell.replace(/^[([](.*)[)\]]$/, "$1");
 const isUnitsRow = (row: Row) =>
   !filled(row).some((cell) => /^\d/.test(cell)) && filled(row).map(unbracketed).some(isUnitName);
 
-/** A to Z, then AA. */
-const columnLetters = (index: number): string =>
-  (index < 26 ? "" : columnLetters(Math.floor(index / 26) - 1)) +
-  String.fromCharCode(65 + (index % 26));
-
 function hasMoreLines(text: string, most: number): boolean {
   let at = 0;
   for (let line = 0; line < most; line++) {
@@ -132,6 +130,11 @@ export function openTable(bytes: Uint8Array | null): Table {
   const delimiter = findDelimiter(text);
   const rows = headRows(text, delimiter);
   if (rows.length === 0) throw new CsvRefusal(text.length > CHUNK ? "notCsv" : "noRows");
+  if (sectionNamed(rows[0]) && !sectionNamed(rows[1])) {
+    const mended = unpadQuotes(mendNumberedHeaders(text.normalize("NFC")), delimiter);
+    const table = { text: mended, delimiter, headerRow: 0, isOwnFormat: false };
+    return { ...table, ...joinHeaders(parsedRows(table)) };
+  }
   const header = findHeader(rows);
   const next = header && rows[rows.indexOf(header) + 1];
   const units = next && !isDated(next) && isUnitsRow(next) ? next : undefined;
@@ -153,8 +156,13 @@ export function openTable(bytes: Uint8Array | null): Table {
   };
 }
 
-/** The rows below the header, less the empty ones. */
-export function* rowsOf({ text, delimiter, headerRow }: Table): Generator<Row> {
+/** The rows below the header, without the empty ones. */
+export function rowsOf(table: Table): Generator<Row> {
+  const { sections, headers } = table;
+  return sections ? joinRows(parsedRows(table), sections, headers.length) : parsedRows(table);
+}
+
+function* parsedRows({ text, delimiter, headerRow }: Omit<Table, "headers">): Generator<Row> {
   let number = 0;
   for (let at = 0; at < text.length; ) {
     const isCut = at + CHUNK < text.length;

@@ -34,14 +34,15 @@ test("an import refuses, asks, previews, and explains what it skipped", async ()
 
   await pick("Date,Amount (ml),Milk\n01/02/2025,90,Formula\n03/02/2025,lots,Formula\n");
   await press("button", "Preview");
-  await screen.findByText(/The date “01\/02\/2025” in Date can be read in more than one way/);
+  await screen.findByText("What comes first in the date “01/02/2025”?");
   expect(screen.getByRole("button", { name: "Import 2 rows" })).toBeDisabled();
   await press("radio", "Day first");
   await screen.findByText("Row 3 will be skipped");
   await press("button", "Import 2 rows");
 
   await screen.findByText("Imported 1, skipped 1");
-  await screen.findByText("Amount (ml) “lots”: Not a number");
+  await screen.findByText("Amount (ml): Not a number");
+  await screen.findByText("Row 3: lots");
   expect(await shownEntries(ctx, tracker.id)).toMatchObject([
     { at: "2025-02-01T00:00:00+01:00", values: { Type: "Bottle", Amount: 90 } },
   ]);

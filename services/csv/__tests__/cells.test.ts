@@ -2,9 +2,8 @@ import { format } from "date-fns";
 import { de, enUS, es } from "date-fns/locale";
 import fc from "fast-check";
 import { markProvedBy, readDigits, splitAmount } from "@/services/csv/cells/amounts";
-import { momentOf, readClock, readDate } from "@/services/csv/cells/dates";
+import { momentOf, momentToIso, readClock, readDate } from "@/services/csv/cells/dates";
 import { readSpelledDuration } from "@/services/csv/cells/durations";
-import { momentToIso } from "@/services/csv/export";
 
 const RUNS = { seed: 6, numRuns: 1000 };
 

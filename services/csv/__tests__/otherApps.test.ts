@@ -1,8 +1,8 @@
 import { loadTracker } from "@/__tests__/helpers/testContext";
-import { withFixed } from "@/services/csv/plan";
+import { withFixed, withKindUse, withUse } from "@/services/csv/plan";
 import { trackerReport } from "@/services/insights/report";
 import { fieldByKey } from "@/services/trackers/fields";
-import { importText, withTemplate } from "./support";
+import { importText, US, withTemplate } from "./support";
 
 const FUEL_LOG = `vehicle, mpg,  odometer, miles, gallons, price, fuelup_date, date_added, notes, missed_fuelup, partial_fuelup
 "van",25,21000.0,300,8,3.50,2024-03-20,2024-04-01 09:00:00,"",0,0
@@ -70,6 +70,14 @@ describe("a fuel log", () => {
     },
   );
 
+  test("German headers give their units, and another currency is pointed out", async () => {
+    const { ctx, tracker: into } = await withTemplate("car", US);
+    const file = "Datum;Kilometerstand;Betrag;Liter;Voll\n2024-03-01;16093,44;60,50 €;40,5;nein";
+    const { values, preview } = await importText(file, { ctx, into, region: US });
+    expect(values).toMatchObject([{ Odometer: 10_000, Cost: 60.5, "Partial fill": true }]);
+    expect(preview.warnings).toEqual([{ column: "Betrag", found: "€", own: "$" }]);
+  });
+
   test("a price that could be either is asked about", async () => {
     const file = "Date,Odo,Litres,Price\n2024-03-01,100,40,170\n2024-03-14,400,20,171";
     expect((await importText(file, { into: "car" })).open).toMatchObject([{ topic: "price" }]);
@@ -86,11 +94,58 @@ describe("a baby log", () => {
     });
   });
 
-  test("fills a Baby tracker, whose selects are found by their options", async () => {
-    const { entries } = await importText(FEEDS, { into: "baby" });
-    expect(entries.map(({ values }) => values)).toEqual([
-      { Type: "Breastfeed", Milk: "Breast milk", Duration: 750 },
-      { Type: "Bottle", Milk: "Formula", Amount: 90, Duration: 600 },
+  test("puts no value into a field that its kind does not show, and can keep it in the note", async () => {
+    const { values, preview } = await importText(FEEDS, { into: "baby" });
+    expect(values).toEqual([
+      { Type: "Breastfeed" },
+      { Type: "Bottle", Milk: "Formula", Amount: 90 },
+    ]);
+    expect(preview.kinds).toEqual([
+      { label: "Breastfeed", count: 1 },
+      { label: "Bottle", count: 1 },
+    ]);
+    const leftOut = preview.leftOut.map(({ column, count }) => [column.header, count]);
+    expect(leftOut).toEqual([
+      ["child", 2],
+      ["end", 2],
+      ["type", 1],
+    ]);
+    const adjust = (plan) => ({ ...plan, noted: [3] });
+    const { entries } = await importText(FEEDS, { into: "baby", adjust });
+    expect(entries.map(({ note }) => note)).toEqual(["type: breast milk", "Drank it all"]);
+  });
+
+  test("maps a column by kind, and asks what an unknown kind is", async () => {
+    const file =
+      "Date,Type,Value\n2024-05-01,Bottle,90 ml\n2024-05-02,Scale,5 kg\n2024-05-03,Sleep,1h\n2024-05-04,Bath,";
+    function adjust(plan) {
+      const id = (key) => fieldByKey(plan.target.fields, key).id;
+      const general = withUse(plan, 2, id("amount"));
+      return withKindUse(
+        withKindUse(general, "growth", 2, id("weight")),
+        "sleep",
+        2,
+        id("duration"),
+      );
+    }
+    const { open } = await importText(file, { into: "baby", adjust });
+    expect(open.map(({ example }) => example)).toEqual(["Scale", "Bath"]);
+    const answers = { [open[0].id]: "growth", [open[1].id]: ":omit" };
+    const { values, reasons } = await importText(file, { into: "baby", adjust, answers });
+    expect(values).toEqual([
+      { Type: "Bottle", Amount: 90 },
+      { Type: "Growth", Weight: 5 },
+      { Type: "Sleep", Duration: 3600 },
+    ]);
+    expect(reasons).toEqual([[5, "omittedKind"]]);
+  });
+
+  test("reads sections as one table, whose section can be the kind", async () => {
+    const file =
+      "## Bottle\nDate,Amount (ml)\n2024-05-01,90\n\n## Growth\nWeight (kg),Date\n5,2024-05-02";
+    expect((await importText(file, { into: "baby" })).values).toEqual([
+      { Type: "Bottle", Amount: 90 },
+      { Type: "Growth", Weight: 5 },
     ]);
   });
 

@@ -1,8 +1,9 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 import { loadTracker, log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
+import { FIELD_DEFAULTS } from "@/constants/model";
 import { listEntries } from "@/db/entries";
-import { entriesToCsv } from "@/services/csv/export";
+import { csvFileName, entriesToCsv } from "@/services/csv/export";
 import { withUse } from "@/services/csv/plan";
 import { insertEntries, saveEntry } from "@/services/logging/entries";
 import { toBase } from "@/services/trackers/units";
@@ -28,6 +29,8 @@ const instant = fc.integer({ min: -1e12, max: 1.7e12 });
 const number = fc
   .tuple(fc.integer({ min: -1e8, max: 1e8 }), fc.nat(9))
   .map(([digits, places]) => digits / 10 ** places);
+
+const settingsOf = ({ label, type, unit, aggregate, max }) => [label, type, unit, aggregate, max];
 
 const KEYS = ["a", "b", "c"];
 const VALUES = {
@@ -131,7 +134,10 @@ test("the file has the label columns, shown units, seconds and each entry's own 
   });
   const text =
     '\uFEFFoccurredAt,Milk (archived),Milk,Nap,note (field),note\r\n2025-03-01T00:30:00+11:00,some,4,5400,Calm;b,"Hi, you"\r\n';
-  expect(await exported(ctx, tracker.id)).toEqual({ name: "Log 2025-03-10 (fl oz).csv", text });
+  expect(await exported(ctx, tracker.id)).toEqual({
+    name: "Log 2025-03-10 (fl oz) {1t 2n=fl+20oz 3d 4m}.csv",
+    text,
+  });
   expect(entriesToCsv(tracker.fields, [saved])).toBe(text);
   expect((await importText(text, { ctx, into: tracker })).reasons).toEqual([[2, "duplicate"]]);
 });
@@ -170,6 +176,48 @@ test("an export in ounces keeps its amounts in a tracker that shows millilitres"
   expect(
     (await loadTracker(ctx, fresh.trackerId)).fields.find(({ key }) => key === "amount").unit,
   ).toBe("fl oz");
+});
+
+test("an export proposes its template, with its units, currency and added fields", async () => {
+  const { ctx, tracker } = await withTemplate("car", US);
+  const wait = {
+    ...tracker.fields[1],
+    ...FIELD_DEFAULTS,
+    id: "wait",
+    label: "Wait",
+    type: "duration",
+  };
+  const fields = [...tracker.fields, wait];
+  const entry = await log(ctx, tracker, { type: "fuel", odometer: 100, volume: 9, cost: 30 });
+  const text = entriesToCsv(fields, [{ ...entry, values: { ...entry.values, wait: 720 } }]);
+  const name = csvFileName({ name: "Van", fields }, ctx.now());
+  const copy = await importText(text, { ctx, name, into: "proposed" });
+  expect(copy.values).toEqual([{ Type: "Fuel", Odometer: 100, Volume: 9, Cost: 30, Wait: 720 }]);
+  const stored = await loadTracker(ctx, copy.trackerId);
+  expect(stored).toMatchObject({ name: "Van", templateKey: "car" });
+  expect(stored.fields.map(settingsOf)).toEqual(fields.map(settingsOf));
+});
+
+test("a tracker that the user built comes back with its types and units", async () => {
+  const ctx = await testContext();
+  const tracker = await customTracker(
+    ctx,
+    { id: "a", label: "Practice", type: "duration" },
+    { id: "b", label: "Sugar", type: "number", unit: "mg/dL", aggregate: "reading" },
+    { id: "c", label: "Tea", type: "number", unit: "fl oz" },
+    { id: "d", label: "Pot", type: "number", unit: "L" },
+    { id: "e", label: "Focus", type: "rating", min: 0, max: 10 },
+    { id: "f", label: "Room", type: "text" },
+    { id: "g", label: "Piece", type: "select", options: ["Etude"] },
+    { id: "h", label: "Unused", type: "boolean" },
+  );
+  const values = { a: 720, b: 95, c: toBase(8, "fl oz"), d: 1500, e: 7, f: "12", g: "Etude" };
+  await saveEntry(ctx, tracker.id, { values });
+  const { name, text } = await exported(ctx, tracker.id);
+  const copy = await importText(text, { ctx, name, into: "proposed" });
+  expect(copy.entries).toEqual(await shownEntries(ctx, tracker.id));
+  const stored = await loadTracker(ctx, copy.trackerId);
+  expect(stored.fields.map(settingsOf)).toEqual(tracker.fields.map(settingsOf));
 });
 
 test("a skipped dose stays skipped, even when the note is not imported", async () => {

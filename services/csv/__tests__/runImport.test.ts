@@ -1,9 +1,13 @@
 import { loadTracker, log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
 import { openNodeDriver } from "@/db/drivers/node";
+import { listEntries } from "@/db/entries";
 import { listPendingImports } from "@/db/imports";
 import { listTrackers } from "@/db/trackers";
 import { undoUnfinishedImports } from "@/services/csv/pending";
+import { withUse } from "@/services/csv/plan";
 import { runImport } from "@/services/csv/runImport";
+import { undoLastImport } from "@/services/csv/undo";
+import { saveEntry } from "@/services/logging/entries";
 import { listTrash } from "@/services/logging/trash";
 import { fieldByKey, optionLabel } from "@/services/trackers/fields";
 import { customTracker, importText, planFor, sheetOf, shownEntries, withTemplate } from "./support";
@@ -22,7 +26,7 @@ const setRole = (ctx, role) =>
 
 async function start(ctx, target, controls, file = bottles(1500)) {
   const sheet = await sheetOf(file);
-  return runImport(ctx, sheet, planFor(ctx, sheet, target), controls);
+  return runImport(ctx, planFor(ctx, sheet, target), controls);
 }
 
 /** A database whose 5th insert of entries meets `fault`. */
@@ -57,6 +61,48 @@ describe("duplicates", () => {
     const same = (count) => HEADER + "2025-01-13T10:00:00+01:00,Bottle,90,\n".repeat(count);
     expect((await importText(same(2), { ctx, into })).imported).toBe(2);
     expect((await importText(same(600), { ctx, into })).imported).toBe(598);
+  });
+});
+
+const THREE = "Date,Amount (ml),Milk\n2025-01-13,60,Formula\n2025-01-14,70,\n2025-01-15,80,";
+
+async function editNewest(ctx, tracker) {
+  const [entry] = await ctx.db.read((session) => listEntries(session, tracker));
+  const { [fieldByKey(tracker.fields, "milk").id]: _, ...values } = entry.values;
+  await saveEntry(ctx, tracker.id, { id: entry.id, occurredAt: entry.occurredAt + 1, values });
+}
+
+test("importing again adds nothing after an edit, or with another mapping", async () => {
+  const { ctx, tracker: into } = await withTemplate("baby");
+  const answers = { kind: "bottle" };
+  expect((await importText(THREE, { ctx, into, answers })).imported).toBe(3);
+  await editNewest(ctx, into);
+  const adjust = (plan) => withUse(plan, 2, "note");
+  expect((await importText(THREE, { ctx, into, answers, adjust })).imported).toBe(0);
+});
+
+describe("undoing a finished import", () => {
+  test("removes only its entries and options, and keeps an edited one in Recently deleted", async () => {
+    const { ctx, tracker: into } = await withTemplate("baby");
+    await importText(THREE.replaceAll("2025", "2024"), { ctx, into });
+    await log(ctx, into, { type: "bottle", amount: 5 }, "2024-06-01T10:00:00Z");
+    await importText(bottles(2300), { ctx, into });
+    await editNewest(ctx, into);
+    await undoLastImport(ctx);
+    const amounts = (await shownEntries(ctx, into.id)).map(({ values }) => values.Amount);
+    expect(amounts).toEqual([60, 70, 80, 5]);
+    expect((await ctx.db.read(listTrash)).entries).toHaveLength(1);
+    expect(offered(await milkOf(ctx, into.id))).toEqual(["Breast milk", "Formula"]);
+    // The entries may have synced, so each leaves a tombstone to send.
+    const sql = "select count(*) from entries where deleted = 1 and dirty = 1";
+    expect(await ctx.db.read(({ query }) => query(sql, []))).toEqual([[2300]]);
+    expect((await importText(bottles(2300), { ctx, into })).imported).toBe(2300);
+  });
+
+  test("removes the tracker that it created", async () => {
+    const { ctx } = await importText(THREE);
+    await undoLastImport(ctx);
+    expect(await ctx.db.read(listTrackers)).toEqual([]);
   });
 });
 
@@ -135,7 +181,7 @@ describe("all or nothing", () => {
 describe("options and roles", () => {
   test("only rows that are imported add options", async () => {
     const { ctx, tracker: into } = await withTemplate("baby");
-    await importText(`${bottles(1)}2025-01-14,Bottle,,Oat`, { ctx, into });
+    await importText(`${bottles(1)}2025-01-14,Bottle,-5,Oat`, { ctx, into });
     expect(Object.values((await milkOf(ctx, into.id)).optionLabels)).toEqual([
       "Breast milk",
       "Formula",
@@ -149,7 +195,14 @@ describe("options and roles", () => {
     const places = Array.from({ length: 40 }, (_, n) => `Town ${n}`);
     const { column } = await importText(
       `Date,Place\n${places.map((place) => `2025-01-13,${place}\n`).join("")}`,
-      { ctx, into },
+      {
+        ctx,
+        into,
+        answers: {
+          "options:1": ":add",
+          ...Object.fromEntries(places.map((place) => [`option:1:${place.toLowerCase()}`, ":add"])),
+        },
+      },
     );
     expect(column("Place")).toEqual(places);
     expect(offered((await loadTracker(ctx, into.id)).fields[0])).toEqual([
@@ -161,12 +214,13 @@ describe("options and roles", () => {
   test("an editor imports but adds no option, and a viewer cannot import", async () => {
     const { ctx, tracker: into } = await withTemplate("baby");
     await setRole(ctx, "editor");
-    const { imported, reasons } = await importText(`${bottles(1)}2025-01-14,Bottle,5,formula`, {
-      ctx,
-      into,
-    });
-    expect([imported, reasons]).toEqual([1, [[2, "unknownOption"]]]);
+    const file = `${bottles(1)}2025-01-14,Bottle,5,formula`;
+    const { open } = await importText(file, { ctx, into });
+    expect(open).toMatchObject([{ example: "Goat", choices: ["breastMilk", "formula", ":omit"] }]);
+    const answers = { [open[0].id]: ":omit" };
+    const { column } = await importText(file, { ctx, into, answers });
+    expect(column("Milk")).toEqual([undefined, "Formula"]);
     await setRole(ctx, "viewer");
-    await expect(importText(bottles(1), { ctx, into })).rejects.toThrow("viewOnly");
+    await expect(importText(bottles(1, ""), { ctx, into })).rejects.toThrow("viewOnly");
   });
 });

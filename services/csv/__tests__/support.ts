@@ -1,10 +1,11 @@
 import { loadTracker, METRIC, templateTracker, testContext } from "@/__tests__/helpers/testContext";
 import { FIELD_DEFAULTS } from "@/constants/model";
 import { listEntries } from "@/db/entries";
-import { exportTracker, momentToIso } from "@/services/csv/export";
+import { momentToIso } from "@/services/csv/cells/dates";
+import { exportTracker } from "@/services/csv/export";
 import { shownValue } from "@/services/csv/format";
-import { proposePlan } from "@/services/csv/propose";
-import { previewImport } from "@/services/csv/rowReader";
+import { previewImport } from "@/services/csv/preview";
+import { proposePlan, proposeTarget } from "@/services/csv/propose";
 import { runImport } from "@/services/csv/runImport";
 import { openSheet } from "@/services/csv/sheet";
 import { createTracker } from "@/services/trackers/trackers";
@@ -60,14 +61,17 @@ export async function importText(content, options = {}) {
   const { into, name, region, answers = {}, adjust = (plan) => plan } = options;
   const ctx = options.ctx ?? (await testContext());
   const sheet = await sheetOf(content, name);
-  const target = into?.id ? await loadTracker(ctx, into.id) : into;
+  const chosen = into === "proposed" ? proposeTarget(sheet) : into;
+  const target = into?.id ? await loadTracker(ctx, into.id) : chosen;
   const plan = adjust({ ...planFor(ctx, sheet, target, region), answers });
-  const { questions, isReady } = previewImport(sheet, plan, ctx.now());
+  const preview = await previewImport(plan, ctx.now());
+  const { questions, isReady } = preview;
   const open = questions.filter(({ answer }) => answer === undefined);
   if (!isReady) return { open, questions };
-  const result = await runImport(ctx, sheet, plan);
+  const result = await runImport(ctx, plan);
   const entries = await shownEntries(ctx, result.trackerId);
   const column = (label) => entries.map(({ values }) => values[label]);
   const reasons = result.skipped.map(({ row, reason }) => [row, reason.code ?? reason]);
-  return { ...result, ctx, open, questions, entries, column, reasons };
+  const values = entries.map((entry) => entry.values);
+  return { ...result, ctx, preview, values, open, questions, entries, column, reasons };
 }

@@ -26,9 +26,9 @@ describe("dates", () => {
       { length: 400 },
       (_, row) => `06/02/${2024 - (row % 100)} 0${row % 7}:00`,
     );
-    expect(days(await importText(["Date", ...early, "02/25/1920"].join("\n"))).at(-1)).toBe(
-      "2024-06-02",
-    );
+    expect(
+      days(await importText(["Date", ...early, "02/25/1920", "02/26/1920"].join("\n"))).at(-1),
+    ).toBe("2024-06-02");
     expect(days(await importText("Date,Added\n01/02/2025,25/02/2025"))).toEqual(["2025-02-01"]);
   });
 
@@ -47,6 +47,22 @@ describe("dates", () => {
     expect((await importText(file)).open).toHaveLength(1);
     expect((await importText(file, { answers: { dateOrder: "day-first" } })).reasons).toEqual([
       [3, "badDate"],
+    ]);
+  });
+
+  test.each([".", "/"])("one odd date parted by %s does not flip the others", async (mark) => {
+    const file = "Date\n01.02.2024\n01.03.2024\n04.13.2024\n02.06.2024".replaceAll(".", mark);
+    expect((await importText(file)).open).toMatchObject([{ topic: "dateOrder" }]);
+    const settled = await importText(
+      `${file}\n${"14.06.2024\n15.06.2024\n16.06.2024".replaceAll(".", mark)}`,
+    );
+    expect([days(settled)[0], settled.reasons]).toEqual(["2024-02-01", [[4, "badDate"]]]);
+  });
+
+  test("an order that the file settles can still be changed", async () => {
+    const answers = { dateOrder: "month-first" };
+    expect(days(await importText("Date\n06/02/2024\n25/02/2024", { answers }))).toEqual([
+      "2024-06-02",
     ]);
   });
 
@@ -74,12 +90,11 @@ describe("dates", () => {
 
 describe("numbers", () => {
   test("words are skipped and counted, and a number with its unit or currency is a number", async () => {
-    const result = await importCells(NUMBER, ["lots", "5 mg", "$3.50", "3rd", "n/a", "7"]);
-    expect(result.column("Value")).toEqual([5, 3.5, 7]);
+    const result = await importCells(NUMBER, ["lots", "5 mg", "$3.50", "3rd", "n/a", "-", "7"]);
+    expect(result.column("Value")).toEqual([5, 3.5, undefined, undefined, 7]);
     expect(result.reasons).toEqual([
       [2, "notANumber"],
       [5, "notANumber"],
-      [6, "notANumber"],
     ]);
   });
 
@@ -144,6 +159,14 @@ describe("durations", () => {
     expect((await read("m:ss")).column("Value")).toEqual([684]);
   });
 
+  test.each([
+    ["20:00,07:24", 41_040],
+    ["20:00,20:11", 684],
+  ])("the times %s settle 11:24", async (times, seconds) => {
+    const { column } = await importText(`Date,Start,End,Duration\n2025-01-13,${times},11:24`);
+    expect(column("Duration")).toEqual([seconds]);
+  });
+
   test("a bare number takes its unit from the header, or else from the user", async () => {
     expect(
       (await importCells(DURATION, ["45"], { header: "Value (min)" })).column("Value"),
@@ -166,7 +189,11 @@ test("booleans, ratings and lists take their usual spellings", async () => {
   expect(flags.reasons).toEqual([[8, "notYesOrNo"]]);
   const ratings = await importCells({ type: "rating" }, ["4", "3/5", "★★", "6", "2.5"]);
   expect(ratings.column("Value")).toEqual([4, 3, 2]);
-  const lists = await importCells({ type: "multiselect", options: ["Tea"] }, ["tea, Cake", "cake"]);
+  const lists = await importCells(
+    { type: "multiselect", options: ["Tea"] },
+    ["tea, Cake", "cake"],
+    { answers: { "option:1:cake": ":add" } },
+  );
   expect(lists.column("Value")).toEqual([["Tea", "Cake"], ["Cake"]]);
 });
 

@@ -26,7 +26,7 @@ const UNIT_NAMES = spellings<UnitId[]>([
 ]);
 
 const CURRENCY =
-  /^([a-z]{0,2}[$€£¥₹₩₽₺₪฿₫₱]|usd|eur|euros?|gbp|chf|cad|aud|nzd|jpy|cny|inr|mxn|brl|ars|cop|clp|sek|nok|dkk|pln|czk|huf|zar|kr|zł|kc|rs|dollars?)$/;
+  /^([a-z]{0,2}[$€£¥₹₩₽₺₪฿₫₱]|usd|eur|euros?|gbp|chf|cad|aud|nzd|jpy|cny|inr|mxn|brl|ars|cop|clp|sek|nok|dkk|pln|czk|huf|ron|bgn|try|uah|rub|zar|kr|zł|kc|rs|dollars?)$/;
 const OTHER_UNIT =
   /^(%|°|x|[mμ]g|mcg|iu|mm|cl|dl|ft|st|tsp|tbsp|cups?|k?wh|k?cal|kj|bpm|mmhg|psi|bar|mpg|mph|km\/h|mg\/dl|mmol\/l|l\/100 ?km|steps|reps|sets|tablets?|drops?|puffs?|s|secs?|mins?|minutes|h|hrs?|hours)$/;
 
@@ -34,6 +34,23 @@ const OTHER_UNIT =
 export const unitsNamed = (name: string): UnitId[] => UNIT_NAMES.get(keyword(name)) ?? [];
 
 export const isCurrency = (name: string): boolean => CURRENCY.test(keyword(name));
+
+const CURRENCY_SIGNS = spellings([
+  ["€", "eur|euro|euros"],
+  ["$", "usd|us$|dollar|dollars|cad|aud|nzd|mxn|ars|cop|clp"],
+  ["£", "gbp"],
+  ["¥", "jpy|cny"],
+  ["₹", "inr|rs"],
+  ["R$", "brl"],
+  ["kr", "sek|nok|dkk"],
+  ["zł", "pln"],
+  ["Kč", "czk|kc"],
+  ["Ft", "huf"],
+  ["R", "zar"],
+]);
+
+/** `€` for `EUR`, as the app's fields write a currency. */
+export const currencySign = (name: string): string => CURRENCY_SIGNS.get(keyword(name)) ?? name;
 
 export const isUnitName = (name: string): boolean =>
   unitsNamed(name).length > 0 || isCurrency(name) || OTHER_UNIT.test(keyword(name));

@@ -3,6 +3,7 @@ import { de } from "date-fns/locale/de";
 import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
 import { keyword, plain } from "@/services/csv/cells/words";
+import { twoDigits } from "@/utils/numbers";
 import {
   DAY,
   type Day,
@@ -12,6 +13,7 @@ import {
   type Moment,
   momentAt,
   SECOND,
+  wallClock,
 } from "@/utils/time";
 
 export const DATE_ORDERS = ["day-first", "month-first", "year-first"] as const;
@@ -151,4 +153,26 @@ export function momentOf(day: Day, { ms, zone }: Clock): Moment {
   const wall = day * DAY + ms;
   if (typeof zone === "number") return { occurredAt: wall - zone * MINUTE, utcOffset: zone };
   return momentAt(zone === "utc" ? wall : instantOfWallClock(wall));
+}
+
+/** As `2024-10-26T22:00:00+02:00`: the local time and offset of the place where it was logged. */
+export function momentToIso(moment: Moment): string {
+  const clock = new Date(wallClock(moment)).toISOString().replace(/(\.000)?Z$/, "");
+  const minutes = Math.abs(moment.utcOffset);
+  const sign = moment.utcOffset < 0 ? "-" : "+";
+  return `${clock}${sign}${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
+}
+
+/** The seconds between two dates or clock times, under the order of day and month that gives the least. */
+export function secondsBetween(start: string, end: string): number | undefined {
+  const spans = DATE_ORDERS.flatMap((order) => {
+    const [from, to] = [start, end].map(
+      (cell) => readDate(cell, order) ?? { day: undefined, clock: readClock(cell) },
+    );
+    if (!from?.clock || !to?.clock) return [];
+    if (from.day === undefined || to.day === undefined)
+      return (to.clock.ms - from.clock.ms + DAY) % DAY;
+    return momentOf(to.day, to.clock).occurredAt - momentOf(from.day, from.clock).occurredAt;
+  }).filter((span) => span >= 0);
+  return spans.length > 0 ? Math.round(Math.min(...spans) / SECOND) : undefined;
 }

@@ -35,3 +35,8 @@ const MOODS = spellings([
 
 /** The step, of five, that mood diaries mean by a word. */
 export const readMood = (cell: string): number | undefined => MOODS.get(keyword(cell));
+
+const PLACEHOLDER = /^([-–—?]+|#?n\/a|na|n\.\s?a\.|n\/d|s\/d|k\.\s?a\.|null|nan)$/i;
+
+/** What people and apps write in a cell that has no value. */
+export const isPlaceholder = (cell: string): boolean => PLACEHOLDER.test(cell);

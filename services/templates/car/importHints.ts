@@ -1,6 +1,14 @@
+import { carCorrections, namesPrice } from "@/services/templates/car/importCorrections";
+import { drivvo } from "@/services/templates/car/layouts/drivvo";
+import { fuelio } from "@/services/templates/car/layouts/fuelio";
+import { fuelly } from "@/services/templates/car/layouts/fuelly";
+import { spritmonitor } from "@/services/templates/car/layouts/spritmonitor";
 import type { ImportHints } from "@/services/templates/importHints";
 
 export const carImportHints: ImportHints = {
+  layouts: [fuelly, fuelio, drivvo, ...spritmonitor],
+  isFallback: (key, header) => key === "cost" && namesPrice(header),
+  corrections: carCorrections,
   fields: {
     odometer: [
       "odo",
@@ -10,6 +18,10 @@ export const carImportHints: ImportHints = {
       "km stand",
       "kilometraje",
       "odómetro",
+      "tachostand",
+      "km",
+      "kilómetros",
+      "cuentakilómetros",
     ],
     volume: [
       "fuel",
@@ -21,6 +33,10 @@ export const carImportHints: ImportHints = {
       "litres",
       "liter",
       "litros",
+      "galones",
+      "menge",
+      "tankmenge",
+      "cantidad",
     ],
     energy: ["kwh"],
     cost: [
@@ -33,8 +49,21 @@ export const carImportHints: ImportHints = {
       "gesamtpreis",
       "importe",
       "costo",
+      "kosten",
+      "precio total",
     ],
-    partial: ["partial", "teilbetankung", "full", "full tank", "vollgetankt", "lleno"],
+    partial: [
+      "partial",
+      "teilbetankung",
+      "full",
+      "full tank",
+      "voll",
+      "vollgetankt",
+      "lleno",
+      "depósito lleno",
+      "tanque lleno",
+      "parcial",
+    ],
     missed: ["missed"],
     work: ["service", "services"],
   },
