@@ -4,6 +4,7 @@ import { ActivityIndicator } from "react-native";
 import { Comparisons } from "@/components/compare/Comparisons";
 import { FigurePicker } from "@/components/compare/FigurePicker";
 import { OverlayCard } from "@/components/compare/OverlayCard";
+import { TrackerChoice } from "@/components/compare/TrackerChoice";
 import { Segments, Tabs } from "@/components/insights/Choices";
 import { RowGroup } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -42,6 +43,7 @@ export function CompareScreen({ tracker }: { tracker: StoredTracker }) {
   const [range, setRange] = useState<CompareRange>("quarter");
   const [firstId, setFirstId] = useState<string>();
   const [secondId, setSecondId] = useState<string>();
+  const [leftOut, setLeftOut] = useState<string[]>([]);
   const history = useHistory(tracker, range);
 
   const isOverlay = view === "overlay";
@@ -101,8 +103,22 @@ export function CompareScreen({ tracker }: { tracker: StoredTracker }) {
                 onChange={setSecondId}
               />
             )}
+            {!isOverlay && history.inUse.size > 1 && (
+              <TrackerChoice
+                ids={[...history.inUse.keys()]}
+                leftOut={leftOut}
+                onChange={setLeftOut}
+              />
+            )}
           </RowGroup>
-          {!isOverlay && <Comparisons trackerId={tracker.id} history={history} outcome={first} />}
+          {!isOverlay && (
+            <Comparisons
+              trackerId={tracker.id}
+              history={history}
+              outcome={first}
+              leftOut={leftOut}
+            />
+          )}
           {isOverlay && second && <OverlayCard history={history} figures={[first, second]} />}
           {isOverlay && !second && <Text tone="muted">{t("overlayNeeds")}</Text>}
         </>

@@ -1,12 +1,19 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useFigureOrigin } from "@/components/compare/FigurePicker";
 import { SplitBars, useSplitWords } from "@/components/compare/SplitBars";
 import { Card, RowGroup } from "@/components/ui/Card";
 import { ExpandingRow } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useWording } from "@/hooks/useWording";
-import { compare, FEWEST_DAYS, FEWEST_EACH, isLink } from "@/services/compare/comparisons";
+import {
+  type Comparison,
+  compare,
+  FEWEST_DAYS,
+  FEWEST_EACH,
+  isLink,
+} from "@/services/compare/comparisons";
 import type { DailyFigure } from "@/services/compare/dailyFigures";
 import type { History } from "@/services/compare/history";
 import { groupBy } from "@/services/insights/series";
@@ -15,15 +22,20 @@ interface Props {
   trackerId: string;
   history: History;
   outcome: DailyFigure;
+  /** Ids of trackers whose factors are not compared. */
+  leftOut: string[];
 }
 
 /** Links get a card each. The other factors are rows that open to the same counts. */
-export function Comparisons({ trackerId, history, outcome }: Props) {
+export function Comparisons({ trackerId, history, outcome, leftOut }: Props) {
   const { t } = useTranslation("compare");
   const word = useWording();
   const words = useSplitWords(outcome);
   const originOf = useFigureOrigin(trackerId);
-  const comparisons = useMemo(() => compare(history, outcome), [history, outcome]);
+  const comparisons = useMemo(
+    () => compare(history, outcome, leftOut),
+    [history, outcome, leftOut],
+  );
   const groups = groupBy(comparisons, ({ figure, splits }) => {
     if (figure.isMedicine) return "medicines";
     if (splits.some(isLink)) return "links";
@@ -33,10 +45,12 @@ export function Comparisons({ trackerId, history, outcome }: Props) {
   const isTested = splits.some(({ verdict }) => verdict !== "tooFew");
   const notice = isTested ? "noLinks" : "tooLittle";
 
+  const isOwn = ({ figure }: Comparison) => Number(figure.trackerId === outcome.trackerId);
+  const ownFirst = (all: Comparison[] = []) => [...all].sort((a, b) => isOwn(b) - isOwn(a));
   const rows = (group: "unclear" | "medicines" | "tooFew") =>
     groups.has(group) && (
       <RowGroup title={t(group)}>
-        {groups.get(group)?.map((comparison) => {
+        {ownFirst(groups.get(group)).map((comparison) => {
           const { figure, label, splits: own } = comparison;
           const [sameDay] = own;
           const link = own.find(isLink);
@@ -68,7 +82,7 @@ export function Comparisons({ trackerId, history, outcome }: Props) {
           key={comparison.figure.id}
           title={word(comparison.label)}
           trailing={
-            <Text variant="caption" tone="muted" style={{ maxWidth: "45%" }}>
+            <Text variant="caption" tone="muted" style={styles.origin}>
               {originOf(comparison.figure)}
             </Text>
           }
@@ -92,3 +106,5 @@ export function Comparisons({ trackerId, history, outcome }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ origin: { maxWidth: "45%", textAlign: "right" } });

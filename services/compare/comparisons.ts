@@ -12,7 +12,7 @@ export const FEWEST_DAYS = 20;
 export const FEWEST_EACH = 5;
 
 /** How often unrelated factors may show any link at all. The comparisons share it. */
-const FALSE_LINK_RATE = 0.05;
+const FALSE_LINK_RATE = 0.06;
 
 /** Links on the same day are the more common, so they get more of that rate. */
 const TIMINGS = [
@@ -67,9 +67,16 @@ function testOf(outcome: DailyFigure, observations: Observation[]) {
   return { sides, evidence: isEnough ? evidenceOf(observations) : null };
 }
 
-/** Every factor of every tracker, the clearest first. */
-export function compare(history: History, outcome: DailyFigure): Comparison[] {
-  const tested = factorsFor(history, outcome).map((factor) => {
+/** The factors of every tracker whose id is not `leftOut`, the clearest first. */
+export function compare(
+  history: History,
+  outcome: DailyFigure,
+  leftOut: string[] = [],
+): Comparison[] {
+  const factors = factorsFor(history, outcome).filter(
+    ({ figure }) => !leftOut.includes(figure.trackerId),
+  );
+  const tested = factors.map((factor) => {
     const tests = TIMINGS.map((timing) => ({
       ...timing,
       ...testOf(outcome, observe(history, outcome, factor, timing.daysLater)),

@@ -18,14 +18,14 @@ import {
   groupBy,
   meanOf,
   ofKind,
-  storedNumber,
   totalOf,
 } from "@/services/insights/series";
+import { isSubject } from "@/services/logging/suggestions";
 import { medicineFields } from "@/services/medicines/fields";
 import { templateOf } from "@/services/templates/registry";
 import { hasOptions, kindFieldOf, optionLabel } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
-import { type Day, dayOf, SECOND } from "@/utils/time";
+import { type Day, dayOf } from "@/utils/time";
 
 export interface DailyFigure {
   id: string;
@@ -75,11 +75,11 @@ function choicesIn(entries: readonly Logged[], field: Field) {
     }));
 }
 
-/** A duration counts on the day that it ended, so that a night belongs to the day after it. */
-function onLastDay(tracker: TrackerWithFields, entry: Logged, field: Field, today: Day): Logged {
-  const occurredAt =
-    entry.endedAt ?? entry.occurredAt + Number(storedNumber(entry, field)) * SECOND;
-  const day = dayOf({ ...entry, occurredAt }, tracker.dayStartHour);
+/** A timed entry counts on the day of its middle, so that a night belongs to the day of waking. */
+function onMiddleDay(tracker: TrackerWithFields, entry: Logged, today: Day): Logged {
+  const end = entry.endedAt;
+  if (end === null) return entry;
+  const day = dayOf({ ...entry, occurredAt: (entry.occurredAt + end) / 2 }, tracker.dayStartHour);
   return { ...entry, day: Math.max(entry.day, Math.min(day, today)) };
 }
 
@@ -87,7 +87,6 @@ function subjectFigures(
   tracker: TrackerWithFields,
   subject: Subject,
   entries: Logged[],
-  today: Day,
 ): DailyFigure[] {
   const { field, kind, label } = subject;
   const id = `${tracker.id}/${subject.id}`;
@@ -109,9 +108,7 @@ function subjectFigures(
     }));
   }
   if (!addsUp(field) && !isReading(field)) return [];
-  const isDuration = field.type === "duration";
-  const dated = isDuration ? entries.map((one) => onLastDay(tracker, one, field, today)) : entries;
-  const byDay = perDay(dataOf(dated, field), addsUp(field) ? totalOf : meanOf);
+  const byDay = perDay(dataOf(entries, field), addsUp(field) ? totalOf : meanOf);
   const isPlainDuration = field.key === "duration" && kind !== null;
   const name = isPlainDuration ? kindLabel(tracker, kind) : label;
   // A reading such as a weight moves too slowly for its low days to stand for anything.
@@ -147,15 +144,22 @@ function kindFigures(tracker: TrackerWithFields, entries: Logged[], subjects: Su
 /** Those that have a value, in the order of the tracker's fields. `entries` are oldest first. */
 export function dailyFiguresOf(
   tracker: TrackerWithFields,
-  entries: Logged[],
+  logged: Logged[],
   today: Day,
 ): DailyFigure[] {
-  const { dose, unit } = medicineFields(tracker.fields) ?? {};
+  const entries = logged.map((entry) => onMiddleDay(tracker, entry, today));
   const leftOut = templateOf(tracker)?.notCompared ?? [];
   const subjects = subjectsOf(tracker);
+  // A dose, a load or a severity means nothing across medicines, exercises or symptoms.
+  const namedKinds = subjects.filter(({ field }) => isSubject(field)).map(({ kind }) => kind);
+  const { dose, unit } = medicineFields(tracker.fields) ?? {};
+  const isCompared = ({ field, kind }: Subject) =>
+    (isSubject(field) || kind === null || !namedKinds.includes(kind)) &&
+    ![dose, unit].includes(field) &&
+    !leftOut.includes(field.key ?? "");
   const byField = subjects
-    .filter(({ field }) => field !== dose && field !== unit && !leftOut.includes(field.key ?? ""))
-    .flatMap((subject) => subjectFigures(tracker, subject, entriesOf(entries, subject), today));
+    .filter(isCompared)
+    .flatMap((subject) => subjectFigures(tracker, subject, entriesOf(entries, subject)));
   return [...byField, ...kindFigures(tracker, entries, subjects)].filter(
     ({ byDay }) => byDay.size > 0,
   );

@@ -43,7 +43,7 @@ export const me: Template = {
   schedules: meSchedules,
   headline: (session, tracker) => meSummary(session, tracker),
   summary: (session, tracker) => meSummary(session, tracker),
-  notCompared: ["feelings", "sets", "reps", "load", "warmup", "triggers", "helped"],
+  notCompared: ["feelings"],
   rows: () => meRows,
   sets: () => meSets,
   report: () => meReport,

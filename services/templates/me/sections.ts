@@ -18,7 +18,7 @@ import {
   sentences,
 } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
-import { kindLabel, type Scope, stepByStep } from "@/services/insights/scope";
+import { kindLabel, kindLook, type Scope, stepByStep } from "@/services/insights/scope";
 import { dataOf, groupBy, ofKind, plotOf, sharesOf, totalOf } from "@/services/insights/series";
 import { sleepEnd } from "@/services/templates/baby/sleep";
 import { liftSections } from "@/services/templates/me/liftSections";
@@ -128,15 +128,20 @@ async function sleepSection({ session, tracker, period, entries }: Scope, durati
 
 async function meSections(scope: Scope): Promise<Section[]> {
   const [mood, duration] = ["mood", "duration"].map((key) => fieldByKey(scope.tracker.fields, key));
-  return stepByStep(scope, [
-    () => mood && moodSections(scope, mood),
-    () => workoutSections(scope),
-    () => liftSections(scope),
-    () => duration && sleepSection(scope, duration),
-    () => symptomSections(scope),
-    () => weightSection(scope),
-    () => pressureSection(scope),
-  ]);
+  const byKind = {
+    mood: () => mood && moodSections(scope, mood),
+    workout: () => workoutSections(scope),
+    strength: () => liftSections(scope),
+    sleep: () => duration && sleepSection(scope, duration),
+    symptom: () => symptomSections(scope),
+    weight: () => weightSection(scope),
+    bloodPressure: () => pressureSection(scope),
+  };
+  const steps = Object.entries(byKind).map(([kind, load]) => async () => {
+    const look = kindLook(scope.tracker, kind);
+    return [(await load()) ?? []].flat().map((section) => ({ ...section, look }));
+  });
+  return stepByStep(scope, steps);
 }
 
 export const meInsights: TemplateInsights = {

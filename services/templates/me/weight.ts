@@ -36,7 +36,7 @@ const trendOf = (days: Datum[]): Datum[] =>
           recent.map(({ value }) => value),
           weights,
         ),
-        1,
+        2,
       ),
     };
   });
@@ -69,7 +69,7 @@ export async function weightSection(scope: Scope): Promise<Section | null> {
   return {
     ...card,
     figures: present([
-      { id: "trend", label, value: amountOf(measure, last.value) },
+      { id: "trend", label, value: amountOf(measure, roundTo(last.value, 1)) },
       hasSlope && {
         id: "perWeek",
         label: say("meFigures:weight.perWeek"),
