@@ -29,13 +29,14 @@ export function DueRows({ tracker, items, now, compact }: Props) {
         />
       ))}
       {tracker.shared && items.some(({ isDose }) => isDose) && (
-        <Behind tracker={tracker} now={now} />
+        <NotSyncedNotice tracker={tracker} now={now} />
       )}
     </>
   );
 }
 
-function Behind({ tracker, now }: Pick<Props, "tracker" | "now">) {
+/** Another member may have logged a dose that this device does not have yet. */
+function NotSyncedNotice({ tracker, now }: Pick<Props, "tracker" | "now">) {
   const words = useDoseWords(tracker.fields);
   const status = useSync(statusOf);
   const lastSyncAt = useSync(({ state }) => state.lastSyncAt);

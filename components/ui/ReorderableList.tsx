@@ -1,6 +1,20 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  AccessibilityInfo,
+  Platform,
+  type ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 import { IconButton } from "@/components/ui/Button";
@@ -37,6 +51,11 @@ export function ReorderableList<Item>(props: Props<Item>) {
   const { items, keyOf, nameOf, renderItem, onReorder, header, footer, gap = SPACE.lg } = props;
   const { t } = useTranslation();
   const [announcement, setAnnouncement] = useState("");
+  const list = useRef<FlatList<Item>>(null);
+  // The list's own scrollToEnd stops at the last row, short of the footer.
+  useImperativeHandle(props.ref, () => ({
+    scrollToEnd: () => (list.current?.getNativeScrollRef() as ScrollView | null)?.scrollToEnd(),
+  }));
 
   function move(item: Item, step: number) {
     const to = items.indexOf(item) + step;
@@ -73,7 +92,7 @@ export function ReorderableList<Item>(props: Props<Item>) {
   return (
     <>
       <DraggableFlatList
-        ref={props.ref as Ref<FlatList<Item>>}
+        ref={list}
         data={items}
         keyExtractor={keyOf}
         onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
