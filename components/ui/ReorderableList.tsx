@@ -47,13 +47,13 @@ const KEY_STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
  * The scrolling body of a `<Screen scroll={false}>`. A row moves by dragging its handle, by the
  * arrow keys on it, or by a screen reader's actions.
  */
-export function ReorderableList<Item>(props: Props<Item>) {
+export function ReorderableList<Item>({ ref, ...props }: Props<Item>) {
   const { items, keyOf, nameOf, renderItem, onReorder, header, footer, gap = SPACE.lg } = props;
   const { t } = useTranslation();
   const [announcement, setAnnouncement] = useState("");
   const list = useRef<FlatList<Item>>(null);
   // The list's own scrollToEnd stops at the last row, short of the footer.
-  useImperativeHandle(props.ref, () => ({
+  useImperativeHandle(ref, () => ({
     scrollToEnd: () => (list.current?.getNativeScrollRef() as ScrollView | null)?.scrollToEnd(),
   }));
 
