@@ -56,7 +56,7 @@ test("a volume and a unit price give the cost", async ({ page }) => {
 test("an odometer that runs backwards is questioned before it is saved", async ({ page }) => {
   await createTracker(page, "Car");
   await addFill(page, "2025-03-01", "10000", "40");
-  await addFill(page, "2025-03-08", "1050", "35");
+  await addFill(page, "2025-03-08", "9950", "35");
   await expect(page.getByRole("dialog")).toContainText("lower than 10,000 km");
 });
 

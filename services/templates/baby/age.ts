@@ -45,11 +45,19 @@ export function ageOn(birth: Day | null, day: Day): Phrase | null {
   return inUnits("years", Math.floor(months / 12), "months", months % 12);
 }
 
+/** Short enough that two fit under the tracker's name. */
+function briefAge(from: Day, day: Day): Phrase {
+  const months = wholeMonths(from, day);
+  if (months >= 6) return sayCount("age.short.months", months);
+  return sayCount("age.short.weeks", Math.floor((day - from) / 7));
+}
+
 export function babySubtitle(tracker: Detailed, today: Day): Phrase | null {
-  const [age, corrected] = [birthDayOf(tracker), missedDueDay(tracker)].map((from) =>
-    ageOn(from, today),
-  );
-  return age && corrected ? [age, say("age.corrected", { age: corrected })] : (age ?? null);
+  const [birth, due] = [birthDayOf(tracker), missedDueDay(tracker)];
+  if (birth === null || due === null || today < due || wholeMonths(birth, today) >= 24) {
+    return ageOn(birth, today);
+  }
+  return [briefAge(birth, today), say("age.corrected", { age: briefAge(due, today) })];
 }
 
 export function ageSection({ tracker, period }: Scope): Section | null {
@@ -61,8 +69,11 @@ export function ageSection({ tracker, period }: Scope): Section | null {
     id: "age",
     topic: "health",
     title: say("age.title"),
-    figures: known([figure("sinceBirth", age), figure("correctedAge", ageOn(due, day))]),
-    chart: null,
+    figures: [],
+    chart: {
+      type: "list",
+      rows: known([figure("sinceBirth", age), figure("correctedAge", ageOn(due, day))]),
+    },
     note: sentences(
       say("notes.age", { day: { day }, birth: { day: birth } }),
       due !== null &&

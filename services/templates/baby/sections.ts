@@ -161,6 +161,7 @@ function diaperSection({ period, tracker, entries }: Scope, field: Field): Secti
     COUNT,
     states.map((state) => ({
       label: state === "" ? say("others") : optionLabel(field, state),
+      look: { field, option: state },
       data: countsOf(byState.get(state) ?? []),
     })),
   );

@@ -85,7 +85,7 @@ function nextNapSection({ session, tracker, period }: Scope, stretches: Stretch[
   return {
     id: "nextNap",
     topic: "sleep",
-    title: say("figures.nextNap"),
+    title: say("sections.nextNap"),
     look: kindLook(tracker, "sleep"),
     figures: [figure("napsWithin", say("outOf", { value: count(held), most: count(given) }))],
     chart: null,

@@ -65,12 +65,14 @@ function placesSection({ tracker }: Scope, energy: Field, charges: Logged[]): Se
     places.map(({ label, group }) => ({ label, value: totalOf(dataOf(group, energy)) ?? 0 })),
   );
   if (!chart) return null;
-  const prices = places.map(({ id, label, group }) => {
-    const price = cost && pricesOf(group, cost, energy);
-    return (
-      id !== "" && price && { id, label, value: maybeAmount(price.measure, meanOf(price.data)) }
-    );
-  });
+  const prices = [...places]
+    .sort((a, b) => b.group.length - a.group.length)
+    .map(({ id, label, group }) => {
+      const price = cost && pricesOf(group, cost, energy);
+      return (
+        id !== "" && price && { id, label, value: maybeAmount(price.measure, meanOf(price.data)) }
+      );
+    });
   return {
     id: "chargedAt",
     topic: "charging",

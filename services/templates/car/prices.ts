@@ -62,7 +62,8 @@ export function priceSection(
       figure("highest", stat(highestOf(data))),
     ]),
     chart:
-      lineThrough(period, measure, title, data) ??
+      // Home and public prices alternate, so a line through each charge would only zigzag.
+      (topic === "fuel" ? lineThrough(period, measure, title, data) : null) ??
       plotOf(period, { type: "line", fold: "mean", measure, series: [{ label: title, data }] }),
     note: sayCount("notes.price", data.length),
   };

@@ -45,7 +45,8 @@ import { fromBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
 
 function distanceSection({ period }: Scope, odometer: Field, data: Datum[]): Section {
-  const measure = carMeasure(odometer);
+  // A distance that was spread over days was never typed, so it has no decimals to keep.
+  const measure = { ...carMeasure(odometer), field: undefined };
   const days = new Set(data.map(({ day }) => day)).size;
   const monthly = perMonth(totalOf(data), days);
   const title = say("sections.distance");
@@ -126,7 +127,8 @@ function categoriesSection({ tracker, entries }: Scope, cost: Field): Section | 
   };
   const parts = [...groupBy(entries, labelOf)].flatMap(([label, group]) => {
     const value = totalOf(dataOf(group, cost));
-    return value === null ? [] : { label: label || say("others"), value };
+    const look = kindLook(tracker, group[0]?.kind ?? null);
+    return value === null ? [] : { label: label || say("others"), value, look };
   });
   const chart = sharesOf(measureOf(cost), parts);
   const title = say("sections.costsByCategory");

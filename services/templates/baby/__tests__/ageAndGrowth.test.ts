@@ -26,7 +26,8 @@ test.each([
 
 test("the age is corrected for a birth at least a week early, from the due date on", () => {
   const early = (due) => ageText("2025-01-01", "2025-03-10", due);
-  expect(early("2025-02-12")).toBe("9 weeks, 5 days · 3 weeks, 5 days corrected");
+  expect(early("2025-02-12")).toBe("9 wk · 3 wk corrected");
+  expect(ageText("2024-07-01", "2025-03-10", "2024-09-01")).toBe("8 mo · 6 mo corrected");
   for (const due of ["2025-01-07", "2024-12-20", "2025-03-11"]) {
     expect(early(due)).toBe("9 weeks, 5 days");
   }
@@ -92,6 +93,7 @@ test("foods keep their first day and reactions, and milestones the age, whatever
     "egg · Feb 12, 2025 · 1 meal · Rash (once)",
     "Pear · Feb 10, 2025 · 2 meals · Liked it (once) · Rash (once)",
   ]);
+  expect(cards.age.chart.rows.map(({ value }) => word(value))).toEqual(["5 weeks, 2 days"]);
   expect(rows("milestones")).toEqual(["Smile · Feb 22, 2025 · 3 weeks"]);
   expect(rows("vaccinations")).toEqual(["Hep B · Feb 2, 2025 · 1 day"]);
 });

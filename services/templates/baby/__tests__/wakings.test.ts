@@ -66,7 +66,7 @@ describe("the likely next nap", () => {
 
   test("runs from the second shortest of 15 windows to the second longest, until it has passed", async () => {
     const { ctx, nextNap } = await napsOn([4, 5, 6, 7, 8]);
-    expect((await nextNap()).text).toBe("12:45 – 13:45");
+    expect((await nextNap()).text).toBe("12:45–13:45");
     ctx.clock.set("2025-03-10T13:46:00+01:00");
     expect(await nextNap()).toBeUndefined();
   });
