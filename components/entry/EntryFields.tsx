@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import { Fragment, useEffect, useMemo, useRef, useState } from "react";
 import { EntryField, type FieldActions } from "@/components/entry/EntryField";
+import { LastSets } from "@/components/sets/LastSets";
 import type { Field, TrackerWithFields, Values } from "@/constants/model";
 import { recentValues } from "@/db/entries";
 import type { EntryFormState } from "@/hooks/useEntryForm";
@@ -8,6 +9,7 @@ import { type EntryForm, readInputs } from "@/services/logging/form";
 import { withInputs, withValues } from "@/services/logging/span";
 import {
   isSharedMeter,
+  isSubject,
   SUGGESTION_ENTRIES,
   sourcesFor,
   suggestionsFor,
@@ -100,17 +102,25 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
   return fields.map((field, index) => {
     const next = fields[index + 1];
     return (
-      <EntryField
-        key={field.id}
-        field={field}
-        value={form.inputs[field.id]}
-        required={isRequired(rules.fields, field, values)}
-        autoFocus={field.id === focusId}
-        suggestions={suggestionsOf(field)}
-        nextId={next && isTyped(next) ? next.id : undefined}
-        onSubmit={next ? undefined : onSubmit}
-        actions={actions}
-      />
+      <Fragment key={field.id}>
+        <EntryField
+          field={field}
+          value={form.inputs[field.id]}
+          required={isRequired(rules.fields, field, values)}
+          autoFocus={field.id === focusId}
+          suggestions={suggestionsOf(field)}
+          nextId={next && isTyped(next) ? next.id : undefined}
+          onSubmit={next ? undefined : onSubmit}
+          actions={actions}
+        />
+        {rules.isNew && isSubject(field) && (
+          <LastSets
+            tracker={tracker}
+            values={values}
+            onFill={(filled) => change((current) => withValues(rules, current, filled))}
+          />
+        )}
+      </Fragment>
     );
   });
 }

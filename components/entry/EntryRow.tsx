@@ -29,13 +29,9 @@ export const EntryRow = memo(function EntryRow(props: Props) {
   const wording = useEntryWording();
   const { format, t } = wording;
   const { title: headline, facts: rest, icon, color } = describeRow(wording, tracker, entry);
-  const title =
-    showTracker && headline !== tracker.name ? `${tracker.name} · ${headline}` : headline;
-  const facts = [
-    ...(entry.skipped ? [t("entry.skipped")] : []),
-    ...rest,
-    ...(extra ? [extra] : []),
-  ];
+  const owner = showTracker && headline !== tracker.name && tracker.name;
+  const title = [owner, headline, extra].filter(Boolean).join(" · ");
+  const facts = entry.skipped ? [t("entry.skipped"), ...rest] : rest;
   // A line never ends between a number and its unit.
   const detail = facts.map((fact) => fact.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`)).join(" · ");
   const photoCount = entry.photoIds.length;

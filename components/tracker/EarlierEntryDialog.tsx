@@ -12,7 +12,7 @@ import { durationFields } from "@/services/trackers/fields";
 import { MINUTE } from "@/utils/time";
 
 /** Shorter where an entry has several durations, as a feed has sides. */
-const MINUTES = { whole: [10, 20, 30, 45, 60, 90, 120, 180], side: [5, 10, 15, 20] };
+const MINUTES = { whole: [10, 20, 30, 45, 60, 90, 120, 150, 180], side: [5, 10, 15, 20, 25, 30] };
 const MINUTES_AGO = [0, 15, 30, 60];
 
 interface Props {
@@ -62,7 +62,7 @@ export function EarlierEntryDialog({ tracker, title, values, onLog, onClose }: P
         <ChipGrid
           key={field.id}
           label={field.label}
-          columns={4}
+          columns={3}
           options={options}
           value={seconds[field.id]}
           error={

@@ -76,12 +76,12 @@ export function TrackerFigures({ tracker, isOpen, onToggle }: Props) {
     <Card style={styles.card}>
       <Lead trackerId={tracker.id} figure={lead} />
       <View style={styles.more}>
-        <View style={styles.tiles}>
+        <View style={[styles.tiles, isOpen && styles.wrap]}>
           {(isOpen ? rest : rest.slice(0, columns)).map((figure) => (
             <FigureTile
               key={figure.id}
               figure={isOpen || figure.value === null ? figure : { ...figure, note: undefined }}
-              style={[styles.tile, { width: columns === 3 ? "33.33%" : "50%" }]}
+              style={[styles.tile, isOpen ? styles.half : styles.fitted]}
               valueLook={{ variant: "label" }}
             />
           ))}
@@ -122,10 +122,12 @@ const styles = StyleSheet.create({
   tiles: {
     flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     rowGap: 6,
     paddingVertical: 6,
     paddingLeft: 14,
   },
-  tile: { paddingRight: SPACE.xs },
+  wrap: { flexWrap: "wrap" },
+  tile: { paddingRight: SPACE.sm },
+  half: { width: "50%" },
+  fitted: { flexGrow: 1, flexShrink: 1 },
 });

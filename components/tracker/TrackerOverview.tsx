@@ -6,6 +6,7 @@ import { MedicineSummary } from "@/components/insights/MedicineSummary";
 import { SinceLastLooked } from "@/components/insights/SinceLastLooked";
 import { DoseClashes } from "@/components/medicines/DoseClashes";
 import { DueList } from "@/components/schedules/DueList";
+import { SetsBar } from "@/components/sets/SetsBar";
 import { TrackerNotices } from "@/components/sync/SyncNotices";
 import { SecondTimer, TimerControl } from "@/components/timer/TimerControl";
 import { BriefDue } from "@/components/tracker/BriefDue";
@@ -26,6 +27,7 @@ export function TrackerOverview({
     <>
       {canLog(tracker) ? <SecondTimer tracker={tracker} /> : <TimerControl tracker={tracker} />}
       <TrackerNotices trackerId={tracker.id} />
+      {canLog(tracker) && <SetsBar tracker={tracker} />}
       {!isEmpty && (
         <TrackerFigures tracker={tracker} isOpen={isOpen} onToggle={() => setOpen(!isOpen)} />
       )}

@@ -67,8 +67,8 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
     </View>
   );
   const subtitle = word([
-    templateOf(tracker)?.subtitle?.(tracker, today) ?? "",
     tracker.shared ? t(isLogger ? "home.shared" : "home.viewOnly") : "",
+    templateOf(tracker)?.subtitle?.(tracker, today) ?? "",
   ]);
   const actions = [
     { icon: "magnify", label: t("history.openSearch"), onPress: showHistoryAlone },

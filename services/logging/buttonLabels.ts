@@ -27,9 +27,12 @@ function labelChoices(wording: Wording, tracker: TrackerWithFields, button: Quic
   const withKind = joined([kind, ...details]);
   const own = filled.filter((field) => field !== kindFieldOf(tracker.fields));
   const [only, another] = own;
-  const isAmount = only?.type === "number" && only.aggregate === "total" && only.unit !== null;
-  if (isAmount && !another && Number(values[only.id]) > 0)
-    return [`+${details[0]}`, withKind, spelled];
+  const amount = only && !another && only.aggregate === "total" ? values[only.id] : undefined;
+  // `+250 ml`, where the number needs no label.
+  if (only?.type === "number" && typeof amount === "number" && amount > 0) {
+    const text = valueText(wording, only, amount);
+    if (text === details[0]) return [`+${text}`, withKind, spelled];
+  }
   if (!own.some(({ type }) => type === "text" || type === "select")) return [withKind, spelled];
   const row = describeRow(wording, tracker, { values, occurredAt: 0, utcOffset: 0, endedAt: null });
   return [joined([row.title === kind ? null : row.title, ...row.facts]), withKind, spelled];

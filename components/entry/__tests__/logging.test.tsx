@@ -174,7 +174,9 @@ test.each([
     "/calendar",
     async () => {
       await press("button", "Add to this day");
-      await press("button", "Iron");
+      await screen.findByRole("button", { name: "Good" });
+      // The day's entries, which name it too, come after the buttons.
+      fireEvent.press(screen.getAllByRole("button", { name: "Iron" })[0]);
     },
   ],
 ])("a saved medicine button asks about a repeat, by %s", async (_way, address, logDose) => {

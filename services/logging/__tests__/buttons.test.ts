@@ -113,14 +113,15 @@ test("no two buttons read alike", async () => {
     "Time 1 h (2)",
   ]);
 
-  const baby = await templateTracker(ctx, "baby");
-  await pinValues(ctx, baby, valuesOf(baby, { type: "bottle", amount: 90 }));
-  expect((await labelsAt("pinned", ctx, baby)).at(-1)).toBe("+90 ml");
-  await pinValues(ctx, baby, valuesOf(baby, { type: "pump", amount: 90 }));
-  expect((await labelsAt("pinned", ctx, baby)).slice(-2)).toEqual([
-    "Bottle · 90 ml",
-    "Pump · 90 ml",
+  const drinks = await customTracker(ctx, [
+    field("Drink", "select", { options: ["Tea", "Water"] }),
+    field("Amount", "number", { unit: "ml" }),
   ]);
+  const saved = async () => (await labelsAt("pinned", ctx, drinks)).slice(2);
+  await pinValues(ctx, drinks, { Drink: "Tea", Amount: 250 });
+  expect(await saved()).toEqual(["+250 ml"]);
+  await pinValues(ctx, drinks, { Drink: "Water", Amount: 250 });
+  expect(await saved()).toEqual(["Tea · 250 ml", "Water · 250 ml"]);
 });
 
 test.each([

@@ -21,6 +21,11 @@ async function start(key) {
 test.each([
   ["baby", { type: "sleep", duration: 6000 }, "Slept 1 h 40 min · until 2:20 PM"],
   ["baby", { type: "sleep" }, "Sleep"],
+  [
+    "car",
+    { type: "charge", energy: 8, cost: 2.32, tariff: 0.29, batteryFrom: 18, batteryTo: 80 },
+    "Charge · 8 kWh · €2.32 · €0.29/kWh · 18 → 80 %",
+  ],
   ["baby", { type: "breastfeed", left: 540, right: 360 }, "Breastfeed · 9 min left, 6 min right"],
   [
     "baby",

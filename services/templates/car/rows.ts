@@ -1,8 +1,14 @@
+import type { Field } from "@/constants/model";
 import { listLogged } from "@/db/insights";
 import { maybeAmount, measureOf, present } from "@/services/insights/phrases";
 import { dataOf, ofKind, totalOf } from "@/services/insights/series";
-import { entriesOn } from "@/services/logging/rowParts";
-import type { TemplateRows } from "@/services/logging/templateRows";
+import { entriesOn, numberByKey } from "@/services/logging/rowParts";
+import type {
+  RowWording,
+  RowWords,
+  TemplateRows,
+  WordedEntry,
+} from "@/services/logging/templateRows";
 import { economyOf, economyUnitOf, hasEconomy } from "@/services/templates/car/economy";
 import { analyseFills, withoutRepeats } from "@/services/templates/car/fills";
 import { withNeighbours } from "@/services/templates/car/history";
@@ -11,14 +17,47 @@ import { fieldByKey } from "@/services/trackers/fields";
 /** A search can list fills that lie years apart. Past this many between them, rows omit the economy. */
 const MOST_FILLS = 2000;
 
+const PRICES = [
+  { key: "unitPrice", per: "volume" },
+  { key: "tariff", per: "energy" },
+];
+
+/** `€55.86`, `€1.789/L` and `18 → 80 %`, which need no labels. */
+function purchaseWords(
+  wording: RowWording,
+  fields: readonly Field[],
+  entry: WordedEntry,
+): RowWords {
+  const { format, valueText } = wording;
+  const words = { lastDetails: [] as string[], covers: [] as string[] };
+  function add(text: string, ...keys: string[]) {
+    words.lastDetails.push(text);
+    words.covers.push(...keys);
+  }
+  function read(key: string) {
+    const [field, value] = [fieldByKey(fields, key), numberByKey(fields, entry, key)];
+    return field && value !== null ? { field, value } : undefined;
+  }
+
+  const cost = read("cost");
+  if (cost) add(valueText(cost.field, cost.value), "cost");
+  for (const { key, per } of PRICES) {
+    const [price, unit] = [read(key), fieldByKey(fields, per)?.unit];
+    if (price && unit) add(`${format.money(price.value, price.field.unit, 3)}/${unit}`, key);
+  }
+  const [from, to] = [read("batteryFrom"), read("batteryTo")];
+  if (from && to) {
+    add(
+      `${format.number(from.value)} → ${valueText(to.field, to.value)}`,
+      "batteryFrom",
+      "batteryTo",
+    );
+  }
+  return words;
+}
+
 export const carRows: TemplateRows = {
-  words({ format }, fields, { values }) {
-    const price = fieldByKey(fields, "unitPrice");
-    const per = fieldByKey(fields, "volume")?.unit;
-    if (!price || !per || !(price.id in values)) return undefined;
-    const text = `${format.money(Number(values[price.id]), price.unit, 3)}/${per}`;
-    return { lastDetails: [text], covers: ["unitPrice"] };
-  },
+  words: purchaseWords,
   dayTotals({ fields }, day, entries) {
     const cost = fieldByKey(fields, "cost");
     const own = entriesOn(day, entries);
