@@ -1,6 +1,7 @@
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TrackerWithFields } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useProblemText } from "@/hooks/useProblemText";
 import type { Plan } from "@/services/csv/plan";
@@ -17,7 +18,7 @@ import { showSnackbar } from "@/stores/snackbar";
 export const useCsvWords = () => useTranslation(["csv", "errors"]).t;
 
 /** The file and the plan for it, from picking to the start of the import. */
-export function useCsvImport(firstTarget?: TargetChoice) {
+export function useCsvImport(trackers: TrackerWithFields[] = [], firstTarget?: TargetChoice) {
   const ctx = useAppContext();
   const t = useCsvWords();
   const { language } = useTranslation().i18n;
@@ -36,7 +37,7 @@ export function useCsvImport(firstTarget?: TargetChoice) {
     };
   }, [isFocused]);
 
-  function propose(file: Sheet, choice: TargetChoice = proposeTarget(file)) {
+  function propose(file: Sheet, choice: TargetChoice = proposeTarget(file, trackers)) {
     const settings = { language, region: deviceRegion(), newId: ctx.newId };
     setDraft({ file, plan: proposePlan(file, choice, settings) });
   }

@@ -22,7 +22,10 @@ export function ImportScreen() {
   const { trackerId } = useLocalSearchParams<{ trackerId?: string }>();
   const trackers = useTrackers();
   const asked = trackers?.find(({ id }) => id === trackerId);
-  const { draft, isReading, error, pick, start, setPlan, setTarget } = useCsvImport(asked);
+  const { draft, isReading, error, pick, start, setPlan, setTarget } = useCsvImport(
+    trackers,
+    asked,
+  );
   const { progress, result } = useImportJob();
   const [isPreviewing, setIsPreviewing] = useState(false);
   useDiscardGuard(Boolean(draft?.isEdited) && !progress && !result);

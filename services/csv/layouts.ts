@@ -62,13 +62,17 @@ function rowViewer({ headers, sections }: Table) {
       if (cell) unused[indexOf(name)] = "";
       return cell;
     }
+    function code(name: ColumnName) {
+      const cell = take(name);
+      return String((cell && readDigits(cell, cell.includes(",") ? "," : ".")) ?? cell);
+    }
     function amount(name: ColumnName, unit?: string) {
       const cell = take(name);
       if (!cell || readDigits(cell, ".") === 0) return "";
       const stated = /\d$/.test(cell) && (unit || units[indexOf(name)]);
       return stated && isUnitName(stated) ? `${cell} ${stated}` : cell;
     }
-    return { section, peek, take, amount, header: (name) => headers[indexOf(name)] ?? "" };
+    return { section, peek, take, code, amount, header: (name) => headers[indexOf(name)] ?? "" };
   };
 }
 

@@ -19,7 +19,7 @@ import { COLUMN_ROLES, type Plan, type Target } from "@/services/csv/plan";
 import { type Column, mostly, type Sheet, shareOf } from "@/services/csv/sheet";
 import { addedHeader, fieldNames, isFallback, templateOfExport } from "@/services/csv/vocabulary";
 import { TEMPLATES, type TemplateKey, templateOf } from "@/services/templates/registry";
-import { canManage } from "@/services/trackers/access";
+import { canLog, canManage } from "@/services/trackers/access";
 import { fieldByKey, kindFieldOf, liveFields } from "@/services/trackers/fields";
 import { draftFromTemplate, type TemplateSettings } from "@/services/trackers/templates";
 import { dimensionOf, isConvertible } from "@/services/trackers/units";
@@ -30,10 +30,20 @@ export type TargetChoice = TrackerWithFields | TemplateKey | "none";
 
 const PLAIN_LOOK = { icon: "table", color: "#5B6B8C", dayStartHour: 0 };
 
-/** The template of a known layout or of an export, or else a new tracker from the columns. */
-export function proposeTarget({ rewritten, isOwnFormat, headers }: Sheet): TemplateKey | "none" {
-  if (rewritten?.known?.layout.app) return rewritten.known.templateKey;
-  return (isOwnFormat && templateOfExport(headers)) || "none";
+/**
+ * Another app's export goes into the user's one tracker of its template, or else a new one.
+ * This app's export makes a new tracker like its source, and any other file one from its columns.
+ */
+export function proposeTarget(
+  { rewritten, isOwnFormat, headers }: Sheet,
+  trackers: TrackerWithFields[] = [],
+): TargetChoice {
+  if (!rewritten?.known?.layout.app) return (isOwnFormat && templateOfExport(headers)) || "none";
+  const key = rewritten.known.templateKey;
+  const [only, other] = trackers.filter(
+    (tracker) => canLog(tracker) && templateOf(tracker) === TEMPLATES[key],
+  );
+  return only && !other ? only : key;
 }
 
 function targetOf(sheet: Sheet, choice: TargetChoice, settings: TemplateSettings): Target {

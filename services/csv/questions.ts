@@ -7,7 +7,7 @@ import { keyword } from "@/services/csv/cells/words";
 import { fieldIn, unitsIn } from "@/services/csv/fileName";
 import { splitHeader } from "@/services/csv/headers";
 import { isNumber } from "@/services/csv/newFields";
-import { columnsUsedAs, type Plan, type Question } from "@/services/csv/plan";
+import { columnsUsedAs, isNewField, type Plan, type Question } from "@/services/csv/plan";
 import { type Column, mostly } from "@/services/csv/sheet";
 import { templateOf } from "@/services/templates/registry";
 import { isRequired, shownFields } from "@/services/trackers/fields";
@@ -160,7 +160,8 @@ export function bareUnitOf(reading: Reading, column: Column, field: Field, own: 
   const stated = headerUnit(column, field);
   if (stated) return unitFor(field, stated, plan);
   const example = column.unsure.noUnit;
-  if (!example) return own;
+  // A new field has the unit that the user gave it in the mapping.
+  if (!example || isNewField(plan, field.id)) return own;
   const listed = choices.filter((unit) => unitsIn(fileName).includes(unit));
   const proposed =
     listed.length > 1

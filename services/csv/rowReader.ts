@@ -147,6 +147,7 @@ export function createRowReader(plan: Plan, now: number, importId = "preview") {
     const kind = kindOfRows(reading, kindField);
     if (kind) fixed[kindField.id] = kind;
   }
+  const fixedFields = fields.filter(({ id }) => id in fixed);
   // Read even when it is not mapped, so that a skipped dose never comes back as a taken one.
   const marked = sheet.columns.find(({ header }) => foldText(header) === NOTE_HEADER);
 
@@ -212,8 +213,8 @@ export function createRowReader(plan: Plan, now: number, importId = "preview") {
       if (text) leftOut.push({ column, text });
     }
     for (const correct of corrections) correct(values);
-    for (const field of fields) {
-      if (field.id in fixed && !isShown(field, values)) delete values[field.id];
+    for (const field of fixedFields) {
+      if (!isShown(field, values)) delete values[field.id];
     }
 
     const { note, skipped } = noteOf(row, mapping.notes, leftOut);

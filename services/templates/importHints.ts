@@ -45,6 +45,8 @@ export interface LayoutRow {
   take(column: ColumnName): string;
   /** Reads a cell without marking it. */
   peek(column: ColumnName): string;
+  /** Takes a numeric code as plain digits, since a spreadsheet may have saved 3 as `3.0`. */
+  code(column: ColumnName): string;
   header(column: ColumnName): string;
   /** Takes a number with its unit: the given one, or else the one in its header. Empty for 0. */
   amount(column: ColumnName, unit?: string): string;

@@ -133,7 +133,7 @@ test("Drivvo is read by position, despite its repeated and misquoted headers", a
 test("Spritmonitor's codes mark partial and first fills, and its costs are a second file", async () => {
   const fills = await importKnown(`Date;Odometer;Quantity;Total price;Currency;Type;Tires;Fuel
 03.04.2024;1900,00;30,00;50,10;"EUR";1;1;7
-02.04.2024;1400,00;10,50;17,00;"EUR";2;1;7
+02.04.2024;1400,00;10,50;17,00;"EUR";2,00;1;7
 01.04.2024;1000,00;41,00;70,00;"EUR";3;1;7`);
   expect(fills.entries[0].at).toMatch(/^2024-04-01/);
   expect(fills.values).toMatchObject([
@@ -162,11 +162,11 @@ test("Strong's rows are sets or runs, and a rest timer is neither", async () => 
   expect(reasons).toEqual([[4, "notAnEntry"]]);
 });
 
-test("Hevy's header gives the unit of the load", async () => {
-  const { ctx, tracker: into } = await withTemplate("me");
+test("Hevy goes into the existing tracker, converted from the unit in its header", async () => {
+  const { ctx } = await withTemplate("me");
   const file =
     'start_time,exercise_title,set_type,weight_lbs,reps\n"4 Jan 2024, 18:00",Squat,normal,100,5';
-  expect((await importText(file, { ctx, into })).values).toEqual([
+  expect((await importKnown(file, { ctx })).values).toEqual([
     { Type: "Strength", Exercise: "Squat", Sets: 1, Reps: 5, Load: 45.359237 },
   ]);
 });

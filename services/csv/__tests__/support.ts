@@ -1,6 +1,7 @@
 import { loadTracker, METRIC, templateTracker, testContext } from "@/__tests__/helpers/testContext";
 import { FIELD_DEFAULTS } from "@/constants/model";
 import { listEntries } from "@/db/entries";
+import { listTrackers } from "@/db/trackers";
 import { momentToIso } from "@/services/csv/cells/dates";
 import { exportTracker } from "@/services/csv/export";
 import { shownValue } from "@/services/csv/format";
@@ -61,7 +62,7 @@ export async function importText(content, options = {}) {
   const { into, name, region, answers = {}, adjust = (plan) => plan } = options;
   const ctx = options.ctx ?? (await testContext());
   const sheet = await sheetOf(content, name);
-  const chosen = into === "proposed" ? proposeTarget(sheet) : into;
+  const chosen = into === "proposed" ? proposeTarget(sheet, await ctx.db.read(listTrackers)) : into;
   const target = into?.id ? await loadTracker(ctx, into.id) : chosen;
   const plan = adjust({ ...planFor(ctx, sheet, target, region), answers });
   const preview = await previewImport(plan, ctx.now());

@@ -1,4 +1,5 @@
 import { loadTracker, testContext } from "@/__tests__/helpers/testContext";
+import { newFieldOf, withField } from "@/services/csv/plan";
 import { customTracker, importText } from "./support";
 
 /** Imports one cell a row into a tracker with that one field. */
@@ -222,6 +223,16 @@ Total,450,,,2,,,`);
       "reading",
       "total",
       "total",
+    ]);
+  });
+
+  test("have the unit that is set in the mapping, whatever the other columns are in", async () => {
+    const adjust = (plan) => withField(plan, { ...newFieldOf(plan, 1), unit: "kg" });
+    const file = "Date,Cargo,Gallons\n2025-01-13,40,9";
+    const { ctx, trackerId, column } = await importText(file, { adjust });
+    expect([column("Cargo"), (await loadTracker(ctx, trackerId)).fields[0].unit]).toEqual([
+      [40],
+      "kg",
     ]);
   });
 

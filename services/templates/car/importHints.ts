@@ -36,6 +36,7 @@ export const carImportHints: ImportHints = {
       "galones",
       "menge",
       "tankmenge",
+      "spritmenge",
       "cantidad",
     ],
     energy: ["kwh"],

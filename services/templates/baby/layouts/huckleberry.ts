@@ -1,5 +1,7 @@
 // Huckleberry has the same columns for every type, and each type uses them for something else.
+
 import { secondsBetween } from "@/services/csv/cells/dates";
+import { keyOf } from "@/services/csv/cells/words";
 import {
   diaperNamed,
   doseCells,
@@ -90,6 +92,6 @@ export const huckleberry: Layout = {
   columns: { occurredAt: "Start", note: "Notes" },
   rewriter: () => (row) => {
     const type = row.take("Type");
-    return TYPES.get(type.toLowerCase())?.(row) ?? { type, duration: duration(row) };
+    return TYPES.get(keyOf(type))?.(row) ?? { type, duration: duration(row) };
   },
 };

@@ -1,5 +1,7 @@
 // Nara has a group of columns for each type, and leaves out the groups that a file does not use.
+
 import { momentToIso, readDate } from "@/services/csv/cells/dates";
+import { wordsOf } from "@/services/csv/cells/words";
 import {
   diaperNamed,
   doseCells,
@@ -61,7 +63,7 @@ function medical(row: LayoutRow): Cells[] {
 }
 
 function entriesOf(row: LayoutRow, type: string): Cells[] {
-  switch (type.toLowerCase()) {
+  switch (wordsOf(type).join(" ")) {
     case "breastfeed":
       return [breastfeed(row, "[Breastfeed]")];
     case "bottle feed":

@@ -24,7 +24,6 @@ const INTERNAL = [
   "flag",
   "idR",
   "read",
-  "isTemplate",
   "TankCalc",
   "RemindOdo",
   "RemindDate",
@@ -35,7 +34,7 @@ const INTERNAL = [
 
 function fill(row: LayoutRow, unit: string | undefined): Cells {
   const shared = { cost: row.amount("Price"), note: row.take("Notes"), station: row.take("City") };
-  if (/^6\d\d$/.test(row.peek("FuelType")) || /kwh/i.test(row.header(2))) {
+  if (/^6\d\d$/.test(row.code("FuelType")) || /kwh/i.test(row.header(2))) {
     return { ...shared, ...chargeCells(row.take(2)) };
   }
   // Gas that is sold by weight keeps its `kg`, and is skipped as no volume.
@@ -48,7 +47,7 @@ function cost(row: LayoutRow, category: string): Cells {
   const paid = row.take("Cost");
   return {
     ...costCells(category, row.take("CostTitle"), row.take("Notes")),
-    cost: row.take("isIncome") === "1" ? `-${paid}` : paid,
+    cost: row.code("isIncome") === "1" ? `-${paid}` : paid,
   };
 }
 
@@ -62,17 +61,17 @@ export const fuelio: Layout = {
     return (row) => {
       if (row.section === "Vehicle") {
         vehicle.name = row.take("Name");
-        vehicle.distance = DISTANCE_UNITS[Number.parseInt(row.take("DistUnit"), 10)];
-        vehicle.fuel = FUEL_UNITS[Number.parseInt(row.take("FuelUnit"), 10)];
+        vehicle.distance = DISTANCE_UNITS[Number.parseInt(row.code("DistUnit"), 10)];
+        vehicle.fuel = FUEL_UNITS[Number.parseInt(row.code("FuelUnit"), 10)];
       }
-      const categoryId = row.take("CostTypeID");
+      const categoryId = row.code("CostTypeID");
       if (row.section === "CostCategories" && !categories.has(categoryId)) {
         categories.set(categoryId, row.take("Name"));
       }
       if (row.section !== "Log" && row.section !== "Costs") return [];
       const isReminder =
         row.peek("Date") === row.peek("RemindDate") && Number(row.peek("Cost")) === 0;
-      if (row.peek("isTemplate") === "1" || (row.section === "Costs" && isReminder))
+      if (row.code("isTemplate") === "1" || (row.section === "Costs" && isReminder))
         return "notAnEntry";
       for (const column of INTERNAL) row.take(column);
       return {

@@ -19,19 +19,19 @@ const shared = (row: LayoutRow): Cells => ({
 });
 
 function fill(row: LayoutRow): Cells {
-  const [fuel, note] = [row.peek("Kraftstoff|Fuel|Fuel sort"), row.take(NOTE)];
+  const [fuel, note] = [row.code("Kraftstoff|Fuel|Fuel sort"), row.take(NOTE)];
   if (fuel === AD_BLUE) return { ...shared(row), ...costCells("AdBlue", "", note) };
   const cells = { ...shared(row), note, station: row.take("Tankstelle|Company") };
   if (ELECTRICITY.includes(fuel)) return { ...cells, ...chargeCells(row.take(QUANTITY)) };
   // 1 is full and 2 partial. No economy leads up to a first fill, 3, or an invalid one, 0.
-  const type = row.take(FILL_TYPE);
+  const type = row.code(FILL_TYPE);
   const flags = { partial: String(type === "2"), missed: String(type === "3" || type === "0") };
   return { ...cells, ...flags, type: "fuel", volume: row.take(QUANTITY) };
 }
 
 const file = (headers: string[], read: (row: LayoutRow) => Cells): Layout => ({
   app: "Spritmonitor",
-  headers: ["Datum|Date", ODOMETER, CURRENCY, ...headers],
+  headers: ["Datum|Date", ODOMETER, ...headers],
   columns: { occurredAt: "Datum|Date" },
   answers: { dateOrder: "day-first" },
   rewriter: () => read,
@@ -39,7 +39,7 @@ const file = (headers: string[], read: (row: LayoutRow) => Cells): Layout => ({
 
 export const spritmonitor: Layout[] = [
   file([QUANTITY, FILL_TYPE, "Reifen|Tires"], fill),
-  file([COST_TYPE, "Kosten|Gesamtpreis|Total price", NOTE], (row) => ({
+  file([COST_TYPE, CURRENCY, "Kosten|Gesamtpreis|Total price", NOTE], (row) => ({
     ...shared(row),
     ...costCells(row.take(COST_TYPE), "", row.take(NOTE)),
   })),
