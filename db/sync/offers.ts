@@ -48,11 +48,16 @@ export const listEntriesToOffer = (
     [trackerId, loggedBy],
   );
 
-/** The photos within the scope, and all whose file has not been uploaded. */
-export const listPhotosToOffer = (session: Session, trackerId: string, scope: OfferScope) =>
+/** The photos within the scope, all whose file has not been uploaded, and all that `deviceId` added. */
+export const listPhotosToOffer = (
+  session: Session,
+  trackerId: string,
+  scope: OfferScope,
+  deviceId: string | null,
+) =>
   selectRows(
     session,
     photos,
-    `${WITH_FILE} and deleted = 0 and (uploadState != 'uploaded' or (${SCOPES[scope]}))`,
-    [trackerId],
+    `${WITH_FILE} and deleted = 0 and (uploadState != 'uploaded' or (${SCOPES[scope]}) or authorDeviceId = ?)`,
+    [trackerId, deviceId],
   );

@@ -105,3 +105,14 @@ test("after rejoining, only what the tracker lacks stays on offer", async () => 
   expect(await noticesOn(bob)).toMatchObject([{ kind: "rejoined" }]);
   expect(await offersOn(bob)).toEqual([["never sent", "bath"]]);
 });
+
+test("a photo added to someone else's entry is offered back, since nobody may have fetched it", async () => {
+  const { world, owner, bob, baby } = await sharedBaby();
+  const entry = await jot(owner, baby, "owner's");
+  await world.sync(owner, bob);
+  await edit(bob, entry, { photos: [await newPhoto(bob, "bath")] });
+  await bob.sync();
+  await leaveTracker(bob.engine, baby.id);
+  expect(await offersOn(bob)).toEqual([["owner's", "bath"]]);
+  expect(await noticesOn(bob)).toMatchObject([{ kind: "left", unsentCount: 0 }]);
+});

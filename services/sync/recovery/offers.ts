@@ -2,7 +2,7 @@
 
 import { dequal } from "dequal";
 import type { Entry } from "@/constants/model";
-import type { Session, Transaction } from "@/db/database";
+import type { Identity, Session, Transaction } from "@/db/database";
 import { findRow } from "@/db/records";
 import { type EntryRow, entries, type PhotoRow } from "@/db/schema/records";
 import type { OfferedPhoto } from "@/db/schema/sync";
@@ -64,14 +64,14 @@ const bareEntry = ({ entryId: id, trackerId, updatedAt }: PhotoRow): Entry => ({
 const isOffRelay = (row: EntryRow | PhotoRow) => row.dirty || row.relayNonce === null;
 
 /**
- * The entries and photos within `scope`, all unsent photos, and the
- * entries that `loggedBy` logged.
+ * The entries and photos within `scope`, and all unsent photos. With `author`, also the entries that
+ * this user logged and the photos that this device added, which no other device may have fetched.
  */
 export async function collectOffer(
   session: Session,
   trackerId: string,
   scope: OfferScope,
-  loggedBy: string | null = null,
+  author?: Identity,
 ): Promise<Offered[]> {
   const files = new Map(
     (await listPhotosWithFiles(session, trackerId)).map((row) => [row.id, row]),
@@ -84,10 +84,15 @@ export async function collectOffer(
     return one;
   };
 
-  for (const row of await listEntriesToOffer(session, trackerId, scope, loggedBy)) {
+  for (const row of await listEntriesToOffer(session, trackerId, scope, author?.userId ?? null)) {
     offer(row, isOffRelay(row));
   }
-  for (const photo of await listPhotosToOffer(session, trackerId, scope)) {
+  for (const photo of await listPhotosToOffer(
+    session,
+    trackerId,
+    scope,
+    author?.deviceId ?? null,
+  )) {
     const row = await findRow(session, entries, trackerId, photo.entryId);
     const one =
       offered.get(photo.entryId) ?? offer(row && !row.deleted ? row : bareEntry(photo), false);
@@ -134,7 +139,10 @@ export async function removeSharedTracker(
   const tracker = await findTracker(tx, trackerId);
   const synced = await findSyncedTracker(tx, trackerId);
   const replaced = await collectReplaced(tx, trackerId);
-  const own = await collectOffer(tx, trackerId, "queued", synced?.userId);
+  const own = await collectOffer(tx, trackerId, "queued", {
+    deviceId: tx.identity.deviceId,
+    userId: synced?.userId ?? null,
+  });
   const offered = [...own.filter((one) => !isCoveredBy(replaced, one)), ...replaced];
   if (tracker && (offered.length > 0 || why !== "left")) {
     const people = tracker.ownerLabel ? [tracker.ownerLabel] : [];
