@@ -49,6 +49,8 @@ test("a custom tracker gets kinds, and a field that shows for one of them", asyn
   await expectAccessible(page);
   await button(page, "Save").click();
 
+  // The Builder has a row of the same name.
+  await page.getByRole("heading", { name: "Plants", level: 1 }).waitFor();
   await button(page, "Repot").click();
   await expect(page.getByText("Logged Repot")).toBeVisible();
   await button(page, "Water").click();
