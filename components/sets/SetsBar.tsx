@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   status: { flex: 1, minHeight: 56, justifyContent: "center", paddingLeft: SPACE.lg },
   clock: { fontVariant: ["tabular-nums"], flexShrink: 1 },
-  log: { maxWidth: "56%", paddingHorizontal: SPACE.md },
+  log: { maxWidth: "56%", paddingHorizontal: SPACE.md, borderRadius: RADIUS.field },
   record: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   recordText: { flex: 1 },
 });

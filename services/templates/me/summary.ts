@@ -24,6 +24,7 @@ import {
 } from "@/services/insights/recent";
 import { kindLabel, subjectsOf } from "@/services/insights/scope";
 import { dataOf, ofKind, storedNumber, totalOf } from "@/services/insights/series";
+import { liftsOf, setPhrase } from "@/services/templates/me/lifts";
 import { fieldByKey } from "@/services/trackers/fields";
 
 function lastMood(tracker: TrackerWithFields, latest: Logged[], now: number): Figure | null {
@@ -54,6 +55,13 @@ function lastBloodPressure(tracker: TrackerWithFields, latest: Logged[], now: nu
   };
 }
 
+function lastSet(tracker: TrackerWithFields, latest: Logged[], now: number): Figure | null {
+  const [lift] = liftsOf(tracker, latest);
+  if (!lift?.reps) return null;
+  const value = setPhrase(lift, fieldByKey(tracker.fields, "load"));
+  return { id: "lastSet", label: lift.name, value, note: ago(lift.entry, now) };
+}
+
 async function recentWorkouts(session: Session, tracker: TrackerWithFields) {
   const today = todayOf(tracker, session.now);
   const workouts = await entriesWithin(session, tracker, { from: today - 6, to: today }, "workout");
@@ -76,6 +84,7 @@ export async function meSummary(session: Session, tracker: TrackerWithFields): P
     "sleep",
     "weight",
     "bloodPressure",
+    "strength",
   ]);
   const drinks = water && (await entriesToday(session, tracker, "water"));
   const slept = sleep && lastReading(sleep, latest, now);
@@ -86,6 +95,7 @@ export async function meSummary(session: Session, tracker: TrackerWithFields): P
     await recentWorkouts(session, tracker),
     weight && lastReading(weight, latest, now),
     lastBloodPressure(tracker, latest, now),
+    lastSet(tracker, latest, now),
   ]);
   const [first, ...rest] = figures;
   return first?.value === null && rest.length > 0 ? rest : present(figures);

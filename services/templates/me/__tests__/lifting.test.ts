@@ -31,7 +31,8 @@ test("an exercise charts its best estimate of each day, without warm-ups and lon
   await lift("Squat", 20, 70, { day: "03" });
   await lift("squat", 1, 95, { day: "06" });
   await lift("Pull-up", 9, null, { day: "06" });
-  const { sections } = await report(ctx, tracker);
+  const { summary, sections } = await report(ctx, tracker);
+  expect(summary.lastSet).toMatchObject({ label: "Pull-up", text: "9 reps" });
   const { figures } = sections["lift.squat"];
   // 80 × (1 + 6 ÷ 30) = 96. Lifted: 3 × 6 × 80 + 20 × 70 + 95 = 2935.
   expect(pointsOf(sections["lift.squat"])).toEqual({ "2025-03-03": [96], "2025-03-06": [95] });
