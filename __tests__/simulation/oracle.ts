@@ -3,6 +3,7 @@
 
 import { listNotices } from "@/db/sync/notices";
 import { listOffered } from "@/db/sync/offers";
+import { KINDS } from "@/db/sync/queue";
 import { findSyncedTracker } from "@/db/sync/syncedTrackers";
 import { isReplacedCopy } from "@/relay/rules/replaced";
 import { retiringSetting } from "@/services/accountStore";
@@ -230,8 +231,21 @@ function checkPhotosExist({ ledger }, views, edits, isDeleted) {
   }
 }
 
-/** Only photos that their author could never upload may keep a device from being up to date. */
-async function checkStatus({ relay }, device) {
+/** A member who publishes another's tracker id by hand can no longer send their own changes to it. */
+async function isBlockedByOwnMisuse(world, device) {
+  const queued = [];
+  for (const kind of KINDS) queued.push(...(await rowsOn(device, kind, "where dirty = 1")));
+  const joined = (await world.trackersOn(device)).filter(({ role }) => role !== "owner");
+  for (const { trackerId } of queued) {
+    if (!joined.some(({ id }) => id === trackerId)) return false;
+    if (!(await isHeldOnlyBySquatter(world, trackerId, [{ device }]))) return false;
+  }
+  return queued.length > 0;
+}
+
+/** Otherwise only photos that their author could never upload may keep a device from being up to date. */
+async function checkStatus(world, device) {
+  const { relay } = world;
   const { status, unreadable, photosAwaited } = device.engine.getState();
   const lacking = await rowsOn(device, "photoMeta", "where deleted = 0 and localPath is null");
   let neverUploaded = 0;
@@ -240,7 +254,7 @@ async function checkStatus({ relay }, device) {
   }
   const isWaiting = status === "syncing" && photosAwaited > 0 && photosAwaited <= neverUploaded;
   check(
-    status === "upToDate" || isWaiting,
+    status === "upToDate" || isWaiting || (await isBlockedByOwnMisuse(world, device)),
     "A device is not up to date",
     `${device.name} ${JSON.stringify(device.engine.getState())}`,
   );
