@@ -4,6 +4,7 @@
 import { listNotices } from "@/db/sync/notices";
 import { listOffered } from "@/db/sync/offers";
 import { KINDS } from "@/db/sync/queue";
+import { listHeldPhotos } from "@/db/sync/replaced";
 import { findSyncedTracker } from "@/db/sync/syncedTrackers";
 import { isReplacedCopy } from "@/relay/rules/replaced";
 import { retiringSetting } from "@/services/accountStore";
@@ -50,6 +51,14 @@ async function viewOf(world, device) {
   const allPhotos = new Set();
   for (const { localPath } of await rowsOn(device, "photoMeta", "where deleted = 0")) {
     allPhotos.add(await textOf(device, localPath));
+  }
+  // A version that lost a conflict keeps its photos' files, and restoring it brings them back.
+  for (const { replacedId } of kept) {
+    for (const { localPath } of await device.read((session) =>
+      listHeldPhotos(session, replacedId),
+    )) {
+      allPhotos.add(await textOf(device, localPath));
+    }
   }
   for (const { id } of await device.read(listNotices)) {
     for (const { entry, photos } of await device.read((session) => listOffered(session, id))) {
