@@ -3,7 +3,7 @@ import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
 import type { Look, Section } from "@/services/insights/model";
 import type { Period } from "@/services/insights/periods";
-import { kindFieldOf, optionLabel, shownFields } from "@/services/trackers/fields";
+import { kindFieldOf, kindsOf, optionLabel, shownFields } from "@/services/trackers/fields";
 
 /** What the sections of the Insights screen are worked out from. */
 export interface Scope {
@@ -36,18 +36,6 @@ export function kindLabel({ fields }: TrackerWithFields, kind: string | null): s
 export function kindLook({ fields }: TrackerWithFields, kind: string | null): Look | undefined {
   const field = kindFieldOf(fields);
   return field && kind !== null ? { field, option: kind } : undefined;
-}
-
-/** The kinds that a field is tied to, through any selects between; null if it belongs to all. */
-function kindsOf(fields: readonly Field[], field: Field): string[] | null {
-  const kindFieldId = kindFieldOf(fields)?.id;
-  let tied: Field | undefined = field;
-  for (let steps = 0; tied?.showWhen && steps < fields.length; steps++) {
-    const { fieldId, options }: NonNullable<Field["showWhen"]> = tied.showWhen;
-    if (fieldId === kindFieldId) return options;
-    tied = fields.find(({ id, archived }) => id === fieldId && !archived);
-  }
-  return null;
 }
 
 /** A field under one of its kinds: a nap's duration and a pump's are not one figure. */
