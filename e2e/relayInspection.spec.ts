@@ -13,6 +13,7 @@ import {
 } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { button, field } from "./support/locators";
+import { storedInBrowser } from "./support/storage";
 import { startWatchedRelay } from "./support/watchedRelay";
 
 const PLANTED = {
@@ -37,20 +38,13 @@ function spellings(secret: Buffer): (Buffer | string)[] {
 const holds = (places: Buffer[], secret: Buffer | string) =>
   spellings(Buffer.from(secret)).some((form) => places.some((place) => place.includes(form)));
 
-/** Opens the browser's secure store as the app does. */
-const secretsOf = (page: Page) =>
-  page.evaluate(async () => {
-    const answer = (request) =>
-      new Promise((done) => request.addEventListener("success", () => done(request.result)));
-    const database = await answer(indexedDB.open("tracker-secrets"));
-    const store = database.transaction("secrets").objectStore("secrets");
-    const [names, items] = await Promise.all([store.getAllKeys(), store.getAll()].map(answer));
-    const opened = items.map(async ({ key, iv, ciphertext }, index) => {
-      const plain = await crypto.subtle.decrypt({ name: "AES-GCM", iv }, key, ciphertext);
-      return [names[index], new TextDecoder().decode(plain)];
-    });
-    return Promise.all(opened);
-  });
+/** The names and values in the browser's file of keys. */
+async function secretsOf(page: Page) {
+  const { keyFile } = await storedInBrowser(page);
+  // The database follows a header of expo-sqlite's own.
+  const database = new Sqlite(Buffer.from(keyFile, "base64").subarray(4096));
+  return database.prepare("select name, value from tracker").raw().all();
+}
 
 async function plantTracker(page: Page) {
   await page.goto("/new");

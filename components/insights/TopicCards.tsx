@@ -36,7 +36,7 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
   ));
   return (
     <>
-      {isFirstTab && <GoalCards tracker={tracker} />}
+      {topic === "overview" && <GoalCards tracker={tracker} />}
       {topic === topicOf.medicines && <MedicineCards tracker={tracker} />}
       {topic === topicOf.schedules && <DueList tracker={tracker} />}
       {cards.slice(0, 1)}

@@ -14,9 +14,12 @@ function readStorage(page: Page) {
 
     const sqliteFiles: string[] = [];
     let keyFile = "";
+    let keyBytes = new Uint8Array();
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
     for await (const handle of folder.values()) {
-      const file = asText(await (await handle.getFile()).arrayBuffer());
+      const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
+      const file = asText(bytes);
+      if (file.slice(0, 512).includes("keys.sqlite\0")) keyBytes = bytes;
       if (file.slice(0, 512).includes("keys.sqlite")) keyFile += file;
       else sqliteFiles.push(file);
     }
@@ -27,7 +30,13 @@ function readStorage(page: Page) {
     const isLogEmpty = sqliteFiles.every(
       (file) => !file.includes(".db-wal\0") || file.length === 4096,
     );
-    return { database: sqliteFiles.join(""), isLogEmpty, files, keys };
+    return {
+      database: sqliteFiles.join(""),
+      isLogEmpty,
+      files,
+      keys,
+      keyFile: btoa(Array.from(keyBytes, (byte) => String.fromCharCode(byte)).join("")),
+    };
   });
 }
 
