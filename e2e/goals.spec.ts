@@ -30,7 +30,7 @@ test("a water tracker with a goal is four taps from Home, and keeps a streak", a
   await expect(shown(page, "Goal saved")).toBeVisible();
   await expectAccessible(page);
 
-  const glass = page.getByRole("group", { name: "Quick add to Water" }).getByRole("button").first();
+  const glass = button(page, /^\+250\sml/);
   await openHomeOn(page, 10);
   await glass.click();
   await expect(shown(page, "Streak: 1 day")).toBeVisible();

@@ -1,4 +1,5 @@
 import type { TrackerWithFields } from "@/constants/model";
+import { valuesToLog } from "@/services/logging/buttonLayout";
 import { describeEntry, describeRow, valueText, type Wording } from "@/services/logging/describe";
 import { planOf, type QuickAdd } from "@/services/logging/quickAdd";
 import { kindFieldOf } from "@/services/trackers/fields";
@@ -9,7 +10,9 @@ const joined = (parts: (string | null | undefined)[]) =>
 
 /** A button's possible labels, the shortest first. */
 function labelChoices(wording: Wording, tracker: TrackerWithFields, button: QuickAdd): string[] {
-  const { choice, values } = button;
+  const { choice } = button;
+  // A tracker's one plain button names the defaults that it logs.
+  const values = choice ? button.values : valuesToLog(tracker.fields, button);
   const { kind, details } = describeEntry(wording, tracker, values);
   const filled = tracker.fields.filter(({ id }) => id in values);
   const spelled = joined(
@@ -19,9 +22,9 @@ function labelChoices(wording: Wording, tracker: TrackerWithFields, button: Quic
     const text = valueText(wording, choice.field, choice.value);
     return [text, joined([kind ?? choice.field.label, text]), spelled];
   }
-  if (filled.length === 0) {
-    const isTimed = planOf(tracker.fields, values) === "timer";
-    return [wording.t(isTimed ? "tracker.startTimer" : "quick.log")];
+  const plan = planOf(tracker.fields, values);
+  if (filled.length === 0 || (plan !== "save" && Object.keys(button.values).length === 0)) {
+    return [wording.t(plan === "timer" ? "tracker.startTimer" : "quick.log")];
   }
 
   const withKind = joined([kind, ...details]);
