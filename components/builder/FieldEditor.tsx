@@ -125,7 +125,7 @@ export function FieldEditor(props: Props) {
             value={required.value}
             onChange={required.onChange}
           />
-          {takesDefault({ type }) && <DefaultRow rules={rules} />}
+          {takesDefault({ type, key: rules.opened.key }) && <DefaultRow rules={rules} />}
           <TieRow others={rules.others} />
         </RowGroup>
         {!isNew && !replacing && (

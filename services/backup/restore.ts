@@ -139,7 +139,7 @@ async function commit(
   // Only then does the file hold all that the device has.
   const wasEmpty = (await listTrackers(tx)).length === 0;
   if (wasEmpty) await lastBackupSetting.set(tx, { madeAt: manifest.createdAt, userId });
-  await restoreSettings(tx, manifest.settings);
+  await restoreSettings(tx, manifest.settings, run.targets);
   return applyStaged(
     tx,
     [...run.targets.values()].map(({ id }) => id),

@@ -43,11 +43,29 @@ export async function readSettings(session: Session): Promise<Record<string, unk
   return values;
 }
 
+type Choices = { schedules?: object };
+
 /** What was chosen on this device stays. A value that this version does not know is skipped. */
-export async function restoreSettings(tx: Transaction, values: Record<string, unknown>) {
+export async function restoreSettings(
+  tx: Transaction,
+  backedUp: Record<string, unknown>,
+  trackersByBackupId: ReadonlyMap<string, { id: string }>,
+) {
+  // Settings name trackers by id, and a restored tracker may have another.
+  let json = JSON.stringify(backedUp);
+  for (const [backupId, { id }] of trackersByBackupId) json = json.replaceAll(backupId, id);
+  const values: Record<string, unknown> = JSON.parse(json);
+
   for (const [key, schema] of Object.entries(SETTINGS_IN_BACKUP)) {
     const read = v.safeParse(schema, values[key]);
-    const setting = defineSetting<object>(key);
-    if (read.success) await setting.set(tx, { ...read.output, ...(await setting.get(tx)) });
+    if (!read.success) continue;
+    const setting = defineSetting<Choices>(key);
+    const restored: Choices = read.output;
+    const own = await setting.get(tx);
+    // Reminders are chosen schedule by schedule.
+    const schedules = restored.schedules && {
+      schedules: { ...restored.schedules, ...own?.schedules },
+    };
+    await setting.set(tx, { ...restored, ...own, ...schedules });
   }
 }

@@ -3,9 +3,12 @@ import type { Problem } from "@/services/errors";
 import { entryProblems, fitsField } from "@/services/logging/validate";
 import { hasOptions, isEmptyValue, shownFields } from "@/services/trackers/fields";
 
+/** One default would serve every medicine, and so put one medicine's dose beside another's name. */
+const DOSE_KEYS: (string | null)[] = ["medicine", "dose", "doseUnit"];
+
 /** A duration is measured and a date is of the moment, so neither has a usual value. */
-export const takesDefault = ({ type }: Pick<Field, "type">): boolean =>
-  type !== "duration" && type !== "datetime";
+export const takesDefault = ({ type, key }: Pick<Field, "type" | "key">): boolean =>
+  type !== "duration" && type !== "datetime" && !DOSE_KEYS.includes(key);
 
 /** What a new entry's field starts with, unless its options or bounds have since ruled that out. */
 export function defaultOf(field: Field): FieldValue | undefined {

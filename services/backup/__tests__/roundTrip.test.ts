@@ -7,6 +7,7 @@ import { setRecoveryKey } from "@/services/account/recovery";
 import { readRecoveryKey } from "@/services/account/recoveryKey";
 import { writeBackup } from "@/services/backup/write";
 import { deleteEntry, eraseTracker } from "@/services/logging/trash";
+import { changeChoices, readChoices, scheduleKey } from "@/services/reminders/choices";
 import { listRunningTimers, stopTimer } from "@/services/timers/timers";
 import { deleteTracker, reorderTrackers } from "@/services/trackers/trackers";
 import { backUp, contentsOf, everythingOn, filledDevice, restore, TRICKY_PHOTO } from "./support";
@@ -144,4 +145,22 @@ test("a backup stops when it is cancelled, or when a tracker goes meanwhile", as
   let deleting;
   const onProgress = () => (deleting ??= deleteTracker(ctx, baby.id));
   await expect(backUp(ctx, { onProgress })).rejects.toMatchObject({ code: "changedMeanwhile" });
+});
+
+test("reminders return beside those chosen since, also for a tracker that gets another id", async () => {
+  const ctx = await testContext();
+  const old = await templateTracker(ctx, "baby");
+  await changeChoices(ctx, { schedules: { [scheduleKey(old.id, "feed")]: true } });
+  const backup = await backUp(ctx);
+  await deleteTracker(ctx, old.id);
+  await eraseTracker(ctx, old.id);
+  await changeChoices(ctx, { schedules: { other: true } });
+
+  await restore(ctx, backup);
+  const [restored] = await ctx.db.read(listTrackers);
+  expect(restored.id).not.toBe(old.id);
+  expect((await ctx.db.read(readChoices)).schedules).toMatchObject({
+    [scheduleKey(restored.id, "feed")]: true,
+    other: true,
+  });
 });
