@@ -10,7 +10,7 @@ import type { EntryFormState } from "@/hooks/useEntryForm";
 import { useEntryWarnings } from "@/hooks/useEntryWarnings";
 import { useAttempt, useProblemText } from "@/hooks/useProblemText";
 import { useQuickLog } from "@/hooks/useQuickLog";
-import { useTwins } from "@/hooks/useTwins";
+import { useSiblingCopies } from "@/hooks/useSiblingCopies";
 import { tick } from "@/services/device/haptics";
 import { problemOf } from "@/services/errors";
 import { pinValues } from "@/services/logging/buttonLayout";
@@ -39,7 +39,7 @@ export function useEntryActions(
   const warnings = useEntryWarnings(tracker);
   const mayLog = useDoseGuard(tracker);
   const quickLog = useQuickLog(tracker);
-  const twins = useTwins(tracker);
+  const twins = useSiblingCopies(tracker);
   const [failure, setFailure] = useState<string>();
   const isBusy = useRef(false);
 

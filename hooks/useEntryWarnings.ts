@@ -5,7 +5,7 @@ import { useEntryWording } from "@/hooks/useEntryWording";
 import { useWording } from "@/hooks/useWording";
 import { valueText } from "@/services/logging/describe";
 import type { EditedEntry } from "@/services/logging/form";
-import { findSlips, type Slip } from "@/services/logging/slips";
+import { findLikelyTypos, type LikelyTypo } from "@/services/logging/typos";
 import { entryWarnings } from "@/services/templates/registry";
 import { choose } from "@/stores/dialogs";
 
@@ -16,7 +16,7 @@ export function useEntryWarnings(tracker: TrackerWithFields) {
   const word = useWording();
   const wording = useEntryWording();
 
-  function slipText({ field, value, last }: Slip): string {
+  function slipText({ field, value, last }: LikelyTypo): string {
     const typed = { label: field.label, value: valueText(wording, field, value) };
     if (last === null) return t("entry.unlikely", typed);
     return t("entry.farFromLast", { ...typed, last: valueText(wording, field, last) });
@@ -25,7 +25,7 @@ export function useEntryWarnings(tracker: TrackerWithFields) {
   /** `before` holds the values that were already saved, which raise no question again. */
   async function find(entry: EditedEntry, before?: Values) {
     const { slips, warnings } = await db.read(async (session) => ({
-      slips: await findSlips(session, tracker, entry, before),
+      slips: await findLikelyTypos(session, tracker, entry, before),
       warnings: await entryWarnings(session, tracker, entry),
     }));
     const others = warnings.filter(

@@ -4,10 +4,10 @@ import type { EntryRow } from "@/db/schema/records";
 import { openEntryEditor } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
-import { useTwins } from "@/hooks/useTwins";
+import { useSiblingCopies } from "@/hooks/useSiblingCopies";
 import { tagFieldFor, tagsOf, toggleTag } from "@/services/logging/followUps";
+import type { SiblingCopy } from "@/services/logging/siblingCopies";
 import { deleteEntry } from "@/services/logging/trash";
-import type { Twin } from "@/services/logging/twins";
 import { optionLabel } from "@/services/trackers/fields";
 import { type SnackbarChip, showSnackbarWithChips, useSnackbar } from "@/stores/snackbar";
 import { createQueue } from "@/utils/queue";
@@ -19,13 +19,13 @@ const MOST_TAGS = 8;
 export function useLoggedSnackbar(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
-  const twins = useTwins(tracker);
+  const twins = useSiblingCopies(tracker);
   const { t } = useTranslation(["logging", "common"]);
 
   return function confirmLogged(text: string, saved: EntryRow, onUndo: () => void) {
     const tagField = tagFieldFor(tracker.fields, saved.values);
     const others = tagField || saved.skipped ? [] : twins.twinsOf(saved.values);
-    const copies = new Map<Twin, EntryRow>();
+    const copies = new Map<SiblingCopy, EntryRow>();
     let { values } = saved;
     // One write at a time, so that Undo also takes back a copy that is still being saved.
     const inTurn = createQueue();
@@ -55,7 +55,7 @@ export function useLoggedSnackbar(tracker: TrackerWithFields) {
       },
     });
 
-    async function toggleCopy(twin: Twin) {
+    async function toggleCopy(twin: SiblingCopy) {
       const copy = copies.get(twin);
       if (copy && (await remove(copy))) copies.delete(twin);
       const added = !copy && (await twins.copy(twin, saved));

@@ -5,7 +5,7 @@ import { requestCamera } from "@/services/device/camera";
 import { discardPicked, toJpeg } from "@/services/device/jpeg";
 import { choosePhotos, pendingPhotos, takePhoto } from "@/services/device/photoPicker";
 import type { PhotoDraft } from "@/services/logging/entries";
-import { type IntakeTrouble, keepPictures } from "@/services/photos/intake";
+import { type IntakeFailure, storePictures } from "@/services/photos/intake";
 import { holdFiles } from "@/services/photos/sweep";
 
 export interface PhotoIntakeOptions {
@@ -22,7 +22,7 @@ export interface PhotoIntakeOptions {
 export function usePhotoIntake(options: PhotoIntakeOptions) {
   const ctx = useAppContext();
   const [isBusy, setBusy] = useState(false);
-  const [trouble, setTrouble] = useState<IntakeTrouble | "denied" | "missing" | null>(null);
+  const [trouble, setTrouble] = useState<IntakeFailure | "denied" | "missing" | null>(null);
   // The user can go on editing while photos are stored.
   const latest = useRef(options);
   useEffect(() => {
@@ -41,7 +41,7 @@ export function usePhotoIntake(options: PhotoIntakeOptions) {
     if (uris.length === 0) return;
     setBusy(true);
     latest.current.onBusyChange?.(true);
-    const kept = await keepPictures(ctx, uris, room(), { toJpeg, discard: discardPicked });
+    const kept = await storePictures(ctx, uris, room(), { toJpeg, discard: discardPicked });
     if (kept.photos.length > 0) latest.current.onChange([...latest.current.value, ...kept.photos]);
     setTrouble(kept.trouble);
     setBusy(false);

@@ -4,12 +4,12 @@ import { createPace, type Pace } from "@/utils/pace";
 /** Nobody is watching this work, and a tap may wait for a whole slice. */
 const SLICE_MS = 4;
 /** Long enough for the screen to show what the user has just saved. */
-const RIGHT_OF_WAY_MS = 100;
+const PAUSE_AFTER_SAVE_MS = 100;
 /** From a finger landing until it has lifted and its save has begun. */
 const TAP_MS = 200;
 
 /** After standing back, work goes on this long, or saves in quick succession would starve it. */
-const OWN_TURN_MS = 50;
+const MIN_RUN_MS = 50;
 
 let touchedAt = -Infinity;
 
@@ -21,23 +21,23 @@ export function expectTap(): void {
 /** Yields like any long work, and then also lets the user's own reads and writes finish first. */
 export function politePace(db: Database): { pace: Pace; giveWay(): void } {
   const pace = createPace(SLICE_MS);
-  let givesWayUntil = 0;
-  let ownTurnUntil = 0;
+  let pausedUntil = 0;
+  let runsUntil = 0;
   function timeToWait() {
     const now = performance.now();
-    return now < ownTurnUntil ? 0 : Math.max(givesWayUntil, touchedAt + TAP_MS) - now;
+    return now < runsUntil ? 0 : Math.max(pausedUntil, touchedAt + TAP_MS) - now;
   }
-  async function standBack() {
+  async function waitForUser() {
     await db.read(async () => {});
     const left = timeToWait();
     if (left <= 0) return;
     await new Promise((resume) => setTimeout(resume, left));
-    ownTurnUntil = performance.now() + OWN_TURN_MS;
+    runsUntil = performance.now() + MIN_RUN_MS;
   }
   return {
-    pace: () => pace()?.then(standBack) ?? (timeToWait() > 0 ? standBack() : undefined),
+    pace: () => pace()?.then(waitForUser) ?? (timeToWait() > 0 ? waitForUser() : undefined),
     giveWay() {
-      givesWayUntil = performance.now() + RIGHT_OF_WAY_MS;
+      pausedUntil = performance.now() + PAUSE_AFTER_SAVE_MS;
     },
   };
 }

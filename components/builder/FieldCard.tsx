@@ -11,7 +11,7 @@ import { optionLabel } from "@/services/trackers/fields";
 import { firstFew } from "@/utils/firstFew";
 
 /** The options under which a field shows, in a few words. Null if it always does. */
-export function useTieText(fields: FieldDraft[], tie: FieldDraft["showWhen"]): string | null {
+export function useShowWhenText(fields: FieldDraft[], tie: FieldDraft["showWhen"]): string | null {
   const { t } = useTranslation("builder");
   const controller = fields.find(({ id, archived }) => id === tie?.fieldId && !archived);
   if (!tie || !controller) return null;
@@ -33,7 +33,7 @@ interface Props {
 export function FieldCard({ field, fields, error, handle, onPress }: Props) {
   const { t } = useTranslation("builder");
   const facts = [t(`types.${field.type}`), field.unit, field.required && t("required")];
-  const lines = [facts.filter(Boolean).join(" · "), useTieText(fields, field.showWhen)];
+  const lines = [facts.filter(Boolean).join(" · "), useShowWhenText(fields, field.showWhen)];
   return (
     <Card style={styles.card}>
       <View style={styles.line}>

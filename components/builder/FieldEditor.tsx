@@ -11,9 +11,9 @@ import {
 } from "@/components/builder/NumberSettings";
 import { OptionsEditor } from "@/components/builder/OptionsEditor";
 import { SavedValuesNotice } from "@/components/builder/SavedValuesNotice";
-import { TieRow } from "@/components/builder/TieRow";
+import { ShowWhenRow } from "@/components/builder/ShowWhenRow";
 import { TypePicker } from "@/components/builder/TypePicker";
-import { useHandBack } from "@/components/builder/useHandBack";
+import { useCloseEditor } from "@/components/builder/useCloseEditor";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { FormTextField } from "@/components/ui/FormTextField";
@@ -74,7 +74,7 @@ export function FieldEditor(props: Props) {
   const { control, handleSubmit, formState } = form;
   const type = useWatch({ control, name: "type" });
   const required = useController({ control, name: "required" }).field;
-  const { leaveWith, leaveWithUndo } = useHandBack(props, formState.isDirty);
+  const { leaveWith, leaveWithUndo } = useCloseEditor(props, formState.isDirty);
 
   const takeOut = (next: FieldDraft[], done: "archived.done" | "deleted") =>
     leaveWithUndo(next, t(done, { label: field.label }));
@@ -126,7 +126,7 @@ export function FieldEditor(props: Props) {
             onChange={required.onChange}
           />
           {takesDefault({ type, key: rules.opened.key }) && <DefaultRow rules={rules} />}
-          <TieRow others={rules.others} />
+          <ShowWhenRow others={rules.others} />
         </RowGroup>
         {!isNew && !replacing && (
           <RowGroup>

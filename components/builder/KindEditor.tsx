@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { EditorPreview } from "@/components/builder/EditorPreview";
 import { AddFieldButton, FieldList } from "@/components/builder/FieldList";
 import { LookRow } from "@/components/builder/LookRow";
-import { useHandBack } from "@/components/builder/useHandBack";
+import { useCloseEditor } from "@/components/builder/useCloseEditor";
 import { Button } from "@/components/ui/Button";
 import { RowGroup, SectionTitle } from "@/components/ui/Card";
 import { MultiChipGrid } from "@/components/ui/ChipGrid";
@@ -16,13 +16,13 @@ import { useProblemResolver } from "@/hooks/useProblemResolver";
 import type { FieldDraft } from "@/services/trackers/draft";
 import { kindFieldOf } from "@/services/trackers/fields";
 import {
+  assignKindValue,
   fieldsOfForm,
   fieldsOfKind,
   type KindForm,
   kindFormOf,
   kindFormProblems,
   removeKind,
-  settleKind,
   shareableFields,
   shareFields,
 } from "@/services/trackers/kinds";
@@ -42,7 +42,7 @@ export function KindEditor(props: KindEditing) {
   const icon = useController({ control, name: "icon" }).field;
   const color = useController({ control, name: "color" }).field;
   const typed = useController({ control, name: "fields" }).field;
-  const { leaveWith, leaveWithUndo } = useHandBack(props, formState.isDirty);
+  const { leaveWith, leaveWithUndo } = useCloseEditor(props, formState.isDirty);
 
   const look = { icon: icon.value, color: color.value };
   const shownLabel = label.trim() || t("kind.new");
@@ -59,7 +59,7 @@ export function KindEditor(props: KindEditing) {
 
   const finish = handleSubmit((form) => {
     const edited = fieldsOfForm(form, kind);
-    leaveWith(started ? settleKind(edited, kind) : edited);
+    leaveWith(started ? assignKindValue(edited, kind) : edited);
   });
 
   function remove() {

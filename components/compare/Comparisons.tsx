@@ -12,7 +12,7 @@ import {
   compare,
   FEWEST_DAYS,
   FEWEST_EACH,
-  isLink,
+  isAssociated,
 } from "@/services/compare/comparisons";
 import type { DailyFigure } from "@/services/compare/dailyFigures";
 import type { History } from "@/services/compare/history";
@@ -38,7 +38,7 @@ export function Comparisons({ trackerId, history, outcome, leftOut }: Props) {
   );
   const groups = groupBy(comparisons, ({ figure, splits }) => {
     if (figure.isMedicine) return "medicines";
-    if (splits.some(isLink)) return "links";
+    if (splits.some(isAssociated)) return "links";
     return splits.some(({ verdict }) => verdict === "unclear") ? "unclear" : "tooFew";
   });
   const splits = comparisons.flatMap((comparison) => comparison.splits);
@@ -53,7 +53,7 @@ export function Comparisons({ trackerId, history, outcome, leftOut }: Props) {
         {ownFirst(groups.get(group)).map((comparison) => {
           const { figure, label, splits: own } = comparison;
           const [sameDay] = own;
-          const link = own.find(isLink);
+          const link = own.find(isAssociated);
           const days = sameDay ? t("days", { count: sameDay.with.days }) : "";
           return (
             <ExpandingRow
@@ -70,7 +70,7 @@ export function Comparisons({ trackerId, history, outcome, leftOut }: Props) {
 
   return (
     <>
-      {!splits.some(isLink) && (
+      {!splits.some(isAssociated) && (
         <Card title={t(`${notice}.title`)}>
           <Text variant="small" tone="muted">
             {t(`${notice}.message`, { days: FEWEST_DAYS, each: FEWEST_EACH })}

@@ -4,7 +4,12 @@ import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE, useAppTheme } from "@/components/ui/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useWording } from "@/hooks/useWording";
-import { type Comparison, isLink, type Side, type Split } from "@/services/compare/comparisons";
+import {
+  type Comparison,
+  isAssociated,
+  type Side,
+  type Split,
+} from "@/services/compare/comparisons";
 import type { DailyFigure } from "@/services/compare/dailyFigures";
 import { amountOf } from "@/services/insights/phrases";
 
@@ -50,7 +55,10 @@ export function SplitBars({ outcome, comparison }: Props) {
     <View key={split.timing} style={styles.split}>
       <Text variant="small" tone="muted">
         {`${t(split.timing)} · `}
-        <Text variant={isLink(split) ? "label" : "small"} tone={isLink(split) ? "accent" : "muted"}>
+        <Text
+          variant={isAssociated(split) ? "label" : "small"}
+          tone={isAssociated(split) ? "accent" : "muted"}
+        >
           {words.verdict(comparison, split)}
         </Text>
       </Text>
@@ -68,7 +76,8 @@ export function SplitBars({ outcome, comparison }: Props) {
                 styles.bar,
                 { width: `${(100 * Math.abs(split[side].average ?? 0)) / full}%` },
                 {
-                  backgroundColor: side === "with" && isLink(split) ? colors.mark : colors.outline,
+                  backgroundColor:
+                    side === "with" && isAssociated(split) ? colors.mark : colors.outline,
                 },
               ]}
             />

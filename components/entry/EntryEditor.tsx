@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EntryFields } from "@/components/entry/EntryFields";
 import { EntryTime } from "@/components/entry/EntryTime";
-import { SaveAsButtonRow, TwinRows } from "@/components/entry/ReuseRows";
+import { SaveAsButtonRow, SiblingCopyRows } from "@/components/entry/ReuseRows";
 import { PhotoField } from "@/components/photos/PhotoField";
 import { LoggedBy } from "@/components/sharing/LoggedBy";
 import { Button } from "@/components/ui/Button";
@@ -95,7 +95,12 @@ export function EntryEditor({ tracker, start, notice }: Props) {
         {...inputs}
         fields={shown.filter((field) => field !== foldedKind)}
       />
-      <TwinRows tracker={tracker} values={values} chosenIds={twinIds} onChange={setTwinIds} />
+      <SiblingCopyRows
+        tracker={tracker}
+        values={values}
+        chosenIds={twinIds}
+        onChange={setTwinIds}
+      />
       <EntryTime state={state} />
       <TextField
         multiline

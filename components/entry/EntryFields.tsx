@@ -8,8 +8,8 @@ import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { type EntryForm, readInputs } from "@/services/logging/form";
 import { withInputs, withValues } from "@/services/logging/span";
 import {
+  isNamingField,
   isSharedMeter,
-  isSubject,
   SUGGESTION_ENTRIES,
   sourcesFor,
   suggestionsFor,
@@ -113,7 +113,7 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
           onSubmit={next ? undefined : onSubmit}
           actions={actions}
         />
-        {rules.isNew && isSubject(field) && (
+        {rules.isNew && isNamingField(field) && (
           <LastSets
             tracker={tracker}
             values={values}

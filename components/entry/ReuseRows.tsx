@@ -5,7 +5,7 @@ import type { TrackerWithFields, Values } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useButtons } from "@/hooks/useButtons";
 import { useAttempt } from "@/hooks/useProblemText";
-import { useTwins } from "@/hooks/useTwins";
+import { useSiblingCopies } from "@/hooks/useSiblingCopies";
 import { buttonValues, canBeButton, groupWith, pinValues } from "@/services/logging/buttonLayout";
 
 interface Props {
@@ -41,9 +41,9 @@ interface TwinProps extends Props {
 }
 
 /** A switch for each other tracker that Save can also log the entry in. */
-export function TwinRows({ tracker, values, chosenIds, onChange }: TwinProps) {
+export function SiblingCopyRows({ tracker, values, chosenIds, onChange }: TwinProps) {
   const { t } = useTranslation("logging");
-  const twins = useTwins(tracker).twinsOf(values);
+  const twins = useSiblingCopies(tracker).twinsOf(values);
   if (twins.length === 0) return null;
   return (
     <RowGroup>

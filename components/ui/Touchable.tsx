@@ -9,7 +9,7 @@ import {
 } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { focusNeighbour } from "@/components/ui/choiceKeys";
-import { isStrayTap } from "@/components/ui/strayTap";
+import { isMisplacedDoubleTap } from "@/components/ui/doubleTap";
 
 export interface TouchableProps
   extends Omit<ComponentProps<typeof TouchableRipple>, "style" | "children" | "ref"> {
@@ -39,7 +39,7 @@ export function Touchable({ role = "button", style, children, ...rest }: Touchab
       {...keys}
       {...rest}
       onPress={(event) => {
-        if (!(event?.nativeEvent && isStrayTap(id, event))) rest.onPress?.(event);
+        if (!(event?.nativeEvent && isMisplacedDoubleTap(id, event))) rest.onPress?.(event);
       }}
       style={[style, rest.disabled && styles.disabled]}
     >

@@ -55,7 +55,7 @@ export async function findLocalRows(
 }
 
 /** The next staged rows that the device has a version of. */
-export function listStagedTwins(
+export function listStagedWithLocalVersion(
   session: Session,
   kind: RecordKind,
   trackerId: string,

@@ -1,5 +1,5 @@
 // The last step of a restore, which is one transaction.
-import { findLocalRows, insertStaged, listStagedTwins } from "@/db/backup/staging";
+import { findLocalRows, insertStaged, listStagedWithLocalVersion } from "@/db/backup/staging";
 import type { Transaction } from "@/db/database";
 import { putRows } from "@/db/rows";
 import type { EntryRow } from "@/db/schema/records";
@@ -71,7 +71,12 @@ async function mergeTwin(
 async function mergeTwins(tx: Transaction, kind: RecordKind, target: Target): Promise<number> {
   let changed = 0;
   for (let afterId: string | undefined = ""; afterId !== undefined; ) {
-    const staged: RecordRow[] = await listStagedTwins(tx, kind, target.trackerId, afterId);
+    const staged: RecordRow[] = await listStagedWithLocalVersion(
+      tx,
+      kind,
+      target.trackerId,
+      afterId,
+    );
     const ids = staged.map(({ id }) => id);
     const locals = await findLocalRows(tx, kind, target.trackerId, ids);
     const rows: unknown[] = [];

@@ -40,7 +40,7 @@ export interface Comparison {
   splits: Split[];
 }
 
-export const isLink = ({ verdict }: Split) => verdict === "higher" || verdict === "lower";
+export const isAssociated = ({ verdict }: Split) => verdict === "higher" || verdict === "lower";
 
 function observe(history: History, outcome: DailyFigure, factor: Factor, daysLater: number) {
   const days = new Set(daysToCompare(history, outcome, factor.figure));

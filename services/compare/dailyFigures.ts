@@ -20,7 +20,7 @@ import {
   ofKind,
   totalOf,
 } from "@/services/insights/series";
-import { isSubject } from "@/services/logging/suggestions";
+import { isNamingField } from "@/services/logging/suggestions";
 import { medicineFields } from "@/services/medicines/fields";
 import { templateOf } from "@/services/templates/registry";
 import { hasOptions, kindFieldOf, optionLabel } from "@/services/trackers/fields";
@@ -151,10 +151,10 @@ export function dailyFiguresOf(
   const leftOut = templateOf(tracker)?.notCompared ?? [];
   const subjects = subjectsOf(tracker);
   // A dose, a load or a severity means nothing across medicines, exercises or symptoms.
-  const namedKinds = subjects.filter(({ field }) => isSubject(field)).map(({ kind }) => kind);
+  const namedKinds = subjects.filter(({ field }) => isNamingField(field)).map(({ kind }) => kind);
   const { dose, unit } = medicineFields(tracker.fields) ?? {};
   const isCompared = ({ field, kind }: Subject) =>
-    (isSubject(field) || kind === null || !namedKinds.includes(kind)) &&
+    (isNamingField(field) || kind === null || !namedKinds.includes(kind)) &&
     ![dose, unit].includes(field) &&
     !leftOut.includes(field.key ?? "");
   const byField = subjects

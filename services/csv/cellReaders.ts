@@ -22,7 +22,7 @@ import { readSpelledDuration, SECONDS_IN, TWO_PARTS } from "@/services/csv/cells
 import { keyword, readBoolean, readMood } from "@/services/csv/cells/words";
 import { unitsIn } from "@/services/csv/fileName";
 import { hasWord, timeUnitOf } from "@/services/csv/headers";
-import { OMIT, optionReader, unknownValueAsker } from "@/services/csv/optionReader";
+import { createUnknownValueQuestions, OMIT, optionReader } from "@/services/csv/optionReader";
 import { listSeparator, optionFinder, splitList } from "@/services/csv/options";
 import { columnsUsedAs, type Plan } from "@/services/csv/plan";
 import { Unreadable } from "@/services/csv/problems";
@@ -192,7 +192,7 @@ function durationReader(reading: Reading, column: Column): CellReader {
 
 function ratingReader(reading: Reading, column: Column, field: Field): CellReader {
   const outOf = new RegExp(`\\s*/\\s*${field.max ?? 5}$`);
-  const askAbout = unknownValueAsker(reading, column, field);
+  const askAbout = createUnknownValueQuestions(reading, column, field);
   return (cell, _start, leaveOut) => {
     if (/^[★⭐]+☆*$/u.test(cell)) return cell.replaceAll("☆", "").length;
     const amount = splitAmount(cell.replace(outOf, ""));

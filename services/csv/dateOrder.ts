@@ -30,7 +30,7 @@ function settles(dates: string[], order: DateOrder, rival: DateOrder): boolean {
 }
 
 /** `dates` are the file's distinct short dates. */
-export function weighDates(dates: string[]): DateEvidence {
+export function inferDateOrder(dates: string[]): DateEvidence {
   const choices = DATE_ORDERS.filter(
     (order) => order !== "year-first" || dates.some((date) => dayUnder(date, order) !== undefined),
   );

@@ -19,7 +19,7 @@ const ASKED_ONE_BY_ONE = 12;
 const EXAMPLES = 8;
 
 /** What the user says that a value means: an option, a rating's step, `ADD` or `OMIT`. */
-export function unknownValueAsker(reading: Reading, column: Column, field: Field) {
+export function createUnknownValueQuestions(reading: Reading, column: Column, field: Field) {
   const { sheet, target } = reading.plan;
   const others = target.isManaged && hasOptions(field) ? [ADD, OMIT] : [OMIT];
   const choices = [
@@ -64,7 +64,7 @@ export function unknownValueAsker(reading: Reading, column: Column, field: Field
 /** The result is null for a value that is left out. An added option gets its label in `field`. */
 export function optionReader(reading: Reading, column: Column, field: Field) {
   const find = optionFinder(field);
-  const askAbout = unknownValueAsker(reading, column, field);
+  const askAbout = createUnknownValueQuestions(reading, column, field);
   const added = reading.addedOptions.get(field.id) ?? new Map<string, string>();
   reading.addedOptions.set(field.id, added);
 

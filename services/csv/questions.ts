@@ -74,7 +74,7 @@ export function dateOrderOf(reading: Reading, column: Column): DateOrder {
 const MOST_SUBJECTS = 30;
 
 /** For a file about several children or cars: the one whose rows are imported. */
-export function subjectOf(reading: Reading) {
+export function chosenSubjectOf(reading: Reading) {
   const [column] = columnsUsedAs(reading.plan, "subject");
   if (!column) return undefined;
   const choices = [...column.cells.keys()].slice(0, MOST_SUBJECTS);

@@ -12,7 +12,7 @@ import { optionFinder } from "@/services/csv/options";
 import { addedOptionValue } from "@/services/csv/pending";
 import { columnsUsedAs, kindFieldIn, type Plan, plannedFields } from "@/services/csv/plan";
 import { type Row, type SkippedRow, Unreadable } from "@/services/csv/problems";
-import { dateOrderOf, kindOfRows, type Reading, subjectOf } from "@/services/csv/questions";
+import { chosenSubjectOf, dateOrderOf, kindOfRows, type Reading } from "@/services/csv/questions";
 import type { Column } from "@/services/csv/sheet";
 import { entryProblems } from "@/services/logging/validate";
 import { hasOptions, isEmptyValue, shownFields } from "@/services/trackers/fields";
@@ -112,7 +112,7 @@ export function createRowReader(plan: Plan, now: number, importId = "preview") {
     ...field,
     optionLabels: { ...field.optionLabels },
   }));
-  const subject = subjectOf(reading);
+  const subject = chosenSubjectOf(reading);
   const readMoment = momentReader(reading);
   const sources: Source[] = [];
   function sourceOf(column: Column, field: Field): Source {

@@ -15,7 +15,7 @@ export const sectionNamed = (row?: Row): string | undefined =>
     : undefined;
 
 /** Some apps write a header as `"Full" 2`, with its quote closed too early. */
-export const mendNumberedHeaders = (text: string): string =>
+export const fixNumberedHeaders = (text: string): string =>
   text.replace(/(\p{L})" (\d)(?=[,;]")/gu, '$1 $2"');
 
 /** A to Z, then AA. */

@@ -3,7 +3,7 @@ import { isCurrency, markProvedBy, splitAmount } from "@/services/csv/cells/amou
 import { isWrittenDate } from "@/services/csv/cells/dates";
 import { TWO_PARTS } from "@/services/csv/cells/durations";
 import { isPlaceholder } from "@/services/csv/cells/words";
-import { type DateEvidence, SHORT_DATE, weighDates } from "@/services/csv/dateOrder";
+import { type DateEvidence, inferDateOrder, SHORT_DATE } from "@/services/csv/dateOrder";
 import {
   type FileDetails,
   findLayout,
@@ -101,7 +101,7 @@ async function readSheet(table: Table, fileName: string, known?: KnownLayout): P
     if (rowCount % 50 === 0) await pace();
   }
   if (rowCount === 0) throw new CsvRefusal("noRows");
-  const evidence = weighDates([...dates]);
+  const evidence = inferDateOrder([...dates]);
   return { ...table, fileName, columns, rowCount, firstRows, dates: evidence, details, known };
 }
 

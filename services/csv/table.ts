@@ -10,9 +10,9 @@ import { hasWord } from "@/services/csv/headers";
 import { CSV_LIMITS, CsvRefusal, MAX_CSV_BYTES, type Row } from "@/services/csv/problems";
 import {
   columnLetters,
+  fixNumberedHeaders,
   joinHeaders,
   joinRows,
-  mendNumberedHeaders,
   type Sections,
   sectionNamed,
 } from "@/services/csv/sections";
@@ -131,7 +131,7 @@ export function openTable(bytes: Uint8Array | null): Table {
   const rows = headRows(text, delimiter);
   if (rows.length === 0) throw new CsvRefusal(text.length > CHUNK ? "notCsv" : "noRows");
   if (sectionNamed(rows[0]) && !sectionNamed(rows[1])) {
-    const mended = unpadQuotes(mendNumberedHeaders(text.normalize("NFC")), delimiter);
+    const mended = unpadQuotes(fixNumberedHeaders(text.normalize("NFC")), delimiter);
     const table = { text: mended, delimiter, headerRow: 0, isOwnFormat: false };
     return { ...table, ...joinHeaders(parsedRows(table)) };
   }

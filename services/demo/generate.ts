@@ -1,7 +1,7 @@
 import type { Field, FieldValue, Values } from "@/constants/model";
 import type { Rule, Schedule } from "@/constants/schedule";
+import type { DemoData, DemoEntry, KeyedValues } from "@/services/demo/model";
 import { seededRandom } from "@/services/demo/random";
-import type { DemoEntry, KeyedValues, Story } from "@/services/demo/story";
 import { demoWords } from "@/services/demo/words";
 import type { EntryDraft } from "@/services/logging/entries";
 import { TEMPLATES, type TemplateKey } from "@/services/templates/registry";
@@ -9,10 +9,10 @@ import { fromBase, toBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
 import { dayOf, momentAt, SECOND } from "@/utils/time";
 
-export const storyOf = (key: TemplateKey): Story => TEMPLATES[key].demo();
+export const demoDataOf = (key: TemplateKey): DemoData => TEMPLATES[key].demo();
 
 /** More entries than fit in this many days come from several stories over the same days. */
-const LONGEST_STORY = 20 * 365;
+const MOST_DAYS_PER_RUN = 20 * 365;
 
 /** How many steps a whole unit is typed in, by field key. The rest are typed in tenths. */
 const STEPS: Record<string, number> = {
@@ -33,7 +33,7 @@ const STEPS: Record<string, number> = {
 /** A span of days at the story's own pace, or an exact number of entries. */
 export type DemoSize = { days: number } | { entries: number };
 
-interface Script {
+interface DemoOptions {
   templateKey: TemplateKey;
   fields: readonly Pick<Field, "id" | "key" | "type" | "unit">[];
   language: string;
@@ -41,23 +41,26 @@ interface Script {
   seed: number;
 }
 
-function fieldFor({ fields }: Script, key: string) {
+function fieldFor({ fields }: DemoOptions, key: string) {
   const field = fields.find((candidate) => candidate.key === key);
   if (!field) throw new Error(`The template has no field "${key}"`);
   return field;
 }
 
 /** Rounds as someone would have typed it, in the unit that they see. */
-function asTyped({ key, type, unit }: Script["fields"][number], value: FieldValue): FieldValue {
+function asTyped(
+  { key, type, unit }: DemoOptions["fields"][number],
+  value: FieldValue,
+): FieldValue {
   if (type !== "number" || typeof value !== "number") return value;
   const steps = STEPS[String(key)] ?? 10;
   return toBase(Math.round(fromBase(value, unit) * steps) / steps, unit);
 }
 
-function valuesFor(script: Script, keyed: KeyedValues): Values {
+function valuesFor(options: DemoOptions, keyed: KeyedValues): Values {
   const values: Values = {};
   for (const [key, value] of Object.entries(keyed)) {
-    const field = fieldFor(script, key);
+    const field = fieldFor(options, key);
     values[field.id] = asTyped(field, value);
   }
   return values;
@@ -66,59 +69,71 @@ function valuesFor(script: Script, keyed: KeyedValues): Values {
 const endOf = ({ at, values }: DemoEntry) =>
   at + sum([values.duration, values.left, values.right].map((part) => Number(part ?? 0))) * SECOND;
 
-function tell({ templateKey, language, now }: Script, days: number, seed: number): DemoEntry[] {
+function generateDays(
+  { templateKey, language, now }: DemoOptions,
+  days: number,
+  seed: number,
+): DemoEntry[] {
   const today = dayOf(momentAt(now));
-  const setting = { random: seededRandom(seed), words: demoWords(language), today };
-  const told = storyOf(templateKey).entries({ ...setting, from: today - days + 1 });
-  return [...told].filter((entry) => endOf(entry) <= now);
+  const input = { random: seededRandom(seed), words: demoWords(language), today };
+  const generated = demoDataOf(templateKey).entries({ ...input, from: today - days + 1 });
+  return [...generated].filter((entry) => endOf(entry) <= now);
 }
 
-function tellAtLeast(script: Script, count: number): DemoEntry[] {
-  const needed = Math.ceil(count / storyOf(script.templateKey).entriesPerDay) + 1;
-  let told: DemoEntry[] = [];
-  for (let run = 0; told.length < count; run++) {
-    told = told.concat(tell(script, Math.min(needed, LONGEST_STORY), script.seed + run));
+function generateAtLeast(options: DemoOptions, count: number): DemoEntry[] {
+  const needed = Math.ceil(count / demoDataOf(options.templateKey).entriesPerDay) + 1;
+  let generated: DemoEntry[] = [];
+  for (let run = 0; generated.length < count; run++) {
+    generated = generated.concat(
+      generateDays(options, Math.min(needed, MOST_DAYS_PER_RUN), options.seed + run),
+    );
   }
-  return told;
+  return generated;
 }
 
-/** Oldest first, ending at `now`. The same script gives the same entries. */
-export function demoEntries(script: Script, size: DemoSize) {
-  const told =
-    "days" in size ? tell(script, size.days, script.seed) : tellAtLeast(script, size.entries);
-  return told
+/** Oldest first, ending at `now`. The same options gives the same entries. */
+export function demoEntries(options: DemoOptions, size: DemoSize) {
+  const generated =
+    "days" in size
+      ? generateDays(options, size.days, options.seed)
+      : generateAtLeast(options, size.entries);
+  return generated
     .sort((a, b) => a.at - b.at)
-    .slice("entries" in size ? told.length - size.entries : 0)
+    .slice("entries" in size ? generated.length - size.entries : 0)
     .map(({ at, values, ...rest }) => {
-      return { occurredAt: at, values: valuesFor(script, values), ...rest } satisfies EntryDraft;
+      return { occurredAt: at, values: valuesFor(options, values), ...rest } satisfies EntryDraft;
     });
 }
 
-function ruleFor(script: Script, rule: Rule): Rule {
+function ruleFor(options: DemoOptions, rule: Rule): Rule {
   if (rule.type !== "service" || !rule.meterFieldId) return rule;
-  const { id, unit } = fieldFor(script, rule.meterFieldId);
+  const { id, unit } = fieldFor(options, rule.meterFieldId);
   const inThousands = (base: number) =>
     toBase(Math.round(fromBase(base, unit) / 1000) * 1000, unit);
   return { ...rule, meterFieldId: id, distance: rule.distance && inThousands(rule.distance) };
 }
 
-export const demoGoals = (script: Script) =>
-  (storyOf(script.templateKey).goals ?? []).map(({ fields, ...goal }) => ({
+export const demoGoals = (options: DemoOptions) =>
+  (demoDataOf(options.templateKey).goals ?? []).map(({ fields, ...goal }) => ({
     ...goal,
-    fieldIds: fields.map((key) => fieldFor(script, key).id),
+    fieldIds: fields.map((key) => fieldFor(options, key).id),
   }));
 
-export function demoSchedules(script: Script, since: number, newId: () => string): Schedule[] {
-  const idOf = (key: string) => fieldFor(script, key).id;
-  return storyOf(script.templateKey)
-    .schedules(demoWords(script.language), dayOf(momentAt(script.now)))
+export function demoSchedules(
+  options: DemoOptions,
+  since: number,
+  newId: () => string,
+): Schedule[] {
+  const idOf = (key: string) => fieldFor(options, key).id;
+  return demoDataOf(options.templateKey)
+    .schedules(demoWords(options.language), dayOf(momentAt(options.now)))
     .map(({ label = "", match, values = {}, rule, supply }) => ({
       id: newId(),
       label,
       match: Object.entries(match).map(([key, anyOf]) => ({ fieldId: idOf(key), anyOf })),
-      values: valuesFor(script, values),
-      rule: ruleFor(script, rule),
+      values: valuesFor(options, values),
+      rule: ruleFor(options, rule),
       since,
-      ...(supply && { supply: { ...supply, countedAt: script.now } }),
+      ...(supply && { supply: { ...supply, countedAt: options.now } }),
     }));
 }

@@ -2,10 +2,10 @@ import type { Region } from "@/constants/units";
 import type { Context } from "@/services/context";
 import {
   type DemoSize,
+  demoDataOf,
   demoEntries,
   demoGoals,
   demoSchedules,
-  storyOf,
 } from "@/services/demo/generate";
 import { addGoal } from "@/services/goals/save";
 import { insertEntries } from "@/services/logging/entries";
@@ -29,14 +29,14 @@ export function seedTracker(
 ): Promise<string> {
   return ctx.db.write(async (tx) => {
     const draft = draftFromTemplate(templateKey, { language, region, newId: tx.newId });
-    const script = { templateKey, fields: draft.fields, language, now: tx.now, seed };
-    const entries = demoEntries(script, size);
+    const options = { templateKey, fields: draft.fields, language, now: tx.now, seed };
+    const entries = demoEntries(options, size);
     const began = entries[0]?.occurredAt ?? tx.now;
-    const schedules = demoSchedules(script, began, tx.newId);
-    const details = storyOf(templateKey).details?.(dayOf(momentAt(began)));
+    const schedules = demoSchedules(options, began, tx.newId);
+    const details = demoDataOf(templateKey).details?.(dayOf(momentAt(began)));
     const trackerId = await insertTracker(tx, { ...draft, details }, schedules);
     await insertEntries(tx, trackerId, entries);
-    for (const goal of demoGoals(script)) await addGoal(tx, trackerId, goal);
+    for (const goal of demoGoals(options)) await addGoal(tx, trackerId, goal);
     return trackerId;
   });
 }
@@ -44,5 +44,5 @@ export function seedTracker(
 /** Adds a tracker of each template, with some months of entries and its schedules. */
 export async function seedDemo(ctx: Context, settings: DemoSettings): Promise<void> {
   for (const key of TEMPLATE_KEYS)
-    await seedTracker(ctx, key, { days: storyOf(key).days }, settings);
+    await seedTracker(ctx, key, { days: demoDataOf(key).days }, settings);
 }

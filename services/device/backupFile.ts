@@ -3,7 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import type { ByteSource } from "@/services/backup/encryption";
-import { deleteIfPresent, nameFullDisk } from "@/services/device/files";
+import { deleteIfPresent, detectFullDisk } from "@/services/device/files";
 import { withSystemScreen } from "@/services/device/systemScreen";
 
 export interface MadeFile {
@@ -32,7 +32,7 @@ export async function makeFile(name: string, chunks: AsyncIterable<Uint8Array>):
       handle.close();
     }
   } catch (error) {
-    const named = nameFullDisk(error);
+    const named = detectFullDisk(error);
     deleteIfPresent(folder);
     throw named;
   }

@@ -16,7 +16,7 @@ export function deleteIfPresent(item: File | Directory): void {
 const LOW_SPACE_BYTES = 1024 * 1024;
 
 /** The system words a full disk in the user's language, or as a plain I/O error, so this looks. */
-export function nameFullDisk(error: unknown, bytesWanted = 0): unknown {
+export function detectFullDisk(error: unknown, bytesWanted = 0): unknown {
   const isFull = Paths.availableDiskSpace < bytesWanted + LOW_SPACE_BYTES;
   return isFull ? new StorageError("full", String(error)) : error;
 }
@@ -35,7 +35,7 @@ export const files: FileStore = {
       if (file.size !== bytes.length) throw new Error("The file was cut short");
     } catch (error) {
       deleteIfPresent(file);
-      throw nameFullDisk(error, bytes.length);
+      throw detectFullDisk(error, bytes.length);
     }
   },
   delete: async (name) => deleteIfPresent(new File(folder(), name)),

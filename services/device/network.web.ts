@@ -1,9 +1,9 @@
 // netinfo listens only to `navigator.connection` where there is one, which can miss going offline.
 export function watchConnection(listener: (isConnected: boolean) => void): () => void {
   const watch = new AbortController();
-  const tell = () => listener(navigator.onLine);
+  const reportConnection = () => listener(navigator.onLine);
   for (const event of ["online", "offline"])
-    addEventListener(event, tell, { signal: watch.signal });
-  tell();
+    addEventListener(event, reportConnection, { signal: watch.signal });
+  reportConnection();
   return () => watch.abort();
 }

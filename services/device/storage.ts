@@ -7,9 +7,9 @@ import { storageName } from "@/services/device/demo";
 import {
   databaseFolder,
   deleteIfPresent,
+  detectFullDisk,
   eraseFiles,
   files,
-  nameFullDisk,
 } from "@/services/device/files";
 import { eraseSecrets, secrets } from "@/services/device/secrets";
 import { DATABASE_KEY, readWrappedKeys } from "@/services/device/wrappedKeys";
@@ -64,7 +64,7 @@ export async function openStorage(): Promise<Facilities> {
     await driver.query("select count(*) from sqlite_master", []);
   } catch (error) {
     await driver.close();
-    throw error instanceof StartupFailure ? error : nameFullDisk(error);
+    throw error instanceof StartupFailure ? error : detectFullDisk(error);
   }
   return { driver, secrets, files };
 }

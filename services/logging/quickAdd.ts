@@ -1,5 +1,5 @@
 import type { Field, Values } from "@/constants/model";
-import { isSubject } from "@/services/logging/suggestions";
+import { isNamingField } from "@/services/logging/suggestions";
 import {
   isEmptyValue,
   isRequired,
@@ -66,7 +66,7 @@ export function planOf(fields: readonly Field[], values: Values): "save" | "time
   const durations = shown.filter((field) => field.type === "duration");
   const isTimed = durations.some((field) => field.showWhen || field.required || field === shown[0]);
   const missing = missingFields(fields, values);
-  if (missing.some(isSubject)) return "editor";
+  if (missing.some(isNamingField)) return "editor";
   if (isTimed && durations.every((field) => empty.includes(field))) return "timer";
   if (missing.length > 0) return "editor";
   // An entry that would say nothing, such as Growth with no measurement, needs the editor too.

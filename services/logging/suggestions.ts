@@ -17,9 +17,10 @@ export const isSharedMeter = ({ type, aggregate, showWhen }: Field): boolean =>
   type === "number" && aggregate === "reading" && Number(showWhen?.options.length) > 1;
 
 /** The templates' texts that say what an entry's numbers are of. */
-const SUBJECT_KEYS = ["medicine", "exercise", "symptom"];
+const NAMING_FIELD_KEYS = ["medicine", "exercise", "symptom"];
 
-export const isSubject = ({ key }: Field): boolean => key !== null && SUBJECT_KEYS.includes(key);
+export const isNamingField = ({ key }: Field): boolean =>
+  key !== null && NAMING_FIELD_KEYS.includes(key);
 
 /** The entries that a field draws on. One medicine's dose is never offered for another. */
 export function sourcesFor(
@@ -28,7 +29,7 @@ export function sourcesFor(
   recent: Values[],
   current: Values,
 ): Values[] {
-  const subject = shownFields(fields, current).find(isSubject);
+  const subject = shownFields(fields, current).find(isNamingField);
   if (!subject || field.type !== "number") return recent;
   const nameIn = (values: Values) => foldText(String(values[subject.id] ?? ""));
   return recent.filter((values) => nameIn(values) === nameIn(current));

@@ -4,7 +4,12 @@ import type { Criterion } from "@/constants/schedule";
 import type { Session } from "@/db/database";
 import type { StoredTracker } from "@/db/trackers";
 import { minuteOf } from "@/services/medicines/asNeeded";
-import { type Conflict, conflictsOf, medicineIn, reachOf } from "@/services/medicines/conflicts";
+import {
+  type Conflict,
+  conflictsOf,
+  conflictWindowOf,
+  medicineIn,
+} from "@/services/medicines/conflicts";
 import { medicineMatch } from "@/services/medicines/fields";
 import { readAnswers } from "@/services/schedules/answers";
 import { findLogged, type Logged, upToNow } from "@/services/schedules/history";
@@ -49,7 +54,7 @@ export async function listClashes(session: Session, tracker: StoredTracker): Pro
     if (!medicine) continue;
     let history = histories.find((one) => isSameMatch(one, medicine));
     if (!history) {
-      const span = upToNow(now - SHOWN_FOR - reachOf(fields, medicine), now);
+      const span = upToNow(now - SHOWN_FOR - conflictWindowOf(fields, medicine), now);
       const { match } = medicine;
       history = { match, doses: await findLogged(session, tracker, match, span) };
       histories.push(history);

@@ -46,7 +46,7 @@ export function medicineIn(
 }
 
 /** How far from a dose another can matter. */
-export function reachOf(fields: readonly Field[], { schedules }: Medicine): number {
+export function conflictWindowOf(fields: readonly Field[], { schedules }: Medicine): number {
   const reaches = schedules.map((schedule) => {
     const rule = ruleInForce(fields, schedule);
     if (rule.type === "every") return periodOf(rule);

@@ -1,7 +1,12 @@
 import type { Entry } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { findTracker } from "@/db/trackers";
-import { type Conflict, conflictsOf, medicineIn, reachOf } from "@/services/medicines/conflicts";
+import {
+  type Conflict,
+  conflictsOf,
+  conflictWindowOf,
+  medicineIn,
+} from "@/services/medicines/conflicts";
 import { findLogged, type Logged } from "@/services/schedules/history";
 import type { SyncStatus } from "@/services/sync";
 import { MINUTE, offsetAt } from "@/utils/time";
@@ -32,7 +37,7 @@ export async function checkDose(
   const medicine = tracker && medicineIn(tracker, draft.values);
   if (!tracker || !medicine || draft.skipped) return null;
   const { occurredAt, values } = draft;
-  const reach = reachOf(tracker.fields, medicine);
+  const reach = conflictWindowOf(tracker.fields, medicine);
   const span = { from: occurredAt - reach, to: occurredAt + reach };
   const near = await findLogged(session, tracker, medicine.match, span);
   const stored = near.find(({ id }) => id === draft.id);

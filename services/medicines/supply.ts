@@ -3,7 +3,7 @@ import type { Rule, Schedule, Supply } from "@/constants/schedule";
 import type { Session } from "@/db/database";
 import type { StoredTracker } from "@/db/trackers";
 import { doseOf } from "@/services/medicines/dose";
-import { tallyLogged, upToNow } from "@/services/schedules/history";
+import { countLoggedValues, upToNow } from "@/services/schedules/history";
 import { dayAt, type Occurrence } from "@/services/schedules/occurrences";
 
 export interface SupplyStatus {
@@ -30,7 +30,7 @@ export async function supplyLeft(session: Session, tracker: StoredTracker, sched
   if (!supply) return null;
   const span = upToNow(supply.countedAt + 1, session.now);
   let left = supply.amount;
-  for (const { values, count } of await tallyLogged(session, tracker, match, span)) {
+  for (const { values, count } of await countLoggedValues(session, tracker, match, span)) {
     left -= count * usedBy(tracker.fields, schedule, supply, values);
   }
   return Math.max(0, rounded(left));

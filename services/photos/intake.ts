@@ -5,7 +5,7 @@ import type { PhotoDraft } from "@/services/logging/entries";
 import { writePhoto } from "@/services/photos/photoFiles";
 import type { Jpeg } from "@/services/photos/size";
 
-export type IntakeTrouble = "notPicture" | "tooLarge" | "tooMany" | "storageFull" | "notSaved";
+export type IntakeFailure = "notPicture" | "tooLarge" | "tooMany" | "storageFull" | "notSaved";
 
 /** The device's means of reading a picked picture, and of deleting the picker's plain copy. */
 interface PictureSource {
@@ -13,7 +13,7 @@ interface PictureSource {
   discard(uri: string): void;
 }
 
-async function keepPicture(ctx: Context, jpeg: Jpeg | null): Promise<PhotoDraft | IntakeTrouble> {
+async function keepPicture(ctx: Context, jpeg: Jpeg | null): Promise<PhotoDraft | IntakeFailure> {
   if (!jpeg) return "notPicture";
   const { bytes, width, height } = jpeg;
   if (bytes.length > LIMITS.photoBytes) return "tooLarge";
@@ -25,14 +25,14 @@ async function keepPicture(ctx: Context, jpeg: Jpeg | null): Promise<PhotoDraft 
 }
 
 /** Stores as many picked pictures as there is `room` for. One that fails costs none of the others. */
-export async function keepPictures(
+export async function storePictures(
   ctx: Context,
   uris: string[],
   room: number,
   source: PictureSource,
 ) {
   const photos: PhotoDraft[] = [];
-  let trouble: IntakeTrouble | null = null;
+  let trouble: IntakeFailure | null = null;
   for (const uri of uris) {
     const kept =
       photos.length < room

@@ -1,7 +1,7 @@
 import { bytesToHex, hexToBytes, randomBytes } from "@noble/hashes/utils.js";
 import type { Context } from "@/services/context";
 import { openChunks, sealChunks } from "@/services/crypto/chunks";
-import { spareNewFile } from "@/services/photos/sweep";
+import { protectNewFile } from "@/services/photos/sweep";
 import { createQueue } from "@/utils/queue";
 
 export const PHOTO_KEY = "photos.key";
@@ -23,7 +23,7 @@ export const ensurePhotoKey = (ctx: Context) =>
 export async function writePhoto(ctx: Context, plain: Uint8Array): Promise<string> {
   const localPath = ctx.newId();
   const sealed = await sealChunks(await ensurePhotoKey(ctx), plain, bindingOf(localPath));
-  spareNewFile(ctx, localPath);
+  protectNewFile(ctx, localPath);
   await ctx.files.write(localPath, sealed);
   return localPath;
 }

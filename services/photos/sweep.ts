@@ -22,7 +22,7 @@ function claimsOf({ files }: Context): Claims {
   return claims;
 }
 
-export const spareNewFile = (ctx: Context, name: string): void =>
+export const protectNewFile = (ctx: Context, name: string): void =>
   void claimsOf(ctx).fresh.add(name);
 
 /** Keeps an open editor's files, saved or not, until the returned function is called. */

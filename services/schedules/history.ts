@@ -63,7 +63,7 @@ export async function findLogged(
 }
 
 /** The values of the matching entries that were not skipped, each with how many hold them. */
-export async function tallyLogged(
+export async function countLoggedValues(
   session: Session,
   tracker: StoredTracker,
   match: readonly Criterion[],

@@ -13,10 +13,10 @@ import { asNeededStatus, leastGapOf } from "@/services/medicines/asNeeded";
 import { readAnswers, stillOnKey } from "@/services/schedules/answers";
 import { dateStatus, settledFrom } from "@/services/schedules/dates";
 import {
+  countLoggedValues,
   findLogged,
   type Logged,
   latestFinder,
-  tallyLogged,
   upToNow,
 } from "@/services/schedules/history";
 import { intervalLookBack, intervalStatus, periodOf } from "@/services/schedules/interval";
@@ -68,7 +68,7 @@ export async function countDone(
 ): Promise<number> {
   if (count === null) return 0;
   const span = upToNow(startDay === null ? since : startOfDay(startDay), session.now);
-  return sum((await tallyLogged(session, tracker, match, span)).map((tally) => tally.count));
+  return sum((await countLoggedValues(session, tracker, match, span)).map((tally) => tally.count));
 }
 
 /** Returns a function that tells how a schedule stands, or null if it has nothing to go by. */

@@ -94,7 +94,7 @@ export function kindFormProblems(form: KindForm, kind: string): Problem[] {
 }
 
 /** Gives a kind from `startKind` the stored value that any option typed with its label gets. */
-export function settleKind(fields: FieldDraft[], kind: string): FieldDraft[] {
+export function assignKindValue(fields: FieldDraft[], kind: string): FieldDraft[] {
   const kindField = kindFieldOf(fields);
   if (!kindField) return fields;
   const { [kind]: label = "", ...optionLabels } = kindField.optionLabels;

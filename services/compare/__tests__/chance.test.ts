@@ -1,5 +1,5 @@
 import { probit } from "simple-statistics";
-import { compare, isLink } from "@/services/compare/comparisons";
+import { compare, isAssociated } from "@/services/compare/comparisons";
 import { seededRandom } from "@/services/demo/random";
 
 const [HISTORIES, DAYS, FACTORS] = [200, 90, 20];
@@ -47,7 +47,7 @@ function linksIn(seed, { difference = 0, daysLater = 0, isSymptom = false } = {}
     sources: new Map(),
   };
   return compare(history, outcome).flatMap(({ figure, splits }) =>
-    splits.filter(isLink).map(({ timing, verdict }) => `${figure.id} ${timing} ${verdict}`),
+    splits.filter(isAssociated).map(({ timing, verdict }) => `${figure.id} ${timing} ${verdict}`),
   );
 }
 

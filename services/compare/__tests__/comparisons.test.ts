@@ -5,7 +5,7 @@ import {
   testContext,
   valuesOf,
 } from "@/__tests__/helpers/testContext";
-import { compare, isLink } from "@/services/compare/comparisons";
+import { compare, isAssociated } from "@/services/compare/comparisons";
 import { firstOutcome, loadHistory, outcomesOf } from "@/services/compare/history";
 import { overlayOf } from "@/services/compare/overlay";
 import { seedTracker } from "@/services/demo/seed";
@@ -131,7 +131,9 @@ test("the demo shows what its story holds", async () => {
   const id = await seedTracker(ctx, "me", { days: 120 }, { language: "en", region: METRIC });
   const { history, against } = await historyOf(ctx, [await loadTracker(ctx, id)]);
   const links = (name) =>
-    Object.entries(against(name)).flatMap(([label, splits]) => (splits.some(isLink) ? label : []));
+    Object.entries(against(name)).flatMap(([label, splits]) =>
+      splits.some(isAssociated) ? label : [],
+    );
   expect(firstOutcome(history, id).label).toBe("Mood");
   expect(links("Mood")).toContain("Friends");
   expect(links("Headache")).toContainEqual(expect.stringMatching(/^Sleep under/));

@@ -12,8 +12,8 @@ import {
   withPlace,
 } from "@/services/logging/buttonLayout";
 import { buttonId } from "@/services/logging/quickAdd";
+import { siblingCopiesFor } from "@/services/logging/siblingCopies";
 import { eraseTracker } from "@/services/logging/trackerTrash";
-import { twinsFor } from "@/services/logging/twins";
 import { setToRepeat, usualValues } from "@/services/logging/usual";
 import { deleteTracker } from "@/services/trackers/trackers";
 import { customTracker, field, wording } from "./support";
@@ -153,7 +153,7 @@ test("an entry is offered to its template's other trackers, unless it is a dose 
   const [ctx, ada] = await start("baby");
   const [ben, me] = [await templateTracker(ctx, "baby"), await templateTracker(ctx, "me")];
   const all = [ada, ben, me, { ...ben, id: "theirs", role: "viewer" }];
-  const twins = (byKey) => twinsFor(ada, all, valuesOf(ada, byKey));
+  const twins = (byKey) => siblingCopiesFor(ada, all, valuesOf(ada, byKey));
   expect(twins(BOTTLE)).toEqual([{ tracker: ben, values: valuesOf(ben, BOTTLE) }]);
   expect(twins({ type: "medicine", medicine: "Syrup" })).toEqual([]);
   expect(twins({ type: "growth", weight: 4 })).toEqual([]);

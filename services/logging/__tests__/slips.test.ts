@@ -7,7 +7,7 @@ import {
 } from "@/__tests__/helpers/testContext";
 import { wording } from "@/services/logging/__tests__/support";
 import { valueText } from "@/services/logging/describe";
-import { findSlips } from "@/services/logging/slips";
+import { findLikelyTypos } from "@/services/logging/typos";
 import { DAY } from "@/utils/time";
 
 const US = { system: "us", currency: "$" };
@@ -45,12 +45,12 @@ test.each([
   const tracker = await templateTracker(ctx, key, region);
   for (const earlier of history) await log(ctx, tracker, earlier);
   const entry = { id: "new", occurredAt: ctx.now() + DAY, values: valuesOf(tracker, typed) };
-  const slips = await ctx.db.read((session) => findSlips(session, tracker, entry));
+  const slips = await ctx.db.read((session) => findLikelyTypos(session, tracker, entry));
   const texts = slips.map(
     ({ field, likely }) => likely && valueText(wording, field, likely).replace(/\s/g, " "),
   );
   expect(texts).toEqual(offers);
-  expect(await ctx.db.read((session) => findSlips(session, tracker, entry, entry.values))).toEqual(
-    [],
-  );
+  expect(
+    await ctx.db.read((session) => findLikelyTypos(session, tracker, entry, entry.values)),
+  ).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { keepHouse } from "@/services/housekeeping";
 import { saveEntry } from "@/services/logging/entries";
 import { deleteEntry, eraseEntry, eraseExpiredTrash } from "@/services/logging/trash";
 import { memoryStore } from "@/services/nodeContext";
-import { keepPictures } from "@/services/photos/intake";
+import { storePictures } from "@/services/photos/intake";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { keptSize } from "@/services/photos/size";
 import { holdFiles, SWEEP_DELAY_MS, sweepPhotos } from "@/services/photos/sweep";
@@ -135,7 +135,7 @@ describe("taking pictures in", () => {
       const bytes = uri === "huge" ? new Uint8Array(LIMITS.photoBytes + 1) : picture(uri);
       return { bytes, width: 4, height: 3 };
     };
-    const { photos, trouble } = await keepPictures(ctx, uris, room, { toJpeg, discard });
+    const { photos, trouble } = await storePictures(ctx, uris, room, { toJpeg, discard });
     expect(discard.mock.calls.flat()).toEqual(uris);
     return [photos.length, trouble];
   }

@@ -12,7 +12,7 @@ import {
   textWidth,
   wrapCells,
 } from "@/services/report/pdf/boxes";
-import { type Kit, plotBoxes, rhythmBoxes } from "@/services/report/pdf/charts";
+import { type DrawingTools, plotBoxes, rhythmBoxes } from "@/services/report/pdf/charts";
 
 const BETWEEN = 6;
 
@@ -21,7 +21,7 @@ const WIDEST_CAPTION = 75;
 
 /** Labelled values, side by side as far as they fit. */
 export function figureBoxes(
-  { theme, words }: Kit,
+  { theme, words }: DrawingTools,
   figures: Figure[],
   width: number,
   between = 10,
@@ -49,7 +49,7 @@ export function figureBoxes(
 /** In a list at least this wide, a row's note sits beside its label and not under it. */
 const WIDE_LIST = 400;
 
-function listBoxes({ theme, words }: Kit, rows: Figure[], width: number): Box[] {
+function listBoxes({ theme, words }: DrawingTools, rows: Figure[], width: number): Box[] {
   const isWide = width >= WIDE_LIST;
   const columns = isWide ? 3 : 2;
   const room = (width - BETWEEN * (columns - 1)) / columns;
@@ -66,7 +66,7 @@ function listBoxes({ theme, words }: Kit, rows: Figure[], width: number): Box[] 
   });
 }
 
-function shareBoxes({ theme, words }: Kit, { parts }: Shares, width: number): Box[] {
+function shareBoxes({ theme, words }: DrawingTools, { parts }: Shares, width: number): Box[] {
   const [labelWidth, valueWidth] = [width * 0.6, width * 0.4];
   return parts.flatMap(({ label, amount, share }) => {
     const value = words.word([amount, words.format.percent(share)]);
@@ -86,32 +86,36 @@ function shareBoxes({ theme, words }: Kit, { parts }: Shares, width: number): Bo
   });
 }
 
-function chartBoxes(kit: Kit, chart: Chart | null, width: number): Box[] {
+function chartBoxes(tools: DrawingTools, chart: Chart | null, width: number): Box[] {
   switch (chart?.type) {
     case "bars":
     case "line":
-      return plotBoxes(kit, chart, width);
+      return plotBoxes(tools, chart, width);
     case "rhythm":
-      return rhythmBoxes(kit, chart, width);
+      return rhythmBoxes(tools, chart, width);
     case "shares":
-      return shareBoxes(kit, chart, width);
+      return shareBoxes(tools, chart, width);
     case "list":
-      return listBoxes(kit, chart.rows, width);
+      return listBoxes(tools, chart.rows, width);
     default:
       return [];
   }
 }
 
 /** Its title, figures and picture stay on one page; a list can run on. */
-function cardBoxes(kit: Kit, { title, figures, chart, note = "" }: Section, width: number) {
-  const { theme, words } = kit;
+function cardBoxes(
+  tools: DrawingTools,
+  { title, figures, chart, note = "" }: Section,
+  width: number,
+) {
+  const { theme, words } = tools;
   const top = [
     ...textLines(words.word(title), theme.cardTitle, width),
     gap(3),
-    ...figureBoxes(kit, figures, width),
+    ...figureBoxes(tools, figures, width),
   ];
   const explanation = textLines(words.word(note), theme.caption, width);
-  return headed(top, [...chartBoxes(kit, chart, width), stack([gap(2), ...explanation])]);
+  return headed(top, [...chartBoxes(tools, chart, width), stack([gap(2), ...explanation])]);
 }
 
 const COLUMN_GAP = 22;
@@ -123,14 +127,14 @@ export interface CardRow {
 }
 
 /** Cards two abreast. A daily rhythm or a long list takes the whole width. */
-export function cardRows(kit: Kit, sections: Section[], width: number): CardRow[] {
+export function cardRows(tools: DrawingTools, sections: Section[], width: number): CardRow[] {
   const half = (width - COLUMN_GAP) / 2;
   const rows: CardRow[] = [];
   let open: { row: CardRow; left: Box[] } | null = null;
   for (const section of sections) {
-    const boxes = section.chart?.type === "rhythm" ? null : cardBoxes(kit, section, half);
+    const boxes = section.chart?.type === "rhythm" ? null : cardBoxes(tools, section, half);
     if (!boxes || stack(boxes).height > TALLEST_HALF) {
-      rows.push({ sections: [section], boxes: cardBoxes(kit, section, width) });
+      rows.push({ sections: [section], boxes: cardBoxes(tools, section, width) });
     } else if (open) {
       const cells = [open.left, boxes].map((card) => ({ width: half, boxes: card }));
       open.row.sections.push(section);

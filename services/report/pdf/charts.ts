@@ -17,7 +17,7 @@ import type { ReportWords } from "@/services/report/words";
 import { DAY, HOUR } from "@/utils/time";
 
 /** What every part of a report is drawn with. */
-export interface Kit {
+export interface DrawingTools {
   theme: PrintTheme;
   words: ReportWords;
 }
@@ -96,7 +96,7 @@ const drawLines: Marks = (pen, plot, area, yOf, colors) => {
   });
 };
 
-export function plotBoxes({ theme, words }: Kit, plot: Plot, width: number): Box[] {
+export function plotBoxes({ theme, words }: DrawingTools, plot: Plot, width: number): Box[] {
   const axis = valueAxis(plot);
   const labels = axis.ticks.map((tick) => words.format.number(tick, 6));
   const gutter = Math.max(...labels.map((label) => textWidth(label, theme.caption))) + 4;
@@ -133,7 +133,7 @@ export function plotBoxes({ theme, words }: Kit, plot: Plot, width: number): Box
 
 const RHYTHM = { gutter: 38, rowHeight: 9, band: 5 };
 
-export function rhythmBoxes({ theme, words }: Kit, rhythm: Rhythm, width: number): Box[] {
+export function rhythmBoxes({ theme, words }: DrawingTools, rhythm: Rhythm, width: number): Box[] {
   const { rows, dayStartHour } = rhythm;
   const { gutter, rowHeight, band } = RHYTHM;
   const dayWidth = width - gutter;

@@ -6,9 +6,9 @@ import type { Size } from "@/services/photos/size";
 import type { Fonts, Gallery, ReportContent, Table } from "@/services/report/model";
 import { gap, headed, rule, sideBySide, stack, textLines } from "@/services/report/pdf/boxes";
 import { cardRows, figureBoxes } from "@/services/report/pdf/cards";
-import type { Kit } from "@/services/report/pdf/charts";
+import type { DrawingTools } from "@/services/report/pdf/charts";
 import { Pages } from "@/services/report/pdf/pages";
-import { type CaptionedImage, PHOTOS_ABREAST, photoRow } from "@/services/report/pdf/photos";
+import { type CaptionedImage, PHOTOS_PER_ROW, photoRow } from "@/services/report/pdf/photos";
 import { tableLayout } from "@/services/report/pdf/tables";
 import { createPrintTheme } from "@/services/report/pdf/theme";
 import { Typeface } from "@/services/report/pdf/typeface";
@@ -24,7 +24,7 @@ export interface Printing {
   advance(fraction: number): Promise<void>;
 }
 
-interface Writer extends Kit, Pick<Printing, "readPhoto"> {
+interface Writer extends DrawingTools, Pick<Printing, "readPhoto"> {
   document: PDFDocument;
   pages: Pages;
   did(work: number): Promise<void>;
@@ -109,9 +109,9 @@ async function addTopics(writer: Writer, sections: Section[]) {
 async function addGallery(writer: Writer, { title, photos }: Gallery): Promise<number> {
   const { document, pages } = writer;
   let missing = 0;
-  for (let at = 0; at < photos.length; at += PHOTOS_ABREAST) {
+  for (let at = 0; at < photos.length; at += PHOTOS_PER_ROW) {
     const images: CaptionedImage[] = [];
-    for (const { caption, localPath } of photos.slice(at, at + PHOTOS_ABREAST)) {
+    for (const { caption, localPath } of photos.slice(at, at + PHOTOS_PER_ROW)) {
       const bytes = localPath ? await writer.readPhoto(localPath) : null;
       // Another member's device may have sent something that is no JPEG.
       const image = bytes && (await document.embedJpg(bytes).catch(() => null));

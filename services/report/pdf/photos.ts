@@ -1,8 +1,8 @@
 import type { PDFImage } from "@cantoo/pdf-lib";
 import { type Box, gap, sideBySide, textLines } from "@/services/report/pdf/boxes";
-import type { Kit } from "@/services/report/pdf/charts";
+import type { DrawingTools } from "@/services/report/pdf/charts";
 
-export const PHOTOS_ABREAST = 2;
+export const PHOTOS_PER_ROW = 2;
 const BETWEEN = 16;
 /** Two rows to a page, which leaves a receipt large enough to read. */
 const TALLEST = 290;
@@ -18,8 +18,12 @@ function imageBox(image: PDFImage, width: number): Box {
   return { height: size.height, draw: (pen, x, y) => pen.image(image, { x, y, ...size }) };
 }
 
-export function photoRow({ theme, words }: Kit, photos: CaptionedImage[], pageWidth: number): Box {
-  const width = (pageWidth - BETWEEN * (PHOTOS_ABREAST - 1)) / PHOTOS_ABREAST;
+export function photoRow(
+  { theme, words }: DrawingTools,
+  photos: CaptionedImage[],
+  pageWidth: number,
+): Box {
+  const width = (pageWidth - BETWEEN * (PHOTOS_PER_ROW - 1)) / PHOTOS_PER_ROW;
   const cells = photos.map(({ caption, image }) => ({
     width,
     boxes: [

@@ -3,7 +3,7 @@ import type { Logged } from "@/db/insights";
 import type { Amount } from "@/services/insights/model";
 import { amountOf } from "@/services/insights/phrases";
 import { dataOf, ratio, storedNumber, totalOf } from "@/services/insights/series";
-import { inDrivingOrder, soundReadings } from "@/services/templates/car/odometer";
+import { inDrivingOrder, orderedReadings } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 
@@ -35,7 +35,7 @@ export function energyUse(fields: readonly Field[], entries: readonly Logged[]):
   const all = inDrivingOrder(entries, odometer);
   const firstCharge = all.findIndex(({ entry }) => entry.kind === "charge");
   const stops = firstCharge < 0 ? [] : all.slice(firstCharge);
-  const read = soundReadings(stops);
+  const read = orderedReadings(stops);
   const [first, last] = [read[0], read.at(-1)];
   if (!odometer || !energy || !first || !last) return null;
   const between = stops.slice(stops.indexOf(first) + 1, stops.indexOf(last) + 1);

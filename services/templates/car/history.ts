@@ -8,7 +8,7 @@ import { LOOK_BACK } from "@/services/insights/recent";
  * A span's entries with their neighbours on both sides, oldest first: its first tank and its first
  * kilometres began before it, and a later odometer can show that one within it was mistyped.
  */
-export async function withNeighbours(
+export async function withAdjacentEntries(
   session: Session,
   tracker: TrackerWithFields,
   { from, to }: Span,

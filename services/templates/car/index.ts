@@ -1,5 +1,5 @@
 import { TRACKER_COLORS } from "@/constants/themes";
-import { carStory } from "@/services/templates/car/demo";
+import { carDemo } from "@/services/templates/car/demo";
 import { chargingQuickAdds } from "@/services/templates/car/drive";
 import { carFields } from "@/services/templates/car/fields";
 import { carImportHints } from "@/services/templates/car/importHints";
@@ -55,6 +55,6 @@ export const car: Template = {
   rows: () => carRows,
   report: () => carReport,
   insights: () => carInsights,
-  demo: () => carStory,
+  demo: () => carDemo,
   importHints: () => carImportHints,
 };

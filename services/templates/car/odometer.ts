@@ -53,7 +53,7 @@ export function inDrivingOrder(entries: readonly Logged[], field: Field | undefi
 }
 
 /** The stops with an odometer that is in order. */
-export const soundReadings = (stops: readonly Stop[]): Stop[] =>
+export const orderedReadings = (stops: readonly Stop[]): Stop[] =>
   stops.filter(({ odometer, isOutOfOrder }) => odometer !== null && !isOutOfOrder);
 
 /** Kilometres for each day of a span: what lies between two readings is spread evenly. */
@@ -75,7 +75,7 @@ export function dailyDistances(stops: readonly Stop[], span: Span): Datum[] {
 
 /** The entries after the first odometer reading, up to the day of the last one. */
 export function entriesWhileMeasured(stops: readonly Stop[]): Logged[] {
-  const readings = soundReadings(stops);
+  const readings = orderedReadings(stops);
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last) return [];
   return stops

@@ -16,9 +16,9 @@ import { dataOf, groupBy, ofKind, ratio, sharesOf, totalOf } from "@/services/in
 import { analyseFills, withoutRepeats } from "@/services/templates/car/fills";
 import {
   inDrivingOrder,
+  orderedReadings,
   perDistanceMeasure,
   perMonth,
-  soundReadings,
 } from "@/services/templates/car/odometer";
 import { numberDetail } from "@/services/templates/detailValue";
 import { fieldByKey } from "@/services/trackers/fields";
@@ -60,7 +60,7 @@ export async function ownershipSection(scope: Scope, cost: Field): Promise<Secti
   const total = sum(parts.map(({ value }) => value));
 
   const odometer = fieldByKey(tracker.fields, "odometer");
-  const last = soundReadings(inDrivingOrder(entries, odometer)).at(-1);
+  const last = orderedReadings(inDrivingOrder(entries, odometer)).at(-1);
   const driven =
     odometer && last && purchase.odometer !== null
       ? fromBase(Number(last.odometer) - purchase.odometer, odometer.unit)

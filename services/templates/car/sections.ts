@@ -26,7 +26,7 @@ import {
   withoutRepeats,
 } from "@/services/templates/car/fills";
 import { economySection, fillsSection } from "@/services/templates/car/fuelSections";
-import { withNeighbours } from "@/services/templates/car/history";
+import { withAdjacentEntries } from "@/services/templates/car/history";
 import {
   carMeasure,
   dailyDistances,
@@ -150,7 +150,7 @@ async function carSections(whole: Scope): Promise<Section[]> {
   const [odometer, volume, energy, cost] = ["odometer", "volume", "energy", "cost"].map((key) =>
     fieldByKey(fields, key),
   );
-  const fuel = await withNeighbours(
+  const fuel = await withAdjacentEntries(
     session,
     tracker,
     period,
@@ -162,7 +162,7 @@ async function carSections(whole: Scope): Promise<Section[]> {
   const scope = { ...whole, entries: withoutRepeats(whole.entries, fills) };
   await pause();
   const stops = inDrivingOrder(
-    await withNeighbours(session, tracker, period, scope.entries),
+    await withAdjacentEntries(session, tracker, period, scope.entries),
     odometer,
   );
   await pause();

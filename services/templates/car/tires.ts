@@ -5,7 +5,7 @@ import { amountOf, say, sentences } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
 import type { Scope } from "@/services/insights/scope";
 import { groupBy, storedNumber } from "@/services/insights/series";
-import { carMeasure, inDrivingOrder, soundReadings } from "@/services/templates/car/odometer";
+import { carMeasure, inDrivingOrder, orderedReadings } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
@@ -15,7 +15,7 @@ import { foldText } from "@/utils/text";
 const MOST_FITTINGS = 100;
 
 const lastReading = (entries: readonly Logged[], odometer: Field) =>
-  soundReadings(inDrivingOrder(entries, odometer)).at(-1)?.odometer ?? null;
+  orderedReadings(inDrivingOrder(entries, odometer)).at(-1)?.odometer ?? null;
 
 /** A set is on the car from the service that names it until a service names another. `services` is newest first. */
 export async function tiresSection(

@@ -1,5 +1,5 @@
 import { TRACKER_COLORS } from "@/constants/themes";
-import { meStory } from "@/services/templates/me/demo";
+import { meDemo } from "@/services/templates/me/demo";
 import { meFields } from "@/services/templates/me/fields";
 import { meImportHints } from "@/services/templates/me/importHints";
 import { meReport } from "@/services/templates/me/report";
@@ -48,6 +48,6 @@ export const me: Template = {
   sets: () => meSets,
   report: () => meReport,
   insights: () => meInsights,
-  demo: () => meStory,
+  demo: () => meDemo,
   importHints: () => meImportHints,
 };

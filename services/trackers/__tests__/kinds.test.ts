@@ -4,13 +4,13 @@ import { field } from "@/services/logging/__tests__/support";
 import { setArchived } from "@/services/trackers/fieldList";
 import { fieldByKey, kindFieldOf } from "@/services/trackers/fields";
 import {
+  assignKindValue,
   fieldsOfForm,
   fieldsOfKind,
   fieldsOfNoKind,
   kindFormOf,
   kindFormProblems,
   removeKind,
-  settleKind,
   shareFields,
   startKind,
 } from "@/services/trackers/kinds";
@@ -29,7 +29,7 @@ function addKind(before, form, ...labels) {
   const own = labels.map((label) => field(label, "number", { showWhen }));
   const edited = { ...kindFormOf([...fields, ...own], kind), ...form };
   const problems = kindFormProblems(edited, kind).map(({ code }) => code);
-  return { problems, fields: settleKind(fieldsOfForm(edited, kind), kind) };
+  return { problems, fields: assignKindValue(fieldsOfForm(edited, kind), kind) };
 }
 
 test("a first kind brings its select, its look and its fields", () => {

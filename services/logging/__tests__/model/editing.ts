@@ -4,9 +4,9 @@ import { withPicked } from "@/components/ui/dateTime";
 import { check, timedSeconds } from "@/services/logging/__tests__/model/world";
 import { saveEdits } from "@/services/logging/edits";
 import { entryOf, formProblems, repeatOf } from "@/services/logging/form";
-import { findSlips } from "@/services/logging/slips";
 import { withEnd, withInputs, withStart } from "@/services/logging/span";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
+import { findLikelyTypos } from "@/services/logging/typos";
 import { ratingRange, ratingSteps, shownFields } from "@/services/trackers/fields";
 import { restoreReplacedVersion } from "@/services/versions/conflicts";
 import { DAY, HOUR, MINUTE, momentAt, wallClock, withWallClock } from "@/utils/time";
@@ -197,7 +197,7 @@ export const editing = {
       occurredAt: ctx.now(),
       values: { Type: "Check", [weight.id]: 1e7 * values[weight.id] },
     };
-    const slips = await ctx.db.read((session) => findSlips(session, tracker, slipped));
+    const slips = await ctx.db.read((session) => findLikelyTypos(session, tracker, slipped));
     check(slips.length === 1, "A likely slip gets a question", slipped);
   },
 };

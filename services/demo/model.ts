@@ -24,7 +24,7 @@ export interface DemoSchedule {
   supply?: Omit<Supply, "countedAt">;
 }
 
-export interface Setting {
+export interface DemoInput {
   random: Random;
   words: DemoWords;
   from: Day;
@@ -32,12 +32,12 @@ export interface Setting {
 }
 
 /** A template's made-up entries and schedules. Entries may run past the present; those are left out. */
-export interface Story {
+export interface DemoData {
   /** How many days the demo holds. */
   days: number;
   /** A little under the real rate, so that days worked out from it hold enough entries. */
   entriesPerDay: number;
-  entries(setting: Setting): Iterable<DemoEntry>;
+  entries(input: DemoInput): Iterable<DemoEntry>;
   details?(firstDay: Day): Details;
   /** Each names its fields by key. */
   goals?: (Omit<GoalInput, "fieldIds"> & { fields: string[] })[];

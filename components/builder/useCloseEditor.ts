@@ -7,7 +7,7 @@ import type { DraftFields } from "@/stores/fieldEditing";
 import { showSnackbar } from "@/stores/snackbar";
 
 /** How the editor of a field or a kind closes, with the changed fields for the screen beneath. */
-export function useHandBack({ fields, onChange }: Omit<DraftFields, "saved">, isDirty: boolean) {
+export function useCloseEditor({ fields, onChange }: Omit<DraftFields, "saved">, isDirty: boolean) {
   const { t } = useTranslation();
   const release = useDiscardGuard(isDirty);
   const hasLeft = useRef(false);

@@ -9,7 +9,10 @@ let last = { control: "", pageX: 0, pageY: 0, timestamp: Number.NEGATIVE_INFINIT
  * The second half of a double tap, landing on a control that has taken the place of the one that
  * was meant: Save gives way to Add entry, and a field's Done to the Builder's Save.
  */
-export function isStrayTap(control: string, { nativeEvent }: GestureResponderEvent): boolean {
+export function isMisplacedDoubleTap(
+  control: string,
+  { nativeEvent }: GestureResponderEvent,
+): boolean {
   const before = last;
   const { pageX, pageY, timestamp } = nativeEvent;
   last = { control, pageX, pageY, timestamp };

@@ -1,6 +1,6 @@
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useTieText } from "@/components/builder/FieldCard";
+import { useShowWhenText } from "@/components/builder/FieldCard";
 import { ChipGrid, MultiChipGrid } from "@/components/ui/ChipGrid";
 import { ExpandingRow } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -11,7 +11,7 @@ import { optionLabel } from "@/services/trackers/fields";
 const ALWAYS = "";
 
 /** Ties the field to some options of another, so that it shows only for those. */
-export function TieRow({ others }: { others: FieldDraft[] }) {
+export function ShowWhenRow({ others }: { others: FieldDraft[] }) {
   const { t } = useTranslation("builder");
   const { control } = useFormContext<FieldForm>();
   const { field, fieldState } = useController({ control, name: "showWhen" });
@@ -35,7 +35,7 @@ export function TieRow({ others }: { others: FieldDraft[] }) {
     <ExpandingRow
       icon="eye-outline"
       label={t("tie.title")}
-      detail={useTieText(others, tie) ?? t("tie.always")}
+      detail={useShowWhenText(others, tie) ?? t("tie.always")}
       forceOpen={!!error}
     >
       {selects.length === 0 ? (

@@ -5,10 +5,10 @@ import { useAttempt } from "@/hooks/useProblemText";
 import { useTrackers } from "@/hooks/useTracker";
 import { readArchivedIds } from "@/services/home/settings";
 import { saveEntry } from "@/services/logging/entries";
-import { siblingsOf, type Twin, twinsFor } from "@/services/logging/twins";
+import { type SiblingCopy, siblingCopiesFor, siblingsOf } from "@/services/logging/siblingCopies";
 
-/** The other trackers that an entry can also be logged for. `twinsFor` offers no dose, so none is guarded. */
-export function useTwins(tracker: TrackerWithFields) {
+/** The other trackers that an entry can also be logged for. `siblingCopiesFor` offers no dose, so none is guarded. */
+export function useSiblingCopies(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
   const siblings = siblingsOf(tracker, useTrackers() ?? []);
@@ -20,9 +20,9 @@ export function useTwins(tracker: TrackerWithFields) {
   );
   const all = siblings.filter(({ id }) => !archivedIds?.includes(id));
   return {
-    twinsOf: (values: Values) => twinsFor(tracker, all, values),
+    twinsOf: (values: Values) => siblingCopiesFor(tracker, all, values),
     /** With the entry's times and note, and not its photos. */
-    copy(twin: Twin, { occurredAt, utcOffset, endedAt, pauses, note }: Entry) {
+    copy(twin: SiblingCopy, { occurredAt, utcOffset, endedAt, pauses, note }: Entry) {
       const draft = { occurredAt, utcOffset, endedAt, pauses, note, values: twin.values };
       return attempt(saveEntry(ctx, twin.tracker.id, draft));
     },

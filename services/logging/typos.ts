@@ -12,7 +12,7 @@ import { dimensionOf, fromBase, toBase } from "@/services/trackers/units";
 import { median } from "@/utils/numbers";
 import { DAY, HOUR, SECOND } from "@/utils/time";
 
-export interface Slip {
+export interface LikelyTypo {
   field: Field;
   value: number;
   /** The field's latest value before it, if there is one. */
@@ -133,12 +133,12 @@ function numberVerdict(field: Field, value: number, history: number[]): Verdict 
 }
 
 /** Only what differs from the values `before` is looked at. */
-export async function findSlips(
+export async function findLikelyTypos(
   session: Session,
   tracker: TrackerWithFields,
   entry: Pick<EditedEntry, "id" | "occurredAt" | "values">,
   before: EditedEntry["values"] = {},
-): Promise<Slip[]> {
+): Promise<LikelyTypo[]> {
   const { fields } = tracker;
   const typed = shownFields(fields, entry.values).filter(
     ({ id, type }) =>
@@ -157,7 +157,7 @@ export async function findSlips(
     isSharedMeter(field) && dimensionOf(field.unit) === "distance";
   const ofAnyKind: Logged[] = typed.some(isOdometer) ? await earlier() : [];
 
-  return typed.flatMap((field): Slip[] => {
+  return typed.flatMap((field): LikelyTypo[] => {
     const value = Number(entry.values[field.id]);
     const slip = (last: number | undefined, likely: Verdict) =>
       likely === undefined ? [] : [{ field, value, last: last ?? null, likely }];

@@ -8,7 +8,7 @@ import { canLog } from "@/services/trackers/access";
 import { liveFields } from "@/services/trackers/fields";
 import { dimensionOf } from "@/services/trackers/units";
 
-export interface Twin {
+export interface SiblingCopy {
   tracker: TrackerWithFields;
   /** By that tracker's field ids. */
   values: Values;
@@ -44,11 +44,11 @@ export const siblingsOf = (tracker: TrackerWithFields, all: readonly TrackerWith
   );
 
 /** Those that can hold the whole entry. A dose or a measurement is one person's, and is never copied. */
-export function twinsFor(
+export function siblingCopiesFor(
   tracker: TrackerWithFields,
   all: readonly TrackerWithFields[],
   values: Values,
-): Twin[] {
+): SiblingCopy[] {
   const siblings = siblingsOf(tracker, all);
   if (siblings.length === 0 || medicineIn(tracker, values) || hasReading(tracker.fields, values))
     return [];
