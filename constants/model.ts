@@ -105,7 +105,7 @@ export interface TrackerWithFields extends Tracker {
   fields: Field[];
 }
 
-/** When a timer stood still, in seconds from the entry's start. */
+/** A time during which the timer was paused, in seconds from the entry's start. */
 export interface Pause {
   from: number;
   to: number;
@@ -122,9 +122,9 @@ export interface Entry {
   values: Values;
   note: string;
   photoIds: string[];
-  /** A skipped dose: it settles its schedule and counts in no figure. */
+  /** Marks a skipped dose. Its schedule stops asking for it, and no figure counts it. */
   skipped: boolean;
-  /** The set time that its button named, as a wall clock. */
+  /** The scheduled time that this dose was logged for, as a local time (see `wallClock`). */
   plannedFor: number | null;
   /** Who first logged it; null if that was before they had an account. */
   loggedBy: string | null;
@@ -145,7 +145,7 @@ export interface TimerSegment {
   from: number;
   /** Null while the clock runs. */
   to: number | null;
-  /** Where it began before the timer's start was moved past that. */
+  /** The segment's original start, kept when the timer's start is moved to after it. */
   originalFrom?: number;
 }
 

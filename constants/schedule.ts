@@ -66,7 +66,10 @@ export interface DateRule {
   type: "date";
   day: number;
   yearly: boolean;
-  /** From this many days before the date it shows, and an entry settles it. */
+  /**
+   * How many days before the date it starts to show as due. From then on, an entry marks it as
+   * done.
+   */
   earlyDays: number;
 }
 
@@ -110,7 +113,10 @@ export interface Criterion {
   anyOf: string[];
 }
 
-/** What a schedule said before an edit. The days until then are still judged by it. */
+/**
+ * The schedule as it was before an edit. It still decides what was due on the days before that
+ * edit.
+ */
 export interface EarlierVersion {
   rule: Rule | { type: string };
   values: Values;
@@ -121,7 +127,7 @@ export interface EarlierVersion {
 /** How much of a medicine was in hand when it was last counted. */
 export interface Supply {
   amount: number;
-  /** How much of that the schedule's dose uses. */
+  /** How much of the supply one scheduled dose uses. */
   perDose: number;
   /** A refill is asked for once this much or less is left. */
   refillAt: number | null;

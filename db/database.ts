@@ -17,7 +17,7 @@ export interface Environment {
   identity: Identity;
 }
 
-/** A table that a commit wrote to, and whose rows if they were one tracker's. */
+/** A table that a commit wrote to and, if all the rows belong to one tracker, that tracker's id. */
 export interface Change {
   table: string;
   trackerId: string | null;
@@ -29,16 +29,19 @@ export interface Session {
   /** For hot paths, where building the query would cost more than running it. */
   query: SqlDriver["query"];
   now: number;
-  /** Lets waiting work go first, in a long read. It may commit. A transaction never gives way. */
+  /**
+   * During a long read, lets queued work run first, which may commit changes. It does nothing in a
+   * transaction.
+   */
   giveWay(): Promise<void>;
-  /** Declares something read that the SQL does not name, such as one setting. */
+  /** Declares a dependency that the SQL's tables do not show, such as one setting. */
   watch(table: string): void;
 }
 
 export interface Transaction extends Session {
   identity: Identity;
   newId(): string;
-  /** Names what was written, so that its watchers hear of it after the commit. */
+  /** Records what was written, so that the queries watching it run again after the commit. */
   touch(table: string, trackerId?: string): void;
 }
 
@@ -105,7 +108,7 @@ export class Database {
     return result;
   }
 
-  /** Hears of each commit, and of nothing that was rolled back. */
+  /** Calls the listener after each commit, and never after a rollback. */
   subscribe(listener: (changes: Change[]) => void): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
@@ -124,7 +127,7 @@ export class Database {
     return { orm: this.orm, query: this.query, now: this.environment.now(), giveWay, watch() {} };
   }
 
-  /** Resolves, once all earlier turns have ended, to the function that ends this one. */
+  /** Waits for the connection to be free, and resolves to the function that releases it. */
   private takeTurn(): Promise<() => void> {
     return new Promise((begin) => void this.inTurn(() => new Promise<void>(begin)));
   }

@@ -12,7 +12,10 @@ export interface Condition {
 }
 
 interface EntryFilter {
-  /** Days as each entry's own clock read, from the tracker's day start. */
+  /**
+   * Matches by each entry's local date where it was logged, with days beginning at the tracker's
+   * day start.
+   */
   days?: DayRange;
   kind?: string;
   also?: Condition;

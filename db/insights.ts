@@ -8,7 +8,7 @@ import { type Day, type DayRange, dayOf } from "@/utils/time";
 
 type TrackerDays = Pick<Tracker, "id" | "dayStartHour">;
 
-/** As much of an entry as figures need. Skipped entries never become one. */
+/** The parts of an entry that figures need. Skipped doses are never listed. */
 export interface Logged
   extends Pick<Entry, "id" | "occurredAt" | "utcOffset" | "endedAt" | "values"> {
   kind: string | null;
@@ -36,7 +36,7 @@ const readCells = cellReader("entries", [
   entries.values,
   { name: "rowid", columnType: "SQLiteInteger" },
 ]);
-/** Rows read at a stretch: as long as a tap on a quick-add button ever waits. */
+/** Rows per query. A quick-add waits for at most one such query. */
 export const LOGGED_PAGE = 1000;
 
 function toLogged(tracker: TrackerDays, cells: SqlValue[]): Logged {

@@ -3,7 +3,7 @@ import { putRows, type RecordTable, type RowOf, selectRows } from "@/db/rows";
 import type { RecordMeta, trackers } from "@/db/schema/records";
 import { DAY } from "@/utils/time";
 
-/** An edit that claims a time this far ahead comes from a broken clock, or from a liar. */
+/** An edit dated this far in the future comes from a wrong clock or a dishonest device. */
 const CENTURY = 36_525 * DAY;
 
 /** A record's `updatedAt`, or 0 if it cannot be true: such a time must not outrank later edits. */
@@ -11,8 +11,8 @@ export const credibleTime = (updatedAt: number, now: number): number =>
   updatedAt > now + CENTURY ? 0 : updatedAt;
 
 /**
- * An edit names its user in the record's `editedBy`. An older release passes that on unchanged with
- * its own edit, so the device is named too, and the pair counts only if that device is the author.
+ * An edit stores its user and its device in `editedBy`. An older release keeps that property
+ * unchanged when it edits the record, so it is trusted only if its device is the record's author.
  */
 export function editedByOf({ extra, authorDeviceId }: RecordMeta): string | undefined {
   const [deviceId, userId] = Array.isArray(extra?.editedBy) ? extra.editedBy : [];
@@ -20,8 +20,8 @@ export function editedByOf({ extra, authorDeviceId }: RecordMeta): string | unde
 }
 
 /**
- * The marks that every local change leaves on its row. The version is one past the last synced
- * one however often the row changes offline, so that the later of two offline edits wins.
+ * The sync columns that every local change sets. The version is the last synced one plus one,
+ * however often the row changes offline, so that of two offline edits the later one wins.
  */
 export function stamp(tx: Transaction, previous?: RecordMeta): RecordMeta {
   const { deviceId, userId } = tx.identity;

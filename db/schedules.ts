@@ -11,8 +11,8 @@ export interface Span {
 }
 
 /**
- * Narrows a search to entries that may meet the criteria. SQLite folds only ASCII case, so every
- * other character is a wildcard here and the caller has the last word.
+ * Narrows a search to entries that may meet the criteria. SQLite ignores case only for ASCII, so
+ * other characters match anything here, and the caller must check each result.
  */
 export function mayMatch(criteria: readonly Criterion[], { from, to }: Span): Condition {
   const like = `json_extract("values", ?) like ?`;

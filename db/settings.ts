@@ -2,7 +2,10 @@ import { eq } from "drizzle-orm";
 import type { Session, Transaction } from "@/db/database";
 import { settings } from "@/db/schema/local";
 
-/** A typed handle on one of this device's settings. Watchers hear of it under `table`. */
+/**
+ * Typed access to one of this device's settings. A change is reported to live queries under the
+ * name `table`.
+ */
 export function defineSetting<T>(key: string) {
   const table = `settings:${key}`;
   return {

@@ -12,7 +12,9 @@ if (Platform.OS === "web") {
   });
 }
 
-/** Hears of a browser's Back button ahead of the router, until the returned function is called. */
+/**
+ * Handles the browser's Back button before the router does, until the returned function is called.
+ */
 export function interceptBrowserBack(intercept: Interceptor): () => void {
   interceptors.add(intercept);
   return () => void interceptors.delete(intercept);

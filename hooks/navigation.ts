@@ -8,7 +8,7 @@ import { hideSnackbar } from "@/stores/snackbar";
 export const openTracker = (id: string) => router.navigate(`/tracker/${id}`);
 
 export function openTimer(trackerId: string): void {
-  // An Undo of something else would read as the timer's own.
+  // Hides the snackbar, since an Undo of something else would seem to undo the timer.
   hideSnackbar();
   router.navigate(`/tracker/${trackerId}/timer`);
 }
@@ -34,7 +34,8 @@ export const presetFor = (trackerId: string) => presets.get(trackerId) ?? { valu
 
 export const openButtons = (trackerId: string) => router.navigate(`/tracker/${trackerId}/buttons`);
 
-// Held here since the stored copy goes when any editor closes, also one that this replaces.
+// Kept in memory, since any editor that closes deletes the stored draft, including the editor that
+// this one replaces.
 const interrupted = new Map<string, EditorStart>();
 
 export function resumeEditor(trackerId: string, start: EditorStart): void {

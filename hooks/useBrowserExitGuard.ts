@@ -19,7 +19,7 @@ export function useBrowserExitGuard(
     };
     async function onTraverse(event: PopStateEvent) {
       if (!isFocused || released.current || location.pathname === pathname) return;
-      // The address has already changed. The router hears of it only if the user agrees.
+      // The address has already changed. The router is told only if the user agrees to leave.
       event.stopImmediatePropagation();
       if (await mayLeave()) window.dispatchEvent(new PopStateEvent("popstate"));
       else history.forward();

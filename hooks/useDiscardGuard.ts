@@ -6,9 +6,9 @@ import { useBrowserExitGuard } from "@/hooks/useBrowserExitGuard";
 import { confirm } from "@/stores/dialogs";
 
 /**
- * While `dirty`, asks before the screen is left by any route: Cancel, a swipe, the back button or
- * closing the browser's tab. Call the returned function after a save, to leave with no question.
- * `onRelease` hears of both: that call, and the user agreeing to discard.
+ * While `dirty`, asks before the screen is left in any way: Cancel, a swipe, the back button or
+ * closing the browser's tab. Call the returned function after a save, to leave without the
+ * question. `onRelease` runs on that call, and when the user agrees to discard.
  */
 export function useDiscardGuard(dirty: boolean, onRelease?: () => void): () => void {
   const { t } = useTranslation();

@@ -13,8 +13,9 @@ import { confirm } from "@/stores/dialogs";
 import { statusOf, useSync } from "@/stores/sync";
 
 /**
- * Call it before any entry is saved, and save only if it resolves to true. It asks about a dose
- * that is too close to another, or that a device which is behind cannot check.
+ * Call it before saving any entry, and save only if it resolves to true. It asks the user to
+ * confirm a dose that is too close to another, or that cannot be checked because the device has not
+ * synced lately.
  */
 export function useDoseGuard(tracker: TrackerWithFields) {
   const { t } = useTranslation(["schedules", "sharing"]);

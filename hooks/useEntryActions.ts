@@ -28,7 +28,7 @@ import { showSnackbar } from "@/stores/snackbar";
 export function useEntryActions(
   tracker: TrackerWithFields,
   state: EntryFormState,
-  twinIds: string[],
+  siblingIds: string[],
 ) {
   const { rules, methods, change, isDirty, release } = state;
   const { opened, isNew } = rules;
@@ -39,7 +39,7 @@ export function useEntryActions(
   const warnings = useEntryWarnings(tracker);
   const mayLog = useDoseGuard(tracker);
   const quickLog = useQuickLog(tracker);
-  const twins = useSiblingCopies(tracker);
+  const siblings = useSiblingCopies(tracker);
   const [failure, setFailure] = useState<string>();
   const isBusy = useRef(false);
 
@@ -79,16 +79,19 @@ export function useEntryActions(
     onPress: () => attempt(undoWrite()),
   });
 
-  /** Logs the twins' copies, and confirms with Undo and, for values that keep coming up, a button. */
+  /**
+   * Logs the copies in sibling trackers. Then shows a snackbar with Undo and, for values that are
+   * logged often, an offer to save them as a button.
+   */
   async function confirmSave(text: string, saved: SavedEntry) {
     tick();
     const { id, earlierVersionId, values } = saved;
     const isAdded = !earlierVersionId && (isNew || id !== opened.id);
     const added = isAdded ? [saved] : [];
-    for (const twin of twins.twinsOf(values)) {
-      if (!twinIds.includes(twin.tracker.id)) continue;
-      const copy = await twins.copy(twin, saved);
-      // Its failure is on show.
+    for (const sibling of siblings.copiesFor(values)) {
+      if (!siblingIds.includes(sibling.tracker.id)) continue;
+      const copy = await siblings.copy(sibling, saved);
+      // The failure is already shown in `failure`.
       if (!copy) return;
       added.push(copy);
     }
@@ -120,8 +123,9 @@ export function useEntryActions(
       // Its fields may ask for more today than when it was logged.
       const isComplete = entryProblems(rules.fields, again, now).length === 0;
       const leave = async () => true;
-      if (!isDirty && twinIds.length === 0) {
-        // The very same odometer or fill is a slip, so that repeat goes to the editor.
+      if (!isDirty && siblingIds.length === 0) {
+        // Repeating the same odometer reading or fill is probably a mistake, so that entry opens in
+        // the editor.
         const edit = !isComplete || (await warnings.find(again, again.values)).messages.length > 0;
         return finish(leave, () => quickLog(again.values, { edit }));
       }

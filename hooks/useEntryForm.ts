@@ -48,7 +48,8 @@ export function useEntryForm(tracker: TrackerWithFields, start: EditorStart) {
   }
   const keepIfTyped = useEffectEvent(() => isDirty && attempt(writeDraft()));
 
-  // It also closes unasked: Android destroys its activity, or the user loses the right to log.
+  // Keeps the draft if the editor closes without the user asking: Android can destroy its activity,
+  // or the user can lose the right to log.
   const onClose = useEffectEvent((isInBackground: boolean) => {
     if (isClosedByUser.current || (!isDirty && !isInBackground)) {
       return db.write((tx) => clearDraft(tx, opened.id));

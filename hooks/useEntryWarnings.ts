@@ -16,7 +16,7 @@ export function useEntryWarnings(tracker: TrackerWithFields) {
   const word = useWording();
   const wording = useEntryWording();
 
-  function slipText({ field, value, last }: LikelyTypo): string {
+  function typoText({ field, value, last }: LikelyTypo): string {
     const typed = { label: field.label, value: valueText(wording, field, value) };
     if (last === null) return t("entry.unlikely", typed);
     return t("entry.farFromLast", { ...typed, last: valueText(wording, field, last) });
@@ -24,24 +24,24 @@ export function useEntryWarnings(tracker: TrackerWithFields) {
 
   /** `before` holds the values that were already saved, which raise no question again. */
   async function find(entry: EditedEntry, before?: Values) {
-    const { slips, warnings } = await db.read(async (session) => ({
-      slips: await findLikelyTypos(session, tracker, entry, before),
+    const { typos, warnings } = await db.read(async (session) => ({
+      typos: await findLikelyTypos(session, tracker, entry, before),
       warnings: await entryWarnings(session, tracker, entry),
     }));
     const others = warnings.filter(
-      ({ fieldId }) => !slips.some(({ field }) => field.id === fieldId),
+      ({ fieldId }) => !typos.some(({ field }) => field.id === fieldId),
     );
     return {
-      slips,
-      messages: [...slips.map(slipText), ...others.map(({ message }) => word(message))],
+      typos,
+      messages: [...typos.map(typoText), ...others.map(({ message }) => word(message))],
     };
   }
 
   /** Resolves to "save", to the values that the user wants in place of theirs, or to null. */
   async function ask(entry: EditedEntry, before?: Values): Promise<"save" | Values | null> {
-    const { slips, messages } = await find(entry, before);
+    const { typos, messages } = await find(entry, before);
     if (messages.length === 0) return "save";
-    const offers = slips.flatMap(({ field, likely }) => (likely === null ? [] : { field, likely }));
+    const offers = typos.flatMap(({ field, likely }) => (likely === null ? [] : { field, likely }));
     const answer = await choose({
       title: t("entry.checkTitle"),
       message: messages.join("\n\n"),

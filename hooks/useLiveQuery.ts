@@ -11,7 +11,10 @@ interface Watch {
   ignoresCommits?: boolean;
 }
 
-/** A query rests this many times as long as it took, so that a bulk write keeps the connection. */
+/**
+ * Before it runs again, a query waits this many times as long as it took, so that it does not slow
+ * a bulk write.
+ */
 const REST_FACTOR = 3;
 
 const rest = (ms: number) => new Promise((wake) => setTimeout(wake, ms));
@@ -30,7 +33,8 @@ export function useLiveQuery<T>(
   inputs: unknown = null,
 ): T | undefined {
   const { db } = useAppContext();
-  // Asked and not watched: a change of focus must not render every screen again.
+  // Focus is read when needed and not subscribed to, so that a change of focus does not re-render
+  // every screen.
   const navigation = useNavigation();
   const [answer, setAnswer] = useState<{ value?: T; error?: unknown }>({});
   const key = JSON.stringify([watch, inputs]);

@@ -12,19 +12,22 @@ import { optionLabel } from "@/services/trackers/fields";
 import { type SnackbarChip, showSnackbarWithChips, useSnackbar } from "@/stores/snackbar";
 import { createQueue } from "@/utils/queue";
 
-/** More would cover the screen. Edit has the rest. */
+/** More chips would cover the screen. The editor offers all the options. */
 const MOST_TAGS = 8;
 
-/** Confirms a one-tap save with Undo and Edit, and chips: a mood's feelings, or else a twin's name. */
+/**
+ * Confirms a one-tap save in a snackbar with Undo and Edit. Its chips add feelings to a mood, or
+ * copy the entry to a sibling tracker.
+ */
 export function useLoggedSnackbar(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
-  const twins = useSiblingCopies(tracker);
+  const siblings = useSiblingCopies(tracker);
   const { t } = useTranslation(["logging", "common"]);
 
   return function confirmLogged(text: string, saved: EntryRow, onUndo: () => void) {
     const tagField = tagFieldFor(tracker.fields, saved.values);
-    const others = tagField || saved.skipped ? [] : twins.twinsOf(saved.values);
+    const others = tagField || saved.skipped ? [] : siblings.copiesFor(saved.values);
     const copies = new Map<SiblingCopy, EntryRow>();
     let { values } = saved;
     // One write at a time, so that Undo also takes back a copy that is still being saved.
@@ -55,11 +58,11 @@ export function useLoggedSnackbar(tracker: TrackerWithFields) {
       },
     });
 
-    async function toggleCopy(twin: SiblingCopy) {
-      const copy = copies.get(twin);
-      if (copy && (await remove(copy))) copies.delete(twin);
-      const added = !copy && (await twins.copy(twin, saved));
-      if (added) copies.set(twin, added);
+    async function toggleCopy(sibling: SiblingCopy) {
+      const copy = copies.get(sibling);
+      if (copy && (await remove(copy))) copies.delete(sibling);
+      const added = !copy && (await siblings.copy(sibling, saved));
+      if (added) copies.set(sibling, added);
     }
 
     function show() {
@@ -68,9 +71,9 @@ export function useLoggedSnackbar(tracker: TrackerWithFields) {
           values = (await attempt(toggleTag(ctx, saved, tagField, option)))?.values ?? values;
         }),
       );
-      const also = others.map((twin) =>
-        chip(t("quick.alsoFor", { name: twin.tracker.name }), copies.has(twin), () =>
-          toggleCopy(twin),
+      const also = others.map((sibling) =>
+        chip(t("quick.alsoFor", { name: sibling.tracker.name }), copies.has(sibling), () =>
+          toggleCopy(sibling),
         ),
       );
       showSnackbarWithChips({ text, actions, chips: tags ?? also });

@@ -5,7 +5,7 @@ import { useSync } from "@/stores/sync";
 export function usePhotoFirst(trackerId: string, photoId: string | undefined): void {
   const engine = useSync((sync) => sync.running?.engine);
   useEffect(() => {
-    // If it fails, the photo comes in its turn.
+    // If this fails, sync still fetches the photo later.
     if (photoId) engine?.fetchPhoto(trackerId, photoId).catch(() => {});
   }, [engine, trackerId, photoId]);
 }

@@ -85,7 +85,7 @@ export function useQuickLog(tracker: TrackerWithFields) {
 
   return async function log(values: Values, options: QuickLogOptions = {}): Promise<void> {
     const plan = options.skipped ? "save" : planOf(tracker.fields, values);
-    // What is over cannot be timed.
+    // An entry in the past cannot start a timer.
     const isTyped = plan === "editor" || (plan === "timer" && options.at !== undefined);
     if (options.edit || isTyped) return openNewEntry(tracker.id, values, options.at);
     const [last, at] = [lastTap.current, performance.now()];

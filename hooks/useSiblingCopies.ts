@@ -7,7 +7,10 @@ import { readArchivedIds } from "@/services/home/settings";
 import { saveEntry } from "@/services/logging/entries";
 import { type SiblingCopy, siblingCopiesFor, siblingsOf } from "@/services/logging/siblingCopies";
 
-/** The other trackers that an entry can also be logged for. `siblingCopiesFor` offers no dose, so none is guarded. */
+/**
+ * The sibling trackers that an entry can be copied to. Doses are never copied, so the copies need
+ * no dose check.
+ */
 export function useSiblingCopies(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
@@ -20,11 +23,11 @@ export function useSiblingCopies(tracker: TrackerWithFields) {
   );
   const all = siblings.filter(({ id }) => !archivedIds?.includes(id));
   return {
-    twinsOf: (values: Values) => siblingCopiesFor(tracker, all, values),
+    copiesFor: (values: Values) => siblingCopiesFor(tracker, all, values),
     /** With the entry's times and note, and not its photos. */
-    copy(twin: SiblingCopy, { occurredAt, utcOffset, endedAt, pauses, note }: Entry) {
-      const draft = { occurredAt, utcOffset, endedAt, pauses, note, values: twin.values };
-      return attempt(saveEntry(ctx, twin.tracker.id, draft));
+    copy(sibling: SiblingCopy, { occurredAt, utcOffset, endedAt, pauses, note }: Entry) {
+      const draft = { occurredAt, utcOffset, endedAt, pauses, note, values: sibling.values };
+      return attempt(saveEntry(ctx, sibling.tracker.id, draft));
     },
   };
 }

@@ -71,7 +71,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
     return entry;
   }
 
-  /** `open` lets the Timer screen give its place to the editor. */
+  /** With `open`, the Timer screen can replace itself with the editor. */
   async function stopAndEdit(timer: Timer, open = router.navigate) {
     const entry = await stop(timer);
     if (entry) open(entryHref(tracker.id, entry.id));

@@ -86,7 +86,8 @@ export function useTrackerForm(start: BuilderStart) {
     if (draftProblems(joined).length === 0) {
       return { id: stored.id, edit: await updateTracker(ctx, stored.id, draft, opened) };
     }
-    // The two clash, as two new fields of one label do. The user needs to see both to mend it.
+    // The user's changes conflict with another device's, as when both add a field with one label.
+    // Show both, so that the user can fix it.
     setOpened(draftOf(stored));
     reset(joined, { keepDefaultValues: true, keepDirty: true });
     showSnackbar(t("clash"));

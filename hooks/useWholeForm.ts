@@ -14,7 +14,9 @@ import type { Problem } from "@/services/errors";
 const isGroup = (value: unknown): value is FieldValues =>
   typeof value === "object" && value !== null && !Array.isArray(value);
 
-/** By path. Setting a whole group would wake every input in it. */
+/**
+ * Sets each changed path on its own, since setting a whole group would re-render every input in it.
+ */
 const differences = (before: FieldValues, after: FieldValues, prefix = ""): [string, unknown][] =>
   Object.entries(after).flatMap(([key, value]) => {
     if (value === before[key]) return [];

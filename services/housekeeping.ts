@@ -6,7 +6,10 @@ import { forgetButtonsOfGoneTrackers } from "@/services/logging/buttonLayout";
 import { eraseExpiredTrash } from "@/services/logging/trash";
 import { sweepAfterChanges, sweepPhotos } from "@/services/photos/sweep";
 
-/** In order: the sweep and the log clear up after the others. */
+/**
+ * The order matters: the photo sweep and emptying SQLite's log remove what the earlier chores leave
+ * behind.
+ */
 const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
   dropUnfinishedRestore,
   undoUnfinishedImports,

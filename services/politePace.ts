@@ -1,24 +1,33 @@
 import type { Database } from "@/db/database";
 import { createPace, type Pace } from "@/utils/pace";
 
-/** Nobody is watching this work, and a tap may wait for a whole slice. */
+/**
+ * How long background work runs between pauses. It is short, since a tap may have to wait that
+ * long.
+ */
 const SLICE_MS = 4;
 /** Long enough for the screen to show what the user has just saved. */
 const PAUSE_AFTER_SAVE_MS = 100;
 /** From a finger landing until it has lifted and its save has begun. */
 const TAP_MS = 200;
 
-/** After standing back, work goes on this long, or saves in quick succession would starve it. */
+/** After a pause, work runs at least this long, or saves in quick succession would starve it. */
 const MIN_RUN_MS = 50;
 
 let touchedAt = -Infinity;
 
-/** Called as a finger lands, so that the connection is free by the time that it lifts. */
+/**
+ * Call it when a touch begins. Background work pauses, so that the database is free when the tap
+ * saves.
+ */
 export function expectTap(): void {
   touchedAt = performance.now();
 }
 
-/** Yields like any long work, and then also lets the user's own reads and writes finish first. */
+/**
+ * Paces background work such as sync or an import. `pace` yields the thread and lets the user's
+ * reads and writes finish first. `giveWay` pauses the work briefly after a save.
+ */
 export function politePace(db: Database): { pace: Pace; giveWay(): void } {
   const pace = createPace(SLICE_MS);
   let pausedUntil = 0;

@@ -29,7 +29,7 @@ defineBackgroundTask(syncAndRefresh);
 listenToNotifier(async (event) => {
   if (event.type === "tapped") return useReminders.setState({ tapped: event.target });
   if (event.type === "snoozed") return snooze(event.reminder);
-  // One has rung, which makes room for the next.
+  // The system limits pending notifications, so once one has rung, the next can be scheduled.
   const ctx = await openedContext();
   if (ctx) await refreshReminders(ctx);
 });

@@ -87,7 +87,7 @@ const askIfSaved = () =>
     cancelLabel: i18n.t("backup:saved.no"),
   });
 
-/** A backup counts only once it has left the app. */
+/** A backup counts as made only once the user has saved or shared the file. */
 export async function saveBackup(ctx: Context, made: MadeBackup): Promise<void> {
   setBackup({ ...made, step: "unsaved" });
   try {
@@ -112,7 +112,7 @@ export function closeRestore(): void {
   if (state.step !== "running") setRestore({ step: "idle" });
 }
 
-/** False if the file is under other words. */
+/** False if the file was encrypted with other words. */
 export async function openBackup(file: PickedFile, seed: Uint8Array): Promise<boolean> {
   try {
     setRestore({ step: "preview", file, seed, manifest: await readManifest(file, seed) });

@@ -9,6 +9,7 @@ export function routeOfLink(link: string): string {
     useInviteLink.setState({ link });
     return "/join";
   }
-  // A link code takes this device's trackers to its maker's account, so no web page may supply one.
+  // Links never supply a device link code: using one moves this device's trackers into the account
+  // that made it.
   return /^privatetracker:\/\/account\/link\?/.test(link) ? "/account" : link;
 }

@@ -7,7 +7,7 @@ export const decimalMarkOf = (locale: string): DecimalMark =>
 export const CURRENCY_SYMBOL = /^[A-Z]{0,2}[$£¥\u20A0-\u20BF]$/;
 
 const PLAIN = /^[-+]?(\d+\.?\d*|\.\d+)$/;
-// Threes, or India's twos before the last three.
+// Digits are grouped in threes or, as in India, in twos before the last three.
 const GROUPED = /^[-+]?[1-9]\d{0,2}(_\d{2,3})*_\d{3}(\.\d*)?$/;
 
 /**

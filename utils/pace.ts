@@ -3,7 +3,7 @@ import { nextTurn } from "@/utils/nextTurn";
 /** Awaited between small steps of long work, so that the screen stays alive. */
 export type Pace = () => Promise<void> | undefined;
 
-/** Gives the thread up once the work has held it for a slice. */
+/** Yields to the event loop whenever the work has run for one time slice. */
 export function createPace(sliceMs = 12): Pace {
   let sliceStart = performance.now();
   return () => {

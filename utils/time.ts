@@ -27,7 +27,10 @@ export const momentAt = (instant: number): Moment => ({
 export const isSameMinute = (a: number, b: number): boolean =>
   Math.floor(a / MINUTE) === Math.floor(b / MINUTE);
 
-/** What the clock on the wall read, as milliseconds to be read in UTC. */
+/**
+ * The local date and time at that moment (its "wall clock"), encoded as milliseconds. Read it with
+ * the UTC getters.
+ */
 export const wallClock = ({ occurredAt, utcOffset }: Moment): number =>
   occurredAt + utcOffset * MINUTE;
 
@@ -39,7 +42,7 @@ export const dayToIso = (day: Day): string => new Date(day * DAY).toISOString().
 
 export const isoToDay = (iso: string): Day => Date.parse(`${iso}T00:00:00Z`) / DAY;
 
-/** The instant at which the device's own clock reads `wall`. */
+/** The instant at which the device's local time is `wall`. */
 export function instantOfWallClock(wall: number): number {
   const clock = new Date(wall);
   const local = new Date(clock.getUTCFullYear(), clock.getUTCMonth(), clock.getUTCDate());
@@ -57,7 +60,7 @@ export const startOfDay = (day: Day, dayStartHour = 0): number =>
 
 const isInDeviceZone = (moment: Moment) => moment.utcOffset === offsetAt(moment.occurredAt);
 
-/** Another instant, by the clock of the place where `moment` was logged. */
+/** The moment at another instant, in the time zone where `moment` was logged. */
 export const sameZoneAt = (moment: Moment, instant: number): Moment =>
   isInDeviceZone(moment) ? momentAt(instant) : { occurredAt: instant, utcOffset: moment.utcOffset };
 

@@ -29,7 +29,8 @@ function Inputs({ fields: drafts, kind }: Props) {
     ...(kindField && { [kindField.id]: kind ?? defaultOf(kindField) ?? kindField.options[0] }),
     ...typed,
   };
-  // Only selects decide what shows, and their inputs are their values.
+  // Only selects decide which fields show, and a select's input needs no parsing to become its
+  // value.
   const choices = inputs as Values;
   return (
     <>

@@ -44,7 +44,7 @@ interface Props extends FieldEditing {
 
 const FIELDS_IN_SIGHT = 3;
 
-/** One input can mend another's error: a lower minimum, a first option, another type. */
+/** Changing one input can fix an error in another, as a lower minimum or a first option does. */
 function Revalidate() {
   const { control, trigger } = useFormContext<FieldForm>();
   const inputs = JSON.stringify(useWatch({ control }));
@@ -82,7 +82,7 @@ export function FieldEditor(props: Props) {
   const finish = () =>
     handleSubmit((inputs) => {
       leaveWith((replacing ? replaceField : putField)(fields, fieldOf(rules, inputs), newId));
-      // In a long list, it may land out of sight.
+      // In a long list, the field may be added outside the visible part.
       if (isNew && rules.others.length >= FIELDS_IN_SIGHT) {
         showSnackbar(t("added", { label: inputs.label.trim() }));
       }

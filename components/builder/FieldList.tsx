@@ -55,7 +55,7 @@ export function AddFieldButton({
 }
 
 interface Props extends Editable {
-  /** Those of the fields that it lists. */
+  /** The errors of the listed fields. */
   listed: FieldDraft[];
   /** The kind whose fields they are. */
   kind?: string;

@@ -52,7 +52,7 @@ export function KindEditor(props: KindEditing) {
   const shareable = shareableFields(fields, kind);
 
   function onChange(next: FieldDraft[]) {
-    // An Undo that is still on offer would bring back a list without this change.
+    // Hides any Undo that is still showing, since it would restore a list that lacks this change.
     hideSnackbar();
     typed.onChange(next);
   }

@@ -10,7 +10,7 @@ import { optionLabel } from "@/services/trackers/fields";
 
 const ALWAYS = "";
 
-/** Ties the field to some options of another, so that it shows only for those. */
+/** Makes the field show only when another field has one of the chosen options. */
 export function ShowWhenRow({ others }: { others: FieldDraft[] }) {
   const { t } = useTranslation("builder");
   const { control } = useFormContext<FieldForm>();

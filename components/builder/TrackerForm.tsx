@@ -33,7 +33,7 @@ export function TrackerForm(start: BuilderStart) {
   const upgrade = stored && upgradeOf({ ...stored, fields }, deviceRegion());
 
   function onChange(next: FieldDraft[]) {
-    // An Undo that is still on offer would bring back a list without this change.
+    // Hides any Undo that is still showing, since it would restore a list that lacks this change.
     hideSnackbar();
     setFields(next);
   }

@@ -6,7 +6,7 @@ import type { FieldDraft } from "@/services/trackers/draft";
 import type { DraftFields } from "@/stores/fieldEditing";
 import { showSnackbar } from "@/stores/snackbar";
 
-/** How the editor of a field or a kind closes, with the changed fields for the screen beneath. */
+/** Closes the editor of a field or a kind, and passes the changed fields to the screen beneath. */
 export function useCloseEditor({ fields, onChange }: Omit<DraftFields, "saved">, isDirty: boolean) {
   const { t } = useTranslation();
   const release = useDiscardGuard(isDirty);

@@ -19,10 +19,10 @@ import { type Day, dayOf, MINUTE, momentAt } from "@/utils/time";
 export function CalendarScreen() {
   const { t } = useTranslation("calendar");
   const { dark } = useAppTheme();
-  // In the small hours it is still yesterday, if it is so for every tracker.
+  // After midnight, "today" stays the day before until the first tracker's day starts.
   const dayStarts = useTrackers()?.map(({ dayStartHour }) => dayStartHour);
   const today = dayOf(momentAt(useNow(MINUTE)), dayStarts?.length ? Math.min(...dayStarts) : 0);
-  // Null follows today, also past midnight.
+  // Null means today, and moves on when the day changes.
   const [chosen, setChosen] = useState<Day | null>(null);
   const day = chosen ?? today;
   const month = useMonthCounts(day);

@@ -26,7 +26,10 @@ interface Props {
   leftOut: string[];
 }
 
-/** Links get a card each. The other factors are rows that open to the same counts. */
+/**
+ * Each factor that is associated with the outcome gets a card. The others are rows that expand to
+ * the same counts.
+ */
 export function Comparisons({ trackerId, history, outcome, leftOut }: Props) {
   const { t } = useTranslation("compare");
   const word = useWording();

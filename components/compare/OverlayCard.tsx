@@ -20,7 +20,7 @@ import { overlayOf } from "@/services/compare/overlay";
 import { valueAxis } from "@/services/insights/axes";
 import type { Plot } from "@/services/insights/model";
 
-/** The first two places are shades of one colour, which two crossing lines would blur. */
+/** The first two series colours are shades of one hue, too alike for two lines that cross. */
 const SECOND_COLOR = 2;
 
 function TwoAxes({ plots, title }: { plots: [Plot, Plot]; title: string }) {

@@ -31,7 +31,7 @@ export function useSplitWords(outcome: DailyFigure) {
         : t("days", { count }),
     verdict({ figure }: Comparison, { verdict }: Split): string {
       if (verdict === "unclear" || verdict === "tooFew") return t(verdict);
-      // "Goes with a better mood" would read as advice to take it.
+      // A medicine gets neutral words: "goes with a better mood" would read as advice to take it.
       if (figure.isMedicine) return t("link.medicine");
       return t(`link.${outcome.type}.${verdict}`, { name: word(outcome.label) });
     },

@@ -37,8 +37,8 @@ export function EntryEditor({ tracker, start, notice }: Props) {
   const wording = useEntryWording();
   const state = useEntryForm(tracker, start);
   const { rules, form, errors, change, keepDraft } = state;
-  const [twinIds, setTwinIds] = useState<string[]>([]);
-  const { save, remove, logAgain, failure } = useEntryActions(tracker, state, twinIds);
+  const [siblingIds, setSiblingIds] = useState<string[]>([]);
+  const { save, remove, logAgain, failure } = useEntryActions(tracker, state, siblingIds);
   const [isAddingPhotos, setAddingPhotos] = useState(false);
 
   const { values } = readInputs(rules, form.inputs);
@@ -46,7 +46,7 @@ export function EntryEditor({ tracker, start, notice }: Props) {
   const { kind, icon } = describeEntry(wording, tracker, values);
   const kindField = kindFieldOf(rules.fields);
   const foldedKind = kind && Number(kindField?.options.length) > OPEN_KINDS ? kindField : undefined;
-  // A kind that the editor opened with is rarely changed, so it waits at the end.
+  // If the editor opened with a kind, the user rarely changes it, so the choice goes last.
   const [isKindLast] = useState(foldedKind !== undefined);
   const former = formerFields(rules).filter((field) => !shown.includes(field));
   const inputs = { tracker, state, values, onSubmit: isAddingPhotos ? undefined : save };
@@ -98,8 +98,8 @@ export function EntryEditor({ tracker, start, notice }: Props) {
       <SiblingCopyRows
         tracker={tracker}
         values={values}
-        chosenIds={twinIds}
-        onChange={setTwinIds}
+        chosenIds={siblingIds}
+        onChange={setSiblingIds}
       />
       <EntryTime state={state} />
       <TextField

@@ -13,12 +13,15 @@ import type { EntryForm } from "@/services/logging/form";
 import type { InputValue } from "@/services/logging/inputs";
 import type { Suggestion } from "@/services/logging/suggestions";
 
-/** The same object for as long as it can be, since a new one redraws every field. */
+/** Keep this object stable between renders, since a new one redraws every field. */
 export interface FieldActions {
   control: Control<EntryForm>;
   type(field: Field, input: InputValue): void;
   take(field: Field, suggestion: Suggestion): void;
-  /** By field id. The form's own `setFocus` waits a turn, in which a quick digit would go astray. */
+  /**
+   * By field id. The form's own `setFocus` is asynchronous, so a quickly typed digit would go to
+   * the wrong input.
+   */
   inputs: Map<string, TextInput | null>;
 }
 

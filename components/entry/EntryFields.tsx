@@ -21,7 +21,7 @@ import { isRequired, kindFieldOf, kindOf } from "@/services/trackers/fields";
 interface Props {
   tracker: TrackerWithFields;
   state: EntryFormState;
-  /** The fields to show, and what the inputs spell so far. */
+  /** The fields to show, and the values parsed from the inputs so far. */
   fields: Field[];
   values: Values;
   onSubmit?: () => void;

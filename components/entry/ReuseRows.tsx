@@ -35,19 +35,19 @@ export function SaveAsButtonRow({ tracker, values: typed }: Props) {
   );
 }
 
-interface TwinProps extends Props {
+interface SiblingProps extends Props {
   chosenIds: string[];
   onChange: (ids: string[]) => void;
 }
 
 /** A switch for each other tracker that Save can also log the entry in. */
-export function SiblingCopyRows({ tracker, values, chosenIds, onChange }: TwinProps) {
+export function SiblingCopyRows({ tracker, values, chosenIds, onChange }: SiblingProps) {
   const { t } = useTranslation("logging");
-  const twins = useSiblingCopies(tracker).twinsOf(values);
-  if (twins.length === 0) return null;
+  const siblings = useSiblingCopies(tracker).copiesFor(values);
+  if (siblings.length === 0) return null;
   return (
     <RowGroup>
-      {twins.map(({ tracker: { id, name, icon } }) => (
+      {siblings.map(({ tracker: { id, name, icon } }) => (
         <SwitchRow
           key={id}
           icon={icon}

@@ -23,7 +23,10 @@ import { entryOf } from "@/services/logging/form";
 import { canLog } from "@/services/trackers/access";
 import { confirm } from "@/stores/dialogs";
 
-/** Offers back what the user was typing when they lost the right to log, in one tracker or in any. */
+/**
+ * Offers to reopen drafts that were being typed when the user lost the right to log. It covers one
+ * tracker, or all.
+ */
 export function UnsavedEntries({ trackerId }: { trackerId?: string }) {
   const all = useLiveQuery(unsavedEntries.get) ?? [];
   return all
@@ -51,7 +54,7 @@ function UnsavedCard({ unsaved, isInTracker }: { unsaved: UnsavedEntry; isInTrac
     const copyName = t("sharing:notices.keptName", { name: tracker.name });
     const draft = await attempt(reopenUnsaved(ctx, unsaved, copyName));
     if (!draft) return;
-    // The editor then closes onto the tracker that it saved in, not onto the one that was lost.
+    // So that closing the editor returns to the tracker that it saved in, and not to the lost one.
     (isInTracker ? router.replace : router.navigate)(`/tracker/${draft.trackerId}`);
     resumeEditor(draft.trackerId, draft);
   }

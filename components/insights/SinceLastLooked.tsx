@@ -25,7 +25,7 @@ import { ago, present, say, sayCount } from "@/services/insights/phrases";
 import { doseText } from "@/services/logging/describe";
 import { doseOf } from "@/services/medicines/dose";
 
-/** Leaving the screen or the app ends a look. */
+/** The entries count as seen once the user leaves the screen or the app. */
 function useEndOfLook(trackerId: string, handover: Handover | undefined) {
   const ctx = useAppContext();
   // If this fails, the same entries are only summed up once more.

@@ -4,7 +4,9 @@ import { LockScreen } from "@/components/lock/LockScreen";
 import { hideInSwitcher } from "@/services/device/lock";
 import { followAppState, lockIfEnabled, useLock } from "@/stores/lock";
 
-/** Lays the lock over the screens and their dialogs. They stay mounted, so no draft is lost. */
+/**
+ * Draws the lock screen over the screens and their dialogs. They stay mounted, so no draft is lost.
+ */
 export function LockGate({ children }: { children: ReactNode }) {
   const isEnabled = useLock((lock) => lock.isEnabled);
   const isLocked = useLock((lock) => lock.isLocked);

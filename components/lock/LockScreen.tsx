@@ -11,7 +11,10 @@ import { useChosenTheme } from "@/components/ui/UiProvider";
 import { isBehindSystemScreen } from "@/services/device/systemScreen";
 import { unlock } from "@/stores/lock";
 
-/** Asks once each time the user comes back. The prompt's own coming and going is not a return. */
+/**
+ * Prompts once each time the user returns to the app. The prompt itself changes the app's state,
+ * which must not count as a return.
+ */
 function usePromptOnReturn() {
   useEffect(() => {
     let isDue = true;

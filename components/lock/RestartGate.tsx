@@ -14,7 +14,7 @@ export function RestartGate({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!mustRestart) return;
-    // The picker gives up its result only once the new activity is in front.
+    // The picker returns its result only once the new activity is in front.
     const watch = AppState.addEventListener("change", restartIfActive);
     function restartIfActive(state: string) {
       if (state !== "active") return;

@@ -8,7 +8,7 @@ import { type Framing, moved, type Point, WHOLE, zoomed } from "@/components/pho
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 60;
 
-/** What fingers do, for buttons and keys. */
+/** Zooming and panning as functions, for buttons and the keyboard. */
 export interface ZoomControls {
   zoom(factor: number): void;
   /** False if the whole picture shows, so that there is nothing to move. */

@@ -5,7 +5,7 @@ export interface Point {
   y: number;
 }
 
-/** How far a picture is enlarged, and how far its middle is from the stage's. */
+/** The picture's zoom, and the offset of its centre from the centre of the viewing area. */
 export interface Framing extends Point {
   scale: number;
 }
@@ -21,7 +21,7 @@ const MAX_SCALE = 6;
 const between = (least: number, value: number, most: number) =>
   Math.min(most, Math.max(least, value));
 
-/** It stops where its edge meets the stage's. */
+/** Pans the picture, no further than to where its edge meets the edge of the viewing area. */
 export function moved({ x, y, scale }: Framing, by: Point, { stage, picture }: Sizes): Framing {
   const drawn = scale * Math.min(stage.width / picture.width, stage.height / picture.height);
   function within(offset: number, edge: keyof Size) {
@@ -31,7 +31,10 @@ export function moved({ x, y, scale }: Framing, by: Point, { stage, picture }: S
   return { x: within(x + by.x, "width"), y: within(y + by.y, "height"), scale };
 }
 
-/** What is at `around`, measured from the stage's corner, stays there. By default, the middle. */
+/**
+ * Zooms around the point `around`, measured from the viewing area's corner. The default is the
+ * centre.
+ */
 export function zoomed(from: Framing, factor: number, sizes: Sizes, around?: Point): Framing {
   const scale = between(1, from.scale * factor, MAX_SCALE);
   const growth = scale / from.scale - 1;

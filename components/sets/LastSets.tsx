@@ -38,7 +38,8 @@ export function LastSets({ tracker, values, onFill }: Props) {
     onFill({ ...Object.fromEntries(unticked), ...set.values });
   }
 
-  // Choosing an exercise brings the numbers of its latest set. Those give way to the set that is due.
+  // Choosing an exercise fills in the numbers of its latest set. They are replaced here by those of
+  // the set that comes next.
   const started = useRef(exercise);
   const startFromLastTime = useEffectEvent(() => {
     if (!sets || started.current === exercise) return;

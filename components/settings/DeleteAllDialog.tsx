@@ -19,7 +19,7 @@ interface Props {
   signOut?: () => Promise<void>;
   /** What someone who counts on the relay's copy should know first. */
   warning?: string;
-  /** Given unless the data cannot be opened. */
+  /** Undefined when the stored data cannot be opened. */
   onBackUp?: () => void;
   onDismiss: () => void;
 }

@@ -6,14 +6,14 @@ import { StorageError } from "@/db/storageError";
 import { useShell } from "@/stores/shell";
 import { trackersStore } from "@/stores/trackers";
 
-/** Stands in for the whole shell when a screen throws, so it brings its own lock and theme. */
+/** Replaces the whole shell when a screen throws, so it provides its own lock and theme. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const shell = useShell();
   // Only a database fault is named: another error's text could quote what the user logged.
   const cause = error instanceof StorageError ? error.fault : "crash";
 
   function showAgain() {
-    // The list of trackers outlives the screens, and so would its failed read.
+    // The cached list of trackers survives a remount, so a failed read of it must be reset too.
     if (shell.phase === "ready") void trackersStore(shell.ctx.db).getState().refresh();
     void retry();
   }

@@ -12,7 +12,7 @@ function HiddenWhenCovered({ children }: { children: ReactNode }) {
     if (!currentTarget.contains(target)) return;
     lastUsed.current = target.matches("input, textarea") ? null : target;
   }
-  // Hiding drops the keyboard's focus, so it is handed back to the control that led away.
+  // Hiding a screen drops the keyboard focus, so on return it goes back to the control that had it.
   useEffect(() => {
     if (isInFront) lastUsed.current?.focus({ preventScroll: true });
   }, [isInFront]);

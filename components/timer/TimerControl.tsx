@@ -1,4 +1,4 @@
-// Each asks for the timers itself, so that the answer does not draw the whole history again.
+// Each component queries the timers itself, so that a change does not re-render the whole history.
 import { useTranslation } from "react-i18next";
 import { SecondTimerNotice } from "@/components/timer/SecondTimerNotice";
 import { TimerPill } from "@/components/timer/TimerPill";

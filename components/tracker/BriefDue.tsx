@@ -10,7 +10,7 @@ import { dueOnHome, isCurrent } from "@/services/schedules/due";
 
 const MOST_ROWS = 2;
 
-/** The first of what is due. It counts whatever else is pressing, so that nothing is missed unseen. */
+/** Shows the first due item, and a count of the other urgent ones so that none is overlooked. */
 export function BriefDue({ tracker, onMore }: { tracker: StoredTracker; onMore: () => void }) {
   const { t } = useTranslation("logging");
   const [all = [], now] = useDue(tracker);

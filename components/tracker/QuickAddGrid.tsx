@@ -22,7 +22,7 @@ interface Props {
   tracker: TrackerWithFields;
   /** At the foot of a screen, where More opens upwards so that no button moves. */
   docked?: boolean;
-  /** Logs at this instant, not now. */
+  /** The time to log at, in place of the current time. */
   at?: number;
 }
 

@@ -30,7 +30,7 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
   const word = useWording();
   const [isEmpty, setEmpty] = useState(false);
 
-  // History alone leaves room for what a search finds, above the keyboard.
+  // While searching, only the history shows, so that the results fit above the keyboard.
   const [isHistoryAlone, setHistoryAlone] = useState(false);
   const [isFiltering, setFiltering] = useState(false);
   const list = useRef<FlashListRef<HistoryItem>>(null);
@@ -84,7 +84,7 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
       menu={menu}
       scroll={false}
       footer={
-        // On a phone the open panel hides what it finds.
+        // On a phone the open filter panel would cover the results.
         isFiltering ? (
           <Button grow label={t("history.show")} onPress={toggleFilters} />
         ) : (

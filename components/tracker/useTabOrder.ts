@@ -18,7 +18,10 @@ function sortCells(list: HTMLElement) {
   cells[at]?.after(...cells.slice(at + 1));
 }
 
-/** The list reuses its rows in any order, and a browser's Tab would follow that and not the eye. */
+/**
+ * The list recycles its rows, so their DOM order differs from the order on screen. This sorts the
+ * DOM, so that Tab follows the screen.
+ */
 export function useTabOrder<Item>(list: RefObject<FlashListRef<Item> | null>): void {
   useEffect(() => {
     if (Platform.OS !== "web") return;

@@ -15,7 +15,10 @@ import { dayOf, instantOfWallClock } from "@/utils/time";
 
 type Part = "date" | "time";
 
-/** Date and time are picked apart, since Android has no picker for both. iOS opens its in place. */
+/**
+ * Date and time have separate pickers, since Android has none for both. iOS shows its picker
+ * inline.
+ */
 export function DateTimeField(props: DateTimeFieldProps) {
   const { wall, onChange, mode = "datetime", disabled, ...labelled } = props;
   const { t } = useTranslation("shell");
@@ -27,7 +30,8 @@ export function DateTimeField(props: DateTimeFieldProps) {
 
   function pickerFor(part: Part) {
     const shown = wall ?? startingWall(mode);
-    // A time that the clocks skip shows an hour later, but is still meant for the next date picked.
+    // A time that daylight saving skips shows an hour later. The picked time is remembered, in case
+    // the user changes the date next.
     const isSkipped =
       lastPicked !== null && instantOfWallClock(lastPicked) === instantOfWallClock(shown);
     const meant = isSkipped && lastPicked < shown ? lastPicked : shown;

@@ -48,7 +48,8 @@ export function QuestionDialog() {
   const question = useQuestion();
   const ownTheme = useAppTheme();
   const theme = useFrontTheme() ?? ownTheme;
-  // Its answer would act on a screen that has gone.
+  // A browser's Back button dismisses the question. If it left the screen, the answer would act on
+  // a screen that has closed.
   useEffect(() => interceptBrowserBack(dismissQuestion), []);
   if (!question) return null;
   const { title, message, choices, cancelLabel, answer } = question;

@@ -7,7 +7,10 @@ import { useHardwareBack } from "@/hooks/useHardwareBack";
 /** The theme of the screen in front, for what is drawn over it from outside. */
 export const useFrontTheme = create<AppTheme | null>(() => null);
 
-/** What a screen lays claim to while it is the one in front. It draws nothing. */
+/**
+ * While its screen is in front, sets the theme for dialogs and handles Android's back button. It
+ * draws nothing.
+ */
 export function InFront({ onBack }: { onBack?: () => void }): null {
   const isFocused = useIsFocused();
   const theme = useAppTheme();

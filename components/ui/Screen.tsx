@@ -43,7 +43,8 @@ export function Screen(props: Props) {
   const { tab, backTo, onBack, scroll = true, footer, children, ...bar } = props;
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  // In an editor, "Saved" or an Undo from the screen before would read as its own.
+  // An editor hides the previous screen's snackbar, whose "Saved" or Undo would seem to be about
+  // the editor.
   useEffect(() => {
     if (bar.cancel) hideSnackbar();
   }, [bar.cancel]);

@@ -66,7 +66,7 @@ function navigationThemeOf({ dark, colors }: AppTheme) {
   };
 }
 
-/** Hears of every touch and claims none. */
+/** Observes every touch without becoming its responder. */
 function noteTouch() {
   expectTap();
   return false;

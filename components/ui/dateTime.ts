@@ -4,7 +4,7 @@ import { DAY, MINUTE, momentAt, wallClock } from "@/utils/time";
 export type PickedParts = "datetime" | "date" | "time";
 
 export interface DateTimeFieldProps extends LabelledProps {
-  /** What a clock on the wall reads, as milliseconds to be read in UTC. */
+  /** The local date and time, encoded as milliseconds. Read it with the UTC getters. */
   wall: number | null;
   /** Called only when the user picks something else. */
   onChange: (wall: number, picked: PickedParts) => void;

@@ -6,8 +6,8 @@ const DOUBLE_TAP_REACH = 24;
 let last = { control: "", pageX: 0, pageY: 0, timestamp: Number.NEGATIVE_INFINITY };
 
 /**
- * The second half of a double tap, landing on a control that has taken the place of the one that
- * was meant: Save gives way to Add entry, and a field's Done to the Builder's Save.
+ * Whether this is the second tap of a double tap, and lands on a control that has just replaced the
+ * one that was tapped. For example, Add entry appears where Save was.
  */
 export function isMisplacedDoubleTap(
   control: string,

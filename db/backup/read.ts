@@ -44,7 +44,10 @@ export async function countForBackup({ query }: Session, trackerId: string) {
   return { entries: Number(row?.[0]), photos: Number(row?.[1]) };
 }
 
-/** Of the last entries to be stored: how many there are, up to `limit`, and their latest change. */
+/**
+ * Looks at the `limit` entries that were stored last, and returns their count and the time of their
+ * latest change.
+ */
 export async function sampleLatestEntries({ query }: Session, limit: number) {
   const [row] = await query(
     `select count(*), max(updatedAt) from (

@@ -24,13 +24,16 @@ const recordColumns = () => ({
   updatedAt: integer().notNull(),
   authorDeviceId: text().notNull(),
   deleted: flag(),
-  /** The queue: the relay does not have this version yet. */
+  /** True while this version waits to be sent to the relay. */
   dirty: flag(),
   /** The version, nonce and key generation of the relay's copy, once there is one. */
   syncedVersion: integer().notNull(),
   relayNonce: text(),
   keyGeneration: integer(),
-  /** By device, the `updatedAt` of its last edit that this version builds on; not the author's. */
+  /**
+   * For each other device, the `updatedAt` of its latest edit that this version is based on. The
+   * author's own device is not listed.
+   */
   lineage: json<Record<string, number>>(),
   /** Properties that a later release wrote, kept to be sent on. */
   extra: json<Record<string, unknown>>(),
@@ -109,7 +112,7 @@ export const entries = sqliteTable(
     note: text().notNull(),
     photoIds: json<string[]>().notNull(),
     skipped: flag(),
-    /** The set time that its button named, as a wall clock. */
+    /** The scheduled time that this dose was logged for, as a local time (see `wallClock`). */
     plannedFor: integer(),
     loggedBy: text(),
     // The rest is this device's own and is not in the sealed record.

@@ -40,7 +40,7 @@ interface Target {
   kindFieldId: string | null;
 }
 
-async function mergeTwin(
+async function mergeWithLocalRow(
   tx: Transaction,
   kind: RecordKind,
   target: Target,
@@ -68,7 +68,11 @@ async function mergeTwin(
 }
 
 /** Compares again, since the user or sync may have written since the rows were staged. */
-async function mergeTwins(tx: Transaction, kind: RecordKind, target: Target): Promise<number> {
+async function mergeWithLocalRows(
+  tx: Transaction,
+  kind: RecordKind,
+  target: Target,
+): Promise<number> {
   let changed = 0;
   for (let afterId: string | undefined = ""; afterId !== undefined; ) {
     const staged: RecordRow[] = await listStagedWithLocalVersion(
@@ -80,8 +84,14 @@ async function mergeTwins(tx: Transaction, kind: RecordKind, target: Target): Pr
     const ids = staged.map(({ id }) => id);
     const locals = await findLocalRows(tx, kind, target.trackerId, ids);
     const rows: unknown[] = [];
-    for (const twin of staged) {
-      const row = await mergeTwin(tx, kind, target, locals.get(twin.id) as Stored, twin as Pulled);
+    for (const stagedRow of staged) {
+      const row = await mergeWithLocalRow(
+        tx,
+        kind,
+        target,
+        locals.get(stagedRow.id) as Stored,
+        stagedRow as Pulled,
+      );
       if (row) rows.push(row);
     }
     await putRows(tx, TABLES[kind], rows as RecordRow[]);
@@ -96,7 +106,7 @@ export async function applyStaged(tx: Transaction, trackerIds: string[]): Promis
   for (const trackerId of trackerIds) {
     const target: Target = { trackerId, kindFieldId: null };
     for (const kind of KINDS) {
-      restored[kind] += await mergeTwins(tx, kind, target);
+      restored[kind] += await mergeWithLocalRows(tx, kind, target);
       restored[kind] += await insertStaged(tx, kind, target);
       if (kind !== "field") continue;
       await refreshKindIndex(tx, trackerId);

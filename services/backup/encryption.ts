@@ -9,7 +9,10 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
-/** 256 random bits need no stretching, and age's default of 18 would freeze a phone for a minute. */
+/**
+ * The passphrase holds 256 random bits, so it needs no key stretching. age's default work factor of
+ * 18 would freeze a phone for a minute.
+ */
 const WORK_FACTOR = 8;
 const MAX_WORK_FACTOR = 14;
 const HEADER = /^age-encryption\.org\/v1\n-> scrypt \S+ (\d+)\n\S+\n--- /;

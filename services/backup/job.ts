@@ -11,7 +11,10 @@ export interface JobOptions {
 /** A photo takes about as long as this many entries. */
 export const PHOTO_WORK = 300;
 
-/** Progress, cancelling and giving way to the user, for a backup or a restore of these trackers. */
+/**
+ * Reports progress, checks for cancelling and pauses for the user's taps, during a backup or
+ * restore of these trackers.
+ */
 export function startJob(
   ctx: Context,
   trackers: TrackerSummary[],

@@ -61,7 +61,10 @@ function targetsOf(ctx: Context, plans: TrackerPlan[], firstIndex: number) {
   return targets;
 }
 
-/** Stages those of one tracker's rows that are new here, win their conflict or bring a photo. */
+/**
+ * Stages the rows of one tracker that this device lacks, that win over its version, or that bring a
+ * missing photo.
+ */
 async function stage(
   tx: Transaction,
   run: Restoring,

@@ -11,10 +11,15 @@ import { sum } from "@/utils/numbers";
 export const FEWEST_DAYS = 20;
 export const FEWEST_EACH = 5;
 
-/** How often unrelated factors may show any link at all. The comparisons share it. */
+/**
+ * The accepted chance of finding any association where there is none. It is divided among all the
+ * comparisons.
+ */
 const FALSE_LINK_RATE = 0.06;
 
-/** Links on the same day are the more common, so they get more of that rate. */
+/**
+ * Associations on the same day are more common than on the next, so they get more of that chance.
+ */
 const TIMINGS = [
   { timing: "sameDay", daysLater: 0, weight: 3 },
   { timing: "nextDay", daysLater: 1, weight: 1 },

@@ -126,7 +126,8 @@ function kindFigures(tracker: TrackerWithFields, entries: Logged[], subjects: Su
     const label = kind === null ? tracker.name : kindLabel(tracker, kind);
     const source = sourceOf(tracker.id, kind);
     const counted = { ...eventOf(own), trackerId: tracker.id, source, field: null };
-    // That a weight or a mood was noted says nothing, and a symptom is known by its name.
+    // That a weight or a mood was logged at all is no useful figure. A kind such as Symptom is
+    // compared by each name instead.
     const saysNothing = fields.some(
       (field) => field.required && (isReading(field) || field.type === "text"),
     );

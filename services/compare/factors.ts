@@ -1,4 +1,5 @@
-// What a day can be with or without, and on which days that is known.
+// A factor is something that a day either had or lacked, such as a run. This also works out on
+// which days that is known.
 import { quantile } from "simple-statistics";
 import type { DailyFigure } from "@/services/compare/dailyFigures";
 import type { History } from "@/services/compare/history";

@@ -13,7 +13,10 @@ export type CompareRange = keyof typeof COMPARE_RANGES;
 
 /** Of each tracker, the newest. */
 const MOST_ENTRIES = 30_000;
-/** This long after its last entry, a tracker's empty days stop counting as days without. */
+/**
+ * This long after its last entry, a tracker counts as unused, so its empty days are unknown and not
+ * "days without".
+ */
 const IDLE_DAYS = 14;
 
 /** What the trackers hold over a range that ends today. */
@@ -51,7 +54,7 @@ export async function loadHistory(
   return history;
 }
 
-/** A medicine is no outcome: nothing is shown as a reason to take one. */
+/** Medicines are never offered as the outcome, so that nothing reads as a reason to take one. */
 export const outcomesOf = ({ figures }: History) => figures.filter(({ isMedicine }) => !isMedicine);
 
 /** A tracker's first rating, or else its first figure. */

@@ -24,7 +24,7 @@ function settles(dates: string[], order: DateOrder, rival: DateOrder): boolean {
   );
   if (against === 0 && either.length === 0) return true;
   if (proofs.length !== 1 || against > 0) return proofs.length > 2 * against;
-  // A single date may be a slip, so it counts only if most of the others fall in its month.
+  // A single date may be a typo, so it counts only if most of the others fall in its month.
   const monthOf = (day = 0) => dayToIso(day).slice(0, 7);
   return either.filter((day) => monthOf(day) === monthOf(proofs[0])).length * 2 > either.length;
 }

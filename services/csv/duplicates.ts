@@ -86,7 +86,7 @@ export async function duplicateFinder(
         hasStored.set(entry.occurredAt, true);
       }
     },
-    /** Uses up the stored entry that it matches. */
+    /** A stored entry that matches is consumed, so that it cannot match a second row. */
     isDuplicate(entry: ImportedEntry, hash: number): boolean {
       const isSame =
         !!hasStored.get(entry.occurredAt) && contents.remove(contentHash(fields, entry));

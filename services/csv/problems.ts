@@ -3,7 +3,7 @@ import type { Problem } from "@/services/errors";
 
 export const CSV_LIMITS = {
   megabytes: 64,
-  /** A spreadsheet's own most, since one may save all of its empty rows. */
+  /** The most rows that a spreadsheet can have, since it may save all of its empty rows. */
   lines: 1_048_576,
   columns: 500,
   addedOptions: 200,

@@ -105,7 +105,10 @@ function findTimeColumn(sheet: Sheet, date: Column): Column | undefined {
   });
 }
 
-/** From the header that export writes, down to a word that another app uses. */
+/**
+ * Scores a header: highest for the one that export writes, and lowest for a word that another app
+ * uses.
+ */
 function nameScore(column: Column, field: Field, exported: string | undefined): number {
   const { header } = column;
   if (foldText(header) === foldText(exported ?? "")) return 9;

@@ -1,4 +1,5 @@
-// Settles what a column leaves open: from its other cells, from the rest of the file, or by asking.
+// Resolves what is ambiguous in a column, such as its unit: from its other cells, from the rest of
+// the file, or by asking the user.
 import type { Field } from "@/constants/model";
 import { REGIONAL_UNITS, UNITS, type UnitId } from "@/constants/units";
 import { readDigits, unitsNamed } from "@/services/csv/cells/amounts";

@@ -78,7 +78,8 @@ async function storeEntries(tx: Transaction, pending: PendingImport, added: NewE
   const rows = added.map(({ entry, hash }) =>
     Object.assign(entryRow(tx, tracker, entry), importMark(pending, hash)),
   );
-  // Screens hear of them at the end; asking after each batch would hold up logging.
+  // Screens are told once, at the end. Re-running their queries after each batch would slow
+  // logging.
   await putRows({ ...tx, touch() {} }, entries, rows);
 }
 
@@ -133,7 +134,7 @@ export async function runImport(
   controls: ImportControls = {},
 ): Promise<ImportResult | null> {
   const { target, uses } = plan;
-  // This reader gives a new tracker's fields the file's units.
+  // Creating this reader also sets a new tracker's fields to the file's units.
   const { fields, questions, details } = createRowReader(plan, ctx.now());
   if (!uses.includes("occurredAt") || questions.some(isOpen)) throw new CsvRefusal("unanswered");
   const pending = await beginImport(ctx, target.id ?? { ...target, fields });

@@ -21,7 +21,7 @@ export interface Column {
   filled: number;
   /** The first distinct cells, with how often each occurs. */
   cells: Map<string, number>;
-  /** The decimal marks that its numbers prove. */
+  /** The decimal marks that its unambiguous numbers use. */
   marks: Set<DecimalMark>;
   currencies: Set<string>;
   /** The first cell of each spelling that can be read in more than one way. */

@@ -37,7 +37,10 @@ const SAMPLE_LEAD = 1024;
 // biome-ignore lint/suspicious/noControlCharactersInRegex: they are what tells a binary file
 const NOT_A_TABLE = /^(%PDF|\s*<[!?a-z]|\s*[{[]\s*["{[])|([\x01-\x08][^\x01-\x08]*){3}/i;
 
-/** What Excel saves in the app's languages. Offered more, a detector mistakes a lone `ñ`. */
+/**
+ * The encodings that Excel saves in the app's languages. With more candidates, the detector
+ * misreads a file with a single `ñ`.
+ */
 const ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "windows-1252"];
 
 function decode(bytes: Uint8Array): string {
@@ -69,7 +72,10 @@ function headRows(text: string, delimiter: string): Row[] {
     .filter(({ cells }) => cells.some(Boolean));
 }
 
-/** Papa Parse's own guess is thrown by a title, so: the most rows of one width, then the widest. */
+/**
+ * A title line misleads Papa Parse's own guess. This picks the delimiter that gives the most rows
+ * of equal width, and then the widest rows.
+ */
 function findDelimiter(text: string): string {
   const scores = DELIMITERS.map((delimiter) => {
     const rows = headRows(text, delimiter);

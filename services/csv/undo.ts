@@ -19,7 +19,7 @@ import { canManage, trackerToLogIn } from "@/services/trackers/access";
 import { writeDetails } from "@/services/trackers/saveDetails";
 import { createPace } from "@/utils/pace";
 
-/** Logging waits behind a transaction, so each is short. */
+/** A transaction blocks logging, so each is kept short. */
 const ERASED_AT_ONCE = 250;
 
 /** Erases those that are as the import left them, and returns the ids of the edited ones. */

@@ -11,7 +11,9 @@ import { dayOf, momentAt, SECOND } from "@/utils/time";
 
 export const demoDataOf = (key: TemplateKey): DemoData => TEMPLATES[key].demo();
 
-/** More entries than fit in this many days come from several stories over the same days. */
+/**
+ * If more entries are wanted than fit in this many days, the same days are generated several times.
+ */
 const MOST_DAYS_PER_RUN = 20 * 365;
 
 /** How many steps a whole unit is typed in, by field key. The rest are typed in tenths. */
@@ -30,7 +32,7 @@ const STEPS: Record<string, number> = {
   odometer: 1,
 };
 
-/** A span of days at the story's own pace, or an exact number of entries. */
+/** Either a number of days with the template's usual entries, or an exact number of entries. */
 export type DemoSize = { days: number } | { entries: number };
 
 interface DemoOptions {
@@ -91,7 +93,7 @@ function generateAtLeast(options: DemoOptions, count: number): DemoEntry[] {
   return generated;
 }
 
-/** Oldest first, ending at `now`. The same options gives the same entries. */
+/** Oldest first, ending at `now`. The same options give the same entries. */
 export function demoEntries(options: DemoOptions, size: DemoSize) {
   const generated =
     "days" in size

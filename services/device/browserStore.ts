@@ -4,7 +4,7 @@ import { storageName } from "@/services/device/demo";
 
 export const browserStoreName = (name: string) => `${storageName}-${name}`;
 
-/** One of the browser's key-value stores, for the web twins. */
+/** One of the browser's key-value stores, for the `.web.ts` modules. */
 export const browserStore = (name: string): UseStore => createStore(browserStoreName(name), name);
 
 /** Resolves once the value is on disk. By default a browser answers sooner, and may lose it. */

@@ -15,7 +15,10 @@ export function deleteIfPresent(item: File | Directory): void {
 
 const LOW_SPACE_BYTES = 1024 * 1024;
 
-/** The system words a full disk in the user's language, or as a plain I/O error, so this looks. */
+/**
+ * The system reports a full disk in the user's language or as a plain I/O error, so this checks the
+ * free space itself.
+ */
 export function detectFullDisk(error: unknown, bytesWanted = 0): unknown {
   const isFull = Paths.availableDiskSpace < bytesWanted + LOW_SPACE_BYTES;
   return isFull ? new StorageError("full", String(error)) : error;

@@ -6,7 +6,7 @@ import {
 } from "expo-haptics";
 import { Platform } from "react-native";
 
-/** A light tap that confirms a log. A device that cannot give one stays still. */
+/** A light vibration that confirms a save. It does nothing on a device that cannot vibrate. */
 export function tick(): void {
   const feedback =
     Platform.OS === "android"

@@ -5,7 +5,9 @@ import { JPEG_QUALITY, type Jpeg, keptSize } from "@/services/photos/size";
 
 export const discardPicked = (uri: string): void => deleteIfPresent(new File(uri));
 
-/** Draws a picked picture anew, upright and downscaled, which leaves out its location and tags. */
+/**
+ * Re-encodes a picked picture, upright and downscaled, which drops its location and other metadata.
+ */
 export async function toJpeg(uri: string): Promise<Jpeg> {
   const context = ImageManipulator.manipulate(uri);
   const held: { release(): void }[] = [context];

@@ -47,7 +47,7 @@ async function show(reminder: Reminder, snoozeLabel: string) {
   await report({ type: "shown" });
 }
 
-/** Looks each second, since one long timeout would not count the time that a laptop sleeps. */
+/** Checks each second, since one long timeout would not count the time that a laptop sleeps. */
 function watchClock() {
   clearTimeout(clock);
   for (const { reminder, snoozeLabel } of pending.values()) {

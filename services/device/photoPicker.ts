@@ -10,7 +10,8 @@ import { withSystemScreen } from "@/services/device/systemScreen";
 
 const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
 
-// Each gives the addresses of plain copies, for `toJpeg` to use up. Quality 1 skips a re-encoding.
+// Each function returns the URIs of unencrypted copies, which the caller deletes after `toJpeg`.
+// Quality 1 skips a re-encoding.
 
 export const takePhoto = async (): Promise<string[]> =>
   urisOf(await withSystemScreen(() => launchCameraAsync({ mediaTypes: "images", quality: 1 })));

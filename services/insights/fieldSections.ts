@@ -49,7 +49,7 @@ import { foldText } from "@/utils/text";
 
 type Content = Pick<Section, "figures" | "chart" | "note">;
 
-/** Keeps a section that has nothing to draw, with a note of what it needs. */
+/** Keeps a section that has no chart, with a note that says what to log. */
 export const keptWhenEmpty = (section: Section, needs = say("needs.inRange")): Section =>
   section.chart ? section : { ...section, note: needs };
 
@@ -164,7 +164,7 @@ function byKindContent({ tracker }: Scope, { field, kind }: Subject, entries: Lo
     : null;
 }
 
-/** None for a subject with nothing logged in the period. */
+/** The cards for a field within a kind. None if nothing was logged for it in the period. */
 export function subjectSections(
   scope: Scope,
   subject: Subject,

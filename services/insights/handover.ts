@@ -18,7 +18,10 @@ import { foldText } from "@/utils/text";
 import { DAY } from "@/utils/time";
 
 const MOST_ENTRIES = 200;
-/** An entry that is back-dated or syncs late is still news if it is dated this close before the look. */
+/**
+ * An entry that is back-dated or syncs late still counts as unseen if it is dated at most this long
+ * before the user last looked.
+ */
 const LATE_BY = 2 * DAY;
 
 /** When the user looked, and the ids of the entries near that time that they had been shown. */

@@ -75,7 +75,7 @@ export function lastReading(subject: Subject, latest: readonly Logged[], now: nu
   return { id: `${subject.id}.latest`, label: subject.label, value, note: ago(entry, now) };
 }
 
-/** Today's total or the last reading of each subject that has one, up to `most`. */
+/** Today's total or the last reading of each of these fields that has one, up to `most`. */
 export async function subjectFigures(
   session: Session,
   tracker: TrackerWithFields,

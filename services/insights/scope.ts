@@ -38,7 +38,10 @@ export function kindLook({ fields }: TrackerWithFields, kind: string | null): Lo
   return field && kind !== null ? { field, option: kind } : undefined;
 }
 
-/** A field under one of its kinds: a nap's duration and a pump's are not one figure. */
+/**
+ * A field within one of its kinds. A field that kinds share gets a figure for each, so a nap's
+ * duration is never added to a pumping session's.
+ */
 export interface Subject {
   id: string;
   field: Field;

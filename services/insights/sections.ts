@@ -86,7 +86,7 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
     await session.giveWay();
   }
   const scope: Scope = { session, tracker, period, entries, pause };
-  // A field that the user untied from its kinds is still the one that the template reads.
+  // The template still covers a field that the user has changed to show for every kind.
   const isReplaced = ({ id, kind }: Subject) =>
     rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
   const sections = await stepByStep(scope, [

@@ -10,7 +10,7 @@ import type { Day } from "@/utils/time";
 export interface Datum {
   day: Day;
   value: number;
-  /** Its part in a mean; 1 if not given. */
+  /** Its weight in a mean; 1 if not given. */
   weight?: number;
 }
 

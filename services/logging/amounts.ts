@@ -5,7 +5,7 @@ import { dimensionOf, fromBase, isConvertible, toBase } from "@/services/tracker
 import { type DecimalMark, decimalsOf, parseNumber, roundTo } from "@/utils/numbers";
 
 const OUNCES_PER_POUND = 16;
-/** A body weight below this many pounds is told in pounds and ounces. */
+/** A body weight below this many pounds is shown in pounds and ounces. */
 const MAX_POUNDS_WITH_OUNCES = 40;
 /** More decimals than this, in a unit that converts, come from a conversion. */
 const MAX_TYPED_DECIMALS = 4;
@@ -20,7 +20,7 @@ export function shownNumber(value: number, unit: string | null): number {
 export const takesOunces = ({ key, unit }: Pick<Field, "key" | "unit">, pounds: number): boolean =>
   key === "weight" && unit === "lb" && pounds >= 1 && pounds < MAX_POUNDS_WITH_OUNCES;
 
-/** Null for a number that is not told in pounds and ounces. */
+/** Null for a number that is not shown in pounds and ounces. */
 export function poundsAndOunces(field: Pick<Field, "key" | "unit">, value: number) {
   if (!takesOunces(field, fromBase(value, "lb"))) return null;
   const total = shownNumber(value, "oz");

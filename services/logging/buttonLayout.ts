@@ -1,4 +1,5 @@
-// Which buttons a tracker shows, and where. Only the user changes that, and it stays on this device.
+// Which buttons a tracker shows, and in what order. Only the user changes the layout, and it is not
+// synced.
 
 import type { Field, TrackerWithFields, Values } from "@/constants/model";
 import type { Session, Transaction } from "@/db/database";
@@ -136,7 +137,7 @@ export const pinValues = (ctx: Context, tracker: TrackerWithFields, values: Valu
     };
   });
 
-/** An id spells out its values, so it goes too. */
+/** A button's id contains its values, so the id is removed too. */
 export const withoutButton = (
   { saved, order, places }: ButtonLayout,
   id: string,
@@ -159,7 +160,7 @@ export async function forgetButtonsOfGoneTrackers(ctx: Context): Promise<void> {
   }
 }
 
-/** Keeps this device's saved buttons true when a number field is replaced or its unit changes. */
+/** Updates this device's saved buttons when a number field is replaced or its unit changes. */
 export async function retargetButtons(
   tx: Transaction,
   trackerId: string,

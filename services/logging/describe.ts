@@ -106,11 +106,11 @@ export function entryLook({ fields, icon, color }: TrackerWithFields, values: Va
 
 /** `90 ml` says what it is. A bare `3` needs its label, and so does one of two like fields. */
 function needsLabel(field: Field, value: FieldValue, shown: Field[]): boolean {
-  const hasTwin = shown.some(
+  const hasSimilarField = shown.some(
     (other) => other !== field && other.type === field.type && other.unit === field.unit,
   );
-  if (field.type === "number") return field.unit === null || hasTwin;
-  if (field.type === "duration") return hasTwin;
+  if (field.type === "number") return field.unit === null || hasSimilarField;
+  if (field.type === "duration") return hasSimilarField;
   if (field.type === "rating") return faceOf(field, value) === undefined;
   return field.type === "datetime" || field.key === LAST_SIDE_KEY;
 }

@@ -48,7 +48,10 @@ export async function keepDraft(tx: Transaction, draft: EditorDraft): Promise<vo
   await unsavedEntries.set(tx, [...((await unsavedEntries.get(tx)) ?? []), { ...draft, tracker }]);
 }
 
-/** Taken and not read, so that a draft that the editor cannot open does not come back for ever. */
+/**
+ * Removes the draft as it returns it, so that a draft which crashes the editor is not reopened at
+ * every launch.
+ */
 export async function takeInterruptedEditor(ctx: Context): Promise<EditorDraft | undefined> {
   if (!(await ctx.db.read(interruptedEditor.get))) return undefined;
   return ctx.db.write(async (tx) => {
@@ -67,7 +70,10 @@ export const fieldsFor = (tracker: TrackerWithFields, start: EditorStart): Field
     return then ? { ...field, unit: then.unit } : field;
   });
 
-/** Gives the draft a tracker to be finished in: its own if that is possible again, or a copy. */
+/**
+ * Finds a tracker in which the draft can be finished: its own if the user may log there again, or
+ * else a copy.
+ */
 export const reopenUnsaved = (
   ctx: Context,
   unsaved: UnsavedEntry,

@@ -50,7 +50,10 @@ function withoutEmpties(values: Values): Values {
   return kept;
 }
 
-/** For a draft with no end. It moves only as far as the start or the duration did, so pauses stay. */
+/**
+ * The end time for a draft that gives none. It moves by as much as the start or the duration
+ * changed, so pauses are kept.
+ */
 function endOf(fields: readonly Field[], occurredAt: number, values: Values, before?: EntryRow) {
   const seconds = durationOf(fields, values);
   const secondsBefore = before ? durationOf(fields, before.values) : null;
@@ -93,8 +96,9 @@ export function entryRow(
 }
 
 /**
- * Makes an entry's photo rows match the list. One with no file is another device's to write, and
- * one that the entry did not list `before` belongs to an edit that this one never saw.
+ * Makes an entry's photo rows match the list. Two sorts of photo are left alone: one with no file
+ * here, which another device will write, and one that the entry did not list `before`, which a
+ * concurrent edit added.
  */
 export async function savePhotos(
   tx: Transaction,

@@ -28,7 +28,10 @@ interface TimeChoices {
   order: TimePart[];
   start: Moment | null;
   end: number | null;
-  /** Until it is, the end goes along when the start moves to another date. */
+  /**
+   * Whether the user picked the end's date. Until then, the end follows when the start moves to
+   * another date.
+   */
   isEndDateSet: boolean;
   countsPauses: boolean;
 }
@@ -88,8 +91,8 @@ export const editableFields = (rules: FormRules, values: Values): Field[] => [
 ];
 
 /**
- * The values that the inputs spell, less what was typed under another kind. One that was not
- * touched keeps its stored value exactly.
+ * The values parsed from the inputs, without those typed under another kind. An untouched input
+ * keeps its stored value exactly.
  */
 export function readInputs(rules: FormRules, inputs: EntryForm["inputs"]) {
   const { fields, opened, mark } = rules;

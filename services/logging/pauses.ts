@@ -1,4 +1,4 @@
-// The stretches of an entry in which its timer stood still.
+// The pauses in a timed entry.
 import type { Pause } from "@/constants/model";
 import { sum } from "@/utils/numbers";
 
@@ -28,7 +28,7 @@ export const pausesWithin = (pauses: readonly Pause[], length: number): Pause[] 
     .map(({ from, to }) => ({ from: Math.max(0, from), to: Math.min(length, to) }))
     .filter(({ from, to }) => to > from);
 
-/** How long it takes to time `timed` seconds from 0, with the pauses on the way. */
+/** The elapsed time, pauses included, in which a timer started at 0 counts `timed` seconds. */
 export function lengthAfter(pauses: readonly Pause[], timed: number): number {
   let length = timed;
   for (const { from, to } of pausesWithin(pauses, Infinity)) {
@@ -37,6 +37,6 @@ export function lengthAfter(pauses: readonly Pause[], timed: number): number {
   return length;
 }
 
-/** The same, going back from 0. */
+/** Like `lengthAfter`, counting backwards from 0. */
 export const lengthBefore = (pauses: readonly Pause[], timed: number): number =>
   lengthAfter(pauses.map(({ from, to }) => ({ from: -to, to: -from })).reverse(), timed);

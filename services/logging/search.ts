@@ -23,7 +23,7 @@ import { parseNumber } from "@/utils/numbers";
 import { foldText } from "@/utils/text";
 
 const MAX_WORDS = 6;
-/** What a row puts right beside a number. */
+/** The characters that a history row can show directly beside a number. */
 const SIGNS = /[-−$£¥\u20A0-\u20BF]/g;
 const DURATION_UNITS = ["hours", "minutes", "seconds"] as const;
 
@@ -68,7 +68,10 @@ function patternOf(word: string): TextPattern {
 
 const asInJson = (text: string) => JSON.stringify(text).slice(1, -1);
 
-/** The ways in which a field that is no text can show the word. */
+/**
+ * The conditions under which a field that is not text, such as a number or a select, displays the
+ * word.
+ */
 function fieldConditions(wording: Wording, field: Field, word: string): Condition[] {
   const { id, label, unit } = field;
   const shows = (text: string) => withoutAccents(text).includes(word);

@@ -1,4 +1,4 @@
-// One entry for two trackers of the same template.
+// Copies an entry to sibling trackers: other trackers of the same template, as for twins.
 import type { Field, TrackerWithFields, Values } from "@/constants/model";
 import { hasReading } from "@/services/logging/usual";
 import { entryProblems } from "@/services/logging/validate";

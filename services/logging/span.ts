@@ -1,5 +1,6 @@
-// Any two of start, end and duration give the third. It is worked out afresh after every step, from
-// the opened entry and the user's latest choices, so a state that a picker passed through leaves no trace.
+// Any two of start, end and duration give the third. It is recomputed after every change, from the
+// opened entry and the user's latest choices, so values that a picker only passed through have no
+// effect.
 import { dequal } from "dequal";
 import type { Field, Values } from "@/constants/model";
 import { durationOf } from "@/services/logging/entries";
@@ -48,7 +49,10 @@ function addDays({ opened }: FormRules, instant: number, days: number): number {
   return withWallClock(moment, wallClock(moment) + days * DAY).occurredAt;
 }
 
-/** An end whose date was not set stays where it is, unless the start moves to another day's time. */
+/**
+ * If the user has not picked the end's date, the end stays where it is, unless the start moves to
+ * another day.
+ */
 function endFor(rules: FormRules, { chosen }: EntryForm, start: number): number | null {
   const end = chosen.end ?? openedSpan(rules).end;
   if (end === null || chosen.isEndDateSet) return end;
@@ -149,7 +153,8 @@ function choose(
   return derive(rules, { ...form, chosen: { ...form.chosen, ...choices, order } });
 }
 
-// No picker shows seconds, so a time that is set back to its first minute gets them back.
+// Pickers show no seconds. If the user picks the original minute again, the original seconds are
+// restored.
 export function withStart(rules: FormRules, form: EntryForm, moment: Moment): EntryForm {
   const isBack = isSameMinute(moment.occurredAt, rules.opened.occurredAt);
   const { occurredAt, utcOffset } = isBack ? rules.opened : moment;

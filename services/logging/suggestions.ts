@@ -16,7 +16,10 @@ export interface Suggestion {
 export const isSharedMeter = ({ type, aggregate, showWhen }: Field): boolean =>
   type === "number" && aggregate === "reading" && Number(showWhen?.options.length) > 1;
 
-/** The templates' texts that say what an entry's numbers are of. */
+/**
+ * The keys of the text fields that name what an entry's numbers are about, such as the medicine or
+ * the exercise.
+ */
 const NAMING_FIELD_KEYS = ["medicine", "exercise", "symptom"];
 
 export const isNamingField = ({ key }: Field): boolean =>
@@ -51,8 +54,8 @@ export function suggestionsFor(field: Field, recent: Values[], typed = ""): Sugg
 }
 
 /**
- * What taking a suggestion fills in. The value that gives a kind its meaning brings along what
- * went with it and is still empty: a bottle its milk, a medicine its dose.
+ * The values that choosing a suggestion fills in. For a kind's main value, that includes the empty
+ * fields that were logged with it, such as a bottle's milk type or a medicine's dose.
  */
 export function valuesFromSuggestion(
   fields: readonly Field[],

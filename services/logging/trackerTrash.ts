@@ -29,7 +29,10 @@ export async function deleteTrackerWithUndo(ctx: Context, id: string) {
     });
 }
 
-/** Returns its id, which is a new one if the relay has heard of the deletion: that is final. */
+/**
+ * Returns its id. That is a new id if the deletion has reached the relay, where it cannot be
+ * undone.
+ */
 export async function restoreTracker(ctx: Context, id: string): Promise<string> {
   const userId = (await ctx.db.read((session) => findSyncedTracker(session, id)))?.userId;
   const seed = userId ? await storedSeed(ctx, userId).get() : null;

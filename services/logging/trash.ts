@@ -27,7 +27,7 @@ import { DAY } from "@/utils/time";
 
 export { eraseTracker, restoreTracker } from "@/services/logging/trackerTrash";
 
-/** Logging waits behind a transaction, so a long restore takes many. */
+/** A transaction blocks logging, so a long restore is split into many. */
 const RESTORES_PER_WRITE = 50;
 
 export const trashExpiry = (trashedAt: number): number => trashedAt + LIMITS.trashDays * DAY;

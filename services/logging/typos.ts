@@ -30,16 +30,25 @@ interface Expected {
 
 /** A value is far from its history at this many times the largest, or this fraction of the smallest. */
 const FAR = 5;
-/** A reading is far at twice or half already, if another unit brings it this near the last one. */
+/**
+ * For a reading, twice or half is already suspicious, if reading it in another unit brings it this
+ * close to the last one.
+ */
 const NEAR_SHARE = 0.1;
 /** Totals vary, so fewer than this say little. */
 const MIN_TOTALS = 3;
-/** The kilometres that an odometer gains with no question: at once, and for each day. */
+/**
+ * The kilometres that an odometer may gain without a warning: a fixed allowance, plus one for each
+ * day.
+ */
 const METER_GAIN = { once: 3000, daily: 300 };
 const HOUR_SECONDS = HOUR / SECOND;
 const DAY_SECONDS = DAY / SECOND;
 
-/** What can be measured at all, in base units, by a template field's key. For a first value. */
+/**
+ * The plausible range in base units, by a template field's key. It is used when the field has no
+ * history.
+ */
 const POSSIBLE = new Map<string | null, Expected>([
   ["weight", { min: 0.2, max: 400, typical: 10 }],
   ["length", { min: 10, max: 250, typical: 60 }],
@@ -84,7 +93,10 @@ function nearest(field: Field, candidates: number[], expected: Expected): number
   return fitting.sort((a, b) => distance(a) - distance(b))[0] ?? null;
 }
 
-/** Each of these gives undefined for a value that raises no question, and else the likely one. */
+/**
+ * Each check returns undefined for a plausible value, and otherwise the value that was probably
+ * meant.
+ */
 type Verdict = number | null | undefined;
 
 function meterVerdict(field: Field, value: number, last: number, days: number): Verdict {
@@ -99,7 +111,8 @@ function meterVerdict(field: Field, value: number, last: number, days: number): 
 }
 
 function durationVerdict(field: Field, value: number, history: number[]): Verdict {
-  // A night among naps is everyday, so only more than a day, and more than before, is odd.
+  // A night's sleep is far longer than a nap and still normal. So a duration is suspicious only if
+  // it is over a day, and longer than earlier ones.
   const max = Math.max(DAY_SECONDS, 2 * Math.max(0, ...history));
   if (value <= max) return undefined;
   // A wrong date, or minutes typed as hours.
@@ -159,7 +172,7 @@ export async function findLikelyTypos(
 
   return typed.flatMap((field): LikelyTypo[] => {
     const value = Number(entry.values[field.id]);
-    const slip = (last: number | undefined, likely: Verdict) =>
+    const typo = (last: number | undefined, likely: Verdict) =>
       likely === undefined ? [] : [{ field, value, last: last ?? null, likely }];
 
     if (isOdometer(field)) {
@@ -167,7 +180,7 @@ export async function findLikelyTypos(
       if (!previous) return [];
       const last = Number(previous.values[field.id]);
       const days = (entry.occurredAt - previous.occurredAt) / DAY;
-      return slip(last, meterVerdict(field, value, last, days));
+      return typo(last, meterVerdict(field, value, last, days));
     }
     const sources = sourcesFor(
       fields,
@@ -183,6 +196,6 @@ export async function findLikelyTypos(
     );
     // The app never proposes a larger dose.
     const isLargerDose = field === medicineFields(fields)?.dose && Number(likely) > value;
-    return slip(history[0], isLargerDose ? null : likely);
+    return typo(history[0], isLargerDose ? null : likely);
   });
 }

@@ -39,7 +39,7 @@ export async function usualValues(
   if (same.length < USUAL.times) return null;
   const layout = await readLayout(session, tracker.id);
   const known = groupWith(buttonGroups(tracker, layout), values);
-  // One that the user has placed is where they want it.
+  // A button that the user has already pinned or hidden is not offered again.
   return known && (known.place === "pinned" || known.id in layout.places) ? null : values;
 }
 

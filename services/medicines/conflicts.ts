@@ -66,7 +66,7 @@ function overLimit({ maxPerDay }: AsNeededRule, dose: Logged, nearestFirst: Logg
   return [{ reason: "overLimit", other, count, maxPerDay } as const];
 }
 
-/** What speaks against a dose, given the medicine's other entries on either side of it. */
+/** The limits that a dose would break, given the medicine's entries before and after it. */
 export function conflictsOf(
   fields: readonly Field[],
   { schedules }: Medicine,
@@ -103,10 +103,11 @@ export function conflictsOf(
   const slots = settleSlots(schedules, [...others, dose], at - SET_TIMES_LOOK_BACK, at);
   const slotOf = (entry: Logged) => slots.find(({ entries }) => entries.includes(entry));
   const slot = slotOf(dose);
-  const twin = taken.find((other) => slot?.entries.includes(other));
+  const slotDose = taken.find((other) => slot?.entries.includes(other));
   // Beside an as-needed schedule, a dose between the set times is expected.
   const isExtra = hasExtras && typeof dose.plannedFor !== "number";
-  if (slot && twin && !isExtra) return [{ reason: "alreadyTaken", other: twin, wall: slot.wall }];
+  if (slot && slotDose && !isExtra)
+    return [{ reason: "alreadyTaken", other: slotDose, wall: slot.wall }];
 
   const isRepeat = (other: Logged) => {
     const apart = slot && Math.abs((slotOf(other)?.wall ?? Number.POSITIVE_INFINITY) - slot.wall);

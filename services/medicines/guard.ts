@@ -20,7 +20,7 @@ export interface DoseCheck {
   conflicts: Conflict[];
 }
 
-/** A device that is connected hears from the relay several times within this. */
+/** A connected device syncs several times within this period. */
 const FRESH_FOR = 2 * MINUTE;
 
 /** Whether someone else may have logged a dose that has not arrived. */

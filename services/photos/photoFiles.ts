@@ -9,7 +9,7 @@ const inTurn = createQueue();
 
 const bindingOf = (localPath: string) => `photo-file/v1|${localPath}`;
 
-/** In turn, so that two first photos cannot each make a key. */
+/** Calls are queued, so that two photos saved at once cannot each create a key. */
 export const ensurePhotoKey = (ctx: Context) =>
   inTurn(async () => {
     const stored = await ctx.secrets.get(PHOTO_KEY);

@@ -1,4 +1,4 @@
-// A photo's file goes once nothing names it, whatever removed the photo.
+// Deletes photo files that nothing refers to, whatever removed the photo.
 import { photoFilesInUse } from "@/db/photoFiles";
 import type { Context, FileStore } from "@/services/context";
 
@@ -6,7 +6,7 @@ import type { Context, FileStore } from "@/services/context";
 export const SWEEP_DELAY_MS = 2000;
 const NAMING_TABLES = ["photos", "replacedVersions", "notices"];
 
-/** What needs files that the database may not name. */
+/** Files that are in use though the database may not refer to them. */
 interface Claims {
   /** Written, and not yet seen in a row or an editor. */
   fresh: Set<string>;
@@ -40,7 +40,7 @@ export async function sweepPhotos(ctx: Context): Promise<void> {
   const { fresh, editors } = claimsOf(ctx);
   const names = await ctx.files.list();
   if (names.length === 0) return;
-  // Judged within the read, so that no save can move a file from its editor to a row meanwhile.
+  // Decided inside the read, so that no save can move a file from an editor to a row meanwhile.
   const unwanted = await ctx.db.read(async (session) => {
     const isInUse = await photoFilesInUse(session);
     const held = new Set([...editors].flat());
@@ -50,7 +50,7 @@ export async function sweepPhotos(ctx: Context): Promise<void> {
   for (const name of unwanted) await ctx.files.delete(name);
 }
 
-/** One that fails leaves its files to the next. */
+/** If a sweep fails, the next one deletes its files. */
 function sweepSoon(ctx: Context): void {
   const claims = claimsOf(ctx);
   clearTimeout(claims.nextSweep);

@@ -16,7 +16,7 @@ const TIME_SINCE_CARD = "since";
 const isNamed = (name: string, { id }: Section) =>
   name.endsWith("*") ? id.startsWith(name.slice(0, -1)) : id === name;
 
-/** For each name, the first card with that name that an earlier name did not take. */
+/** For each name, the first matching card that no earlier name has matched. */
 function pickCards(names: string[], sections: Section[]): Section[] {
   const picked: Section[] = [];
   for (const name of names) {

@@ -9,7 +9,7 @@ export interface TemplateReport {
   leadCards: string[];
   /** Cards that are private, only true for the moment, or a repeat of the heading or `history`. */
   leftOutCards?: string[];
-  /** The keys of details that its reader has no business with. */
+  /** The keys of details to leave out of the report, such as the purchase price. */
   privateDetails?: string[];
   /** A table of one kind's entries, before the cards. Their photos are the receipts. */
   history?: {

@@ -4,7 +4,10 @@ import type { Timing } from "@/services/schedules/rules";
 import { type DayStatus, stateOnDay } from "@/services/schedules/status";
 import { type Day, dayOf, type Moment } from "@/utils/time";
 
-/** The first day on which an entry settles a date. One from before the date was set does not. */
+/**
+ * The first day on which an entry counts as doing what is due on a date. An entry from before the
+ * date was set never counts.
+ */
 export function settledFrom({ since }: Timing, { earlyDays }: DateRule, date: Day): Day {
   const setDay = dayAt(since);
   return date >= setDay ? Math.max(date - earlyDays, setDay) : date - earlyDays;

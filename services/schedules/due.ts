@@ -92,8 +92,9 @@ const ALWAYS_ON_HOME = 3;
 const JUST_DONE = 10 * MINUTE;
 
 /**
- * What is due or asks a question, and a few next times. A row that was just done stays, so that
- * none slides under a thumb, and an as-needed medicine stays for a day after its last dose.
+ * The rows for Home: what is due or needs an answer, and a few upcoming times. A row that was just
+ * done stays, so that the others do not move as the user taps. An as-needed medicine stays for a
+ * day after its last dose.
  */
 export function dueOnHome(items: readonly DueItem[], now: number): DueItem[] {
   const timed = items.filter(({ status }) => "dueAt" in status && status.state !== "ended");

@@ -58,7 +58,8 @@ export function intervalStatus(
     return { state: isOld ? "overdue" : "unstarted", dueAt: null };
   }
   if (rule.unit === "hours") {
-    // The hours start with the first entry, and a dose of an earlier illness is not that.
+    // The interval starts with the course's first entry, so a dose from an earlier illness is
+    // ignored.
     const isStale = isDose && next.at + periodOf(rule) < schedule.since;
     if (next.isAllDay ? next.at <= now : isStale) return { state: "unstarted", dueAt: null };
     if (next.isAllDay) return { state: "upcoming", dueDay: next.day };
@@ -66,7 +67,7 @@ export function intervalStatus(
   if (isDose) {
     const from = Math.max(next.at, schedule.since, stillOnAt);
     const passed = firstOf(occurrences({ ...schedule, earlier: [] }, from, now, standing), 3);
-    // The last of those that have passed is the one that is asked for.
+    // Of the times that have passed, only the latest is asked for.
     const missedAt = passed.slice(0, -1).map(({ at }) => at);
     if (hasLapsed(missedAt, now)) return { state: "lapsed", dueAt: null };
   }

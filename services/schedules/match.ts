@@ -58,7 +58,10 @@ export function valuesToLog(
   return matches(fields, schedule.match, values) ? values : null;
 }
 
-/** Its label, or else the words of its narrowest criterion, or else the tracker's name. */
+/**
+ * The schedule's label, or else the values of its most specific criterion, or else the tracker's
+ * name.
+ */
 export function scheduleName(
   tracker: { name: string; fields: readonly Field[] },
   { label, match }: Pick<Schedule, "label" | "match">,

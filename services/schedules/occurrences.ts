@@ -19,13 +19,16 @@ import {
 /** One time that a schedule calls for. */
 export interface Occurrence {
   at: number;
-  /** What the wall clock reads then. A set time in an hour that the clocks skip keeps its own. */
+  /** The local time (see `wallClock`). It stays as set even if daylight saving skips that hour. */
   wall: number;
   day: Day;
   /** Due on a day and at no time. `at` is then the start of that day. */
   isAllDay: boolean;
   isSetTime: boolean;
-  /** False for a set time from before the schedule was set, which only a back-dated entry settles. */
+  /**
+   * False for a time from before the schedule was created. Such a time is never asked for, though a
+   * back-dated entry can still count for it.
+   */
   isAsked: boolean;
   values: Values;
 }
@@ -64,7 +67,7 @@ const wallsOn = ({ times }: SetTimesRule, day: Day) =>
 /** The set time of the minute in which something was set still counts. */
 const isAfterSetting = (wall: number, setAt: number) => wall > wallAt(setAt) - MINUTE;
 
-/** The wall clock after which a rule has no more times. */
+/** The local time after which a rule has no more occurrences. */
 function lastWallOf(rule: SetTimesRule, startSetAt: number): number {
   const byDate = ((rule.endDay ?? Number.POSITIVE_INFINITY) + 1) * DAY - 1;
   if (rule.count === null) return byDate;

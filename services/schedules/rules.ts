@@ -10,7 +10,7 @@ import {
 import { medicineOf } from "@/services/medicines/fields";
 import type { Day } from "@/utils/time";
 
-/** Spells out a short form. */
+/** Converts a rule that is stored in a short form to the full form. */
 export function fullRule(rule: Rule): FullRule {
   if (rule.type === "interval") {
     return { type: "every", amount: rule.hours, unit: "hours", ...NO_COURSE };

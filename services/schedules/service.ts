@@ -15,7 +15,7 @@ const SOON_SHARE = 1 / 10;
 /** Distances are stored converted, so two equal readings can differ by this much. */
 const NOISE = 1e-6;
 
-/** A reading this soon after the work stands in for the one that it lacks. */
+/** If the service entry has no meter reading, one logged this soon afterwards is used. */
 const CLOSE_AFTER = 7 * DAY;
 
 /** A monthly job would otherwise be "soon" from the day that it is done. */
@@ -39,7 +39,8 @@ async function readMeter(
     readingWithin(session, tracker, fieldId, { from, to }, order);
   const { from, to } = upToNow(doneAt ?? Number.MIN_SAFE_INTEGER, session.now);
   let then = typeof noted === "number" ? noted : null;
-  // With no reading of its own, the one before errs towards a service that comes early.
+  // If the entry has no reading, the previous one is used, which makes the next service due early
+  // and not late.
   if (doneAt !== null) {
     then ??=
       (await read(Number.MIN_SAFE_INTEGER, doneAt)) ??
@@ -59,7 +60,7 @@ export async function serviceStatus(
   const meterField = rule.distance === null ? null : liveField(tracker.fields, rule.meterFieldId);
   if (!meterField && rule.months === null) return null;
 
-  // The rule's own "last done" stands until an entry is as recent.
+  // The "last done" typed into the rule is used until an entry is at least as recent.
   const logged = latest && !isBeforeNoted(rule, latest) ? latest : undefined;
   const lastDay = logged ? dayOf(logged) : rule.lastDay;
   const doneAt = logged?.occurredAt ?? (lastDay === null ? null : startOfDay(lastDay + 1) - 1);

@@ -1,5 +1,5 @@
-// A slot is one set time on one day. Entries are matched to slots on the wall clock, so that a
-// clock change or a journey moves neither.
+// A slot is one set time on one day. An entry settles a slot when it counts as that dose, taken or
+// skipped. They are matched by local time, so that daylight saving and travel change nothing.
 import type { Rule, Schedule } from "@/constants/schedule";
 import type { Logged } from "@/services/schedules/history";
 import {
@@ -27,7 +27,10 @@ const slotAfter = (slots: readonly Slot[], wall: number) => slots.find((one) => 
 const holdsValues = (entry: Logged, { values }: Slot) =>
   Object.entries(values).every(([id, value]) => entry.values[id] === value);
 
-/** The last quarter of the wait, and three hours at most. */
+/**
+ * How early a slot's button shows: in the last quarter of the gap before it, and three hours at
+ * most.
+ */
 function earlyWindow(slots: readonly Slot[], slot: Occurrence): number {
   const previous = slots.findLast(({ wall }) => wall < slot.wall);
   return previous ? Math.min(MOST_EARLY, (slot.wall - previous.wall) / 4) : MOST_EARLY;
@@ -39,7 +42,9 @@ function bestAt(slots: readonly Slot[], wall: number | undefined, entry: Logged)
   return slots.filter((slot) => slot.wall === wall).sort((a, b) => rank(b) - rank(a))[0];
 }
 
-/** The slot that an entry's button named, unless the entry has since been moved away from it. */
+/**
+ * The slot whose button logged the entry, unless the entry's time has since been moved far from it.
+ */
 function namedSlot(slots: readonly Slot[], entry: Logged): Slot | undefined {
   const { plannedFor } = entry;
   if (typeof plannedFor !== "number") return undefined;

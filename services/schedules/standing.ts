@@ -1,4 +1,5 @@
-// Reads the entries that a schedule depends on, and hands them to the rule of its type.
+// Works out a schedule's current status: reads the entries that it depends on, and passes them to
+// the function for its type of rule.
 import type {
   AsNeededRule,
   Course,
@@ -44,7 +45,7 @@ export interface Standing {
   status: Status;
   /** The latest time that it was done or skipped, if that was recent enough to matter. */
   last: Logged | undefined;
-  /** The set time that its button names, as a wall clock. */
+  /** The scheduled time that its button logs a dose for, as a local time (see `wallClock`). */
   plannedFor?: number;
   /** The occurrences that are still open, from the one that the status names. */
   planned(most: number): Occurrence[];

@@ -91,7 +91,7 @@ export type LinkedValues = Record<string, number | undefined>;
 /** `id` is that of the entry being edited, so that it is not compared with itself. */
 export type WarnedEntry = Pick<Entry, "occurredAt" | "values"> & { id?: string };
 
-/** Something that is probably a slip, though the entry may still be saved. */
+/** Something that is probably a mistake, though the entry may still be saved. */
 export interface Warning {
   code: string;
   /** The field to look at again. */

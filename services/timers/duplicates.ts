@@ -6,7 +6,7 @@ import { HOUR } from "@/utils/time";
 /** Further apart than this, the earlier timer was more likely forgotten. */
 const MAX_APART = 2 * HOUR;
 
-/** Whether `later` times what `earlier` was already timing. */
+/** Whether `later` duplicates `earlier`: both time the same activity. */
 function isDuplicateOf(earlier: Timer, later: Timer): boolean {
   const hasKind = Object.keys(earlier.values).length > 0;
   const ranUntil = earlier.segments.at(-1)?.to ?? Infinity;

@@ -97,7 +97,7 @@ const changeTimer = (
     const changes = change(timer, tx.now, fields);
     if (!changes) return;
     await reviseRow(tx, timers, timer, changes);
-    // Once changed, it might no longer pass for their original.
+    // After this change, its duplicates might no longer be recognized as duplicates of it.
     await endTimers(tx, duplicates);
   });
 
@@ -119,7 +119,8 @@ export const runTimerOn = (ctx: Context, ref: TimerRef, fieldId: string) =>
 
 export const correctTimerStart = (ctx: Context, ref: TimerRef, picked: number) =>
   changeTimer(ctx, ref, (timer, now) => {
-    // No picker shows seconds, so a start that is set back to its first minute gets them back.
+    // Pickers show no seconds. If the user picks the original minute again, the original seconds
+    // are restored.
     const original = timer.segments[0]?.originalFrom;
     const startedAt = original !== undefined && isSameMinute(picked, original) ? original : picked;
     const pausedAt = timer.segments.at(-1)?.to ?? Infinity;

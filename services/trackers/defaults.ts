@@ -6,7 +6,7 @@ import { hasOptions, isEmptyValue, shownFields } from "@/services/trackers/field
 /** One default would serve every medicine, and so put one medicine's dose beside another's name. */
 const DOSE_KEYS: (string | null)[] = ["medicine", "dose", "doseUnit"];
 
-/** A duration is measured and a date is of the moment, so neither has a usual value. */
+/** Durations and dates differ each time, so they take no default. Nor do the dose fields. */
 export const takesDefault = ({ type, key }: Pick<Field, "type" | "key">): boolean =>
   type !== "duration" && type !== "datetime" && !DOSE_KEYS.includes(key);
 

@@ -165,7 +165,7 @@ function readDefault(
   return fromInput(asField(field), form.defaultInput, mark);
 }
 
-/** The field that the inputs spell. A default that it does not allow is dropped. */
+/** The field that the form describes. A default that it does not allow is dropped. */
 export function fieldOf(rules: FieldRules, form: FieldForm): FieldDraft {
   const field = settingsOf(rules, form);
   const { value = null } = readDefault(rules, form, field);

@@ -10,7 +10,8 @@ export function putField(fields: FieldDraft[], field: FieldDraft, newId: () => s
   const before = fields.find(({ id }) => id === field.id);
   if (!before) return [...fields, field];
   if (before.type === field.type) return fields.map((kept) => (kept === before ? field : kept));
-  // Another type makes another field. It gets its id now, so that others can be tied to it.
+  // Changing the type creates a new field. It gets its id here, so that other fields' `showWhen`
+  // can refer to it.
   const retyped = { ...field, id: newId(), key: null };
   return untie(
     fields.map((kept) => (kept === before ? retyped : kept)),
@@ -29,7 +30,10 @@ export const replaceField = (fields: FieldDraft[], field: FieldDraft, newId: () 
       : [kept],
   );
 
-/** Ties to an archived field stay, to work again when it is restored. */
+/**
+ * Other fields keep their `showWhen` on an archived field, so that it works again when the field is
+ * restored.
+ */
 export const setArchived = (fields: FieldDraft[], id: string, archived: boolean) =>
   fields.map((field) => (field.id === id ? { ...field, archived } : field));
 

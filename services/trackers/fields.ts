@@ -43,7 +43,10 @@ export function kindFieldOf<F extends AnyField>(fields: readonly F[]): F | undef
   );
 }
 
-/** The kinds that a field is tied to, through any selects between; null if it belongs to all. */
+/**
+ * The kinds for which a field shows, following `showWhen` through any other selects. Null if it
+ * shows for all.
+ */
 export function kindsOf(fields: readonly AnyField[], field: AnyField): string[] | null {
   const kindFieldId = kindFieldOf(fields)?.id;
   let tied: AnyField | undefined = field;
@@ -67,7 +70,8 @@ const controllerOf = (fields: readonly Field[], { showWhen }: Field) =>
 function isShown(fields: readonly Field[], field: Field, values: Values, depth = 0): boolean {
   if (!field.showWhen) return true;
   const controller = controllerOf(fields, field);
-  // The depth ends a loop of ties, which two devices' edits can make between them.
+  // The depth limit ends a cycle of `showWhen` conditions, which concurrent edits on two devices
+  // can create.
   if (!controller || depth > fields.length) return true;
   const chosen = values[controller.id];
   return (

@@ -19,7 +19,10 @@ export async function fieldHasValues(session: Session, trackerId: string, fieldI
   return isTimed || hasEntries(session, trackerId, fieldId);
 }
 
-/** Whether the saved numbers keep their digits and take the new unit, with no conversion. */
+/**
+ * Whether the user is correcting a wrong unit, so that the saved numbers keep their digits and are
+ * not converted.
+ */
 export const isUnitCorrected = (before: FieldDraft, after: FieldDraft): boolean =>
   before.type === "number" &&
   after.type === "number" &&

@@ -61,12 +61,12 @@ export const rebaseFields: Rebase<FieldDraft[]> = (opened, edited, stored) => {
   });
   // A template's field may be shown in another language than it is stored in. If the user has
   // given its stored label to another field, it takes the label that they saw.
-  const hasTwin = ({ id, label }: FieldDraft) =>
+  const hasDuplicateLabel = ({ id, label }: FieldDraft) =>
     edited.some((other) => other.id !== id && foldText(other.label) === foldText(label));
   return fields.map((field) => {
     const seen =
       isTemplateWord("fields", field.key, field.label) && edited.find(({ id }) => id === field.id);
-    return seen && hasTwin(field) ? { ...field, label: seen.label } : field;
+    return seen && hasDuplicateLabel(field) ? { ...field, label: seen.label } : field;
   });
 };
 

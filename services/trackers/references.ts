@@ -1,4 +1,5 @@
-// What names a number field follows it when its unit is given or corrected, with the same digits.
+// When a number field's unit is set or corrected, updates the schedules, goals and other things
+// that refer to it, so that their amounts keep their digits.
 import { dequal } from "dequal";
 import type { Values } from "@/constants/model";
 import { isKnownRule, type Schedule } from "@/constants/schedule";

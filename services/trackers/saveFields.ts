@@ -52,7 +52,10 @@ const LOCKS = {
   range: { input: "max", code: "rangeLocked" },
 } as const;
 
-/** A type is locked by any entry of the tracker; the rest only by the field's own values. */
+/**
+ * A field's type cannot change once the tracker has any entry. Its other settings lock only once
+ * the field itself has values.
+ */
 const isLocked = (tx: Transaction, { trackerId, id }: FieldRow, isType: boolean) =>
   isType ? hasEntries(tx, trackerId) : fieldHasValues(tx, trackerId, id);
 

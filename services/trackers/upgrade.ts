@@ -32,7 +32,7 @@ const derivedId = (...parts: (string | number)[]) =>
     .replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 
 /** Leaves out a new option that the user has already added in their own way. */
-function withoutTwinOptions(field: FieldDraft, own: FieldDraft | undefined): FieldDraft {
+function withoutDuplicateOptions(field: FieldDraft, own: FieldDraft | undefined): FieldDraft {
   if (!own) return field;
   const labels = own.options.map((value) => foldText(optionLabel(own, value)));
   const options = field.options.filter(
@@ -66,7 +66,7 @@ export function upgradeOf(tracker: Upgradable, region: Region): Upgrade | null {
   );
 
   const before = (field: FieldDraft) => own.find(({ id }) => id === field.id);
-  const distinct = merged.map((field) => withoutTwinOptions(field, before(field)));
+  const distinct = merged.map((field) => withoutDuplicateOptions(field, before(field)));
   const kinds = fieldByKey(distinct, KIND_FIELD_KEY) ?? kindField;
   const labels = own.filter(({ archived }) => !archived).map(({ label }) => foldText(label));
   const isWanted = ({ label, showWhen }: FieldDraft) =>

@@ -82,7 +82,10 @@ export function readDigits(digits: string, mark: DecimalMark): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
-/** The decimal mark that a number proves, `either` for `1,234`, and null if it has no mark. */
+/**
+ * The decimal mark that a number must be using: `either` if it is ambiguous, like `1,234`, and null
+ * if it has no mark.
+ */
 export function markProvedBy(digits: string): DecimalMark | "either" | null {
   const last = Math.max(digits.lastIndexOf("."), digits.lastIndexOf(","));
   const value = last < 0 ? null : readDigits(digits, ".");

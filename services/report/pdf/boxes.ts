@@ -16,7 +16,7 @@ export interface Cell {
 export type Align = "left" | "center" | "right";
 
 const LINE_HEIGHT = 1.32;
-/** How far along its room a text lies. */
+/** The share of the spare width that goes to the left of the text. */
 export const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 
 export const gap = (height: number): Box => ({ height, draw() {} });
@@ -102,7 +102,7 @@ export function wrapCells(cells: Cell[], width: number, between: number): Box[] 
   return rows.flatMap((row) => textRow(row, between));
 }
 
-/** Keeps a heading on the page where what it heads begins. */
+/** Keeps a heading on the same page as the first box under it. */
 export const headed = (heading: Box[], body: Box[]): Box[] => [
   stack([...heading, ...body.slice(0, 1)]),
   ...body.slice(1),

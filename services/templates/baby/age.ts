@@ -8,7 +8,7 @@ import type { Day } from "@/utils/time";
 
 type Detailed = Pick<TrackerWithFields, "details">;
 
-/** An age is told in weeks up to this many days, and in months after. */
+/** An age is shown in weeks up to this many days, and in months after. */
 const IN_WEEKS_UNTIL = 13 * 7;
 const LEAST_DAYS_EARLY = 7;
 const MOST_TICKS = 5;

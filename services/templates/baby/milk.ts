@@ -20,7 +20,7 @@ import { fromBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
 import type { Day } from "@/utils/time";
 
-/** Less than this many ml is left over from converting units. */
+/** An amount under this many ml is a rounding error from converting units. */
 const NOISE = 0.01;
 
 /** Archived fields count too: what was pumped stays pumped. */
@@ -73,7 +73,7 @@ export function pumpingSection({ tracker, period, entries }: Scope, amount: Fiel
   };
 }
 
-/** What moved the store before the range, back to the last count. */
+/** The entries that changed the milk in store before the range, back to the last count. */
 async function movesBefore({ session, tracker, period }: Scope): Promise<Logged[]> {
   const before = { to: period.from - 1 };
   const counts = await listLogged(session, tracker, { kind: "milkStore", days: before, limit: 1 });

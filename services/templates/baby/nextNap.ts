@@ -11,7 +11,10 @@ import { DAY, dayOf, MINUTE, type Moment, momentAt, SECOND, wallClock } from "@/
 const LOOK_BACK = 14 * DAY;
 const MOST_SLEEPS = 300;
 export const ENOUGH = { wakings: 14, days: 5 };
-/** One nap in this many may begin before the range, and one after it. A surer range is too wide to plan by. */
+/**
+ * One nap in this many is expected to begin before the range, and one after it. A more certain
+ * range would be too wide to plan by.
+ */
 const MISSED_ONE_IN = 6;
 const ROUNDING = 5 * MINUTE;
 

@@ -87,7 +87,10 @@ function sleepSection(
   });
 }
 
-/** The median from one feed's start to the next, which a day without logging does not bend. */
+/**
+ * The median time from one feed's start to the next. Unlike a mean, it is not distorted by a day
+ * without logging.
+ */
 function usualGap(feeds: readonly Logged[]): number | null {
   const gaps = feeds
     .slice(1)

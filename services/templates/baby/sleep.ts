@@ -36,7 +36,8 @@ export function sleepEnd(sleep: Logged, duration: Field): number | null {
     seconds === null
       ? sleep.endedAt
       : Math.max(sleep.endedAt ?? -Infinity, sleep.occurredAt + seconds * SECOND);
-  // A synced entry may break the form's limit, and each of its days costs a piece.
+  // Caps a sleep's length, since a synced entry may exceed the form's limit and is split into a
+  // piece for each day.
   return end && Math.min(end, sleep.occurredAt + LIMITS.durationSeconds * SECOND);
 }
 

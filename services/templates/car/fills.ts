@@ -18,11 +18,11 @@ export interface Fill {
   odometer: number | null;
   volume: number | null;
   status: "measured" | "baseline" | "partial" | "repeat" | "outOfOrder" | "noVolume";
-  /** Only a measured fill ends one. */
+  /** The stretch that this fill ends. Only a fill whose economy is measured has one. */
   stretch: Stretch | null;
 }
 
-/** Within what converting between units can blur. */
+/** Equal, apart from rounding errors from converting units. */
 const isSame = (a: number | null, b: number | null) =>
   a === b || (a !== null && b !== null && Math.abs(a - b) < 1e-6);
 
@@ -72,7 +72,8 @@ export function analyseFills(fields: readonly Field[], entries: readonly Logged[
     fills.push(fill);
     if (previous && isRepeat(entry, previous.entry)) {
       fill.status = "repeat";
-      // Of a fill and its repeat, only the second stands next to a lower reading that follows.
+      // If a fill was entered twice, only the second copy is flagged by a lower reading that
+      // follows.
       if (isOutOfOrder) {
         Object.assign(previous, { status: "outOfOrder", stretch: null });
         open = null;

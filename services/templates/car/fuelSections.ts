@@ -43,7 +43,8 @@ export function economySection(
   const points = fills
     .filter(({ status }) => status !== "partial" && status !== "repeat")
     .map(({ entry, stretch }) => ({ day: entry.day, value: economy(stretch)?.value ?? null }));
-  // Weighted by what the unit divides by, a step's mean is its total against its total.
+  // Each value is weighted by the unit's denominator, so that a week's or month's mean equals the
+  // ratio of its totals.
   const data = fills.flatMap(({ entry, stretch }) =>
     stretch
       ? {

@@ -45,12 +45,12 @@ export async function carWarnings(
   const [earlier, later] = await neighbours();
   const isRepeat = repeatTest(fields);
   const isFill = kindOf(kindFieldOf(fields)?.id, entry.values) === "fuel";
-  const twin = present(isFill ? await neighbours("fuel") : []).find((other) =>
+  const sameFill = present(isFill ? await neighbours("fuel") : []).find((other) =>
     isRepeat(entry, other),
   );
   return present([
     earlier && odometer < readingOf(earlier) && warn("odometerBelowEarlier", earlier),
     later && odometer > readingOf(later) && warn("odometerAboveLater", later),
-    twin && warn("repeatedFill", twin),
+    sameFill && warn("repeatedFill", sameFill),
   ]);
 }

@@ -40,8 +40,9 @@ function exerciseOf({ today, before }: Lifts, exercise: string) {
 type Exercise = ReturnType<typeof exerciseOf>;
 
 /**
- * The set that stood in this place last time, if one is left. Where it only repeated the load
- * before it, it repeats today's set, so that a raised load need not be typed for every set.
+ * Suggests the set at the same position in the last session, if there is one. If that set only
+ * repeated the load before it, today's last set is repeated, so that a raised load need not be
+ * typed for every set.
  */
 function plannedSet({ today, lastTime }: Exercise): Lift | undefined {
   const [warmups, work] = [true, false].map((isWarmup) =>

@@ -9,9 +9,9 @@ import { type Datum, dataOf, groupBy, meanOf, ofKind, plotOf } from "@/services/
 import { fieldByKey } from "@/services/trackers/fields";
 import { roundTo } from "@/utils/numbers";
 
-/** What is left of a weighing's part in the trend after a day. */
+/** The factor by which a weighing's influence on the trend shrinks each day. */
 const DAILY_DECAY = 0.9;
-/** By then next to nothing is left. */
+/** After this many days, a weighing's influence is negligible. */
 const TREND_DAYS = 60;
 /** Fewer days weighed than this have no trend, and a shorter stretch no change per week. */
 const FEWEST_DAYS = 3;
