@@ -22,7 +22,7 @@ export class CsvRefusal extends Error {
 }
 
 /** A key of the `csv:skip` strings. */
-export type SkipCode = keyof typeof csv.skip;
+type SkipCode = keyof typeof csv.skip;
 
 /** What a cell reader returns in place of a value. */
 export class Unreadable {

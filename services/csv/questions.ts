@@ -16,7 +16,7 @@ import { dimensionOf } from "@/services/trackers/units";
 import type { DecimalMark } from "@/utils/numbers";
 
 /** A money column in another currency than its field's. */
-export interface CurrencyWarning {
+interface CurrencyWarning {
   column: string;
   found: string;
   own: string;

@@ -21,7 +21,7 @@ import { HOUR, type Moment } from "@/utils/time";
 
 export type ImportedEntry = Pick<Entry, "occurredAt" | "utcOffset" | "values" | "note" | "skipped">;
 
-export interface ReadRow {
+interface ReadRow {
   entry: ImportedEntry;
   /** The row's values that are in no field and not mapped to the note. */
   leftOut: { column: Column; text: string }[];

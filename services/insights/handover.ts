@@ -25,7 +25,7 @@ const MOST_ENTRIES = 200;
 const LATE_BY = 2 * DAY;
 
 /** When the user looked, and the ids of the entries near that time that they had been shown. */
-export interface LastLook {
+interface LastLook {
   at: number;
   seen: string[];
 }

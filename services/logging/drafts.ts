@@ -18,7 +18,7 @@ export interface EditorStart {
   tracker?: TrackerWithFields;
 }
 
-export type EditorDraft = EditorStart & { trackerId: string; form: EntryForm };
+type EditorDraft = EditorStart & { trackerId: string; form: EntryForm };
 export type UnsavedEntry = Required<EditorDraft>;
 
 /** An editor that was open when the system ended the app, as it may for the camera. */

@@ -16,7 +16,7 @@ import { findLogged, type Logged, upToNow } from "@/services/schedules/history";
 import { isKnown, isSameMatch } from "@/services/schedules/match";
 import { DAY, type Moment } from "@/utils/time";
 
-export interface Clash {
+interface Clash {
   key: string;
   name: string;
   /** The later of the two. */

@@ -15,7 +15,7 @@ import { MINUTE, offsetAt } from "@/utils/time";
 export type DoseDraft = Pick<Entry, "values" | "occurredAt"> &
   Partial<Pick<Logged, "id" | "utcOffset" | "skipped" | "plannedFor">>;
 
-export interface DoseCheck {
+interface DoseCheck {
   name: string;
   conflicts: Conflict[];
 }

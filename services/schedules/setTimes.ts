@@ -15,7 +15,7 @@ import { DAY, HOUR, startOfDay, wallClock } from "@/utils/time";
 export const SET_TIMES_LOOK_BACK = 16 * DAY;
 const MOST_LATE = 7 * DAY;
 
-export interface Slot extends Occurrence {
+interface Slot extends Occurrence {
   scheduleId: string;
   /** The entries that settle it, oldest first. */
   entries: Logged[];

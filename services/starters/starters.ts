@@ -10,7 +10,7 @@ import { amount, kindField, reading, type TemplateField } from "@/services/templ
 export type RegionalAmount = number | { metric: number; us: number };
 
 /** Its labels are the `starters` strings, by field key and option value. */
-export interface Starter extends Required<OptionLook> {
+interface Starter extends Required<OptionLook> {
   fields: TemplateField[];
   kindIcons?: Record<string, string>;
   /** By field key. */

@@ -55,7 +55,7 @@ export interface LayoutRow {
 /** Text by field key or role, written as in any CSV file. */
 export type Cells = Record<string, string | undefined>;
 
-export type Rewritten =
+type Rewritten =
   | Cells
   /** A row that records nothing, such as a rest timer. */
   | "notAnEntry"

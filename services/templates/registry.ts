@@ -17,7 +17,7 @@ export type TemplateKey = keyof typeof TEMPLATES;
 export const TEMPLATE_KEYS = Object.keys(TEMPLATES) as TemplateKey[];
 
 /** False for `none`, and for a template from a later release. */
-export const isTemplateKey = (key: string): key is TemplateKey => Object.hasOwn(TEMPLATES, key);
+const isTemplateKey = (key: string): key is TemplateKey => Object.hasOwn(TEMPLATES, key);
 
 /** A template's rules tell entries apart by Type. Without that field, the tracker is like any other. */
 export const templateOf = ({

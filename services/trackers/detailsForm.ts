@@ -16,7 +16,7 @@ export interface DetailsForm {
   inputs: Record<string, InputValue>;
 }
 
-export interface DetailsRules {
+interface DetailsRules {
   /** The tracker as the editor opened it. */
   opened: TrackerWithFields;
   language: string;

@@ -16,7 +16,7 @@ export function distinctName(name: string, taken: string[], max: number = LIMITS
 }
 
 /** The wanted colour if it is free, or else the least used one, far from it in hue. */
-export function unusedColor(wanted: string, taken: string[]): string {
+function unusedColor(wanted: string, taken: string[]): string {
   if (!taken.includes(wanted)) return wanted;
   const wheel: string[] = Object.values(TRACKER_COLORS);
   // Five steps at a time go through all twelve colours, and never to a neighbour.

@@ -68,7 +68,7 @@ export const createTracker = (ctx: Context, draft: TrackerDraft): Promise<string
   ctx.db.write((tx) => insertTracker(tx, draft));
 
 /** What a save in the Builder did, for Undo. */
-export interface TrackerEdit {
+interface TrackerEdit {
   before: TrackerDraft;
   after: TrackerDraft;
   moves: Move[];

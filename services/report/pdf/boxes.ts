@@ -7,7 +7,7 @@ export interface Box {
   draw(pen: Pen, x: number, y: number): void;
 }
 
-export interface Cell {
+interface Cell {
   width: number;
   /** From top to bottom. */
   boxes: Box[];

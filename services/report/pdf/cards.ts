@@ -121,7 +121,7 @@ function cardBoxes(
 const COLUMN_GAP = 22;
 const TALLEST_HALF = 320;
 
-export interface CardRow {
+interface CardRow {
   sections: Section[];
   boxes: Box[];
 }

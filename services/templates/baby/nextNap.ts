@@ -21,7 +21,7 @@ const ROUNDING = 5 * MINUTE;
 const isByDay = (woke: Moment) => isNapHour(clockHour(woke));
 
 /** The instants between which a baby who woke then is likely to sleep again. Null with too little history. */
-export function napWindow(wakings: readonly Waking[], woke: Moment) {
+function napWindow(wakings: readonly Waking[], woke: Moment) {
   if (!isByDay(woke)) return null;
   const recent = wakings.filter((earlier) => {
     const age = woke.occurredAt - earlier.woke.occurredAt;

@@ -1,6 +1,6 @@
 import { amount, kindField, reading, type TemplateField } from "@/services/templates/fields";
 
-export const CAR_KINDS = ["fuel", "charge", "service", "expense", "reading"];
+const CAR_KINDS = ["fuel", "charge", "service", "expense", "reading"];
 
 export const carFields: TemplateField[] = [
   kindField(...CAR_KINDS),
