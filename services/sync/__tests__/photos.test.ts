@@ -12,6 +12,7 @@ import {
 import { listPhotoRows } from "@/db/entries";
 import { photoFilesInUse } from "@/db/photoFiles";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
+import { merge } from "@/services/sync/records/merge";
 import {
   dismissReplacedVersion,
   listReplacedVersions,
@@ -165,4 +166,21 @@ test("two edits that differ only in their photo are a conflict", async () => {
   await restoreReplacedVersion(a.ctx, await replacedOn(a));
   await world.sync(a, b);
   expect(await photosOn(b, entry)).toEqual(["loser's"]);
+});
+
+test("a late pull of a photo's own record does not stop its upload from being announced", () => {
+  const pulled = {
+    version: 1,
+    syncedVersion: 1,
+    updatedAt: 1,
+    authorDeviceId: "a",
+    deleted: false,
+    dirty: false,
+    relayNonce: "first",
+  };
+  const uploaded = { ...pulled, dirty: true };
+  const isQueuedAfter = (remote) =>
+    merge("photoMeta", uploaded, remote, { deviceId: "a", mayWrite: true, now: 2 }).row.dirty;
+  expect(isQueuedAfter(pulled)).toBe(true);
+  expect(isQueuedAfter({ ...pulled, relayNonce: "second" })).toBe(false);
 });

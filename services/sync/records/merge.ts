@@ -93,6 +93,10 @@ export function merge(
   if (!local) return { row: Object.assign(remote, SHAPES[kind].own) };
   if (isWithdrawnFor(local, remote)) return { row: adopt(kind, local, remote) };
   const order = compare(local, remote, now);
+  // A photo's record is queued again after its upload, which tells other devices to fetch the file.
+  // A late pull of the copy that this device already knows must not clear that mark.
+  const isKnownCopy = order === 0 && !!local.relayNonce && local.relayNonce === remote.relayNonce;
+  if (kind === "photoMeta" && isKnownCopy && local.dirty && !local.deleted) return { row: local };
   if (order <= 0) {
     // A losing edit is kept on its author's device, and on any device that holds it while the relay
     // does not, since the winner's device may never have seen it.
