@@ -55,7 +55,9 @@ export interface SetTimesRule extends Course {
   days: DayPattern;
 }
 
-/** Never due. It holds only the limits that the user typed. */
+/**
+ * A medicine that is taken as needed. It is never due, and has only the limits that the user typed.
+ */
 export interface AsNeededRule {
   type: "asNeeded";
   minHours: number | null;
@@ -102,8 +104,9 @@ interface DailyRule {
 }
 
 /**
- * A rule as it is stored. A release ignores properties that it does not know, but neither shows
- * nor edits a type that it does not know. So whatever makes a rule due less often needs a new type.
+ * A rule as it is stored. An older release ignores unknown properties, but hides a rule of an
+ * unknown type. So a change that makes a rule due less often needs a new type, or older releases
+ * would ask for too many doses.
  */
 export type Rule = FullRule | IntervalRule | DailyRule;
 
@@ -147,7 +150,10 @@ export interface Schedule<AnyRule = Rule | { type: string }> {
   rule: AnyRule;
   /** When the rule was set. Nothing is asked for before then. */
   since: number;
-  /** When its start was set. The times that had passed that day are not part of its count. */
+  /**
+   * When the course's start was set. Times that had already passed that day do not count towards
+   * its number of doses.
+   */
   startSetAt?: number;
   /** Oldest first. */
   earlier?: EarlierVersion[];
@@ -218,7 +224,8 @@ const ruleSchema = v.pipe(
   v.check((rule) => !isKnownRule(rule) || v.is(RULE_SCHEMAS[rule.type], rule)),
 );
 
-// Criteria become a query. The bounds are above what the editor makes, and below SQLite's own.
+// Criteria are turned into SQL. These limits are above what the editor can make, and below SQLite's
+// own.
 const criterionSchema = v.looseObject({
   fieldId: v.string(),
   anyOf: v.pipe(v.array(v.pipe(v.string(), v.maxLength(8000))), v.maxLength(80)),

@@ -60,7 +60,8 @@ export function listEntries(
   { limit = -1, after, ...filter }: EntryPage = {},
 ): Promise<EntryRow[]> {
   const { sql, params } = entryCondition(tracker, filter);
-  // First in the clause: of two upper bounds, SQLite seeks by the first.
+  // This goes first in the clause: given two upper bounds, SQLite uses the first to search the
+  // index.
   const start = after
     ? `occurredAt <= ? and (occurredAt < ? or rowid < (select rowid from entries where id = ? and trackerId = ?)) and`
     : "";

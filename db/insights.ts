@@ -16,7 +16,10 @@ export interface Logged
   day: Day;
 }
 
-/** Give days or instants, not both: of two bounds on one side, SQLite seeks by the first. */
+/**
+ * Give days or instants, not both: with two bounds on one side, SQLite uses only the first to
+ * search the index.
+ */
 interface LoggedQuery {
   kind?: string;
   days?: DayRange;
@@ -64,7 +67,8 @@ export async function listLogged(
   const instants = [since, until].filter((bound) => bound !== undefined);
   const [order, past] = oldestFirst ? ["asc", ">"] : ["desc", "<"];
   const afterLast = `occurredAt ${past}= ? and (occurredAt ${past} ? or rowid ${past} ?) and `;
-  // Between two instants, SQLite would rather walk through the entries of every kind.
+  // Given two instants, SQLite would otherwise choose the time index and scan the entries of every
+  // kind.
   const index = filter.kind === undefined ? "" : "indexed by entries_by_kind";
   const logged: Logged[] = [];
   let position: SqlValue[] = [];

@@ -13,7 +13,7 @@ export type RecordTable =
   | typeof timers;
 export type RowOf<Table extends RecordTable> = Table["$inferSelect"];
 
-// Few sizes, so that each statement is prepared once.
+// Rows are written in only a few batch sizes, so that each size's statement is prepared once.
 const BATCH_SIZES = [250, 50, 10, 1];
 
 interface Plan {

@@ -61,7 +61,7 @@ export async function latestOfEach(
 ) {
   const { sql, params } = entryCondition(tracker, { kind });
   const groups = fieldIds.map(() => `json_extract("values", ?)`).join(", ") || "trackerId";
-  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
+  // In a query with max(), SQLite takes the other columns from the row that holds the maximum.
   const rows = await session.query(
     `select max(occurredAt), id, utcOffset, skipped, loggedBy, "values" from entries
      where ${sql} and occurredAt between ? and ? ${withoutSkipped ? "and skipped = 0" : ""}

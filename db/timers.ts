@@ -3,8 +3,8 @@ import { selectRows } from "@/db/rows";
 import { type TimerRow, timers } from "@/db/schema/records";
 
 /**
- * Earliest first. One whose entry exists has been stopped, whatever a late pause says, unless that
- * entry is a deleted one that the other devices will never hear of.
+ * Earliest first. A timer whose entry exists counts as stopped, even if a pause syncs in later. The
+ * exception is a deleted entry that will never be sent to the other devices.
  */
 export const listUnstoppedTimers = (session: Session, trackerId: string): Promise<TimerRow[]> =>
   selectRows(

@@ -6,7 +6,7 @@ export interface StoredTracker extends TrackerRow {
   fields: FieldRow[];
 }
 
-// Version 0 is a tracker whose key has arrived ahead of its record.
+// Version 0 marks a placeholder: sync has received the tracker's key, and not yet its record.
 const LIVE = "deleted = 0 and version > 0";
 
 export const findTrackerRow = async (session: Session, id: string) =>

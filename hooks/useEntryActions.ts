@@ -120,7 +120,7 @@ export function useEntryActions(
     methods.handleSubmit(async (form) => {
       const [id, now] = [ctx.newId(), ctx.now()];
       const again = repeatOf(rules, form, id, now);
-      // Its fields may ask for more today than when it was logged.
+      // The tracker may have more required fields today than when the entry was logged.
       const isComplete = entryProblems(rules.fields, again, now).length === 0;
       const leave = async () => true;
       if (!isDirty && siblingIds.length === 0) {

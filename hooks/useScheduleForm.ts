@@ -22,7 +22,7 @@ export interface ScheduleFormState {
   change(changes: Partial<ScheduleForm>): void;
   /** By field id or rule property. Nothing shows until the first try to save. */
   errorAt(path: string): string | undefined;
-  /** The props of a text field for a typed number. */
+  /** The props for a text field in which a number is typed. */
   typed(name: TypedName): { value: string; onChangeText(text: string): void; error?: string };
 }
 

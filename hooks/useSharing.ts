@@ -7,6 +7,9 @@ import { MINUTE } from "@/utils/time";
 export const useSharing = (trackerId: string) =>
   useLiveQuery((session) => readSharing(session, trackerId), { trackerId });
 
-/** A join spends an invite and a change of members cancels them all, so either asks again. */
+/**
+ * Joining uses up an invite, and a change of members cancels them all, so the list is fetched again
+ * after either.
+ */
 export const useOpenInvites = (trackerId: string, members: MemberView[]) =>
   useRelayQuery((engine) => listInvites(engine, trackerId), members, MINUTE);

@@ -64,7 +64,7 @@ export function useTimerActions(tracker: TrackerWithFields) {
       if (answer === "discard") await discardWithUndo(timer);
       if (answer !== "save") return undefined;
     }
-    // It may still be offering to undo the start.
+    // Hides the snackbar, which may still be offering to undo the timer's start.
     hideSnackbar();
     const entry = await attempt(stopTimer(ctx, timer));
     if (entry) tick();

@@ -7,7 +7,10 @@ import { confirmOwner, lockSupport } from "@/services/device/lock";
 import { isBehindSystemScreen } from "@/services/device/systemScreen";
 import { MINUTE } from "@/utils/time";
 
-/** Longer than this in a picker or the share sheet, and the user has put the phone down. */
+/**
+ * After this long in a picker or the share sheet, the user may have left the phone, so the app
+ * locks.
+ */
 const LONGEST_SYSTEM_SCREEN = 2 * MINUTE;
 
 const lockSetting = defineSetting<boolean>("appLock");
@@ -50,7 +53,10 @@ export async function setLockEnabled(ctx: Context, isEnabled: boolean): Promise<
 export const lockIfEnabled = (): void =>
   useLock.setState(({ isEnabled }) => ({ isLocked: isEnabled, hiddenSince: null }));
 
-/** `inactive` is not leaving: Face ID and the notification shade cause it. */
+/**
+ * The `inactive` state does not count as leaving the app, since Face ID and the notification shade
+ * cause it.
+ */
 export function followAppState(state: AppStateStatus, now: number): void {
   const { isEnabled, hiddenSince } = useLock.getState();
   if (!isEnabled) return;

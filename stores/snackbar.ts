@@ -14,7 +14,10 @@ export interface SnackbarMessage {
   text: string;
   chips?: SnackbarChip[];
   actions: SnackbarAction[];
-  /** By `performance.now()`. Its time runs from here, across any screens that it follows onto. */
+  /**
+   * When it was first shown, by `performance.now()`. Its timeout counts from then, even across
+   * screens.
+   */
   shownAt: number;
 }
 

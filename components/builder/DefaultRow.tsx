@@ -18,7 +18,7 @@ export function DefaultRow({ rules }: { rules: FieldRules }) {
   const field = asField({ ...fieldOf(rules, form), label: t("default.label") });
   const value = defaultOf(field);
   const error = fieldState.error?.message;
-  // A half-typed scale could have any number of steps.
+  // An invalid scale is not drawn, since a half-typed one could have any number of steps.
   const isDrawable = field.type !== "rating" || fieldProblems(field, [field]).length === 0;
   return (
     <ExpandingRow

@@ -20,7 +20,8 @@ interface Props {
 /** The icon and colour of a tracker or a kind. */
 export function LookRow({ icon, color, onIcon, onColor }: Props) {
   const { t } = useTranslation("builder");
-  // A template's kind may have an icon that is not on offer, and must be able to get it back.
+  // A template's kind may have an icon that the picker lacks. It is added, so that the user can
+  // choose it again.
   const [original] = useState(nameOfIcon(icon) ? null : icon);
   const iconName = nameOfIcon(icon);
   const colorName = COLOR_NAMES.find((name) => TRACKER_COLORS[name] === color);

@@ -12,7 +12,10 @@ import { sameTimeOn } from "@/services/logging/history";
 import { canLog } from "@/services/trackers/access";
 import { type Day, MINUTE } from "@/utils/time";
 
-/** Every tracker's buttons, which log on the chosen day. It stays open from day to day. */
+/**
+ * Every tracker's buttons, which log on the chosen day. The panel stays open when another day is
+ * chosen.
+ */
 export function AddToDay({ day }: { day: Day }) {
   const { t } = useTranslation("calendar");
   const [isOpen, setOpen] = useState(false);

@@ -6,7 +6,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useWording } from "@/hooks/useWording";
 import type { Shares } from "@/services/insights/model";
 
-/** Each part is named and numbered beside its bar, so it is its own text equivalent. */
+/** Each part's name and value show beside its bar, so this chart needs no separate text version. */
 export function ShareBars({ shares }: { shares: Shares }) {
   const { colors } = useAppTheme();
   const themeOf = useLookTheme();

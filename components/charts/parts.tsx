@@ -10,7 +10,7 @@ export const AXIS_TEXT = {
   numberOfLines: 1,
 } as const;
 
-/** What the finger is on. It sits above the chart, where the finger does not cover it. */
+/** The value at the touched point. It sits above the chart, where the finger does not cover it. */
 export function Readout({ label, value }: { label: string; value: string }) {
   return (
     <View aria-live="polite" style={styles.readout}>

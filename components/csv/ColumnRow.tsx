@@ -62,7 +62,7 @@ export function ColumnRow({ column, plan, error, onChange }: Props) {
         label: archived ? t("columns.archived", { label }) : label,
       })),
   ];
-  // The use can differ by kind once another column says each row's kind.
+  // Once another column gives each row's kind, this column can have a different use for each kind.
   const kindField = kindFieldIn(fields);
   const differsByKind =
     kindField &&

@@ -65,7 +65,8 @@ export function MappingStep({ file, plan, trackers, onChange, onTarget, onPick, 
   const { sheet, target } = plan;
   const templates = useTranslation("templates").t;
   const { layout, templateKey } = file.rewritten?.known ?? {};
-  // A layout empties the columns that it has rewritten, and adds some that a file has no use for.
+  // A known app's layout empties the columns that it has rewritten, and adds columns that may stay
+  // empty for this file.
   const columns = sheet.known ? sheet.columns.filter(({ filled }) => filled > 0) : sheet.columns;
   const problems = targetProblems(plan);
   const errorAt = (path: string) =>

@@ -11,7 +11,7 @@ export interface OfferCardProps {
   dismiss?: { label: string; onPress: () => void };
 }
 
-/** One tap takes the offer, and the cross turns it down. */
+/** A tap accepts the offer, and the close button dismisses it. */
 export function OfferCard({ dismiss, ...row }: OfferCardProps) {
   return (
     <Card style={styles.card}>

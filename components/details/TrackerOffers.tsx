@@ -53,7 +53,7 @@ function OwnerOffers({ tracker }: { tracker: TrackerWithFields }) {
   );
 }
 
-/** Offers the owner what the template has gained, and then asks for its details. */
+/** Offers the owner the template's new fields, and after that asks for the tracker's details. */
 export function TrackerOffers({ tracker }: { tracker: TrackerWithFields }) {
   return canManage(tracker) ? <OwnerOffers tracker={tracker} /> : null;
 }

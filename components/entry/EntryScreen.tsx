@@ -43,7 +43,8 @@ function NewEntry({ tracker }: Props) {
 
 function StoredEntry({ tracker, entryId }: Props & { entryId: string }) {
   const { t } = useTranslation("logging");
-  // An editor keeps the entry as it opened it; a viewer's follows changes.
+  // The editor keeps the entry as it was when opened. A viewer's read-only screen follows later
+  // changes.
   const found = useLiveQuery((session) => openEntry(session, tracker.id, entryId), {
     ignoresCommits: canLog(tracker),
     trackerId: tracker.id,

@@ -71,7 +71,7 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
     );
   }
 
-  // A tab stays while it is open, though this range has nothing for it.
+  // The open tab stays listed even if this range has no cards for it.
   const topics = [...new Set([...insights.topics, ...(chosenTopic ? [chosenTopic] : [])])];
   const topic = chosenTopic ?? topics[0] ?? "overview";
   const ranges = RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }));

@@ -3,7 +3,10 @@ import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
 /** Anything quicker than this needs no spinner, and one would only flash. */
 const NOTICEABLE_MS = 250;
 
-/** For what is out of sight: draws after the rest has been painted, and gives way to taps. */
+/**
+ * For content that is off screen: renders it after the rest has been painted, at a lower priority
+ * than taps.
+ */
 export function Afterwards({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children, null);
 }

@@ -5,7 +5,7 @@ import { COLUMN, SPACE, useAppTheme } from "@/components/ui/theme";
 interface Props {
   title: string;
   totals: string;
-  /** The copy that stays at the top of the list, outside its padding. */
+  /** True for the sticky copy at the top of the list, which is outside the list's padding. */
   isStuck: boolean;
 }
 

@@ -108,10 +108,12 @@ export function HistoryList({ tracker, today, filter, header, onEmptyChange, ref
       drawDistance={200}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      // Anchored to a row, the list would scroll the buttons away when a new entry goes above it.
+      // If the list kept a row in place, a new entry above that row would scroll the buttons out of
+      // view.
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      // A browser takes any scroll for a drag, also the one that a shorter list of results causes.
+      // A browser treats every scroll as a drag, including the one caused when the list of results
+      // gets shorter.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={LIST_PADDING}
     />

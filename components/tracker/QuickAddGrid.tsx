@@ -101,7 +101,7 @@ export function QuickAddGrid({ tracker, docked, at }: Props) {
     const isPlain = button && Object.keys(button.values).length === 0;
     return isPlain && planOf(tracker.fields, valuesToLog(tracker.fields, button)) === "editor";
   });
-  // A docked grid has Add entry below it.
+  // At the foot of a screen, the Add entry button is already below the grid.
   const last = others.length > 0 ? more : docked || opensEditorAlready ? null : details;
   const parts = {
     pinned: grids(pinned, last),

@@ -9,7 +9,8 @@ function sortCells(list: HTMLElement) {
   const cells = [...list.querySelectorAll("[data-tab-stop]")]
     .flatMap((row) => row.parentElement ?? [])
     .sort((a, b) => a.offsetTop - b.offsetTop);
-  // A cell that is moved loses the focus, so the others move round the one that has it.
+  // An element that is moved in the DOM loses the focus, so the focused one stays and the others
+  // move around it.
   const at = Math.max(
     0,
     cells.findIndex((cell) => cell.contains(document.activeElement)),

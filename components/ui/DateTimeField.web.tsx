@@ -5,7 +5,9 @@ import { type DateTimeFieldProps, startingWall, withPicked } from "@/components/
 import { Labelled } from "@/components/ui/Labelled";
 import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
 
-/** Each input shows a slice of an ISO time; `before` and `after` make its value a whole one. */
+/**
+ * Each input shows part of an ISO timestamp. `before` and `after` are the text that completes it.
+ */
 const INPUTS = {
   datetime: {
     type: "datetime-local",

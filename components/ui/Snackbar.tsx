@@ -69,7 +69,10 @@ function Bar({ message }: { message: SnackbarMessage }) {
   );
 }
 
-/** Each screen has one above its own footer or the tabs; the one in front shows. */
+/**
+ * Each screen renders its own snackbar, above its footer or the tabs. Only that of the screen in
+ * front shows.
+ */
 export function Snackbar() {
   const focused = useIsFocused();
   const message = useSnackbar((state) => (focused ? state.message : null));

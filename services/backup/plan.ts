@@ -8,7 +8,10 @@ import type { TrackerSummary } from "@/services/backup/format";
 
 export type TrackerPlan = { tracker: TrackerSummary } & (
   | { action: "merge"; targetId: string; role: Role }
-  /** `add` keeps the tracker's id. `copy` needs a new one, since that id is not the user's to use. */
+  /**
+   * `add` keeps the tracker's id. `copy` gets a new one, since the old id belongs to someone else's
+   * tracker.
+   */
   | { action: "add" | "copy" }
   /** The user may only read it, or it waits in Recently deleted. */
   | { action: "viewOnly" | "inTrash" }

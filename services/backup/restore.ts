@@ -139,7 +139,7 @@ async function commit(
   if (!dequal(plans, await planRestore(tx, manifest.trackers))) {
     throw new BackupError("changedMeanwhile");
   }
-  // Only then does the file hold all that the device has.
+  // The file counts as this device's last backup only if the device was empty before the restore.
   const wasEmpty = (await listTrackers(tx)).length === 0;
   if (wasEmpty) await lastBackupSetting.set(tx, { madeAt: manifest.createdAt, userId });
   await restoreSettings(tx, manifest.settings, run.targets);

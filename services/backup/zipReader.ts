@@ -83,7 +83,7 @@ export async function* readZip(
       }
       yield { name, bytes };
     }
-    // Decryption notices a file that was cut off only at its end.
+    // Read to the end, since decryption detects a truncated file only there.
     while (!(await chunks.next()).done);
   } finally {
     await chunks.return(undefined);

@@ -103,7 +103,7 @@ export function compare(
       splits: tests.map(({ timing, weight, sides, evidence }): Split => {
         if (!evidence) return { timing, ...sides, verdict: "tooFew" };
         const direction = Math.sign(Number(sides.with.average) - Number(sides.without.average));
-        // The averages that are shown must point the same way as the test.
+        // The averages on screen must differ in the same direction as the test found.
         const isClear =
           evidence.chance <= (FALSE_LINK_RATE * weight) / allWeight &&
           evidence.direction === direction;

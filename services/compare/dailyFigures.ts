@@ -33,7 +33,10 @@ export interface DailyFigure {
   label: Phrase;
   /** The field that an option or a text belongs to. */
   fieldLabel?: string;
-  /** An event happened or did not, and its values are counts. An amount is unknown on other days. */
+  /**
+   * An event either happened on a day or did not, and its values are counts. An amount is unknown
+   * on days with no entry.
+   */
   type: "event" | "amount";
   measure: Measure;
   byDay: Map<Day, number>;

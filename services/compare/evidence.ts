@@ -79,7 +79,7 @@ export function evidenceOf(observations: readonly Observation[]) {
   // Fisher's transformation makes a correlation a standard normal score.
   const score = Math.atanh(Math.min(1, Math.abs(correlation))) * Math.sqrt(gaps.length - 3);
   const chance = 1 - errorFunction(score / Math.SQRT2);
-  // That score overrates a few coincidences of two rare things.
+  // That score overstates the evidence when two rare things coincide a few times.
   const exact = distinct === 2 ? exactChance(observations, Number(sorted[0])) : 0;
   return { chance: Math.max(chance, exact), direction: Math.sign(correlation) };
 }

@@ -12,13 +12,16 @@ import type { Day } from "@/utils/time";
 export interface Factor {
   figure: DailyFigure;
   label: Phrase;
-  /** Whether a day had it, given that day's value of the figure. */
+  /** Whether the factor was present on a day, given that day's value of the figure. */
   holds(value: number): boolean;
 }
 
 const QUARTER_HOUR = 900;
 
-/** About a third of the days lie under it. It is rounded so that the label is the exact rule. */
+/**
+ * The threshold that about a third of the days are below. It is rounded, so that the label states
+ * it exactly.
+ */
 function lowLimit({ byDay, measure }: DailyFigure): number {
   const limit = quantile([...byDay.values()], 1 / 3);
   if (measure.kind === "rating") return roundTo(limit, 0);
@@ -27,7 +30,10 @@ function lowLimit({ byDay, measure }: DailyFigure): number {
   return Math.round(limit / step) * step;
 }
 
-/** One of the two is logged only with the other, or in its place. */
+/**
+ * Whether the two figures depend on each other by design: one is logged only with the other, or in
+ * its place.
+ */
 function followsFromLogging(outcome: DailyFigure, other: DailyFigure): boolean {
   if (outcome === other) return true;
   if (outcome.source !== other.source) return false;

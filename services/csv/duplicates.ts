@@ -49,7 +49,7 @@ function counter() {
   const counts = new Map<number, number>();
   return {
     add: (key: number) => counts.set(key, (counts.get(key) ?? 0) + 1),
-    /** Whether there was one to remove. */
+    /** Returns whether there was an item to remove. */
     remove(key: number): boolean {
       const left = counts.get(key) ?? 0;
       if (left > 1) counts.set(key, left - 1);
@@ -73,7 +73,8 @@ export async function duplicateFinder(
     for (const { hash } of slice.imported) sourceRows.add(hash);
     next = slice.next;
   }
-  // An instant is looked up before anything is written at it, so the import never finds its own rows.
+  // The entries at an instant are read before any row is written there, so the import never
+  // mistakes its own rows for duplicates.
   const hasStored = new Map<number, boolean>();
   return {
     async lookUp(tx: Transaction, entries: ImportedEntry[]) {

@@ -70,7 +70,7 @@ function proposeType(sheet: Sheet, column: Column): FieldType {
   if (column.filled === 0) return "text";
   const flags = new Set([...column.cells.keys()].map(readBoolean));
   const isNumeric = shareOf(column, isNumber) >= 0.5;
-  // A column of nothing but 1, or of F, is as likely a count or a unit.
+  // A column that holds only `1`, or only `F`, is as likely to be a count or a unit as a yes or no.
   const isTerse = isNumeric || mostly(column, (cell) => /^[a-wyz]$/i.test(cell));
   const isFlag = !isTerse || (flags.size === 2 && !sheet.isOwnFormat);
   if (isFlag && !flags.has(undefined)) return "boolean";

@@ -54,7 +54,10 @@ export async function storeAddedOptions(tx: Transaction, pending: PendingImport,
   }
 }
 
-/** Options past a field's limit stay as removed ones do: in history, and not on offer. */
+/**
+ * Options beyond a field's limit are treated like removed ones: they show in history, and cannot be
+ * chosen.
+ */
 export const finishImport = (
   ctx: Context,
   pending: FinishedImport,

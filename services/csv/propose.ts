@@ -135,7 +135,8 @@ function fieldScore(column: Column, field: Field, exported: string | undefined, 
   const score = nameScore(column, field, exported);
   if (field.type !== "select" || field.archived || column.filled === 0) return score;
   const known = shareOf(column, optionFinder(field));
-  // Another app's `type` is seldom this tracker's, and its cells say which select it is.
+  // Another app's `type` column is seldom this tracker's Type, so its cells decide which select it
+  // fills.
   if (field === kind && field.key && known === 0) return 0;
   return score || (field.key && known > 0.5 ? known : 0);
 }

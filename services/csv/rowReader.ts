@@ -129,7 +129,8 @@ export function createRowReader(plan: Plan, now: number, importId = "preview") {
       return [kind, columnMapping(plan, kindUses, sourceOf, fields)];
     }),
   );
-  // A new tracker's fields that no column fills follow those that took the file's unit.
+  // In a new tracker, fields that no column fills get units to match the fields that took the
+  // file's units.
   for (const { field } of sources) {
     const before = plan.target.fields.find(({ id }) => id === field.id)?.unit;
     for (const other of before === field.unit ? [] : fields) {
@@ -151,7 +152,10 @@ export function createRowReader(plan: Plan, now: number, importId = "preview") {
   // Read even when it is not mapped, so that a skipped dose never comes back as a taken one.
   const marked = sheet.columns.find(({ header }) => foldText(header) === NOTE_HEADER);
 
-  /** In an export, `-` is what the user wrote. Elsewhere it is so only as an option's label. */
+  /**
+   * In this app's export, `-` is the user's own text. In other files it means an empty cell, unless
+   * it is an option's label.
+   */
   function cellOf({ cells }: Row, column: Column, field?: Field): string {
     const cell = cells[column.index] ?? "";
     if (!cell || !isPlaceholder(cell)) return cell;

@@ -92,7 +92,8 @@ async function readSheet(table: Table, fileName: string, known?: KnownLayout): P
   let rowCount = 0;
   for (const row of known ? rewrittenRows(table, known, details) : rowsOf(table)) {
     if (rowCount++ < FIRST_ROWS) firstRows.push(row);
-    // It is skipped for having no date, and its sums say nothing of the columns.
+    // A row of totals is skipped for having no date, and its cells must not affect what the columns
+    // are taken to be.
     if (isTotalsRow(row)) continue;
     for (const column of columns) {
       const cell = row.cells[column.index];

@@ -20,7 +20,7 @@ function roundStep(least: number): number {
   return power * ([1, 2, 5].find((multiple) => multiple * power >= least) ?? 10);
 }
 
-/** Bars start at zero. A line gets the room around its values. */
+/** A bar chart's axis starts at zero. A line chart's spans only the range around its values. */
 export function valueAxis({ type, points, measure, scale }: Plot): ValueAxis {
   const stackEnds = (parts: number[]) =>
     [1, -1].map((sign) => sum(parts.filter((part) => part * sign > 0)));

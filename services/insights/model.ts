@@ -79,7 +79,10 @@ export interface Plot extends Span {
   type: "bars" | "line";
   measure: Measure;
   series: Phrase[];
-  /** Where a plot can have several series, each one's place among them, so that it keeps its colour. */
+  /**
+   * Each series' index among all that the plot can have, so that it keeps its colour when another
+   * is missing.
+   */
   places?: number[];
   /** For each series that is a kind. */
   looks?: (Look | undefined)[];

@@ -148,8 +148,8 @@ export function lineThrough(
 const MOST_SHARES = 12;
 
 /**
- * Each part against `whole`, which is their sum unless given. A part below zero has no share.
- * Null where every part is the whole or nothing, since a bar of 100% says nothing.
+ * Each part's share of `whole`, which is their sum unless given. A negative part has no share. Null
+ * if every share is 100% or 0%, since such a chart shows nothing.
  */
 export function sharesOf(
   measure: Measure,

@@ -16,5 +16,5 @@ export function seriesColor({ colors, chartColors, dark }: Scheme): (place: numb
   return (place) => palette[place % palette.length] ?? colors.mark;
 }
 
-/** Places among the series colours. Night and naps match the sleep chart. */
+/** Indexes into the series colours. Night and naps have the same colours as in the sleep chart. */
 export const RHYTHM_PLACES = { night: 0, nap: 1, feed: 2, diaper: 3 };

@@ -33,7 +33,7 @@ export interface ButtonGroup {
 }
 
 export const NO_LAYOUT: ButtonLayout = { saved: [], order: [], places: {} };
-/** With More, these fill two rows of three. */
+/** Together with the More button, this many fill two rows of three. */
 const PINNED_AT_FIRST = 5;
 
 const layouts = defineSetting<Record<string, ButtonLayout>>("buttons");
@@ -97,7 +97,7 @@ export function buttonValues(fields: readonly Field[], values: Values): Values {
   );
 }
 
-/** Whether the values make a whole, valid entry that says something. */
+/** Whether the values make a complete, valid entry that is not empty. */
 export const canBeButton = (fields: readonly Field[], values: Values): boolean =>
   Object.keys(values).length > 0 &&
   isOffered(fields, values) &&

@@ -104,7 +104,10 @@ export function entryLook({ fields, icon, color }: TrackerWithFields, values: Va
   };
 }
 
-/** `90 ml` says what it is. A bare `3` needs its label, and so does one of two like fields. */
+/**
+ * Whether a value needs its label. `90 ml` is clear alone, but a bare `3` is not, and nor is a
+ * value of one of two similar fields.
+ */
 function needsLabel(field: Field, value: FieldValue, shown: Field[]): boolean {
   const hasSimilarField = shown.some(
     (other) => other !== field && other.type === field.type && other.unit === field.unit,

@@ -30,7 +30,8 @@ const MOST_TOTALS = 2;
 
 function plainTotals(tracker: TrackerWithFields, day: Day, entries: readonly Logged[]): Phrase[] {
   const own = entriesOn(day, entries);
-  // One entry's row already says its total. Doses of different medicines do not add up.
+  // A day with one entry needs no total, since its row shows the amount. Doses of different
+  // medicines do not add up.
   if (own.length < 2) return [];
   const sums = subjectsOf(tracker)
     .filter(({ field }) => addsUp(field) && field.key !== "dose")

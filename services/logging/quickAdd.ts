@@ -69,7 +69,7 @@ export function planOf(fields: readonly Field[], values: Values): "save" | "time
   if (missing.some(isNamingField)) return "editor";
   if (isTimed && durations.every((field) => empty.includes(field))) return "timer";
   if (missing.length > 0) return "editor";
-  // An entry that would say nothing, such as Growth with no measurement, needs the editor too.
+  // An entry with no content, such as Growth with no measurement, needs the editor too.
   const tied = shown.filter((field) => field.showWhen);
   const telling = tied.length > 0 ? tied : shown;
   return telling.length > 0 && telling.every((field) => empty.includes(field)) ? "editor" : "save";

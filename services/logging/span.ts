@@ -44,7 +44,7 @@ const typedSeconds = (rules: FormRules, form: EntryForm) =>
 const daysBetween = (from: number, to: number) => Math.round((to - from) / DAY);
 
 /** The same clock time on another date. */
-function addDays({ opened }: FormRules, instant: number, days: number): number {
+function shiftByDays({ opened }: FormRules, instant: number, days: number): number {
   const moment = sameZoneAt(opened, instant);
   return withWallClock(moment, wallClock(moment) + days * DAY).occurredAt;
 }
@@ -57,12 +57,15 @@ function endFor(rules: FormRules, { chosen }: EntryForm, start: number): number 
   const end = chosen.end ?? openedSpan(rules).end;
   if (end === null || chosen.isEndDateSet) return end;
   const days = daysBetween(rules.opened.occurredAt, start);
-  const moved = addDays(rules, end, days);
+  const moved = shiftByDays(rules, end, days);
   // A start that is 13 hours earlier, say, makes the entry longer and does not move it.
   return days === -1 && moved < start ? end : moved;
 }
 
-/** The part that follows from the others: the one that the user set longest ago, or not at all. */
+/**
+ * Which of start, end and duration is computed from the other two: the one that the user set
+ * longest ago, or not at all.
+ */
 function derivedPart(rules: FormRules, form: EntryForm, field?: Field): TimePart {
   const given = form.chosen.order.filter((part) => field || part !== "end").slice(-2);
   const hasEnd = (form.chosen.end ?? openedSpan(rules).end) !== null;
@@ -82,7 +85,7 @@ function deriveDuration(rules: FormRules, form: EntryForm, start: Moment, field:
   const end = endFor(rules, form, start.occurredAt) ?? start.occurredAt;
   const days = daysBetween(opened.occurredAt, start.occurredAt);
   const isMovedWhole = days === daysBetween(openedEnd ?? end, end);
-  const began = addDays(rules, opened.occurredAt, isMovedWhole ? days : 0);
+  const began = shiftByDays(rules, opened.occurredAt, isMovedWhole ? days : 0);
   const length = (end - start.occurredAt) / SECOND;
   const pauses = pausesWithin(pausesFrom(rules, form, began, start.occurredAt), length);
   const isAsOpened =
@@ -103,7 +106,7 @@ function deriveEnd(rules: FormRules, form: EntryForm, start: Moment, field?: Fie
   const timed = typedSeconds(rules, form);
   // With an End to set, the pauses keep their clock times. Without one, they move with the start.
   const days = daysBetween(opened.occurredAt, occurredAt);
-  const began = field ? addDays(rules, opened.occurredAt, days) : occurredAt;
+  const began = field ? shiftByDays(rules, opened.occurredAt, days) : occurredAt;
   const pauses = pausesFrom(rules, form, began, occurredAt);
   const openedEnd = openedSpan(rules).end;
   const isAsOpened =
@@ -124,7 +127,7 @@ function deriveStart(rules: FormRules, form: EntryForm, start: Moment, field?: F
   if (timed === null) return { ...form, moment: start, end: null, pauses: [] };
   const openedEnd = openedSpan(rules).end ?? opened.occurredAt;
   const end = (field && form.chosen.end) ?? openedEnd;
-  const began = addDays(rules, opened.occurredAt, daysBetween(openedEnd, end));
+  const began = shiftByDays(rules, opened.occurredAt, daysBetween(openedEnd, end));
   const occurredAt =
     end - Math.round(lengthBefore(pausesFrom(rules, form, began, end), timed) * SECOND);
   const pauses = pausesWithin(
@@ -168,7 +171,7 @@ export function withEnd(rules: FormRules, form: EntryForm, picked: number, isTim
   const isEndDateSet = form.chosen.isEndDateSet || !isTimeOnly || openedEnd === null;
   // Such an end is kept on the date that it opened with, from where `endFor` moves it.
   const shownDays = daysBetween(form.chosen.end ?? openedEnd ?? picked, form.end ?? picked);
-  const end = isEndDateSet ? picked : addDays(rules, picked, -shownDays);
+  const end = isEndDateSet ? picked : shiftByDays(rules, picked, -shownDays);
   const isBack = openedEnd !== null && isSameMinute(end, openedEnd);
   return choose(rules, form, "end", { end: isBack ? openedEnd : end, isEndDateSet });
 }

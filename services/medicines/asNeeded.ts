@@ -2,7 +2,7 @@ import type { AsNeededRule } from "@/constants/schedule";
 import type { AsNeededStatus } from "@/services/schedules/status";
 import { DAY, HOUR, MINUTE, type Moment } from "@/utils/time";
 
-/** Limits are measured between the minutes that the screens show. */
+/** Limits compare times rounded to the minute, as the screens show them. */
 export const minuteOf = ({ occurredAt }: Pick<Moment, "occurredAt">): number =>
   Math.floor(occurredAt / MINUTE) * MINUTE;
 

@@ -26,7 +26,10 @@ interface Clash {
 
 const SHOWN_FOR = 4 * DAY;
 
-/** Known before the dose is saved, so that whoever was asked about it is not told again. */
+/**
+ * The key is known before the dose is saved, so that a user who confirmed the dose is not warned
+ * about it again.
+ */
 export const clashKey = (dose: Pick<Moment, "occurredAt">, { other }: Conflict): string =>
   `clash:${other.id}:${minuteOf(dose)}`;
 

@@ -55,7 +55,10 @@ export function conflictWindowOf(fields: readonly Field[], { schedules }: Medici
   return Math.max(DAY, ...reaches) + DAY;
 }
 
-/** The fullest 24 hours that hold the dose, if they hold too many. */
+/**
+ * Of the 24-hour windows that contain the dose, the one with the most doses, if that is over the
+ * limit.
+ */
 function overLimit({ maxPerDay }: AsNeededRule, dose: Logged, nearestFirst: Logged[]) {
   const minutes = [dose, ...nearestFirst].map(minuteOf);
   const counts = minutes

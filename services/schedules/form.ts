@@ -101,7 +101,7 @@ export function formOf(
     subject: subject ?? null,
     inputs: Object.fromEntries(inputs),
     type: isUndecided(fields, schedule) ? null : rule.type,
-    // An undecided medicine's hours are ready for either answer.
+    // An undecided medicine's hours prefill both the regular and the as-needed form.
     ...ruleInputs(ruleInForce(fields, schedule), meter, mark),
     ...ruleInputs(rule, meter, mark),
     supply: typedNumber(left, mark),

@@ -22,7 +22,7 @@ const PAGE = 20;
 /** An entry dated later has not happened yet. A partner's clock may run a little ahead. */
 export const upToNow = (from: number, now: number): Span => ({ from, to: now + CLOCK_SKEW });
 
-/** Each kind is sought on its own, so that the index gives the order. */
+/** Each kind is queried separately, so that the index gives the order. */
 function splitByKind(tracker: StoredTracker, match: readonly Criterion[]) {
   const byKind = match.find(({ fieldId }) => fieldId === tracker.kindFieldId);
   const kinds: (string | undefined)[] = byKind ? [...new Set(byKind.anyOf)] : [undefined];

@@ -77,7 +77,10 @@ export function scheduleAfter(
   return before ? versioned(before, saved, now) : saved;
 }
 
-/** An amount that is unchanged keeps its count, so that a dose which syncs late still comes off. */
+/**
+ * If the amount is unchanged, so is the time of the count, so that a dose which syncs late is still
+ * subtracted.
+ */
 async function countSupply(
   tx: Transaction,
   tracker: StoredTracker,

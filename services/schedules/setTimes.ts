@@ -113,9 +113,9 @@ function isClosed(slots: readonly Slot[], slot: Slot, now: number): boolean {
   const next = slotAfter(slots, slot.wall);
   if (next && (next.at <= now || !isOpen(next))) return true;
   const own = slots.find((one) => one.scheduleId === slot.scheduleId && one.wall > slot.wall);
-  // Its row moves on to the next time, rather than ask for two doses close together.
+  // The row shows the next time instead, so that it never asks for two doses close together.
   if (own && own.day <= slot.day + 1) return own.at - now <= earlyWindow(slots, own);
-  // Nothing is asked for on a day off, or after the end.
+  // Nothing is due on a day that has no set times, or after the course's end.
   return now >= Math.max(startOfDay(slot.day + 1), slot.at + MOST_EARLY);
 }
 

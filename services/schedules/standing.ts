@@ -52,7 +52,10 @@ export interface Standing {
 }
 
 const YEAR = 366 * DAY;
-/** Work that was this overdue before its schedule was set is not looked for. */
+/**
+ * How far back to search: work that was already this overdue when its schedule was created is not
+ * found.
+ */
 const OLDEST_LATENESS = 2 * YEAR;
 /** Stands in for the period of a service that goes by distance alone. */
 const DISTANCE_PERIOD = 5 * YEAR;
@@ -92,7 +95,8 @@ export async function standingReader(session: Session, tracker: StoredTracker) {
     const standing = { ...progress, isDose, stillOnAt: stillOnAt(schedule) };
     const status = intervalStatus(schedule, rule, standing, now);
     if (status.state === "ended") return { last, status, planned: nothingPlanned };
-    // What follows the next one counts from when that can be done.
+    // The occurrences after the next one count from the earliest time at which that one can be
+    // done.
     const next = firstOf(currentOccurrences(schedule, progress), 1);
     const then = { last: momentAt(Math.max(now, next[0]?.at ?? now)), done: progress.done + 1 };
     return {
@@ -161,7 +165,8 @@ export async function standingReader(session: Session, tracker: StoredTracker) {
     if (!status) return null;
     const { dueDay } = status;
     if (dueDay === null) return { last, status, planned: nothingPlanned };
-    // A service counts from its last entry only if that is what its status went by.
+    // A service counts from its last entry only if its status did too, and not from the rule's
+    // "last done".
     const [byEntry] = firstOf(currentOccurrences(schedule, { last }), 1);
     const progress = byEntry?.day === dueDay ? { last } : {};
     const current = { ...schedule, earlier: [] };

@@ -3,7 +3,9 @@ import type { Tracker } from "@/constants/model";
 import { TRACKER_COLORS } from "@/constants/themes";
 import { foldText } from "@/utils/text";
 
-/** The name itself if it is free, or else with the first number that is: `Baby 2`. */
+/**
+ * The name itself if no tracker has it, or else the name with the first unused number: `Baby 2`.
+ */
 export function distinctName(name: string, taken: string[], max: number = LIMITS.trackerName) {
   const folded = taken.map(foldText);
   let candidate = name;
@@ -19,7 +21,7 @@ export function distinctName(name: string, taken: string[], max: number = LIMITS
 function unusedColor(wanted: string, taken: string[]): string {
   if (!taken.includes(wanted)) return wanted;
   const wheel: string[] = Object.values(TRACKER_COLORS);
-  // Five steps at a time go through all twelve colours, and never to a neighbour.
+  // Stepping by five visits all twelve colours, and never two neighbouring hues in a row.
   const start = Math.max(0, wheel.indexOf(wanted));
   const order = wheel.map((_, step) => wheel[(start + 5 * step) % wheel.length] ?? wanted);
   const uses = (color: string) => taken.filter((other) => other === color).length;

@@ -172,7 +172,7 @@ export function fieldOf(rules: FieldRules, form: FieldForm): FieldDraft {
   return { ...field, defaultValue: defaultOf(asField({ ...field, defaultValue: value })) ?? null };
 }
 
-/** Only what is typed can be wrong. A choice that is no longer on offer just goes. */
+/** Only typed values get an error. A chosen option that no longer exists is dropped silently. */
 function defaultProblems(rules: FieldRules, form: FieldForm, field: FieldDraft): Problem[] {
   if (field.type !== "number" && field.type !== "text") return [];
   const { value, problem } = readDefault(rules, form, field);
@@ -200,7 +200,7 @@ export function fieldFormProblems(rules: FieldRules, form: FieldForm): Problem[]
     if (path.startsWith("options.")) return `options.${rows[Number(path.split(".")[1])]}.label`;
     return (form.type === "rating" && RATING_INPUTS[path]) || path;
   };
-  // Last among the fields, since of two with one label the later is at fault.
+  // Checked as the last field, since the error for a duplicate label goes to the later one.
   const broken = fieldProblems(field, [...rules.others, field]);
   const problems = [
     ...unreadableBounds(rules, form),

@@ -85,7 +85,7 @@ export const fieldsOfForm = ({ label, icon, color, fields }: KindForm, kind: str
 export function kindFormProblems(form: KindForm, kind: string): Problem[] {
   const kindField = kindFieldOf(fieldsOfForm(form, kind));
   if (!kindField) return [];
-  // Last among the options, since of two with one label the later is at fault.
+  // Checked as the last option, since the error for a duplicate label goes to the later one.
   const options = [...kindField.options.filter((other) => other !== kind), kind];
   const field = { ...kindField, options };
   return fieldProblems(field, [field])

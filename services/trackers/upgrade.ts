@@ -1,4 +1,5 @@
-// Gives a tracker from the first release what its template has gained since.
+// Adds to a tracker from the first release the fields and options that its template has gained
+// since.
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { KIND_FIELD_KEY, type Tracker } from "@/constants/model";

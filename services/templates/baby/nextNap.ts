@@ -29,7 +29,7 @@ function napWindow(wakings: readonly Waking[], woke: Moment) {
   });
   const days = new Set(recent.map((earlier) => dayOf(earlier.woke))).size;
   if (recent.length < ENOUGH.wakings || days < ENOUGH.days) return null;
-  // A new value is as likely to take any of the n + 1 places among n earlier ones.
+  // A new value is equally likely to fall in each of the n + 1 gaps around n sorted earlier values.
   const rank = Math.floor((recent.length + 1) / MISSED_ONE_IN);
   const ends = recent
     .map(({ seconds }) => woke.occurredAt + seconds * SECOND)

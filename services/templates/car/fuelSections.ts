@@ -39,7 +39,7 @@ export function economySection(
   const economy = (stretch?: Pick<Stretch, "km" | "ml"> | null) =>
     stretch ? economyOf(stretch, unit) : null;
   const [measure, label] = [economyMeasure(unit), say("sections.economy")];
-  // A stretch that was left out is a gap in the line.
+  // A stretch between fills that is left out of the economy shows as a gap in the line.
   const points = fills
     .filter(({ status }) => status !== "partial" && status !== "repeat")
     .map(({ entry, stretch }) => ({ day: entry.day, value: economy(stretch)?.value ?? null }));

@@ -5,8 +5,9 @@ import type { Span } from "@/services/insights/model";
 import { LOOK_BACK } from "@/services/insights/recent";
 
 /**
- * A span's entries with their neighbours on both sides, oldest first: its first tank and its first
- * kilometres began before it, and a later odometer can show that one within it was mistyped.
+ * A span's entries plus the nearest ones on both sides, oldest first. The span's first tank and
+ * first kilometres began before it, and a later odometer reading can reveal a mistyped one inside
+ * it.
  */
 export async function withAdjacentEntries(
   session: Session,

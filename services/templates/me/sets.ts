@@ -14,7 +14,7 @@ import { HOUR, MINUTE } from "@/utils/time";
 const RECENT_SETS = 600;
 /** A session is over this long after its last set. */
 const OPEN_FOR = 30 * MINUTE;
-/** Sets this recent are today's, so that a session runs past midnight. */
+/** Sets this recent count as today's, so that a session can continue past midnight. */
 const SAME_SESSION = 3 * HOUR;
 
 /** Oldest first. */

@@ -72,7 +72,10 @@ async function recentWorkouts(session: Session, tracker: TrackerWithFields) {
   return figure("recentWorkouts", amountOf(COUNT, workouts.length), note);
 }
 
-/** Whatever the user logs leads: the mood's hint shows only while there is nothing else. */
+/**
+ * The figures of what the user logs come first. The hint to log a mood shows only while there are
+ * none.
+ */
 export async function meSummary(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
   const { now } = session;
   const subjects = subjectsOf(tracker);
