@@ -92,7 +92,7 @@ test("a nap started on one device is stopped on the other, and a photo follows i
   await button(b, "Stop").click();
   await field(b, "Note").fill("short nap");
   await button(b, "Save").click();
-  await expect(entry(a, "^Sleep.*short nap")).toHaveCount(1);
+  await expect(entry(a, "^Slept.*short nap")).toHaveCount(1);
   await expect(button(a, "Stop")).toHaveCount(0);
 
   await logNote(a, "a rash", "public/icon.png");
