@@ -31,7 +31,10 @@ export interface GoalInput extends GoalRule {
 }
 
 export interface Target {
-  /** The day on which it was set. It holds for the whole of that day's period, and later ones. */
+  /**
+   * The day on which the target was set. It applies to the whole day or week that contains that
+   * day, and to later ones.
+   */
   from: Day;
   amount: number;
 }
@@ -40,7 +43,7 @@ export interface KnownGoal extends GoalRule {
   id: string;
   /** 0 is Sunday. Stored, so that all members count the same weeks. */
   weekStart: number;
-  /** Oldest first. The first also holds for the time before it. */
+  /** Oldest first. The first target also applies to the time before it was set. */
   targets: [Target, ...Target[]];
 }
 

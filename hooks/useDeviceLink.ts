@@ -9,7 +9,7 @@ import { useSignInAttempt } from "@/stores/signIn";
 import { showSnackbar } from "@/stores/snackbar";
 import { loadEngine } from "@/stores/sync";
 
-/** Each way in ends back on the screen that asked for the sign-in. */
+/** Every way of signing in returns to the screen that asked for the sign-in. */
 export function useDeviceLink(attempt: SignInAttempt) {
   const ctx = useAppContext();
   const { t } = useTranslation("account");

@@ -3,7 +3,7 @@ import { i18n } from "@/locales/index";
 import type { Context } from "@/services/context";
 import { sweepCache } from "@/services/device/files";
 import { askToKeepData, keepForOffline } from "@/services/device/offline";
-import { keepHouse } from "@/services/housekeeping";
+import { runHousekeeping } from "@/services/housekeeping";
 import { showSnackbar } from "@/stores/snackbar";
 
 /** Long enough for the first screen's queries to go first. */
@@ -19,7 +19,11 @@ export function useHousekeeping(ctx: Context): void {
   useEffect(() => {
     const timer = setTimeout(
       () =>
-        Promise.allSettled([keepForOffline(offerUpdate), keepHouse(ctx), sweepCache(ctx.now())]),
+        Promise.allSettled([
+          keepForOffline(offerUpdate),
+          runHousekeeping(ctx),
+          sweepCache(ctx.now()),
+        ]),
       DELAY_MS,
     );
     return () => clearTimeout(timer);

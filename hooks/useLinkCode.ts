@@ -44,7 +44,7 @@ export function useLinkCode() {
       const devices = await listDevices(engine);
       const known = new Set(made.known.map(({ publicKey }) => publicKey));
       const added = devices.find(({ publicKey }) => !known.has(publicKey));
-      // This screen announces it, so Home need not.
+      // This screen announces the new device, so Home need not.
       if (added) await acknowledgeDevice(ctx, added.publicKey);
       return added;
     },

@@ -68,7 +68,7 @@ export function useSignIn({ invite, onCreated, onInviteInvalid }: SignInOptions)
     canResume,
     needsSignUpCode: wasAskedForCode || isForgotten || (!!attempt?.needsSignUpCode && !invite),
     change(changes: Partial<typeof form>) {
-      // That refusal is what keeps the sign-up code's field on the screen.
+      // The sign-up code's field shows only while that refusal is the current error.
       if (task.code !== "signUpCodeNeeded") task.clear();
       setForm({ ...form, ...changes });
     },

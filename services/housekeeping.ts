@@ -22,7 +22,7 @@ const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
 const kept = new WeakSet<Context>();
 
 /** Runs once a launch, after the first screen shows. A chore that fails waits for the next. */
-export async function keepHouse(ctx: Context): Promise<void> {
+export async function runHousekeeping(ctx: Context): Promise<void> {
   // The screens can mount again, and a second round would undo an import that is still running.
   if (kept.has(ctx)) return;
   kept.add(ctx);

@@ -17,7 +17,10 @@ import { showSnackbar } from "@/stores/snackbar";
 import { createQueue } from "@/utils/queue";
 import { MINUTE, offsetAt, SECOND } from "@/utils/time";
 
-/** Lets the screen's own queries go first, and makes one update of a burst of commits. */
+/**
+ * A delay that lets the screen's own queries run first, and combines a burst of commits into one
+ * update.
+ */
 const DELAY_MS = SECOND;
 const WATCHED_TABLES = [
   "entries",
@@ -34,7 +37,7 @@ interface Reminders {
   access: NotifierAccess | undefined;
   /** The last update failed, so what is pending may be out of date. */
   hasFailed: boolean;
-  /** Waits here until the screens can open it. */
+  /** A tapped notification, kept until the screens are ready to open it. */
   tapped: TapTarget;
 }
 

@@ -4,7 +4,7 @@ import { migrate } from "@/db/migrate";
 import { StorageError } from "@/db/storageError";
 import { relayClientFrom } from "@/protocol/client";
 import { openContext } from "@/services/context";
-import { keepHouse } from "@/services/housekeeping";
+import { runHousekeeping } from "@/services/housekeeping";
 import { memoryStore } from "@/services/nodeContext";
 import { SyncEngine } from "@/services/sync/engine/engine";
 
@@ -144,7 +144,7 @@ export async function createDevice({ dice, clock, relay, network }, person, name
       device.ctx.db.subscribe((changes) => {
         device.hasChangedTrackers ||= changes.some(({ table }) => table === "trackers");
       });
-      await keepHouse(device.ctx);
+      await runHousekeeping(device.ctx);
       const connect = connectDuring(own);
       device.engine = new SyncEngine(device.ctx, {
         connect,

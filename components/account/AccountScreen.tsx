@@ -29,7 +29,7 @@ export function AccountScreen() {
   const accountNotices = useAccountNotices("account");
   useFocusEffect(useCallback(() => useSync.getState().running?.engine.syncNow(), []));
   if (account === undefined) return null;
-  // What the other notices lead to is on this screen.
+  // The other notices only link to this screen, so they are left out here.
   const held = notices.held.filter(({ why }) => why === "newcomers");
   const otherNotices = <SyncNotices notices={{ ...notices, held }} account={accountNotices} />;
   const frame = { title: t("title"), backTo: "/settings" } as const;

@@ -25,7 +25,7 @@ const QR_COLORS = { color: "#000000", backgroundColor: "#FFFFFF" };
 interface Props {
   shown: ShownCode;
   onRenew: () => void;
-  /** Another way to pass it on. */
+  /** A button that passes the code on in another way, such as the share sheet. */
   children?: ReactNode;
 }
 

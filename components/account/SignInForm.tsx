@@ -24,11 +24,17 @@ const INPUT_OF: Partial<Record<SyncProblemCode, "contact" | "relayUrl" | "signUp
 };
 
 interface Props extends SignInOptions {
-  /** Why to sign in. It makes way at the second step, so that both of its choices are in sight. */
+  /**
+   * The reasons to sign in. They are hidden at the second step, so that both of its choices fit on
+   * the screen.
+   */
   children: ReactNode;
 }
 
-/** Shown in place wherever an account is needed, so that the screen keeps what led there. */
+/**
+ * The sign-in form. It is embedded in each screen that needs an account, so that screen keeps its
+ * state, such as an invite.
+ */
 export function SignInForm({ children, ...options }: Props) {
   const { t } = useTranslation("account");
   const flow = useSignIn(options);

@@ -8,7 +8,10 @@ import { useSyncTask } from "@/hooks/useSyncTask";
 import { listTrackersThatDiffer, matchOthers } from "@/services/sync";
 import { loadEngine } from "@/stores/sync";
 
-/** Trackers of which this device, as a viewer's, shows more than the relay has. */
+/**
+ * Lists the trackers in which the user is a viewer and this device holds changes that the relay
+ * lacks.
+ */
 export function ViewerDifferences() {
   const ctx = useAppContext();
   const { t } = useTranslation("account");

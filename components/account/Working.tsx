@@ -3,7 +3,7 @@ import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useAppTheme } from "@/components/ui/theme";
 
-/** Stands where something from the relay is about to show. */
+/** A placeholder that shows while the relay's answer is awaited. */
 export function Working({ label }: { label: string }) {
   const { colors } = useAppTheme();
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { CompareLink } from "@/components/compare/CompareLink";
 import { GoalCards } from "@/components/goals/GoalCards";
-import { Afterwards } from "@/components/insights/later";
+import { Deferred } from "@/components/insights/later";
 import { MonthCard } from "@/components/insights/MonthCard";
 import { SectionCard } from "@/components/insights/SectionCard";
 import { MedicineCards } from "@/components/medicines/MedicineCards";
@@ -51,7 +51,7 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
         />
       )}
       {cards.slice(1, IN_SIGHT)}
-      <Afterwards>{cards.slice(IN_SIGHT)}</Afterwards>
+      <Deferred>{cards.slice(IN_SIGHT)}</Deferred>
       {cards.length === 0 && (
         <EmptyState
           icon="calendar-search"

@@ -7,7 +7,7 @@ const NOTICEABLE_MS = 250;
  * For content that is off screen: renders it after the rest has been painted, at a lower priority
  * than taps.
  */
-export function Afterwards({ children }: { children: ReactNode }): ReactNode {
+export function Deferred({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children, null);
 }
 

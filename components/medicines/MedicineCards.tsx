@@ -13,7 +13,8 @@ export function MedicineCards({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("schedules");
   const [medicines, now] = useMedicines(tracker);
   const [showsAll, setShowsAll] = useState(false);
-  // The order on arrival is kept, so that a dose does not move its card from under the thumb.
+  // The cards keep the order that they had when the screen opened, so that logging a dose does not
+  // move its card.
   const [order, setOrder] = useState<string[]>([]);
   const byName = new Map(medicines?.map((medicine) => [foldText(medicine.name), medicine]));
   const arrivals = [...byName.keys()].filter((name) => !order.includes(name));

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { FieldInput } from "@/components/entry/FieldInput";
-import { SubjectInput } from "@/components/schedules/SubjectInput";
+import { CriteriaInput } from "@/components/schedules/CriteriaInput";
 import { ChipGrid } from "@/components/ui/ChipGrid";
 import { ErrorText } from "@/components/ui/Labelled";
 import type { StoredTracker } from "@/db/trackers";
@@ -41,7 +41,7 @@ export function MatchInputs({ tracker, purpose, ...state }: Props) {
           onClear={() => change({ subject: null })}
         />
       )}
-      {subject && !purpose.option && <SubjectInput tracker={tracker} field={subject} {...state} />}
+      {subject && !purpose.option && <CriteriaInput tracker={tracker} field={subject} {...state} />}
       {matchError && <ErrorText>{t("paused")}</ErrorText>}
       {presets.map((field) => (
         <FieldInput

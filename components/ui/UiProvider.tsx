@@ -13,7 +13,7 @@ import { COLOR_THEMES } from "@/constants/themes";
 import { FormatContext } from "@/hooks/useFormat";
 import { i18n } from "@/locales/index";
 import { firstSupportedLanguage } from "@/locales/languages";
-import { expectTap } from "@/services/politePace";
+import { expectTap } from "@/services/backgroundPace";
 import { useIsCovered } from "@/stores/dialogs";
 import { usePreferences } from "@/stores/preferences";
 import { createFormat } from "@/utils/format";

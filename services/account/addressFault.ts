@@ -8,5 +8,8 @@ export type AddressFault = (address: {
   isLoopback: boolean;
 }) => SyncProblemCode | null;
 
-/** Why this platform can never reach an address. Node can reach any; phones and browsers have twins. */
+/**
+ * Why this platform can never reach an address. This is the Node version, which can reach any;
+ * phones and browsers have their own.
+ */
 export const addressFault: AddressFault = () => null;

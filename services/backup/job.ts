@@ -1,6 +1,6 @@
+import { backgroundPace } from "@/services/backgroundPace";
 import { BackupError, type TrackerSummary, totalOf } from "@/services/backup/format";
 import type { Context } from "@/services/context";
-import { politePace } from "@/services/politePace";
 
 export interface JobOptions {
   signal?: AbortSignal;
@@ -22,7 +22,7 @@ export function startJob(
   passes = 1,
 ) {
   const total = passes * totalOf(trackers, "entries") + PHOTO_WORK * totalOf(trackers, "photos");
-  const { pace } = politePace(ctx.db);
+  const { pace } = backgroundPace(ctx.db);
   let [done, percent] = [0, 0];
 
   /** Throws once the job is cancelled. */

@@ -6,10 +6,10 @@ import { COUNT, measureOf, say } from "@/services/insights/phrases";
 import {
   addsUp,
   entriesOf,
+  type FieldInKind,
+  fieldsInKinds,
   isReading,
   kindLabel,
-  type Subject,
-  subjectsOf,
 } from "@/services/insights/scope";
 import {
   countsOf,
@@ -86,9 +86,9 @@ function onMiddleDay(tracker: TrackerWithFields, entry: Logged, today: Day): Log
   return { ...entry, day: Math.max(entry.day, Math.min(day, today)) };
 }
 
-function subjectFigures(
+function fieldFigures(
   tracker: TrackerWithFields,
-  subject: Subject,
+  subject: FieldInKind,
   entries: Logged[],
 ): DailyFigure[] {
   const { field, kind, label } = subject;
@@ -120,7 +120,7 @@ function subjectFigures(
 }
 
 /** The entries of each kind, or of a tracker that has no kinds. */
-function kindFigures(tracker: TrackerWithFields, entries: Logged[], subjects: Subject[]) {
+function kindFigures(tracker: TrackerWithFields, entries: Logged[], subjects: FieldInKind[]) {
   const medicine = medicineFields(tracker.fields)?.name;
   return (kindFieldOf(tracker.fields)?.options ?? [null]).flatMap((kind): DailyFigure[] => {
     const fields = subjects.filter((subject) => subject.kind === kind).map(({ field }) => field);
@@ -153,17 +153,17 @@ export function dailyFiguresOf(
 ): DailyFigure[] {
   const entries = logged.map((entry) => onMiddleDay(tracker, entry, today));
   const leftOut = templateOf(tracker)?.notCompared ?? [];
-  const subjects = subjectsOf(tracker);
+  const subjects = fieldsInKinds(tracker);
   // A dose, a load or a severity means nothing across medicines, exercises or symptoms.
   const namedKinds = subjects.filter(({ field }) => isNamingField(field)).map(({ kind }) => kind);
   const { dose, unit } = medicineFields(tracker.fields) ?? {};
-  const isCompared = ({ field, kind }: Subject) =>
+  const isCompared = ({ field, kind }: FieldInKind) =>
     (isNamingField(field) || kind === null || !namedKinds.includes(kind)) &&
     ![dose, unit].includes(field) &&
     !leftOut.includes(field.key ?? "");
   const byField = subjects
     .filter(isCompared)
-    .flatMap((subject) => subjectFigures(tracker, subject, entriesOf(entries, subject)));
+    .flatMap((subject) => fieldFigures(tracker, subject, entriesOf(entries, subject)));
   return [...byField, ...kindFigures(tracker, entries, subjects)].filter(
     ({ byDay }) => byDay.size > 0,
   );

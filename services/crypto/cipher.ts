@@ -16,7 +16,10 @@ const MOST_BYTES_PER_CHARACTER = 3;
 
 export const newKey = (): Uint8Array => randomBytes(KEY_BYTES);
 
-/** Says what some bytes are for and what they belong to, so that they serve nothing else. */
+/**
+ * Associated data that states what the bytes are for and what they belong to, so that they cannot
+ * be reused for anything else.
+ */
 export const bindingOf = (purpose: string, ...parts: (string | number | boolean)[]): string =>
   purposeLabel(purpose) + parts.join("|");
 

@@ -66,7 +66,7 @@ export const codeSecret = async (kind: CodeKind, code: string, period?: number) 
     ? scryptAsync(code, bindingOf("invite-code", period ?? ""), STRETCH)
     : deriveKey(utf8ToBytes(code), "link-code");
 
-/** The relay gets only `lookup`, from which nothing else follows. */
+/** The relay gets only `lookup`, from which the other keys cannot be derived. */
 export const codeKeys = (secret: Uint8Array) => ({
   lookup: bytesToHex(deriveKey(secret, "code-lookup").subarray(0, 16)),
   parcelKey: deriveKey(secret, "code-parcel"),

@@ -6,7 +6,7 @@ import { userIdOf } from "@/protocol/signing";
 import { deriveKey } from "@/services/crypto/cipher";
 import type { KeyPair } from "@/services/crypto/sealedBox";
 
-/** All that a person's seed gives. */
+/** The keys that are derived from a person's seed. */
 export interface MasterKeys {
   seed: Uint8Array;
   userId: string;

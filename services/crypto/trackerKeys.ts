@@ -27,7 +27,10 @@ export const sealPreviousKey = (
   statement: Pick<Statement, "trackerId" | "keyId">,
 ) => sealKey(key, previousKey, previousKeyBinding(statement));
 
-/** Follows a chain back from the statement whose key this is. */
+/**
+ * Starts with one statement's key, and decrypts each earlier generation's key from the one after
+ * it.
+ */
 export function unwindKeys(chain: readonly Statement[], newest: Uint8Array): Keyring {
   const keyring: Keyring = new Map();
   let key: Uint8Array | null = newest;
@@ -40,7 +43,10 @@ export function unwindKeys(chain: readonly Statement[], newest: Uint8Array): Key
   return keyring;
 }
 
-/** A public key that no box can be sealed to gets noise, so that its holder cannot block a revoke. */
+/**
+ * If the public key is invalid, the grant is random bytes. Throwing would let its holder block a
+ * revoke.
+ */
 export function sealGrant(key: Uint8Array, recipientKey: string): string {
   try {
     return toBase64(sealBox(key, fromBase64(recipientKey)));

@@ -3,6 +3,7 @@ import type { Transaction } from "@/db/database";
 import { importMark, type PendingImport } from "@/db/imports";
 import { putRows } from "@/db/rows";
 import { entries } from "@/db/schema/records";
+import { backgroundPace } from "@/services/backgroundPace";
 import type { Context } from "@/services/context";
 import { duplicateFinder, rowHash } from "@/services/csv/duplicates";
 import {
@@ -17,7 +18,6 @@ import { isOpen } from "@/services/csv/questions";
 import { createRowReader, type ImportedEntry, isSkipped } from "@/services/csv/rowReader";
 import { type Sheet, sheetRows } from "@/services/csv/sheet";
 import { entryRow } from "@/services/logging/entries";
-import { politePace } from "@/services/politePace";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { hasOptions } from "@/services/trackers/fields";
 import type { Pace } from "@/utils/pace";
@@ -138,7 +138,7 @@ export async function runImport(
   const { fields, questions, details } = createRowReader(plan, ctx.now());
   if (!uses.includes("occurredAt") || questions.some(isOpen)) throw new CsvRefusal("unanswered");
   const pending = await beginImport(ctx, target.id ?? { ...target, fields });
-  const { pace, giveWay } = politePace(ctx.db);
+  const { pace, giveWay } = backgroundPace(ctx.db);
   const unsubscribe = ctx.db.subscribe(giveWay);
   let isKept = false;
   try {

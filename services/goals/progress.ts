@@ -18,7 +18,9 @@ export interface GoalProgress {
   streak: Streak;
 }
 
-/** The period that is not over adds to a streak once it is safely met, and never ends one. */
+/**
+ * The current day or week adds to a streak once it can no longer fail, and it never ends a streak.
+ */
 export const isSafelyMet = (goal: KnownGoal, current: GoalPeriod): boolean =>
   goal.type === "atLeast" && current.isMet;
 

@@ -19,11 +19,11 @@ import {
 import {
   addsUp,
   entriesAsked,
+  type FieldInKind,
   isReading,
   kindLabel,
   kindLook,
   type Scope,
-  type Subject,
 } from "@/services/insights/scope";
 import {
   countsOf,
@@ -110,7 +110,7 @@ export function choiceShares(entries: readonly Logged[], field: Field) {
 
 function contentOf(
   { tracker, period }: Scope,
-  subject: Subject,
+  subject: FieldInKind,
   entries: Logged[],
 ): Content | null {
   const { field, label, kind } = subject;
@@ -145,7 +145,7 @@ function contentOf(
 }
 
 /** A total that belongs to every kind, such as an expense's amount, divided among them. */
-function byKindContent({ tracker }: Scope, { field, kind }: Subject, entries: Logged[]) {
+function byKindContent({ tracker }: Scope, { field, kind }: FieldInKind, entries: Logged[]) {
   const kindField = kindFieldOf(tracker.fields);
   if (!kindField || kind !== null || !addsUp(field)) return null;
   const parts = [...groupBy(entries, (entry) => entry.kind)].flatMap(([name, group]) => {
@@ -165,9 +165,9 @@ function byKindContent({ tracker }: Scope, { field, kind }: Subject, entries: Lo
 }
 
 /** The cards for a field within a kind. None if nothing was logged for it in the period. */
-export function subjectSections(
+export function fieldSections(
   scope: Scope,
-  subject: Subject,
+  subject: FieldInKind,
   topic: Section["topic"],
 ): Section[] {
   const entries = entriesAsked(scope.tracker.fields, scope.entries, subject);

@@ -15,7 +15,13 @@ import {
   say,
   sayCount,
 } from "@/services/insights/phrases";
-import { addsUp, entriesOf, isReading, kindLabel, type Subject } from "@/services/insights/scope";
+import {
+  addsUp,
+  entriesOf,
+  type FieldInKind,
+  isReading,
+  kindLabel,
+} from "@/services/insights/scope";
 import { dataOf, totalOf } from "@/services/insights/series";
 
 /** The most entries that a summary adds up. Insights has no such limit. */
@@ -59,7 +65,7 @@ export async function sinceEachKind(
   }));
 }
 
-export function totalToday(subject: Subject, today: readonly Logged[]): Figure | null {
+export function totalToday(subject: FieldInKind, today: readonly Logged[]): Figure | null {
   const data = dataOf(entriesOf(today, subject), subject.field);
   const value = maybeAmount(measureOf(subject.field), totalOf(data));
   if (!value) return null;
@@ -67,7 +73,7 @@ export function totalToday(subject: Subject, today: readonly Logged[]): Figure |
   return { id: `${subject.id}.today`, label, value, note: sayCount("entries", data.length) };
 }
 
-export function lastReading(subject: Subject, latest: readonly Logged[], now: number) {
+export function lastReading(subject: FieldInKind, latest: readonly Logged[], now: number) {
   const [entry] = entriesOf(latest, subject);
   const [datum] = dataOf(entry ? [entry] : [], subject.field);
   if (!entry || !datum) return null;
@@ -76,10 +82,10 @@ export function lastReading(subject: Subject, latest: readonly Logged[], now: nu
 }
 
 /** Today's total or the last reading of each of these fields that has one, up to `most`. */
-export async function subjectFigures(
+export async function fieldFigures(
   session: Session,
   tracker: TrackerWithFields,
-  subjects: readonly Subject[],
+  subjects: readonly FieldInKind[],
   most: number,
 ): Promise<Figure[]> {
   const figures: (Figure | null)[] = [];

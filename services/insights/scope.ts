@@ -42,14 +42,14 @@ export function kindLook({ fields }: TrackerWithFields, kind: string | null): Lo
  * A field within one of its kinds. A field that kinds share gets a figure for each, so a nap's
  * duration is never added to a pumping session's.
  */
-export interface Subject {
+export interface FieldInKind {
   id: string;
   field: Field;
   kind: string | null;
   label: string;
 }
 
-export function subjectsOf(tracker: TrackerWithFields): Subject[] {
+export function fieldsInKinds(tracker: TrackerWithFields): FieldInKind[] {
   const kindFieldId = kindFieldOf(tracker.fields)?.id;
   return tracker.fields
     .filter((field) => !field.archived && field.id !== kindFieldId)
@@ -73,7 +73,7 @@ export function subjectsOf(tracker: TrackerWithFields): Subject[] {
 export function entriesAsked(
   fields: readonly Field[],
   entries: readonly Logged[],
-  { field, kind }: Subject,
+  { field, kind }: FieldInKind,
 ): Logged[] {
   const ofItsKind = entries.filter((entry) => kind === null || entry.kind === kind);
   const dependsOnMore = field.showWhen && field.showWhen.fieldId !== kindFieldOf(fields)?.id;
@@ -84,7 +84,7 @@ export function entriesAsked(
 }
 
 /** The entries that have a value for the field. */
-export const entriesOf = (entries: readonly Logged[], { field, kind }: Subject): Logged[] =>
+export const entriesOf = (entries: readonly Logged[], { field, kind }: FieldInKind): Logged[] =>
   entries.filter((entry) => (kind === null || entry.kind === kind) && field.id in entry.values);
 
 /** Whether a day's values add up, rather than each standing alone. */

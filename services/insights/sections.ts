@@ -3,8 +3,8 @@ import type { Session } from "@/db/database";
 import { listLogged } from "@/db/insights";
 import {
   choiceShares,
+  fieldSections,
   keptWhenEmpty,
-  subjectSections,
   totalsContent,
 } from "@/services/insights/fieldSections";
 import type { Section, Span, Topic } from "@/services/insights/model";
@@ -19,7 +19,7 @@ import {
 } from "@/services/insights/periods";
 import { COUNT, present, say } from "@/services/insights/phrases";
 import { sinceEachKind } from "@/services/insights/recent";
-import { type Scope, type Subject, stepByStep, subjectsOf } from "@/services/insights/scope";
+import { type FieldInKind, fieldsInKinds, type Scope, stepByStep } from "@/services/insights/scope";
 import { countsOf } from "@/services/insights/series";
 import { medicineFields } from "@/services/medicines/fields";
 import { templateOf } from "@/services/templates/registry";
@@ -87,13 +87,13 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
   }
   const scope: Scope = { session, tracker, period, entries, pause };
   // The template still covers a field that the user has changed to show for every kind.
-  const isReplaced = ({ id, kind }: Subject) =>
+  const isReplaced = ({ id, kind }: FieldInKind) =>
     rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
   const sections = await stepByStep(scope, [
     () => rules.sections(scope),
-    ...subjectsOf(tracker)
+    ...fieldsInKinds(tracker)
       .filter((subject) => !isReplaced(subject))
-      .map((subject) => () => subjectSections(scope, subject, topicOf(rules, subject.kind))),
+      .map((subject) => () => fieldSections(scope, subject, topicOf(rules, subject.kind))),
     () => overviewSections(scope),
   ]);
   return [...rules.topics, "more"].flatMap((tab) => sections.filter(({ topic }) => topic === tab));

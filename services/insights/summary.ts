@@ -4,8 +4,8 @@ import { listLogged } from "@/db/insights";
 import { activityFigures } from "@/services/goals/activity";
 import type { Figure } from "@/services/insights/model";
 import { ago, figure, say } from "@/services/insights/phrases";
-import { sinceEachKind, subjectFigures } from "@/services/insights/recent";
-import { subjectsOf } from "@/services/insights/scope";
+import { fieldFigures, sinceEachKind } from "@/services/insights/recent";
+import { fieldsInKinds } from "@/services/insights/scope";
 import { usualGaps } from "@/services/insights/usualGap";
 import { templateOf } from "@/services/templates/registry";
 import { kindFieldOf } from "@/services/trackers/fields";
@@ -23,7 +23,7 @@ async function plainSummary(session: Session, tracker: TrackerWithFields): Promi
   if (!last) return [figure("lastEntry", null, say("needs.entry"))];
   const kinds = kindFieldOf(tracker.fields)?.options ?? [];
   return [
-    ...(await subjectFigures(session, tracker, subjectsOf(tracker), MOST_FIGURES.fields)),
+    ...(await fieldFigures(session, tracker, fieldsInKinds(tracker), MOST_FIGURES.fields)),
     figure("lastEntry", ago(last, session.now)),
     ...(await gapFigures(session, tracker, MOST_FIGURES.gaps)),
     ...(await activityFigures(session, tracker)).slice(0, MOST_FIGURES.activity),
@@ -34,11 +34,11 @@ async function plainSummary(session: Session, tracker: TrackerWithFields): Promi
 /** The generic figures of the fields and kinds that the user added to a template. */
 async function addedFigures(session: Session, tracker: TrackerWithFields, builtIn: string[]) {
   const kinds = kindFieldOf(tracker.fields)?.options.filter((kind) => !builtIn.includes(kind));
-  const subjects = subjectsOf(tracker).filter(
+  const subjects = fieldsInKinds(tracker).filter(
     ({ field, kind }) => field.key === null || (kind !== null && !builtIn.includes(kind)),
   );
   return [
-    ...(await subjectFigures(session, tracker, subjects, MOST_FIGURES.added)),
+    ...(await fieldFigures(session, tracker, subjects, MOST_FIGURES.added)),
     ...(await sinceEachKind(session, tracker, kinds ?? [])),
   ].slice(0, MOST_FIGURES.added);
 }
@@ -57,10 +57,10 @@ export async function loadHeadline(session: Session, tracker: TrackerWithFields)
   const own = await templateOf(tracker)?.headline?.(session, tracker);
   if (own?.length) return own;
   if (own) return activityFigures(session, tracker);
-  const ofFields = await subjectFigures(
+  const ofFields = await fieldFigures(
     session,
     tracker,
-    subjectsOf(tracker),
+    fieldsInKinds(tracker),
     MOST_FIGURES.headline,
   );
   return [

@@ -155,12 +155,10 @@ export async function insertEntries(
   tx: Transaction,
   trackerId: string,
   drafts: readonly Omit<EntryDraft, "photos">[],
-  importId: string | null = null,
 ): Promise<void> {
   const tracker = await trackerToLogIn(tx, trackerId);
   const rows = drafts.map((draft) => {
     const row = entryRow(tx, tracker, draft);
-    row.importId = importId;
     refuseIfAny(entryProblems(tracker.fields, row, tx.now));
     return row;
   });

@@ -5,7 +5,7 @@ import type { Logged } from "@/db/insights";
 import type { EntryRow } from "@/db/schema/records";
 import type { Phrase } from "@/services/insights/model";
 import { present, sayCount } from "@/services/insights/phrases";
-import { addsUp, subjectsOf } from "@/services/insights/scope";
+import { addsUp, fieldsInKinds } from "@/services/insights/scope";
 import { groupBy } from "@/services/insights/series";
 import { entriesOn, namedTotal } from "@/services/logging/rowParts";
 import { templateOf } from "@/services/templates/registry";
@@ -33,7 +33,7 @@ function plainTotals(tracker: TrackerWithFields, day: Day, entries: readonly Log
   // A day with one entry needs no total, since its row shows the amount. Doses of different
   // medicines do not add up.
   if (own.length < 2) return [];
-  const sums = subjectsOf(tracker)
+  const sums = fieldsInKinds(tracker)
     .filter(({ field }) => addsUp(field) && field.key !== "dose")
     .map((subject) => namedTotal(subject, own));
   return [sayCount("logging:totals.entries", own.length), ...present(sums).slice(0, MOST_TOTALS)];

@@ -3,7 +3,7 @@ import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import type { Phrase } from "@/services/insights/model";
 import { maybeAmount, measureOf, say } from "@/services/insights/phrases";
-import { entriesOf, type Subject } from "@/services/insights/scope";
+import { entriesOf, type FieldInKind } from "@/services/insights/scope";
 import { dataOf, storedNumber, totalOf } from "@/services/insights/series";
 import type { Wording } from "@/services/logging/describe";
 import type { RowWords, WordedEntry } from "@/services/logging/templateRows";
@@ -33,7 +33,7 @@ export function sleepWords(
 }
 
 /** `Water 1,250 ml`, or null if no entry has the value. */
-export function namedTotal(subject: Subject, entries: readonly Logged[]): Phrase | null {
+export function namedTotal(subject: FieldInKind, entries: readonly Logged[]): Phrase | null {
   const { field, label } = subject;
   const value = maybeAmount(measureOf(field), totalOf(dataOf(entriesOf(entries, subject), field)));
   return value && say("logging:totals.named", { label, value });

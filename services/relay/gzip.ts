@@ -2,8 +2,9 @@ import { promisify } from "node:util";
 import { constants, gzip } from "node:zlib";
 
 /**
- * For Node; phones and browsers have their own twins. One chunk, since each further one would wait
- * for this thread. Ciphertext does not shrink, so the fastest level gets all that there is.
+ * The Node version; see the `.native.ts` and `.web.ts` files for the app. It uses one chunk, since
+ * each further one would wait for this thread. Ciphertext barely compresses, so the fastest level
+ * is enough.
  */
 export const toGzipBody: ((text: string) => Promise<ArrayBuffer>) | null = async (text) => {
   const options = { level: constants.Z_BEST_SPEED, chunkSize: text.length };

@@ -17,13 +17,14 @@ const LOOK_AHEAD = 21 * 366 * DAY;
 const MOST_AHEAD = 64;
 
 export interface Plan {
-  /** By time. Those that are not ahead have rung, and still need doing. */
+  /** Ordered by time. Those in the past have already rung, and are still not done. */
   reminders: Reminder[];
   timers: TimerNotification[];
 }
 
-/** A subject is one thing to remind of, such as a schedule's doses, whenever it rings. */
-export const subjectOf = (reminderId: string) => reminderId.slice(0, reminderId.lastIndexOf("@"));
+/** A group is all the reminders of one thing, such as a schedule's doses, whenever they ring. */
+export const reminderGroupOf = (reminderId: string) =>
+  reminderId.slice(0, reminderId.lastIndexOf("@"));
 
 export const reminderAt = (
   subject: string,

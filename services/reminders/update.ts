@@ -2,7 +2,7 @@ import { dequal } from "dequal";
 import { defineSetting } from "@/db/settings";
 import type { Context } from "@/services/context";
 import type { Notifier, Reminder } from "@/services/reminders/notifier";
-import { type Plan, planReminders, reminderAt, subjectOf } from "@/services/reminders/plan";
+import { type Plan, planReminders, reminderAt, reminderGroupOf } from "@/services/reminders/plan";
 import { notifierLabels, type ReminderT, SNOOZE_MINUTES } from "@/services/reminders/wording";
 import { type Day, dayOf, MINUTE, momentAt, offsetAt, startOfDay } from "@/utils/time";
 
@@ -37,9 +37,9 @@ function withinLimits(all: Reminder[], now: number, idleAt: number, room: number
   return [...kept, ...requests];
 }
 
-/** The subjects that have rung and still need doing, each with its present text. */
-const openSubjects = (reminders: Reminder[], now: number) =>
-  new Map(reminders.filter(({ at }) => at <= now).map((one) => [subjectOf(one.id), one]));
+/** The groups that have rung and still need doing, each with its current text. */
+const openGroups = (reminders: Reminder[], now: number) =>
+  new Map(reminders.filter(({ at }) => at <= now).map((one) => [reminderGroupOf(one.id), one]));
 
 export function snoozed(reminder: Reminder, now: number): Reminder {
   const at = now + SNOOZE_MINUTES * MINUTE;
@@ -65,10 +65,11 @@ export async function updateReminders(
   }));
   const idleAt = plan.reminders.length > 0 ? await idleFrom(ctx, notifier, isInUse) : Infinity;
 
-  // A snooze, or an inexact alarm that is late, stays for as long as its subject needs doing.
-  const stillOpen = openSubjects(plan.reminders, now);
+  // A snooze, or an inexact alarm that is late, stays for as long as what it reminds of is not
+  // done.
+  const stillOpen = openGroups(plan.reminders, now);
   const carried = pending.flatMap((one) => {
-    const open = stillOpen.get(subjectOf(one.id));
+    const open = stillOpen.get(reminderGroupOf(one.id));
     if (!open) return [];
     if (one.at <= now) return one;
     if (!one.isSnoozed) return [];
@@ -80,13 +81,15 @@ export async function updateReminders(
 
   const wantedIds = new Set(wanted.map(({ id }) => id));
   const pendingById = new Map(pending.map((one) => [one.id, one]));
-  const open = openSubjects(limited, now);
+  const open = openGroups(limited, now);
   const timers = notifier.canShowTimers ? plan.timers : [];
   const labels = notifierLabels(t);
 
   await notifier.cancelPending([...pendingById.keys()].filter((id) => !wantedIds.has(id)));
   await notifier.removeShown(
-    shownIds.filter((id) => !open.has(subjectOf(id)) && !timers.some((timer) => timer.id === id)),
+    shownIds.filter(
+      (id) => !open.has(reminderGroupOf(id)) && !timers.some((timer) => timer.id === id),
+    ),
   );
   await notifier.schedule(
     wanted.filter((one) => !dequal(one, pendingById.get(one.id))),

@@ -1,7 +1,7 @@
 import { templateTracker, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { LIMITS } from "@/constants/limits";
 import { defineSetting } from "@/db/settings";
-import { keepHouse } from "@/services/housekeeping";
+import { runHousekeeping } from "@/services/housekeeping";
 import { saveEntry } from "@/services/logging/entries";
 import { deleteEntry, eraseEntry, eraseExpiredTrash } from "@/services/logging/trash";
 import { memoryStore } from "@/services/nodeContext";
@@ -89,7 +89,7 @@ describe("while the app runs", () => {
 
   async function withSavedPhoto() {
     const ctx = await testContext();
-    await keepHouse(ctx);
+    await runHousekeeping(ctx);
     const car = await templateTracker(ctx, "car");
     const name = await writePhoto(ctx, picture("a"));
     const draft = { id: ctx.newId(), values: valuesOf(car, { type: "reading", odometer: 1 }) };

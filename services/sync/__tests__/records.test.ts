@@ -191,7 +191,8 @@ describe("the queue", () => {
     const { world, a, b, baby } = await twoDevices();
     await a.ctx.db.write(async (tx) => {
       await tx.query("insert into pendingImports values ('csv', ?)", [baby.id]);
-      await insertEntries(tx, baby.id, [{ values: wet(baby), note: "imported" }], "csv");
+      await insertEntries(tx, baby.id, [{ values: wet(baby), note: "imported" }]);
+      await tx.query("update entries set importId = 'csv' where note = 'imported'", []);
     });
     await jot(a, baby, "typed");
     await world.sync(a, b);

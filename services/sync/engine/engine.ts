@@ -1,6 +1,6 @@
 import type { Change } from "@/db/database";
+import { backgroundPace } from "@/services/backgroundPace";
 import type { Context } from "@/services/context";
-import { politePace } from "@/services/politePace";
 import type { RelayOptions } from "@/services/relay/session";
 import { cleanUpTombstones } from "@/services/sync/engine/cleanUp";
 import { type Connection, openConnection, SYNC_WRITE } from "@/services/sync/engine/connection";
@@ -67,7 +67,7 @@ export class SyncEngine {
     }));
     this.pacing = relayOptions.pace
       ? { pace: relayOptions.pace, giveWay() {} }
-      : politePace(ctx.db);
+      : backgroundPace(ctx.db);
   }
 
   /** A new object after each change. */

@@ -1,6 +1,6 @@
 import type { Field } from "@/constants/model";
 import { present } from "@/services/insights/phrases";
-import { kindLabel, subjectsOf } from "@/services/insights/scope";
+import { fieldsInKinds, kindLabel } from "@/services/insights/scope";
 import { entriesOn, namedTotal, numberByKey, sleepWords } from "@/services/logging/rowParts";
 import type {
   RowWording,
@@ -58,7 +58,7 @@ export const meRows: TemplateRows = {
   words: (wording, fields, entry, kind) => WORDS.get(kind)?.(wording, fields, entry),
   dayTotals: (tracker, day, entries) =>
     present(
-      subjectsOf(tracker)
+      fieldsInKinds(tracker)
         .filter(({ id }) => DAY_TOTALS.includes(id))
         .map((subject) =>
           namedTotal(

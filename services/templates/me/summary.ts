@@ -22,7 +22,7 @@ import {
   tooMany,
   totalToday,
 } from "@/services/insights/recent";
-import { kindLabel, subjectsOf } from "@/services/insights/scope";
+import { fieldsInKinds, kindLabel } from "@/services/insights/scope";
 import { dataOf, ofKind, storedNumber, totalOf } from "@/services/insights/series";
 import { liftsOf, setPhrase } from "@/services/templates/me/lifts";
 import { fieldByKey } from "@/services/trackers/fields";
@@ -78,7 +78,7 @@ async function recentWorkouts(session: Session, tracker: TrackerWithFields) {
  */
 export async function meSummary(session: Session, tracker: TrackerWithFields): Promise<Figure[]> {
   const { now } = session;
-  const subjects = subjectsOf(tracker);
+  const subjects = fieldsInKinds(tracker);
   const [water, sleep, weight] = ["water.water", "sleep.duration", "weight.weight"].map((id) =>
     subjects.find((subject) => subject.id === id),
   );

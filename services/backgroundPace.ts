@@ -28,7 +28,7 @@ export function expectTap(): void {
  * Paces background work such as sync or an import. `pace` yields the thread and lets the user's
  * reads and writes finish first. `giveWay` pauses the work briefly after a save.
  */
-export function politePace(db: Database): { pace: Pace; giveWay(): void } {
+export function backgroundPace(db: Database): { pace: Pace; giveWay(): void } {
   const pace = createPace(SLICE_MS);
   let pausedUntil = 0;
   let runsUntil = 0;

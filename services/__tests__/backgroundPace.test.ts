@@ -1,5 +1,5 @@
 import { testContext } from "@/__tests__/helpers/testContext";
-import { expectTap, politePace } from "@/services/politePace";
+import { backgroundPace, expectTap } from "@/services/backgroundPace";
 
 beforeAll(() => jest.useFakeTimers());
 afterAll(() => jest.useRealTimers());
@@ -8,7 +8,7 @@ test.each([
   ["a finger lands", expectTap, 200],
   ["the user saves", ({ giveWay }) => giveWay(), 100],
 ])("background work stands back when %s, even early in its slice", async (_, act, ms) => {
-  const pacing = politePace((await testContext()).db);
+  const pacing = backgroundPace((await testContext()).db);
   expect(pacing.pace()).toBeUndefined();
 
   act(pacing);
@@ -21,7 +21,7 @@ test.each([
 });
 
 test("with a save every 40 ms, background work still gets a good share of the time", async () => {
-  const pacing = politePace((await testContext()).db);
+  const pacing = backgroundPace((await testContext()).db);
   const saving = setInterval(pacing.giveWay, 40);
   let [steps, isWorking] = [0, true];
   void (async () => {

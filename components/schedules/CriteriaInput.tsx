@@ -17,7 +17,7 @@ interface Props extends ScheduleFormState {
 }
 
 /** The options or the text that an entry must have to count. */
-export function SubjectInput({ tracker, field, form, change, errorAt }: Props) {
+export function CriteriaInput({ tracker, field, form, change, errorAt }: Props) {
   const chosen = form.subject?.anyOf ?? [];
   const isText = field.type === "text";
   const choose = (input: InputValue) =>
