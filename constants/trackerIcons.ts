@@ -1,8 +1,8 @@
 /** The icons on offer in the Builder, by the key of their spoken name. */
 export const TRACKER_ICONS = {
   notebook: "notebook-outline",
-  baby: "baby-face-outline",
-  car: "car-outline",
+  infant: "baby-face-outline",
+  vehicle: "car-outline",
   person: "account-heart-outline",
   heart: "heart-pulse",
   pill: "pill",

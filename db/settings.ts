@@ -29,3 +29,15 @@ export function defineSetting<T>(key: string) {
     },
   };
 }
+
+/** Makes these settings name a tracker by its new id. */
+export async function moveSettings(tx: Transaction, keys: string[], oldId: string, id: string) {
+  for (const key of keys) {
+    await tx.query("update settings set value = replace(value, ?, ?) where key = ?", [
+      oldId,
+      id,
+      key,
+    ]);
+    tx.touch(defineSetting(key).table);
+  }
+}

@@ -60,7 +60,7 @@ test("check 11: a denied camera is explained, and the entry saves without a phot
   await expect(page.getByRole("alert")).toContainText("site’s settings");
   await expectAccessible(page);
 
-  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "Save", exact: true }).click();
   await expect(page.getByRole("button", { name: /Reading.*1,234/ })).toBeVisible();
 });
 
@@ -68,7 +68,7 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
   await startReading(page);
   await pick(page, await cameraJpeg(page, 4000, 3000));
   await expect(page.getByRole("button", { name: "Photo 1 of 1", exact: true })).toBeVisible();
-  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "Save", exact: true }).click();
   const entry = page.getByRole("button", { name: /Reading.*1,234/ });
   await expect(entry).toBeVisible();
 
@@ -89,7 +89,7 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
   await page.keyboard.press("Escape");
   await page.getByRole("button", { name: "Remove photo" }).click();
   await page.getByRole("button", { name: "Remove", exact: true }).click();
-  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "Save", exact: true }).click();
   await expect(entry).toBeVisible();
   await expect.poll(async () => (await storedInBrowser(page)).files).toEqual([]);
 });

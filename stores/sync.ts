@@ -2,8 +2,7 @@
 import { create } from "zustand";
 import { type Account, accountSetting } from "@/services/accountStore";
 import type { Context } from "@/services/context";
-import type { SyncEngine } from "@/services/sync";
-import { SYNC_OFF, type SyncState, type SyncStatus } from "@/services/sync";
+import { SYNC_OFF, type SyncEngine, type SyncState, type SyncStatus } from "@/services/sync";
 
 /** Long enough for the first screen's queries to go first. */
 const START_DELAY_MS = 300;

@@ -5,8 +5,7 @@ import { acknowledgeDevice, deviceNameSetting, loadToken } from "@/services/acco
 import { bindingOf, openKey, sealKey } from "@/services/crypto/cipher";
 import { formatCode, formatQr, newCode } from "@/services/crypto/codes";
 import { DEVICE_NAME_LENGTH, register } from "@/services/relay/session";
-import type { SyncEngine } from "@/services/sync";
-import { type Device, SyncError } from "@/services/sync";
+import { type Device, type SyncEngine, SyncError } from "@/services/sync";
 import { fetchDevices } from "@/services/sync/actionSteps";
 
 /** A code to show once. This device does not keep it. */

@@ -7,8 +7,7 @@ import { KINDS, type RecordRow, TABLES } from "@/db/sync/queue";
 import { keepReplaced } from "@/db/sync/replaced";
 import { findTrackerRow } from "@/db/trackers";
 import type { RecordKind } from "@/protocol/records";
-import type { Pulled } from "@/services/sync/format";
-import { contentOf, merge, type Stored } from "@/services/sync/format";
+import { contentOf, merge, type Pulled, type Stored } from "@/services/sync/format";
 import { kindOf } from "@/services/trackers/fields";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 

@@ -1,6 +1,7 @@
 import type { Transaction } from "@/db/database";
 import { putRows } from "@/db/rows";
 import { type TrackerRow, trackers } from "@/db/schema/records";
+import { moveSettings } from "@/db/settings";
 import {
   CHILD_KINDS,
   findSyncedCopy,
@@ -13,6 +14,7 @@ import {
   UNSENT,
 } from "@/db/sync/wholeTrackers";
 import { findTrackerRow } from "@/db/trackers";
+import { SETTINGS_IN_BACKUP } from "@/services/backup/settings";
 import type { Pulled } from "@/services/sync/records/envelope";
 import { mergeKind } from "@/services/sync/records/mergeRecords";
 import { blankContent, contentOf } from "@/services/sync/records/shapes";
@@ -44,6 +46,8 @@ export async function moveTracker(tx: Transaction, old: TrackerRow, id: string):
   const target = await findTrackerRow(tx, id);
   if (target) await mergeInto(tx, old, target);
   else await moveTrackerRows(tx, old, id);
+  // These are the user's choices, such as reminders and saved buttons.
+  await moveSettings(tx, Object.keys(SETTINGS_IN_BACKUP), old.id, id);
   await putRows(tx, trackers, [
     { ...old, ...blankContent("tracker"), extra: null, deleted: true, trashedAt: null },
   ]);
