@@ -80,3 +80,30 @@ test("the browser's Back takes a question away with its screen", async ({ page }
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await expect(button(page, /^Diaper Wet/)).toBeVisible();
 });
+
+test("choosing another medicine never keeps the first one's dose", async ({ page }) => {
+  const id = await createTracker(page, "Baby");
+  async function openMedicine() {
+    await page.goto(`/tracker/${id}/entry`);
+    await page.getByRole("radio", { name: "Medicine" }).click();
+  }
+  for (const [name, dose, unit] of [
+    ["Paracetamol", "240", "mg"],
+    ["Ibuprofen", "5", "ml"],
+  ]) {
+    await openMedicine();
+    await page.getByRole("textbox", { name: /^Medicine/ }).fill(name);
+    await page.getByRole("textbox", { name: /^Dose/ }).fill(dose);
+    await page.getByRole("radio", { name: unit, exact: true }).click();
+    await button(page, "Save").click();
+    await expect(shown(page, "Saved")).toBeVisible();
+  }
+
+  await openMedicine();
+  await button(page, /Paracetamol/).click();
+  await expect(page.getByRole("textbox", { name: /^Dose/ })).toHaveValue("240");
+  await page.getByRole("textbox", { name: /^Medicine/ }).fill("");
+  await button(page, /Ibuprofen/).click();
+  await expect(page.getByRole("textbox", { name: /^Dose/ })).toHaveValue("5");
+  await expect(page.getByRole("radio", { name: "ml", exact: true })).toBeChecked();
+});

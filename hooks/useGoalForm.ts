@@ -6,19 +6,18 @@ import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
 import { goalsHref } from "@/hooks/useGoals";
-import { useAttempt } from "@/hooks/useProblemText";
+import { useTrackerChange } from "@/hooks/useTrackerChange";
 import { useWholeForm } from "@/hooks/useWholeForm";
 import { blankForm, formOf, type GoalForm, readForm } from "@/services/goals/form";
 import { inputOf } from "@/services/goals/rules";
 import { changeTarget, createGoal, deleteGoal } from "@/services/goals/save";
 import { confirm } from "@/stores/dialogs";
-import { showSnackbar } from "@/stores/snackbar";
 
 /** The goal editor's form, its Save and its Delete. */
 export function useGoalForm(tracker: TrackerWithFields, saved: KnownGoal | undefined) {
   const { t } = useTranslation(["goals", "common"]);
   const ctx = useAppContext();
-  const attempt = useAttempt();
+  const saveChange = useTrackerChange(tracker.id);
   const { decimalMark, firstWeekday } = useFormat();
   const isWriting = useRef(false);
   const read = (form: GoalForm) => readForm(tracker.fields, form, decimalMark);
@@ -31,12 +30,11 @@ export function useGoalForm(tracker: TrackerWithFields, saved: KnownGoal | undef
   async function writeAndLeave(write: () => Promise<void>, message: string) {
     if (isWriting.current) return;
     isWriting.current = true;
-    if (!(await attempt(write().then(() => true)))) {
+    if (!(await saveChange(write, message))) {
       isWriting.current = false;
       return;
     }
     release();
-    showSnackbar(message);
     goBack(goalsHref(tracker.id));
   }
 

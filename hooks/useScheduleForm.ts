@@ -7,14 +7,13 @@ import { goBack } from "@/hooks/goBack";
 import { schedulesHref } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
-import { useAttempt } from "@/hooks/useProblemText";
 import { useReminderOffer } from "@/hooks/useReminders";
+import { useTrackerChange } from "@/hooks/useTrackerChange";
 import { useWholeForm } from "@/hooks/useWholeForm";
 import { blankForm, formOf, readForm, type ScheduleForm } from "@/services/schedules/form";
 import type { Purpose } from "@/services/schedules/purposes";
 import { deleteSchedule, saveSchedule } from "@/services/schedules/save";
 import { confirm } from "@/stores/dialogs";
-import { showSnackbar } from "@/stores/snackbar";
 
 /** What each part of the schedule editor is given. */
 export interface ScheduleFormState {
@@ -46,10 +45,10 @@ export interface ScheduleEditing {
 export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditing) {
   const { t } = useTranslation(["schedules", "common"]);
   const ctx = useAppContext();
-  const attempt = useAttempt();
+  const saveChange = useTrackerChange(tracker.id);
   const offerReminder = useReminderOffer();
   const { decimalMark } = useFormat();
-  const hasLeft = useRef(false);
+  const isLeaving = useRef(false);
   const read = (form: ScheduleForm) => readForm(tracker.fields, form, decimalMark, ctx.now());
   const { form, methods, errors, change, release } = useWholeForm(
     () =>
@@ -59,12 +58,13 @@ export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditi
     (typed) => read(typed).problems,
   );
 
-  async function leaveAfter(write: Promise<void>, message: string) {
+  async function leaveAfter(write: () => Promise<void>, message: string) {
     // A second tap would go back once more, out of the list of schedules.
-    if (!(await attempt(write.then(() => true))) || hasLeft.current) return false;
-    hasLeft.current = true;
+    if (isLeaving.current) return false;
+    isLeaving.current = true;
+    isLeaving.current = await saveChange(write, message);
+    if (!isLeaving.current) return false;
     release();
-    showSnackbar(message);
     goBack(schedulesHref(tracker.id));
     return true;
   }
@@ -73,7 +73,10 @@ export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditi
     methods.handleSubmit(async (typed) => {
       const { schedule } = read(typed);
       if (!schedule) return;
-      const hasSaved = await leaveAfter(saveSchedule(ctx, tracker.id, schedule), t("editor.saved"));
+      const hasSaved = await leaveAfter(
+        () => saveSchedule(ctx, tracker.id, schedule),
+        t("editor.saved"),
+      );
       if (!hasSaved) return;
       const stored = await ctx.db.read((session) => findTracker(session, tracker.id));
       const kept = stored?.schedules.find(({ id }) => id === schedule.id);
@@ -87,7 +90,8 @@ export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditi
       confirmLabel: t("common:delete"),
       destructive: true,
     });
-    if (isSure) await leaveAfter(deleteSchedule(ctx, tracker.id, form.id), t("editor.deleted"));
+    if (isSure)
+      await leaveAfter(() => deleteSchedule(ctx, tracker.id, form.id), t("editor.deleted"));
   }
 
   const state: ScheduleFormState = {

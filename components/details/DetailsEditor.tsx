@@ -13,7 +13,7 @@ import { useAppContext } from "@/hooks/useAppContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormat } from "@/hooks/useFormat";
 import { useProblemResolver } from "@/hooks/useProblemResolver";
-import { useAttempt } from "@/hooks/useProblemText";
+import { useTrackerChange } from "@/hooks/useTrackerChange";
 import {
   type DetailsForm,
   detailFields,
@@ -25,7 +25,7 @@ import { saveDetails } from "@/services/trackers/saveDetails";
 export function DetailsEditor({ tracker }: { tracker: TrackerWithFields }) {
   const { t, i18n } = useTranslation(["builder", "common"]);
   const ctx = useAppContext();
-  const attempt = useAttempt();
+  const saveChange = useTrackerChange(tracker.id);
   const [opened] = useState(tracker);
   const rules = { opened, language: i18n.language, mark: useFormat().decimalMark };
   const read = (form: DetailsForm) => readDetails(rules, form);
@@ -38,7 +38,8 @@ export function DetailsEditor({ tracker }: { tracker: TrackerWithFields }) {
 
   const save = handleSubmit(async (form) => {
     const { changes, name } = read(form);
-    if (!(await attempt(saveDetails(ctx, tracker.id, changes, name).then(() => true)))) return;
+    if (!(await saveChange(() => saveDetails(ctx, tracker.id, changes, name), t("details.saved"))))
+      return;
     release();
     goBack(backTo);
   });

@@ -52,6 +52,8 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
   // Refs, so that the actions stay the same and an untouched input is not drawn again.
   const typedIds = useRef<string[]>([]);
   const earlier = useRef<Values[]>([]);
+  /** The inputs that a suggested name filled in, such as a medicine's dose. */
+  const filledByName = useRef<EntryForm["inputs"]>({});
   useEffect(() => {
     earlier.current = rules.isNew && recent ? recent.values : [];
   }, [rules, recent]);
@@ -73,15 +75,36 @@ export function EntryFields({ tracker, state, fields, values, onSubmit }: Props)
       typedIds.current = typed.filter((id) => !(id in linked));
       return Object.keys(linked).length > 0 ? withValues(rules, next, linked) : next;
     }
+    /** Another name empties what the last one filled in, unless the user has edited that. */
+    function withoutLastName(field: Field, current: EntryForm): EntryForm {
+      if (!isNamingField(field)) return current;
+      const filled = Object.entries(filledByName.current);
+      filledByName.current = {};
+      if (filled.length === 0 || filled.some(([id, input]) => input !== current.inputs[id]))
+        return current;
+      return withValues(rules, current, Object.fromEntries(filled.map(([id]) => [id, undefined])));
+    }
     return {
       control,
       type: (field, input) =>
-        change((current) => withLinked(field, withInputs(rules, current, { [field.id]: input }))),
+        change((current) =>
+          withLinked(
+            field,
+            withInputs(rules, withoutLastName(field, current), { [field.id]: input }),
+          ),
+        ),
       take: (field, suggestion) =>
         change((current) => {
-          const typed = readInputs(rules, current.inputs).values;
+          const cleared = withoutLastName(field, current);
+          const typed = readInputs(rules, cleared.inputs).values;
           const filled = valuesFromSuggestion(rules.fields, field, suggestion, typed);
-          return withLinked(field, withValues(rules, current, filled));
+          const next = withValues(rules, cleared, filled);
+          if (isNamingField(field)) {
+            filledByName.current = Object.fromEntries(
+              Object.entries(next.inputs).filter(([id]) => id in filled && id !== field.id),
+            );
+          }
+          return withLinked(field, next);
         }),
       inputs: new Map(),
     };

@@ -4,6 +4,7 @@ import { GoalCards } from "@/components/goals/GoalCards";
 import { Deferred } from "@/components/insights/later";
 import { MonthCard } from "@/components/insights/MonthCard";
 import { SectionCard } from "@/components/insights/SectionCard";
+import { DoseClashes } from "@/components/medicines/DoseClashes";
 import { MedicineCards } from "@/components/medicines/MedicineCards";
 import { DueList } from "@/components/schedules/DueList";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -37,6 +38,7 @@ export function TopicCards({ tracker, insights, topic, onShowAll }: Props) {
   return (
     <>
       {topic === "overview" && <GoalCards tracker={tracker} />}
+      {topic === topicOf.medicines && <DoseClashes tracker={tracker} />}
       {topic === topicOf.medicines && <MedicineCards tracker={tracker} />}
       {topic === topicOf.schedules && <DueList tracker={tracker} />}
       {cards.slice(0, 1)}

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { DoseClashes } from "@/components/medicines/DoseClashes";
 import { DueRows } from "@/components/schedules/DueRows";
 import { Card, Divider } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -31,21 +30,17 @@ export function DueList({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("schedules");
   const hasSchedules = tracker.schedules.length > 0;
   const setUp = templateOf(tracker)?.schedules?.setUp ?? "any";
+  if (!hasSchedules && !canManage(tracker)) return null;
   return (
-    <>
-      <DoseClashes tracker={tracker} />
-      {(hasSchedules || canManage(tracker)) && (
-        <Card style={styles.card}>
-          {hasSchedules && <CurrentRows tracker={tracker} />}
-          <Row
-            leading={<Icon name="calendar-clock-outline" size={20} tone="accent" />}
-            style={styles.link}
-            label={hasSchedules ? t("title") : t(`setUp.${setUp}`)}
-            onPress={() => router.navigate(schedulesHref(tracker.id))}
-          />
-        </Card>
-      )}
-    </>
+    <Card style={styles.card}>
+      {hasSchedules && <CurrentRows tracker={tracker} />}
+      <Row
+        leading={<Icon name="calendar-clock-outline" size={20} tone="accent" />}
+        style={styles.link}
+        label={hasSchedules ? t("title") : t(`setUp.${setUp}`)}
+        onPress={() => router.navigate(schedulesHref(tracker.id))}
+      />
+    </Card>
   );
 }
 

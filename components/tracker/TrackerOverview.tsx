@@ -26,6 +26,7 @@ export function TrackerOverview({
   return (
     <>
       {canLog(tracker) ? <SecondTimer tracker={tracker} /> : <TimerControl tracker={tracker} />}
+      <DoseClashes tracker={tracker} />
       <TrackerNotices trackerId={tracker.id} />
       {canLog(tracker) && <SetsBar tracker={tracker} />}
       {!isEmpty && (
@@ -37,12 +38,7 @@ export function TrackerOverview({
       {isOpen || isEmpty ? (
         <DueList tracker={tracker} />
       ) : (
-        <>
-          <DoseClashes tracker={tracker} />
-          {tracker.schedules.length > 0 && (
-            <BriefDue tracker={tracker} onMore={() => setOpen(true)} />
-          )}
-        </>
+        tracker.schedules.length > 0 && <BriefDue tracker={tracker} onMore={() => setOpen(true)} />
       )}
       <GoalStrip tracker={tracker} />
       <TrackerOffers tracker={tracker} />

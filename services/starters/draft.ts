@@ -32,12 +32,12 @@ export function draftFromStarter(key: StarterKey, settings: TemplateSettings): S
       unit,
     );
   const looks = Object.entries(kindIcons).map(([kind, name]) => [kind, { icon: name }]);
-  // With a key, a field would be taken for a template's.
+  // With a key, a field would be taken for a template's. A treatment needs one, to count as a dose.
   const fields = keyed.map((field): FieldDraft => {
     const usual = defaults[field.key ?? ""];
     return {
       ...field,
-      key: null,
+      key: field.key === "treatment" ? "medicine" : null,
       optionLooks: field.key === KIND_FIELD_KEY ? Object.fromEntries(looks) : null,
       defaultValue: usual === undefined ? null : inBase(usual, field.unit),
     };

@@ -1,5 +1,6 @@
 import { loadTracker, METRIC, testContext } from "@/__tests__/helpers/testContext";
 import { inputOf } from "@/services/goals/rules";
+import { medicineFields } from "@/services/medicines/fields";
 import { draftFromStarter } from "@/services/starters/draft";
 import { STARTER_KEYS } from "@/services/starters/starters";
 import { withDefaults } from "@/services/trackers/defaults";
@@ -38,4 +39,9 @@ test("the goal goes with its field, or when that measures something else", async
   expect(keptGoals(starter, [{ ...amount, unit: "L" }])).toHaveLength(1);
   expect(keptGoals(starter, [{ ...amount, unit: "cups" }])).toEqual([]);
   expect(keptGoals(starter, [])).toEqual([]);
+});
+
+test("a pet's treatment counts as a dose", async () => {
+  const { fields } = (await start("pet")).tracker;
+  expect(medicineFields(fields).name.label).toBe("Product");
 });
