@@ -31,7 +31,7 @@ export function useHistory(tracker: TrackerWithFields, { search, kind, days }: H
       const limit = shown.current.count;
       return { key, ...(await loadHistoryPage(session, tracker, { ...filter, limit })) };
     },
-    { trackerId: tracker.id },
+    { trackerId: tracker.id, goesFirst: true },
     [key, tracker.fields],
   );
   const [longer, setLonger] = useState<HistoryPage & { of: unknown }>();

@@ -9,6 +9,8 @@ interface Watch {
   trackerId?: string;
   /** Runs again only when the inputs change. */
   ignoresCommits?: boolean;
+  /** After a commit it runs before the other queries, since it shows what was just saved. */
+  goesFirst?: boolean;
 }
 
 /**
@@ -38,6 +40,7 @@ export function useLiveQuery<T>(
   const navigation = useNavigation();
   const [answer, setAnswer] = useState<{ value?: T; error?: unknown }>({});
   const key = JSON.stringify([watch, inputs]);
+  const { goesFirst } = watch;
   const answeredKey = useRef<string | null>(null);
   const latest = useRef<unknown>(answer);
   const tables = useRef(new Set<string>());
@@ -75,7 +78,8 @@ export function useLiveQuery<T>(
       if (!changes.some((change) => isWatched(change))) return;
       commits++;
       answeredKey.current = null;
-      void refresh();
+      if (goesFirst) void refresh();
+      else void Promise.resolve().then(refresh);
     });
     const stopListening = navigation.addListener("focus", refresh);
     return () => {
@@ -83,7 +87,7 @@ export function useLiveQuery<T>(
       stopListening();
       unsubscribe();
     };
-  }, [db, key, navigation]);
+  }, [db, key, navigation, goesFirst]);
 
   if ("error" in answer) throw answer.error;
   return answer.value;

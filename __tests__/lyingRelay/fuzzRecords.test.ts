@@ -11,7 +11,8 @@ import { exportTracker } from "@/services/csv/export";
 import { RANGES } from "@/services/insights/periods";
 import { loadInsights } from "@/services/insights/sections";
 import { loadHeadline, loadSummary } from "@/services/insights/summary";
-import { loadMostUsed } from "@/services/logging/quickAdd";
+import { loadHistoryPage } from "@/services/logging/historyPage";
+import { listClashes } from "@/services/medicines/clashes";
 import { listDue } from "@/services/schedules/due";
 import { saveSchedule } from "@/services/schedules/save";
 import { openRow } from "@/services/sync/records/envelope";
@@ -122,8 +123,9 @@ describe("whatever a member seals", () => {
   async function readEveryScreen({ ctx }) {
     const tracker = await loadTracker(ctx, baby.id);
     await ctx.db.read(async (session) => {
-      for (const load of [loadSummary, loadHeadline, loadMostUsed, listDue])
+      for (const load of [loadSummary, loadHeadline, listDue, listClashes])
         await load(session, tracker);
+      await loadHistoryPage(session, tracker, { limit: 40 });
       const today = Math.floor(session.now / 86_400_000);
       const month = { from: today - 30, to: today };
       for (const range of RANGES)

@@ -9,7 +9,10 @@ import { MINUTE } from "@/utils/time";
 export function useLastEntryText(tracker: StoredTracker, isBrief = false): string | undefined {
   const { format, t } = useEntryWording();
   const now = useNow(MINUTE / 4);
-  const last = useLiveQuery((session) => latestEntry(session, tracker), { trackerId: tracker.id });
+  const last = useLiveQuery((session) => latestEntry(session, tracker), {
+    trackerId: tracker.id,
+    goesFirst: true,
+  });
   if (!last) return last === null ? t("home.noEntries") : undefined;
   const when = format.relative(last.occurredAt, now);
   return isBrief ? when : t("home.lastEntry", { when });
