@@ -278,3 +278,36 @@ test("an entry removed after a long absence does not hide a timer that the other
     expect(await ctx.db.read((session) => listRunningTimers(session, baby.id))).toHaveLength(1);
   }
 });
+
+test("a photo whose entry was removed after a long absence does not wait for ever", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  const restore = await backUp(world);
+  await jot(a, baby, "with a photo", { photos: [await newPhoto(a, "jpeg")] });
+  justBefore(a, "putBlob", () => cutAt(a, "push"));
+  await a.sync().catch(() => {});
+  a.intercept = null;
+  await restore();
+  world.clock.advance(91 * DAY);
+  await a.sync();
+  await answerOldEntries(a.ctx, baby.id, "remove");
+  await world.sync(a, b);
+  for (const { engine } of [a, b]) expect(engine.getState().status).toBe("upToDate");
+});
+
+test("a member accepts a generation that was signed again, when a later one comes with it", async () => {
+  const scene = await sharedBaby();
+  const { world, owner, bob, baby } = scene;
+  const restore = await backUp(world);
+  await changeRole(owner.ctx, baby.id, bob.userId, "viewer");
+  cutAt(owner, "revoke", "after");
+  await owner.sync().catch(() => {});
+  owner.intercept = null;
+  await bob.sync();
+  await restore();
+  await owner.sync();
+  await setRole(scene, bob, "editor");
+  await bob.sync();
+  await jot(bob, baby, "an editor again");
+  await world.sync(bob, owner);
+  expect(await notesOn(owner, baby.id)).toEqual(["an editor again"]);
+});

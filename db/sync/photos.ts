@@ -12,13 +12,14 @@ const idsOf = async ({ query }: Session, clause: string, trackerId: string) =>
     ([id]) => String(id),
   );
 
-/** Those whose own record and whose entry's the relay has. */
+/** Those whose own record the relay has, unless their entry has yet to reach it. */
 export const listPhotosToSend = (session: Session, trackerId: string) =>
   idsOf(
     session,
-    `${PHOTOS_TO_SEND} and dirty = 0 and relayNonce is not null and exists (
+    `${PHOTOS_TO_SEND} and dirty = 0 and relayNonce is not null and not exists (
        select 1 from entries e
-       where e.id = photos.entryId and e.trackerId = photos.trackerId and e.relayNonce is not null)`,
+       where e.id = photos.entryId and e.trackerId = photos.trackerId and e.relayNonce is null
+         and (e.deleted = 0 or e.dirty = 1))`,
     trackerId,
   );
 

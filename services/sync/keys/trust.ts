@@ -185,11 +185,14 @@ export async function verifyAccess(
   const rival = isFork ? known : undefined;
   // If the answer to a statement was lost and the relay was then restored, the owner signs that
   // generation again and knows of no fork. A member accepts the new statement if it lists nobody
-  // whom the old one left out.
+  // whom the old one left out, also when later statements arrive with it.
   const isSignedAgain =
     !options.isOwner &&
-    head.generation === rival?.generation &&
-    head.members.every(({ signingKey }) => roleIn(rival, userIdOf(signingKey)));
+    chain.some(
+      ({ generation, members }) =>
+        generation === rival?.generation &&
+        members.every(({ signingKey }) => roleIn(rival, userIdOf(signingKey))),
+    );
   let rivalGeneration = Math.max(known?.rivalGeneration ?? 0, rival?.generation ?? 0);
   if (isSignedAgain) rivalGeneration = 0;
   else if (rival && !options.isOwner && head.generation <= rival.generation) {

@@ -43,11 +43,11 @@ const KEPT_KINDS: RecordKind[] = ["tracker", "field", "entry"];
 export const isSameContent = (kind: RecordKind, a: object, b: object): boolean =>
   dequal({ ...contentOf(kind, a), sortIndex: 0 }, { ...contentOf(kind, b), sortIndex: 0 });
 
-const isLostEdit = (kind: RecordKind, winner: Stored, loser: Stored) =>
+const isLostEdit = (kind: RecordKind, winner: Stored, loser: Stored, mayBeSeen: boolean) =>
   KEPT_KINDS.includes(kind) &&
   !loser.deleted &&
   loser.version > 0 &&
-  !buildsOn(winner, loser) &&
+  !(mayBeSeen && buildsOn(winner, loser)) &&
   (winner.deleted || !isSameContent(kind, winner, loser));
 
 /** A tombstone's row that still holds what was deleted. */
@@ -81,6 +81,8 @@ interface MergeOptions {
   /** False for a role that cannot push this kind. */
   mayWrite: boolean;
   now: number;
+  /** The two rows come from two copies of one tracker, both on this device. */
+  joinsCopies?: boolean;
 }
 
 /** The one rule for every record from the relay. */
@@ -88,11 +90,16 @@ export function merge(
   kind: RecordKind,
   local: Stored | undefined,
   remote: Pulled,
-  { deviceId, mayWrite, now }: MergeOptions,
+  { deviceId, mayWrite, now, joinsCopies }: MergeOptions,
 ): Merged {
   if (!local) return { row: Object.assign(remote, SHAPES[kind].own) };
   if (isWithdrawnFor(local, remote)) return { row: adopt(kind, local, remote) };
   const order = compare(local, remote, now);
+  // A device that held both copies can have edited each, so its later edit need not build on its
+  // earlier one.
+  const loser = order > 0 ? remote : local;
+  const mayBeSeen =
+    !joinsCopies || loser.authorDeviceId !== deviceId || loser.version <= local.syncedVersion;
   // A photo's record is queued again after its upload, which tells other devices to fetch the file.
   // A late pull of the copy that this device already knows must not clear that mark.
   const isKnownCopy = order === 0 && !!local.relayNonce && local.relayNonce === remote.relayNonce;
@@ -102,7 +109,8 @@ export function merge(
     // does not, since the winner's device may never have seen it.
     const isOffRelay = local.dirty || (mayWrite && local.relayNonce === null);
     const isAuthor = local.authorDeviceId === deviceId && (mayWrite || local.relayNonce === null);
-    const isLost = order < 0 && (isAuthor || isOffRelay) && isLostEdit(kind, remote, local);
+    const isLost =
+      order < 0 && (isAuthor || isOffRelay) && isLostEdit(kind, remote, local, mayBeSeen);
     return { row: adopt(kind, local, remote), replaced: isLost ? local : undefined };
   }
   return {
@@ -115,6 +123,6 @@ export function merge(
       relayNonce: mayWrite ? remote.relayNonce : null,
       keyGeneration: remote.keyGeneration,
     },
-    replaced: mayWrite && isLostEdit(kind, local, remote) ? remote : undefined,
+    replaced: mayWrite && isLostEdit(kind, local, remote, mayBeSeen) ? remote : undefined,
   };
 }

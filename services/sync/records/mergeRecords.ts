@@ -58,13 +58,19 @@ export async function mergeKind(
   tracker: TrackerRow,
   kind: RecordKind,
   pulled: Pulled[],
+  { joinsCopies = false } = {},
 ) {
   const trackerId = tracker.id;
   const ids = pulled.map(({ id }) => id);
   const stored = await findRecords(tx, trackerId, kind, ids);
   const rows = new Map(stored.map((row) => [row.id, row as Stored]));
   const { deviceId } = tx.identity;
-  const mergeOptions = { deviceId, mayWrite: mayWrite(tracker.role, kind), now: tx.now };
+  const mergeOptions = {
+    deviceId,
+    mayWrite: mayWrite(tracker.role, kind),
+    now: tx.now,
+    joinsCopies,
+  };
   for (const remote of pulled) {
     const local = rows.get(remote.id);
     let { row, replaced } = merge(kind, local, remote, mergeOptions);

@@ -25,13 +25,13 @@ async function mergeInto(tx: Transaction, old: TrackerRow, target: TrackerRow) {
   const { version, updatedAt, authorDeviceId, lineage, extra } = old;
   const content = { ...contentOf("tracker", old), version, updatedAt, authorDeviceId };
   await putRows(tx, trackers, [{ ...target, ...content, lineage, extra, ...UNSENT }]);
-  await mergeKind(tx, target, "tracker", [{ ...target, trackerId: id }]);
+  await mergeKind(tx, target, "tracker", [{ ...target, trackerId: id }], { joinsCopies: true });
   await sharePhotoFiles(tx, old.id, id);
   for (const kind of CHILD_KINDS) {
     for (;;) {
       const displaced = await takeOverCommonRows(tx, kind, old, id);
       if (displaced.length === 0) break;
-      await mergeKind(tx, target, kind, displaced as Pulled[]);
+      await mergeKind(tx, target, kind, displaced as Pulled[], { joinsCopies: true });
     }
   }
   await moveChildRows(tx, old, id);
