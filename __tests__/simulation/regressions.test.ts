@@ -328,3 +328,15 @@ test("a newcomer gets the key when a restore lost it and a member returned their
   await world.sync(bob, owner, dan);
   expect(await notesOn(dan, baby.id)).toEqual(["shared"]);
 });
+
+test("a departure outlasts two restores in a row", async () => {
+  const { world, bob, baby } = await sharedBaby();
+  const restore = await backUp(world);
+  await leaveTracker(bob.engine, baby.id);
+  for (let restores = 0; restores < 2; restores++) {
+    await restore();
+    await bob.sync();
+    const members = await storedOnRelay(world, "members", baby.id);
+    expect(members.find(({ userId }) => userId === bob.userId).status).toBe("left");
+  }
+});

@@ -44,18 +44,22 @@ export async function sendDeparture({ relay }: Connection, trackerId: string, de
   });
 }
 
-/**
- * Leaves again if the relay offers a membership that the user has ended. Returns whether it did.
- */
-export async function leaveAgain(conn: Connection, access: TrackerAccess): Promise<boolean> {
+/** Leaves again if the relay offers a membership that the user has ended. Null for any other. */
+export async function leaveAgain(
+  conn: Connection,
+  access: TrackerAccess,
+): Promise<"left" | "refused" | null> {
   const { ctx, master } = conn;
   const membership = membershipOf(master, access.members);
   if (!membership || !(await ctx.db.read(endedMemberships.get))?.includes(membership.name))
-    return false;
+    return null;
   const departure = departureNotice.sign(membership.notice, master.signingSecret);
-  await sendDeparture(conn, membership.notice.trackerId, departure).catch((error: unknown) => {
+  try {
+    await sendDeparture(conn, membership.notice.trackerId, departure);
+    return "left";
+  } catch (error) {
     // The tracker has been deleted, or the user has joined it anew.
     if (!isRefusal(error, "conflict", "bad_signature")) throw error;
-  });
-  return true;
+    return "refused";
+  }
 }

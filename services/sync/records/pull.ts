@@ -15,6 +15,7 @@ import { isViewing } from "@/services/sync/keys/membership";
 import { retryAbsentPhotos } from "@/services/sync/photos/transfers";
 import { receive } from "@/services/sync/records/receive";
 import {
+  forgetUnverifiedCursor,
   rememberUnverifiedCursor,
   unverifiedCursors,
 } from "@/services/sync/records/unverifiedCursors";
@@ -88,7 +89,12 @@ async function applyTrackerChanges(conn: Connection, options: PullOptions, page:
   for (const access of page.trackers) {
     await forTracker(options, page, access.trackerId, async () => {
       const isNew = !(await readSyncedTracker(conn, access.trackerId));
-      if (!(isNew && (await leaveAgain(conn, access)))) await applyAccess(conn, access);
+      const departure = isNew && (await leaveAgain(conn, access));
+      if (!departure) await applyAccess(conn, access);
+      if (departure !== "left") return;
+      // With a position in it, this device would not be told if another restore undid this too.
+      page.cursor = page.cursor.filter(({ trackerId }) => trackerId !== access.trackerId);
+      forgetUnverifiedCursor(conn, access.trackerId);
     });
   }
   for (const reset of page.resets) {
@@ -205,7 +211,7 @@ export async function pull(conn: Connection, options: PullOptions): Promise<bool
       });
       const goesOn = page.more || mustAskAgain;
       if (goesOn) next = request(syncedTrackers, moves);
-      if (page.more)
+      if (page.more || (mustAskAgain && page.records.length > 0))
         conn.report({ download: { done, total: done + page.records.length + page.remaining } });
       await storeRecords(conn, options, { page, syncedTrackers, moves });
       done += page.records.length;
