@@ -42,7 +42,7 @@ async function writerAt(address) {
     expect(disk.log()).toContain("SQLITE_FULL");
     expect(await writer.pull()).toEqual([writer.kept]);
 
-    disk.signOutStalestDevice();
+    disk.makeRoom();
     expect(await writer.send()).toBe("ok");
     expect(await writer.pull()).toHaveLength(200);
   },
