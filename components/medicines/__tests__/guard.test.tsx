@@ -42,6 +42,7 @@ test.each([
     "Take again",
     ({ me }) => `/tracker/${me.id}`,
     async () => {
+      await press("button", "More figures and schedules");
       fireEvent.press(await screen.findByText("5 min ago"));
       await press("button", /^Take again/);
     },
