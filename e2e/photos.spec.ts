@@ -91,6 +91,10 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
   await page.getByRole("button", { name: "Remove", exact: true }).click();
   await page.getByRole("button", { name: "Save", exact: true }).click();
   await expect(entry).toBeVisible();
+  // The entry's earlier version keeps the file for 30 days.
+  expect((await storedInBrowser(page)).files).toHaveLength(1);
+  await page.clock.setFixedTime(Date.now() + 31 * 24 * 3600 * 1000);
+  await page.reload();
   await expect.poll(async () => (await storedInBrowser(page)).files).toEqual([]);
 });
 
