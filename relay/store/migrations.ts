@@ -219,6 +219,22 @@ const SECOND_TABLES: Record<string, TablePlan> = {
   erasures: { key: ["trackerId"], columns: { trackerId: "text" } },
 };
 
+/** A record's key holds both ids. SQLite then stores neither; PostgreSQL before 18 has to. */
+async function generateIdsFromKey(db: Database, bytes: BytesType) {
+  const records = db.schema.alterTable("records");
+  await db.schema.dropIndex("records_trackerId_seq").execute();
+  for (const [name, start] of Object.entries({ trackerId: 1, recordId: 17 })) {
+    await records.dropColumn(name).execute();
+    await records
+      .addColumn(name, bytes, (column) => {
+        const generated = column.generatedAlwaysAs(sql`substr(key, ${sql.lit(start)}, 16)`);
+        return bytes === "bytea" ? generated.stored() : generated;
+      })
+      .execute();
+  }
+  await createIndexes(db, "records", [["trackerId", "seq"]]);
+}
+
 /** A migration never changes once it is released; add the next. */
 export const migrations = (bytes: BytesType): Record<string, Migration> => ({
   "0001_tables": {
@@ -239,6 +255,7 @@ export const migrations = (bytes: BytesType): Record<string, Migration> => ({
       await createIndexes(db, "endedTokens", [["userId"]]);
     },
   },
+  "0003_generated_ids": { up: (db: Database) => generateIdsFromKey(db, bytes) },
 });
 
 export async function migrate(db: Database, bytes: BytesType) {

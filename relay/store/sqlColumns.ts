@@ -45,6 +45,10 @@ const RECORD_CODECS: Codecs = {
   trackerId: uuid,
 };
 
+/** The database works these out from a record's key, and refuses a value for them. */
+export const isGenerated = (table: string, column: string): boolean =>
+  table === "records" && (column === "trackerId" || column === "recordId");
+
 const codecOf = (table: string, column: string) =>
   (table === "records" ? RECORD_CODECS : CODECS)[column];
 

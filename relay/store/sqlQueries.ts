@@ -1,5 +1,5 @@
 import type { Compilable, ExpressionBuilder, Kysely } from "kysely";
-import { encodeValue } from "./sqlColumns";
+import { encodeValue, isGenerated } from "./sqlColumns";
 import type { Condition } from "./store";
 import { PRIMARY_KEYS, type TableName } from "./tables";
 
@@ -89,7 +89,7 @@ export function createQueries(db: Kysely<AnyDatabase>) {
   }
 
   function upsert(table: TableName, rows: Record<string, unknown>[]) {
-    const columns = Object.keys(rows[0] ?? {});
+    const columns = Object.keys(rows[0] ?? {}).filter((column) => !isGenerated(table, column));
     const parameters: unknown[] = [];
     for (const row of rows) {
       for (const column of columns) parameters.push(encodeValue(table, column, row[column]));
