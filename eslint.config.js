@@ -17,7 +17,7 @@ const LAYERS = [
   "utils",
   "protocol",
 ];
-const OUTSIDE_THE_APP = ["relay", "scripts", "bench", "e2e", "__tests__"];
+const OUTSIDE_THE_APP = ["relay", "scripts", "dev", "bench", "e2e", "__tests__"];
 
 const NO_CONTEXT_IN_SESSION = {
   selector:

@@ -10,11 +10,7 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  // The build that Metro gives a phone.
-  moduleNameMapper: {
-    ...shared.moduleNameMapper,
-    "^jschardet$": "<rootDir>/node_modules/jschardet/dist/jschardet.esm.min.js",
-  },
+  resolver: "<rootDir>/__tests__/setup/resolver.js",
   // expo-router fakes the timers. They still run, so that work done in slices ends.
   fakeTimers: { advanceTimers: true },
   testMatch: ["**/__tests__/**/*.test.tsx"],

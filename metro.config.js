@@ -1,4 +1,3 @@
-const { dirname, join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -12,8 +11,9 @@ config.transformer.getTransformOptions = async (...details) => {
 };
 
 // For a phone, Metro would pick jschardet's Node build, which needs zlib.
-const jschardet = join(dirname(require.resolve("jschardet")), "../dist/jschardet.esm.min.js");
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, name === "jschardet" ? jschardet : name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+  const conditions = name === "jschardet" ? { unstable_conditionNames: ["browser"] } : {};
+  return context.resolveRequest({ ...context, ...conditions }, name, platform);
+};
 
 module.exports = config;

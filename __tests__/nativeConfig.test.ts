@@ -7,14 +7,10 @@ import { devDependencies } from "@/package.json";
 
 // What `expo prebuild` would write, from the same plugins.
 const config = JSON.parse(
-  execFileSync(
-    process.execPath,
-    [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
-    {
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-      encoding: "utf8",
-    },
-  ),
+  execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    encoding: "utf8",
+  }),
 );
 const { ios, android } = config._internal.modResults;
 

@@ -24,7 +24,7 @@ export interface GoalRule {
   fieldIds: string[];
 }
 
-/** A goal as the editor, a starter or the demo gives it. */
+/** A goal as the editor or a starter gives it. */
 export interface GoalInput extends GoalRule {
   /** A count, seconds, or a number in its base unit. 0 for `daysSince`. */
   amount: number;

@@ -1,20 +1,20 @@
+import { DEMO_ZONE, startDemo } from "./support/demo";
 import { expect, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
 
-test.use({ viewport: { width: 390, height: 844 } });
+let demo;
+test.beforeAll(async () => {
+  demo = await startDemo();
+});
+test.afterAll(() => demo.stop());
 
 test("each demo tracker opens on three entries, and a day's heading stays in view", async ({
-  page,
+  newDevice,
 }) => {
   test.slow();
-  // The mark with which `npm run demo` serves the page.
-  await page.route("/", async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace("<head>", '<head><meta name="demo" />');
-    await route.fulfill({ response, body });
-  });
-  await page.clock.setFixedTime(new Date("2025-05-21T15:40:00+02:00"));
-  await page.goto("/");
+  const viewport = { width: 390, height: 844 };
+  const page = await newDevice({ baseURL: demo.url, timezoneId: DEMO_ZONE, viewport });
+  await demo.signIn(page);
   const rows = page.locator("[data-tab-stop]").filter({ visible: true });
 
   for (const name of ["Car", "Me", "Baby"]) {

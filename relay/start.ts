@@ -31,13 +31,11 @@ export async function startRelay(
   const store = settings.DATABASE_URL
     ? await openPostgresStore(settings.DATABASE_URL, waiters.wake)
     : await openSqliteStore(settings.DATA_DIR, waiters.wake);
-  const randomHex = (bytes: number) => randomBytes(bytes).toString("hex");
   const facilities: Facilities = {
     store,
     waiters,
     now,
-    randomHex,
-    newToken: () => randomHex(32),
+    randomHex: (bytes) => randomBytes(bytes).toString("hex"),
     policy: policyOf(settings),
   };
 

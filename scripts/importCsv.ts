@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 import type { Field } from "@/constants/model";
 import { i18n } from "@/locales/index";
 import { printReport } from "@/scripts/importReport";
+import { openNodeContext } from "@/scripts/nodeContext";
 import { readClock } from "@/services/csv/cells/dates";
 import { keyOf } from "@/services/csv/cells/words";
 import { optionFinder } from "@/services/csv/options";
@@ -26,7 +27,6 @@ import { runImport } from "@/services/csv/runImport";
 import { mostly, openSheet } from "@/services/csv/sheet";
 import { choiceText, questionText, refusalText, skipText } from "@/services/csv/wording";
 import { Refusal } from "@/services/errors";
-import { openNodeContext } from "@/services/nodeContext";
 import { TEMPLATE_KEYS } from "@/services/templates/registry";
 import { optionLabel } from "@/services/trackers/fields";
 

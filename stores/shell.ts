@@ -2,7 +2,6 @@ import { create } from "zustand";
 import { watchRecoveryKey } from "@/services/account/recoveryKey";
 import { noticeRestoredPhone } from "@/services/backup/restoredPhone";
 import { type Context, openContext } from "@/services/context";
-import { fillDemo } from "@/services/device/demo";
 import {
   eraseStorage,
   openStorage,
@@ -31,12 +30,7 @@ async function open(): Promise<Context> {
   const storage = await openStorage();
   try {
     const ctx = await openContext(storage);
-    await Promise.all([
-      keepPreferences(ctx),
-      loadLock(ctx),
-      fillDemo(ctx),
-      noticeRestoredPhone(ctx),
-    ]);
+    await Promise.all([keepPreferences(ctx), loadLock(ctx), noticeRestoredPhone(ctx)]);
     watchRecoveryKey(ctx, (key) => key && wrapKeys(ctx, key));
     return ctx;
   } catch (error) {

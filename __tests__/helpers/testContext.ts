@@ -1,6 +1,6 @@
 import { findTracker } from "@/db/trackers";
+import { openNodeContext } from "@/scripts/nodeContext";
 import { saveEntry } from "@/services/logging/entries";
-import { openNodeContext } from "@/services/nodeContext";
 import { fieldByKey } from "@/services/trackers/fields";
 import { draftFromTemplate } from "@/services/trackers/templates";
 import { createTracker } from "@/services/trackers/trackers";

@@ -1,11 +1,11 @@
 import { testClock, testContext } from "@/__tests__/helpers/testContext";
-import { openNodeDriver } from "@/db/drivers/node";
 import { listEntries } from "@/db/entries";
+import { createStandIn } from "@/dev/relay/standIn";
 import { relayClientFrom } from "@/protocol/client";
-import { createStandIn } from "@/relay/standIn";
+import { memoryStore } from "@/scripts/nodeContext";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { createLinkCode } from "@/services/account/devices";
 import { beginSignIn, createAccount, joinWithLinkCode } from "@/services/account/signIn";
-import { memoryStore } from "@/services/nodeContext";
 import { createInvite } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
 import { SyncEngine } from "@/services/sync/engine/engine";
@@ -39,7 +39,7 @@ export function testTimers() {
  * `(name, input, forward) => answer` to watch, cut or falsify that device's calls.
  */
 export function testWorld({ clock = testClock(), relay: realRelay, ...relayOptions } = {}) {
-  const relay = realRelay ?? createStandIn({ now: clock.now, people: "several", ...relayOptions });
+  const relay = realRelay ?? createStandIn({ now: clock.now, ...relayOptions });
 
   async function device(name = "Phone", facilities = {}) {
     const parts = {

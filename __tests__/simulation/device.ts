@@ -1,11 +1,11 @@
 import { Database } from "@/db/database";
-import { openNodeDriver } from "@/db/drivers/node";
 import { migrate } from "@/db/migrate";
 import { StorageError } from "@/db/storageError";
 import { relayClientFrom } from "@/protocol/client";
+import { memoryStore } from "@/scripts/nodeContext";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { openContext } from "@/services/context";
 import { runHousekeeping } from "@/services/housekeeping";
-import { memoryStore } from "@/services/nodeContext";
 import { SyncEngine } from "@/services/sync/engine/engine";
 
 export class Crash extends StorageError {

@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 import { testClock } from "@/__tests__/helpers/testContext";
 import { listTrackers } from "@/db/trackers";
+import { createStandIn } from "@/dev/relay/standIn";
 import { RelayError, RelayUnreachable } from "@/protocol/errors";
-import { createStandIn } from "@/relay/standIn";
 import { storedSeed } from "@/services/accountStore";
 import { Refusal } from "@/services/errors";
 import { SyncError } from "@/services/sync/engine/errors";
@@ -27,7 +27,7 @@ const versionOf = ({ trackerId, kind, recordId, updatedAt }) =>
 export async function createWorld(dice, trace) {
   const clock = testClock();
   const ledger = createLedger();
-  const relay = createStandIn({ now: clock.now, people: "several", random: dice.bytes });
+  const relay = createStandIn({ now: clock.now, random: dice.bytes });
   const traffic = createHash("sha256");
   const emptyBackup = await relay.backup();
   let texts = 0;

@@ -9,17 +9,14 @@ import { LockRow } from "@/components/settings/LockRow";
 import { PrivacyRow } from "@/components/settings/PrivacyRow";
 import { SyncRow } from "@/components/sync/SyncRow";
 import { RowGroup } from "@/components/ui/Card";
-import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { isDemo } from "@/services/device/demo";
 
 export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common"]);
   return (
     <Screen tab title={t("common:tabs.settings")}>
-      {isDemo && <Notice message={t("demo")} />}
       <RowGroup title={t("groups.sync")}>
         <SyncRow />
         <Row

@@ -1,9 +1,7 @@
 import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { DateData } from "react-native-calendars";
-// The package's index would also bundle its agenda, timeline and their list library.
-import Calendar from "react-native-calendars/src/calendar";
+import { Calendar, type DateData } from "react-native-calendars";
 import { IconButton } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";

@@ -2,10 +2,10 @@ import { mkdtempSync, readFileSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
-import { openNodeDriver } from "@/db/drivers/node";
 import { listEntries } from "@/db/entries";
 import { settings } from "@/db/schema/local";
 import { defineSetting } from "@/db/settings";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { problemOf } from "@/services/errors";
 
 const greeting = defineSetting("greeting");

@@ -44,6 +44,14 @@ export async function openDeviceLink(page: Page) {
   await button(page, "I already have one").click();
 }
 
+export async function signInWithWords(page: Page, words: string) {
+  await openDeviceLink(page);
+  await page.getByRole("radio", { name: "Recovery key" }).click();
+  await field(page, "Your 24 words").fill(words);
+  await button(page, "Link device").click();
+  await expect(shown(page, "Up to date")).toBeVisible({ timeout: 60_000 });
+}
+
 export async function showLinkCode(page: Page) {
   await page.goto("/account");
   await button(page, /^Link a device/).click();

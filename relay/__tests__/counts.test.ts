@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { createStandIn } from "@/dev/relay/standIn";
 import { RELAY_LIMITS } from "@/protocol/limits";
-import { createStandIn } from "@/relay/standIn";
 import {
   acceptance,
   createTracker,
@@ -16,7 +16,7 @@ import {
 
 // Reaching these counts through calls would take minutes of signing, so rows are copied instead.
 async function trackerWithCopies(table, count, change) {
-  const { connect, store } = createStandIn({ people: "several" });
+  const { connect, store } = createStandIn();
   const at = { origin: "https://relay.test", connect };
   const owner = await signUp(at);
   const tracker = await createTracker(owner);

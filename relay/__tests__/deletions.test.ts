@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { createStandIn } from "@/dev/relay/standIn";
 import { SLICE_ROWS } from "@/relay/rules/deletions";
-import { createStandIn } from "@/relay/standIn";
 import { DATABASES, queryAll } from "./helpers/databases";
 import {
   createTracker,
@@ -146,7 +146,7 @@ test.each([
 });
 
 test("a deletion that is cut off keeps the tracker closed until the clean-up finishes it", async () => {
-  const { connect, store, cleanUp } = createStandIn({ people: "several" });
+  const { connect, store, cleanUp } = createStandIn();
   const tracker = await createTracker(await signUp({ origin: "https://relay.test", connect }));
   await tracker.owner.relay.push({ records: newRecords(tracker, 2 * SLICE_ROWS) });
   const { write } = store;

@@ -19,7 +19,6 @@ export interface Facilities {
   policy: Policy;
   now(): number;
   randomHex(bytes: number): string;
-  newToken(): string;
 }
 
 export interface Caller {

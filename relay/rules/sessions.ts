@@ -30,7 +30,7 @@ export async function findCaller({ store, now }: Facilities, tokenHash: string):
 
 /** Neither stores nor looks up the contact, so nothing here tells who has an account. */
 export const signIn: Rule<"signIn", Facilities> = async (call) => {
-  const token = call.newToken();
+  const token = call.randomHex(32);
   const expiresAt = call.now() + LIFETIMES.provisionalToken;
   await call.store.write((writer) =>
     writer.put("signIns", [{ tokenHash: hashToken(token), expiresAt }]),

@@ -59,11 +59,7 @@ function nameOf(text: string) {
 }
 
 function connectionOn(client: pg.PoolClient): Connection {
-  const { stream } = (client as unknown as pg.Client).connection;
   return async ({ sql: text, parameters: values }) => {
-    // The queries of one turn leave in one packet.
-    stream.cork();
-    process.nextTick(() => stream.uncork());
     return (await client.query(values?.length ? { name: nameOf(text), text, values } : { text }))
       .rows;
   };

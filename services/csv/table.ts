@@ -52,8 +52,13 @@ function decode(bytes: Uint8Array): string {
   return legacyHookDecode(bytes, encoding);
 }
 
-const parse = (text: string, delimiter: string, isCut: boolean): Papa.ParseResult<string[]> =>
-  new Papa.Parser({ delimiter, newline: "\n" }).parse(text, 0, isCut);
+/** Of a text that was cut, the last row is left out, and `rest` is its length. */
+function parse(text: string, delimiter: string, isCut: boolean) {
+  const rows: Papa.ParseStepResult<string[]>[] = [];
+  Papa.parse<string[]>(text, { delimiter, newline: "\n", step: (row) => rows.push(row) });
+  const cut = isCut ? rows.pop() : undefined;
+  return { rows, rest: cut ? cut.meta.cursor - (rows.at(-1)?.meta.cursor ?? 0) : 0 };
+}
 
 const cleanCell = (cell: string) =>
   unescapeText((cell.includes("\0") ? cell.replaceAll("\0", "") : cell).trim());
@@ -67,8 +72,8 @@ function unpadQuotes(text: string, delimiter: string): string {
 function headRows(text: string, delimiter: string): Row[] {
   const head = unpadQuotes(text.slice(0, CHUNK), delimiter);
   return parse(head, delimiter, text.length > CHUNK)
-    .data.slice(0, HEAD_ROWS)
-    .map((cells, index) => ({ number: index + 1, cells: cells.map(cleanCell) }))
+    .rows.slice(0, HEAD_ROWS)
+    .map(({ data }, index) => ({ number: index + 1, cells: data.map(cleanCell) }))
     .filter(({ cells }) => cells.some(Boolean));
 }
 
@@ -173,17 +178,17 @@ function* parsedRows({ text, delimiter, headerRow }: Omit<Table, "headers">): Ge
   for (let at = 0; at < text.length; ) {
     const isCut = at + CHUNK < text.length;
     const chunk = text.slice(at, at + CHUNK);
-    const { data, errors, meta } = parse(chunk, delimiter, isCut);
-    if (data.length === 0 && !chunk.includes("\n")) {
+    const { rows, rest } = parse(chunk, delimiter, isCut);
+    if (rows.length === 0 && !chunk.includes("\n")) {
       throw new CsvRefusal("rowTooLong", { row: number + 1, max: CHUNK });
     }
     // A stray quote swallows the rows after it, so nothing that follows can be trusted.
-    const broken = data.length === 0 ? 0 : errors.find(({ row = 0 }) => row < data.length)?.row;
-    if (broken !== undefined) throw new CsvRefusal("brokenQuotes", { row: number + broken + 1 });
-    for (const raw of data) {
-      const cells = raw.map(cleanCell);
+    const broken = rows.length === 0 ? 0 : rows.findIndex(({ errors }) => errors.length > 0);
+    if (broken >= 0) throw new CsvRefusal("brokenQuotes", { row: number + broken + 1 });
+    for (const { data } of rows) {
+      const cells = data.map(cleanCell);
       if (++number > headerRow && cells.some(Boolean)) yield { number, cells };
     }
-    at += isCut ? meta.cursor : CHUNK;
+    at += CHUNK - rest;
   }
 }

@@ -1,8 +1,7 @@
 import type { UseStore } from "idb-keyval";
 import { createStore, promisifyRequest } from "idb-keyval";
-import { storageName } from "@/services/device/demo";
 
-export const browserStoreName = (name: string) => `${storageName}-${name}`;
+export const browserStoreName = (name: string) => `tracker-${name}`;
 
 /** One of the browser's key-value stores, for the `.web.ts` modules. */
 export const browserStore = (name: string): UseStore => createStore(browserStoreName(name), name);

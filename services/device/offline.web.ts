@@ -1,11 +1,9 @@
-import { isDemo } from "@/services/device/demo";
-
 /**
  * Has the browser keep the app's files, so that the page loads without its server. A newer version
  * waits for `reload`, or for the tab to close, since this one may still need its own files.
  */
 export async function keepForOffline(onUpdate: (reload: () => void) => void): Promise<void> {
-  if (__DEV__ || isDemo) return;
+  if (__DEV__) return;
   const registration = await navigator.serviceWorker.register("/sw.js");
 
   function offerWaiting() {
@@ -29,5 +27,5 @@ export async function keepForOffline(onUpdate: (reload: () => void) => void): Pr
 
 /** Otherwise a browser that is short of space may evict the database. */
 export async function askToKeepData(): Promise<void> {
-  if (!isDemo) await navigator.storage.persist();
+  await navigator.storage.persist();
 }

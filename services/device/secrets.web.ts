@@ -6,17 +6,15 @@ import { openExpoDriver } from "@/db/drivers/expo";
 import { asStorageError } from "@/db/storageError";
 import type { SecretStore } from "@/services/context";
 import { browserStore, browserStoreName } from "@/services/device/browserStore";
-import { storageName as table } from "@/services/device/demo";
 import { createQueue } from "@/utils/queue";
 
 const inTurn = createQueue();
 let connection: SqlDriver | undefined;
 
 async function connect() {
-  // The demo has a table in the same file, since expo-sqlite allows a site only six files.
   const driver = await openExpoDriver("keys.sqlite");
   await driver.exec(`pragma secure_delete = on;
-    create table if not exists ${table} (name text primary key, value text not null)`);
+    create table if not exists tracker (name text primary key, value text not null)`);
   return driver;
 }
 
@@ -30,11 +28,11 @@ const run = (sql: string, ...params: SqlValue[]) =>
 
 export const secrets: SecretStore = {
   async get(name) {
-    const [row] = await run(`select value from ${table} where name = ?`, name);
+    const [row] = await run("select value from tracker where name = ?", name);
     return row ? String(row[0]) : null;
   },
-  set: async (name, value) => void (await run(`replace into ${table} values (?, ?)`, name, value)),
-  delete: async (name) => void (await run(`delete from ${table} where name = ?`, name)),
+  set: async (name, value) => void (await run("replace into tracker values (?, ?)", name, value)),
+  delete: async (name) => void (await run("delete from tracker where name = ?", name)),
 };
 
 /** How version 0.1.0 stored a key. */
@@ -62,5 +60,5 @@ export async function moveKeysOutOfIndexedDb(): Promise<void> {
 
 export async function eraseSecrets(): Promise<void> {
   await deleteIndexedDbKeys();
-  await run(`delete from ${table}`);
+  await run("delete from tracker");
 }

@@ -3,7 +3,6 @@ import { reloadAppAsync } from "expo";
 import { File } from "expo-file-system";
 import { openExpoDriver } from "@/db/drivers/expo";
 import type { Facilities } from "@/services/context";
-import { storageName } from "@/services/device/demo";
 import {
   databaseFolder,
   deleteIfPresent,
@@ -16,7 +15,7 @@ import { DATABASE_KEY, readWrappedKeys } from "@/services/device/wrappedKeys";
 import { PHOTO_KEY } from "@/services/photos/photoFiles";
 import { StartupFailure } from "@/services/startupFailure";
 
-const DATABASE = `${storageName}.db`;
+const DATABASE = "tracker.db";
 
 const databaseFile = () => new File(databaseFolder(), DATABASE);
 

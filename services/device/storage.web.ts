@@ -1,13 +1,12 @@
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { openExpoDriver } from "@/db/drivers/expo";
 import type { Facilities } from "@/services/context";
-import { storageName } from "@/services/device/demo";
 import { eraseFiles, files } from "@/services/device/files";
 import { eraseSecrets, moveKeysOutOfIndexedDb, secrets } from "@/services/device/secrets.web";
 import { StartupFailure } from "@/services/startupFailure";
 import { MINUTE } from "@/utils/time";
 
-const DATABASE = `${storageName}.db`;
+const DATABASE = "tracker.db";
 const LOCK = "database";
 /** A page that is reloading lets go of the lock a moment after its successor starts. */
 const LOCK_WAIT_MS = 1500;

@@ -2,7 +2,6 @@
 
 import type { Entry, Field, TrackerWithFields, Values } from "@/constants/model";
 import type { Session } from "@/db/database";
-import type { DemoData } from "@/services/demo/model";
 import type { Figure, Phrase, Section, Topic } from "@/services/insights/model";
 import type { Range } from "@/services/insights/periods";
 import type { Scope } from "@/services/insights/scope";
@@ -58,8 +57,6 @@ export interface Template {
   /** What its PDF report opens with. */
   report?(): TemplateReport;
   importHints?(): ImportHints;
-  /** Made-up entries for the demo, the benchmarks and the tests that every template gets. */
-  demo(): DemoData;
 }
 
 /** Its label is the `templates` string `fields.<key>`, and an option's is `options.<value>`. */

@@ -1,4 +1,4 @@
-import { createStandIn } from "@/relay/standIn";
+import { createStandIn } from "@/dev/relay/standIn";
 import { startRelay } from "@/relay/start";
 import { connectRelay } from "@/services/relay/httpClient";
 import { DATABASES } from "./databases";
@@ -9,7 +9,7 @@ export const DAY = 24 * HOUR;
 function standIn(environment, now) {
   const { SIGNUP_CODE = null, QUOTA_MB = 5000 } = environment;
   const policy = { signUpCode: SIGNUP_CODE, quotaBytes: QUOTA_MB * 1_000_000 };
-  const relay = createStandIn({ people: "several", now, ...policy });
+  const relay = createStandIn({ now, ...policy });
   let saved = null;
   return {
     origin: "https://relay.test",

@@ -1,13 +1,13 @@
 import { strFromU8, strToU8, zipSync } from "fflate";
 import { jot } from "@/__tests__/helpers/syncScenes";
 import { templateTracker, testContext } from "@/__tests__/helpers/testContext";
-import { openNodeDriver } from "@/db/drivers/node";
+import { memoryStore } from "@/scripts/nodeContext";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { dropUnfinishedRestore } from "@/services/backup/cleanUp";
 import { BACKUP_LIMITS } from "@/services/backup/format";
 import { restoreBackup } from "@/services/backup/restore";
 import { readZip } from "@/services/backup/zipReader";
 import { newKey } from "@/services/crypto/cipher";
-import { memoryStore } from "@/services/nodeContext";
 import { sweepPhotos } from "@/services/photos/sweep";
 import {
   backUp,

@@ -5,6 +5,7 @@ import { newPhoto } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, log, METRIC, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { selectRows } from "@/db/rows";
 import { KINDS, TABLES } from "@/db/sync/queue";
+import { seedTracker } from "@/dev/demo/seed";
 import { confirmRecoveryWords, recoveryWords, setRecoveryKey } from "@/services/account/recovery";
 import { readRecoveryKey } from "@/services/account/recoveryKey";
 import { decrypt } from "@/services/backup/encryption";
@@ -12,7 +13,6 @@ import { columnsInBackup } from "@/services/backup/format";
 import { restoreBackup } from "@/services/backup/restore";
 import { writeBackup } from "@/services/backup/write";
 import { wordsOfSeed } from "@/services/crypto/recoveryWords";
-import { seedTracker } from "@/services/demo/seed";
 import { readPhoto } from "@/services/photos/photoFiles";
 import { startTimer } from "@/services/timers/timers";
 

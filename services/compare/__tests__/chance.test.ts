@@ -1,6 +1,6 @@
 import { probit } from "simple-statistics";
+import { seededRandom } from "@/dev/demo/random";
 import { compare, isAssociated } from "@/services/compare/comparisons";
-import { seededRandom } from "@/services/demo/random";
 
 const [HISTORIES, DAYS, FACTORS] = [200, 90, 20];
 const days = Array.from({ length: DAYS }, (_, day) => day);

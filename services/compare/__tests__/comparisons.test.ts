@@ -5,10 +5,10 @@ import {
   testContext,
   valuesOf,
 } from "@/__tests__/helpers/testContext";
+import { seedTracker } from "@/dev/demo/seed";
 import { compare, isAssociated } from "@/services/compare/comparisons";
 import { firstOutcome, loadHistory, outcomesOf } from "@/services/compare/history";
 import { overlayOf } from "@/services/compare/overlay";
-import { seedTracker } from "@/services/demo/seed";
 import { start, word } from "@/services/insights/__tests__/helpers";
 import { todayOf } from "@/services/insights/periods";
 import { insertEntries } from "@/services/logging/entries";

@@ -1,8 +1,8 @@
 import { loadTracker, log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
-import { openNodeDriver } from "@/db/drivers/node";
 import { listEntries } from "@/db/entries";
 import { listPendingImports } from "@/db/imports";
 import { listTrackers } from "@/db/trackers";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { undoUnfinishedImports } from "@/services/csv/pending";
 import { withUse } from "@/services/csv/plan";
 import { runImport } from "@/services/csv/runImport";

@@ -1,6 +1,6 @@
 import { loadTracker, log, METRIC, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { LOGGED_PAGE, listLogged } from "@/db/insights";
-import { seedTracker } from "@/services/demo/seed";
+import { seedTracker } from "@/dev/demo/seed";
 import { SUMMARY_ENTRIES } from "@/services/insights/recent";
 import { firstRangeOf, loadInsights } from "@/services/insights/sections";
 import { loadSummary } from "@/services/insights/summary";

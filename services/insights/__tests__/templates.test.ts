@@ -1,5 +1,5 @@
 import { loadTracker, log, METRIC, testContext } from "@/__tests__/helpers/testContext";
-import { seedTracker } from "@/services/demo/seed";
+import { seedTracker } from "@/dev/demo/seed";
 import { valueAxis } from "@/services/insights/axes";
 import { RANGES } from "@/services/insights/periods";
 import { TEMPLATES } from "@/services/templates/registry";

@@ -1,5 +1,5 @@
 import { loadTracker, log, METRIC, testContext } from "@/__tests__/helpers/testContext";
-import { seedTracker } from "@/services/demo/seed";
+import { seedTracker } from "@/dev/demo/seed";
 import { valueAxis } from "@/services/insights/axes";
 import { entryWarnings, TEMPLATE_KEYS, TEMPLATES } from "@/services/templates/registry";
 import { report, start, view, word } from "./helpers";

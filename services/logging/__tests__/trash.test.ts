@@ -11,9 +11,9 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { entriesOn, notesOn, testWorld } from "@/__tests__/helpers/testWorld";
-import { openNodeDriver } from "@/db/drivers/node";
 import { listNotices } from "@/db/sync/notices";
 import { listTrackers } from "@/db/trackers";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { keepDraft } from "@/services/logging/drafts";
 import {
   deleteTrackerWithUndo,

@@ -1,10 +1,10 @@
 import { templateTracker, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { LIMITS } from "@/constants/limits";
 import { defineSetting } from "@/db/settings";
+import { memoryStore } from "@/scripts/nodeContext";
 import { runHousekeeping } from "@/services/housekeeping";
 import { saveEntry } from "@/services/logging/entries";
 import { deleteEntry, eraseEntry, eraseExpiredTrash } from "@/services/logging/trash";
-import { memoryStore } from "@/services/nodeContext";
 import { storePictures } from "@/services/photos/intake";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { keptSize } from "@/services/photos/size";

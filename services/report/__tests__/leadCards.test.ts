@@ -1,5 +1,6 @@
 import { loadTracker, METRIC, testContext } from "@/__tests__/helpers/testContext";
-import { seedTracker } from "@/services/demo/seed";
+import { demoDataOf } from "@/dev/demo/generate";
+import { seedTracker } from "@/dev/demo/seed";
 import { historySpan } from "@/services/insights/sections";
 import { wordsIn } from "@/services/report/__tests__/words";
 import { loadContent } from "@/services/report/content";
@@ -14,7 +15,7 @@ test.each(withLeadCards)(
   "each card that %s's first page names is in its demo",
   async (key, template) => {
     const ctx = await testContext();
-    const size = { days: template.demo().days };
+    const size = { days: demoDataOf(key).days };
     const tracker = await loadTracker(
       ctx,
       await seedTracker(ctx, key, size, { language: "en", region: METRIC }),

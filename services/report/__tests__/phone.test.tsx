@@ -4,7 +4,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { beforeLaunch } from "@/__tests__/helpers/renderApp";
 import { loadTracker, METRIC } from "@/__tests__/helpers/testContext";
-import { seedTracker } from "@/services/demo/seed";
+import { seedTracker } from "@/dev/demo/seed";
 import { discardShared, shareDocument } from "@/services/device/documents";
 import { devicePaper } from "@/services/device/paperSize";
 import { readReportFonts } from "@/services/device/reportFonts";

@@ -9,7 +9,7 @@ import {
   testContext,
   valuesOf,
 } from "@/__tests__/helpers/testContext";
-import { seedTracker } from "@/services/demo/seed";
+import { seedTracker } from "@/dev/demo/seed";
 import { insertEntries } from "@/services/logging/entries";
 import { writePhoto } from "@/services/photos/photoFiles";
 import { wordsIn } from "@/services/report/__tests__/words";

@@ -3,7 +3,7 @@ import { loadTracker, log, METRIC, testContext, valuesOf } from "@/__tests__/hel
 import { FIELD_DEFAULTS } from "@/constants/model";
 import { scheduleSchema } from "@/constants/schedule";
 import { listTrackers } from "@/db/trackers";
-import { seedDemo } from "@/services/demo/seed";
+import { seedDemo } from "@/dev/demo/seed";
 import { saveEntry } from "@/services/logging/entries";
 import { medicineSummaries } from "@/services/medicines/summaries";
 import { daily, every, scheduling } from "@/services/schedules/__tests__/helpers";

@@ -1,8 +1,8 @@
 import { log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
-import { openNodeDriver } from "@/db/drivers/node";
 import { findRow } from "@/db/records";
 import { entries, fields } from "@/db/schema/records";
 import { findTrackerRow } from "@/db/trackers";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 
 /** A device whose rows hold `extra`, as an earlier release leaves them, before its next launch. */
 async function deviceWithExtra(extraByTable) {

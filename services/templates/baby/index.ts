@@ -1,6 +1,5 @@
 import { TRACKER_COLORS } from "@/constants/themes";
 import { babySubtitle } from "@/services/templates/baby/age";
-import { babyDemo } from "@/services/templates/baby/demo";
 import { babyFields } from "@/services/templates/baby/fields";
 import { babyImportHints } from "@/services/templates/baby/importHints";
 import { babyLinkedValues } from "@/services/templates/baby/linkedValues";
@@ -71,6 +70,5 @@ export const baby: Template = {
   rows: () => babyRows,
   report: () => babyReport,
   insights: () => babyInsights,
-  demo: () => babyDemo,
   importHints: () => babyImportHints,
 };

@@ -1,5 +1,4 @@
 import { TRACKER_COLORS } from "@/constants/themes";
-import { carDemo } from "@/services/templates/car/demo";
 import { chargingQuickAdds } from "@/services/templates/car/drive";
 import { carFields } from "@/services/templates/car/fields";
 import { carImportHints } from "@/services/templates/car/importHints";
@@ -55,6 +54,5 @@ export const car: Template = {
   rows: () => carRows,
   report: () => carReport,
   insights: () => carInsights,
-  demo: () => carDemo,
   importHints: () => carImportHints,
 };

@@ -1,5 +1,4 @@
 import { TRACKER_COLORS } from "@/constants/themes";
-import { meDemo } from "@/services/templates/me/demo";
 import { meFields } from "@/services/templates/me/fields";
 import { meImportHints } from "@/services/templates/me/importHints";
 import { meReport } from "@/services/templates/me/report";
@@ -48,6 +47,5 @@ export const me: Template = {
   sets: () => meSets,
   report: () => meReport,
   insights: () => meInsights,
-  demo: () => meDemo,
   importHints: () => meImportHints,
 };

@@ -1,5 +1,5 @@
 import { log } from "@/__tests__/helpers/testContext";
-import { seededRandom } from "@/services/demo/random";
+import { seededRandom } from "@/dev/demo/random";
 import { byId, report, start, view } from "@/services/insights/__tests__/helpers";
 import { pastWindows } from "@/services/templates/baby/nextNap";
 import { stretchesOf, wakingsOf } from "@/services/templates/baby/wakings";

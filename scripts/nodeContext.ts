@@ -1,4 +1,4 @@
-import { openNodeDriver } from "@/db/drivers/node";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { type Context, type Facilities, openContext } from "@/services/context";
 
 /** Serves as either store. `items` is there to be inspected or carried over a restart. */

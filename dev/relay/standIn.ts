@@ -1,22 +1,18 @@
 import { bytesToHex, randomBytes } from "@noble/hashes/utils.js";
+import { createMapStore } from "@/dev/relay/mapStore";
 import { type ConnectRelay, relayClientFrom } from "@/protocol/client";
 import { type RelayError, RelayUnreachable, refusal } from "@/protocol/errors";
 import type { CallName } from "@/protocol/routes";
-import { noAccess } from "./rules/access";
-import type { Facilities, Policy } from "./rules/call";
-import { dispatch, identify } from "./rules/dispatch";
-import { cleanUp } from "./rules/erasure";
-import { createWaiters } from "./rules/waiters";
-import { createMapStore } from "./store/mapStore";
-
-export const STAND_IN_TOKEN = "stand-in-token";
+import { noAccess } from "@/relay/rules/access";
+import type { Facilities, Policy } from "@/relay/rules/call";
+import { dispatch, identify } from "@/relay/rules/dispatch";
+import { cleanUp } from "@/relay/rules/erasure";
+import { createWaiters } from "@/relay/rules/waiters";
 
 interface StandInOptions extends Partial<Policy> {
   now?: () => number;
   /** Source of tokens and tags, for a seeded run. */
   random?: (bytes: number) => Uint8Array;
-  /** With `one`, every sign-in gets `STAND_IN_TOKEN`, so there is a single device. */
-  people?: "one" | "several";
 }
 
 /** Set at any time; each holds until it is set back. */
@@ -44,7 +40,7 @@ function copyOf(message: object): object {
 
 /** The real relay's rules over maps, with no network, for tests of the app. */
 export function createStandIn(options: StandInOptions = {}) {
-  const { now = Date.now, random = randomBytes, people = "one", ...policy } = options;
+  const { now = Date.now, random = randomBytes, ...policy } = options;
   const faults: Faults = { delayMs: 0, fail: null, forbidden: [], gone: false };
   const waiters = createWaiters();
   const { store, backup, restore } = createMapStore(waiters.wake);
@@ -54,7 +50,6 @@ export function createStandIn(options: StandInOptions = {}) {
     waiters,
     now,
     randomHex,
-    newToken: () => (people === "one" ? STAND_IN_TOKEN : randomHex(32)),
     policy: { signUpCode: null, quotaBytes: Infinity, isOwnOrigin: () => true, ...policy },
   };
 

@@ -1,21 +1,12 @@
-// Takes the README's pictures of the demo: `npx tsx scripts/screenshots.ts`.
-import { spawn } from "node:child_process";
-import { createInterface } from "node:readline";
-import { type Browser, chromium, type Page } from "@playwright/test";
-import { createAccount, enterInvite, invite, joinAsNewcomer } from "@/e2e/support/accounts";
+// Takes the README's pictures of the demo: `npm run screenshots`.
+import { chromium, type Page } from "@playwright/test";
+import { enterInvite, invite, joinAsNewcomer } from "@/e2e/support/accounts";
 import { launchOptions, PHONE } from "@/e2e/support/chromium";
+import { DEMO_ZONE, startDemo } from "@/e2e/support/demo";
 import { button, shown } from "@/e2e/support/locators";
 
-const AFTERNOON = new Date("2025-05-21T15:40:00+02:00");
+const SCREEN = { viewport: { width: 390, height: 800 }, deviceScaleFactor: 2 };
 const SETTLE_MS = 1500;
-
-async function addressIn(output: NodeJS.ReadableStream): Promise<string> {
-  for await (const line of createInterface(output)) {
-    const [address] = line.match(/http:\/\/localhost:\d+/) ?? [];
-    if (address) return address;
-  }
-  throw new Error("The demo did not start");
-}
 
 async function shoot(page: Page, name: string, colorScheme: "light" | "dark") {
   await page.emulateMedia({ colorScheme });
@@ -23,16 +14,6 @@ async function shoot(page: Page, name: string, colorScheme: "light" | "dark") {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path: `docs/images/${name}.png` });
-}
-
-async function openDemo(browser: Browser, baseURL: string, time?: Date): Promise<Page> {
-  const viewport = { width: 390, height: 800 };
-  const page = await browser.newPage({ ...PHONE, baseURL, viewport, deviceScaleFactor: 2 });
-  page.setDefaultTimeout(120_000);
-  if (time) await page.clock.setFixedTime(time);
-  await page.goto("/");
-  await button(page, /^Baby/).waitFor();
-  return page;
 }
 
 async function shootLogging(page: Page) {
@@ -52,13 +33,11 @@ async function shootLogging(page: Page) {
   await shoot(page, "car", "light");
 }
 
-/** On the real clock, which the relay shares. */
-async function shootSharing(open: () => Promise<Page>) {
-  const owner = await open();
+async function shootSharing(owner: Page, open: () => Promise<Page>) {
+  await owner.goto("/");
   await button(owner, /^Baby/).click();
   await owner.waitForURL(/\/tracker\//);
   const trackerId = String(owner.url().split("/").at(-1));
-  await createAccount(owner);
   for (const [name, role] of [
     ["Partner", "Editor"],
     ["Midwife", "Viewer"],
@@ -75,19 +54,23 @@ async function shootSharing(open: () => Promise<Page>) {
 }
 
 async function main() {
-  const demo = spawn(process.execPath, ["scripts/start.mjs", "--demo"], {
-    env: { ...process.env, PORT: "0", RATE_LIMIT: "0" },
-    stdio: ["ignore", "pipe", "inherit"],
-  });
+  const demo = await startDemo();
   const browser = await chromium.launch(launchOptions);
+  async function open() {
+    const where = { baseURL: demo.url, timezoneId: DEMO_ZONE };
+    const page = await browser.newPage({ ...PHONE, ...SCREEN, ...where });
+    page.setDefaultTimeout(120_000);
+    await demo.stopClock(page);
+    return page;
+  }
   try {
-    const address = await addressIn(demo.stdout);
-    demo.stdout.resume();
-    await shootLogging(await openDemo(browser, address, AFTERNOON));
-    await shootSharing(() => openDemo(browser, address));
+    const owner = await open();
+    await demo.signIn(owner);
+    await shootLogging(owner);
+    await shootSharing(owner, open);
   } finally {
     await browser.close();
-    demo.kill();
+    await demo.stop();
   }
 }
 

@@ -4,7 +4,7 @@ import {
   type DemoEntry,
   type DemoSchedule,
   type KeyedValues,
-} from "@/services/demo/model";
+} from "@/dev/demo/model";
 
 /** Each falls this many days before today, and again at every period before that. */
 const SERVICES = [

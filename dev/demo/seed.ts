@@ -1,12 +1,12 @@
 import type { Region } from "@/constants/units";
-import type { Context } from "@/services/context";
 import {
   type DemoSize,
   demoDataOf,
   demoEntries,
   demoGoals,
   demoSchedules,
-} from "@/services/demo/generate";
+} from "@/dev/demo/generate";
+import type { Context } from "@/services/context";
 import { addGoal } from "@/services/goals/save";
 import { insertEntries } from "@/services/logging/entries";
 import { TEMPLATE_KEYS, type TemplateKey } from "@/services/templates/registry";
@@ -14,7 +14,7 @@ import { draftFromTemplate } from "@/services/trackers/templates";
 import { insertTracker } from "@/services/trackers/trackers";
 import { dayOf, momentAt } from "@/utils/time";
 
-interface DemoSettings {
+export interface DemoSettings {
   language: string;
   region: Region;
   seed?: number;

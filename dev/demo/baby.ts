@@ -6,8 +6,8 @@ import {
   type DemoSchedule,
   type KeyedValues,
   minutesAsSeconds,
-} from "@/services/demo/model";
-import type { Random } from "@/services/demo/random";
+} from "@/dev/demo/model";
+import type { Random } from "@/dev/demo/random";
 import { FEED_KINDS } from "@/services/templates/baby/fields";
 import { DAY, type Day, MINUTE, momentAt, SECOND, wallClock } from "@/utils/time";
 

@@ -1,5 +1,5 @@
-import type { Condition, FindOptions, Store, WakeListener, Writer } from "./store";
-import { type Column, PRIMARY_KEYS, type Rows, type TableName } from "./tables";
+import type { Condition, FindOptions, Store, WakeListener, Writer } from "@/relay/store/store";
+import { type Column, PRIMARY_KEYS, type Rows, type TableName } from "@/relay/store/tables";
 
 type Value = string | number;
 type Row = Record<string, unknown>;

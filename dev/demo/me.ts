@@ -5,7 +5,7 @@ import {
   type DemoInput,
   type KeyedValues,
   minutesAsSeconds,
-} from "@/services/demo/model";
+} from "@/dev/demo/model";
 import type { Day } from "@/utils/time";
 
 /** By mood, from 1. */

@@ -1,8 +1,8 @@
 import type { GoalInput } from "@/constants/goals";
 import type { Details, FieldValue } from "@/constants/model";
 import type { Rule, Supply } from "@/constants/schedule";
-import type { Random } from "@/services/demo/random";
-import type { DemoWords } from "@/services/demo/words";
+import type { Random } from "@/dev/demo/random";
+import type { DemoWords } from "@/dev/demo/words";
 import { DAY, type Day, HOUR, instantOfWallClock } from "@/utils/time";
 
 /** By template field key, with numbers in base units. */

@@ -1,15 +1,20 @@
 import type { Field, FieldValue, Values } from "@/constants/model";
 import type { Rule, Schedule } from "@/constants/schedule";
-import type { DemoData, DemoEntry, KeyedValues } from "@/services/demo/model";
-import { seededRandom } from "@/services/demo/random";
-import { demoWords } from "@/services/demo/words";
+import { babyDemo } from "@/dev/demo/baby";
+import { carDemo } from "@/dev/demo/car";
+import { meDemo } from "@/dev/demo/me";
+import type { DemoData, DemoEntry, KeyedValues } from "@/dev/demo/model";
+import { seededRandom } from "@/dev/demo/random";
+import { demoWords } from "@/dev/demo/words";
 import type { EntryDraft } from "@/services/logging/entries";
-import { TEMPLATES, type TemplateKey } from "@/services/templates/registry";
+import type { TemplateKey } from "@/services/templates/registry";
 import { fromBase, toBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
 import { dayOf, momentAt, SECOND } from "@/utils/time";
 
-export const demoDataOf = (key: TemplateKey): DemoData => TEMPLATES[key].demo();
+const DEMO_DATA: Record<TemplateKey, DemoData> = { baby: babyDemo, car: carDemo, me: meDemo };
+
+export const demoDataOf = (key: TemplateKey): DemoData => DEMO_DATA[key];
 
 /**
  * If more entries are wanted than fit in this many days, the same days are generated several times.

@@ -3,7 +3,7 @@ import { loadTracker, METRIC, testContext } from "@/__tests__/helpers/testContex
 import { scheduleSchema } from "@/constants/schedule";
 import { listEntries } from "@/db/entries";
 import { listTrackers } from "@/db/trackers";
-import { seedDemo, seedTracker } from "@/services/demo/seed";
+import { seedDemo, seedTracker } from "@/dev/demo/seed";
 import { fieldByKey } from "@/services/trackers/fields";
 import { DAY } from "@/utils/time";
 
