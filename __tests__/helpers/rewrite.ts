@@ -1,3 +1,4 @@
+import { openContent } from "@/__tests__/helpers/openContent";
 import { newestKeyOf } from "@/__tests__/lyingRelay/lies";
 import { isReplacedCopy } from "@/relay/rules/replaced";
 import { newKey } from "@/services/crypto/cipher";
@@ -17,10 +18,11 @@ export async function rewrite(world, writer, { trackerId, id }, changes, headerC
   const key = await newestKeyOf(writer, trackerId);
   const stored = await storedRecord(world, trackerId, id);
   const header = { ...stored, ...headerChanges, replaces: stored.nonce };
-  const content = { ...openRecord(key, stored), version: 5, ...changes };
-  await push(writer, { ...header, ...sealRecord(key, header, content) });
+  const opened = openRecord(key, stored);
+  const content = { ...opened.content, version: 5, ...changes };
+  await push(writer, { ...header, ...sealRecord(key, header, content, opened.format) });
   return async (reader = writer) =>
-    openRecord(
+    openContent(
       await newestKeyOf(reader, trackerId),
       await storedRecord(world, trackerId, header.recordId),
     );

@@ -1,3 +1,4 @@
+import { openContent } from "@/__tests__/helpers/openContent";
 import { log, templateTracker } from "@/__tests__/helpers/testContext";
 import { testWorld } from "@/__tests__/helpers/testWorld";
 import { listPhotoRows } from "@/db/entries";
@@ -7,7 +8,7 @@ import { listNotices } from "@/db/sync/notices";
 import { listOffered } from "@/db/sync/offers";
 import { RelayUnreachable } from "@/protocol/errors";
 import { isReplacedCopy } from "@/relay/rules/replaced";
-import { openBlob, openRecord } from "@/services/crypto/records";
+import { openBlob } from "@/services/crypto/records";
 import { saveEntry } from "@/services/logging/entries";
 import { readPhoto, writePhoto } from "@/services/photos/photoFiles";
 import { readSyncedTracker } from "@/services/sync/engine/connection";
@@ -129,7 +130,7 @@ export async function countOpenedBy(keys, world, trackerId) {
   let opened = 0;
   for (const key of keys) {
     for (const record of await storedOnRelay(world, "records", trackerId)) {
-      if (openRecord(key, record) !== undefined) opened++;
+      if (openContent(key, record) !== undefined) opened++;
     }
     for (const blob of await storedOnRelay(world, "blobs", trackerId)) {
       if (await openBlob(key, blob, blob.bytes)) opened++;

@@ -1,8 +1,10 @@
 import { findTracker } from "@/db/trackers";
 import { openNodeContext } from "@/scripts/nodeContext";
 import { saveEntry } from "@/services/logging/entries";
+import { firstReleaseFields } from "@/services/templates/registry";
 import { fieldByKey } from "@/services/trackers/fields";
-import { draftFromTemplate } from "@/services/trackers/templates";
+import { draftFields, draftFromTemplate, regionalUnit } from "@/services/trackers/templates";
+import { templateWords } from "@/services/trackers/templateWords";
 import { createTracker } from "@/services/trackers/trackers";
 import { toBase } from "@/services/trackers/units";
 
@@ -32,6 +34,16 @@ export const loadTracker = (ctx, id) => ctx.db.read((session) => findTracker(ses
 export async function templateTracker(ctx, key, region = METRIC) {
   const draft = draftFromTemplate(key, { language: "en", region, newId: ctx.newId });
   return loadTracker(ctx, await createTracker(ctx, draft));
+}
+
+export async function firstReleaseTracker(ctx, key, language = "en", region = METRIC) {
+  const fields = draftFields(firstReleaseFields(key), {
+    words: templateWords(language),
+    unitOf: (one) => regionalUnit(one, region),
+    idOf: ctx.newId,
+  });
+  const draft = draftFromTemplate(key, { language, region, newId: ctx.newId });
+  return loadTracker(ctx, await createTracker(ctx, { ...draft, fields }));
 }
 
 /** Values by field key, with numbers in the field's shown unit. */

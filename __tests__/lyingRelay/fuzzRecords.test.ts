@@ -1,12 +1,12 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import fc from "fast-check";
+import { openContent } from "@/__tests__/helpers/openContent";
 import { edit, jot, newPhoto, sharedBaby, storedOnRelay } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, log, valuesOf } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
 import { countEntriesByDay } from "@/db/calendar";
 import { bindingOf } from "@/services/crypto/cipher";
-import { openRecord } from "@/services/crypto/records";
 import { exportTracker } from "@/services/csv/export";
 import { RANGES } from "@/services/insights/periods";
 import { loadInsights } from "@/services/insights/sections";
@@ -113,7 +113,7 @@ describe("whatever a member seals", () => {
   /** The record's plaintext with `json` in one of its places, as a version that wins. */
   let version = 10;
   function withPart(record, place, json) {
-    const plain = { ...openRecord(key, record), version: ++version };
+    const plain = { ...openContent(key, record), version: ++version };
     const paths = pathsIn(plain);
     const path = Array.isArray(place) ? place : paths[place % paths.length];
     path.slice(0, -1).reduce((inner, name) => inner[name], plain)[path.at(-1)] = "<part>";
@@ -138,7 +138,7 @@ describe("whatever a member seals", () => {
   async function expectNoHarm(record, plain) {
     await syncWith(owner, { records: [sealBytes(record, plain)] });
     await readEveryScreen(owner);
-    const whole = JSON.stringify({ ...openRecord(key, record), version: ++version });
+    const whole = JSON.stringify({ ...openContent(key, record), version: ++version });
     await syncWith(owner, { records: [sealBytes(record, whole)] });
   }
 
@@ -169,7 +169,7 @@ describe("whatever a member seals", () => {
       "9e15",
     ],
   ])("as %s stalls no screen", (_, path, json) => {
-    const sleep = records.find((record) => openRecord(key, record).photoIds);
+    const sleep = records.find((record) => openContent(key, record).photoIds);
     return expectNoHarm(sleep, withPart(sleep, path(), json));
   });
 

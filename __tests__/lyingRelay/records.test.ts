@@ -1,8 +1,9 @@
+import { openContent } from "@/__tests__/helpers/openContent";
 import { edit, entryOn, jot, newPhoto, photosOn, sharedBaby } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
 import { newKey } from "@/services/crypto/cipher";
-import { openRecord, sealBlob, sealRecord } from "@/services/crypto/records";
+import { sealBlob, sealRecord } from "@/services/crypto/records";
 import { deleteEntry, restoreEntry } from "@/services/logging/trash";
 import { changeRole } from "@/services/sharing/members";
 import { listOldEntriesQuestions } from "@/services/sync/recovery/refetch";
@@ -170,7 +171,7 @@ test("a field that comes with another type keeps the one that it had", async () 
   const { world, owner, bob, baby } = await sharedBaby();
   const field = baby.fields.find(({ type }) => type === "number");
   const [real, key] = [await recordOf(world, field, "field"), await newestKeyOf(bob, baby.id)];
-  const content = { ...openRecord(key, real), type: "text", version: 2 };
+  const content = { ...openContent(key, real), type: "text", version: 2 };
   await syncWith(owner, { records: [{ ...real, ...sealRecord(key, real, content) }] });
   expect((await loadTracker(owner.ctx, baby.id)).fields).toContainEqual(
     expect.objectContaining({ id: field.id, type: "number", version: 1 }),

@@ -1,4 +1,5 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
+import { openContent } from "@/__tests__/helpers/openContent";
 import { jot, sharedBaby } from "@/__tests__/helpers/syncScenes";
 import { templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
@@ -9,7 +10,7 @@ import { trackerStatement } from "@/protocol/statements";
 import { newKey } from "@/services/crypto/cipher";
 import { inviteKeyPair } from "@/services/crypto/codes";
 import { masterKeysOf } from "@/services/crypto/masterKeys";
-import { openRecord, sealRecord } from "@/services/crypto/records";
+import { sealRecord } from "@/services/crypto/records";
 import { openGrant, sealGrant } from "@/services/crypto/trackerKeys";
 import { revokeMember } from "@/services/sharing/members";
 import { deleteTracker } from "@/services/trackers/trackers";
@@ -163,7 +164,7 @@ describe.each(["owner", "bob"])("on the device of %s, a relay makes up", (who) =
     await jot(device, baby, "next");
     await device.sync();
     device.intercept = null;
-    expect(pushes.map(({ records }) => openRecord(key, records[0]).note)).toEqual(["next"]);
+    expect(pushes.map(({ records }) => openContent(key, records[0]).note)).toEqual(["next"]);
     await scene.world.sync(scene.owner, scene.bob);
   });
 });
@@ -266,7 +267,7 @@ describe("around a revoke", () => {
       const pushes = overhear(device, "push");
       await jot(device, baby, "not for Cat");
       await device.sync();
-      expect(pushes.map(({ records }) => openRecord(oldKey, records[0]))).toEqual([undefined]);
+      expect(pushes.map(({ records }) => openContent(oldKey, records[0]))).toEqual([undefined]);
     }
   });
 });

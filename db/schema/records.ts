@@ -39,6 +39,12 @@ const recordColumns = () => ({
   extra: json<Record<string, unknown>>(),
 });
 
+/**
+ * Set once a record has been sealed as JSON, and never cleared. A device on version 0.1.0 may hold
+ * it, and would send its own copy over an edit that it cannot read.
+ */
+const staysJson = () => flag().default(false);
+
 export const trackers = sqliteTable("trackers", {
   id: text().primaryKey(),
   name: text().notNull(),
@@ -120,6 +126,7 @@ export const entries = sqliteTable(
     kind: text(),
     trashedAt: integer(),
     importId: text(),
+    staysJson: staysJson(),
     ...recordColumns(),
   },
   (table) => [
@@ -171,6 +178,7 @@ export const timers = sqliteTable(
     segments: json<Timer["segments"]>().notNull(),
     values: json<Values>().notNull(),
     startedBy: text(),
+    staysJson: staysJson(),
     ...recordColumns(),
   },
   (table) => [

@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
-import { utf8fromString, utf8toString } from "@exodus/bytes/utf8.js";
+import { utf8fromString } from "@exodus/bytes/utf8.js";
 import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
@@ -7,12 +7,12 @@ import { concatBytes, randomBytes } from "@noble/hashes/utils.js";
 import * as v from "valibot";
 import { purposeLabel } from "@/protocol/signing";
 import { Bytes32Schema } from "@/protocol/values";
+import { paddedJson, parseJson } from "@/services/crypto/padding";
+import { createScratch, MOST_BYTES_PER_CHARACTER } from "@/services/crypto/scratch";
 
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 24;
-const PADDING_BYTES = 64;
-const SPACE = 0x20;
-const MOST_BYTES_PER_CHARACTER = 3;
+const VALUE_BLOCK_BYTES = 64;
 
 export const newKey = (): Uint8Array => randomBytes(KEY_BYTES);
 
@@ -26,16 +26,7 @@ export const bindingOf = (purpose: string, ...parts: (string | number | boolean)
 export const deriveKey = (secret: Uint8Array, purpose: string, ...parts: string[]): Uint8Array =>
   hkdf(sha256, secret, undefined, utf8fromString(bindingOf(purpose, ...parts)), KEY_BYTES);
 
-/** A buffer that the next call overwrites: a fresh one for each record costs as much as the cipher. */
-function createScratch() {
-  let bytes = new Uint8Array();
-  return (leastLength: number) => {
-    if (bytes.length < leastLength) bytes = new Uint8Array(leastLength);
-    return bytes;
-  };
-}
-
-const [bindingScratch, plainScratch] = [createScratch(), createScratch()];
+const [bindingScratch, resultScratch] = [createScratch(), createScratch()];
 const encoder = new TextEncoder();
 
 function cipherOf(key: Uint8Array, nonce: Uint8Array, binding: string) {
@@ -44,38 +35,34 @@ function cipherOf(key: Uint8Array, nonce: Uint8Array, binding: string) {
   return xchacha20poly1305(key, nonce, bytes.subarray(0, written));
 }
 
-/** JSON, padded with spaces so that its size says little. */
-export function encryptJson(key: Uint8Array, nonce: Uint8Array, value: unknown, binding: string) {
-  const text = JSON.stringify(value);
-  const bytes = plainScratch(text.length * MOST_BYTES_PER_CHARACTER + PADDING_BYTES);
-  const { written } = encoder.encodeInto(text, bytes);
-  const padded = bytes.subarray(0, Math.ceil(written / PADDING_BYTES) * PADDING_BYTES);
-  return cipherOf(key, nonce, binding).encrypt(padded.fill(SPACE, written));
+/** The next call overwrites the result. */
+export function encrypt(key: Uint8Array, nonce: Uint8Array, plain: Uint8Array, binding: string) {
+  const length = plain.length + xchacha20poly1305.tagLength;
+  return cipherOf(key, nonce, binding).encrypt(plain, resultScratch(length).subarray(0, length));
 }
 
-/** Throws unless this key sealed exactly these bytes under this binding. */
-export function decryptJson(
-  key: Uint8Array,
-  nonce: Uint8Array,
-  ciphertext: Uint8Array,
-  binding: string,
-): unknown {
-  const length = ciphertext.length - xchacha20poly1305.tagLength;
-  const plain = plainScratch(length).subarray(0, length);
-  return JSON.parse(utf8toString(cipherOf(key, nonce, binding).decrypt(ciphertext, plain)));
+/**
+ * Throws unless this key sealed exactly these bytes under this binding. The next call overwrites
+ * the result.
+ */
+export function decrypt(key: Uint8Array, nonce: Uint8Array, sealed: Uint8Array, binding: string) {
+  const length = sealed.length - xchacha20poly1305.tagLength;
+  return cipherOf(key, nonce, binding).decrypt(sealed, resultScratch(length).subarray(0, length));
 }
 
 /** A small value as one base64 string that starts with its nonce. */
 export function sealValue(key: Uint8Array, value: unknown, binding: string): string {
   const nonce = randomBytes(NONCE_BYTES);
-  return toBase64(concatBytes(nonce, encryptJson(key, nonce, value, binding)));
+  const plain = paddedJson(value, VALUE_BLOCK_BYTES);
+  return toBase64(concatBytes(nonce, encrypt(key, nonce, plain, binding)));
 }
 
 /** Undefined if it does not open. */
 export function openValue(key: Uint8Array, sealed: string, binding: string): unknown {
   try {
     const bytes = fromBase64(sealed);
-    return decryptJson(key, bytes.subarray(0, NONCE_BYTES), bytes.subarray(NONCE_BYTES), binding);
+    const nonce = bytes.subarray(0, NONCE_BYTES);
+    return parseJson(decrypt(key, nonce, bytes.subarray(NONCE_BYTES), binding));
   } catch {
     return undefined;
   }

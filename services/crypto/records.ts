@@ -2,7 +2,13 @@ import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { randomBytes } from "@noble/hashes/utils.js";
 import type { AnyRecord } from "@/protocol/records";
 import { openChunks, sealChunks } from "@/services/crypto/chunks";
-import { bindingOf, decryptJson, encryptJson, NONCE_BYTES } from "@/services/crypto/cipher";
+import { bindingOf, decrypt, encrypt, NONCE_BYTES } from "@/services/crypto/cipher";
+import {
+  fromPlaintext,
+  type Plaintext,
+  type RecordFormat,
+  toPlaintext,
+} from "@/services/crypto/recordPlaintext";
 
 type RecordHeader = Omit<AnyRecord, "nonce" | "ciphertext">;
 
@@ -28,17 +34,22 @@ const recordBinding = (header: RecordHeader) =>
     header.deleted,
   );
 
-export function sealRecord(key: Uint8Array, header: RecordHeader, content: object) {
+export function sealRecord(
+  key: Uint8Array,
+  header: RecordHeader,
+  content: Record<string, unknown>,
+  format: RecordFormat = "json",
+) {
   const nonce = freshNonce();
-  const ciphertext = encryptJson(key, nonce, content, recordBinding(header));
+  const ciphertext = encrypt(key, nonce, toPlaintext(content, format), recordBinding(header));
   return { nonce: toBase64(nonce), ciphertext: toBase64(ciphertext) };
 }
 
 /** Undefined if anything in the record differs from what was sealed. */
-export function openRecord(key: Uint8Array, record: AnyRecord): unknown {
+export function openRecord(key: Uint8Array, record: AnyRecord): Plaintext | undefined {
   try {
     const [nonce, ciphertext] = [fromBase64(record.nonce), fromBase64(record.ciphertext)];
-    return decryptJson(key, nonce, ciphertext, recordBinding(record));
+    return fromPlaintext(decrypt(key, nonce, ciphertext, recordBinding(record)));
   } catch {
     return undefined;
   }

@@ -90,6 +90,7 @@ export function entryRow(
     kind: kindOf(tracker.kindFieldId, values),
     trashedAt: null,
     importId: null,
+    staysJson: before?.staysJson ?? false,
     ...stamp(tx, before),
     deleted: false,
   };

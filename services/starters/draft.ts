@@ -9,6 +9,7 @@ import type { NewTracker } from "@/services/trackers/newTracker";
 import { draftFields, regionalUnit, type TemplateSettings } from "@/services/trackers/templates";
 import type { TemplateWords } from "@/services/trackers/templateWords";
 import { toBase } from "@/services/trackers/units";
+import { withStem } from "@/utils/ids";
 
 const WORDS: Record<string, TemplateWords> = { en, es, de };
 
@@ -21,10 +22,11 @@ export function draftFromStarter(key: StarterKey, settings: TemplateSettings): S
   const { language, region, newId } = settings;
   const { icon, color, kindIcons = {}, defaults = {}, goal, ...starter } = STARTERS[key];
   const words: TemplateWords = WORDS[language] ?? en;
+  const stem = newId();
   const keyed = draftFields(starter.fields, {
     words,
     unitOf: (field) => regionalUnit(field, region),
-    idOf: () => newId(),
+    idOf: () => withStem(stem, newId()),
   });
   const inBase = (amount: RegionalAmount, unit: string | null = null) =>
     toBase(

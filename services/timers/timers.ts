@@ -65,6 +65,7 @@ export const startTimer = (
       segments: [{ fieldId: field.id, from: tx.now, to: null }],
       values,
       startedBy: tx.identity.userId,
+      staysJson: false,
       ...stamp(tx),
     };
     await putRows(tx, timers, [timer]);
@@ -169,6 +170,7 @@ export const stopTimer = (ctx: Context, ref: TimerRef): Promise<EntryRow> =>
         values,
       }),
       loggedBy: timer.startedBy,
+      staysJson: timer.staysJson,
       version: 0,
     };
     await putRows(tx, entries, [entry]);

@@ -4,6 +4,7 @@ import type { TemplateField } from "@/services/templates/fields";
 import { TEMPLATES, type TemplateKey } from "@/services/templates/registry";
 import type { FieldDraft, TrackerDraft } from "@/services/trackers/draft";
 import { type TemplateWords, templateWords } from "@/services/trackers/templateWords";
+import { withStem } from "@/utils/ids";
 
 export interface TemplateSettings {
   language: string;
@@ -50,6 +51,7 @@ export function draftFromTemplate(
 ): TrackerDraft {
   const { icon, color, fields } = TEMPLATES[templateKey];
   const words = templateWords(language);
+  const stem = newId();
   return {
     name: words.names[templateKey] ?? templateKey,
     icon,
@@ -59,7 +61,7 @@ export function draftFromTemplate(
     fields: draftFields(fields, {
       words,
       unitOf: (field) => regionalUnit(field, region),
-      idOf: () => newId(),
+      idOf: () => withStem(stem, newId()),
     }),
   };
 }

@@ -15,6 +15,7 @@ import { storedWords } from "@/services/trackers/language";
 import { rebaseFields } from "@/services/trackers/rebase";
 import { saveFields } from "@/services/trackers/saveFields";
 import { draftFields, regionalUnit } from "@/services/trackers/templates";
+import { uuidFromHex, withStem } from "@/utils/ids";
 import { foldText } from "@/utils/text";
 
 type Upgradable = Pick<Tracker, "templateKey" | "createdAt"> & { fields: FieldDraft[] };
@@ -28,9 +29,7 @@ export interface Upgrade {
 
 /** Every device works out the same id, so two that upgrade offline make one field. */
 const derivedId = (...parts: (string | number)[]) =>
-  bytesToHex(sha256(utf8ToBytes(parts.join("/"))))
-    .slice(0, 32)
-    .replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+  uuidFromHex(bytesToHex(sha256(utf8ToBytes(parts.join("/")))));
 
 /** Leaves out a new option that the user has already added in their own way. */
 function withoutDuplicateOptions(field: FieldDraft, own: FieldDraft | undefined): FieldDraft {
@@ -56,8 +55,9 @@ export function upgradeOf(tracker: Upgradable, region: Region): Upgrade | null {
     const alike = field.measures && first.find(({ measures }) => measures === field.measures);
     return (alike && ownField(alike.key)?.unit) ?? regionalUnit(field, region);
   };
+  const stem = derivedId(kindField.id, tracker.createdAt);
   const idOf = (key: string) =>
-    ownField(key)?.id ?? derivedId(kindField.id, tracker.createdAt, key);
+    ownField(key)?.id ?? withStem(stem, derivedId(kindField.id, tracker.createdAt, key));
   const source = { words: storedWords(own), unitOf, idOf };
   // What the user changed since the first release's template is applied to the current one.
   const merged = rebaseFields(

@@ -74,6 +74,7 @@ export async function restoreEntryContent(
     deleted: false,
     trashedAt: null,
     importId: null,
+    staysJson: before?.staysJson ?? false,
   };
   await putRows(tx, entries, [restored]);
   await savePhotos(tx, restored, drafts, before);

@@ -18,7 +18,8 @@ const SYNC_COLUMNS = ["deleted", "dirty", "relayNonce", "keyGeneration"];
 const COLUMNS_LEFT_OUT = {
   // The order is that of backup.json, and the kind field follows from the fields.
   trackers: ["sortIndex", "kindFieldId", "trashedAt", "keyId", "ownerUserId", "role", "shared"],
-  entries: ["kind", "trashedAt", "importId"],
+  entries: ["kind", "trashedAt", "importId", "staysJson"],
+  timers: ["staysJson"],
   photos: ["localPath", "blobUrl", "uploadState"],
 };
 

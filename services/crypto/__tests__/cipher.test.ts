@@ -1,6 +1,6 @@
 import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import sodium from "libsodium-wrappers";
-import { decryptJson, encryptJson, newKey } from "@/services/crypto/cipher";
+import { newKey, openValue, sealValue } from "@/services/crypto/cipher";
 import { boxKeyPair, masterKeysOf, movedTrackerId } from "@/services/crypto/masterKeys";
 import { openBlob, openRecord, sealBlob, sealRecord } from "@/services/crypto/records";
 import { openBox, sealBox } from "@/services/crypto/sealedBox";
@@ -27,8 +27,9 @@ test("the cipher gives the vector of draft-irtf-cfrg-xchacha-03, A.3.1", () => {
 });
 
 test("sealed JSON is libsodium's XChaCha20-Poly1305, both ways", () => {
-  const [key, nonce] = [newKey(), newKey().slice(0, 24)];
-  const ours = encryptJson(key, nonce, { note: "naïve 😴" }, "binding");
+  const key = newKey();
+  const sealed = Buffer.from(sealValue(key, { note: "naïve 😴" }, "binding"), "base64");
+  const [nonce, ours] = [sealed.subarray(0, 24), sealed.subarray(24)];
   const plain = sodium.crypto_aead_xchacha20poly1305_ietf_decrypt(
     null,
     ours,
@@ -47,7 +48,7 @@ test("sealed JSON is libsodium's XChaCha20-Poly1305, both ways", () => {
     nonce,
     key,
   );
-  expect(decryptJson(key, nonce, theirs, "binding")).toEqual([1]);
+  expect(openValue(key, Buffer.concat([nonce, theirs]).toString("base64"), "binding")).toEqual([1]);
 });
 
 test("sealed boxes open in libsodium, and libsodium's open here", () => {
@@ -78,7 +79,7 @@ test("a record opens only with every part of its header, and no nonce comes twic
     deleted: false,
   };
   const record = { ...header, ...sealRecord(key, header, { note: "x" }) };
-  expect(openRecord(key, record)).toEqual({ note: "x" });
+  expect(openRecord(key, record)).toEqual({ format: "json", content: { note: "x" } });
   const changes = {
     trackerId: "u",
     kind: "timer",

@@ -1,3 +1,4 @@
+import { openContent } from "@/__tests__/helpers/openContent";
 import {
   countOpenedBy,
   cutAt,
@@ -14,7 +15,7 @@ import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
 import { listNotices, unsentEntriesOf } from "@/db/sync/notices";
 import { newKey } from "@/services/crypto/cipher";
-import { openRecord, sealRecord } from "@/services/crypto/records";
+import { sealRecord } from "@/services/crypto/records";
 import { deleteEntry } from "@/services/logging/trash";
 import { createInvite, listInvites } from "@/services/sharing/invites";
 import { joinTracker, previewInvite } from "@/services/sharing/join";
@@ -265,5 +266,5 @@ test("a record that this release cannot show moves to the new key unchanged", as
 
   expect(await countOpenedBy(oldKeys, world, baby.id)).toBe(0);
   const [stored] = await world.relay.store.find("records", { trackerId: baby.id, recordId });
-  expect(openRecord((await keysHeldBy(owner, baby.id))[0], stored)).toEqual(content);
+  expect(openContent((await keysHeldBy(owner, baby.id))[0], stored)).toEqual(content);
 });

@@ -58,7 +58,7 @@ test("the relay holds no label, value or note, and sizes come in steps", async (
   const records = await storedOnRelay(world, "records", baby.id);
   const bytes = records.map(({ ciphertext }) => Buffer.from(ciphertext, "base64"));
   expect(JSON.stringify(records) + Buffer.concat(bytes)).not.toMatch(/planted|Diaper|Baby/);
-  expect(bytes.every(({ length }) => length % 64 === 16)).toBe(true);
+  expect(bytes.every(({ length }) => length % 208 === 16)).toBe(true);
 });
 
 test("several pages arrive whole, with progress, and the sender gets no echo", async () => {

@@ -62,13 +62,18 @@ export function sealRow(
     nonce: "",
     ciphertext: "",
   };
-  return Object.assign(record, sealRecord(key, record, plain));
+  const format = "staysJson" in row && !row.staysJson ? "packed" : "json";
+  return Object.assign(record, sealRecord(key, record, plain, format));
 }
 
 /** Null if it does not decrypt, or is not what its kind should be. */
 export function openRow(keyring: Keyring, record: SyncRecord): Pulled | null {
   const key = keyring.get(record.keyGeneration);
-  return key ? readRow(record, openRecord(key, record)) : null;
+  const plain = key && openRecord(key, record);
+  if (!plain) return null;
+  const row = readRow(record, plain.content);
+  if (row) row.staysJson = plain.format === "json";
+  return row;
 }
 
 type Header = Pick<SyncRecord, "kind" | "recordId" | "trackerId" | "updatedAt" | "deleted"> & {
@@ -103,6 +108,7 @@ export function readRow(record: Header, plain: unknown): Pulled | null {
     keyGeneration: record.keyGeneration,
     lineage: lineage as Pulled["lineage"],
     extra: null,
+    staysJson: false,
   };
   if (record.deleted) {
     const { editedBy } = plain;

@@ -79,6 +79,7 @@ export async function mergeKind(
     if (local && kind === "photoMeta") row = trackPhotoDeletion(tracker, local, row);
     if (local && kind === "timer") await offerLostCorrection(tx, local, remote);
     if (kind === "entry") row.kind = kindOf(tracker.kindFieldId, row.values as EntryRow["values"]);
+    row.staysJson = local?.staysJson || remote.staysJson;
     rows.set(row.id, row);
   }
   await putRows(tx, TABLES[kind], [...rows.values()] as RecordRow[]);

@@ -24,10 +24,10 @@ export async function resealUnread(conn: Connection, synced: SyncedTracker): Pro
     const records: (AnyRecord & { replaces: string })[] = [];
     for (const record of unread) {
       const key = record.keyGeneration < newest.generation && keyring.get(record.keyGeneration);
-      const content = key && openRecord(key, record);
+      const { content, format } = (key && openRecord(key, record)) || {};
       if (!isContent(content) || !isShallow(content)) continue;
       const header = { ...record, keyGeneration: newest.generation, replaces: record.nonce };
-      records.push({ ...header, ...sealRecord(newest.key, header, content) });
+      records.push({ ...header, ...sealRecord(newest.key, header, content, format) });
       await conn.pace();
     }
     // The acknowledgement is not stored, so the next pull brings them back under the new key.

@@ -10,6 +10,7 @@ import { deriveKey } from "@/services/crypto/cipher";
 import { type MasterKeys, movedTrackerId } from "@/services/crypto/masterKeys";
 import { formerLabelsOf } from "@/services/sync/recovery/formerMembers";
 import { moveTracker } from "@/services/sync/recovery/moveTracker";
+import { uuidFromHex } from "@/utils/ids";
 
 /** Leaves out the bits that hold a UUID's version and variant. */
 const UUID_FREE_BITS = hexToBytes("ffffffffffff0fff3fffffffffffffff");
@@ -24,7 +25,7 @@ function trackerIdInAccount(id: string, fromUserId: string, toUserId: string): s
   const bytes = hexToBytes(id.replaceAll("-", "")).map(
     (byte, at) => byte ^ (((from[at] ?? 0) ^ (to[at] ?? 0)) & (UUID_FREE_BITS[at] ?? 0)),
   );
-  return bytesToHex(bytes).replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+  return uuidFromHex(bytesToHex(bytes));
 }
 
 /** Within one account, the id is one that only its devices can work out. */

@@ -44,6 +44,7 @@ async function insertCopies(tx: Transaction, trackerId: string, offered: Offered
       kind: null,
       trashedAt: null,
       importId: null,
+      staysJson: false,
     });
   }
   await putRows(tx, entries, entryRows);

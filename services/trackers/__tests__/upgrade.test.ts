@@ -2,29 +2,24 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { gunzipSync } from "node:zlib";
 import { twoDevices } from "@/__tests__/helpers/syncScenes";
-import { loadTracker, log, METRIC, testContext } from "@/__tests__/helpers/testContext";
+import {
+  firstReleaseTracker,
+  loadTracker,
+  log,
+  METRIC,
+  testContext,
+} from "@/__tests__/helpers/testContext";
 import { listTrackers } from "@/db/trackers";
 import { openNodeDriver } from "@/scripts/nodeDriver";
 import { field } from "@/services/logging/__tests__/support";
 import { firstReleaseFields, TEMPLATE_KEYS, TEMPLATES } from "@/services/templates/registry";
 import { fieldByKey } from "@/services/trackers/fields";
-import { draftFields, draftFromTemplate, regionalUnit } from "@/services/trackers/templates";
-import { templateWords } from "@/services/trackers/templateWords";
-import { createTracker, updateTracker } from "@/services/trackers/trackers";
+import { draftFromTemplate } from "@/services/trackers/templates";
+import { updateTracker } from "@/services/trackers/trackers";
 import { upgradeOf, upgradeTracker } from "@/services/trackers/upgrade";
 import { listReplacedVersions } from "@/services/versions/conflicts";
 
 const US = { system: "us", currency: "$" };
-
-async function firstRelease(ctx, key, language = "en", region = METRIC) {
-  const fields = draftFields(firstReleaseFields(key), {
-    words: templateWords(language),
-    unitOf: (one) => regionalUnit(one, region),
-    idOf: ctx.newId,
-  });
-  const draft = draftFromTemplate(key, { language, region, newId: ctx.newId });
-  return loadTracker(ctx, await createTracker(ctx, { ...draft, fields }));
-}
 
 /** By key: the changes to a field, or null to delete it. */
 function change(ctx, tracker, changes, added = []) {
@@ -48,7 +43,7 @@ test.each(TEMPLATE_KEYS.filter(firstReleaseFields))(
   "an untouched %s becomes today's template, in its own language and units",
   async (key) => {
     const ctx = await testContext();
-    const old = await firstRelease(ctx, key, "de", US);
+    const old = await firstReleaseTracker(ctx, key, "de", US);
     const tracker = await upgraded(ctx, old);
     const today = draftFromTemplate(key, { language: "de", region: US, newId: ctx.newId });
     expect(settingsOf(tracker)).toEqual(settingsOf(today));
@@ -60,7 +55,7 @@ test.each(TEMPLATE_KEYS.filter(firstReleaseFields))(
 
 test("the owner's names, deletions and own fields and kinds stay", async () => {
   const ctx = await testContext();
-  const old = await firstRelease(ctx, "baby");
+  const old = await firstReleaseTracker(ctx, "baby");
   const { options, optionLabels } = fieldByKey(old.fields, "type");
   const type = {
     options: [...options.filter((kind) => kind !== "pump"), "Milestone"],
@@ -82,14 +77,17 @@ test("the owner's names, deletions and own fields and kinds stay", async () => {
 
 test("a new field that is deleted afterwards is not offered again", async () => {
   const ctx = await testContext();
-  const car = await upgraded(ctx, await firstRelease(ctx, "car"));
+  const car = await upgraded(ctx, await firstReleaseTracker(ctx, "car"));
   await change(ctx, car, { station: null });
   expect(upgradeOf(await loadTracker(ctx, car.id), METRIC)).toBeNull();
 });
 
 test("a car takes refunds, unless its owner set the lowest cost", async () => {
   const ctx = await testContext();
-  const [plain, strict] = [await firstRelease(ctx, "car"), await firstRelease(ctx, "car")];
+  const [plain, strict] = [
+    await firstReleaseTracker(ctx, "car"),
+    await firstReleaseTracker(ctx, "car"),
+  ];
   await change(ctx, strict, { cost: { min: 1 } });
   const refund = { type: "expense", cost: -20 };
   await expect(log(ctx, plain, refund)).rejects.toThrow("belowMin");
@@ -99,7 +97,7 @@ test("a car takes refunds, unless its owner set the lowest cost", async () => {
 
 test("two devices that upgrade offline get each field once, and no conflict", async () => {
   const { world, a, b } = await twoDevices();
-  const old = await firstRelease(a.ctx, "baby");
+  const old = await firstReleaseTracker(a.ctx, "baby");
   await world.sync(a, b);
   await upgraded(a.ctx, old);
   const onB = await upgraded(b.ctx, old, US);

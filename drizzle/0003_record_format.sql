@@ -1,0 +1,2 @@
+ALTER TABLE `entries` ADD `staysJson` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `timers` ADD `staysJson` integer DEFAULT false NOT NULL;
