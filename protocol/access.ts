@@ -29,6 +29,8 @@ const MemberInfoSchema = v.object({
   /** Their latest admission, kept for good: it pins the owner on their own new devices. */
   admission: v.nullable(AdmissionSchema),
   departure: v.nullable(SignedSchema),
+  /** They are active, and the relay holds no grant to their master key. */
+  lacksGrant: v.optional(v.boolean()),
 });
 export type MemberInfo = v.InferOutput<typeof MemberInfoSchema>;
 

@@ -91,14 +91,8 @@ async function checkMembers(world, trackerId, holders, views) {
     const listed = lists[0].find((line) => line.startsWith(device.ctx.identity.userId));
     const role = trackers.get(trackerId)?.role;
     const membership = `${device.person}/${trackerId}`;
-    const grants = await world.relay.store.find("grants", {
-      trackerId,
-      userId: device.ctx.identity.userId,
-    });
-    // Someone who redeems a code by hand is listed, and their app never gets the key.
-    const hasJoinedByHand = world.ledger.hasMisuse && !role && grants.length === 0;
     check(
-      hasJoinedByHand || role === listed?.split(" ")[1],
+      role === listed?.split(" ")[1],
       "Access differs from the list",
       `${device.name} ${trackerId}`,
     );

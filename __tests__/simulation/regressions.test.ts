@@ -312,6 +312,23 @@ test("a member accepts a generation that was signed again, when a later one come
   expect(await notesOn(owner, baby.id)).toEqual(["an editor again"]);
 });
 
+test("a newcomer gets the key when a restore lost it and a member returned their admission", async () => {
+  const { world, owner, bob, baby } = await sharedBaby();
+  const dan = await world.person("dan");
+  await jot(owner, baby, "shared");
+  const { code } = await createInvite(owner.engine, baby.id, { role: "editor", ownerLabel: "Ann" });
+  await world.sync(owner, bob);
+  const restore = await backUp(world);
+  const preview = await previewInvite(dan.engine, code);
+  cutAt(dan, "acceptInvite", "after");
+  await joinTracker(dan.engine, preview, "Dan").catch(() => {});
+  dan.intercept = null;
+  await bob.sync();
+  await restore();
+  await world.sync(bob, owner, dan);
+  expect(await notesOn(dan, baby.id)).toEqual(["shared"]);
+});
+
 test("a departure outlasts two restores in a row", async () => {
   const { world, bob, baby } = await sharedBaby();
   const restore = await backUp(world);

@@ -108,12 +108,13 @@ export async function describeAccess(
     trackerId,
     revision,
     statements: await loadChain(reader, trackerId),
-    members: members.map(({ userId, role, status, admission, departure }) => ({
+    members: members.map(({ userId, role, status, admission, departure, grants }) => ({
       userId,
       role,
       status,
       admission,
       departure,
+      lacksGrant: status === "active" && grants.every(({ deviceId }) => deviceId !== null),
     })),
     grants: members.find((member) => member.userId === callerId)?.grants ?? [],
   };

@@ -183,11 +183,19 @@ async function verifyAndStore(conn: Connection, access: TrackerAccess, knownLoca
   const isNewKey = !!key && !held;
   if (isNewKey) await storedTrackerKey(ctx, trackerId, head.keyId).set(key);
   const isGranted = (id: string | null) => access.grants.some(({ deviceId }) => deviceId === id);
+  // A restore can lose a newcomer's key, and another member can then return their admission.
+  const owesGrant =
+    isOwner &&
+    trust.members.some(
+      ({ userId, hasLeft }) =>
+        !hasLeft && access.members.some((one) => one.userId === userId && one.lacksGrant),
+    );
+  const lacksGrant = !isGranted(null) || !isGranted(device.deviceId);
   const state = {
     trust,
     key: key ? { keyId: head.keyId, generation: head.generation } : (synced?.key ?? null),
     labels: { ...synced?.labels, ...(key && labelsOf(chain, verified, key)) },
-    mustGrant: !!key && !trust.isEnded && !(isGranted(null) && isGranted(device.deviceId)),
+    mustGrant: !!key && !trust.isEnded && (lacksGrant || owesGrant),
     ...(verified.isRelayBehind && { mustPublish: true }),
     ...(isOwner && isNewKey && chain.length > 1 && { mustReseal: true, mustReviewBlobs: true }),
   };
