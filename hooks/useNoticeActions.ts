@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type Notice, unsentEntriesOf } from "@/db/sync/notices";
+import { findNotice, type Notice } from "@/db/sync/notices";
+import { listUnsentOffered } from "@/db/sync/offers";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useAttempt } from "@/hooks/useProblemText";
 import { shareDocument } from "@/services/device/documents";
@@ -17,9 +18,11 @@ export function useNoticeActions({ id, trackerName: name, unsentCount }: Notice)
 
   async function shareCsv() {
     const { CSV_DOCUMENT, csvFileName, entriesToCsv } = await import("@/services/csv/export");
-    const unsent = await ctx.db.read((session) => unsentEntriesOf(session, id));
-    if (!unsent) return;
-    const { tracker, entries } = unsent;
+    const { tracker, entries } = await ctx.db.read(async (session) => ({
+      tracker: (await findNotice(session, id))?.tracker,
+      entries: await listUnsentOffered(session, id),
+    }));
+    if (!tracker) return;
     await shareDocument({
       ...CSV_DOCUMENT,
       name: csvFileName(tracker, ctx.now()),

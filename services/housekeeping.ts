@@ -1,3 +1,4 @@
+import { listNoticesWithWork } from "@/db/sync/notices";
 import { emptyLog } from "@/db/trash";
 import { dropUnfinishedRestore } from "@/services/backup/cleanUp";
 import type { Context } from "@/services/context";
@@ -5,6 +6,7 @@ import { undoUnfinishedImports } from "@/services/csv/pending";
 import { forgetButtonsOfGoneTrackers } from "@/services/logging/buttonLayout";
 import { eraseExpiredTrash } from "@/services/logging/trash";
 import { sweepAfterChanges, sweepPhotos } from "@/services/photos/sweep";
+import { finishOffers } from "@/services/sync";
 
 /**
  * The order matters: the photo sweep and emptying SQLite's log remove what the earlier chores leave
@@ -13,6 +15,8 @@ import { sweepAfterChanges, sweepPhotos } from "@/services/photos/sweep";
 const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
   dropUnfinishedRestore,
   undoUnfinishedImports,
+  // Asking first keeps sync's code from loading on a device that has no use for it.
+  async (ctx) => (await ctx.db.read(listNoticesWithWork)).length > 0 && finishOffers(ctx),
   eraseExpiredTrash,
   forgetButtonsOfGoneTrackers,
   sweepPhotos,

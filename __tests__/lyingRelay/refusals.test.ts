@@ -1,7 +1,8 @@
 import { edit, jot, newPhoto, offersOn, sharedBaby } from "@/__tests__/helpers/syncScenes";
 import { templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
-import { listNotices, unsentEntriesOf } from "@/db/sync/notices";
+import { listNotices } from "@/db/sync/notices";
+import { listUnsentOffered } from "@/db/sync/offers";
 import { ERROR_STATUS, RelayError, refusal } from "@/protocol/errors";
 import { createLinkCode } from "@/services/account/devices";
 import { joinWithLinkCode, signBackIn } from "@/services/account/signIn";
@@ -48,7 +49,7 @@ describe.each(["pull", "push"])("a made-up refusal of a %s", (callName) => {
     await bob.sync().catch(() => {});
     expect((await stateOf(bob)).trackers.map(({ id }) => id)).toEqual([car.id, me.id]);
     const [notice] = await bob.ctx.db.read(listNotices);
-    const { entries } = await bob.ctx.db.read((session) => unsentEntriesOf(session, notice.id));
+    const entries = await bob.ctx.db.read((session) => listUnsentOffered(session, notice.id));
     expect(entries.map(({ note }) => note).sort()).toEqual(["unsent edit", "unsent entry"]);
     await sweepPhotos(bob.ctx);
     expect(await offersOn(bob)).toEqual([["unsent edit"], ["unsent entry", "unsent photo"]]);

@@ -1,5 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { Entry, TrackerWithFields } from "@/constants/model";
+import type { Identity } from "@/db/database";
 import { json, recordKey, trackerId } from "@/db/schema/columns";
 import type { TrackerSyncState } from "@/db/sync/trackerState";
 import type { SyncRecord } from "@/protocol/records";
@@ -50,11 +51,21 @@ export type NoticeKind =
   /** Another of the owner's devices deleted it; it is in Recently deleted. */
   | "deletedElsewhere";
 
-/** What a CSV export needs. */
-interface UnsentEntries {
-  tracker: TrackerWithFields;
-  entries: Entry[];
+/** Takes entries out of the notice's tracker, from a time on. `author` is whose are offered. */
+export interface Collecting {
+  type: "collect";
+  from: number;
+  author?: Identity;
 }
+
+/** A change to all of a notice's entries, which is made in slices and resumed if it is cut off. */
+export type OfferWork =
+  | Collecting
+  /** Hands back what the rejoined tracker has, after a rowid. */
+  | { type: "return"; after: number }
+  /** Moves them into the notice's tracker. */
+  | { type: "keep" }
+  | { type: "discard" };
 
 /** What the user has yet to be told. It outlives the tracker that it is about. */
 export const notices = sqliteTable("notices", {
@@ -66,8 +77,11 @@ export const notices = sqliteTable("notices", {
   people: json<string[]>().notNull(),
   createdAt: integer().notNull(),
   unsentCount: integer().notNull(),
-  unsent: json<UnsentEntries>(),
+  /** As it was when its entries were offered. */
+  tracker: json<TrackerWithFields>(),
   offeredCount: integer().notNull().default(0),
+  /** The notice is not shown until this is done. */
+  work: json<OfferWork>(),
 });
 
 export interface OfferedPhoto {
@@ -87,6 +101,8 @@ export const offeredEntries = sqliteTable(
       .references(() => notices.id, { onDelete: "cascade" }),
     photos: json<OfferedPhoto[]>().notNull(),
     entry: json<Entry>().notNull(),
+    /** The relay is known to lack it, or one of its photos. */
+    isUnsent: integer({ mode: "boolean" }).notNull().default(false),
   },
   (table) => [index("offered_by_notice").on(table.noticeId)],
 );

@@ -1,56 +1,46 @@
-import { eq, getTableColumns } from "drizzle-orm";
-import type { TrackerWithFields } from "@/constants/model";
+import { eq, getTableColumns, isNotNull, isNull, sql } from "drizzle-orm";
 import type { Session, Transaction } from "@/db/database";
 import type { TrackerRow } from "@/db/schema/records";
-import { type NoticeKind, notices, type OfferedEntry } from "@/db/schema/sync";
-import { insertOffered } from "@/db/sync/offers";
+import { type NoticeKind, notices, type OfferWork } from "@/db/schema/sync";
 
-export interface Offered extends OfferedEntry {
-  /** The relay is known to lack it, or one of its photos. */
-  isUnsent: boolean;
-}
-
-interface Details {
-  people?: string[];
-  offer?: { tracker: TrackerWithFields; offered: Offered[] };
-}
-
-export type Notice = Omit<typeof notices.$inferSelect, "unsent">;
+export type NoticeRow = typeof notices.$inferSelect;
+export type Notice = Omit<NoticeRow, "tracker" | "work">;
 
 export async function addNotice(
   tx: Transaction,
   kind: NoticeKind,
   { id: trackerId, name: trackerName }: Pick<TrackerRow, "id" | "name">,
-  { people = [], offer }: Details = {},
-): Promise<void> {
-  const id = tx.newId();
-  const offered = offer?.offered ?? [];
-  const entries = offered.filter(({ isUnsent }) => isUnsent).map(({ entry }) => entry);
-  await tx.orm.insert(notices).values({
-    id,
-    kind,
-    trackerId,
-    trackerName,
-    people,
-    createdAt: tx.now,
-    unsentCount: entries.length,
-    unsent: offer && offered.length > 0 ? { tracker: offer.tracker, entries } : null,
-    offeredCount: offered.length,
-  });
-  await insertOffered(tx, id, offered);
+  details: Partial<Pick<NoticeRow, "people" | "tracker" | "work">> = {},
+): Promise<NoticeRow> {
+  const blank = { people: [], tracker: null, work: null, unsentCount: 0, offeredCount: 0 };
+  const about = { id: tx.newId(), kind, trackerId, trackerName, createdAt: tx.now };
+  const notice = { ...blank, ...about, ...details };
+  await tx.orm.insert(notices).values(notice);
+  tx.touch("notices");
+  return notice;
+}
+
+export async function updateNotice(tx: Transaction, id: string, changes: Partial<NoticeRow>) {
+  await tx.orm.update(notices).set(changes).where(eq(notices.id, id));
   tx.touch("notices");
 }
 
-/** Oldest first. */
+/** Those to show, oldest first. */
 export function listNotices({ orm }: Session): Promise<Notice[]> {
-  const { unsent: _unsent, ...columns } = getTableColumns(notices);
-  return orm.select(columns).from(notices).orderBy(notices.createdAt);
+  const { tracker: _tracker, work, ...columns } = getTableColumns(notices);
+  return orm.select(columns).from(notices).where(isNull(work)).orderBy(notices.createdAt);
 }
 
-/** For a CSV. Dismissing the notice erases them. */
-export async function unsentEntriesOf({ orm }: Session, noticeId: string) {
-  const [notice] = await orm.select().from(notices).where(eq(notices.id, noticeId));
-  return notice?.unsent ?? null;
+/** In the order that they were made. */
+export const listNoticesWithWork = ({ orm }: Session): Promise<NoticeRow[]> =>
+  orm.select().from(notices).where(isNotNull(notices.work)).orderBy(sql`rowid`);
+
+export const findNotice = async ({ orm }: Session, id: string): Promise<NoticeRow | undefined> =>
+  (await orm.select().from(notices).where(eq(notices.id, id)))[0];
+
+/** Does nothing if the notice has other work under way. */
+export async function startWork(tx: Transaction, id: string, work: OfferWork): Promise<void> {
+  if (!(await findNotice(tx, id))?.work) await updateNotice(tx, id, { work });
 }
 
 export async function dropNotice(tx: Transaction, noticeId: string): Promise<void> {

@@ -21,26 +21,39 @@ export async function hasUnsharedRows({ query }: Session, trackerId: string): Pr
   return false;
 }
 
-async function dropRows(tx: Transaction, trackerId: string, which: string) {
+/** Runs a statement on each of a tracker's logged tables or, given ids, on just those entries. */
+async function changeRows(
+  tx: Transaction,
+  trackerId: string,
+  entryIds: string[] | undefined,
+  statementOn: (table: string) => string,
+) {
+  if (entryIds) {
+    const among = "and +trackerId = ? and id in (select value from json_each(?))";
+    await tx.query(`${statementOn("entries")} ${among}`, [trackerId, JSON.stringify(entryIds)]);
+    return;
+  }
   for (const table of LOGGED_TABLES) {
-    await tx.query(`delete from ${table} where trackerId = ? and ${which}`, [trackerId]);
+    await tx.query(`${statementOn(table)} and trackerId = ?`, [trackerId]);
     tx.touch(table, trackerId);
   }
 }
 
-export const dropUnsharedRows = (tx: Transaction, trackerId: string): Promise<void> =>
-  dropRows(tx, trackerId, UNSHARED);
+export const dropEntries = (tx: Transaction, trackerId: string, entryIds: string[]) =>
+  changeRows(tx, trackerId, entryIds, (table) => `delete from ${table} where true`);
+
+export const dropUnsharedRows = (tx: Transaction, trackerId: string) =>
+  changeRows(tx, trackerId, undefined, (table) => `delete from ${table} where ${UNSHARED}`);
 
 /**
  * Deletes unsent new records, and takes unsent edits out of the queue. The relay's copy replaces
  * such an edit when it next arrives.
  */
-export async function withdrawEdits(tx: Transaction, trackerId: string): Promise<void> {
-  await dropRows(tx, trackerId, `dirty = 1 and ${NEVER_SYNCED}`);
-  for (const table of LOGGED_TABLES) {
-    await tx.query(
-      `update ${table} set dirty = 0, relayNonce = null where trackerId = ? and ${UNSENT_EDITS}`,
-      [trackerId],
-    );
+export async function withdrawEdits(tx: Transaction, trackerId: string, entryIds?: string[]) {
+  for (const statementOn of [
+    (table: string) => `delete from ${table} where dirty = 1 and ${NEVER_SYNCED}`,
+    (table: string) => `update ${table} set dirty = 0, relayNonce = null where ${UNSENT_EDITS}`,
+  ]) {
+    await changeRows(tx, trackerId, entryIds, statementOn);
   }
 }

@@ -22,6 +22,15 @@ export async function removeTrackerRows(tx: Transaction, trackerId: string): Pro
   touchAll(tx, trackerId);
 }
 
+/** Takes a tracker off the screens and out of sync, while its rows are still being removed. */
+export async function hideTracker(tx: Transaction, trackerId: string): Promise<void> {
+  await tx.query("update trackers set version = 0 where id = ?", [trackerId]);
+  for (const table of ["links", "timers"]) {
+    await tx.query(`delete from ${table} where trackerId = ?`, [trackerId]);
+  }
+  touchAll(tx, trackerId);
+}
+
 /** Queues the rows that it moves. `ids` limits it to some of them. */
 async function moveRows(
   tx: Transaction,
@@ -55,6 +64,7 @@ export async function moveChildRows(tx: Transaction, old: TrackerRow, id: string
     [id, id, old.id],
   );
   await tx.query(`update pendingImports set trackerId = ? ${from}`, [id, old.id]);
+  await tx.query(`update notices set trackerId = ? ${from} and work is not null`, [id, old.id]);
   touchAll(tx, old.id);
   touchAll(tx, id);
 }

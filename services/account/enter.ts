@@ -22,6 +22,7 @@ import {
   type SignInAttempt,
   withChosenName,
 } from "@/services/relay/session";
+import { finishOffers } from "@/services/sync";
 import { forgetKey } from "@/services/sync/actionSteps";
 
 /** The user id of a seed that is stored and whose account may or may not have been made. */
@@ -124,4 +125,5 @@ export async function enterAccount(
   ctx.identity.userId = userId;
   for (const link of endedTrackers) await forgetKey(ctx, link);
   for (const id of unusedSeeds) await storedSeed(ctx, id).delete();
+  await finishOffers(ctx);
 }

@@ -8,7 +8,7 @@ import { sealLabel } from "@/services/crypto/trackerKeys";
 import { findInvite } from "@/services/sharing/findInvite";
 import { parseLabel } from "@/services/sharing/typedLabel";
 import type { SyncEngine } from "@/services/sync";
-import { SyncError } from "@/services/sync";
+import { finishOffers, SyncError } from "@/services/sync";
 import type { Connection } from "@/services/sync/actionSteps";
 import { startJoin, syncMembers } from "@/services/sync/actionSteps";
 
@@ -27,6 +27,8 @@ export interface InvitePreview {
 /** A tracker's owner is pinned for good, so an invite to its id from anyone else is refused. */
 async function refuseIfHeld({ ctx, master }: Connection, { trackerId, owner }: Preview) {
   if (owner.signingKey === master.identity.signingKey) throw new SyncError("alreadyMember");
+  // The tracker's removal from this device may still be under way.
+  await finishOffers(ctx);
   const [row, synced] = await ctx.db.read(async (session) => [
     await findTrackerRow(session, trackerId),
     await findSyncedTracker(session, trackerId),

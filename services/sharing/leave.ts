@@ -1,11 +1,11 @@
+import { hasUnsentWork } from "@/db/sync/offers";
 import { RelayUnreachable } from "@/protocol/errors";
 import type { SyncEngine } from "@/services/sync";
-import { SyncError } from "@/services/sync";
+import { finishOffers, SyncError } from "@/services/sync";
 import {
   commit,
   flushTracker,
   forgetKey,
-  hasUnsentWork,
   readSyncedTracker,
   rememberDeparture,
   removeSharedTracker,
@@ -38,5 +38,6 @@ export const leaveTracker = (
       await removeSharedTracker(tx, trackerId, "left");
     });
     await forgetKey(conn.ctx, synced);
+    await finishOffers(conn.ctx);
     return true;
   });

@@ -21,4 +21,4 @@ export { publishOnce, refreshAccess, withSigningLock } from "@/services/sync/key
 export { bringTracker } from "@/services/sync/recovery/bringTracker";
 export { formerLabelsOf } from "@/services/sync/recovery/formerMembers";
 export { moveTracker } from "@/services/sync/recovery/moveTracker";
-export { hasUnsentWork, removeSharedTracker } from "@/services/sync/recovery/offers";
+export { removeSharedTracker } from "@/services/sync/recovery/takeOut";

@@ -24,6 +24,7 @@ export {
 } from "@/services/sync/keys/membership";
 export { sendSetAsideAgain } from "@/services/sync/records/setAside";
 export { dismissNotice, keepOffer } from "@/services/sync/recovery/noticeActions";
+export { finishOffers } from "@/services/sync/recovery/offerWork";
 export { answerOldEntries, listOldEntriesQuestions } from "@/services/sync/recovery/refetch";
 export { restoreUnderNewId } from "@/services/sync/recovery/restoredTrackers";
 export { listTrackersThatDiffer, matchOthers } from "@/services/sync/recovery/viewers";

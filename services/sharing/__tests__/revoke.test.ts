@@ -13,7 +13,8 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { loadTracker, templateTracker } from "@/__tests__/helpers/testContext";
 import { notesOn } from "@/__tests__/helpers/testWorld";
-import { listNotices, unsentEntriesOf } from "@/db/sync/notices";
+import { findNotice, listNotices } from "@/db/sync/notices";
+import { listUnsentOffered } from "@/db/sync/offers";
 import { newKey } from "@/services/crypto/cipher";
 import { sealRecord } from "@/services/crypto/records";
 import { deleteEntry } from "@/services/logging/trash";
@@ -78,7 +79,10 @@ test("after a revoke nothing opens with an old key, and a member who was offline
   );
   expect([...bob.ctx.secrets.items.keys()].filter((name) => name.includes(baby.id))).toEqual([]);
   const [notice] = await bob.ctx.db.read(listNotices);
-  const unsent = await bob.ctx.db.read((session) => unsentEntriesOf(session, notice.id));
+  const unsent = await bob.ctx.db.read(async (session) => ({
+    ...(await findNotice(session, notice.id)),
+    entries: await listUnsentOffered(session, notice.id),
+  }));
   expect(notice).toMatchObject({ kind: "lostAccess", trackerName: "Baby", unsentCount: 1 });
   expect([unsent.entries[0].note, unsent.tracker.fields.length]).toEqual([
     "never sent",

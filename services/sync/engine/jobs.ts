@@ -36,6 +36,7 @@ import { retryUnread } from "@/services/sync/records/receive";
 import { resealUnread } from "@/services/sync/records/resealUnread";
 import { loseTrackers } from "@/services/sync/recovery/lostTrackers";
 import { mergeIntoSyncedCopy } from "@/services/sync/recovery/moveTracker";
+import { finishOffers } from "@/services/sync/recovery/offerWork";
 import { joinRestoredTrackers } from "@/services/sync/recovery/restoredTrackers";
 
 /** Pushes in a row that may all be refused before the relay counts as failing. */
@@ -65,6 +66,7 @@ export const isOverQuota = (conn: Connection): boolean =>
 /** Once for each launch or sign-in: gives whatever was stuck another chance. */
 export async function prepare(conn: Connection, retries: TrackerRetries): Promise<void> {
   if (stateOf(conn).isPrepared) return;
+  await finishOffers(conn.ctx);
   const syncedTrackers = await readSyncedTrackers(conn);
   for (const synced of syncedTrackers) {
     const { trackerId } = synced;

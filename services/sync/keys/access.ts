@@ -38,8 +38,9 @@ import { chainOf, type VerifiedAccess, verifyAccess } from "@/services/sync/keys
 import { retryUnread } from "@/services/sync/records/receive";
 import { blankContent, SHAPES } from "@/services/sync/records/shapes";
 import { forgetUnverifiedCursor } from "@/services/sync/records/unverifiedCursors";
+import { finishOffers } from "@/services/sync/recovery/offerWork";
 import { resendMissingAndGoLive } from "@/services/sync/recovery/refetch";
-import { withdrawUnsent } from "@/services/sync/recovery/viewers";
+import { startTakingOut } from "@/services/sync/recovery/takeOut";
 import { createQueue } from "@/utils/queue";
 
 /** What the caller knows without the relay, because it made the key or opened an invite. */
@@ -140,7 +141,7 @@ async function updateTrackerRow(tx: Transaction, id: string, trust: Trust, keyId
     if (isKnown) await addNotice(tx, "deletedElsewhere", row);
   }
   await putRows(tx, trackers, [next]);
-  if (role === "viewer" && row.role === "editor") await withdrawUnsent(tx, id);
+  if (role === "viewer" && row.role === "editor") await startTakingOut(tx, id, "madeViewer");
   // A former viewer can send the rows that the relay lacks, which they could not before.
   if (role !== row.role && (await findSyncedTracker(tx, id))?.phase === "live")
     await resendMissingAndGoLive(tx, id);
@@ -149,6 +150,8 @@ async function updateTrackerRow(tx: Transaction, id: string, trust: Trust, keyId
 async function verifyAndStore(conn: Connection, access: TrackerAccess, knownLocally: KnownLocally) {
   const { ctx, master, device, pace } = conn;
   const { trackerId, revision } = access;
+  // The user may be joining a tracker whose removal is still under way.
+  await finishOffers(ctx);
   const [row, synced] = await ctx.db.read(async (session) => [
     await findTrackerRow(session, trackerId),
     await findSyncedTracker(session, trackerId),
@@ -220,6 +223,7 @@ async function verifyAndStore(conn: Connection, access: TrackerAccess, knownLoca
     if (current?.revision !== revision) await retrySetAside(tx, trackerId);
     await moveCursor(tx, trackerId, { revision });
   });
+  await finishOffers(ctx);
   if (!synced) forgetUnverifiedCursor(conn, trackerId);
   if (isNewKey && synced) await afterNewKey(conn, synced, head.keyId);
   return true;

@@ -20,12 +20,13 @@ import {
   unverifiedCursors,
 } from "@/services/sync/records/unverifiedCursors";
 import { deniedTrackers, loseTrackers } from "@/services/sync/recovery/lostTrackers";
+import { finishOffers } from "@/services/sync/recovery/offerWork";
 import {
   finishRefetches,
   recheckUnconfirmedUploads,
   startRefetches,
 } from "@/services/sync/recovery/refetch";
-import { updateRejoinedNotices } from "@/services/sync/recovery/rejoin";
+import { startReturns } from "@/services/sync/recovery/rejoin";
 import { reviewUnshared } from "@/services/sync/recovery/viewers";
 
 export interface PullOptions {
@@ -220,7 +221,7 @@ export async function pull(conn: Connection, options: PullOptions): Promise<bool
       const complete = syncedTrackers.filter(({ trackerId }) => !skipped.has(trackerId));
       if (hasNews && complete.some(isViewing)) await reviewUnshared(conn);
       hasNews = (await finishRefetches(conn, complete, page.unknown)) || hasNews;
-      if (hasNews && skipped.size === 0) await updateRejoinedNotices(conn);
+      if (hasNews && skipped.size === 0 && (await startReturns(conn))) await finishOffers(conn.ctx);
       return hasNews;
     }
   } finally {

@@ -9,7 +9,8 @@ import { updateAwaitingOwner } from "@/services/sync/keys/awaitingOwner";
 import { forgetKey } from "@/services/sync/keys/keyring";
 import { isOwnedHere } from "@/services/sync/keys/membership";
 import { forgetUnverifiedCursor } from "@/services/sync/records/unverifiedCursors";
-import { removeSharedTracker } from "@/services/sync/recovery/offers";
+import { finishOffers } from "@/services/sync/recovery/offerWork";
+import { removeSharedTracker } from "@/services/sync/recovery/takeOut";
 
 const stateOf = connectionState(() => ({ denied: new Set<string>(), removals: 0 }));
 
@@ -37,6 +38,7 @@ export async function loseTrackers(conn: Connection, trackerIds: string[]): Prom
       state.removals++;
       updateAwaitingOwner(conn, trackerId);
       await forgetKey(conn.ctx, synced);
+      await finishOffers(conn.ctx);
       hasChanged = true;
     }
   }

@@ -5,18 +5,16 @@ import type { Entry } from "@/constants/model";
 import type { Identity, Session, Transaction } from "@/db/database";
 import { findRow } from "@/db/records";
 import { type EntryRow, entries, type PhotoRow } from "@/db/schema/records";
-import type { OfferedPhoto } from "@/db/schema/sync";
-import { addNotice, type Offered } from "@/db/sync/notices";
+import type { NoticeKind, OfferedEntry, OfferedPhoto } from "@/db/schema/sync";
+import { dropNotice, updateNotice } from "@/db/sync/notices";
 import {
+  countOffered,
   listEntriesToOffer,
   listPhotosToOffer,
   listPhotosWithFiles,
   type OfferScope,
 } from "@/db/sync/offers";
 import { listHeldPhotos, listReplacedRows } from "@/db/sync/replaced";
-import { findSyncedTracker, formerGenerations, formerKey } from "@/db/sync/syncedTrackers";
-import { removeTrackerRows } from "@/db/sync/wholeTrackers";
-import { findTracker } from "@/db/trackers";
 import { momentAt } from "@/utils/time";
 
 type PhotoFile = { [Name in keyof OfferedPhoto]: OfferedPhoto[Name] | null };
@@ -61,7 +59,7 @@ const bareEntry = ({ entryId: id, trackerId, updatedAt }: PhotoRow): Entry => ({
   loggedBy: null,
 });
 
-const isOffRelay = (row: EntryRow | PhotoRow) => row.dirty || row.relayNonce === null;
+export const isOffRelay = (row: EntryRow | PhotoRow) => row.dirty || row.relayNonce === null;
 
 /**
  * The entries and photos within `scope`, and all unsent photos. With `author`, also the entries that
@@ -72,12 +70,12 @@ export async function collectOffer(
   trackerId: string,
   scope: OfferScope,
   author?: Identity,
-): Promise<Offered[]> {
+): Promise<OfferedEntry[]> {
   const files = new Map(
     (await listPhotosWithFiles(session, trackerId)).map((row) => [row.id, row]),
   );
-  const offered = new Map<string, Offered>();
-  const offer = (entry: Entry, isUnsent: boolean): Offered => {
+  const offered = new Map<string, OfferedEntry>();
+  const offer = (entry: Entry, isUnsent: boolean): OfferedEntry => {
     const listed = filesOf(entry.photoIds.map((id) => files.get(id)));
     const one = { entry: plainEntry(entry), photos: listed, isUnsent };
     offered.set(entry.id, one);
@@ -103,11 +101,8 @@ export async function collectOffer(
   return [...offered.values()];
 }
 
-export const hasUnsentWork = async (session: Session, trackerId: string) =>
-  (await collectOffer(session, trackerId, "queued")).length > 0;
-
-async function collectReplaced(session: Session, trackerId: string): Promise<Offered[]> {
-  const offered: Offered[] = [];
+async function collectReplaced(session: Session, trackerId: string): Promise<OfferedEntry[]> {
+  const offered: OfferedEntry[] = [];
   for (const { id, kind, recordId, content } of await listReplacedRows(session, trackerId)) {
     if (kind !== "entry") continue;
     const entry = plainEntry({ ...content, id: recordId, trackerId } as Entry);
@@ -120,41 +115,24 @@ async function collectReplaced(session: Session, trackerId: string): Promise<Off
  * An entry with no content of its own is not offered if a replaced version already offers its
  * photos.
  */
-function isCoveredBy(replaced: Offered[], { entry, photos: files }: Offered) {
+function isCoveredBy(replaced: OfferedEntry[], { entry, photos: files }: OfferedEntry) {
   const isBare = entry.photoIds.length === 0 && entry.note === "" && dequal(entry.values, {});
   const isHeld = ({ localPath }: OfferedPhoto) =>
     replaced.some((version) => version.photos.some((held) => held.localPath === localPath));
   return isBare && files.length > 0 && files.every(isHeld);
 }
 
-/**
- * Takes someone else's tracker off this device. It offers back what is unsent, and all that the user
- * logged: a restore may have erased that or may yet, and only the relay could say otherwise.
- */
-export async function removeSharedTracker(
-  tx: Transaction,
-  trackerId: string,
-  why: "lostAccess" | "left" | "leftBehind",
-): Promise<void> {
-  const tracker = await findTracker(tx, trackerId);
-  const synced = await findSyncedTracker(tx, trackerId);
-  const replaced = await collectReplaced(tx, trackerId);
-  const own = await collectOffer(tx, trackerId, "queued", {
-    deviceId: tx.identity.deviceId,
-    userId: synced?.userId ?? null,
-  });
-  const offered = [...own.filter((one) => !isCoveredBy(replaced, one)), ...replaced];
-  if (tracker && (offered.length > 0 || why !== "left")) {
-    const people = tracker.ownerLabel ? [tracker.ownerLabel] : [];
-    await addNotice(tx, why, tracker, { people, offer: { tracker, offered } });
-  }
-  const trust = synced?.trust;
-  if (trust) {
-    const seen = Math.max(trust.generation, trust.rivalGeneration);
-    await formerGenerations.set(tx, {
-      ...(await formerGenerations.get(tx)),
-      [formerKey(trackerId, trust.ownerKey)]: seen,
-    });
-  }
-  await removeTrackerRows(tx, trackerId);
+/** For a tracker that is leaving the device: what `author` logged, and versions that lost a conflict. */
+export async function collectLastOffer(session: Session, trackerId: string, author?: Identity) {
+  const replaced = await collectReplaced(session, trackerId);
+  const own = await collectOffer(session, trackerId, "queued", author);
+  return [...own.filter((one) => !isCoveredBy(replaced, one)), ...replaced];
+}
+
+/** Ends a notice's work. With nothing on offer, it stays only if it has something else to tell. */
+export async function showOffer(tx: Transaction, id: string, kind: NoticeKind): Promise<void> {
+  const counts = await countOffered(tx, id);
+  if (counts.offeredCount > 0) await updateNotice(tx, id, { ...counts, kind, work: null });
+  else if (kind !== "lostAccess" && kind !== "leftBehind") await dropNotice(tx, id);
+  else await updateNotice(tx, id, { tracker: null, work: null });
 }

@@ -4,20 +4,13 @@ import type { Transaction } from "@/db/database";
 import { findRow } from "@/db/records";
 import { entries, photos } from "@/db/schema/records";
 import type { NoticeKind, OfferedEntry } from "@/db/schema/sync";
-import {
-  addNotice,
-  dropNotice,
-  listNotices,
-  type Notice,
-  unsentEntriesOf,
-} from "@/db/sync/notices";
-import { listOffered } from "@/db/sync/offers";
+import { listNotices, type Notice, startWork, updateNotice } from "@/db/sync/notices";
+import { listOffered, markOfferedUnsent, OFFER_SLICE, removeOffered } from "@/db/sync/offers";
 import { notePhoto } from "@/db/sync/photos";
-import { findSyncedTracker, updateSyncState } from "@/db/sync/syncedTrackers";
-import { findTrackerRow } from "@/db/trackers";
+import { updateSyncState } from "@/db/sync/syncedTrackers";
 import { type Connection, commit, readSyncedTracker } from "@/services/sync/engine/connection";
 import { isRefetching } from "@/services/sync/keys/membership";
-import { plainEntry } from "@/services/sync/recovery/offers";
+import { plainEntry, showOffer } from "@/services/sync/recovery/offers";
 
 const LOSSES: NoticeKind[] = ["lostAccess", "left", "leftBehind"];
 
@@ -42,26 +35,27 @@ async function returnToTracker(tx: Transaction, { entry, photos: files }: Offere
   return true;
 }
 
-async function replaceNotice(tx: Transaction, { id, trackerId }: Notice) {
-  const row = await findTrackerRow(tx, trackerId);
-  if (!row || !(await findSyncedTracker(tx, trackerId))) return;
-  const tracker = (await unsentEntriesOf(tx, id))?.tracker;
-  const offered = [];
-  for (const one of await listOffered(tx, id)) {
-    if (!(await returnToTracker(tx, one))) offered.push({ ...one, isUnsent: true });
-  }
-  await dropNotice(tx, id);
-  if (tracker && offered.length > 0) {
-    await addNotice(tx, "rejoined", tracker, { offer: { tracker, offered } });
-  }
+/** Only what the tracker does not have stays on offer. */
+export async function returnSlice(tx: Transaction, { id }: Notice, after: number): Promise<void> {
+  const offered = await listOffered(tx, id, after);
+  const returned = [];
+  for (const one of offered) if (await returnToTracker(tx, one)) returned.push(one);
+  await removeOffered(tx, returned);
+  await markOfferedUnsent(tx, offered);
+  const last = offered[OFFER_SLICE - 1];
+  if (last) await updateNotice(tx, id, { work: { type: "return", after: last.rowid } });
+  else await showOffer(tx, id, "rejoined");
 }
 
-/** For when a pull has reached the end. Only what the tracker does not have stays on offer. */
-export async function updateRejoinedNotices(conn: Connection): Promise<void> {
-  for (const notice of await conn.ctx.db.read(listNotices)) {
-    if (!LOSSES.includes(notice.kind)) continue;
-    const synced = await readSyncedTracker(conn, notice.trackerId);
-    if (synced?.pulled && !isRefetching(synced))
-      await commit(conn, (tx) => replaceNotice(tx, notice));
+/** For when a pull has reached the end. Returns whether it left work for `finishOffers`. */
+export async function startReturns(conn: Connection): Promise<boolean> {
+  let hasStarted = false;
+  for (const { id, kind, trackerId } of await conn.ctx.db.read(listNotices)) {
+    if (!LOSSES.includes(kind)) continue;
+    const synced = await readSyncedTracker(conn, trackerId);
+    if (!synced?.pulled || isRefetching(synced)) continue;
+    await commit(conn, (tx) => startWork(tx, id, { type: "return", after: 0 }));
+    hasStarted = true;
   }
+  return hasStarted;
 }

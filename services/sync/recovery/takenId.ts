@@ -4,7 +4,8 @@ import { requestPull } from "@/services/sync/engine/pullRequest";
 import { updateAwaitingOwner } from "@/services/sync/keys/awaitingOwner";
 import { forgetKey } from "@/services/sync/keys/keyring";
 import { bringTracker } from "@/services/sync/recovery/bringTracker";
-import { removeSharedTracker } from "@/services/sync/recovery/offers";
+import { finishOffers } from "@/services/sync/recovery/offerWork";
+import { removeSharedTracker } from "@/services/sync/recovery/takeOut";
 
 /**
  * Someone else has published the tracker's id, as a former member can after a restore. The owner's
@@ -16,10 +17,11 @@ export async function abandonTakenId(conn: Connection, trackerId: string): Promi
     const row = await findTrackerRow(tx, trackerId);
     if (row?.role !== "owner") await removeSharedTracker(tx, trackerId, "lostAccess");
     else if (!row.deleted) await bringTracker(tx, row, conn.master);
-    return !(await findTrackerRow(tx, trackerId));
+    return row?.role !== "owner" || !row.deleted;
   });
   if (!isGone) return;
   updateAwaitingOwner(conn, trackerId);
   requestPull(conn);
   if (synced) await forgetKey(conn.ctx, synced);
+  await finishOffers(conn.ctx);
 }

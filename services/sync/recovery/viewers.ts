@@ -1,43 +1,21 @@
 // A viewer cannot send anything. For their copy to match the others', the rows that only they hold
 // are taken out of the tracker and offered back to them.
 
-import type { Session, Transaction } from "@/db/database";
-import { addNotice } from "@/db/sync/notices";
-import type { OfferScope } from "@/db/sync/offers";
+import type { Session } from "@/db/database";
 import {
   findSyncedTracker,
   listSyncedTrackers,
   type SyncedTracker,
-  updateSyncState,
 } from "@/db/sync/syncedTrackers";
-import { dropUnsharedRows, hasUnsharedRows, withdrawEdits } from "@/db/sync/unshared";
+import { hasUnsharedRows } from "@/db/sync/unshared";
 import { findTracker } from "@/db/trackers";
 import { accountSetting } from "@/services/accountStore";
 import { type Connection, commit, readSyncedTrackers } from "@/services/sync/engine/connection";
 import type { SyncEngine } from "@/services/sync/engine/engine";
 import { differsFromOthers } from "@/services/sync/keys/membership";
-import { collectOffer } from "@/services/sync/recovery/offers";
-import { resendMissingAndGoLive, startRefetch } from "@/services/sync/recovery/refetch";
-
-async function offerBack(
-  tx: Transaction,
-  trackerId: string,
-  why: "madeViewer" | "matchedOthers",
-  scope: OfferScope,
-) {
-  const tracker = await findTracker(tx, trackerId);
-  const offered = await collectOffer(tx, trackerId, scope);
-  if (tracker && offered.length > 0) {
-    await addNotice(tx, why, tracker, { offer: { tracker, offered } });
-  }
-}
-
-/** For when the owner's statement makes the user a viewer. Re-encryption then brings each record. */
-export async function withdrawUnsent(tx: Transaction, trackerId: string): Promise<void> {
-  await offerBack(tx, trackerId, "madeViewer", "unsentEdits");
-  await withdrawEdits(tx, trackerId);
-  await updateSyncState(tx, trackerId, { hasUnshared: await hasUnsharedRows(tx, trackerId) });
-}
+import { finishOffers } from "@/services/sync/recovery/offerWork";
+import { resendMissingAndGoLive } from "@/services/sync/recovery/refetch";
+import { startTakingOut } from "@/services/sync/recovery/takeOut";
 
 /** Runs after a pull, since an editor or the owner may have sent the missing versions back. */
 export async function reviewUnshared(conn: Connection): Promise<void> {
@@ -68,12 +46,10 @@ export async function listTrackersThatDiffer(
  * Only the user may ask for this, since a restored relay looks just like one that lies.
  */
 export const matchOthers = (sync: SyncEngine, trackerId: string): Promise<void> =>
-  sync.changeSession((conn) =>
-    commit(conn, async (tx) => {
+  sync.changeSession(async (conn) => {
+    await commit(conn, async (tx) => {
       const synced = await findSyncedTracker(tx, trackerId);
-      if (!synced || !differsFromOthers(synced)) return;
-      await offerBack(tx, trackerId, "matchedOthers", "unshared");
-      await dropUnsharedRows(tx, trackerId);
-      await startRefetch(tx, synced, false);
-    }),
-  );
+      if (synced && differsFromOthers(synced)) await startTakingOut(tx, trackerId, "matchedOthers");
+    });
+    await finishOffers(conn.ctx);
+  });
