@@ -1,5 +1,5 @@
 import type { Session } from "@/db/database";
-import { entryCondition, listEntries } from "@/db/entries";
+import { entryClause, listEntries } from "@/db/entries";
 import type { EntryRow } from "@/db/schema/records";
 import type { StoredTracker } from "@/db/trackers";
 import { DAY, type Day, HOUR, MINUTE } from "@/utils/time";
@@ -19,11 +19,11 @@ export async function countEntriesByDay(
 ): Promise<Map<Day, DayCount[]>> {
   const counts = new Map<Day, DayCount[]>();
   for (const tracker of trackers) {
-    const { sql, params } = entryCondition(tracker, { days });
+    const { sql, params } = entryClause(tracker, { days });
     const start = days.from * DAY + tracker.dayStartHour * HOUR;
     const rows = await session.query(
       `select cast((occurredAt + utcOffset * ${MINUTE} - ?) / ${DAY} as integer) as day, count(*)
-       from entries where ${sql} group by day`,
+       from entries ${sql} group by day`,
       [start, ...params],
     );
     for (const [daysIn, count] of rows) {

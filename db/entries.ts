@@ -11,72 +11,92 @@ export interface Condition {
   params: SqlValue[];
 }
 
-interface EntryFilter {
+export interface EntryFilter {
   /**
    * Matches by each entry's local date where it was logged, with days beginning at the tracker's
    * day start.
    */
   days?: DayRange;
+  /** Instants, both included. */
+  since?: number;
+  until?: number;
   kind?: string;
+  /** It must not compare `occurredAt`: that is what `since` and `until` are for. */
   also?: Condition;
 }
 
-interface EntryPage extends EntryFilter {
+export interface EntryPage extends EntryFilter {
   limit?: number;
+  oldestFirst?: boolean;
   /** Continues after this entry. */
   after?: Pick<EntryRow, "id" | "occurredAt">;
 }
 
-type TrackerDays = Pick<Tracker, "id" | "dayStartHour">;
+export type TrackerDays = Pick<Tracker, "id" | "dayStartHour">;
 
 /** The JSON path of a field's value within `"values"`. */
 export const valuePath = (fieldId: string): string => `$.${JSON.stringify(fieldId)}`;
 
-/** Matches a tracker's live entries through the time or kind index. */
-export function entryCondition(tracker: TrackerDays, filter: EntryFilter): Condition {
-  const parts = ["trackerId = ? and deleted = 0"];
-  const params: SqlValue[] = [tracker.id];
-  if (filter.kind !== undefined) {
+/**
+ * What follows `from entries` to match a tracker's live entries. SQLite searches an index by one
+ * bound on each side and only filters by any others, so all limits on the time become one range.
+ */
+export function entryClause(tracker: TrackerDays, filter: EntryFilter): Condition {
+  const { kind, days, since = -Infinity, until = Infinity, also } = filter;
+  const { earliest, latest, wallFrom, wallBefore } = boundsOf(days ?? {}, tracker.dayStartHour);
+  const parts = ["trackerId = ? and deleted = 0 and occurredAt between ? and ?"];
+  const params: SqlValue[] = [tracker.id, Math.max(since, earliest), Math.min(until, latest)];
+  if (kind !== undefined) {
     parts.push("kind = ?");
-    params.push(filter.kind);
+    params.push(kind);
   }
-  if (filter.days) {
-    const { earliest, latest, wallFrom, wallBefore } = boundsOf(filter.days, tracker.dayStartHour);
+  if (days) {
     const wall = `occurredAt + utcOffset * ${MINUTE}`;
-    parts.push(`occurredAt between ? and ? and ${wall} >= ? and ${wall} < ?`);
-    params.push(earliest, latest, wallFrom, wallBefore);
+    parts.push(`${wall} >= ? and ${wall} < ?`);
+    params.push(wallFrom, wallBefore);
   }
-  if (filter.also) {
-    parts.push(`(${filter.also.sql})`);
-    params.push(...filter.also.params);
+  if (also) {
+    parts.push(`(${also.sql})`);
+    params.push(...also.params);
   }
-  return { sql: parts.join(" and "), params };
+  // Given a range, SQLite may choose the time index and go through the entries of every kind.
+  const index = kind === undefined ? "entries_by_time" : "entries_by_kind";
+  return { sql: `indexed by ${index} where ${parts.join(" and ")}`, params };
 }
 
-/** Newest first. Pages by position in the index, so a late page costs what the first does. */
+/** Pages by position in the index, so a late page costs what the first does. */
+export function pageClause(tracker: TrackerDays, page: EntryPage): Condition {
+  const { limit = -1, oldestFirst, after, since = -Infinity, until = Infinity } = page;
+  const [order, past] = oldestFirst ? ["asc", ">"] : ["desc", "<"];
+  const end = `order by occurredAt ${order}, rowid ${order} limit ?`;
+  if (!after) {
+    const { sql, params } = entryClause(tracker, page);
+    return { sql: `${sql} ${end}`, params: [...params, limit] };
+  }
+  const rest = oldestFirst
+    ? { since: Math.max(since, after.occurredAt) }
+    : { until: Math.min(until, after.occurredAt) };
+  const { sql, params } = entryClause(tracker, { ...page, ...rest });
+  const position = "(select rowid from entries where id = ? and trackerId = ?)";
+  return {
+    sql: `${sql} and (occurredAt != ? or rowid ${past} ${position}) ${end}`,
+    params: [...params, after.occurredAt, after.id, tracker.id, limit],
+  };
+}
+
+/** Newest first, unless asked otherwise. */
 export function listEntries(
   session: Session,
   tracker: TrackerDays,
-  { limit = -1, after, ...filter }: EntryPage = {},
+  page: EntryPage = {},
 ): Promise<EntryRow[]> {
-  const { sql, params } = entryCondition(tracker, filter);
-  // This goes first in the clause: given two upper bounds, SQLite uses the first to search the
-  // index.
-  const start = after
-    ? `occurredAt <= ? and (occurredAt < ? or rowid < (select rowid from entries where id = ? and trackerId = ?)) and`
-    : "";
-  const startParams = after ? [after.occurredAt, after.occurredAt, after.id, tracker.id] : [];
-  return selectRows(
-    session,
-    entries,
-    `where ${start} ${sql} order by occurredAt desc, rowid desc limit ?`,
-    [...startParams, ...params, limit],
-  );
+  const { sql, params } = pageClause(tracker, page);
+  return selectRows(session, entries, sql, params);
 }
 
 export async function countEntries(session: Session, tracker: TrackerDays, filter: EntryFilter) {
-  const { sql, params } = entryCondition(tracker, filter);
-  const [row] = await session.query(`select count(*) from entries where ${sql}`, params);
+  const { sql, params } = entryClause(tracker, filter);
+  const [row] = await session.query(`select count(*) from entries ${sql}`, params);
   return Number(row?.[0]);
 }
 
@@ -86,9 +106,9 @@ export async function recentValues(
   tracker: TrackerDays,
   { limit, ...filter }: EntryFilter & { limit: number },
 ): Promise<Values[]> {
-  const { sql, params } = entryCondition(tracker, filter);
+  const { sql, params } = entryClause(tracker, filter);
   const rows = await session.query(
-    `select "values" from entries where ${sql} and skipped = 0
+    `select "values" from entries ${sql} and skipped = 0
      order by occurredAt desc, rowid desc limit ?`,
     [...params, limit],
   );

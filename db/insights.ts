@@ -1,12 +1,8 @@
-import type { Entry, Tracker } from "@/constants/model";
-import { cellReader } from "@/db/cells";
+import type { Entry, Values } from "@/constants/model";
 import type { Session } from "@/db/database";
-import type { SqlValue } from "@/db/driver";
-import { entryCondition } from "@/db/entries";
-import { entries } from "@/db/schema/records";
-import { type Day, type DayRange, dayOf } from "@/utils/time";
-
-type TrackerDays = Pick<Tracker, "id" | "dayStartHour">;
+import { type Condition, type EntryPage, pageClause, type TrackerDays } from "@/db/entries";
+import { nextTurn } from "@/utils/nextTurn";
+import { type Day, dayOf } from "@/utils/time";
 
 /** The parts of an entry that figures need. Skipped doses are never listed. */
 export interface Logged
@@ -16,75 +12,93 @@ export interface Logged
   day: Day;
 }
 
-/**
- * Give days or instants, not both: with two bounds on one side, SQLite uses only the first to
- * search the index.
- */
-interface LoggedQuery {
-  kind?: string;
-  days?: DayRange;
-  /** Instants, both included. */
-  since?: number;
-  until?: number;
-  limit?: number;
-  oldestFirst?: boolean;
+interface LoggedQuery extends Omit<EntryPage, "after" | "also"> {
+  /** Unlike a single `kind`, these are picked out from among the entries of every kind. */
+  kinds?: readonly string[];
 }
 
-const readCells = cellReader("entries", [
-  entries.id,
-  entries.occurredAt,
-  entries.utcOffset,
-  entries.endedAt,
-  entries.kind,
-  entries.values,
-  { name: "rowid", columnType: "SQLiteInteger" },
-]);
 /** Rows per query. A quick-add waits for at most one such query. */
-export const LOGGED_PAGE = 1000;
+export const LOGGED_PAGE = 2000;
 
-function toLogged(tracker: TrackerDays, cells: SqlValue[]): Logged {
-  const entry = {
-    id: cells[0] as string,
-    occurredAt: cells[1] as number,
-    utcOffset: cells[2] as number,
-    endedAt: cells[3] as number | null,
-    kind: cells[4] as string | null,
-    values: JSON.parse(cells[5] as string),
-    day: 0,
-  };
-  entry.day = dayOf(entry, tracker.dayStartHour);
-  return entry;
+const counted = ({ kinds }: LoggedQuery): Condition => ({
+  sql: `skipped = 0 ${kinds ? `and kind in (${kinds.map(() => "?")})` : ""}`,
+  params: [...(kinds ?? [])],
+});
+
+const PLAIN_COLUMNS = ["id", "occurredAt", "utcOffset", "endedAt", "kind"];
+
+// Each column leaves SQLite as one JSON text. The values are JSON already, so they are only joined.
+const SELECT = `select ${PLAIN_COLUMNS.map((name) => `json_group_array(${name})`)}, group_concat("values")
+  from (select ${PLAIN_COLUMNS}, "values" from entries`;
+
+/** Parses only enough to tell where the page ends, and leaves the rest to `entries`. */
+async function readPage(session: Session, tracker: TrackerDays, { sql, params }: Condition) {
+  const [columns = []] = await session.query(`${SELECT} ${sql})`, params);
+  const column = <T>(index: number): T[] => JSON.parse(columns[index] as string);
+  const [ids, times] = [column<string>(0), column<number>(1)];
+  function entries(): Logged[] {
+    const [offsets, ends, kinds] = [column<number>(2), column<number>(3), column<string>(4)];
+    const allValues: Values[] = JSON.parse(`[${columns[5] ?? ""}]`);
+    return allValues.map((values, row) => {
+      const entry = {
+        id: ids[row] as string,
+        occurredAt: times[row] as number,
+        utcOffset: offsets[row] as number,
+        endedAt: ends[row] ?? null,
+        kind: kinds[row] ?? null,
+        values,
+        day: 0,
+      };
+      entry.day = dayOf(entry, tracker.dayStartHour);
+      return entry;
+    });
+  }
+  const last = { id: ids.at(-1) ?? "", occurredAt: times.at(-1) ?? 0 };
+  return { length: ids.length, last, entries };
 }
 
-/** Newest first, unless asked otherwise. Other work goes on between the pages of a long list. */
-export async function listLogged(
+/**
+ * Shows each entry to `visit`, newest first unless asked otherwise, and keeps none. Other work goes
+ * on between the pages of a long list.
+ */
+export async function visitLogged(
   session: Session,
   tracker: TrackerDays,
-  { since, until, limit = Infinity, oldestFirst, ...filter }: LoggedQuery,
-): Promise<Logged[]> {
-  const { sql, params } = entryCondition(tracker, filter);
-  const bounds = `${since === undefined ? "" : "and occurredAt >= ?"} ${until === undefined ? "" : "and occurredAt <= ?"}`;
-  const instants = [since, until].filter((bound) => bound !== undefined);
-  const [order, past] = oldestFirst ? ["asc", ">"] : ["desc", "<"];
-  const afterLast = `occurredAt ${past}= ? and (occurredAt ${past} ? or rowid ${past} ?) and `;
-  // Given two instants, SQLite would otherwise choose the time index and scan the entries of every
-  // kind.
-  const index = filter.kind === undefined ? "" : "indexed by entries_by_kind";
-  const logged: Logged[] = [];
-  let position: SqlValue[] = [];
-  for (;;) {
-    const rows = await readCells(
-      session,
-      `${index} where ${position.length > 0 ? afterLast : ""}${sql} ${bounds} and skipped = 0
-       order by occurredAt ${order}, rowid ${order} limit ?`,
-      [...position, ...params, ...instants, Math.min(LOGGED_PAGE, limit - logged.length)],
-    );
-    for (const cells of rows) logged.push(toLogged(tracker, cells));
-    const last = rows[LOGGED_PAGE - 1];
-    if (!last || logged.length >= limit) return logged;
-    position = [last[1], last[1], last[6]] as SqlValue[];
+  { limit: left = Infinity, ...query }: LoggedQuery,
+  visit: (entry: Logged) => void,
+): Promise<void> {
+  function read(after?: EntryPage["after"]) {
+    const next = { ...query, also: counted(query), after, limit: Math.min(LOGGED_PAGE, left) };
+    left -= next.limit;
+    return readPage(session, tracker, pageClause(tracker, next));
+  }
+  let page = await read();
+  function visitPage() {
+    for (const entry of page.entries()) visit(entry);
+  }
+  while (page.length === LOGGED_PAGE && left > 0) {
+    // SQLite has a thread of its own, where it reads the next page while this one is visited.
+    const reading = read(page.last);
+    const visiting = new Promise<void>(nextTurn).then(visitPage);
+    await Promise.allSettled([reading, visiting]);
+    await visiting;
+    page = await reading;
     await session.giveWay();
   }
+  visitPage();
+}
+
+export async function listLogged(session: Session, tracker: TrackerDays, query: LoggedQuery) {
+  const logged: Logged[] = [];
+  await visitLogged(session, tracker, query, (entry) => logged.push(entry));
+  return logged;
+}
+
+/** Counts no further than the query's limit. */
+export async function countLogged(session: Session, tracker: TrackerDays, query: LoggedQuery) {
+  const { sql, params } = pageClause(tracker, { ...query, also: counted(query) });
+  const [row] = await session.query(`select count(*) from (select 1 from entries ${sql})`, params);
+  return Number(row?.[0]);
 }
 
 /** The last entry of each of these kinds that is not in the future, newest first. */
@@ -93,15 +107,14 @@ export async function lastOfEachKind(
   tracker: TrackerDays,
   kinds: readonly string[],
 ): Promise<Logged[]> {
-  const rows = await readCells(
-    session,
-    `where rowid in (
+  const page = await readPage(session, tracker, {
+    sql: `where rowid in (
        select (select rowid from entries
          where trackerId = ? and deleted = 0 and kind = wanted.value and occurredAt <= ? and skipped = 0
          order by occurredAt desc, rowid desc limit 1)
        from json_each(?) as wanted)
      order by occurredAt desc, rowid desc`,
-    [tracker.id, session.now, JSON.stringify(kinds)],
-  );
-  return rows.map((cells) => toLogged(tracker, cells));
+    params: [tracker.id, session.now, JSON.stringify(kinds)],
+  });
+  return page.entries();
 }

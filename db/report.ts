@@ -1,6 +1,6 @@
 import type { Tracker } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { type Condition, entryCondition } from "@/db/entries";
+import { type Condition, entryClause } from "@/db/entries";
 import type { DayRange } from "@/utils/time";
 
 /** Which entries a table of a report lists. */
@@ -27,8 +27,8 @@ export async function countPhotos(
   tracker: Pick<Tracker, "id" | "dayStartHour">,
   listing: Listing,
 ): Promise<number> {
-  const { sql, params } = entryCondition(tracker, listing);
-  const query = `select total(json_array_length(photoIds)) from entries where ${sql}`;
+  const { sql, params } = entryClause(tracker, listing);
+  const query = `select total(json_array_length(photoIds)) from entries ${sql}`;
   const [row] = await session.query(query, params);
   return Number(row?.[0]);
 }

@@ -1,7 +1,7 @@
 import type { Values } from "@/constants/model";
 import type { Criterion } from "@/constants/schedule";
 import type { Session } from "@/db/database";
-import { type Condition, entryCondition, valuePath } from "@/db/entries";
+import { type EntryFilter, entryClause, valuePath } from "@/db/entries";
 import type { StoredTracker } from "@/db/trackers";
 
 /** Instants, both included. */
@@ -14,17 +14,14 @@ export interface Span {
  * Narrows a search to entries that may meet the criteria. SQLite ignores case only for ASCII, so
  * other characters match anything here, and the caller must check each result.
  */
-export function mayMatch(criteria: readonly Criterion[], { from, to }: Span): Condition {
+export function mayMatch(criteria: readonly Criterion[], { from, to }: Span): EntryFilter {
   const like = `json_extract("values", ?) like ?`;
   const pattern = (value: string) => ` ${value.normalize("NFC")} `.replace(/[^a-z0-9]+/gi, "%");
   const tests = criteria.map(({ anyOf }) => `(${anyOf.map(() => like).join(" or ") || "0"})`);
   const params = criteria.flatMap(({ fieldId, anyOf }) =>
     anyOf.flatMap((value) => [valuePath(fieldId), pattern(value)]),
   );
-  return {
-    sql: ["occurredAt between ? and ?", ...tests].join(" and "),
-    params: [from, to, ...params],
-  };
+  return { since: from, until: to, also: { sql: tests.join(" and ") || "1", params } };
 }
 
 /** The latest number that a field holds within a span, or with `asc` the earliest. */
@@ -35,13 +32,13 @@ export async function readingWithin(
   { from, to }: Span,
   order: "asc" | "desc" = "desc",
 ): Promise<number | null> {
-  const { sql, params } = entryCondition(tracker, {});
+  const { sql, params } = entryClause(tracker, { since: from, until: to });
   const path = valuePath(fieldId);
   const [row] = await session.query(
     `select json_extract("values", ?) from entries
-     where ${sql} and occurredAt between ? and ? and json_type("values", ?) in ('integer', 'real')
+     ${sql} and json_type("values", ?) in ('integer', 'real')
      order by occurredAt ${order}, rowid ${order} limit 1`,
-    [path, ...params, from, to, path],
+    [path, ...params, path],
   );
   return row ? Number(row[0]) : null;
 }
@@ -59,14 +56,14 @@ export async function latestOfEach(
   tracker: StoredTracker,
   { kind, fieldIds, span, withoutSkipped }: Grouping,
 ) {
-  const { sql, params } = entryCondition(tracker, { kind });
+  const { sql, params } = entryClause(tracker, { kind, since: span.from, until: span.to });
   const groups = fieldIds.map(() => `json_extract("values", ?)`).join(", ") || "trackerId";
   // In a query with max(), SQLite takes the other columns from the row that holds the maximum.
   const rows = await session.query(
     `select max(occurredAt), id, utcOffset, skipped, loggedBy, "values" from entries
-     where ${sql} and occurredAt between ? and ? ${withoutSkipped ? "and skipped = 0" : ""}
+     ${sql} ${withoutSkipped ? "and skipped = 0" : ""}
      group by ${groups} order by 1 desc`,
-    [...params, span.from, span.to, ...fieldIds.map(valuePath)],
+    [...params, ...fieldIds.map(valuePath)],
   );
   return rows.map(([occurredAt, id, utcOffset, skipped, loggedBy, values]) => ({
     id: String(id),
@@ -82,12 +79,11 @@ export async function latestOfEach(
 export async function countByValues(
   session: Session,
   tracker: StoredTracker,
-  kind: string | undefined,
-  also: Condition,
+  filter: EntryFilter,
 ): Promise<{ values: Values; count: number }[]> {
-  const { sql, params } = entryCondition(tracker, { kind, also });
+  const { sql, params } = entryClause(tracker, filter);
   const rows = await session.query(
-    `select "values", count(*) from entries where ${sql} and skipped = 0 group by 1`,
+    `select "values", count(*) from entries ${sql} and skipped = 0 group by 1`,
     params,
   );
   return rows.map(([values, count]) => ({

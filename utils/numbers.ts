@@ -37,6 +37,15 @@ export const numberToTyped = (value: number, decimalMark: DecimalMark): string =
     .toLocaleString("en-US", { useGrouping: false, maximumSignificantDigits: 15 })
     .replace(".", decimalMark);
 
+/** Rounds to so many significant digits. */
+export function toDigits(value: number, digits: 12 | 13): number {
+  // `toPrecision` is slow, and nearly every value is a short decimal plus a conversion's noise.
+  const short = Math.round(value * 1e4) / 1e4;
+  const size = Math.abs(value);
+  const isShort = size < 1e8 && Math.abs(value - short) < size * 1e-14;
+  return isShort ? short : Number(value.toPrecision(digits));
+}
+
 /** Halves round away from zero, as they read in decimal: 1.005 gives 1.01. Never gives -0. */
 export function roundTo(value: number, decimals: number): number {
   const scaled = Math.abs(value) * 10 ** decimals;
@@ -59,7 +68,7 @@ export const sum = (values: readonly number[]): number =>
 
 /** The value that a `share` of them lie below, between neighbours if need be. Null for none. */
 export function percentile(values: readonly number[], share: number): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = new Float64Array(values).sort();
   const place = (sorted.length - 1) * share;
   const [below, above] = [sorted[Math.floor(place)], sorted[Math.ceil(place)]];
   return below === undefined || above === undefined ? null : below + (above - below) * (place % 1);

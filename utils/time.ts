@@ -34,6 +34,10 @@ export const isSameMinute = (a: number, b: number): boolean =>
 export const wallClock = ({ occurredAt, utcOffset }: Moment): number =>
   occurredAt + utcOffset * MINUTE;
 
+/** From 0 to 23. */
+export const clockHour = (moment: Moment): number =>
+  Math.floor(wallClock(moment) / HOUR) - 24 * dayOf(moment);
+
 export const dayOf = (moment: Moment, dayStartHour = 0): Day =>
   Math.floor((wallClock(moment) - dayStartHour * HOUR) / DAY);
 

@@ -1,7 +1,8 @@
 // The sections that any tracker gets from its fields, a template's included.
 
 import type { Field } from "@/constants/model";
-import type { Logged } from "@/db/insights";
+import { choiceCounter } from "@/services/insights/choices";
+import { createGroups } from "@/services/insights/groups";
 import type { Figure, Phrase, Plot, Section } from "@/services/insights/model";
 import { averageNote, emptyNote, sharesNote } from "@/services/insights/notes";
 import type { Period } from "@/services/insights/periods";
@@ -18,34 +19,30 @@ import {
 } from "@/services/insights/phrases";
 import {
   addsUp,
-  entriesAsked,
   type FieldInKind,
+  type Finish,
   isReading,
   kindLabel,
   kindLook,
   type Scope,
 } from "@/services/insights/scope";
 import {
-  countsOf,
   type Datum,
   dailyAverages,
-  dataOf,
-  groupBy,
-  highestOf,
-  lowestOf,
-  meanOf,
   plotOf,
   sharesOf,
+  shownNumber,
   totalOf,
 } from "@/services/insights/series";
+import { Tally } from "@/services/insights/tally";
 import {
   faceOf,
+  isShown,
   kindFieldOf,
   optionLabel,
   ratingRange,
   ratingSteps,
 } from "@/services/trackers/fields";
-import { foldText } from "@/utils/text";
 
 type Content = Pick<Section, "figures" | "chart" | "note">;
 
@@ -70,16 +67,16 @@ export function totalsContent(
   };
 }
 
-/** `data` is oldest first. */
-export function readingsContent(period: Period, field: Field, data: Datum[]): Content {
+export function readingsContent(period: Period, field: Field, readings: Tally): Content {
+  const { data, count } = readings;
   const measure = measureOf(field);
-  const stat = (value: number | null) => maybeAmount(measure, data.length > 1 ? value : null);
+  const stat = (value: number | null) => maybeAmount(measure, count > 1 ? value : null);
   return {
     figures: known([
-      figure("latest", maybeAmount(measure, data.at(-1)?.value ?? null)),
-      figure("average", stat(meanOf(data))),
-      figure("lowest", stat(lowestOf(data))),
-      figure("highest", stat(highestOf(data))),
+      figure("latest", maybeAmount(measure, readings.latest)),
+      figure("average", stat(readings.mean)),
+      figure("lowest", stat(readings.lowest)),
+      figure("highest", stat(readings.highest)),
     ]),
     chart: plotOf(period, {
       type: "line",
@@ -91,73 +88,85 @@ export function readingsContent(period: Period, field: Field, data: Datum[]): Co
         ? Object.fromEntries(ratingSteps(field).map((step) => [step, faceOf(field, step)?.icon]))
         : undefined,
     }),
-    note: sayCount(`notes.readings.${period.step}`, data.length),
+    note: sayCount(`notes.readings.${period.step}`, count),
   };
 }
 
-/** How often each option, or each text however it was capitalised, was logged. */
-export function choiceShares(entries: readonly Logged[], field: Field) {
-  const chosen = entries.flatMap(({ values }) => values[field.id] ?? []).map(String);
-  const isText = field.type === "text";
-  const isKind = field.type === "select" && !field.showWhen;
-  const parts = [...groupBy(chosen, isText ? foldText : String).values()].map((group) => {
-    const last = group.at(-1) ?? "";
-    const look = isKind ? { field, option: last } : undefined;
-    return { label: isText ? last : optionLabel(field, last), value: group.length, look };
+/** Gathers a field's values from the entries whose editor asked for it, filled in or not. */
+function gatherField(scope: Scope, { field, kind }: FieldInKind) {
+  const { fields } = scope.tracker;
+  const kindField = kindFieldOf(fields);
+  const dependsOnMore = field.showWhen && field.showWhen.fieldId !== kindField?.id;
+  const isNumeric = addsUp(field) || isReading(field);
+  const isSplitByKind = kindField && kind === null && addsUp(field);
+  const gathered = {
+    asked: 0,
+    filled: 0,
+    numbers: new Tally(),
+    choices: choiceCounter(field),
+    byKind: createGroups<string | null, Tally>(() => new Tally()),
+  };
+  scope.onEach(kind, (entry) => {
+    const value = entry.values[field.id];
+    const ofItsKind = isSplitByKind ? gathered.byKind.of(entry.kind) : null;
+    if (value === undefined) {
+      if (!dependsOnMore || isShown(fields, field, entry.values)) gathered.asked++;
+      return;
+    }
+    gathered.asked++;
+    gathered.filled++;
+    if (isNumeric) {
+      const number = shownNumber(entry, field);
+      gathered.numbers.add(entry.day, number);
+      ofItsKind?.add(entry.day, number);
+    } else if (field.type === "boolean") gathered.numbers.add(entry.day, value === true ? 1 : null);
+    else gathered.choices.add(entry);
   });
-  return sharesOf(COUNT, parts, { whole: entries.length });
+  return gathered;
 }
+
+type Gathered = ReturnType<typeof gatherField>;
 
 function contentOf(
   { tracker, period }: Scope,
-  subject: FieldInKind,
-  entries: Logged[],
-): Content | null {
-  const { field, label, kind } = subject;
-  const filled = entries.filter(({ values }) => field.id in values).length;
-  const empty = emptyNote(field, entries.length, filled);
+  { field, label, kind }: FieldInKind,
+  { asked, filled, numbers, choices }: Gathered,
+): Content {
+  const empty = emptyNote(field, asked, filled);
   if (addsUp(field)) {
-    const { figures, chart, note } = totalsContent(
-      period,
-      label,
-      measureOf(field),
-      dataOf(entries, field),
-    );
-    const count: Figure = figure("entries", amountOf(COUNT, entries.length));
+    const { figures, chart, note } = totalsContent(period, label, measureOf(field), numbers.data);
+    const count: Figure = figure("entries", amountOf(COUNT, asked));
     return { figures: [...figures, count], chart, note: sentences(note, empty) };
   }
   if (isReading(field)) {
-    const content = readingsContent(period, field, dataOf(entries, field));
+    const content = readingsContent(period, field, numbers);
     return { ...content, note: sentences(content.note, empty) };
   }
   if (field.type === "boolean") {
-    const ticked = entries.filter(({ values }) => values[field.id] === true);
-    const content = totalsContent(period, label, COUNT, countsOf(ticked));
+    const content = totalsContent(period, label, COUNT, numbers.data);
     return { ...content, note: sentences(say("notes.yesOnly"), content.note) };
   }
-  if (field.type === "datetime") return null;
   const note = sentences(
-    sharesNote(entries.length, kindLabel(tracker, kind)),
+    sharesNote(asked, kindLabel(tracker, kind)),
     field.type === "multiselect" && say("notes.several"),
     empty,
   );
-  return { figures: [], chart: choiceShares(entries, field), note };
+  return { figures: [], chart: choices.shares(asked), note };
 }
 
 /** A total that belongs to every kind, such as an expense's amount, divided among them. */
-function byKindContent({ tracker }: Scope, { field, kind }: FieldInKind, entries: Logged[]) {
+function byKindContent({ tracker }: Scope, field: Field, { byKind }: Gathered) {
   const kindField = kindFieldOf(tracker.fields);
-  if (!kindField || kind !== null || !addsUp(field)) return null;
-  const parts = [...groupBy(entries, (entry) => entry.kind)].flatMap(([name, group]) => {
-    const value = totalOf(dataOf(group, field));
-    return value === null
+  if (!kindField) return null;
+  const parts = [...byKind.all].flatMap(([name, { total: value }]) =>
+    value === null
       ? []
       : {
           label: name === null ? say("others") : optionLabel(kindField, name),
           value,
           look: kindLook(tracker, name),
-        };
-  });
+        },
+  );
   const title = say("sections.by", { what: field.label, choice: kindField.label });
   return parts.length > 1
     ? { title, chart: sharesOf(measureOf(field), parts), note: say("notes.sharesOfTotal") }
@@ -165,17 +174,16 @@ function byKindContent({ tracker }: Scope, { field, kind }: FieldInKind, entries
 }
 
 /** The cards for a field within a kind. None if nothing was logged for it in the period. */
-export function fieldSections(
-  scope: Scope,
-  subject: FieldInKind,
-  topic: Section["topic"],
-): Section[] {
-  const entries = entriesAsked(scope.tracker.fields, scope.entries, subject);
-  const content = contentOf(scope, subject, entries);
-  if (!content?.chart) return [];
-  const look = kindLook(scope.tracker, subject.kind);
-  const sections: Section[] = [{ id: subject.id, topic, title: subject.label, look, ...content }];
-  const byKind = byKindContent(scope, subject, entries);
-  if (byKind?.chart) sections.push({ id: `${subject.id}.byKind`, topic, figures: [], ...byKind });
-  return sections;
+export function fieldSections(scope: Scope, subject: FieldInKind, topic: Section["topic"]): Finish {
+  if (subject.field.type === "datetime") return () => [];
+  const gathered = gatherField(scope, subject);
+  return () => {
+    const content = contentOf(scope, subject, gathered);
+    if (!content.chart) return [];
+    const look = kindLook(scope.tracker, subject.kind);
+    const sections: Section[] = [{ id: subject.id, topic, title: subject.label, look, ...content }];
+    const byKind = byKindContent(scope, subject.field, gathered);
+    if (byKind?.chart) sections.push({ id: `${subject.id}.byKind`, topic, figures: [], ...byKind });
+    return sections;
+  };
 }

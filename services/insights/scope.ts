@@ -2,31 +2,21 @@ import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
 import type { Look, Section } from "@/services/insights/model";
+import type { Pass } from "@/services/insights/pass";
 import type { Period } from "@/services/insights/periods";
-import { kindFieldOf, kindsOf, optionLabel, shownFields } from "@/services/trackers/fields";
+import { kindFieldOf, kindsOf, optionLabel } from "@/services/trackers/fields";
 
 /** What the sections of the Insights screen are worked out from. */
-export interface Scope {
+export interface Scope extends Pass {
   session: Session;
   tracker: TrackerWithFields;
   period: Period;
-  /** The period's entries, oldest first. */
-  entries: Logged[];
-  /** Awaited between passes over the entries, so that a tap and its save wait for one at most. */
-  pause(): Promise<void>;
 }
 
 type Found = Section | Section[] | null | undefined | false;
 
-/** The sections that the steps give, with a pause before each. */
-export async function stepByStep({ pause }: Scope, steps: (() => Found | Promise<Found>)[]) {
-  const sections: Section[] = [];
-  for (const step of steps) {
-    await pause();
-    sections.push(...[(await step()) || []].flat());
-  }
-  return sections;
-}
+/** Makes cards from what was gathered. It is called once, after the period's entries have gone by. */
+export type Finish = () => Found | Promise<Found>;
 
 export function kindLabel({ fields }: TrackerWithFields, kind: string | null): string {
   const kindField = kindFieldOf(fields);
@@ -36,6 +26,12 @@ export function kindLabel({ fields }: TrackerWithFields, kind: string | null): s
 export function kindLook({ fields }: TrackerWithFields, kind: string | null): Look | undefined {
   const field = kindFieldOf(fields);
   return field && kind !== null ? { field, option: kind } : undefined;
+}
+
+/** Gives cards the look of the kind that they are about. */
+export function aboutKind({ tracker }: Scope, kind: string, finish: Finish): Finish {
+  const look = kindLook(tracker, kind);
+  return async () => [(await finish()) || []].flat().map((section) => ({ ...section, look }));
 }
 
 /**
@@ -67,20 +63,6 @@ export function fieldsInKinds(tracker: TrackerWithFields): FieldInKind[] {
         };
       });
     });
-}
-
-/** The entries whose editor asked for the field, whether or not it was filled in. */
-export function entriesAsked(
-  fields: readonly Field[],
-  entries: readonly Logged[],
-  { field, kind }: FieldInKind,
-): Logged[] {
-  const ofItsKind = entries.filter((entry) => kind === null || entry.kind === kind);
-  const dependsOnMore = field.showWhen && field.showWhen.fieldId !== kindFieldOf(fields)?.id;
-  if (!dependsOnMore) return ofItsKind;
-  return ofItsKind.filter(
-    ({ values }) => field.id in values || shownFields(fields, values).includes(field),
-  );
 }
 
 /** The entries that have a value for the field. */

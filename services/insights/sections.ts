@@ -1,15 +1,12 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { listLogged } from "@/db/insights";
-import {
-  choiceShares,
-  fieldSections,
-  keptWhenEmpty,
-  totalsContent,
-} from "@/services/insights/fieldSections";
+import { listLogged, visitLogged } from "@/db/insights";
+import { choiceCounter } from "@/services/insights/choices";
+import { fieldSections, keptWhenEmpty, totalsContent } from "@/services/insights/fieldSections";
 import type { Section, Span, Topic } from "@/services/insights/model";
 import { moodFieldOf } from "@/services/insights/monthDays";
 import { sharesNote } from "@/services/insights/notes";
+import { createPass, tallyOf } from "@/services/insights/pass";
 import {
   fittedPeriod,
   type Period,
@@ -19,8 +16,12 @@ import {
 } from "@/services/insights/periods";
 import { COUNT, present, say } from "@/services/insights/phrases";
 import { sinceEachKind } from "@/services/insights/recent";
-import { type FieldInKind, fieldsInKinds, type Scope, stepByStep } from "@/services/insights/scope";
-import { countsOf } from "@/services/insights/series";
+import {
+  type FieldInKind,
+  type Finish,
+  fieldsInKinds,
+  type Scope,
+} from "@/services/insights/scope";
 import { medicineFields } from "@/services/medicines/fields";
 import { templateOf } from "@/services/templates/registry";
 import type { TemplateInsights } from "@/services/templates/template";
@@ -45,57 +46,74 @@ function topicOf(rules: TemplateInsights, kind: string | null | undefined): Topi
   return (kind && Object.hasOwn(rules.topicOfKind, kind) && rules.topicOfKind[kind]) || "more";
 }
 
-async function overviewSections({ session, tracker, period, entries }: Scope): Promise<Section[]> {
+function overviewSections(scope: Scope): Finish {
+  const { session, tracker, period } = scope;
   const kindField = kindFieldOf(tracker.fields);
-  const rows = await sinceEachKind(session, tracker, kindField?.options ?? []);
-  const withKind = entries.filter(({ kind }) => kind !== null);
-  const kinds = kindField && choiceShares(withKind, kindField);
-  const title = say("sections.entries");
-  const overview = { topic: "overview" as const, figures: [] };
-  return present<Section>([
-    rows.length > 0 && {
-      ...overview,
-      id: "since",
-      title: say("sections.since"),
-      chart: { type: "list", rows },
-      note: say("notes.lastLogged"),
-    },
-    keptWhenEmpty({
-      ...overview,
-      id: "entries",
-      title,
-      ...totalsContent(period, title, COUNT, countsOf(entries)),
-    }),
-    kinds && {
-      ...overview,
-      id: "kinds",
-      title: kindField.label,
-      chart: kinds,
-      note: sharesNote(withKind.length),
-    },
-  ]);
+  const logged = tallyOf(scope, null);
+  const choices = kindField && choiceCounter(kindField);
+  let withKind = 0;
+  scope.onEach(null, (entry) => {
+    if (entry.kind === null) return;
+    withKind++;
+    choices?.add(entry);
+  });
+  return async () => {
+    const rows = await sinceEachKind(session, tracker, kindField?.options ?? []);
+    const kinds = choices?.shares(withKind);
+    const title = say("sections.entries");
+    const overview = { topic: "overview" as const, figures: [] };
+    return present<Section>([
+      rows.length > 0 && {
+        ...overview,
+        id: "since",
+        title: say("sections.since"),
+        chart: { type: "list", rows },
+        note: say("notes.lastLogged"),
+      },
+      keptWhenEmpty({
+        ...overview,
+        id: "entries",
+        title,
+        ...totalsContent(period, title, COUNT, logged.data),
+      }),
+      kindField &&
+        kinds && {
+          ...overview,
+          id: "kinds",
+          title: kindField.label,
+          chart: kinds,
+          note: sharesNote(withKind),
+        },
+    ]);
+  };
 }
 
 /** Every card of the Insights screen for a period, tab by tab. */
 export async function loadSections(session: Session, tracker: TrackerWithFields, period: Period) {
   const rules = rulesOf(tracker);
-  const entries = await listLogged(session, tracker, { days: period, oldestFirst: true });
-  const pace = createPace();
-  async function pause() {
-    await pace();
-    await session.giveWay();
-  }
-  const scope: Scope = { session, tracker, period, entries, pause };
+  const pass = createPass();
+  const scope: Scope = { session, tracker, period, onEach: pass.onEach };
   // The template still covers a field that the user has changed to show for every kind.
   const isReplaced = ({ id, kind }: FieldInKind) =>
     rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
-  const sections = await stepByStep(scope, [
-    () => rules.sections(scope),
+  const finishes = [
+    ...(await rules.sections(scope)),
     ...fieldsInKinds(tracker)
       .filter((subject) => !isReplaced(subject))
-      .map((subject) => () => fieldSections(scope, subject, topicOf(rules, subject.kind))),
-    () => overviewSections(scope),
-  ]);
+      .map((subject) => fieldSections(scope, subject, topicOf(rules, subject.kind))),
+    overviewSections(scope),
+  ];
+  await visitLogged(session, tracker, { days: period, oldestFirst: true }, pass.add);
+  pass.end();
+
+  const pace = createPace();
+  const sections: Section[] = [];
+  for (const finish of finishes) {
+    // A tap and its save wait for one card at most.
+    await pace();
+    await session.giveWay();
+    sections.push(...[(await finish()) || []].flat());
+  }
   return [...rules.topics, "more"].flatMap((tab) => sections.filter(({ topic }) => topic === tab));
 }
 

@@ -1,16 +1,17 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import type { Look, Measure, Phrase, Plot, Shares } from "@/services/insights/model";
+import type { Look, Measure, Phrase, Plot, Shares, Span } from "@/services/insights/model";
 import { isWithin, type Period, spansOf } from "@/services/insights/periods";
 import { amountOf, say } from "@/services/insights/phrases";
 import { fromBase } from "@/services/trackers/units";
-import { median, sum } from "@/utils/numbers";
+import { median, sum, toDigits } from "@/utils/numbers";
 import type { Day } from "@/utils/time";
 
+/** One value, or the total of a day's values. */
 export interface Datum {
   day: Day;
   value: number;
-  /** Its weight in a mean; 1 if not given. */
+  /** What a total is divided by to give its mean; 1 if not given. */
   weight?: number;
 }
 
@@ -20,15 +21,29 @@ export function storedNumber({ values }: Pick<Logged, "values">, field?: Field):
   return typeof value === "number" && Number.isFinite(value) ? value : null;
 }
 
-/** A field's numbers in its shown unit, from the entries that have one. */
+/** The number in the field's shown unit. */
+export function shownNumber(entry: Pick<Logged, "values">, field?: Field): number | null {
+  const value = storedNumber(entry, field);
+  return field && value !== null ? fromBase(value, field.unit) : null;
+}
+
+/** A field's shown numbers, from the entries that have one. */
 export function dataOf(entries: readonly Logged[], field: Field | undefined): Datum[] {
   const data: Datum[] = [];
   for (const entry of entries) {
-    const value = storedNumber(entry, field);
-    if (field && value !== null) data.push({ day: entry.day, value: fromBase(value, field.unit) });
+    const value = shownNumber(entry, field);
+    if (value !== null) data.push({ day: entry.day, value });
   }
   return data;
 }
+
+/** A text field's value, or nothing. */
+export const textOf = ({ values }: Logged, field: Field): string =>
+  String(values[field.id] ?? "").trim();
+
+/** A copy, oldest first. */
+export const byTime = (entries: readonly Logged[]): Logged[] =>
+  [...entries].sort((a, b) => a.occurredAt - b.occurredAt);
 
 export const countsOf = (entries: readonly Logged[]): Datum[] =>
   entries.map(({ day }) => ({ day, value: 1 }));
@@ -51,23 +66,29 @@ export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): M
 export const ratio = (top: number | null, bottom: number | null): number | null =>
   top !== null && bottom !== null && bottom > 0 ? top / bottom : null;
 
-export const totalOf = (data: readonly Datum[]): number | null =>
-  data.length > 0 ? sum(data.map(({ value }) => value)) : null;
+export function totalOf(data: readonly Datum[]): number | null {
+  let total = 0;
+  for (const { value } of data) total += value;
+  return data.length > 0 ? total : null;
+}
+
+export function weightOf(data: readonly Datum[]): number {
+  let total = 0;
+  for (const { weight = 1 } of data) total += weight;
+  return total;
+}
 
 export const meanOf = (data: readonly Datum[]): number | null =>
-  ratio(
-    sum(data.map(({ value, weight = 1 }) => value * weight)),
-    sum(data.map(({ weight = 1 }) => weight)),
-  );
+  ratio(totalOf(data), weightOf(data));
+
+export const dataWithin = <T extends { day: Day }>(span: Span, data: readonly T[]): T[] =>
+  data.filter(({ day }) => isWithin(span, day));
 
 export const medianOf = (data: readonly Datum[]): number | null =>
   median(data.map(({ value }) => value));
 
 export const highestOf = (data: readonly Pick<Datum, "value">[]): number | null =>
   data.length > 0 ? data.reduce((most, { value }) => Math.max(most, value), -Infinity) : null;
-
-export const lowestOf = (data: readonly Datum[]): number | null =>
-  data.length > 0 ? data.reduce((least, { value }) => Math.min(least, value), Infinity) : null;
 
 /** The days on which any series was logged. Today is not over, so it counts only if it is the only one. */
 export function averagedDays(series: readonly Datum[][], today: Day): Set<Day> {
@@ -98,6 +119,18 @@ interface PlotSettings extends Pick<Plot, "type" | "measure" | "scale" | "icons"
   series: Series[];
 }
 
+/** Data are nearly in order, so each datum's span is looked for from the last one's. */
+function splitBySpan(spans: readonly Span[], data: readonly Datum[]): Datum[][] {
+  const parts = spans.map((): Datum[] => []);
+  let at = 0;
+  for (const datum of data) {
+    while (datum.day > (spans[at]?.to ?? Infinity)) at++;
+    while (datum.day < (spans[at]?.from ?? -Infinity)) at--;
+    parts[at]?.push(datum);
+  }
+  return parts;
+}
+
 /** Null when nothing was logged in the period. */
 export function plotOf(period: Period, { fold, series, ...settings }: PlotSettings): Plot | null {
   const drawn = series
@@ -105,15 +138,14 @@ export function plotOf(period: Period, { fold, series, ...settings }: PlotSettin
       label,
       look,
       place,
-      data: data.filter(({ day }) => isWithin(period, day)),
+      data: dataWithin(period, data),
     }))
     .filter(({ data }) => data.length > 0);
   if (drawn.length === 0) return null;
-  const byDay = drawn.map(({ data }) => groupBy(data, ({ day }) => day));
   const spans = spansOf(period);
-  const points = spans.map((span) => {
-    const days = Array.from({ length: span.to - span.from + 1 }, (_, index) => span.from + index);
-    const parts = byDay.map((groups) => days.flatMap((day) => groups.get(day) ?? []));
+  const bySpan = drawn.map(({ data }) => splitBySpan(spans, data));
+  const points = spans.map((span, at) => {
+    const parts = bySpan.map((split) => split[at] ?? []);
     if (fold === "perDay") return { ...span, values: dailyAverages(parts, period.today) };
     return { ...span, values: parts.map(FOLDS[fold]) };
   });
@@ -132,12 +164,23 @@ export function plotOf(period: Period, { fold, series, ...settings }: PlotSettin
 
 const MOST_POINTS = 120;
 
+/** Null is a gap in the line. */
+export interface LinePoint {
+  day: Day;
+  value: number | null;
+}
+
+/** Collects points for `lineThrough`, until there are too many for it. */
+export function addPoint(points: LinePoint[], day: Day, value: number | null): void {
+  if (points.length <= MOST_POINTS) points.push({ day, value });
+}
+
 /** A point for each value, oldest first, or null if there are none or too many to tell apart. */
 export function lineThrough(
   span: Pick<Period, "from" | "to">,
   measure: Measure,
   label: Phrase,
-  data: readonly { day: Day; value: number | null }[],
+  data: readonly LinePoint[],
 ): Plot | null {
   if (data.length > MOST_POINTS || data.every(({ value }) => value === null)) return null;
   const points = data.map(({ day, value }) => ({ from: day, to: day, values: [value] }));
@@ -174,5 +217,4 @@ export function sharesOf(
 }
 
 /** Without the noise that converting and adding leave in the last digits. */
-export const withoutNoise = (value: number | null) =>
-  value === null ? null : Number(value.toPrecision(12));
+export const withoutNoise = (value: number | null) => (value === null ? null : toDigits(value, 12));

@@ -47,7 +47,7 @@ export async function findLogged(
 ): Promise<Logged[]> {
   const isMatch = ({ values }: Pick<Entry, "values">) => matches(tracker.fields, match, values);
   const { kinds, others } = splitByKind(tracker, match);
-  const filter = { also: mayMatch(others, span), limit: Number.isFinite(limit) ? PAGE : -1 };
+  const filter = { ...mayMatch(others, span), limit: Number.isFinite(limit) ? PAGE : -1 };
 
   const found = (await listRunning(session, tracker)).filter(isMatch);
   for (const kind of kinds) {
@@ -72,7 +72,7 @@ export async function countLoggedValues(
   const { kinds, others } = splitByKind(tracker, match);
   const tallies = [];
   for (const kind of kinds) {
-    tallies.push(...(await countByValues(session, tracker, kind, mayMatch(others, span))));
+    tallies.push(...(await countByValues(session, tracker, { kind, ...mayMatch(others, span) })));
   }
   return tallies.filter(({ values }) => matches(tracker.fields, match, values));
 }

@@ -2,9 +2,9 @@
 
 import type { Entry, Field, TrackerWithFields, Values } from "@/constants/model";
 import type { Session } from "@/db/database";
-import type { Figure, Phrase, Section, Topic } from "@/services/insights/model";
+import type { Figure, Phrase, Topic } from "@/services/insights/model";
 import type { Range } from "@/services/insights/periods";
-import type { Scope } from "@/services/insights/scope";
+import type { Finish, Scope } from "@/services/insights/scope";
 import type { TemplateRows } from "@/services/logging/templateRows";
 import type { TemplateReport } from "@/services/report/model";
 import type { TemplateSchedules } from "@/services/schedules/templateSchedules";
@@ -109,7 +109,8 @@ export interface TemplateInsights {
   topicOfKind: Record<string, Topic>;
   /** Fields, as `kind.fieldKey`, that get no general card, since `sections` covers them. */
   replaces: string[];
-  sections(scope: Scope): Promise<Section[]>;
+  /** Asks the scope for the entries that its cards need, and returns what then makes them. */
+  sections(scope: Scope): Promise<Finish[]>;
   /** More properties for the import command's JSON report. */
   commandReport?: Load<object>;
 }

@@ -67,7 +67,12 @@ const controllerOf = (fields: readonly Field[], { showWhen }: Field) =>
   fields.find((field) => field.id === showWhen?.fieldId && !field.archived);
 
 /** A field whose select was archived always shows, so that it can still be filled. */
-function isShown(fields: readonly Field[], field: Field, values: Values, depth = 0): boolean {
+export function isShown(
+  fields: readonly Field[],
+  field: Field,
+  values: Values,
+  depth = 0,
+): boolean {
   if (!field.showWhen) return true;
   const controller = controllerOf(fields, field);
   // The depth limit ends a cycle of `showWhen` conditions, which concurrent edits on two devices

@@ -1,4 +1,5 @@
 import { type Dimension, UNITS, type Unit, type UnitId } from "@/constants/units";
+import { toDigits } from "@/utils/numbers";
 
 export const isConvertible = (unit: string | null): unit is UnitId =>
   unit !== null && Object.hasOwn(UNITS, unit);
@@ -18,5 +19,5 @@ export function fromBase(value: number, unit: string | null): number {
   if (!isConvertible(unit)) return value;
   const { factor, offset = 0 }: Unit = UNITS[unit];
   if (factor === 1) return value;
-  return Number(((value - offset) / factor).toPrecision(13));
+  return toDigits((value - offset) / factor, 13);
 }

@@ -20,7 +20,7 @@ test.each(TEMPLATE_KEYS)(
     await ctx.db.read(async (session) => {
       async function query(sql, params) {
         const steps = await session.query(`explain query plan ${sql}`, params);
-        if (/from entries\s+where trackerId/.test(sql))
+        if (/from entries\s+(indexed by|where trackerId)/.test(sql))
           plans.set(sql, steps.map((step) => step[3]).join("\n"));
         return session.query(sql, params);
       }

@@ -1,5 +1,5 @@
 // Foods tried, milestones and vaccinations: lists that cover all of history, whatever the range.
-import type { Field } from "@/constants/model";
+
 import { type Logged, listLogged } from "@/db/insights";
 import type { Figure, Section } from "@/services/insights/model";
 import {
@@ -12,7 +12,7 @@ import {
   sentences,
 } from "@/services/insights/phrases";
 import type { Scope } from "@/services/insights/scope";
-import { groupBy } from "@/services/insights/series";
+import { groupBy, textOf } from "@/services/insights/series";
 import { ageOn, birthDayOf } from "@/services/templates/baby/age";
 import { fieldByKey, optionLabel } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
@@ -27,8 +27,6 @@ const fromTheStart = ({ session, tracker, period }: Scope, kind: string) =>
     limit: MOST_ENTRIES,
     oldestFirst: true,
   });
-
-const textOf = ({ values }: Logged, field: Field) => String(values[field.id] ?? "").trim();
 
 const historyNote = ({ period }: Scope, entries: readonly Logged[]) =>
   entries.length === MOST_ENTRIES

@@ -1,12 +1,22 @@
 // The likely next nap, as a range taken from this baby's own recent awake windows.
+
 import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import { listLogged } from "@/db/insights";
 import type { Figure } from "@/services/insights/model";
 import { figure, say } from "@/services/insights/phrases";
-import { clockHour, isNapHour } from "@/services/templates/baby/sleep";
+import { isNapHour } from "@/services/templates/baby/sleep";
 import { stretchesOf, type Waking, wakingsOf } from "@/services/templates/baby/wakings";
-import { DAY, dayOf, MINUTE, type Moment, momentAt, SECOND, wallClock } from "@/utils/time";
+import {
+  clockHour,
+  DAY,
+  dayOf,
+  MINUTE,
+  type Moment,
+  momentAt,
+  SECOND,
+  wallClock,
+} from "@/utils/time";
 
 const LOOK_BACK = 14 * DAY;
 const MOST_SLEEPS = 300;

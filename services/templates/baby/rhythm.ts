@@ -1,12 +1,11 @@
 import type { Logged } from "@/db/insights";
 import type { Rhythm, RhythmMark, Span } from "@/services/insights/model";
-import { isWithin } from "@/services/insights/periods";
 import { groupBy, ofKind } from "@/services/insights/series";
 import { FEED_KINDS } from "@/services/templates/baby/fields";
 import type { SleepPiece } from "@/services/templates/baby/sleep";
 import { DAY, HOUR, wallClock } from "@/utils/time";
 
-/** A row for each day of the span. Null if none has anything on it. */
+/** A row for each day of the span, from its entries and sleep. Null if none has anything on it. */
 export function rhythmOf(
   span: Span,
   dayStartHour: number,
@@ -19,16 +18,12 @@ export function rhythmOf(
     const dayEnd = (entry.day + 1) * DAY + dayStartHour * HOUR;
     return { day: entry.day, activity, from, to: Math.min(dayEnd, from + Math.max(0, length)) };
   };
-  const shown = entries.filter(({ day }) => isWithin(span, day));
   const marks = [
-    ...sleep
-      .filter(({ day }) => isWithin(span, day))
-      .map(
-        ({ day, isNap, from, to }) =>
-          ({ day, activity: isNap ? "nap" : "night", from, to }) as const,
-      ),
-    ...ofKind(shown, ...FEED_KINDS).map(markOf("feed")),
-    ...ofKind(shown, "diaper").map(markOf("diaper")),
+    ...sleep.map(
+      ({ day, isNap, from, to }) => ({ day, activity: isNap ? "nap" : "night", from, to }) as const,
+    ),
+    ...ofKind(entries, ...FEED_KINDS).map(markOf("feed")),
+    ...ofKind(entries, "diaper").map(markOf("diaper")),
   ];
   if (marks.length === 0) return null;
   const byDay = groupBy(marks, ({ day }) => day);

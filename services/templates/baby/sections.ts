@@ -1,7 +1,9 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { keptWhenEmpty } from "@/services/insights/fieldSections";
+import { createGroups } from "@/services/insights/groups";
 import type { Section } from "@/services/insights/model";
+import { fieldTally, tallyOf } from "@/services/insights/pass";
 import { isWithin } from "@/services/insights/periods";
 import {
   COUNT,
@@ -14,15 +16,9 @@ import {
   sayCount,
   sentences,
 } from "@/services/insights/phrases";
-import { kindLabel, kindLook, type Scope, stepByStep } from "@/services/insights/scope";
-import {
-  countsOf,
-  dailyAverages,
-  dataOf,
-  groupBy,
-  highestOf,
-  ofKind,
-} from "@/services/insights/series";
+import { type Finish, kindLabel, kindLook, type Scope } from "@/services/insights/scope";
+import { dailyAverages, ofKind } from "@/services/insights/series";
+import { Tally } from "@/services/insights/tally";
 import { ageSection } from "@/services/templates/baby/age";
 import { FEED_KINDS } from "@/services/templates/baby/fields";
 import { firstsSections } from "@/services/templates/baby/firsts";
@@ -30,47 +26,71 @@ import { growthSections } from "@/services/templates/baby/growth";
 import { milkStoreSection, pumpingSection } from "@/services/templates/baby/milk";
 import { perDay } from "@/services/templates/baby/perDay";
 import { rhythmOf } from "@/services/templates/baby/rhythm";
-import { type SleepPiece, sleepData, splitSleeps } from "@/services/templates/baby/sleep";
+import { type SleepPiece, sleepSplitter } from "@/services/templates/baby/sleep";
 import { sleepTrendSections } from "@/services/templates/baby/sleepTrends";
-import { diapersThatAre, ongoingEntry, sleepsBefore } from "@/services/templates/baby/summary";
+import { countsAs, ongoingEntry, sleepsBefore } from "@/services/templates/baby/summary";
 import type { TemplateInsights } from "@/services/templates/template";
 import { fieldByKey, optionLabel } from "@/services/trackers/fields";
 import { median } from "@/utils/numbers";
-import { SECOND } from "@/utils/time";
+import { type Day, SECOND } from "@/utils/time";
 
 const RHYTHM_DAYS = 30;
 
-function rhythmSection({ period, tracker, entries }: Scope, sleep: SleepPiece[]): Section {
-  const from = Math.max(period.from, period.to - RHYTHM_DAYS + 1);
-  const rhythm = rhythmOf({ from, to: period.to }, tracker.dayStartHour, entries, sleep);
-  const looks = {
-    sleep: kindLook(tracker, "sleep"),
-    feed: kindLook(tracker, "breastfeed"),
-    diaper: kindLook(tracker, "diaper"),
+/** The period's sleep by night and by day, and each piece of it from the day `shownFrom` on. */
+async function gatherSleep(scope: Scope, duration: Field, shownFrom: Day) {
+  const { session, tracker, period } = scope;
+  const sleep = {
+    nights: new Tally(),
+    naps: new Tally(),
+    lengths: fieldTally(scope, "sleep", duration),
+    shown: [] as SleepPiece[],
   };
-  return keptWhenEmpty({
-    id: "rhythm",
-    topic: "overview",
-    title: say("sections.rhythm"),
-    figures: [],
-    chart: rhythm && { ...rhythm, looks },
-    note: sentences(
-      say("notes.rhythm"),
-      from > period.from && sayCount("notes.lastDays", RHYTHM_DAYS),
-    ),
+  const split = sleepSplitter(duration, tracker.dayStartHour, (piece) => {
+    if (!isWithin(period, piece.day)) return;
+    (piece.isNap ? sleep.naps : sleep.nights).add(piece.day, piece.seconds);
+    if (piece.day >= shownFrom) sleep.shown.push(piece);
   });
+  const earlier = await sleepsBefore(session, tracker, period.from);
+  const ongoing = await ongoingEntry(session, tracker);
+  scope.onEach("sleep", split, ofKind(present([...earlier, ongoing]), "sleep"));
+  return sleep;
+}
+
+function rhythmSection(scope: Scope, from: Day, sleep: SleepPiece[]): Finish {
+  const { period, tracker } = scope;
+  const entries: Logged[] = [];
+  scope.onEach([...FEED_KINDS, "diaper"], (entry) => {
+    if (entry.day >= from) entries.push(entry);
+  });
+  return () => {
+    const rhythm = rhythmOf({ from, to: period.to }, tracker.dayStartHour, entries, sleep);
+    const looks = {
+      sleep: kindLook(tracker, "sleep"),
+      feed: kindLook(tracker, "breastfeed"),
+      diaper: kindLook(tracker, "diaper"),
+    };
+    return keptWhenEmpty({
+      id: "rhythm",
+      topic: "overview",
+      title: say("sections.rhythm"),
+      figures: [],
+      chart: rhythm && { ...rhythm, looks },
+      note: sentences(
+        say("notes.rhythm"),
+        from > period.from && sayCount("notes.lastDays", RHYTHM_DAYS),
+      ),
+    });
+  };
 }
 
 function sleepSection(
-  { period, tracker, entries }: Scope,
-  sleep: SleepPiece[],
-  duration: Field,
+  { period, tracker }: Scope,
+  { nights, naps, lengths }: Awaited<ReturnType<typeof gatherSleep>>,
 ): Section {
   const { averages, overall, chart, note } = perDay(period, DURATION, [
-    { label: say("figures.night"), data: sleepData(sleep.filter(({ isNap }) => !isNap)) },
-    { label: say("figures.naps"), data: sleepData(sleep.filter(({ isNap }) => isNap)) },
+    { label: say("figures.night"), data: nights.data },
+    { label: say("figures.naps"), data: naps.data },
   ]);
-  const longest = highestOf(dataOf(ofKind(entries, "sleep"), duration));
   return keptWhenEmpty({
     id: "sleep",
     topic: "sleep",
@@ -78,7 +98,7 @@ function sleepSection(
     look: kindLook(tracker, "sleep"),
     figures: known([
       overall,
-      figure("longestSleep", maybeAmount(DURATION, longest)),
+      figure("longestSleep", maybeAmount(DURATION, lengths.highest)),
       figure("night", averages[0] ?? null),
       figure("naps", averages[1] ?? null),
     ]),
@@ -87,127 +107,129 @@ function sleepSection(
   });
 }
 
-/**
- * The median time from one feed's start to the next. Unlike a mean, it is not distorted by a day
- * without logging.
- */
-function usualGap(feeds: readonly Logged[]): number | null {
-  const gaps = feeds
-    .slice(1)
-    .map(({ occurredAt }, index) => (occurredAt - (feeds[index]?.occurredAt ?? 0)) / SECOND);
-  return median(gaps);
-}
-
-function feedingSections({ period, tracker, entries }: Scope): Section[] {
-  const feeds = perDay(
-    period,
-    COUNT,
-    FEED_KINDS.map((kind) => ({
-      label: kindLabel(tracker, kind),
-      look: kindLook(tracker, kind),
-      data: countsOf(ofKind(entries, kind)),
-    })),
-  );
-  const gap = maybeAmount(DURATION, usualGap(ofKind(entries, ...FEED_KINDS)));
-  const sides = present(["left", "right"].map((key) => fieldByKey(tracker.fields, key)));
-  const nursed = ofKind(entries, "breastfeed");
-  const nursing = perDay(
-    period,
-    DURATION,
-    sides.map((side) => ({ label: side.label, data: dataOf(nursed, side) })),
-  );
-  const bySide = sides.map(({ key, label }, at) => ({
-    id: `${key}`,
-    label,
-    value: nursing.averages[at] ?? null,
-  }));
-  const solidsLabel = kindLabel(tracker, "solids");
-  const solids = perDay(period, COUNT, [
-    { label: solidsLabel, data: countsOf(ofKind(entries, "solids")) },
-  ]);
-  return present<Section>([
-    keptWhenEmpty({
-      id: "feeds",
-      topic: "feeding",
-      title: say("sections.feeds"),
-      figures: known([feeds.overall, figure("betweenFeeds", gap)]),
-      chart: feeds.chart,
-      note: sentences(say("notes.feeds"), feeds.note),
-    }),
-    nursing.chart && {
-      id: "nursing",
-      topic: "feeding",
-      title: say("sections.nursing"),
-      look: kindLook(tracker, "breastfeed"),
-      figures: known([nursing.overall, ...bySide]),
-      chart: nursing.chart,
-      note: nursing.note,
-    },
-    solids.chart && {
-      id: "solids",
-      topic: "feeding",
-      title: say("sections.perDay", { what: solidsLabel }),
-      look: kindLook(tracker, "solids"),
-      figures: known([solids.overall]),
-      chart: solids.chart,
-      note: solids.note,
-    },
-  ]);
-}
-
-function diaperSection({ period, tracker, entries }: Scope, field: Field): Section {
-  const diapers = ofKind(entries, "diaper");
-  const byState = groupBy(diapers, ({ values }) => String(values[field.id] ?? ""));
-  const states = [...new Set([...field.options, ...byState.keys()])];
-  const { overall, chart, note } = perDay(
-    period,
-    COUNT,
-    states.map((state) => ({
-      label: state === "" ? say("others") : optionLabel(field, state),
-      look: { field, option: state },
-      data: countsOf(byState.get(state) ?? []),
-    })),
-  );
-  // Over every day with a diaper: a day of only wet ones had no dirty ones.
-  const average = (state: "wet" | "dirty") => {
-    const matching = new Set(diapersThatAre(state, diapers, field));
-    const data = diapers.map((entry) => ({ day: entry.day, value: Number(matching.has(entry)) }));
-    return maybeAmount(COUNT, dailyAverages([data], period.today)[0] ?? null);
-  };
-  return keptWhenEmpty({
-    id: "diapers",
-    topic: "diapers",
-    title: say("sections.diapers"),
-    look: kindLook(tracker, "diaper"),
-    figures: known([
-      overall,
-      figure("wetPerDay", average("wet")),
-      figure("dirtyPerDay", average("dirty")),
-    ]),
-    chart,
-    note: sentences(say("notes.wetAndDirty"), note),
+/** The seconds from each feed's start to the next. */
+function gatherGaps(scope: Scope): number[] {
+  const gaps: number[] = [];
+  let last: number | undefined;
+  scope.onEach(FEED_KINDS, ({ occurredAt }) => {
+    if (last !== undefined) gaps.push((occurredAt - last) / SECOND);
+    last = occurredAt;
   });
+  return gaps;
 }
 
-async function babySections(scope: Scope): Promise<Section[]> {
-  const { session, tracker, period, entries } = scope;
+function feedingSections(scope: Scope): Finish {
+  const { period, tracker } = scope;
+  const byKind = FEED_KINDS.map((kind) => ({
+    label: kindLabel(tracker, kind),
+    look: kindLook(tracker, kind),
+    data: tallyOf(scope, kind).data,
+  }));
+  const gaps = gatherGaps(scope);
+  const sides = present(["left", "right"].map((key) => fieldByKey(tracker.fields, key)));
+  const nursed = sides.map((side) => ({
+    label: side.label,
+    data: fieldTally(scope, "breastfeed", side).data,
+  }));
+  const meals = { label: kindLabel(tracker, "solids"), data: tallyOf(scope, "solids").data };
+  return () => {
+    const feeds = perDay(period, COUNT, byKind);
+    // Unlike a mean, the median is not distorted by a day without logging.
+    const gap = maybeAmount(DURATION, median(gaps));
+    const nursing = perDay(period, DURATION, nursed);
+    const bySide = sides.map(({ key, label }, at) => ({
+      id: `${key}`,
+      label,
+      value: nursing.averages[at] ?? null,
+    }));
+    const solids = perDay(period, COUNT, [meals]);
+    return present<Section>([
+      keptWhenEmpty({
+        id: "feeds",
+        topic: "feeding",
+        title: say("sections.feeds"),
+        figures: known([feeds.overall, figure("betweenFeeds", gap)]),
+        chart: feeds.chart,
+        note: sentences(say("notes.feeds"), feeds.note),
+      }),
+      nursing.chart && {
+        id: "nursing",
+        topic: "feeding",
+        title: say("sections.nursing"),
+        look: kindLook(tracker, "breastfeed"),
+        figures: known([nursing.overall, ...bySide]),
+        chart: nursing.chart,
+        note: nursing.note,
+      },
+      solids.chart && {
+        id: "solids",
+        topic: "feeding",
+        title: say("sections.perDay", { what: meals.label }),
+        look: kindLook(tracker, "solids"),
+        figures: known([solids.overall]),
+        chart: solids.chart,
+        note: solids.note,
+      },
+    ]);
+  };
+}
+
+function diaperSection(scope: Scope, field: Field): Finish {
+  const { period, tracker } = scope;
+  const byState = createGroups<string, Tally>(() => new Tally());
+  for (const state of field.options) byState.of(state);
+  scope.onEach("diaper", ({ day, values }) =>
+    byState.of(String(values[field.id] ?? "")).add(day, 1),
+  );
+  return () => {
+    const states = [...byState.all];
+    const { overall, chart, note } = perDay(
+      period,
+      COUNT,
+      states.map(([state, { data }]) => ({
+        label: state === "" ? say("others") : optionLabel(field, state),
+        look: { field, option: state },
+        data,
+      })),
+    );
+    // Over every day with a diaper: a day of only wet ones had no dirty ones.
+    const average = (wanted: "wet" | "dirty") => {
+      const counts = states.flatMap(([state, { data }]) =>
+        countsAs(wanted, state) ? data : data.map(({ day }) => ({ day, value: 0 })),
+      );
+      return maybeAmount(COUNT, dailyAverages([counts], period.today)[0] ?? null);
+    };
+    return keptWhenEmpty({
+      id: "diapers",
+      topic: "diapers",
+      title: say("sections.diapers"),
+      look: kindLook(tracker, "diaper"),
+      figures: known([
+        overall,
+        figure("wetPerDay", average("wet")),
+        figure("dirtyPerDay", average("dirty")),
+      ]),
+      chart,
+      note: sentences(say("notes.wetAndDirty"), note),
+    });
+  };
+}
+
+async function babySections(scope: Scope): Promise<Finish[]> {
+  const { tracker, period } = scope;
   const [amount, duration, diaper] = ["amount", "duration", "diaper"].map((key) =>
     fieldByKey(tracker.fields, key),
   );
-  const earlier = await sleepsBefore(session, tracker, period.from);
-  const ongoing = await ongoingEntry(session, tracker);
-  const sleeps = ofKind(present([...earlier, ...entries, ongoing]), "sleep");
-  const sleep = (duration ? splitSleeps(sleeps, duration, tracker.dayStartHour) : []).filter(
-    ({ day }) => isWithin(period, day),
-  );
-  return stepByStep(scope, [
-    () => rhythmSection(scope, sleep),
-    () => feedingSections(scope),
-    () => amount && pumpingSection(scope, amount),
-    () => amount && milkStoreSection(scope, amount),
-    () => duration && sleepSection(scope, sleep, duration),
-    () => duration && sleepTrendSections(scope, duration),
-    () => diaper && diaperSection(scope, diaper),
+  const rhythmFrom = Math.max(period.from, period.to - RHYTHM_DAYS + 1);
+  const sleep = duration && (await gatherSleep(scope, duration, rhythmFrom));
+  return present<Finish>([
+    rhythmSection(scope, rhythmFrom, sleep?.shown ?? []),
+    feedingSections(scope),
+    amount && pumpingSection(scope, amount),
+    amount && (await milkStoreSection(scope, amount)),
+    sleep && (() => sleepSection(scope, sleep)),
+    duration && (await sleepTrendSections(scope, duration)),
+    diaper && diaperSection(scope, diaper),
     () => ageSection(scope),
     () => growthSections(scope),
     () => firstsSections(scope),

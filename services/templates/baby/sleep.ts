@@ -1,12 +1,12 @@
 import { LIMITS } from "@/constants/limits";
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import { storedNumber } from "@/services/insights/series";
+import { byTime, storedNumber } from "@/services/insights/series";
 import {
+  clockHour,
   DAY,
   type Day,
   HOUR,
-  type Moment,
   SECOND,
   sameZoneAt,
   wallClock,
@@ -15,7 +15,6 @@ import {
 
 export const NAP_HOURS = { from: 6, before: 18 };
 
-export const clockHour = (moment: Moment): number => new Date(wallClock(moment)).getUTCHours();
 export const isNapHour = (hour: number): boolean =>
   hour >= NAP_HOURS.from && hour < NAP_HOURS.before;
 
@@ -42,19 +41,18 @@ export function sleepEnd(sleep: Logged, duration: Field): number | null {
 }
 
 /**
- * Cuts sleeps at each day's start. Time that two sleeps share counts once, since two carers may
- * both log one nap. An entry does not say when its timer was paused, so a pause is spread evenly.
+ * Takes sleeps oldest first, and cuts them at each day's start. Time that two sleeps share counts
+ * once, since two carers may both log one nap. A pause is spread evenly over its sleep.
  */
-export function splitSleeps(
-  sleeps: readonly Logged[],
+export function sleepSplitter(
   duration: Field,
   dayStartHour: number,
-): SleepPiece[] {
-  const pieces: SleepPiece[] = [];
+  take: (piece: SleepPiece) => void,
+) {
   let coveredUntil = -Infinity;
-  for (const sleep of [...sleeps].sort((a, b) => a.occurredAt - b.occurredAt)) {
+  return (sleep: Logged): void => {
     const end = sleepEnd(sleep, duration);
-    if (end === null || end <= sleep.occurredAt) continue;
+    if (end === null || end <= sleep.occurredAt) return;
     const length = end - sleep.occurredAt;
     const asleep = storedNumber(sleep, duration) ?? length / SECOND;
     const isNap = isNapHour(clockHour(sleep));
@@ -66,11 +64,16 @@ export function splitSleeps(
       if (until <= start) continue;
       const from = wallClock(sameZoneAt(sleep, start));
       const to = Math.max(from, Math.min(dayEnd, wallClock(sameZoneAt(sleep, until))));
-      pieces.push({ day, isNap, seconds: (asleep * (until - start)) / length, from, to });
+      take({ day, isNap, seconds: (asleep * (until - start)) / length, from, to });
       start = until;
     }
     coveredUntil = Math.max(coveredUntil, end);
-  }
+  };
+}
+
+export function splitSleeps(sleeps: readonly Logged[], duration: Field, dayStartHour: number) {
+  const pieces: SleepPiece[] = [];
+  byTime(sleeps).forEach(sleepSplitter(duration, dayStartHour, (piece) => pieces.push(piece)));
   return pieces;
 }
 

@@ -1,6 +1,7 @@
 // How awake windows, the longest stretch and night wakings move week by week.
+
 import type { Field } from "@/constants/model";
-import { listLogged } from "@/db/insights";
+import { type Logged, listLogged } from "@/db/insights";
 import type { Measure, Section } from "@/services/insights/model";
 import { isWithin, type Period, spanAround } from "@/services/insights/periods";
 import {
@@ -14,13 +15,13 @@ import {
   say,
   sentences,
 } from "@/services/insights/phrases";
-import { kindLook, type Scope } from "@/services/insights/scope";
-import { type Datum, meanOf, medianOf, ofKind, plotOf } from "@/services/insights/series";
+import { type Finish, kindLook, type Scope } from "@/services/insights/scope";
+import { type Datum, meanOf, medianOf, plotOf } from "@/services/insights/series";
 import { ENOUGH, pastWindows } from "@/services/templates/baby/nextNap";
 import {
+  addToStretches,
   type Stretch,
   sleepPattern,
-  stretchesOf,
   wakingsOf,
 } from "@/services/templates/baby/wakings";
 import { DAY, momentAt } from "@/utils/time";
@@ -93,23 +94,24 @@ function nextNapSection({ session, tracker, period }: Scope, stretches: Stretch[
   };
 }
 
-export async function sleepTrendSections(scope: Scope, duration: Field): Promise<Section[]> {
-  const { session, tracker, period, entries } = scope;
+export async function sleepTrendSections(scope: Scope, duration: Field): Promise<Finish> {
+  const { session, tracker, period } = scope;
   // The first night began on the evening before.
   const days = { from: weekByWeek(period).from - 1, to: period.from - 1 };
   const earlier = await listLogged(session, tracker, { kind: "sleep", days });
   // The last awake window may end after the range.
   const next = { kind: "sleep", days: { from: period.to + 1 }, limit: 1, oldestFirst: true };
   const later = await listLogged(session, tracker, next);
-  const sleeps = [...earlier, ...ofKind(entries, "sleep"), ...later];
-  const stretches = stretchesOf(
-    sleeps.filter(({ occurredAt }) => occurredAt <= session.now),
-    duration,
-  );
-  await scope.pause();
-  const pattern = sleepPattern(stretches, momentAt(session.now));
-  return present([
-    ...TRENDS.map((trend) => trendSection(scope, trend, pattern[trend.id])),
-    nextNapSection(scope, stretches),
-  ]);
+  const stretches: Stretch[] = [];
+  const add = (sleep: Logged) => {
+    if (sleep.occurredAt <= session.now) addToStretches(stretches, sleep, duration);
+  };
+  scope.onEach("sleep", add, [...earlier, ...later]);
+  return () => {
+    const pattern = sleepPattern(stretches, momentAt(session.now));
+    return present([
+      ...TRENDS.map((trend) => trendSection(scope, trend, pattern[trend.id])),
+      nextNapSection(scope, stretches),
+    ]);
+  };
 }

@@ -66,10 +66,11 @@ export const sleepsBefore = (session: Session, tracker: TrackerWithFields, day: 
   listLogged(session, tracker, { kind: "sleep", days: { to: day - 1 }, limit: LOOK_BACK });
 
 /** Mixed counts as both. */
-export const diapersThatAre = (state: "wet" | "dirty", entries: readonly Logged[], field: Field) =>
-  ofKind(entries, "diaper").filter(({ values }) =>
-    [state, "mixed"].includes(`${values[field.id]}`),
-  );
+export const countsAs = (wanted: "wet" | "dirty", state: string): boolean =>
+  state === wanted || state === "mixed";
+
+const diapersThatAre = (wanted: "wet" | "dirty", entries: readonly Logged[], field: Field) =>
+  ofKind(entries, "diaper").filter(({ values }) => countsAs(wanted, `${values[field.id]}`));
 
 /** Figures follow the clock by the minute, so seconds would stand still. */
 const wholeMinutes = (seconds: number) => amountOf(DURATION, seconds - (seconds % 60));

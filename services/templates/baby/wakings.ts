@@ -1,9 +1,11 @@
 // The time between sleeps: awake windows by day, and wakings by night.
+
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import { type Datum, groupBy, storedNumber } from "@/services/insights/series";
-import { clockHour, isNapHour, NAP_HOURS, sleepEnd } from "@/services/templates/baby/sleep";
+import { byTime, type Datum, groupBy, storedNumber } from "@/services/insights/series";
+import { isNapHour, NAP_HOURS, sleepEnd } from "@/services/templates/baby/sleep";
 import {
+  clockHour,
   DAY,
   type Day,
   dayOf,
@@ -30,22 +32,25 @@ export interface Stretch {
   hasEnd: boolean;
 }
 
+/** Sleeps must be added oldest first. */
+export function addToStretches(stretches: Stretch[], sleep: Logged, duration: Field): void {
+  const { occurredAt, utcOffset } = sleep;
+  const end = Math.max(occurredAt, sleepEnd(sleep, duration) ?? occurredAt);
+  const length = end - occurredAt;
+  const asleep = storedNumber(sleep, duration) ?? length / SECOND;
+  const last = stretches.at(-1);
+  if (!last?.hasEnd || occurredAt >= last.end.occurredAt + MINUTE) {
+    const start = { occurredAt, utcOffset };
+    stretches.push({ start, end: sameZoneAt(sleep, end), seconds: asleep, hasEnd: length > 0 });
+  } else if (length > 0 && end > last.end.occurredAt) {
+    last.seconds += (asleep * (end - Math.max(occurredAt, last.end.occurredAt))) / length;
+    last.end = sameZoneAt(sleep, end);
+  }
+}
+
 export function stretchesOf(sleeps: readonly Logged[], duration: Field): Stretch[] {
   const stretches: Stretch[] = [];
-  for (const sleep of [...sleeps].sort((a, b) => a.occurredAt - b.occurredAt)) {
-    const { occurredAt, utcOffset } = sleep;
-    const end = Math.max(occurredAt, sleepEnd(sleep, duration) ?? occurredAt);
-    const length = end - occurredAt;
-    const asleep = storedNumber(sleep, duration) ?? length / SECOND;
-    const last = stretches.at(-1);
-    if (!last?.hasEnd || occurredAt >= last.end.occurredAt + MINUTE) {
-      const start = { occurredAt, utcOffset };
-      stretches.push({ start, end: sameZoneAt(sleep, end), seconds: asleep, hasEnd: length > 0 });
-    } else if (length > 0 && end > last.end.occurredAt) {
-      last.seconds += (asleep * (end - Math.max(occurredAt, last.end.occurredAt))) / length;
-      last.end = sameZoneAt(sleep, end);
-    }
-  }
+  for (const sleep of byTime(sleeps)) addToStretches(stretches, sleep, duration);
   return stretches;
 }
 

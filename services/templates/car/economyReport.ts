@@ -1,9 +1,9 @@
 import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { listLogged } from "@/db/insights";
-import { dataOf, totalOf, withoutNoise } from "@/services/insights/series";
+import { visitLogged } from "@/db/insights";
+import { shownNumber, withoutNoise } from "@/services/insights/series";
 import { economyOf, economyUnitOf, hasEconomy } from "@/services/templates/car/economy";
-import { analyseFills, joinStretches, stretchesOf } from "@/services/templates/car/fills";
+import { fillAnalyser, joinStretches, type Stretch } from "@/services/templates/car/fills";
 import { fieldByKey } from "@/services/trackers/fields";
 import { dayToIso } from "@/utils/time";
 
@@ -12,21 +12,21 @@ export async function economyReport(session: Session, tracker: TrackerWithFields
   const { fields } = tracker;
   if (!hasEconomy(fields)) return {};
   const unit = await economyUnitOf(session, tracker);
-  const fills = analyseFills(
-    fields,
-    await listLogged(session, tracker, { kind: "fuel", oldestFirst: true }),
-  );
-  const all = joinStretches(stretchesOf(fills));
-  const economy = {
-    unit,
-    average: withoutNoise(all && economyOf(all, unit).value),
-    fills: fills.map(({ entry, status, stretch }) => ({
+  const [odometer, volume] = [fieldByKey(fields, "odometer"), fieldByKey(fields, "volume")];
+  const stretches: Stretch[] = [];
+  const fills: object[] = [];
+  const analyser = fillAnalyser(fields, ({ entry, status, stretch }) => {
+    if (stretch) stretches.push(stretch);
+    fills.push({
       day: dayToIso(entry.day),
-      odometer: totalOf(dataOf([entry], fieldByKey(fields, "odometer"))),
-      volume: totalOf(dataOf([entry], fieldByKey(fields, "volume"))),
+      odometer: shownNumber(entry, odometer),
+      volume: shownNumber(entry, volume),
       status,
       economy: withoutNoise(stretch && economyOf(stretch, unit).value),
-    })),
-  };
-  return { economy };
+    });
+  });
+  await visitLogged(session, tracker, { kind: "fuel", oldestFirst: true }, analyser.add);
+  analyser.end();
+  const all = joinStretches(stretches);
+  return { economy: { unit, average: withoutNoise(all && economyOf(all, unit).value), fills } };
 }

@@ -1,7 +1,8 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
+import { addAll, type EntrySink } from "@/services/insights/pass";
 import { storedNumber } from "@/services/insights/series";
-import { inDrivingOrder } from "@/services/templates/car/odometer";
+import { drivingOrder, type Stop } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 import { sum } from "@/utils/numbers";
 
@@ -42,16 +43,18 @@ export function repeatTest(fields: readonly Field[]) {
     "partial",
   );
   const isPartial = ({ values }: Valued) => !!partial && values[partial.id] === true;
+  const agreeOn = (a: Valued, b: Valued, field?: Field) =>
+    isSame(storedNumber(a, field), storedNumber(b, field));
   return (a: Valued, b: Valued): boolean =>
+    agreeOn(a, b, odometer) &&
+    agreeOn(a, b, volume) &&
+    agreeOn(a, b, cost) &&
     [odometer, volume].every((field) => storedNumber(a, field) !== null) &&
-    [odometer, volume, cost].every((field) =>
-      isSame(storedNumber(a, field), storedNumber(b, field)),
-    ) &&
     isPartial(a) === isPartial(b);
 }
 
-/** Fuel entries in the order driven, each with its part in the economy. */
-export function analyseFills(fields: readonly Field[], entries: readonly Logged[]): Fill[] {
+/** Hands fuel entries on in the order driven, each with its part in the economy. */
+export function fillAnalyser(fields: readonly Field[], take: (fill: Fill) => void): EntrySink {
   const [odometerField, volumeField, partial, missed] = fieldsNamed(
     fields,
     "odometer",
@@ -61,15 +64,14 @@ export function analyseFills(fields: readonly Field[], entries: readonly Logged[
   );
   const isRepeat = repeatTest(fields);
   const costField = fieldByKey(fields, "cost");
-  const fills: Fill[] = [];
+  /** It waits for the next, which may be a copy that changes it. */
+  let last: Fill | undefined;
   /** Since the last full tank; null while that is unknown. */
   let open: { odometer: number; ml: number; cost: number | null } | null = null;
 
-  for (const { entry, odometer, isOutOfOrder } of inDrivingOrder(entries, odometerField)) {
+  function analyse({ entry, odometer, isOutOfOrder }: Stop, previous?: Fill): Fill {
     const volume = storedNumber(entry, volumeField);
     const fill: Fill = { entry, odometer, volume, status: "baseline", stretch: null };
-    const previous = fills.at(-1);
-    fills.push(fill);
     if (previous && isRepeat(entry, previous.entry)) {
       fill.status = "repeat";
       // If a fill was entered twice, only the second copy is flagged by a lower reading that
@@ -78,7 +80,7 @@ export function analyseFills(fields: readonly Field[], entries: readonly Logged[
         Object.assign(previous, { status: "outOfOrder", stretch: null });
         open = null;
       }
-      continue;
+      return fill;
     }
     const isTicked = (field?: Field) => !!field && entry.values[field.id] === true;
     const hasVolume = volume !== null && volume > 0;
@@ -97,7 +99,29 @@ export function analyseFills(fields: readonly Field[], entries: readonly Logged[
       fill.status = open ? "measured" : hasVolume ? "baseline" : "noVolume";
       open = { odometer, ml: 0, cost: 0 };
     }
+    return fill;
   }
+
+  const stops = drivingOrder(odometerField, (stop) => {
+    const previous = last;
+    last = analyse(stop, previous);
+    if (previous) take(previous);
+  });
+  return {
+    add: stops.add,
+    end() {
+      stops.end();
+      if (last) take(last);
+    },
+  };
+}
+
+export function analyseFills(fields: readonly Field[], entries: readonly Logged[]): Fill[] {
+  const fills: Fill[] = [];
+  addAll(
+    fillAnalyser(fields, (fill) => fills.push(fill)),
+    entries,
+  );
   return fills;
 }
 

@@ -5,15 +5,13 @@ import type { Span } from "@/services/insights/model";
 import { LOOK_BACK } from "@/services/insights/recent";
 
 /**
- * A span's entries plus the nearest ones on both sides, oldest first. The span's first tank and
- * first kilometres began before it, and a later odometer reading can reveal a mistyped one inside
- * it.
+ * The nearest entries on both sides of a span. Its first tank and first kilometres began before it,
+ * and a later odometer reading can reveal a mistyped one inside it.
  */
-export async function withAdjacentEntries(
+export async function adjacentEntries(
   session: Session,
   tracker: TrackerWithFields,
   { from, to }: Span,
-  within: readonly Logged[],
   kind?: string,
 ): Promise<Logged[]> {
   const near = { kind, limit: LOOK_BACK };
@@ -23,5 +21,5 @@ export async function withAdjacentEntries(
     days: { from: to + 1 },
     oldestFirst: true,
   });
-  return [...before.reverse(), ...within, ...after];
+  return [...before.reverse(), ...after];
 }

@@ -1,8 +1,11 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import type { Measure, Span } from "@/services/insights/model";
+import { createGroups } from "@/services/insights/groups";
+import type { Measure } from "@/services/insights/model";
+import { addAll, type EntrySink } from "@/services/insights/pass";
 import { measureOf } from "@/services/insights/phrases";
-import { type Datum, ratio, storedNumber } from "@/services/insights/series";
+import { ratio, storedNumber } from "@/services/insights/series";
+import type { Day } from "@/utils/time";
 
 /** An odometer's figures are whole numbers. Any other field keeps its decimals. */
 export const carMeasure = (field: Field): Measure =>
@@ -26,60 +29,78 @@ export interface Stop {
   isOutOfOrder: boolean;
 }
 
+/** Logged in another time zone, a later entry can be dated this many days earlier. */
+const MOST_DAYS_BACK = 2;
+
+/** A stop with the last odometer reading at or before it. */
+type PlacedStop = Stop & { reached: number };
+
 /**
- * Entries in the order driven. Within a day the odometer decides, because imported entries often
- * have no time, and those typed in from a glovebox booklet all have today's.
+ * Hands entries on in the order driven. Within a day the odometer decides, because imported entries
+ * often have no time, and those typed in from a glovebox booklet all have today's.
  */
-export function inDrivingOrder(entries: readonly Logged[], field: Field | undefined): Stop[] {
+export function drivingOrder(field: Field | undefined, take: (stop: Stop) => void): EntrySink {
   let reached = -1;
-  const stops = [...entries]
-    .sort((a, b) => a.occurredAt - b.occurredAt)
-    .map((entry) => {
-      const odometer = storedNumber(entry, field);
-      reached = odometer ?? reached;
-      return { entry, odometer, isOutOfOrder: false, reached };
-    })
-    .sort((a, b) => a.entry.day - b.entry.day || a.reached - b.reached);
-  let previous: (typeof stops)[number] | undefined;
-  for (const stop of stops) {
-    if (stop.odometer === null) continue;
+  let currentDay: Day | undefined;
+  /** Those of the days that more entries may follow on. */
+  const unsorted = createGroups<Day, PlacedStop[]>(() => []);
+  /** The last reading and the stops after it. They wait, since the next may show it to be wrong. */
+  let unchecked: PlacedStop[] = [];
+
+  function check(stop: PlacedStop) {
+    const previous = unchecked[0];
+    if (stop.odometer === null) {
+      if (previous) unchecked.push(stop);
+      else take(stop);
+      return;
+    }
     if (previous && stop.reached < previous.reached) {
       previous.isOutOfOrder = true;
       stop.isOutOfOrder = true;
     }
-    previous = stop;
+    for (const checked of unchecked) take(checked);
+    unchecked = [stop];
   }
+
+  function sortDaysBefore(end: Day) {
+    while (unsorted.all.size > 0) {
+      const day = Math.min(...unsorted.all.keys());
+      if (day >= end) return;
+      for (const stop of unsorted.of(day).sort((a, b) => a.reached - b.reached)) check(stop);
+      unsorted.all.delete(day);
+    }
+  }
+
+  return {
+    add(entry) {
+      if (entry.day !== currentDay) {
+        currentDay = entry.day;
+        sortDaysBefore(currentDay - MOST_DAYS_BACK);
+      }
+      const odometer = storedNumber(entry, field);
+      reached = odometer ?? reached;
+      unsorted.of(entry.day).push({ entry, odometer, isOutOfOrder: false, reached });
+    },
+    end() {
+      sortDaysBefore(Infinity);
+      for (const stop of unchecked.splice(0)) take(stop);
+    },
+  };
+}
+
+export function inDrivingOrder(entries: readonly Logged[], field: Field | undefined): Stop[] {
+  const stops: Stop[] = [];
+  addAll(
+    drivingOrder(field, (stop) => stops.push(stop)),
+    entries,
+  );
   return stops;
 }
 
-/** The stops with an odometer that is in order. */
-export const orderedReadings = (stops: readonly Stop[]): Stop[] =>
-  stops.filter(({ odometer, isOutOfOrder }) => odometer !== null && !isOutOfOrder);
+/** Whether a stop has an odometer that is in order. */
+export const isOrderedReading = (stop: Stop): stop is Stop & { odometer: number } =>
+  stop.odometer !== null && !stop.isOutOfOrder;
 
-/** Kilometres for each day of a span: what lies between two readings is spread evenly. */
-export function dailyDistances(stops: readonly Stop[], span: Span): Datum[] {
-  const data: Datum[] = [];
-  let previous: { day: number; odometer: number } | undefined;
-  for (const { entry, odometer, isOutOfOrder } of stops) {
-    if (odometer === null || isOutOfOrder) continue;
-    if (previous && odometer >= previous.odometer) {
-      const first = Math.min(previous.day + 1, entry.day);
-      const value = (odometer - previous.odometer) / (entry.day - first + 1);
-      const last = Math.min(entry.day, span.to);
-      for (let day = Math.max(first, span.from); day <= last; day++) data.push({ day, value });
-    }
-    previous = { day: entry.day, odometer };
-  }
-  return data;
-}
-
-/** The entries after the first odometer reading, up to the day of the last one. */
-export function entriesWhileMeasured(stops: readonly Stop[]): Logged[] {
-  const readings = orderedReadings(stops);
-  const [first, last] = [readings[0], readings.at(-1)];
-  if (!first || !last) return [];
-  return stops
-    .slice(stops.indexOf(first) + 1)
-    .map(({ entry }) => entry)
-    .filter(({ day }) => day <= last.entry.day);
-}
+/** The last odometer among the entries that is in order. */
+export const lastOrderedReading = (entries: readonly Logged[], field: Field | undefined) =>
+  inDrivingOrder(entries, field).findLast(isOrderedReading)?.odometer ?? null;

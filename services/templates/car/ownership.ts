@@ -1,5 +1,5 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
-import { listLogged } from "@/db/insights";
+import { countLogged, listLogged } from "@/db/insights";
 import type { Section } from "@/services/insights/model";
 import {
   amountOf,
@@ -15,8 +15,7 @@ import { kindLabel, kindLook, type Scope } from "@/services/insights/scope";
 import { dataOf, groupBy, ofKind, ratio, sharesOf, totalOf } from "@/services/insights/series";
 import { analyseFills, withoutRepeats } from "@/services/templates/car/fills";
 import {
-  inDrivingOrder,
-  orderedReadings,
+  lastOrderedReading,
   perDistanceMeasure,
   perMonth,
 } from "@/services/templates/car/odometer";
@@ -41,8 +40,7 @@ export async function ownershipSection(scope: Scope, cost: Field): Promise<Secti
   if (purchase.price === null || (purchase.day !== null && purchase.day > period.to)) return null;
   const card = { id: "ownership", topic: "costs" as const, title: say("sections.ownership") };
   const days = { from: purchase.day ?? undefined, to: period.to };
-  const logged = await listLogged(session, tracker, { days, limit: MOST_ENTRIES + 1 });
-  if (logged.length > MOST_ENTRIES) {
+  if ((await countLogged(session, tracker, { days, limit: MOST_ENTRIES + 1 })) > MOST_ENTRIES) {
     return {
       ...card,
       figures: [],
@@ -50,6 +48,7 @@ export async function ownershipSection(scope: Scope, cost: Field): Promise<Secti
       note: sayCount("needs.fewerEntries", MOST_ENTRIES),
     };
   }
+  const logged = await listLogged(session, tracker, { days });
   const entries = withoutRepeats(logged, analyseFills(tracker.fields, ofKind(logged, "fuel")));
   const running = [...groupBy(entries, ({ kind }) => kind)].flatMap(([kind, group]) => {
     const value = totalOf(dataOf(group, cost));
@@ -60,10 +59,10 @@ export async function ownershipSection(scope: Scope, cost: Field): Promise<Secti
   const total = sum(parts.map(({ value }) => value));
 
   const odometer = fieldByKey(tracker.fields, "odometer");
-  const last = orderedReadings(inDrivingOrder(entries, odometer)).at(-1);
+  const last = lastOrderedReading(entries, odometer);
   const driven =
-    odometer && last && purchase.odometer !== null
-      ? fromBase(Number(last.odometer) - purchase.odometer, odometer.unit)
+    odometer && last !== null && purchase.odometer !== null
+      ? fromBase(last - purchase.odometer, odometer.unit)
       : null;
   const owned = purchase.day === null ? 0 : Math.min(period.to, period.today) - purchase.day;
   const measure = measureOf(cost);

@@ -1,7 +1,9 @@
 // What a litre, gallon or kWh cost.
+
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import type { Measure, Section } from "@/services/insights/model";
+import { createNamedGroups } from "@/services/insights/groups";
+import type { Measure } from "@/services/insights/model";
 import {
   amountOf,
   figure,
@@ -11,88 +13,93 @@ import {
   say,
   sayCount,
 } from "@/services/insights/phrases";
-import { kindLook, type Scope } from "@/services/insights/scope";
+import { type Finish, kindLook, type Scope } from "@/services/insights/scope";
 import {
-  dataOf,
-  groupBy,
-  highestOf,
+  addPoint,
+  type LinePoint,
   lineThrough,
-  lowestOf,
-  meanOf,
   plotOf,
+  shownNumber,
+  textOf,
 } from "@/services/insights/series";
+import { Tally } from "@/services/insights/tally";
 import { fieldByKey } from "@/services/trackers/fields";
-import { foldText } from "@/utils/text";
 
-type Topic = "fuel" | "charging";
+/** The kind of entry that each tab is about. */
+const KINDS = { fuel: "fuel", charging: "charge" };
+type Topic = keyof typeof KINDS;
 
-/** From the entries that have both a cost and a quantity, each weighted by its quantity. */
-export function pricesOf(entries: readonly Logged[], cost: Field, quantity: Field) {
-  const data = entries.flatMap((entry) => {
-    const [[paid], [bought]] = [dataOf([entry], cost), dataOf([entry], quantity)];
-    if (!paid || !bought || bought.value <= 0) return [];
-    return { day: entry.day, value: paid.value / bought.value, weight: bought.value };
-  });
-  const per = quantity.unit ?? quantity.label;
-  const measure: Measure = { ...measureOf(cost), digits: 3, per };
-  return { data, measure, per };
+/** Adds an entry's price, weighted by its quantity. False unless it has a cost and a quantity. */
+export function addPrice(prices: Tally, entry: Logged, cost: Field, quantity: Field): boolean {
+  const paid = shownNumber(entry, cost);
+  const bought = shownNumber(entry, quantity);
+  if (paid === null || bought === null || bought <= 0) return false;
+  prices.add(entry.day, paid / bought, bought);
+  return true;
 }
 
-export function priceSection(
-  { tracker, period }: Scope,
-  topic: Topic,
-  entries: readonly Logged[],
-  quantity: Field | undefined,
-): Section | null {
-  const cost = fieldByKey(tracker.fields, "cost");
-  if (!cost || !quantity) return null;
-  const { data, measure, per } = pricesOf(entries, cost, quantity);
-  if (data.length === 0) return null;
-  const title = say("sections.price", { unit: per });
-  const stat = (value: number | null) => maybeAmount(measure, data.length > 1 ? value : null);
-  return {
-    id: `${topic}Price`,
-    topic,
-    title,
-    look: kindLook(tracker, entries[0]?.kind ?? null),
-    figures: known([
-      figure("average", maybeAmount(measure, meanOf(data))),
-      figure("latest", stat(data.at(-1)?.value ?? null)),
-      figure("lowest", stat(lowestOf(data))),
-      figure("highest", stat(highestOf(data))),
-    ]),
-    chart:
-      // Home and public prices alternate, so a line through each charge would only zigzag.
-      (topic === "fuel" ? lineThrough(period, measure, title, data) : null) ??
-      plotOf(period, { type: "line", fold: "mean", measure, series: [{ label: title, data }] }),
-    note: sayCount("notes.price", data.length),
+export const priceMeasure = (cost: Field, quantity: Field) =>
+  ({ ...measureOf(cost), digits: 3, per: quantity.unit ?? quantity.label }) satisfies Measure;
+
+export function priceSection(scope: Scope, topic: Topic, cost: Field, quantity: Field): Finish {
+  const { tracker, period } = scope;
+  const prices = new Tally();
+  const points: LinePoint[] = [];
+  scope.onEach(KINDS[topic], (entry) => {
+    if (addPrice(prices, entry, cost, quantity)) addPoint(points, entry.day, prices.latest);
+  });
+  return () => {
+    const { data, count } = prices;
+    if (count === 0) return null;
+    const measure = priceMeasure(cost, quantity);
+    const title = say("sections.price", { unit: measure.per });
+    const stat = (value: number | null) => maybeAmount(measure, count > 1 ? value : null);
+    return {
+      id: `${topic}Price`,
+      topic,
+      title,
+      look: kindLook(tracker, KINDS[topic]),
+      figures: known([
+        figure("average", maybeAmount(measure, prices.mean)),
+        figure("latest", stat(prices.latest)),
+        figure("lowest", stat(prices.lowest)),
+        figure("highest", stat(prices.highest)),
+      ]),
+      chart:
+        // Home and public prices alternate, so a line through each charge would only zigzag.
+        (topic === "fuel" ? lineThrough(period, measure, title, points) : null) ??
+        plotOf(period, { type: "line", fold: "mean", measure, series: [{ label: title, data }] }),
+      note: sayCount("notes.price", count),
+    };
   };
 }
 
 /** Cheapest first. Null unless there are two stations to compare. */
-export function stationsSection(
-  { tracker }: Scope,
-  topic: Topic,
-  entries: readonly Logged[],
-  quantity: Field | undefined,
-): Section | null {
-  const [station, cost] = ["station", "cost"].map((key) => fieldByKey(tracker.fields, key));
-  if (!station || !cost || !quantity) return null;
-  const nameOf = (entry?: Logged) => String(entry?.values[station.id] ?? "").trim();
-  const rows = [...groupBy(entries, (entry) => foldText(nameOf(entry)))].flatMap(([id, visits]) => {
-    const { data, measure } = pricesOf(visits, cost, quantity);
-    const price = meanOf(data);
-    if (id === "" || price === null) return [];
-    const note = sayCount("times", data.length);
-    return { id, label: nameOf(visits.at(-1)), value: amountOf(measure, price), note };
+export function stationsSection(scope: Scope, topic: Topic, cost: Field, quantity: Field): Finish {
+  const field = fieldByKey(scope.tracker.fields, "station");
+  if (!field) return () => null;
+  const stations = createNamedGroups((name) => ({ name, prices: new Tally() }));
+  scope.onEach(KINDS[topic], (entry) => {
+    const name = textOf(entry, field);
+    const station = stations.of(name);
+    station.name = name;
+    addPrice(station.prices, entry, cost, quantity);
   });
-  if (rows.length < 2) return null;
-  return {
-    id: `${topic}Stations`,
-    topic,
-    title: say("sections.stations"),
-    figures: [],
-    chart: { type: "list", rows: rows.sort((a, b) => a.value.value - b.value.value) },
-    note: say("notes.stations"),
+  return () => {
+    const rows = [...stations.all].flatMap(([id, { name, prices }]) => {
+      const { mean, count } = prices;
+      if (id === "" || mean === null) return [];
+      const value = amountOf(priceMeasure(cost, quantity), mean);
+      return { id, label: name, value, note: sayCount("times", count) };
+    });
+    if (rows.length < 2) return null;
+    return {
+      id: `${topic}Stations`,
+      topic,
+      title: say("sections.stations"),
+      figures: [],
+      chart: { type: "list", rows: rows.sort((a, b) => a.value.value - b.value.value) },
+      note: say("notes.stations"),
+    };
   };
 }

@@ -11,7 +11,7 @@ import type {
 } from "@/services/logging/templateRows";
 import { economyOf, economyUnitOf, hasEconomy } from "@/services/templates/car/economy";
 import { analyseFills, withoutRepeats } from "@/services/templates/car/fills";
-import { withAdjacentEntries } from "@/services/templates/car/history";
+import { adjacentEntries } from "@/services/templates/car/history";
 import { fieldByKey } from "@/services/trackers/fields";
 
 /** A search can list fills that lie years apart. Past this many between them, rows omit the economy. */
@@ -78,7 +78,7 @@ export const carRows: TemplateRows = {
       oldestFirst: true,
     });
     if (within.length === MOST_FILLS) return {};
-    const fuel = await withAdjacentEntries(session, tracker, span, within, "fuel");
+    const fuel = [...within, ...(await adjacentEntries(session, tracker, span, "fuel"))];
     const unit = await economyUnitOf(session, tracker);
     return Object.fromEntries(
       analyseFills(tracker.fields, fuel).flatMap(({ entry, stretch }) =>

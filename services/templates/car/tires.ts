@@ -1,11 +1,10 @@
-import type { Field } from "@/constants/model";
 import { type Logged, listLogged } from "@/db/insights";
 import type { Figure, Section } from "@/services/insights/model";
 import { amountOf, say, sentences } from "@/services/insights/phrases";
 import { LOOK_BACK } from "@/services/insights/recent";
 import type { Scope } from "@/services/insights/scope";
-import { groupBy, storedNumber } from "@/services/insights/series";
-import { carMeasure, inDrivingOrder, orderedReadings } from "@/services/templates/car/odometer";
+import { groupBy, storedNumber, textOf } from "@/services/insights/series";
+import { carMeasure, lastOrderedReading } from "@/services/templates/car/odometer";
 import { fieldByKey } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 import { sum } from "@/utils/numbers";
@@ -14,9 +13,6 @@ import { foldText } from "@/utils/text";
 /** Each change of tires costs a query if it has no odometer of its own. */
 const MOST_FITTINGS = 100;
 
-const lastReading = (entries: readonly Logged[], odometer: Field) =>
-  orderedReadings(inDrivingOrder(entries, odometer)).at(-1)?.odometer ?? null;
-
 /** A set is on the car from the service that names it until a service names another. `services` is newest first. */
 export async function tiresSection(
   { session, tracker, period }: Scope,
@@ -24,12 +20,15 @@ export async function tiresSection(
 ): Promise<Section | null> {
   const [set, odometer] = ["tireSet", "odometer"].map((key) => fieldByKey(tracker.fields, key));
   if (!set || !odometer) return null;
-  const nameOf = ({ values }: Logged) => String(values[set.id] ?? "").trim();
+  const nameOf = (entry: Logged) => textOf(entry, set);
   const fittings = services.filter((entry) => nameOf(entry) !== "").slice(0, MOST_FITTINGS);
   if (fittings.length === 0) return null;
 
   const readingBy = async (bound: { until: number } | { days: { to: number } }) =>
-    lastReading(await listLogged(session, tracker, { ...bound, limit: LOOK_BACK }), odometer);
+    lastOrderedReading(
+      await listLogged(session, tracker, { ...bound, limit: LOOK_BACK }),
+      odometer,
+    );
   const spells: { entry: Logged; km: number | null }[] = [];
   let end = await readingBy({ days: { to: period.to } });
   for (const entry of fittings) {

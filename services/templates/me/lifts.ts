@@ -1,9 +1,11 @@
 // Strength entries as sets: reading them, estimating from them and finding records.
+
 import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Logged } from "@/db/insights";
+import { createGroups } from "@/services/insights/groups";
 import type { Phrase } from "@/services/insights/model";
-import { amountOf, COUNT, measureOf, say, sayCount } from "@/services/insights/phrases";
-import { highestOf, ofKind, storedNumber, withoutNoise } from "@/services/insights/series";
+import { amountOf, COUNT, measureOf, present, say, sayCount } from "@/services/insights/phrases";
+import { highestOf, ofKind, storedNumber, textOf, withoutNoise } from "@/services/insights/series";
 import { fieldByKey } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 import { roundTo } from "@/utils/numbers";
@@ -25,25 +27,30 @@ export interface Lift {
 /** From longer sets, an estimate is too far off. */
 const MOST_REPS = 12;
 
-export function liftsOf({ fields }: TrackerWithFields, entries: readonly Logged[]): Lift[] {
+/** Returns what reads a strength entry as a set. One that names no exercise is none. */
+export function liftReader({ fields }: TrackerWithFields) {
   const [exercise, load, reps] = ["exercise", "load", "reps"].map((key) => fieldByKey(fields, key));
   // Archiving these must not turn old warm-ups into records, or three sets into one.
   const [sets, warmup] = ["sets", "warmup"].map((key) => fields.find((field) => field.key === key));
-  return ofKind(entries, "strength").flatMap((entry) => {
-    const name = String(entry.values[exercise?.id ?? ""] ?? "").trim();
-    if (!name) return [];
+  const folded = createGroups(foldText);
+  return (entry: Logged): Lift | null => {
+    const name = exercise && textOf(entry, exercise);
+    if (!name) return null;
     const stored = storedNumber(entry, load);
     return {
       entry,
       name,
-      exercise: foldText(name),
+      exercise: folded.of(name),
       load: load && stored ? withoutNoise(fromBase(stored, load.unit)) : null,
       reps: storedNumber(entry, reps),
       sets: storedNumber(entry, sets) ?? 1,
       isWarmup: entry.values[warmup?.id ?? ""] === true,
     };
-  });
+  };
 }
+
+export const liftsOf = (tracker: TrackerWithFields, entries: readonly Logged[]): Lift[] =>
+  present(ofKind(entries, "strength").map(liftReader(tracker)));
 
 /** A warm-up, or an attempt with no rep, is in no figure. */
 export const isWorkSet = ({ isWarmup, reps }: Lift) => !isWarmup && reps !== 0;
@@ -54,7 +61,7 @@ export function oneRepMax({ load, reps }: Lift): number | null {
   return reps === 1 ? load : roundTo(load * (1 + reps / 30), 1);
 }
 
-export const bestOf = (lifts: readonly Lift[], read: (lift: Lift) => number | null) =>
+const bestOf = (lifts: readonly Lift[], read: (lift: Lift) => number | null) =>
   highestOf(lifts.flatMap((lift) => read(lift) ?? []).map((value) => ({ value })));
 
 /** `5 × 80 kg` */

@@ -1,6 +1,8 @@
-import type { Field, TrackerWithFields } from "@/constants/model";
+import type { Field } from "@/constants/model";
 import { type Logged, listLogged } from "@/db/insights";
-import { choiceShares, readingsContent } from "@/services/insights/fieldSections";
+import { choiceCounter } from "@/services/insights/choices";
+import { readingsContent } from "@/services/insights/fieldSections";
+import { createNamedGroups } from "@/services/insights/groups";
 import type { Figure, Section, Span } from "@/services/insights/model";
 import { emptyNote, sharesNote } from "@/services/insights/notes";
 import { isWithin } from "@/services/insights/periods";
@@ -16,13 +18,13 @@ import {
   sayCount,
   sentences,
 } from "@/services/insights/phrases";
-import type { Scope } from "@/services/insights/scope";
-import { dataOf, groupBy, highestOf, meanOf, plotOf } from "@/services/insights/series";
+import type { Finish, Scope } from "@/services/insights/scope";
+import { plotOf, shownNumber, textOf } from "@/services/insights/series";
+import { Tally } from "@/services/insights/tally";
 import { sleepEnd } from "@/services/templates/baby/sleep";
 import { inWeeks } from "@/services/templates/me/weeks";
 import { fieldByKey } from "@/services/trackers/fields";
 import { median } from "@/utils/numbers";
-import { foldText } from "@/utils/text";
 import { type Day, dayOf } from "@/utils/time";
 
 const MOST_SYMPTOMS = 20;
@@ -35,25 +37,60 @@ const LONGEST_DAYS = 7;
 interface Symptom {
   id: string;
   name: string;
-  /** Those in the range, oldest first. */
-  logged: Logged[];
   /** Every day on which it began or went on, some before the range too. */
-  days: Day[];
+  days: Set<Day>;
+  // The rest is of its entries in the range.
+  count: number;
+  lastDay: Day;
+  severities: Tally;
+  lengths: number[];
+  /** Its triggers, and what helped. */
+  choices: { field: Field; counter: ReturnType<typeof choiceCounter> }[];
 }
 
-function daysOf(tracker: TrackerWithFields, entries: Logged[]): Day[] {
-  const duration = tracker.fields.find(({ key }) => key === "duration");
-  const days = new Set<Day>();
-  for (const entry of entries) {
-    const end = (duration && sleepEnd(entry, duration)) ?? entry.occurredAt;
+/** The symptoms by their folded names. `earlier` are entries from before the range. */
+function gatherSymptoms(scope: Scope, nameField: Field, earlier: Logged[]) {
+  const { fields, dayStartHour } = scope.tracker;
+  const [severity, duration, ...chosen] = ["severity", "duration", "triggers", "helped"].map(
+    (key) => fieldByKey(fields, key),
+  );
+  // Archived or not, it says on which days a symptom went on.
+  const anyDuration = fields.find(({ key }) => key === "duration");
+  const symptoms = createNamedGroups(
+    (id): Symptom => ({
+      id,
+      name: id,
+      days: new Set(),
+      count: 0,
+      lastDay: scope.period.from,
+      severities: new Tally(),
+      lengths: [],
+      choices: present(chosen).map((field) => ({ field, counter: choiceCounter(field) })),
+    }),
+  );
+  function add(entry: Logged) {
+    const name = textOf(entry, nameField);
+    const symptom = symptoms.of(name);
+    symptom.name = name;
+    const end = (anyDuration && sleepEnd(entry, anyDuration)) ?? entry.occurredAt;
     // One that ends as a day starts does not reach into it.
-    const last = dayOf({ ...entry, occurredAt: end - 1 }, tracker.dayStartHour);
-    for (let day = entry.day; day <= Math.max(entry.day, last); day++) days.add(day);
+    const last = dayOf({ occurredAt: end - 1, utcOffset: entry.utcOffset }, dayStartHour);
+    for (let day = entry.day; day <= Math.max(entry.day, last); day++) symptom.days.add(day);
+    if (!isWithin(scope.period, entry.day)) return;
+
+    symptom.count++;
+    symptom.lastDay = entry.day;
+    symptom.severities.add(entry.day, shownNumber(entry, severity));
+    const length = shownNumber(entry, duration);
+    if (length !== null) symptom.lengths.push(length);
+    for (const { counter } of symptom.choices) counter.add(entry);
   }
-  return [...days];
+  scope.onEach("symptom", add, earlier);
+  return symptoms.all;
 }
 
-const countIn = ({ days }: Symptom, span: Span) => days.filter((day) => isWithin(span, day)).length;
+const countIn = ({ days }: Symptom, span: Span) =>
+  [...days].filter((day) => isWithin(span, day)).length;
 
 function frequencyFigure(symptom: Symptom, span: Span): Figure {
   const [count, length] = [countIn(symptom, span), span.to - span.from + 1];
@@ -81,17 +118,13 @@ function trendFigure(symptom: Symptom, lastDay: Day, firstUse: Day): Figure | nu
 }
 
 function daysSection({ tracker, period }: Scope, symptom: Symptom, firstUse: Day): Section {
-  const { id, name, logged, days } = symptom;
-  const [severity, duration] = ["severity", "duration"].map((key) =>
-    fieldByKey(tracker.fields, key),
-  );
-  const to = Math.max(Math.min(period.to, period.today), logged.at(-1)?.day ?? period.from);
+  const { id, name, days, lastDay, severities, lengths } = symptom;
+  const severity = fieldByKey(tracker.fields, "severity");
+  const to = Math.max(Math.min(period.to, period.today), lastDay);
   const span = { from: Math.max(period.from, Math.min(firstUse, to)), to };
-  const severities = dataOf(logged, severity);
-  const worst = severity && maybeAmount(measureOf(severity), highestOf(severities));
-  const length = median(dataOf(logged, duration).map(({ value }) => value));
+  const worst = severity && maybeAmount(measureOf(severity), severities.highest);
   const weeks = inWeeks(period);
-  const data = days.filter((day) => day <= to).map((day) => ({ day, value: 1 }));
+  const data = [...days].filter((day) => day <= to).map((day) => ({ day, value: 1 }));
   const series = [{ label: say("meFigures:symptom.days"), data }];
   return {
     id: `symptom.${id}`,
@@ -103,13 +136,13 @@ function daysSection({ tracker, period }: Scope, symptom: Symptom, firstUse: Day
       worst && {
         id: "severity",
         label: severity.label,
-        value: maybeAmount(measureOf(severity), meanOf(severities)),
+        value: maybeAmount(measureOf(severity), severities.mean),
         note: say("meFigures:symptom.worst", { value: worst }),
       },
       {
         id: "length",
         label: say("meFigures:symptom.length"),
-        value: maybeAmount(DURATION, length),
+        value: maybeAmount(DURATION, median(lengths)),
       },
     ]),
     chart: plotOf(weeks, { type: "bars", fold: "total", measure: COUNT, series }),
@@ -121,55 +154,49 @@ function daysSection({ tracker, period }: Scope, symptom: Symptom, firstUse: Day
   };
 }
 
-function severitySection({ period }: Scope, { id, name, logged }: Symptom, severity: Field) {
-  const data = dataOf(logged, severity);
-  if (data.length === 0) return null;
-  const content = readingsContent(period, severity, data);
-  const note = sentences(content.note, emptyNote(severity, logged.length, data.length));
+function severitySection({ period }: Scope, symptom: Symptom, severity: Field) {
+  const { id, name, count, severities } = symptom;
+  if (severities.count === 0) return null;
+  const content = readingsContent(period, severity, severities);
+  const note = sentences(content.note, emptyNote(severity, count, severities.count));
   const title = [name, severity.label];
   return { ...content, id: `severity.${id}`, topic: "health", title, note } satisfies Section;
 }
 
-/** Its triggers, or what helped. */
-function choicesSection({ id, name, logged }: Symptom, field: Field): Section | null {
-  const chart = logged.length > 1 ? choiceShares(logged, field) : null;
-  const note = sentences(sharesNote(logged.length, name), say("notes.several"));
-  const title = [name, field.label];
-  return chart && { id: `${field.key}.${id}`, topic: "health", title, figures: [], chart, note };
-}
+const choicesSections = ({ id, name, count, choices }: Symptom) =>
+  choices.map(({ field, counter }): Section | null => {
+    const chart = count > 1 ? counter.shares(count) : null;
+    const note = sentences(sharesNote(count, name), say("notes.several"));
+    const title = [name, field.label];
+    return chart && { id: `${field.key}.${id}`, topic: "health", title, figures: [], chart, note };
+  });
 
 /** The cards of each symptom, the most often logged first. */
-export async function symptomSections(scope: Scope): Promise<Section[]> {
+export async function symptomSections(scope: Scope, nameField: Field): Promise<Finish> {
   const { session, tracker, period } = scope;
-  const [symptom, severity, triggers, helped] = ["symptom", "severity", "triggers", "helped"].map(
-    (key) => fieldByKey(tracker.fields, key),
-  );
-  if (!symptom) return [];
+  const severity = fieldByKey(tracker.fields, "severity");
   const from = Math.min(inWeeks(period).from, period.to - 2 * MONTH_DAYS) - LONGEST_DAYS;
-  const query = { kind: "symptom", days: { from, to: period.to }, oldestFirst: true };
-  const entries = await listLogged(session, tracker, query);
+  const query = { kind: "symptom", days: { from, to: period.from - 1 }, oldestFirst: true };
+  const gathered = gatherSymptoms(scope, nameField, await listLogged(session, tracker, query));
   const [first] = await listLogged(session, tracker, { limit: 1, oldestFirst: true });
-  const nameIn = (entry?: Logged) => String(entry?.values[symptom.id] ?? "").trim();
-  const symptoms = [...groupBy(entries, (entry) => foldText(nameIn(entry)))]
-    .map(([id, all]): Symptom => {
-      const logged = all.filter(({ day }) => isWithin(period, day));
-      return { id, name: nameIn(all.at(-1)), logged, days: daysOf(tracker, all) };
-    })
-    .filter(({ id, logged }) => id !== "" && logged.length > 0)
-    .sort((a, b) => b.logged.length - a.logged.length);
-  const sections = symptoms
-    .slice(0, MOST_SYMPTOMS)
-    .flatMap((one) =>
-      present<Section>([
-        daysSection(scope, one, first?.day ?? period.from),
-        severity && severitySection(scope, one, severity),
-        ...present([triggers, helped]).map((field) => choicesSection(one, field)),
-      ]),
-    );
-  const last = sections.at(-1);
-  if (last && symptoms.length > MOST_SYMPTOMS) {
-    const more = sayCount("notes.moreSymptoms", symptoms.length - MOST_SYMPTOMS);
-    last.note = sentences(last.note, more);
-  }
-  return sections;
+  return () => {
+    const symptoms = [...gathered.values()]
+      .filter(({ id, count }) => id !== "" && count > 0)
+      .sort((a, b) => b.count - a.count);
+    const sections = symptoms
+      .slice(0, MOST_SYMPTOMS)
+      .flatMap((one) =>
+        present<Section>([
+          daysSection(scope, one, first?.day ?? period.from),
+          severity && severitySection(scope, one, severity),
+          ...choicesSections(one),
+        ]),
+      );
+    const last = sections.at(-1);
+    if (last && symptoms.length > MOST_SYMPTOMS) {
+      const more = sayCount("notes.moreSymptoms", symptoms.length - MOST_SYMPTOMS);
+      last.note = sentences(last.note, more);
+    }
+    return sections;
+  };
 }

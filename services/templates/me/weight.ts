@@ -1,12 +1,13 @@
-import { linearRegression, weightedMean } from "simple-statistics";
-import { listLogged } from "@/db/insights";
+import { linearRegression } from "simple-statistics";
+import type { Field } from "@/constants/model";
+import { visitLogged } from "@/db/insights";
 import { readingsContent } from "@/services/insights/fieldSections";
 import type { Section } from "@/services/insights/model";
-import { isWithin } from "@/services/insights/periods";
+import { fieldTally } from "@/services/insights/pass";
 import { amountOf, measureOf, present, say, sentences } from "@/services/insights/phrases";
-import type { Scope } from "@/services/insights/scope";
-import { type Datum, dataOf, groupBy, meanOf, ofKind, plotOf } from "@/services/insights/series";
-import { fieldByKey } from "@/services/trackers/fields";
+import type { Finish, Scope } from "@/services/insights/scope";
+import { type Datum, dataWithin, plotOf, shownNumber } from "@/services/insights/series";
+import { Tally } from "@/services/insights/tally";
 import { roundTo } from "@/utils/numbers";
 
 /** The factor by which a weighing's influence on the trend shrinks each day. */
@@ -17,43 +18,46 @@ const TREND_DAYS = 60;
 const FEWEST_DAYS = 3;
 const SHORTEST_STRETCH = 7;
 
-const dailyMeans = (data: Datum[]): Datum[] =>
-  [...groupBy(data, ({ day }) => day)]
-    .map(([day, own]) => ({ day, value: Number(meanOf(own)) }))
-    .sort((a, b) => a.day - b.day);
+/** By a weighing's age in days. */
+const INFLUENCES = Array.from({ length: TREND_DAYS + 1 }, (_, age) => DAILY_DECAY ** age);
 
 /** The trend on each day weighed. */
 const trendOf = (days: Datum[]): Datum[] =>
   days.map(({ day }, at) => {
-    const recent = days
-      .slice(Math.max(0, at - TREND_DAYS), at + 1)
-      .filter((earlier) => day - earlier.day <= TREND_DAYS);
-    const weights = recent.map((earlier) => DAILY_DECAY ** (day - earlier.day));
-    return {
-      day,
-      value: roundTo(
-        weightedMean(
-          recent.map(({ value }) => value),
-          weights,
-        ),
-        2,
-      ),
-    };
+    let [total, weight] = [0, 0];
+    for (let back = at; back >= 0; back--) {
+      const earlier = days[back];
+      if (!earlier || day - earlier.day > TREND_DAYS) break;
+      const influence = INFLUENCES[day - earlier.day] ?? 0;
+      total += earlier.value * influence;
+      weight += influence;
+    }
+    return { day, value: roundTo(total / weight, 2) };
   });
 
-export async function weightSection(scope: Scope): Promise<Section | null> {
-  const { session, tracker, period, entries } = scope;
-  const field = fieldByKey(tracker.fields, "weight");
-  const data = dataOf(ofKind(entries, "weight"), field);
-  if (!field || data.length === 0) return null;
-  const content = readingsContent(period, field, data);
+export function weightSection(scope: Scope, field: Field): Finish {
+  const weighings = fieldTally(scope, "weight", field);
+  return () => weighings.count > 0 && weightCard(scope, field, weighings);
+}
+
+async function weightCard(scope: Scope, field: Field, weighings: Tally): Promise<Section> {
+  const { session, tracker, period } = scope;
+  const { data } = weighings;
+  const content = readingsContent(period, field, weighings);
   const card = { ...content, id: "weight.weight", topic: "health", title: field.label } as const;
   const before = { from: period.from - TREND_DAYS, to: period.from - 1 };
-  const earlier = await listLogged(session, tracker, { kind: "weight", days: before });
-  const days = dailyMeans([...dataOf(earlier, field), ...data]);
-  const [trend, weighed] = [trendOf(days), days].map((all) =>
-    all.filter(({ day }) => isWithin(period, day)),
-  ) as [Datum[], Datum[]];
+  const earlier = new Tally();
+  await visitLogged(
+    session,
+    tracker,
+    { kind: "weight", days: before, oldestFirst: true },
+    (entry) => earlier.add(entry.day, shownNumber(entry, field)),
+  );
+  const days = [...earlier.data, ...data].map(({ day, value, weight }) => ({
+    day,
+    value: value / weight,
+  }));
+  const [trend, weighed] = [dataWithin(period, trendOf(days)), dataWithin(period, days)];
   const [first, last] = [trend[0], trend.at(-1)];
   if (!first || !last || days.length < FEWEST_DAYS) return card;
 
