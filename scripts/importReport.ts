@@ -5,13 +5,13 @@ import type { Entry, Field } from "@/constants/model";
 import { findTracker } from "@/db/trackers";
 import type { Context } from "@/services/context";
 import { momentToIso } from "@/services/csv/cells/dates";
-import { convertPages } from "@/services/csv/export";
 import { shownValue } from "@/services/csv/format";
 import type { Preview } from "@/services/csv/preview";
 import type { SkippedRow } from "@/services/csv/problems";
 import type { ImportResult } from "@/services/csv/runImport";
 import { type CsvWords, groupSkips, skipText } from "@/services/csv/wording";
 import { trackerReport } from "@/services/insights/report";
+import { entryPages } from "@/services/logging/entryPages";
 
 const entryJson = (fields: readonly Field[], entry: Entry) => ({
   occurredAt: momentToIso(entry),
@@ -37,7 +37,7 @@ function skipsJson(t: CsvWords, skipped: SkippedRow[]) {
 }
 
 /** Waits for a full pipe, whose backlog would otherwise be held in memory. */
-async function print(text: string | Buffer) {
+async function print(text: string) {
   if (!process.stdout.write(text)) await once(process.stdout, "drain");
 }
 
@@ -65,13 +65,12 @@ export async function printReport(
     details: tracker?.details ?? {},
     insights: tracker && (await ctx.db.read((session) => trackerReport(session, tracker))),
   };
-  const toLines = (page: Entry[]) =>
-    Buffer.from(page.map((entry) => `    ${JSON.stringify(entryJson(fields, entry))}`).join(",\n"));
-  const pages = tracker ? await convertPages(ctx, tracker, toLines) : [];
   await print(`${JSON.stringify(summary, null, 2).slice(0, -2)},\n  "entries": [\n`);
-  for (const [index, page] of pages.filter(({ length }) => length > 0).entries()) {
-    if (index > 0) await print(",\n");
-    await print(page);
+  let separator = "";
+  for await (const page of tracker ? entryPages(ctx, tracker) : []) {
+    const lines = page.map((entry) => `    ${JSON.stringify(entryJson(fields, entry))}`);
+    await print(separator + lines.join(",\n"));
+    separator = ",\n";
   }
   await print("\n  ]\n}\n");
 }

@@ -1,3 +1,4 @@
+import { buffer } from "node:stream/consumers";
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import fc from "fast-check";
@@ -132,7 +133,7 @@ describe("whatever a member seals", () => {
         await loadInsights(session, tracker, { range, back: 0, weekStart: 1 });
       await countEntriesByDay(session, [tracker], month);
     });
-    await exportTracker(ctx, tracker);
+    await buffer(exportTracker(ctx, tracker).parts);
   }
 
   async function expectNoHarm(record, plain) {

@@ -47,7 +47,7 @@ export function ExportScreen({ tracker }: { tracker: TrackerWithFields }) {
   async function share() {
     setState("busy");
     try {
-      await shareDocument(await exportTracker(ctx, tracker, days));
+      await shareDocument(exportTracker(ctx, tracker, days));
       setState("idle");
     } catch {
       setState("failed");

@@ -21,7 +21,7 @@ import { type Job, type JobOptions, PHOTO_WORK, startJob } from "@/services/back
 import { readSettings } from "@/services/backup/settings";
 import { ZipWriter } from "@/services/backup/zipWriter";
 import type { Context } from "@/services/context";
-import { convertPages, csvFileName, entriesToCsv } from "@/services/csv/export";
+import { csvFileName, csvParts } from "@/services/csv/export";
 import { readPhoto } from "@/services/photos/photoFiles";
 import { dayOf, dayToIso, momentAt } from "@/utils/time";
 
@@ -94,14 +94,12 @@ async function* recordFiles(writing: Writing, kind: RecordKind) {
 
 async function* csvFiles({ ctx, zip, job, trackers }: Writing) {
   for (const [index, tracker] of trackers.entries()) {
-    const header = entriesToCsv(tracker.fields, []);
-    const pages = await convertPages(ctx, tracker, (entries) => {
-      job.advance(entries.length);
-      return entriesToCsv(tracker.fields, entries).slice(header.length);
-    });
     // The number tells trackers of one name apart. A name must not become a path when unzipped.
     const name = csvFileName(tracker, ctx.now()).replace(/[\p{Cc}/\\:*?"<>|]/gu, "_");
-    yield* zip.longText(`${CSV_FOLDER}${index + 1} ${name}`, [header, ...pages]);
+    yield* zip.longText(
+      `${CSV_FOLDER}${index + 1} ${name}`,
+      csvParts(ctx, tracker, { onPart: job.advance }),
+    );
   }
 }
 

@@ -33,13 +33,15 @@ export class ZipWriter {
   }
 
   /** Its header gives no size, so `readZip` can only stop at such a file. Add them last. */
-  *longText(name: string, parts: string[]) {
+  async *longText(name: string, parts: AsyncIterable<string>) {
     const file = Object.assign(new ZipDeflate(name, FASTEST), UNIX_FILE);
     this.zip.add(file);
-    for (const [index, part] of parts.entries()) {
-      file.push(strToU8(part), index === parts.length - 1);
+    for await (const part of parts) {
+      file.push(strToU8(part));
       yield* this.takeOutput();
     }
+    file.push(new Uint8Array(), true);
+    yield* this.takeOutput();
   }
 
   end() {

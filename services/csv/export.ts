@@ -1,6 +1,5 @@
 import Papa from "papaparse";
 import type { Entry, Field, TrackerWithFields } from "@/constants/model";
-import { listEntries } from "@/db/entries";
 import type { Context } from "@/services/context";
 import { momentToIso } from "@/services/csv/cells/dates";
 import { csvFileName } from "@/services/csv/fileName";
@@ -13,7 +12,7 @@ import {
   shownValue,
   TIME_HEADER,
 } from "@/services/csv/format";
-import { createPace } from "@/utils/pace";
+import { entryPages } from "@/services/logging/entryPages";
 import type { DayRange } from "@/utils/time";
 
 export { csvFileName };
@@ -22,7 +21,6 @@ type Exported = Pick<Entry, "occurredAt" | "utcOffset" | "values" | "note" | "sk
 
 export const CSV_DOCUMENT = { mimeType: "text/csv", uti: "public.comma-separated-values-text" };
 
-const PAGE = 500;
 /** Without it, Excel reads UTF-8 as the local code page. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
@@ -55,29 +53,27 @@ const entryLines = (fields: readonly Field[], entries: readonly Exported[]) =>
 export const entriesToCsv = (fields: readonly Field[], entries: readonly Exported[]): string =>
   headerLine(fields) + entryLines(fields, entries);
 
-/** What `convert` makes of each page of entries, oldest first. Logging goes on between pages. */
-export async function convertPages<T>(
-  ctx: Context,
-  tracker: TrackerWithFields,
-  convert: (entries: Entry[]) => T,
-  days?: DayRange,
-): Promise<T[]> {
-  const pages: T[] = [];
-  const pace = createPace();
-  let after: Entry | undefined;
-  do {
-    const page = await ctx.db.read((session) =>
-      listEntries(session, tracker, { days, after, limit: PAGE }),
-    );
-    after = page[PAGE - 1];
-    pages.push(convert(page.reverse()));
-    await pace();
-  } while (after);
-  return pages.reverse();
+interface ExportOptions {
+  days?: DayRange;
+  /** With the number of entries in each part. */
+  onPart?(entries: number): void;
 }
 
-export async function exportTracker(ctx: Context, tracker: TrackerWithFields, days?: DayRange) {
-  const pages = await convertPages(ctx, tracker, (page) => entryLines(tracker.fields, page), days);
-  const parts = [headerLine(tracker.fields), ...pages];
-  return { ...CSV_DOCUMENT, name: csvFileName(tracker, ctx.now()), parts };
+/** A tracker's file, oldest entry first. Each part is made only when it is asked for. */
+export async function* csvParts(
+  ctx: Context,
+  tracker: TrackerWithFields,
+  { days, onPart }: ExportOptions = {},
+) {
+  yield headerLine(tracker.fields);
+  for await (const page of entryPages(ctx, tracker, { days })) {
+    onPart?.(page.length);
+    yield entryLines(tracker.fields, page);
+  }
 }
+
+export const exportTracker = (ctx: Context, tracker: TrackerWithFields, days?: DayRange) => ({
+  ...CSV_DOCUMENT,
+  name: csvFileName(tracker, ctx.now()),
+  parts: csvParts(ctx, tracker, { days }),
+});

@@ -1,11 +1,13 @@
 // The two tables that list entries one by one: a template's history, and the list at the end.
+
 import type { Entry, Field, TrackerWithFields } from "@/constants/model";
-import { listEntries, listPhotoRows } from "@/db/entries";
+import { listPhotoRows } from "@/db/entries";
 import type { Listing } from "@/db/report";
 import type { Context } from "@/services/context";
 import { present } from "@/services/insights/phrases";
 import { storedNumber, withoutNoise } from "@/services/insights/series";
 import { describeEntry, numberText, valueText } from "@/services/logging/describe";
+import { entryPages } from "@/services/logging/entryPages";
 import type {
   Gallery,
   ReportRequest,
@@ -27,19 +29,13 @@ export interface Source {
   pause(): Promise<void>;
 }
 
-const PAGE = 500;
-
 async function readOldestFirst({ ctx, tracker, pause }: Source, listing: Listing) {
   const entries: Entry[] = [];
-  let after: Entry | undefined;
-  do {
-    const query = { ...listing, after, limit: PAGE };
-    const page = await ctx.db.read((session) => listEntries(session, tracker, query));
+  for await (const page of entryPages(ctx, tracker, listing)) {
     entries.push(...page);
-    after = page[PAGE - 1];
     await pause();
-  } while (after);
-  return entries.reverse();
+  }
+  return entries;
 }
 
 /** Adds an entry's photos to a gallery, and returns the names by which its row refers to them. */

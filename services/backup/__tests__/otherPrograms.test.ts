@@ -1,6 +1,7 @@
 import { execFileSync, spawnSync } from "node:child_process";
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
+import { text } from "node:stream/consumers";
 import { loadTracker } from "@/__tests__/helpers/testContext";
 import { wordsOfSeed } from "@/services/crypto/recoveryWords";
 import { exportTracker } from "@/services/csv/export";
@@ -47,6 +48,6 @@ withPrograms("age and unzip open a backup into JSON, CSVs and JPEGs", async () =
 
   const csvs = readdirSync(`${cwd}/csv`).sort();
   expect(csvs).toEqual([/^1 \.\._Bebé 2025/, /^2 Car/, /^3 Me/].map(expect.stringMatching));
-  const exported = await exportTracker(ctx, await loadTracker(ctx, baby.id));
-  expect(read(`csv/${csvs[0]}`)).toBe(exported.parts.join(""));
+  const exported = exportTracker(ctx, await loadTracker(ctx, baby.id));
+  expect(read(`csv/${csvs[0]}`)).toBe(await text(exported.parts));
 });

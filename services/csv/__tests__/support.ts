@@ -1,3 +1,4 @@
+import { text } from "node:stream/consumers";
 import { loadTracker, METRIC, templateTracker, testContext } from "@/__tests__/helpers/testContext";
 import { FIELD_DEFAULTS } from "@/constants/model";
 import { listEntries } from "@/db/entries";
@@ -53,8 +54,8 @@ export async function shownEntries(ctx, trackerId) {
 }
 
 export async function exported(ctx, trackerId, days) {
-  const { name, parts } = await exportTracker(ctx, await loadTracker(ctx, trackerId), days);
-  return { name, text: parts.join("") };
+  const { name, parts } = exportTracker(ctx, await loadTracker(ctx, trackerId), days);
+  return { name, text: await text(parts) };
 }
 
 /** Imports with the proposed mapping. While a question is open, it only reports the questions. */
