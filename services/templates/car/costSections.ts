@@ -1,4 +1,3 @@
-import { adjacentEntries } from "@/services/templates/car/history";
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { keptWhenEmpty } from "@/services/insights/fieldSections";
@@ -16,6 +15,7 @@ import {
   totalOf,
 } from "@/services/insights/series";
 import { Tally } from "@/services/insights/tally";
+import { adjacentEntries } from "@/services/templates/car/history";
 import {
   carMeasure,
   drivingOrder,
