@@ -9,6 +9,9 @@ export interface SqlDriver {
   close(): Promise<void>;
 }
 
+/** A limit that is a parameter. Without the plus, SQLite prepares the statement again at each run. */
+export const LIMIT = "limit +?";
+
 const KEPT_STATEMENTS = 200;
 
 /** Keeps the statements used most recently, since preparing one costs as much as running it. */

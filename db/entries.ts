@@ -1,6 +1,6 @@
 import type { Tracker, Values } from "@/constants/model";
 import type { Session } from "@/db/database";
-import type { SqlValue } from "@/db/driver";
+import { LIMIT, type SqlValue } from "@/db/driver";
 import { selectRows } from "@/db/rows";
 import { type EntryRow, entries, photos } from "@/db/schema/records";
 import { boundsOf, type DayRange, MINUTE } from "@/utils/time";
@@ -68,7 +68,7 @@ export function entryClause(tracker: TrackerDays, filter: EntryFilter): Conditio
 export function pageClause(tracker: TrackerDays, page: EntryPage): Condition {
   const { limit = -1, oldestFirst, after, since = -Infinity, until = Infinity } = page;
   const [order, past] = oldestFirst ? ["asc", ">"] : ["desc", "<"];
-  const end = `order by occurredAt ${order}, rowid ${order} limit ?`;
+  const end = `order by occurredAt ${order}, rowid ${order} ${LIMIT}`;
   if (!after) {
     const { sql, params } = entryClause(tracker, page);
     return { sql: `${sql} ${end}`, params: [...params, limit] };
@@ -109,7 +109,7 @@ export async function recentValues(
   const { sql, params } = entryClause(tracker, filter);
   const rows = await session.query(
     `select "values" from entries ${sql} and skipped = 0
-     order by occurredAt desc, rowid desc limit ?`,
+     order by occurredAt desc, rowid desc ${LIMIT}`,
     [...params, limit],
   );
   return rows.map(([values]) => JSON.parse(String(values)));

@@ -4,6 +4,7 @@ import { cellReader } from "@/db/cells";
 import type { Session, Transaction } from "@/db/database";
 import type { SqlValue } from "@/db/driver";
 import type { entries, fields, photos, timers, trackers } from "@/db/schema/records";
+import { rowWriter } from "@/db/upserts";
 
 export type RecordTable =
   | typeof trackers
@@ -13,16 +14,13 @@ export type RecordTable =
   | typeof timers;
 export type RowOf<Table extends RecordTable> = Table["$inferSelect"];
 
-// Rows are written in only a few batch sizes, so that each size's statement is prepared once.
-const BATCH_SIZES = [250, 50, 10, 1];
-
 interface Plan {
   name: string;
   columns: SQLiteColumn[];
   /** Copied for each row: an object that gains this many keys one by one becomes a slow map. */
   blank: Record<string, unknown>;
   readCells: ReturnType<typeof cellReader>;
-  upserts: Map<number, string>;
+  upsert: ReturnType<typeof rowWriter>;
 }
 
 const plans = new Map<RecordTable, Plan>();
@@ -33,19 +31,12 @@ function planOf(table: RecordTable): Plan {
   if (known) return known;
   const name = getTableName(table);
   const columns: SQLiteColumn[] = Object.values(getTableColumns(table));
-  const quoted = columns.map((column) => `"${column.name}"`);
-  const tuple = `(${columns.map(() => "?").join()})`;
-  const updates = quoted
-    .filter((column) => column !== '"id"' && column !== '"trackerId"')
-    .map((column) => `${column}=excluded.${column}`);
-  const upsert = (size: number) =>
-    `insert into ${name} (${quoted}) values ${Array(size).fill(tuple)} on conflict do update set ${updates}`;
   const plan = {
     name,
     columns,
     blank: Object.fromEntries(columns.map((column) => [column.name, null])),
     readCells: cellReader(name, columns),
-    upserts: new Map(BATCH_SIZES.map((size) => [size, upsert(size)])),
+    upsert: rowWriter(name, columns),
   };
   plans.set(table, plan);
   return plan;
@@ -75,20 +66,8 @@ export async function putRows<Table extends RecordTable>(
   table: Table,
   rows: readonly RowOf<Table>[],
 ): Promise<void> {
-  const { name, columns, upserts } = planOf(table);
-  let next = 0;
-  for (const [size, upsert] of upserts) {
-    for (; rows.length - next >= size; next += size) {
-      const params: SqlValue[] = [];
-      for (const row of rows.slice(next, next + size) as Record<string, unknown>[]) {
-        for (const column of columns) {
-          const value = row[column.name];
-          params.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
-        }
-      }
-      await tx.query(upsert, params);
-    }
-  }
+  const { name, upsert } = planOf(table);
+  await upsert(tx, rows);
   const trackerIds = new Set(rows.map((row) => ("trackerId" in row ? row.trackerId : row.id)));
   for (const trackerId of trackerIds) tx.touch(name, trackerId);
 }

@@ -1,6 +1,7 @@
 // The queue is the `dirty` mark on each row, written in the row's own transaction.
 import { getTableName } from "drizzle-orm";
 import type { Session, Transaction } from "@/db/database";
+import { LIMIT } from "@/db/driver";
 import { type RecordTable, type RowOf, selectRows } from "@/db/rows";
 import { entries, fields, photos, timers, trackers } from "@/db/schema/records";
 import type { RecordKind } from "@/protocol/records";
@@ -70,7 +71,7 @@ export async function readQueue(
   after: number,
   limit: number,
 ): Promise<{ rows: RecordRow[]; next: number | null }> {
-  const clause = `${whereOf(kind, selection)} and rowid > ? order by rowid limit ?`;
+  const clause = `${whereOf(kind, selection)} and rowid > ? order by rowid ${LIMIT}`;
   const rows = await selectRows(session, TABLES[kind], clause, [trackerId, after, limit]);
   const last = rows[limit - 1];
   if (!last) return { rows, next: null };
