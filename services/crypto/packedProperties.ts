@@ -1,6 +1,13 @@
 // Lays a record's properties out as a list, with ids as bytes, so that no name is sealed.
-import { fromHex, toHex } from "@exodus/bytes/hex.js";
-import { uuidFromHex } from "@/utils/ids";
+import { toHex } from "@exodus/bytes/hex.js";
+import {
+  packUserId,
+  packUuid,
+  packUuidList,
+  unpackUserId,
+  unpackUuid,
+  unpackUuidList,
+} from "@/services/crypto/packedIds";
 
 type Content = Record<string, unknown>;
 
@@ -11,14 +18,9 @@ interface Form {
   unpack(packed: unknown, content: Content): unknown;
 }
 
-const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const USER_ID = /^[0-9a-f]{40}$/;
-const UUID_DIGITS = 32;
 /** UTF-8 has no half of a surrogate pair, and its decoders drop a leading byte order mark. */
 const LOST_IN_UTF8 = /^\ufeff|[\ud800-\udfff]/u;
 
-const matches = (pattern: RegExp, value: unknown): value is string =>
-  typeof value === "string" && pattern.test(value);
 const isText = (value: unknown) => typeof value === "string" && !LOST_IN_UTF8.test(value);
 const isBytes = (value: unknown): value is Uint8Array => ArrayBuffer.isView(value);
 const isWhole = (value: unknown): value is number => Number.isSafeInteger(value);
@@ -36,16 +38,12 @@ const isPlain = (value: unknown) =>
 const ifPlain = (value: unknown) => (isPlain(value) ? value : undefined);
 const plain: Form = { pack: ifPlain, unpack: ifPlain };
 
-const uuid: Form = {
-  pack: (id) => (matches(UUID, id) ? fromHex(id.replaceAll("-", "")) : undefined),
-  unpack: (bytes) =>
-    isBytes(bytes) && bytes.length === 16 ? uuidFromHex(toHex(bytes)) : undefined,
-};
-
-const userId: Form = {
-  pack: (id) => (matches(USER_ID, id) ? fromHex(id) : undefined),
-  unpack: (bytes) => (isBytes(bytes) && bytes.length === 20 ? toHex(bytes) : undefined),
-};
+const idForm = (pack: (id: string) => unknown, unpack: (hex: string) => unknown): Form => ({
+  pack: (id) => (typeof id === "string" ? pack(id) : undefined),
+  unpack: (bytes) => (isBytes(bytes) ? unpack(toHex(bytes)) : undefined),
+});
+const uuid = idForm(packUuid, unpackUuid);
+const userId = idForm(packUserId, unpackUserId);
 
 const listOf = (form: Form): Form => {
   const each = (convert: Form["pack"]) => (list: unknown, content: Content) =>
@@ -89,45 +87,19 @@ const editor: Form = {
   },
 };
 
-/** For each id, how many of its first bytes it shares with the one before, then its other bytes. */
-function packIds(ids: string[]): Uint8Array | undefined {
-  let [packed, previous] = ["", ""];
-  for (const id of ids) {
-    if (!UUID.test(id)) return undefined;
-    const hex = id.replaceAll("-", "");
-    let digits = 0;
-    while (hex[digits] === previous[digits]) digits++;
-    const shared = Math.floor(digits / 2);
-    packed += `0${shared.toString(16)}${hex.slice(2 * shared)}`;
-    previous = hex;
-  }
-  return fromHex(packed);
-}
-
-function unpackIds(packed: string): string[] | undefined {
-  const ids: string[] = [];
-  for (let at = 0, hex = ""; at < packed.length; ) {
-    const shared = 2 * Number.parseInt(packed.slice(at, at + 2), 16);
-    if (shared > hex.length) return undefined;
-    const end = at + 2 + UUID_DIGITS - shared;
-    if (end > packed.length) return undefined;
-    hex = hex.slice(0, shared) + packed.slice(at + 2, end);
-    ids.push(uuidFromHex(hex));
-    at = end;
-  }
-  return ids;
-}
-
 /** The ids in order, then their values. */
 const byId: Form = {
   pack(values) {
     if (!isObject(values)) return undefined;
     const ids = Object.keys(values).sort();
-    return ifAllDefined([packIds(ids), ...ids.map((id) => ifPlain(values[id]))]);
+    return ifAllDefined([
+      packUuidList(JSON.stringify(ids)),
+      ...ids.map((id) => ifPlain(values[id])),
+    ]);
   },
   unpack(packed) {
     if (!Array.isArray(packed) || !isBytes(packed[0])) return undefined;
-    const [ids, list] = [unpackIds(toHex(packed[0])), packed.slice(1)];
+    const [ids, list] = [unpackUuidList(toHex(packed[0])), packed.slice(1)];
     if (ids?.length !== list.length || !list.every(isPlain)) return undefined;
     const values: Content = {};
     ids.forEach((id, at) => {

@@ -12,6 +12,7 @@ import {
 
 type RecordHeader = Omit<AnyRecord, "nonce" | "ciphertext">;
 
+const NONCE_CHARACTERS = (NONCE_BYTES / 3) * 4;
 const NONCES_PER_DRAW = 128;
 let unusedNonces: Uint8Array = new Uint8Array();
 
@@ -47,8 +48,11 @@ export function sealRecord(
 
 /** Undefined if anything in the record differs from what was sealed. */
 export function openRecord(key: Uint8Array, record: AnyRecord): Plaintext | undefined {
+  if (record.nonce.length !== NONCE_CHARACTERS) return undefined;
   try {
-    const [nonce, ciphertext] = [fromBase64(record.nonce), fromBase64(record.ciphertext)];
+    // One buffer for both, since making one takes longer than filling it.
+    const bytes = fromBase64(record.nonce + record.ciphertext);
+    const [nonce, ciphertext] = [bytes.subarray(0, NONCE_BYTES), bytes.subarray(NONCE_BYTES)];
     return fromPlaintext(decrypt(key, nonce, ciphertext, recordBinding(record)));
   } catch {
     return undefined;

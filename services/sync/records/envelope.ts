@@ -45,12 +45,12 @@ export function sealRow(
   kind: RecordKind,
   row: RecordRow,
 ): PushedRecord {
-  const plain = row.deleted ? { editedBy: row.extra?.editedBy } : sealedContentOf(kind, row);
-  Object.assign(
-    plain,
-    { version: row.version, authorDeviceId: row.authorDeviceId },
-    row.lineage && { lineage: row.lineage },
-  );
+  const plain: Content = row.deleted
+    ? { editedBy: row.extra?.editedBy }
+    : sealedContentOf(kind, row);
+  plain.version = row.version;
+  plain.authorDeviceId = row.authorDeviceId;
+  if (row.lineage) plain.lineage = row.lineage;
   const record: PushedRecord = {
     recordId: row.id,
     trackerId,

@@ -118,7 +118,7 @@ export async function receive(
       if (!row || (record.kind === "field" && isRetyped(types, row)))
         slice.unread.set(name, record);
       else {
-        slice.unread.delete(name);
+        if (slice.unread.size > 0) slice.unread.delete(name);
         if (!slice.opened.get(record.kind)?.push(row)) slice.opened.set(record.kind, [row]);
       }
       const pause = ++next % RECORDS_PER_STEP === 0 && conn.pace();
