@@ -16,7 +16,7 @@ import { loadHistoryPage } from "@/services/logging/historyPage";
 import { listClashes } from "@/services/medicines/clashes";
 import { listDue } from "@/services/schedules/due";
 import { saveSchedule } from "@/services/schedules/save";
-import { openRow } from "@/services/sync/records/envelope";
+import { openRow } from "@/services/sync/records/sealing";
 import { listRunningTimers, startTimer, stopTimer } from "@/services/timers/timers";
 import { MANY_RUNS, RUNS, spliced, splices } from "./fuzzing";
 import { newestKeyOf, recordOf, syncWith } from "./lies";

@@ -6,7 +6,7 @@ import { type Keyring, unwindKeys } from "@/services/crypto/trackerKeys";
 import type { Connection } from "@/services/sync/engine/connection";
 import { connectionState } from "@/services/sync/engine/connection";
 import { chainOf, hasUnresolvedFork } from "@/services/sync/keys/trust";
-import type { SealingKey } from "@/services/sync/records/envelope";
+import type { SealingKey } from "@/services/sync/records/sealing";
 
 /** Only the newest key is stored, since it opens all that came before. */
 export const storedTrackerKey = (ctx: Context, trackerId: string, keyId: string) =>

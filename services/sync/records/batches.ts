@@ -2,8 +2,8 @@ import { type RecordRow, readQueue, type Selection } from "@/db/sync/queue";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import type { PushedRecord, RecordKind } from "@/protocol/records";
 import type { Connection } from "@/services/sync/engine/connection";
-import { type SealingKey, sealRow } from "@/services/sync/records/envelope";
 import { RECORDS_PER_STEP } from "@/services/sync/records/receive";
+import { type SealingKey, sealRow } from "@/services/sync/records/sealing";
 
 const ROWS_PER_READ = 250;
 

@@ -15,9 +15,10 @@ import {
 import type { Keyring } from "@/services/crypto/trackerKeys";
 import { type Connection, commit } from "@/services/sync/engine/connection";
 import { keyringOf } from "@/services/sync/keys/keyring";
-import { openRow, type Pulled } from "@/services/sync/records/envelope";
+import type { Pulled } from "@/services/sync/records/envelope";
 import { mergeKind } from "@/services/sync/records/mergeRecords";
 import { sealedTypeOf } from "@/services/sync/records/newerContent";
+import { openRow } from "@/services/sync/records/sealing";
 import { refreshKindIndex } from "@/services/trackers/kindIndex";
 
 /** Records between two chances to yield. */
