@@ -1,4 +1,5 @@
 // Runs the app's importer on a file without the screens, to reproduce what a user saw.
+
 import { readFileSync, statSync } from "node:fs";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
@@ -6,6 +7,7 @@ import type { Field } from "@/constants/model";
 import { i18n } from "@/locales/index";
 import { printReport } from "@/scripts/importReport";
 import { openNodeContext } from "@/scripts/nodeContext";
+import { openNodeDriver } from "@/scripts/nodeDriver";
 import { readClock } from "@/services/csv/cells/dates";
 import { keyOf } from "@/services/csv/cells/words";
 import { optionFinder } from "@/services/csv/options";
@@ -32,7 +34,7 @@ import { optionLabel } from "@/services/trackers/fields";
 
 const HELP = `Usage: npm run -s import-csv -- FILE [options]
 
-Imports FILE into a new tracker in an empty in-memory database, and prints JSON:
+Imports FILE into a new tracker in an empty temporary database, and prints JSON:
 imported, skipped, skippedByReason, skippedRows, kinds, leftOut, units, details, entries and insights.
 
   --template KEY          Import into that template: ${TEMPLATE_KEYS.join(", ")}. Without it, this app's
@@ -175,7 +177,8 @@ async function main() {
       `This is an export from ${known.layout.app}. To have it mapped, use --template ${known.templateKey}.`,
     );
   }
-  const ctx = await openNodeContext();
+  // With no name, SQLite uses a file of its own that is gone when the process ends.
+  const ctx = await openNodeContext({ driver: openNodeDriver("") });
   const region = { system, currency: { metric: "€", us: "$", uk: "£" }[system] };
   let plan = proposePlan(sheet, template, { language: "en", region, newId: ctx.newId });
   if (flags.units) plan = { ...plan, target: { ...plan.target, takesFileUnits: false } };
