@@ -1,6 +1,6 @@
 import { listNoticesWithWork } from "@/db/sync/notices";
 import { emptyLog } from "@/db/trash";
-import { dropUnfinishedRestore } from "@/services/backup/cleanUp";
+import { dropUnfinishedRestore, resumeRestore } from "@/services/backup/cleanUp";
 import type { Context } from "@/services/context";
 import { undoUnfinishedImports } from "@/services/csv/pending";
 import { forgetButtonsOfGoneTrackers } from "@/services/logging/buttonLayout";
@@ -21,6 +21,8 @@ const CHORES: ((ctx: Context) => Promise<unknown>)[] = [
   forgetButtonsOfGoneTrackers,
   sweepPhotos,
   ({ db }) => db.read(emptyLog),
+  // It can take minutes, during which the user may start an import.
+  resumeRestore,
 ];
 
 const kept = new WeakSet<Context>();

@@ -17,7 +17,8 @@ import { keepPreferences } from "@/stores/savedPreferences";
 export interface Running {
   step: "running";
   fraction: number;
-  controller: AbortController;
+  /** Null once it is too late to cancel. */
+  controller: AbortController | null;
 }
 
 interface Idle {
@@ -64,9 +65,17 @@ function failure(error: unknown): Idle {
 
 function startRunning(set: (state: Running) => void) {
   const controller = new AbortController();
-  const onProgress = (fraction: number) => set({ step: "running", fraction, controller });
-  onProgress(0);
-  return { signal: controller.signal, onProgress };
+  let state: Running = { step: "running", fraction: 0, controller };
+  function update(changes: Partial<Running>) {
+    state = { ...state, ...changes };
+    set(state);
+  }
+  set(state);
+  return {
+    signal: controller.signal,
+    onProgress: (fraction: number) => update({ fraction }),
+    onCommit: () => update({ controller: null }),
+  };
 }
 
 export async function makeBackup(ctx: Context): Promise<void> {

@@ -42,7 +42,7 @@ export function RestoreScreen() {
       {problem && (
         <Notice
           kind={problem === "cancelled" ? "info" : "error"}
-          title={t("restore.nothingChanged")}
+          title={t(problem === "interrupted" ? "restore.title" : "restore.nothingChanged")}
           message={t(`problems.${problem}`)}
         />
       )}

@@ -15,16 +15,17 @@ interface Props {
   detail?: string;
   hint: string;
   cancelLabel: string;
-  controller: AbortController;
+  /** Null once it is too late to cancel. */
+  controller: AbortController | null;
 }
 
 /** The screen of a long job that the user can cancel, such as an import or a backup. */
 export function ProgressScreen(props: Props) {
   const { title, label, fraction, value, detail, hint, cancelLabel, controller } = props;
-  const [isCancelling, setCancelling] = useState(controller.signal.aborted);
+  const [isCancelling, setCancelling] = useState(controller?.signal.aborted);
 
   function cancel() {
-    controller.abort();
+    controller?.abort();
     setCancelling(true);
   }
 
@@ -32,7 +33,9 @@ export function ProgressScreen(props: Props) {
     <Screen
       title={title}
       footer={
-        <Button grow mode="outlined" label={cancelLabel} busy={isCancelling} onPress={cancel} />
+        controller && (
+          <Button grow mode="outlined" label={cancelLabel} busy={isCancelling} onPress={cancel} />
+        )
       }
     >
       <LeadCard label={label} value={value} detail={detail}>

@@ -1,4 +1,5 @@
 // Changes to all of a tracker's rows at once.
+import { redirectRestore } from "@/db/backup/pendingRestore";
 import type { Session, Transaction } from "@/db/database";
 import { putRows, selectRows } from "@/db/rows";
 import { entries, type TrackerRow, trackers } from "@/db/schema/records";
@@ -64,6 +65,7 @@ export async function moveChildRows(tx: Transaction, old: TrackerRow, id: string
     [id, id, old.id],
   );
   await tx.query(`update pendingImports set trackerId = ? ${from}`, [id, old.id]);
+  await redirectRestore(tx, old.id, id);
   await tx.query(`update notices set trackerId = ? ${from} and work is not null`, [id, old.id]);
   touchAll(tx, old.id);
   touchAll(tx, id);

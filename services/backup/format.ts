@@ -22,6 +22,7 @@ export type BackupProblem =
   | "newerVersion"
   | "tooLarge"
   | "changedMeanwhile"
+  | "interrupted"
   | "noKey"
   | "cancelled";
 

@@ -25,16 +25,21 @@ export function startJob(
   const { pace } = backgroundPace(ctx.db);
   let [done, percent] = [0, 0];
 
-  /** Throws once the job is cancelled. */
-  function advance(work: number) {
-    if (options.signal?.aborted) throw new BackupError("cancelled");
+  function report(work: number) {
     done += work;
     const reached = Math.min(99, Math.floor((100 * done) / (total + 1)));
     if (reached > percent) options.onProgress?.(reached / 100);
     percent = reached;
   }
 
+  /** Throws once the job is cancelled. */
+  function advance(work: number) {
+    if (options.signal?.aborted) throw new BackupError("cancelled");
+    report(work);
+  }
+
   return {
+    report,
     advance,
     async pause() {
       await pace();

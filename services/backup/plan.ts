@@ -17,7 +17,7 @@ export type TrackerPlan = { tracker: TrackerSummary } & (
   | { action: "viewOnly" | "inTrash" }
 );
 
-const isErased = (row: TrackerRow) => row.deleted && row.trashedAt === null;
+export const isErased = (row: TrackerRow) => row.deleted && row.trashedAt === null;
 
 /** A private copy, or a tracker that moved to another account, has a new id but keeps the rest. */
 async function isSameTracker(session: Session, row: TrackerRow, tracker: TrackerSummary) {

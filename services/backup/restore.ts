@@ -1,14 +1,16 @@
 import { dequal } from "dequal";
 import type { Role } from "@/constants/model";
-import { createStaging, dropStaging, findLocalRows, stageRows } from "@/db/backup/staging";
+import { createStaging, findLocalRows, stageRows } from "@/db/backup/staging";
 import type { Transaction } from "@/db/database";
 import { KINDS, type RecordRow } from "@/db/sync/queue";
 import { listTrackers, nextSortIndex } from "@/db/trackers";
 import { mayWrite, type RecordKind } from "@/protocol/records";
 import { setRecoveryKey } from "@/services/account/recovery";
 import { readRecoveryKey } from "@/services/account/recoveryKey";
-import { applyStaged, mergeBackedUp, type Restored } from "@/services/backup/apply";
+import { beginApplying, mergeBackedUp, type Restored } from "@/services/backup/apply";
+import { discardStaged } from "@/services/backup/cleanUp";
 import type { ByteSource } from "@/services/backup/encryption";
+import { finishRestore } from "@/services/backup/finish";
 import { BackupError, type Manifest, photoPath, RECORD_FOLDERS } from "@/services/backup/format";
 import { type Job, type JobOptions, PHOTO_WORK, startJob } from "@/services/backup/job";
 import { planRestore, type TrackerPlan } from "@/services/backup/plan";
@@ -41,6 +43,11 @@ interface Restoring {
   awaitedPhotos: Map<string, Pulled>;
   writtenFiles: string[];
   unreadable: number;
+}
+
+interface RestoreOptions extends JobOptions {
+  /** The whole file was good and the device has begun to change, so it is too late to cancel. */
+  onCommit?(): void;
 }
 
 export interface RestoreResult {
@@ -143,27 +150,30 @@ async function commit(
   const wasEmpty = (await listTrackers(tx)).length === 0;
   if (wasEmpty) await lastBackupSetting.set(tx, { madeAt: manifest.createdAt, userId });
   await restoreSettings(tx, manifest.settings, run.targets);
-  return applyStaged(
+  return beginApplying(
     tx,
     [...run.targets.values()].map(({ id }) => id),
   );
 }
 
 /**
- * Merges a backup into the device, whole or not at all. A device with no confirmed words of its
- * own takes those that opened the file, unless they are an account's.
+ * Merges a backup into the device, whole or not at all: nothing changes until all of the file is
+ * staged, and from then on even the next launch goes on with it. A device with no confirmed words
+ * of its own takes those that opened the file, unless they are an account's.
  */
 export const restoreBackup = (
   ctx: Context,
   source: ByteSource,
   seed: Uint8Array,
-  options: JobOptions = {},
+  options: RestoreOptions = {},
 ): Promise<RestoreResult> =>
   readBackup(source, seed, async (manifest, parts) => {
+    await finishRestore(ctx);
     const plans = await ctx.db.read((session) => planRestore(session, manifest.trackers));
     const run: Restoring = {
       ctx,
-      job: startJob(ctx, manifest.trackers, options),
+      // Entries are handled twice: staged, and then applied.
+      job: startJob(ctx, manifest.trackers, options, 2),
       targets: targetsOf(ctx, plans, await ctx.db.read(nextSortIndex)),
       awaitedPhotos: new Map(),
       writtenFiles: [],
@@ -172,17 +182,21 @@ export const restoreBackup = (
     const { userId } = masterKeysOf(seed);
     // An account's words come with signing in. They may have been replaced since, after a theft.
     const takesWords = !manifest.wasSynced && !(await readRecoveryKey(ctx))?.isConfirmed;
+    let restored: Restored;
     try {
       await stageAll(run, parts);
-      const restored = await ctx.db.write((tx) => commit(tx, run, manifest, plans, userId));
-      // The data is in. If this fails, the Backup screen offers new words.
-      if (takesWords) await setRecoveryKey(ctx, seed).catch(() => {});
-      return { restored, unreadable: run.unreadable };
+      restored = await ctx.db.write((tx) => commit(tx, run, manifest, plans, userId));
     } catch (error) {
-      for (const name of run.writtenFiles) await ctx.files.delete(name).catch(() => {});
-      throw error;
-    } finally {
       // What cannot be cleared away here goes at the next launch.
-      await ctx.db.write(dropStaging).catch(() => {});
+      for (const name of run.writtenFiles) await ctx.files.delete(name).catch(() => {});
+      await discardStaged(ctx).catch(() => {});
+      throw error;
     }
+    options.onCommit?.();
+    // If this fails, the Backup screen offers new words.
+    if (takesWords) await setRecoveryKey(ctx, seed).catch(() => {});
+    restored.entry += await finishRestore(ctx, run.job.report).catch(() => {
+      throw new BackupError("interrupted");
+    });
+    return { restored, unreadable: run.unreadable };
   });

@@ -3,7 +3,7 @@ import { jot } from "@/__tests__/helpers/syncScenes";
 import { templateTracker, testContext } from "@/__tests__/helpers/testContext";
 import { memoryStore } from "@/scripts/nodeContext";
 import { openNodeDriver } from "@/scripts/nodeDriver";
-import { dropUnfinishedRestore } from "@/services/backup/cleanUp";
+import { dropUnfinishedRestore, resumeRestore } from "@/services/backup/cleanUp";
 import { BACKUP_LIMITS } from "@/services/backup/format";
 import { restoreBackup } from "@/services/backup/restore";
 import { readZip } from "@/services/backup/zipReader";
@@ -101,7 +101,7 @@ test("Cancel changes nothing", async () => {
   const ctx = await deviceInUse();
   const before = await everythingOn(ctx);
   const controller = new AbortController();
-  const onProgress = (fraction) => fraction > 0.9 && controller.abort();
+  const onProgress = (fraction) => fraction > 0.5 && controller.abort();
   await expect(restore(ctx, good, { signal: controller.signal, onProgress })).rejects.toMatchObject(
     { code: "cancelled" },
   );
@@ -149,6 +149,7 @@ test("a restore that is killed at any statement leaves nothing, or all, after th
     const ctx = await testContext({ driver, secrets, files: memoryStore(store.items) });
     await dropUnfinishedRestore(ctx);
     await sweepPhotos(ctx);
+    await resumeRestore(ctx);
     const { entry, photoMeta } = await contentsOf(ctx);
     if (entry.length === 1) expect(await everythingOn(ctx)).toEqual(before);
     else expect([entry.length, photoMeta]).toEqual([752, (await contentsOf(source)).photoMeta]);

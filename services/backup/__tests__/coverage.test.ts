@@ -34,6 +34,7 @@ const SETTINGS_LEFT_OUT = [
     "upgradedFormat",
     "lastLooked",
     "lastImport",
+    "pendingRestore",
     "backupNoticeDismissedAt",
   ],
   // Entries that were never saved.
