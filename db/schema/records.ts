@@ -67,6 +67,8 @@ export const trackers = sqliteTable("trackers", {
   shared: flag(),
   /** The field that `entries.kind` mirrors. */
   kindFieldId: text(),
+  /** Set once a packed record has arrived from another device. */
+  hasPackedRecords: flag().default(false),
   /** Set while it waits in Recently deleted. */
   trashedAt: integer(),
   ...recordColumns(),

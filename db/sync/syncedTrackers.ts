@@ -92,6 +92,10 @@ export async function moveCursor(tx: Transaction, trackerId: string, marks: Part
   ]);
 }
 
+export async function notePackedRecords(tx: Transaction, trackerId: string): Promise<void> {
+  await tx.query("update trackers set hasPackedRecords = 1 where id = ?", [trackerId]);
+}
+
 /** The user's own trackers that the relay has never had. */
 export async function listUnpublished({ query }: Session, userId: string): Promise<string[]> {
   const rows = await query(

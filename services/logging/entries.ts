@@ -10,6 +10,7 @@ import { refuseIfAny } from "@/services/errors";
 import { entryProblems } from "@/services/logging/validate";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { isEmptyValue, kindOf } from "@/services/trackers/fields";
+import { startsAsJson } from "@/services/trackers/recordFormat";
 import { keepEarlierVersion } from "@/services/versions/keep";
 import { sum } from "@/utils/numbers";
 import { offsetAt, SECOND } from "@/utils/time";
@@ -90,7 +91,7 @@ export function entryRow(
     kind: kindOf(tracker.kindFieldId, values),
     trashedAt: null,
     importId: null,
-    staysJson: before?.staysJson ?? false,
+    staysJson: before?.staysJson ?? startsAsJson(tracker),
     ...stamp(tx, before),
     deleted: false,
   };

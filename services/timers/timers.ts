@@ -22,6 +22,7 @@ import { groupDuplicates } from "@/services/timers/duplicates";
 import { lastSideValues, nextSideField } from "@/services/timers/sides";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { durationFields, kindOf } from "@/services/trackers/fields";
+import { startsAsJson } from "@/services/trackers/recordFormat";
 import { isSameMinute, offsetAt, SECOND } from "@/utils/time";
 
 type TimerRef = Pick<Timer, "id" | "trackerId">;
@@ -65,7 +66,7 @@ export const startTimer = (
       segments: [{ fieldId: field.id, from: tx.now, to: null }],
       values,
       startedBy: tx.identity.userId,
-      staysJson: false,
+      staysJson: startsAsJson(tracker),
       ...stamp(tx),
     };
     await putRows(tx, timers, [timer]);

@@ -37,6 +37,7 @@ export const newTrackerColumns = async (tx: Transaction) => ({
   role: "owner" as const,
   shared: false,
   kindFieldId: null,
+  hasPackedRecords: false,
   trashedAt: null,
   ...stamp(tx),
 });

@@ -9,6 +9,7 @@ import { type PhotoDraft, savePhotos } from "@/services/logging/entries";
 import { SHAPES } from "@/services/sync/format";
 import { trackerToLogIn } from "@/services/trackers/access";
 import { kindOf } from "@/services/trackers/fields";
+import { startsAsJson } from "@/services/trackers/recordFormat";
 import { keepEarlierVersion } from "@/services/versions/keep";
 
 export type EntryContent = Omit<Entry, "id" | "trackerId">;
@@ -74,7 +75,7 @@ export async function restoreEntryContent(
     deleted: false,
     trashedAt: null,
     importId: null,
-    staysJson: before?.staysJson ?? false,
+    staysJson: before?.staysJson ?? startsAsJson(tracker),
   };
   await putRows(tx, entries, [restored]);
   await savePhotos(tx, restored, drafts, before);

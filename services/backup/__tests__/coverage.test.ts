@@ -17,7 +17,16 @@ const TABLES_LEFT_OUT = [
 const SYNC_COLUMNS = ["deleted", "dirty", "relayNonce", "keyGeneration"];
 const COLUMNS_LEFT_OUT = {
   // The order is that of backup.json, and the kind field follows from the fields.
-  trackers: ["sortIndex", "kindFieldId", "trashedAt", "keyId", "ownerUserId", "role", "shared"],
+  trackers: [
+    "sortIndex",
+    "kindFieldId",
+    "trashedAt",
+    "keyId",
+    "ownerUserId",
+    "role",
+    "shared",
+    "hasPackedRecords",
+  ],
   entries: ["kind", "trashedAt", "importId", "staysJson"],
   timers: ["staysJson"],
   photos: ["localPath", "blobUrl", "uploadState"],

@@ -1,5 +1,5 @@
 // The relay sees each record's size, which must not tell it what kind of entry was logged.
-import { edit, sharedBaby, storedOnRelay } from "@/__tests__/helpers/syncScenes";
+import { edit, jot, sharedBaby, storedOnRelay } from "@/__tests__/helpers/syncScenes";
 import {
   firstReleaseTracker,
   loadTracker,
@@ -8,7 +8,9 @@ import {
   valuesOf,
 } from "@/__tests__/helpers/testContext";
 import { testWorld } from "@/__tests__/helpers/testWorld";
+import { newestKeyOf, recordOf } from "@/__tests__/lyingRelay/lies";
 import { demoDataOf, demoEntries } from "@/dev/demo/generate";
+import { openRecord } from "@/services/crypto/records";
 import { insertEntries } from "@/services/logging/entries";
 import { pauseTimer, runTimerOn, startTimer, stopTimer } from "@/services/timers/timers";
 import { fieldByKey } from "@/services/trackers/fields";
@@ -55,6 +57,8 @@ describe.each([
 
 test("so are a timed feed with a pause, and a bottle with a note, after someone else's edit", async () => {
   const { world, owner, bob, baby } = await sharedBaby();
+  await jot(owner, baby, "");
+  await world.sync(owner, bob);
   const timer = await startTimer(bob.ctx, baby.id, valuesOf(baby, { type: "breastfeed" }));
   world.clock.advance(10 * MINUTE);
   await pauseTimer(bob.ctx, timer);
@@ -68,4 +72,16 @@ test("so are a timed feed with a pause, and a bottle with a note, after someone 
   await edit(owner, bottle, { note: "Fell asleep half-way" });
   await owner.sync();
   expect(await entrySizes(world, baby)).toEqual([SEALED_BYTES]);
+});
+
+test("a member packs entries only once the owner has, who may still be on version 0.1.0", async () => {
+  const { world, owner, bob, baby } = await sharedBaby();
+  const key = await newestKeyOf(bob, baby.id);
+  const formats = [];
+  for (const device of [bob, bob, owner, bob]) {
+    const entry = await jot(device, baby, "");
+    await world.sync(device, owner, bob);
+    formats.push(openRecord(key, await recordOf(world, entry)).format);
+  }
+  expect(formats).toEqual(["json", "json", "packed", "packed"]);
 });

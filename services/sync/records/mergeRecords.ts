@@ -4,7 +4,7 @@ import { putRows } from "@/db/rows";
 import type { EntryRow, TrackerRow } from "@/db/schema/records";
 import { findRecords, type RecordRow, TABLES } from "@/db/sync/queue";
 import { closeConflict, dropVersionsOf, listReplacedRows } from "@/db/sync/replaced";
-import { updateSyncState } from "@/db/sync/syncedTrackers";
+import { notePackedRecords, updateSyncState } from "@/db/sync/syncedTrackers";
 import { dropUnread } from "@/db/sync/unread";
 import { mayWrite, type RecordKind } from "@/protocol/records";
 import type { Pulled } from "@/services/sync/records/envelope";
@@ -84,6 +84,9 @@ export async function mergeKind(
   }
   await putRows(tx, TABLES[kind], [...rows.values()] as RecordRow[]);
   await dropUnread(tx, trackerId, kind, ids);
+  if (!tracker.hasPackedRecords && pulled.some(({ staysJson }) => staysJson === false)) {
+    await notePackedRecords(tx, trackerId);
+  }
   if (stored.length > 0) await closeRestoredConflicts(tx, trackerId, kind, rows);
   const isUnshared = (row: Stored) => row.relayNonce === null;
   if (tracker.role === "viewer" && [...rows.values()].some(isUnshared)) {

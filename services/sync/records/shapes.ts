@@ -102,7 +102,14 @@ export const SHAPES: Record<RecordKind, Shape> = {
       schedules: [],
       createdAt: 0,
     },
-    own: { keyId: null, ownerUserId: null, shared: false, kindFieldId: null, trashedAt: null },
+    own: {
+      keyId: null,
+      ownerUserId: null,
+      shared: false,
+      kindFieldId: null,
+      hasPackedRecords: false,
+      trashedAt: null,
+    },
   },
   field: {
     checks: {

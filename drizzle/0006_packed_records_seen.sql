@@ -1,0 +1,1 @@
+ALTER TABLE `trackers` ADD `hasPackedRecords` integer DEFAULT false NOT NULL;
