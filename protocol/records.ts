@@ -47,6 +47,8 @@ export const PushedRecordSchema = v.object({
   ciphertext: base64UpTo(RELAY_LIMITS.largeBodyBytes),
   /** The nonce of the relay's copy that this replaces; null for a new record. */
   replaces: v.nullish(NonceSchema),
+  /** The device holds this photo's file, and believes that the relay does too. */
+  expectsBlob: v.optional(v.boolean()),
 });
 export type PushedRecord = v.InferOutput<typeof PushedRecordSchema> & { kind: RecordKind };
 
@@ -55,9 +57,10 @@ const RefusedRecordSchema = v.object({
   kind: KindSchema,
   /**
    * `conflict`: the relay holds another copy than `replaces` names. `generation`: not sealed under
-   * the newest key. `role` and `too_large`: the relay will never take it.
+   * the newest key. `no_blob`: the expected blob is missing. `role` and `too_large`: the relay will
+   * never take it.
    */
-  reason: v.picklist(["conflict", "generation", "role", "too_large"]),
+  reason: v.picklist(["conflict", "generation", "no_blob", "role", "too_large"]),
   /**
    * The relay's copy in a conflict. Null if the reply had no room for it (push again), or if its
    * kind is not a known one (pull it).

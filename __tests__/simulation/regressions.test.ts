@@ -249,6 +249,19 @@ test("a blob that a restore loses before its record has followed is sent again",
   expect(await photosOn(b, entry)).toEqual(["jpeg"]);
 });
 
+test("a blob is sent again when a restore loses it between two calls of one run", async () => {
+  const { world, a, b, baby } = await twoDevices();
+  const entry = await jot(a, baby, "with a photo", { photos: [await newPhoto(a, "jpeg")] });
+  a.intercept = async (name, _input, forward) => {
+    if (name !== "putBlob") return forward();
+    a.intercept = null;
+    const restore = await backUp(world);
+    return forward().finally(restore);
+  };
+  await world.sync(a, a, b);
+  expect(await photosOn(b, entry)).toEqual(["jpeg"]);
+});
+
 test("an entry that the relay confirmed only by a conflict is sent again after a restore", async () => {
   const { world, a, b, baby } = await twoDevices();
   const restore = await backUp(world);

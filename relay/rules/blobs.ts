@@ -1,6 +1,6 @@
 import { refusal } from "@/protocol/errors";
 import { LIFETIMES, RELAY_LIMITS } from "@/protocol/limits";
-import type { Writer } from "@/relay/store/store";
+import type { Reader, Writer } from "@/relay/store/store";
 import { photoMetaKey, type Rows } from "@/relay/store/tables";
 import { changeTracker, type MemberAccess, requireGeneration, requireMember } from "./access";
 import type { Rule } from "./call";
@@ -59,6 +59,19 @@ export async function scheduleBlobs(
     blobs.map(({ photoId }) => ({ trackerId, photoId, expiresAt })),
   );
   return role === "owner" ? totalSize(blobs) : 0;
+}
+
+/** The pushed records that expect a blob which is not here, as after a restore. */
+export async function findLostBlobs(
+  reader: Reader,
+  trackerId: string,
+  records: { recordId: string; expectsBlob?: boolean }[],
+) {
+  const expecting = records.filter(({ expectsBlob }) => expectsBlob);
+  const photoId = expecting.map(({ recordId }) => recordId);
+  const blobs = await reader.find("blobs", { trackerId, photoId }, { columns: ["photoId"] });
+  const held = new Set(blobs.map((blob) => blob.photoId));
+  return new Set(expecting.filter(({ recordId }) => !held.has(recordId)));
 }
 
 export const getBlob: Rule<"getBlob"> = (call, { trackerId, photoId }) =>

@@ -5,7 +5,7 @@ import type { CallInput } from "@/protocol/routes";
 import type { Reader } from "@/relay/store/store";
 import { type Rows, recordKey } from "@/relay/store/tables";
 import { changeTracker, type MemberAccess } from "./access";
-import { scheduleBlobs } from "./blobs";
+import { findLostBlobs, scheduleBlobs } from "./blobs";
 import type { DeviceCall, Rule } from "./call";
 import { eraseExpiredBlobs } from "./deletions";
 import { advanceHead, checkPosition, formatWritten, parseWritten } from "./history";
@@ -82,13 +82,14 @@ async function classifyRecords(
   const toKeep: string[] = [];
   let keptBytes = 0;
   const deletedOrRestored: Rows["records"][] = [];
+  const lostBlobs = await findLostBlobs(reader, access.tracker.trackerId, [...batch.values()]);
 
   for (const [key, record] of batch) {
     const { trackerId, recordId, kind, keyGeneration, nonce, ciphertext, updatedAt, deleted } =
       record;
     const stored = storedByKey.get(key);
     if (stored?.nonce === nonce) continue;
-    const reason = reasonToRefuse(record, stored, access);
+    const reason = lostBlobs.has(record) ? "no_blob" : reasonToRefuse(record, stored, access);
     if (reason) {
       refused.set(key, { recordId, kind, reason, current: null });
       if (stored && reason === "conflict") rivals.push(stored);

@@ -197,8 +197,8 @@ export async function sendPhotosOf(conn: Connection, synced: SyncedTracker, onEa
     try {
       isSent = await upload(conn, trackerId, photoId, plain);
     } finally {
-      // The photo's record is queued again. If a restore then loses the blob, it also loses that
-      // write, which this device notices.
+      // The photo's record is queued again. If a restore loses the blob, the relay refuses that
+      // write or loses it too, and this device notices either.
       const blobUrl = blobUrlOf(trackerId, photoId);
       await note(
         isSent ? { uploadState: "uploaded", blobUrl, dirty: 1 } : { uploadState: "failed" },

@@ -12,6 +12,9 @@ export interface Sealed {
   row: Pick<RecordRow, "updatedAt" | "version">;
 }
 
+const isUploadedPhoto = (row: RecordRow) =>
+  "uploadState" in row && row.uploadState === "uploaded" && !!row.localPath && !row.deleted;
+
 /** Seals the selected rows as they are asked for, a batch at a time. */
 export function batchesOf(
   conn: Connection,
@@ -32,6 +35,7 @@ export function batchesOf(
       const row = rows.pop();
       if (row) {
         const record = sealRow(key, kindOfRows, row);
+        if (isUploadedPhoto(row)) record.expectsBlob = true;
         size += record.ciphertext.length;
         batch.push({ record, row: { updatedAt: row.updatedAt, version: row.version } });
         const pause = batch.length % RECORDS_PER_STEP === 0 && conn.pace();

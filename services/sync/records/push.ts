@@ -1,3 +1,4 @@
+import { notePhoto } from "@/db/sync/photos";
 import {
   acknowledge,
   countQueue,
@@ -33,6 +34,8 @@ export interface PushOutcome {
   isKeyStale: boolean;
   isCutShort: boolean;
 }
+
+const isForGood = (reason: string) => reason === "role" || reason === "too_large";
 
 /** A batch that is refused whole is halved, until the record at fault stands alone. */
 export async function deliver(
@@ -86,7 +89,7 @@ async function storeResult(
     const { kind, recordId, replaces = null, nonce } = record;
     const reason = reasons.size > 0 && reasons.get(kind + recordId);
     const receipt: Receipt = [recordId, row.updatedAt, row.version, replaces, nonce];
-    if (reason === "role" || reason === "too_large") refusedForGood.push(record);
+    if (reason && isForGood(reason)) refusedForGood.push(record);
     else if (!reason && !receipts.get(kind)?.push(receipt)) receipts.set(kind, [receipt]);
   }
   await commit(conn, async (tx) => {
@@ -102,6 +105,8 @@ async function storeResult(
         ofKind.map(([id]) => id),
       );
     }
+    for (const { recordId } of result.refused.filter(({ reason }) => reason === "no_blob"))
+      await notePhoto(tx, trackerId, recordId, { uploadState: "local" });
     // If the roles have changed since it was sent, it gets another try.
     for (const record of current.revision === synced.revision ? refusedForGood : [])
       await putAside(tx, record);
@@ -167,9 +172,7 @@ export async function push(
       if (countRemovals(conn) === removals) await storeResult(conn, synced, sent, result);
     };
 
-    const again = result.refused.filter(
-      ({ reason }) => reason === "conflict" || reason === "generation",
-    );
+    const again = result.refused.filter(({ reason }) => !isForGood(reason));
     outcome.refused += again.length;
     outcome.settled += sent.length - again.length;
     outcome.isKeyStale = again.some(({ reason }) => reason === "generation");
