@@ -1,9 +1,9 @@
-import type { Condition, FindOptions, Store, WakeListener, Writer } from "@/relay/store/store";
+import type { Condition, FindOptions, Store, Subquery, WakeListener, Writer } from "@/relay/store/store";
 import { type Column, PRIMARY_KEYS, type Rows, type TableName } from "@/relay/store/tables";
 
 type Value = string | number;
 type Row = Record<string, unknown>;
-type Conditions = Record<string, Condition<Value> | undefined>;
+type Conditions = Record<string, Condition<Value> | Subquery | undefined>;
 
 /** Rows are replaced and never changed, so a backup can share them. */
 type MapBackup = ReadonlyMap<TableName, ReadonlyMap<string, Row>>;
@@ -41,9 +41,14 @@ export function createMapStore(onWake: WakeListener) {
     return rows;
   }
 
-  function matching(table: TableName, where: object) {
+  function resolved(column: string, condition: Conditions[string]) {
+    if (typeof condition !== "object" || !("table" in condition)) return condition;
+    return matching(condition.table, condition.where).map(([, row]) => row[column] as Value);
+  }
+
+  function matching(table: TableName, where: object): [key: string, row: Row][] {
     const tests = Object.entries(where as Conditions).map(([column, condition]) => {
-      const test = toTest(condition);
+      const test = toTest(resolved(column, condition));
       return (row: Row) => test(row[column] as Value | null);
     });
     return [...rowsOf(table)].filter(([, row]) => tests.every((test) => test(row)));
@@ -68,7 +73,7 @@ export function createMapStore(onWake: WakeListener) {
 
   async function transact<Result>(work: (writer: Writer) => Promise<Result>) {
     const undo: (() => void)[] = [];
-    const woken: string[] = [];
+    const wakeUps: Parameters<Writer["wake"]>[] = [];
     const change = (table: TableName, key: string, row: Row | undefined) => {
       const rows = rowsOf(table);
       const set = (value: Row | undefined) => (value ? rows.set(key, value) : rows.delete(key));
@@ -81,7 +86,7 @@ export function createMapStore(onWake: WakeListener) {
         find,
         readBlob,
         lock: async () => undefined,
-        wake: (userIds) => woken.push(...userIds),
+        wake: (...wakeUp) => wakeUps.push(wakeUp),
         async put(table, rows) {
           for (const row of rows) {
             change(table, PRIMARY_KEYS[table].map((column) => row[column]).join(), { ...row });
@@ -91,7 +96,7 @@ export function createMapStore(onWake: WakeListener) {
           for (const [key] of matching(table, where)) change(table, key, undefined);
         },
       });
-      onWake(woken);
+      for (const wakeUp of wakeUps) onWake(...wakeUp);
       return result;
     } catch (error) {
       for (const step of undo.reverse()) step();

@@ -2,7 +2,7 @@ import type { TrackerAccess } from "@/protocol/access";
 import { refusal, retryLater } from "@/protocol/errors";
 import { RELAY_LIMITS } from "@/protocol/limits";
 import type { Role } from "@/protocol/values";
-import type { Reader, Writer } from "@/relay/store/store";
+import type { Finder, Reader, Writer } from "@/relay/store/store";
 import type { Rows } from "@/relay/store/tables";
 import type { DeviceCall } from "./call";
 
@@ -43,6 +43,18 @@ export async function requireMember(
   return { tracker, role: member.role, activeUserIds };
 }
 
+/** For a change, under the tracker's lock. */
+export async function requireLiveTracker(
+  writer: Writer,
+  call: DeviceCall,
+  trackerId: string,
+  leastRole: Role,
+) {
+  const access = await requireMember(writer, call, trackerId, leastRole);
+  if (access.tracker.deleted) throw refusal("conflict", "The tracker is deleted");
+  return access;
+}
+
 /** Changes a tracker that is not deleted, under its lock. */
 export function changeTracker<Result>(
   call: DeviceCall,
@@ -52,9 +64,7 @@ export function changeTracker<Result>(
 ): Promise<Result> {
   return call.store.write(async (writer) => {
     await writer.lock(trackerId);
-    const access = await requireMember(writer, call, trackerId, leastRole);
-    if (access.tracker.deleted) throw refusal("conflict", "The tracker is deleted");
-    return work(writer, access);
+    return work(writer, await requireLiveTracker(writer, call, trackerId, leastRole));
   });
 }
 
@@ -79,27 +89,13 @@ export function requireRoomForMembers(members: Member[]) {
   }
 }
 
-/** Work that does not grow a tracker always passes, so an account over quota can still delete. */
-export async function requireQuota(
-  reader: Reader,
-  { ownerId }: Tracker,
-  growth: number,
-  quotaBytes: number,
-) {
-  if (growth <= 0) return;
-  const owned = await reader.find("trackers", { ownerId }, { columns: ["size"] });
-  if (owned.reduce((sum, { size }) => sum + size, growth) > quotaBytes) {
-    throw refusal("over_quota", "The owner's space on this relay is full");
-  }
-}
-
-export async function loadChain(reader: Reader, trackerId: string) {
+export async function loadChain(reader: Finder, trackerId: string) {
   const rows = await reader.find("statements", { trackerId }, { orderBy: "generation" });
   return rows.map((row) => row.statement);
 }
 
 export async function describeAccess(
-  reader: Reader,
+  reader: Finder,
   { trackerId, revision }: Tracker,
   callerId: string,
 ): Promise<TrackerAccess> {

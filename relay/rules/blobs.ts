@@ -5,7 +5,15 @@ import { photoMetaKey, type Rows } from "@/relay/store/tables";
 import { changeTracker, type MemberAccess, requireGeneration, requireMember } from "./access";
 import type { Rule } from "./call";
 import { advanceHead } from "./history";
-import { growthOf, ROW_OVERHEAD, requireSpace, totalSize, updateShares, writerIdOf } from "./space";
+import {
+  growthOf,
+  ROW_OVERHEAD,
+  requireSpace,
+  spaceUsedBy,
+  totalSize,
+  updateShares,
+  writerIdOf,
+} from "./space";
 
 export const putBlob: Rule<"putBlob"> = (call, { trackerId, photoId, generation, bytes }) =>
   changeTracker(call, trackerId, "editor", async (writer, access) => {
@@ -27,7 +35,8 @@ export const putBlob: Rule<"putBlob"> = (call, { trackerId, photoId, generation,
       { trackerId, photoId, generation, size, bytes, writerId: writerIdOf(call, access) },
     ];
     const growth = growthOf({ added, removed });
-    await requireSpace(writer, call, access, growth);
+    const used = await spaceUsedBy(writer, access.tracker.ownerId);
+    await requireSpace(writer, call, access, { used, growth });
     await writer.put("blobs", added);
     await updateShares(writer, access.tracker, { added, removed });
     // The next pull shows this write. It wakes nobody: the uploader's next push does that.

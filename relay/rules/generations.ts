@@ -10,7 +10,6 @@ import {
   type Member,
   membersPartOf,
   requireMember,
-  requireQuota,
   saveAccess,
   type Tracker,
 } from "./access";
@@ -18,6 +17,7 @@ import type { DeviceCall, Facilities, Rule } from "./call";
 import { eraseContent } from "./deletions";
 import { checkReissued } from "./invites";
 import { alignMemberWithStatement, withGrants } from "./members";
+import { requireQuota, spaceUsedBy } from "./space";
 
 export interface VerifiedStatement {
   signed: Signed;
@@ -49,7 +49,8 @@ export async function appendStatements(
   const follows = last && verified[0]?.statement.previousHash === hashStatement(last);
   const chain = newestThatFit([...(follows ? held : []), ...verified.map((one) => one.signed)]);
   const growth = sizeOfChain(chain) - sizeOfChain(held);
-  await requireQuota(writer, tracker, growth, call.policy.quotaBytes + QUOTA_GRACE);
+  const used = await spaceUsedBy(writer, tracker.ownerId);
+  requireQuota({ used, growth }, call.policy.quotaBytes + QUOTA_GRACE);
   await writer.put(
     "statements",
     verified.map((one) => ({

@@ -1,5 +1,5 @@
 import { LIFETIMES } from "@/protocol/limits";
-import type { Reader, Writer } from "@/relay/store/store";
+import type { Finder, Writer } from "@/relay/store/store";
 import type { MemberAccess, Tracker } from "./access";
 import type { Facilities } from "./call";
 
@@ -48,7 +48,7 @@ export function parseWritten(mark: string): Written {
 }
 
 /** `expired`: older than all that is remembered. `restored`: not part of this history. */
-export async function checkPosition(reader: Reader, tracker: Tracker, anchor: Anchor) {
+export async function checkPosition(reader: Finder, tracker: Tracker, anchor: Anchor) {
   if (anchor.head >= tracker.head) {
     return anchor.head === tracker.head && anchor.tag === tracker.tag ? "known" : "restored";
   }
@@ -65,11 +65,16 @@ export async function advanceHead(
   call: Facilities,
   { tracker }: MemberAccess,
   change: { writes: number; growth: number },
-): Promise<Anchor> {
+): Promise<Tracker> {
   const { trackerId, head, tag, size } = tracker;
-  const next = { head: head + change.writes, tag: call.randomHex(6) };
+  const next = {
+    ...tracker,
+    head: head + change.writes,
+    tag: call.randomHex(6),
+    size: size + change.growth,
+  };
   const expiresAt = call.now() + LIFETIMES.tombstone;
   await writer.put("pastHeads", [{ trackerId, seq: head, tag, expiresAt }]);
-  await writer.put("trackers", [{ ...tracker, ...next, size: size + change.growth }]);
+  await writer.put("trackers", [next]);
   return next;
 }

@@ -4,7 +4,7 @@ import { hasKnownKind, mayWrite, type RefusedRecord } from "@/protocol/records";
 import type { CallInput } from "@/protocol/routes";
 import type { Reader } from "@/relay/store/store";
 import { type Rows, recordKey } from "@/relay/store/tables";
-import { changeTracker, type MemberAccess } from "./access";
+import { type MemberAccess, requireLiveTracker } from "./access";
 import { findLostBlobs, scheduleBlobs } from "./blobs";
 import type { DeviceCall, Rule } from "./call";
 import { eraseExpiredBlobs } from "./deletions";
@@ -15,6 +15,7 @@ import {
   growthOf,
   ROW_OVERHEAD,
   requireSpace,
+  spaceUsedBy,
   totalSize,
   updateShares,
   writerIdOf,
@@ -66,14 +67,10 @@ async function classifyRecords(
   call: DeviceCall,
   access: MemberAccess,
   batch: Batch,
+  found: Stored[],
 ) {
   const now = call.now();
   const writerId = writerIdOf(call, access);
-  const found = await reader.find(
-    "records",
-    { key: [...batch.keys()] },
-    { columns: STORED_COLUMNS },
-  );
   const storedByKey = new Map(found.map((row) => [row.key, row]));
   const accepted: Rows["records"][] = [];
   const refused = new Map<string, RefusedRecord>();
@@ -138,38 +135,43 @@ async function classifyRecords(
 
 export const push: Rule<"push"> = async (call, { records, after }) => {
   const { trackerId, batch } = toBatch(records);
-  const { dueBytes, ...result } = await changeTracker(
-    call,
-    trackerId,
-    "editor",
-    async (writer, access) => {
-      const { tracker } = access;
-      const last = after ? parseWritten(after) : null;
-      // Acknowledging this push would hide from the device that a restore has lost its last one.
-      const isLost = last && (await checkPosition(writer, tracker, last)) === "restored";
-      if (isLost) throw refusal("history_lost");
+  const { result, dueBytes } = await call.store.write(async (writer) => {
+    await writer.lock(trackerId);
+    // None of these waits for another, so they share a round trip.
+    const [access, found, used] = await Promise.all([
+      requireLiveTracker(writer, call, trackerId, "editor"),
+      writer.find("records", { key: [...batch.keys()] }, { columns: STORED_COLUMNS }),
+      spaceUsedBy(writer, { table: "trackers", where: { trackerId } }),
+    ]);
+    const { tracker } = access;
+    const last = after ? parseWritten(after) : null;
+    // Acknowledging this push would hide from the device that a restore has lost its last one.
+    const isLost = last && (await checkPosition(writer, tracker, last)) === "restored";
+    if (isLost) throw refusal("history_lost");
 
-      const { accepted, kept, replaced, deletedOrRestored, refused } = await classifyRecords(
-        writer,
-        call,
-        access,
-        batch,
-      );
-      const space = { added: [...accepted, ...kept], removed: replaced };
-      const growth = growthOf(space);
-      const dueBytes = await scheduleBlobs(writer, access, deletedOrRestored, call.now());
-      await requireSpace(writer, call, access, growth - dueBytes);
-      await writer.put("records", space.added);
-      await updateShares(writer, tracker, space);
-      const change = { writes: accepted.length, growth };
-      // A repeat or a conflict stores nothing, but the device learns of a write that a restore could lose.
-      const anchor =
-        accepted.length > 0 ? await advanceHead(writer, call, access, change) : tracker;
-      if (accepted.length > 0) writer.wake(access.activeUserIds);
-      const from = last?.head === tracker.head ? last.from : tracker.head;
-      return { written: formatWritten({ ...anchor, from }), refused, dueBytes };
-    },
-  );
+    const { accepted, kept, replaced, deletedOrRestored, refused } = await classifyRecords(
+      writer,
+      call,
+      access,
+      batch,
+      found,
+    );
+    const space = { added: [...accepted, ...kept], removed: replaced };
+    const growth = growthOf(space);
+    const dueBytes = await scheduleBlobs(writer, access, deletedOrRestored, call.now());
+    await requireSpace(writer, call, access, { used, growth: growth - dueBytes });
+    await writer.put("records", space.added);
+    await updateShares(writer, tracker, space);
+    // A repeat or a conflict stores nothing, but the device learns of a write that a restore could lose.
+    let anchor = tracker;
+    if (accepted.length > 0) {
+      anchor = await advanceHead(writer, call, access, { writes: accepted.length, growth });
+      writer.wake(access.activeUserIds, { before: tracker, after: anchor, records: accepted });
+    }
+    const from = last?.head === tracker.head ? last.from : tracker.head;
+    const written = formatWritten({ head: anchor.head, tag: anchor.tag, from });
+    return { result: { written, refused }, dueBytes };
+  });
   if (dueBytes > 0) await eraseExpiredBlobs(call.store, trackerId, call.now());
   return result;
 };

@@ -1,6 +1,6 @@
 import { refusal } from "@/protocol/errors";
-import type { Reader, Writer } from "@/relay/store/store";
-import { type MemberAccess, requireQuota, type Tracker } from "./access";
+import type { Reader, Subquery, Writer } from "@/relay/store/store";
+import type { MemberAccess, Tracker } from "./access";
 import type { DeviceCall } from "./call";
 
 /** What a row costs beyond its content, so that a quota also bounds very small ones. */
@@ -38,14 +38,31 @@ export function firstRowsWithin<Row extends { size: number }>(rows: Row[], budge
   });
 }
 
+/** The bytes in all of an owner's trackers. */
+export const spaceUsedBy = async (reader: Reader, ownerId: string | Subquery<"ownerId">) =>
+  totalSize(await reader.find("trackers", { ownerId }, { columns: ["size"] }));
+
+interface Demand {
+  used: number;
+  growth: number;
+}
+
+/** Work that does not grow a tracker always passes, so an account over quota can still delete. */
+export function requireQuota({ used, growth }: Demand, quotaBytes: number) {
+  if (growth > 0 && used + growth > quotaBytes) {
+    throw refusal("over_quota", "The owner's space on this relay is full");
+  }
+}
+
 export async function requireSpace(
   reader: Reader,
   call: DeviceCall,
   access: MemberAccess,
-  growth: number,
+  demand: Demand,
 ) {
   const { quotaBytes } = call.policy;
-  await requireQuota(reader, access.tracker, growth, quotaBytes);
+  const { growth } = demand;
+  requireQuota(demand, quotaBytes);
   if (growth <= 0 || access.role === "owner") return;
   const shares = await reader.find("shares", { ownerId: access.tracker.ownerId });
   const own = shares.filter((share) => share.userId === call.userId);

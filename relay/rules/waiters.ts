@@ -1,6 +1,6 @@
 import { retryLater } from "@/protocol/errors";
 import { RELAY_LIMITS } from "@/protocol/limits";
-import type { WakeListener } from "@/relay/store/store";
+import type { Addition, WakeListener } from "@/relay/store/store";
 
 const WAITS_PER_ACCOUNT = 2 * RELAY_LIMITS.devicesPerAccount;
 
@@ -8,12 +8,12 @@ export type Waiters = ReturnType<typeof createWaiters>;
 
 /** The pulls that this process is holding open. */
 export function createWaiters() {
-  const byUser = new Map<string, Set<(isOver: boolean) => void>>();
+  const byUser = new Map<string, Set<(isOver: boolean, addition?: Addition) => void>>();
   let isClosed = false;
 
-  const wake: WakeListener = (userIds) => {
+  const wake: WakeListener = (userIds, addition) => {
     for (const userId of userIds ?? byUser.keys()) {
-      for (const ring of byUser.get(userId) ?? []) ring(false);
+      for (const ring of byUser.get(userId) ?? []) ring(false, addition);
     }
   };
 
@@ -24,9 +24,11 @@ export function createWaiters() {
 
     let isOver = isClosed || signal?.aborted === true;
     let hasRung = false;
+    let soleAddition: Addition | undefined;
     let resume = () => {};
-    const ring = (isLast: boolean) => {
+    const ring = (isLast: boolean, addition?: Addition) => {
       isOver ||= isLast;
+      soleAddition = hasRung ? undefined : addition;
       hasRung = true;
       resume();
     };
@@ -36,11 +38,13 @@ export function createWaiters() {
     byUser.set(userId, rings.add(ring));
 
     return {
-      /** True when something may have changed, false when the wait is over. */
+      /** Null when the wait is over. `addition` is set if nothing else rang since the last call. */
       async next() {
         if (!hasRung && !isOver) await new Promise<void>((resolve) => (resume = resolve));
+        const addition = soleAddition;
         hasRung = false;
-        return !isOver;
+        soleAddition = undefined;
+        return isOver ? null : { addition };
       },
       stop() {
         clearTimeout(timer);

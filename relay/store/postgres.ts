@@ -3,7 +3,8 @@ import pg from "pg";
 import { migrate } from "./migrations";
 import { shareWakeUps } from "./postgresWakeUps";
 import type { AnyDatabase } from "./sqlQueries";
-import { type Connection, createSqlStore, type Outage } from "./sqlStore";
+import { createSqlStore, type Outage } from "./sqlStore";
+import type { Connection } from "./sqlTransactions";
 import type { Store, WakeListener } from "./store";
 
 /** Pages and photos are read on connections of their own, so a crowd of them delays no write. */

@@ -52,9 +52,11 @@ export const isGenerated = (table: string, column: string): boolean =>
 const codecOf = (table: string, column: string) =>
   (table === "records" ? RECORD_CODECS : CODECS)[column];
 
-export function encodeValue(table: string, column: string, value: unknown): unknown {
+const unchanged = (value: unknown) => value;
+
+export function encoderOf(table: string, column: string): (value: unknown) => unknown {
   const codec = codecOf(table, column);
-  return codec && value !== null ? codec.encode(value as never) : value;
+  return codec ? (value) => (value === null ? null : codec.encode(value as never)) : unchanged;
 }
 
 export function decodeRows<Row>(table: string, found: unknown[]): Row[] {

@@ -1,6 +1,6 @@
-import type { Compilable, ExpressionBuilder, Kysely } from "kysely";
-import { encodeValue, isGenerated } from "./sqlColumns";
-import type { Condition } from "./store";
+import type { Compilable, Expression, ExpressionBuilder, Kysely, SqlBool } from "kysely";
+import { encoderOf, isGenerated } from "./sqlColumns";
+import type { Condition, Subquery } from "./store";
 import { PRIMARY_KEYS, type TableName } from "./tables";
 
 /** `Rows` types the store's callers; down here a table is any set of columns. */
@@ -11,7 +11,16 @@ export interface Query {
   parameters?: unknown[];
 }
 
-type Comparison = [column: string, operator: "=" | "in" | ">" | "<=", value: unknown];
+type Comparison =
+  | [column: string, operator: "=" | "in" | ">" | "<=", value: unknown]
+  | [column: string, operator: "subquery", table: string, comparisons: Comparison[]];
+
+/** Filters of one `shape` have the same SQL. */
+interface Filter {
+  comparisons: Comparison[];
+  shape: string;
+  parameters: unknown[];
+}
 
 const ROWS_PER_INSERT = 256;
 
@@ -19,36 +28,49 @@ const powerOfTwo = (count: number, round: (exponent: number) => number) =>
   2 ** round(Math.log2(count));
 
 /** Null when nothing can match. A list repeats its last item up to a power of two. */
-function toComparisons(where: object): Comparison[] | null {
+function toFilter(table: string, where: object, parameters: unknown[] = []): Filter | null {
   const comparisons: Comparison[] = [];
-  for (const [column, condition] of Object.entries(where) as [string, Condition<string>][]) {
-    if (Array.isArray(condition)) {
+  let shape = table;
+  for (const column in where) {
+    const condition = where[column as never] as Condition<string> | Subquery;
+    const encode = encoderOf(table, column);
+    const compare = (operator: "=" | ">" | "<=", value: unknown) => {
+      comparisons.push([column, operator, value]);
+      parameters.push(encode(value));
+      shape += ` ${column}${operator}`;
+    };
+    if (typeof condition !== "object") compare("=", condition);
+    else if (Array.isArray(condition)) {
       if (condition.length === 0) return null;
-      const length = powerOfTwo(condition.length, Math.ceil);
-      const padding = Array(length - condition.length).fill(condition.at(-1));
-      comparisons.push([column, "in", condition.concat(padding)]);
-    } else if (typeof condition === "object") {
-      if (condition.above !== undefined) comparisons.push([column, ">", condition.above]);
-      if (condition.upTo !== undefined) comparisons.push([column, "<=", condition.upTo]);
-    } else comparisons.push([column, "=", condition]);
+      const values = condition.map(encode);
+      const length = powerOfTwo(values.length, Math.ceil);
+      while (values.length < length) values.push(values.at(-1));
+      comparisons.push([column, "in", values]);
+      parameters.push(...values);
+      shape += ` ${column}[${length}]`;
+    } else if ("table" in condition) {
+      const inner = toFilter(condition.table, condition.where, parameters);
+      if (!inner) return null;
+      comparisons.push([column, "subquery", condition.table, inner.comparisons]);
+      shape += ` ${column}(${inner.shape})`;
+    } else {
+      if (condition.above !== undefined) compare(">", condition.above);
+      if (condition.upTo !== undefined) compare("<=", condition.upTo);
+    }
   }
-  return comparisons;
+  return { comparisons, shape, parameters };
 }
 
-const shapeOf = (comparisons: Comparison[]) =>
-  comparisons.map(
-    ([column, operator, value]) => column + operator + (Array.isArray(value) ? value.length : ""),
-  );
-
-const valuesOf = (table: string, comparisons: Comparison[]) =>
-  comparisons.flatMap(([column, , value]) =>
-    Array.isArray(value)
-      ? value.map((item) => encodeValue(table, column, item))
-      : [encodeValue(table, column, value)],
-  );
-
-const allOf = (comparisons: Comparison[]) => (eb: ExpressionBuilder<AnyDatabase, string>) =>
-  eb.and(comparisons.map(([column, operator, value]) => eb(column, operator, value)));
+const allOf =
+  (comparisons: Comparison[]) =>
+  (eb: ExpressionBuilder<AnyDatabase, string>): Expression<SqlBool> =>
+    eb.and(
+      comparisons.map(([column, operator, value, inner]) =>
+        operator === "subquery"
+          ? eb(column, "in", eb.selectFrom(value).select(column).where(allOf(inner)))
+          : eb(column, operator, value),
+      ),
+    );
 
 /**
  * Building a query costs more than running it, so each shape is compiled once. Lists and inserts
@@ -58,8 +80,11 @@ export function createQueries(db: Kysely<AnyDatabase>) {
   const texts = new Map<string, string>();
 
   function compiled(shape: string, parameters: unknown[], build: () => Compilable): Query {
-    const text = texts.get(shape) ?? build().compile().sql;
-    texts.set(shape, text);
+    let text = texts.get(shape);
+    if (!text) {
+      text = build().compile().sql;
+      texts.set(shape, text);
+    }
     return { sql: text, parameters };
   }
 
@@ -68,11 +93,12 @@ export function createQueries(db: Kysely<AnyDatabase>) {
     where: object,
     { columns, orderBy, limit }: { columns?: readonly string[]; orderBy?: string; limit?: number },
   ) {
-    const comparisons = toComparisons(where);
-    if (!comparisons) return null;
-    const limits = limit === undefined ? [] : [limit];
-    const shape = `select ${columns} ${table} ${shapeOf(comparisons)} ${orderBy} ${limits.length}`;
-    return compiled(shape, [...valuesOf(table, comparisons), ...limits], () => {
+    const filter = toFilter(table, where);
+    if (!filter) return null;
+    const { comparisons, parameters } = filter;
+    if (limit !== undefined) parameters.push(limit);
+    const shape = `select ${columns} ${filter.shape} ${orderBy} ${limit !== undefined}`;
+    return compiled(shape, parameters, () => {
       const rows = db.selectFrom(table).where(allOf(comparisons));
       const picked = columns ? rows.select(columns) : rows.selectAll();
       const ordered = orderBy ? picked.orderBy(orderBy) : picked;
@@ -81,18 +107,19 @@ export function createQueries(db: Kysely<AnyDatabase>) {
   }
 
   function remove(table: string, where: object) {
-    const comparisons = toComparisons(where);
-    if (!comparisons) return null;
-    return compiled(`delete ${table} ${shapeOf(comparisons)}`, valuesOf(table, comparisons), () =>
-      db.deleteFrom(table).where(allOf(comparisons)),
+    const filter = toFilter(table, where);
+    if (!filter) return null;
+    return compiled(`delete ${filter.shape}`, filter.parameters, () =>
+      db.deleteFrom(table).where(allOf(filter.comparisons)),
     );
   }
 
   function upsert(table: TableName, rows: Record<string, unknown>[]) {
     const columns = Object.keys(rows[0] ?? {}).filter((column) => !isGenerated(table, column));
+    const encoders = columns.map((column) => ({ column, encode: encoderOf(table, column) }));
     const parameters: unknown[] = [];
     for (const row of rows) {
-      for (const column of columns) parameters.push(encodeValue(table, column, row[column]));
+      for (const { column, encode } of encoders) parameters.push(encode(row[column]));
     }
     return compiled(`upsert ${table} ${columns} ${rows.length}`, parameters, () => {
       const key: string[] = PRIMARY_KEYS[table];

@@ -4,16 +4,19 @@ import { busy } from "@/relay/busy";
 import { groupCommits } from "./groupCommit";
 import { decodeRows } from "./sqlColumns";
 import { type AnyDatabase, createQueries, type Query } from "./sqlQueries";
-import type { Reader, Store, Writer } from "./store";
+import {
+  beginPipelined,
+  beginStepwise,
+  type Connection,
+  type Transaction,
+} from "./sqlTransactions";
+import type { Reader, Store, WakeListener, Writer } from "./store";
 
 const OUTAGES = {
   disk_full: "The relay's disk is full",
   database_down: "The relay cannot reach its database",
 };
 export type Outage = keyof typeof OUTAGES | "busy";
-
-/** Runs queries in the order of the calls, and returns their rows. */
-export type Connection = (query: Query) => Promise<unknown[]>;
 
 /** The little that SQLite and PostgreSQL do differently. */
 interface SqlEngine {
@@ -40,27 +43,11 @@ interface SqlEngine {
   close(): Promise<void>;
 }
 
-/** `send` is for a query whose rows nobody needs. */
-interface Transaction {
-  ask: Connection;
-  send(query: Query): Promise<unknown>;
-}
+type WakeUp = Parameters<Writer["wake"]>;
 
-/** A sent query is not waited for. Its failure shows at the next `ask`, at the latest the commit. */
-function pipelined(connection: Connection): Transaction {
-  let sent: Promise<unknown> = Promise.resolve();
-  function ask(query: Query) {
-    const [earlier, rows] = [sent, connection(query)];
-    rows.catch(() => undefined);
-    const answer = earlier.then(() => rows);
-    sent = answer;
-    return answer;
-  }
-  return { ask, send: async (query) => void ask(query).catch(() => undefined) };
-}
-
-export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) => void): Store {
+export function createSqlStore(engine: SqlEngine, onWake: WakeListener): Store {
   const queries = createQueries(engine.db);
+  const begin = engine.isPipelined ? beginPipelined : beginStepwise;
 
   function nameOutage(cause: unknown): never {
     const outage = engine.outageOf(cause);
@@ -80,21 +67,19 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
     },
   });
 
-  const writerOn = ({ ask, send }: Transaction, woken: Set<string>): Writer => ({
+  const writerOn = ({ ask, send, change }: Transaction, wakeUps: WakeUp[]): Writer => ({
     ...readerOn(ask),
     async lock(name) {
       if (engine.lock) await send(engine.lock(name));
     },
     async put(table, rows) {
-      for (const query of queries.upsertAll(table, rows)) await send(query);
+      for (const query of queries.upsertAll(table, rows)) await change(query);
     },
     async remove(table, where) {
       const query = queries.remove(table, where);
-      if (query) await send(query);
+      if (query) await change(query);
     },
-    wake(userIds) {
-      for (const userId of userIds) woken.add(userId);
-    },
+    wake: (...wakeUp) => wakeUps.push(wakeUp),
   });
 
   function transact<Result>(
@@ -102,15 +87,15 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
     work: (transaction: Transaction) => Promise<Result>,
   ) {
     return engine.connect(purpose, async (connection) => {
-      const transaction = engine.isPipelined
-        ? pipelined(connection)
-        : { ask: connection, send: connection };
-      // A write must not run outside a transaction, so it waits for its `begin`.
-      if (purpose === "snapshot") await transaction.send({ sql: engine.beginRead });
-      else await transaction.ask({ sql: engine.beginWrite });
+      const isSnapshot = purpose === "snapshot";
+      const transaction = await begin(
+        connection,
+        isSnapshot ? engine.beginRead : engine.beginWrite,
+      );
       try {
         const result = await work(transaction);
-        await transaction.ask({ sql: "commit" });
+        // What was read stands whether or not its commit does.
+        await (isSnapshot ? transaction.send : transaction.ask)({ sql: "commit" });
         return result;
       } catch (error) {
         // After a full disk or a lost connection there is nothing left to roll back.
@@ -133,12 +118,14 @@ export function createSqlStore(engine: SqlEngine, onWake: (userIds: string[]) =>
         .catch(nameOutage),
     read: (work) => transact("snapshot", ({ ask }) => work(readerOn(ask))).catch(nameOutage),
     async write(work) {
-      const woken = new Set<string>();
-      const result = await commit((transaction) => work(writerOn(transaction, woken))).catch(
+      const wakeUps: WakeUp[] = [];
+      const result = await commit((transaction) => work(writerOn(transaction, wakeUps))).catch(
         nameOutage,
       );
-      engine.announce?.([...woken]);
-      onWake([...woken]);
+      for (const [userIds, addition] of wakeUps) {
+        onWake(userIds, addition);
+        engine.announce?.(userIds);
+      }
       return result;
     },
     scrub: async (what) => engine.scrub?.(what).catch(nameOutage),

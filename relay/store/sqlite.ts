@@ -5,7 +5,8 @@ import { Kysely, SqliteDialect } from "kysely";
 import { migrate } from "./migrations";
 import { emptyLog, rewriteIfOwed, rewriteSoon } from "./sqliteErasure";
 import type { AnyDatabase } from "./sqlQueries";
-import { type Connection, createSqlStore, type Outage } from "./sqlStore";
+import { createSqlStore, type Outage } from "./sqlStore";
+import type { Connection } from "./sqlTransactions";
 import type { Store, WakeListener } from "./store";
 
 export const SQLITE_FILE = "relay.db";
