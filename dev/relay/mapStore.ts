@@ -1,4 +1,11 @@
-import type { Condition, FindOptions, Store, Subquery, WakeListener, Writer } from "@/relay/store/store";
+import type {
+  Condition,
+  FindOptions,
+  Store,
+  Subquery,
+  WakeListener,
+  Writer,
+} from "@/relay/store/store";
 import { type Column, PRIMARY_KEYS, type Rows, type TableName } from "@/relay/store/tables";
 
 type Value = string | number;
@@ -92,6 +99,10 @@ export function createMapStore(onWake: WakeListener) {
             change(table, PRIMARY_KEYS[table].map((column) => row[column]).join(), { ...row });
           }
         },
+        async update(table, where, changes) {
+          for (const [key, row] of matching(table, where))
+            change(table, key, { ...row, ...changes });
+        },
         async remove(table, where) {
           for (const [key] of matching(table, where)) change(table, key, undefined);
         },
@@ -106,6 +117,7 @@ export function createMapStore(onWake: WakeListener) {
 
   const store: Store = {
     find: (table, where, options) => inTurn(() => find(table, where, options)),
+    findDevice: (tokenHash) => inTurn(async () => (await find("devices", { tokenHash }))[0]),
     read: (work) => inTurn(() => work({ find, readBlob })),
     write: (work) => inTurn(() => transact(work)),
     scrub: async () => undefined,

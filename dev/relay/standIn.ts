@@ -38,6 +38,17 @@ function copyOf(message: object): object {
   };
 }
 
+function withHangUp(
+  signal: AbortSignal | undefined,
+  call: (hangUp: Promise<void>) => Promise<object>,
+) {
+  let onAbort = () => {};
+  const hangUp = new Promise<void>((resolve) => (onAbort = resolve));
+  if (signal?.aborted) onAbort();
+  signal?.addEventListener("abort", onAbort);
+  return call(hangUp).finally(() => signal?.removeEventListener("abort", onAbort));
+}
+
 /** The real relay's rules over maps, with no network, for tests of the app. */
 export function createStandIn(options: StandInOptions = {}) {
   const { now = Date.now, random = randomBytes, ...policy } = options;
@@ -69,7 +80,9 @@ export function createStandIn(options: StandInOptions = {}) {
       const input = copyOf(sent);
       await applyFaults(name, input);
       const caller = await identify(facilities, name, token);
-      const output = await dispatch(facilities, { name, caller, input, signal });
+      const output = await withHangUp(signal, (hangUp) =>
+        dispatch(facilities, { name, caller, input, hangUp }),
+      );
       if (signal?.aborted || faults.fail === "lostReply") throw new RelayUnreachable();
       return copyOf(output);
     });

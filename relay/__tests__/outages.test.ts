@@ -4,7 +4,15 @@ import pg from "pg";
 import { hasSmallDisk, smallDisk } from "@/__tests__/helpers/smallDisk";
 import { connectRelay } from "@/services/relay/httpClient";
 import { DATABASES, runSql } from "./helpers/databases";
-import { createTracker, follower, newRecords, outcomeOf, pause, signUp } from "./helpers/people";
+import {
+  createTracker,
+  follower,
+  newCode,
+  newRecords,
+  outcomeOf,
+  pause,
+  signUp,
+} from "./helpers/people";
 import { COMMAND } from "./helpers/process";
 import { realRelay } from "./helpers/relays";
 
@@ -70,11 +78,12 @@ async function writerAt(address) {
     const { relay } = await signUp(at);
     const blocker = new pg.Client(at.environment.DATABASE_URL);
     await blocker.connect();
-    await blocker.query("begin; lock table devices");
-    const calls = Array.from({ length: 7 }, () => relay.listDevices({}).catch((error) => error));
+    await blocker.query("begin; lock table invites");
+    const preview = () => relay.previewInvite({ code: newCode() }).catch((error) => error);
+    const calls = Array.from({ length: 7 }, preview);
     const first = await Promise.race(calls).finally(() => blocker.end());
     expect(first).toMatchObject({ status: 503, code: "busy" });
-    expect((await Promise.all(calls)).filter((answer) => answer.devices)).toHaveLength(6);
+    expect((await Promise.all(calls)).filter((answer) => answer.code === "gone")).toHaveLength(6);
   }, 30_000);
 
   test("options in the address apply, and leave commits durable", async () => {

@@ -36,6 +36,7 @@ onEveryRelay((at) => {
     ["known kinds", mixed, {}, 2],
     ["any kind", mixed, { anyKind: true }, 2],
     ["fewer records than were pushed", mixed, { limit: 1 }, 1],
+    ["base64 with spare bits", [{ ciphertext: "AB==" }], {}, 1],
     ["more bytes than a page holds", large, {}, 3],
   ])("a woken pull of %s gets the page that a later one does", async (_, kinds, options, count) => {
     const tracker = await createTracker(owner);
@@ -77,12 +78,12 @@ onEveryRelay((at) => {
   });
   afterEach(() => at.close());
 
-  const changeMember = (statement) =>
-    runSql(at.environment.DATABASE_URL, `${statement} where "userId" = '${member.userId}'`);
+  const run = (statement) => runSql(at.environment.DATABASE_URL, statement);
   const write = (to) => to.owner.relay.push({ records: [newRecord(to)] });
 
   test("a signed-out device that was waiting gets no record", async () => {
-    const change = () => changeMember("delete from devices").then(() => write(tracker));
+    const change = () =>
+      run(`delete from devices where "userId" = '${member.userId}'`).then(() => write(tracker));
     expect(await outcomeOf(pagesAround(member, change))).toBe("unknown_token");
   });
 
@@ -93,7 +94,7 @@ onEveryRelay((at) => {
     const waiting = outcomeOf(device.pull({ wait: 25 }));
     await pause(100);
     const before = device.marks.get(tracker.trackerId);
-    await changeMember("update members set status = 'removed'");
+    await run("update members set status = 'removed' where role = 'editor'");
     await write(tracker);
     await write(own);
     await waiting;

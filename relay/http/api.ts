@@ -81,13 +81,7 @@ interface Admitted {
   claim: Claim;
   /** What is running for the request. A client that hangs up does not stop it. */
   work: Promise<unknown>;
-}
-
-function abortedWith(reply: FastifyReply) {
-  const controller = new AbortController();
-  // A reason of our own spares every pull the cost of a stack trace.
-  reply.raw.once("close", () => controller.abort("closed"));
-  return controller.signal;
+  closed: Promise<unknown>;
 }
 
 export async function serveApi(
@@ -122,9 +116,10 @@ export async function serveApi(
       PHOTO_CALLS.includes(name) ? "photo" : name === "pull" ? "bulk" : "small",
     );
     const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? "")?.[1];
-    const state: Admitted = { caller: null, claim, work: Promise.resolve() };
+    const closed = new Promise((resolve) => reply.raw.on("close", resolve));
+    const state: Admitted = { caller: null, claim, work: Promise.resolve(), closed };
     const deadline = setTimeout(() => reply.raw.destroy(), TRANSFER_TIMEOUT_MS);
-    reply.raw.once("close", () => {
+    void closed.then(() => {
       clearTimeout(deadline);
       admitted.delete(request);
       state.work.then(claim.release, claim.release);
@@ -142,17 +137,16 @@ export async function serveApi(
   }
 
   /** Keeps only the validated input: a padded body can take 100 MB, and a call may wait long. */
-  function answer(name: CallName, request: FastifyRequest, reply: FastifyReply) {
+  function answer(name: CallName, request: FastifyRequest) {
     const state = admitted.get(request);
     if (!state) throw busy();
     const { caller, claim } = state;
     const input: Record<string, unknown> = inputOf(name, request);
     request.body = undefined;
-    const signal = name === "pull" ? abortedWith(reply) : undefined;
-    if (signal && Array.isArray(input.since)) {
+    if (name === "pull" && Array.isArray(input.since)) {
       claim.set(Math.min(input.since.length, RELAY_LIMITS.trackersPerAccount) * BYTES_PER_CURSOR);
     }
-    const call = { name, caller, input, signal, reserve: claim.add };
+    const call = { name, caller, input, hangUp: state.closed, reserve: claim.add };
     if (Buffer.isBuffer(input.bytes) && input.bytes.length > LARGE_PHOTO_BYTES) {
       state.work = lastLargePhoto.then(() => dispatch(facilities, call));
       lastLargePhoto = state.work.catch(() => undefined);
@@ -185,7 +179,7 @@ export async function serveApi(
         );
       },
       async handler(request, reply) {
-        const output = await answer(name, request, reply);
+        const output = await answer(name, request);
         if (name !== "getBlob") return output;
         const { generation, bytes } = output as CallOutput<"getBlob">;
         reply.header(GENERATION_HEADER, generation).type("application/octet-stream");

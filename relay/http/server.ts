@@ -26,7 +26,7 @@ export async function createServer(facilities: Facilities, settings: Settings, l
       redact: { paths: ["req", "res", "err"], remove: true },
     },
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: (_, hop) => hop < settings.TRUST_PROXY,
+    trustProxy: settings.TRUST_PROXY > 0 && ((_, hop) => hop < settings.TRUST_PROXY),
     requestTimeout: TRANSFER_TIMEOUT_MS,
     connectionTimeout: SILENCE_TIMEOUT_MS,
     // While it drains, the relay answers as usual, and no wait is held.
@@ -39,13 +39,16 @@ export async function createServer(facilities: Facilities, settings: Settings, l
     reply.header("cache-control", "no-store");
     throw refusal("not_found", "No such route");
   });
-  app.addHook("onRequest", async (_, reply) => {
+  app.addHook("onRequest", (_, reply, done) => {
     reply.header("x-content-type-options", "nosniff");
+    done();
   });
-  app.addHook("onResponse", async ({ method, routeOptions, log: line }, reply) => {
-    const ms = Math.round(reply.elapsedTime);
-    line.debug({ method, route: routeOptions.url, status: reply.statusCode, ms }, "request");
-  });
+  if (settings.LOG_LEVEL === "debug") {
+    app.addHook("onResponse", async ({ method, routeOptions, log: line }, reply) => {
+      const ms = Math.round(reply.elapsedTime);
+      line.debug({ method, route: routeOptions.url, status: reply.statusCode, ms }, "request");
+    });
+  }
 
   // An app served from anywhere may use this relay. Tokens travel in a header, never a cookie.
   await app.register(cors, {

@@ -1,6 +1,6 @@
 import { refusal, signedOut } from "@/protocol/errors";
 import type { CallInput, CallName, CallOutput } from "@/protocol/routes";
-import type { Store, Writer } from "@/relay/store/store";
+import type { KnownDevice, Store, Writer } from "@/relay/store/store";
 import type { Rows } from "@/relay/store/tables";
 import type { Waiters } from "./waiters";
 
@@ -24,15 +24,16 @@ export interface Facilities {
 export interface Caller {
   tokenHash: string;
   /** Null while the token is provisional. */
-  device: Rows["devices"] | null;
+  device: KnownDevice | null;
 }
 
 export interface TokenCall extends Facilities, Caller {}
 
 export interface DeviceCall extends TokenCall {
-  device: Rows["devices"];
+  device: KnownDevice;
   userId: string;
-  signal: AbortSignal | undefined;
+  /** Resolves once nobody is left to take the answer. */
+  hangUp: Promise<unknown>;
   /** Call before loading a large answer. Throws `busy` if the process has no room for it. */
   reserve(bytes: number): void;
 }

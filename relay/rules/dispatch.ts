@@ -3,7 +3,7 @@ import { refusal } from "@/protocol/errors";
 import { type CallName, ROUTES } from "@/protocol/routes";
 import { hashToken } from "@/protocol/signing";
 import { getBlob, listBlobs, putBlob } from "./blobs";
-import type { Caller, Facilities, Rule, TokenCall } from "./call";
+import type { Caller, Facilities, Rule } from "./call";
 import { finishErasures } from "./deletions";
 import { deleteAccount } from "./erasure";
 import { freeSpace } from "./freeSpace";
@@ -86,19 +86,33 @@ export async function dispatch(
     name: CallName;
     caller: Caller | null;
     input: unknown;
-    signal?: AbortSignal;
+    hangUp: Promise<unknown>;
     reserve?: (bytes: number) => void;
   },
 ): Promise<object> {
-  const { name, caller, signal, reserve = () => {} } = request;
+  const { name, caller, hangUp, reserve = () => {} } = request;
   // The schema and the rule are chosen by the same name, which the types cannot follow.
   const input = parseInput(name, request.input) as never;
   if (name === "signIn") return signIn(facilities, input);
   if (!caller) throw refusal("unknown_token");
 
-  const call: TokenCall = { ...facilities, ...caller };
-  if (isTokenCall(name)) return TOKEN_RULES[name](call, input);
-  const { device } = caller;
+  if (isTokenCall(name)) return TOKEN_RULES[name]({ ...facilities, ...caller }, input);
+  const { tokenHash, device } = caller;
   if (!device) throw refusal("device_required");
-  return DEVICE_RULES[name]({ ...call, device, userId: device.userId, signal, reserve }, input);
+  // Spreading these is slow enough to show in a profile.
+  const { store, waiters, policy, now, randomHex } = facilities;
+  const { userId } = device;
+  const call = {
+    store,
+    waiters,
+    policy,
+    now,
+    randomHex,
+    tokenHash,
+    device,
+    userId,
+    hangUp,
+    reserve,
+  };
+  return DEVICE_RULES[name](call, input);
 }

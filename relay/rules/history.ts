@@ -7,7 +7,7 @@ import type { Facilities } from "./call";
  * A position in a tracker's history: a write's number and its random tag. After a restore the same
  * number has another tag.
  */
-interface Anchor {
+export interface Anchor {
   head: number;
   tag: string;
 }
@@ -65,16 +65,11 @@ export async function advanceHead(
   call: Facilities,
   { tracker }: MemberAccess,
   change: { writes: number; growth: number },
-): Promise<Tracker> {
+): Promise<Anchor> {
   const { trackerId, head, tag, size } = tracker;
-  const next = {
-    ...tracker,
-    head: head + change.writes,
-    tag: call.randomHex(6),
-    size: size + change.growth,
-  };
+  const next = { head: head + change.writes, tag: call.randomHex(6), size: size + change.growth };
   const expiresAt = call.now() + LIFETIMES.tombstone;
   await writer.put("pastHeads", [{ trackerId, seq: head, tag, expiresAt }]);
-  await writer.put("trackers", [next]);
+  await writer.update("trackers", { trackerId }, next);
   return next;
 }

@@ -97,7 +97,8 @@ async function resume(
   if (pulled && tracker.purged > Math.max(pulled.seq, pulled.base)) {
     return { ...beginning, reset: "expired" };
   }
-  return { ...beginning, ...pulled, own, reset: null };
+  const { seq, base } = pulled ?? beginning;
+  return { seq, base, own, reset: null };
 }
 
 /** Adds records from (`above`, `upTo`] while there is room, and returns how far that got. */
@@ -139,7 +140,8 @@ async function readRecords(
   cursor: TrackerCursor | undefined,
 ) {
   const { trackerId, head, tag } = tracker;
-  const { base, own, reset, ...start } = await resume(reader, tracker, cursor);
+  const start = await resume(reader, tracker, cursor);
+  const { base, own, reset } = start;
   if (reset) page.resets.push({ trackerId, reason: reset });
 
   let { seq } = start;
@@ -223,6 +225,10 @@ export async function readPage(
   return page;
 }
 
+/** Storing base64 as bytes clears these bits, and every device must get the same text. */
+const hasSpareBits = ({ ciphertext }: AnyRecord) =>
+  /[^AQgw]==|[^AEIMQUYcgkosw048=]=$/.test(ciphertext.slice(-3));
+
 /**
  * What `readPage` would find for a device that had no news until this addition, with no query.
  * Null if the device was somewhere else in the tracker's history, or one page cannot hold it.
@@ -233,11 +239,13 @@ export function pageOfAddition(
   input: CallInput<"pull">,
   unknown: string[],
 ) {
-  const { trackerId, revision, head, tag } = after;
+  const { trackerId, revision } = before;
+  const { head, tag } = after;
   const cursor = byTracker(input.since).get(trackerId);
   const size = totalSize(records);
   const fits = records.length <= (input.limit ?? Infinity) && size <= RELAY_LIMITS.batchSize;
   if (!fits || !cursor?.pulled || !isCaughtUp(before, cursor)) return null;
+  if (records.some(hasSpareBits)) return null;
 
   reserve(size * COPIES_IN_ANSWER);
   const page = emptyPage(input, unknown);

@@ -31,7 +31,7 @@ export const pull: Rule<"pull"> = async (call, input) => {
   await noteSync(call).catch(() => undefined);
   if (!input.wait) return readSnapshot(call, input);
 
-  const watch = call.waiters.watch(call.userId, input.wait * 1000, call.signal);
+  const watch = call.waiters.watch(call.userId, input.wait * 1000, call.hangUp);
   try {
     let page = await readBeforeWaiting(call, input);
     while (!hasNews(page, input.since)) {

@@ -8,7 +8,7 @@ import { type MemberAccess, requireLiveTracker } from "./access";
 import { findLostBlobs, scheduleBlobs } from "./blobs";
 import type { DeviceCall, Rule } from "./call";
 import { eraseExpiredBlobs } from "./deletions";
-import { advanceHead, checkPosition, formatWritten, parseWritten } from "./history";
+import { type Anchor, advanceHead, checkPosition, formatWritten, parseWritten } from "./history";
 import { copiesOf, mustKeep } from "./replaced";
 import {
   firstRowsWithin,
@@ -163,7 +163,7 @@ export const push: Rule<"push"> = async (call, { records, after }) => {
     await writer.put("records", space.added);
     await updateShares(writer, tracker, space);
     // A repeat or a conflict stores nothing, but the device learns of a write that a restore could lose.
-    let anchor = tracker;
+    let anchor: Anchor = tracker;
     if (accepted.length > 0) {
       anchor = await advanceHead(writer, call, access, { writes: accepted.length, growth });
       writer.wake(access.activeUserIds, { before: tracker, after: anchor, records: accepted });

@@ -20,7 +20,7 @@ import { findLiveInvite } from "./invites";
 const LAST_SYNC_PRECISION = 5 * 60_000;
 
 export async function findCaller({ store, now }: Facilities, tokenHash: string): Promise<Caller> {
-  const [device] = await store.find("devices", { tokenHash });
+  const device = await store.findDevice(tokenHash);
   if (device) return { tokenHash, device };
   const [signedIn] = await store.find("signIns", { tokenHash, expiresAt: { above: now() } });
   if (signedIn) return { tokenHash, device: null };

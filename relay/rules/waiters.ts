@@ -18,37 +18,39 @@ export function createWaiters() {
   };
 
   /** Start before the first look at the store, so that no write falls between the two. */
-  function watch(userId: string, milliseconds: number, signal: AbortSignal | undefined) {
+  function watch(userId: string, milliseconds: number, hangUp: Promise<unknown>) {
     const rings = byUser.get(userId) ?? new Set();
     if (rings.size >= WAITS_PER_ACCOUNT) throw retryLater("rate_limited", RELAY_LIMITS.waitSeconds);
 
-    let isOver = isClosed || signal?.aborted === true;
+    let isOver = isClosed;
     let hasRung = false;
-    let soleAddition: Addition | undefined;
-    let resume = () => {};
+    let resume: (addition: Addition | undefined) => void = () => {};
     const ring = (isLast: boolean, addition?: Addition) => {
       isOver ||= isLast;
-      soleAddition = hasRung ? undefined : addition;
       hasRung = true;
-      resume();
+      resume(addition);
     };
     const end = () => ring(true);
     const timer = setTimeout(end, milliseconds);
-    signal?.addEventListener("abort", end);
+    void hangUp.then(end);
     byUser.set(userId, rings.add(ring));
 
     return {
-      /** Null when the wait is over. `addition` is set if nothing else rang since the last call. */
+      /**
+       * Null when the wait is over. Only a pull that was asleep gets `addition`: one that is busy
+       * would hold it outside the memory budget.
+       */
       async next() {
-        if (!hasRung && !isOver) await new Promise<void>((resolve) => (resume = resolve));
-        const addition = soleAddition;
+        const isAsleep = !hasRung && !isOver;
+        const addition = isAsleep
+          ? await new Promise<Addition | undefined>((resolve) => (resume = resolve))
+          : undefined;
         hasRung = false;
-        soleAddition = undefined;
+        resume = () => {};
         return isOver ? null : { addition };
       },
       stop() {
         clearTimeout(timer);
-        signal?.removeEventListener("abort", end);
         rings.delete(ring);
         if (rings.size === 0) byUser.delete(userId);
       },

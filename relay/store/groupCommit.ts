@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { inBatches } from "./batches";
 
 /** Runs work in a transaction, or in a part of one that can be undone alone. */
 interface Transactions<Connection> {
@@ -14,7 +14,6 @@ interface Transactions<Connection> {
  */
 export function groupCommits<Connection>({ transact, run, isFatal }: Transactions<Connection>) {
   type Work = (connection: Connection) => Promise<unknown>;
-  let forming: { works: Work[]; outcomes: Promise<(() => unknown)[]> } | null = null;
 
   async function attempt(connection: Connection, work: Work) {
     await run(connection, "savepoint one");
@@ -30,22 +29,14 @@ export function groupCommits<Connection>({ transact, run, isFatal }: Transaction
     }
   }
 
-  async function commitSoon(works: Work[]) {
-    await nextTurn();
-    forming = null;
-    return transact(async (connection) => {
+  const commit = inBatches((works: Work[]) =>
+    transact(async (connection) => {
       const outcomes: (() => unknown)[] = [];
       for (const work of works) outcomes.push(await attempt(connection, work));
       return outcomes;
-    });
-  }
+    }),
+  );
 
-  return async <Result>(work: (connection: Connection) => Promise<Result>) => {
-    if (!forming) {
-      const works: Work[] = [];
-      forming = { works, outcomes: commitSoon(works) };
-    }
-    const place = forming.works.push(work) - 1;
-    return (await forming.outcomes)[place]?.() as Result;
-  };
+  return async <Result>(work: (connection: Connection) => Promise<Result>) =>
+    (await commit(work))() as Result;
 }

@@ -1,6 +1,7 @@
-import { Kysely, PostgresDialect } from "kysely";
+import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 import { migrate } from "./migrations";
+import { BatchingSocket } from "./postgresSocket";
 import { shareWakeUps } from "./postgresWakeUps";
 import type { AnyDatabase } from "./sqlQueries";
 import { createSqlStore, type Outage } from "./sqlStore";
@@ -59,18 +60,17 @@ function nameOf(text: string) {
   return name;
 }
 
-function connectionOn(client: pg.PoolClient): Connection {
-  return async ({ sql: text, parameters: values }) => {
-    return (await client.query(values?.length ? { name: nameOf(text), text, values } : { text }))
-      .rows;
-  };
-}
+const connectionOn =
+  (client: pg.PoolClient): Connection =>
+  async ({ sql: text, parameters: values }) =>
+    (await client.query({ name: nameOf(text), text, values })).rows;
 
 function createPool(config: pg.ClientConfig, max: number) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
+  const stream = () => new BatchingSocket();
   // A new connection costs a sign-in and every statement's preparation, so idle ones stay.
-  const pool = new pg.Pool({ ...config, types, max, idleTimeoutMillis: 0, pipeline: true });
+  const pool = new pg.Pool({ ...config, types, stream, max, idleTimeoutMillis: 0, pipeline: true });
   // A broken connection fails its query and leaves the pool. Without a listener, its error would
   // end the process.
   pool.on("error", () => undefined);
@@ -95,6 +95,7 @@ export async function openPostgresStore(url: string, onWake: WakeListener): Prom
     return createSqlStore(
       {
         db,
+        hexOf: (column) => sql`encode(${sql.ref(column)}, 'hex')`,
         async connect(purpose, work) {
           const client = await (purpose === "snapshot" ? readPool : pool).connect();
           return work(connectionOn(client)).finally(() => client.release());

@@ -1,10 +1,23 @@
-import type { Compilable, Expression, ExpressionBuilder, Kysely, SqlBool } from "kysely";
-import { encoderOf, isGenerated } from "./sqlColumns";
+import type {
+  Compilable,
+  Expression,
+  ExpressionBuilder,
+  Kysely,
+  RawBuilder,
+  SqlBool,
+} from "kysely";
+import { allColumnsOf, encoderOf, isGenerated, isReadAsHex } from "./sqlColumns";
 import type { Condition, Subquery } from "./store";
 import { PRIMARY_KEYS, type TableName } from "./tables";
 
 /** `Rows` types the store's callers; down here a table is any set of columns. */
 export type AnyDatabase = Record<string, Record<string, unknown>>;
+
+export interface Dialect {
+  /** Only builds the queries: running them through Kysely costs more than most of them take. */
+  db: Kysely<AnyDatabase>;
+  hexOf(column: string): RawBuilder<string>;
+}
 
 export interface Query {
   sql: string;
@@ -26,6 +39,9 @@ const ROWS_PER_INSERT = 256;
 
 const powerOfTwo = (count: number, round: (exponent: number) => number) =>
   2 ** round(Math.log2(count));
+
+const placeholdersFor = (columns: string[]) =>
+  Object.fromEntries(columns.map((column) => [column, 0]));
 
 /** Null when nothing can match. A list repeats its last item up to a power of two. */
 function toFilter(table: string, where: object, parameters: unknown[] = []): Filter | null {
@@ -76,7 +92,7 @@ const allOf =
  * Building a query costs more than running it, so each shape is compiled once. Lists and inserts
  * come in powers of two, which keeps the shapes few.
  */
-export function createQueries(db: Kysely<AnyDatabase>) {
+export function createQueries({ db, hexOf }: Dialect) {
   const texts = new Map<string, string>();
 
   function compiled(shape: string, parameters: unknown[], build: () => Compilable): Query {
@@ -100,7 +116,10 @@ export function createQueries(db: Kysely<AnyDatabase>) {
     const shape = `select ${columns} ${filter.shape} ${orderBy} ${limit !== undefined}`;
     return compiled(shape, parameters, () => {
       const rows = db.selectFrom(table).where(allOf(comparisons));
-      const picked = columns ? rows.select(columns) : rows.selectAll();
+      const selections = (columns ?? allColumnsOf(table))?.map((column) =>
+        isReadAsHex(table, column) ? hexOf(column).as(column) : column,
+      );
+      const picked = selections ? rows.select(selections) : rows.selectAll();
       const ordered = orderBy ? picked.orderBy(orderBy) : picked;
       return limit === undefined ? ordered : ordered.limit(limit);
     });
@@ -114,6 +133,20 @@ export function createQueries(db: Kysely<AnyDatabase>) {
     );
   }
 
+  function update(table: string, where: object, changes: object) {
+    const values = Object.entries(changes).map(([column, value]) =>
+      encoderOf(table, column)(value),
+    );
+    const filter = toFilter(table, where, values);
+    if (!filter) return null;
+    return compiled(`update ${Object.keys(changes)} ${filter.shape}`, filter.parameters, () =>
+      db
+        .updateTable(table)
+        .set(placeholdersFor(Object.keys(changes)))
+        .where(allOf(filter.comparisons)),
+    );
+  }
+
   function upsert(table: TableName, rows: Record<string, unknown>[]) {
     const columns = Object.keys(rows[0] ?? {}).filter((column) => !isGenerated(table, column));
     const encoders = columns.map((column) => ({ column, encode: encoderOf(table, column) }));
@@ -124,10 +157,9 @@ export function createQueries(db: Kysely<AnyDatabase>) {
     return compiled(`upsert ${table} ${columns} ${rows.length}`, parameters, () => {
       const key: string[] = PRIMARY_KEYS[table];
       const rest = columns.filter((column) => !key.includes(column));
-      const placeholder = Object.fromEntries(columns.map((column) => [column, 0]));
       return db
         .insertInto(table as string)
-        .values(rows.map(() => placeholder))
+        .values(rows.map(() => placeholdersFor(columns)))
         .onConflict((conflict) =>
           rest.length === 0
             ? conflict.doNothing()
@@ -148,5 +180,5 @@ export function createQueries(db: Kysely<AnyDatabase>) {
     }
   }
 
-  return { select, remove, upsertAll };
+  return { select, remove, update, upsertAll };
 }

@@ -1,16 +1,23 @@
-import type { Kysely } from "kysely";
 import { refusal } from "@/protocol/errors";
 import { busy } from "@/relay/busy";
+import { inBatches } from "./batches";
 import { groupCommits } from "./groupCommit";
 import { decodeRows } from "./sqlColumns";
-import { type AnyDatabase, createQueries, type Query } from "./sqlQueries";
+import { createQueries, type Dialect, type Query } from "./sqlQueries";
 import {
   beginPipelined,
   beginStepwise,
   type Connection,
   type Transaction,
 } from "./sqlTransactions";
-import type { Reader, Store, WakeListener, Writer } from "./store";
+import {
+  KNOWN_DEVICE_COLUMNS,
+  type Reader,
+  type Store,
+  type WakeListener,
+  type Writer,
+} from "./store";
+import type { TableName } from "./tables";
 
 const OUTAGES = {
   disk_full: "The relay's disk is full",
@@ -19,9 +26,7 @@ const OUTAGES = {
 export type Outage = keyof typeof OUTAGES | "busy";
 
 /** The little that SQLite and PostgreSQL do differently. */
-interface SqlEngine {
-  /** Only builds the queries: running them through Kysely costs more than most of them take. */
-  db: Kysely<AnyDatabase>;
+interface SqlEngine extends Dialect {
   /** `snapshot` is for a transaction that only reads. */
   connect<Result>(
     purpose: "snapshot" | "other",
@@ -46,7 +51,7 @@ interface SqlEngine {
 type WakeUp = Parameters<Writer["wake"]>;
 
 export function createSqlStore(engine: SqlEngine, onWake: WakeListener): Store {
-  const queries = createQueries(engine.db);
+  const queries = createQueries(engine);
   const begin = engine.isPipelined ? beginPipelined : beginStepwise;
 
   function nameOutage(cause: unknown): never {
@@ -55,25 +60,34 @@ export function createSqlStore(engine: SqlEngine, onWake: WakeListener): Store {
     throw outage ? Object.assign(refusal(outage, OUTAGES[outage]), { cause }) : cause;
   }
 
+  async function find<Row>(connection: Connection, table: TableName, where: object, options = {}) {
+    const query = queries.select(table, where, options);
+    return query ? decodeRows<Row>(table, await connection(query)) : [];
+  }
+
+  async function readBlob(connection: Connection, trackerId: string, photoId: string) {
+    const rows = await connection({ sql: engine.selectBlob, parameters: [trackerId, photoId] });
+    const parts = (rows as { part: Buffer }[]).map((row) => row.part);
+    return parts.length === 1 ? (parts[0] as Buffer) : Buffer.concat(parts);
+  }
+
   const readerOn = (connection: Connection): Reader => ({
-    async find(table, where, options = {}) {
-      const query = queries.select(table, where, options);
-      return query ? decodeRows(table, await connection(query)) : [];
-    },
-    async readBlob(trackerId, photoId) {
-      const rows = await connection({ sql: engine.selectBlob, parameters: [trackerId, photoId] });
-      const parts = (rows as { part: Buffer }[]).map((row) => row.part);
-      return parts.length === 1 ? (parts[0] as Buffer) : Buffer.concat(parts);
-    },
+    find: (table, where, options) => find(connection, table, where, options),
+    readBlob: (trackerId, photoId) => readBlob(connection, trackerId, photoId),
   });
 
   const writerOn = ({ ask, send, change }: Transaction, wakeUps: WakeUp[]): Writer => ({
-    ...readerOn(ask),
+    find: (table, where, options) => find(ask, table, where, options),
+    readBlob: (trackerId, photoId) => readBlob(ask, trackerId, photoId),
     async lock(name) {
       if (engine.lock) await send(engine.lock(name));
     },
     async put(table, rows) {
       for (const query of queries.upsertAll(table, rows)) await change(query);
+    },
+    async update(table, where, changes) {
+      const query = queries.update(table, where, changes);
+      if (query) await change(query);
     },
     async remove(table, where) {
       const query = queries.remove(table, where);
@@ -111,11 +125,18 @@ export function createSqlStore(engine: SqlEngine, onWake: WakeListener): Store {
   const isFatal = (error: unknown) => engine.outageOf(error) !== null;
   const commit = engine.lock ? alone : groupCommits<Transaction>({ transact: alone, run, isFatal });
 
+  const findAlone: Store["find"] = (table, where, options) =>
+    engine
+      .connect("other", (connection) => find<never>(connection, table, where, options))
+      .catch(nameOutage);
+
   return {
-    find: (table, where, options) =>
-      engine
-        .connect("other", (connection) => readerOn(connection).find(table, where, options))
-        .catch(nameOutage),
+    find: findAlone,
+    findDevice: inBatches(async (tokenHash: string[]) => {
+      const devices = await findAlone("devices", { tokenHash }, { columns: KNOWN_DEVICE_COLUMNS });
+      const byToken = new Map(devices.map((device) => [device.tokenHash, device]));
+      return tokenHash.map((hash) => byToken.get(hash));
+    }),
     read: (work) => transact("snapshot", ({ ask }) => work(readerOn(ask))).catch(nameOutage),
     async write(work) {
       const wakeUps: WakeUp[] = [];

@@ -1,7 +1,7 @@
 import { appendFileSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
-import { Kysely, SqliteDialect } from "kysely";
+import { Kysely, SqliteDialect, sql } from "kysely";
 import { migrate } from "./migrations";
 import { emptyLog, rewriteIfOwed, rewriteSoon } from "./sqliteErasure";
 import type { AnyDatabase } from "./sqlQueries";
@@ -11,14 +11,37 @@ import type { Store, WakeListener } from "./store";
 
 export const SQLITE_FILE = "relay.db";
 
+type Prepared = (parameters: unknown[]) => unknown[];
+
+function prepare(file: Database.Database, text: string): Prepared {
+  const statement = file.prepare<unknown[], unknown[]>(text);
+  if (!statement.reader) {
+    return (parameters) => {
+      statement.run(...parameters);
+      return [];
+    };
+  }
+  // Naming the values of a row costs less here than in the driver.
+  const names = statement
+    .raw()
+    .columns()
+    .map((column) => column.name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values: unknown[]) => {
+    const row = { ...blank };
+    let index = 0;
+    for (const name of names) row[name] = values[index++];
+    return row;
+  };
+  return (parameters) => statement.all(...parameters).map(toRow);
+}
+
 function connectionOn(file: Database.Database): Connection {
-  const statements = new Map<string, Database.Statement>();
-  return async ({ sql, parameters = [] }) => {
-    const statement = statements.get(sql) ?? file.prepare(sql);
-    statements.set(sql, statement);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
+  const statements = new Map<string, Prepared>();
+  return async ({ sql: text, parameters = [] }) => {
+    const run = statements.get(text) ?? prepare(file, text);
+    statements.set(text, run);
+    return run(parameters);
   };
 }
 
@@ -73,6 +96,8 @@ export async function openSqliteStore(dataDir: string, onWake: WakeListener): Pr
   return createSqlStore(
     {
       db,
+      // `hex` alone turns null into an empty text.
+      hexOf: (column) => sql`iif(${sql.ref(column)} is null, null, hex(${sql.ref(column)}))`,
       connect: (_, work) => inTurn(() => work(connection)),
       isPipelined: false,
       beginRead: "begin",

@@ -34,7 +34,7 @@ export interface Reader extends Finder {
 /** All that one write added to a tracker's history, with the tracker as it was before and after. */
 export interface Addition {
   before: Rows["trackers"];
-  after: Rows["trackers"];
+  after: Pick<Rows["trackers"], "head" | "tag">;
   records: Rows["records"][];
 }
 
@@ -43,6 +43,12 @@ export interface Writer extends Reader {
   lock(name: string): Promise<void>;
   /** Inserts, or replaces by primary key. */
   put<Table extends TableName>(table: Table, rows: Rows[Table][]): Promise<void>;
+  /** Unlike `put`, it leaves the indexes of the other columns alone. */
+  update<Table extends TableName>(
+    table: Table,
+    where: Where<Table>,
+    changes: Partial<Rows[Table]>,
+  ): Promise<void>;
   remove<Table extends TableName>(table: Table, where: Where<Table>): Promise<void>;
   /** Wakes these people's waiting devices on commit, in every process. Only this one gets `addition`. */
   wake(userIds: string[], addition?: Addition): void;
@@ -51,8 +57,13 @@ export interface Writer extends Reader {
 /** Called with the people to wake, or null for everyone, when wake-ups may have been missed. */
 export type WakeListener = (userIds: string[] | null, addition?: Addition) => void;
 
+export const KNOWN_DEVICE_COLUMNS = ["tokenHash", "userId", "lastSyncAt"] as const;
+export type KnownDevice = Pick<Rows["devices"], (typeof KNOWN_DEVICE_COLUMNS)[number]>;
+
 /** `find` answers a single query, outside any transaction. */
 export interface Store extends Finder {
+  /** Every call starts here, so those that arrive together share a query. Nothing is cached. */
+  findDevice(tokenHash: string): Promise<KnownDevice | undefined>;
   /** Sees one moment throughout. */
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** All or nothing, and durable once it resolves. */
