@@ -3,6 +3,7 @@ import type { Session } from "@/db/database";
 import { LIMIT, type SqlValue } from "@/db/driver";
 import { selectRows } from "@/db/rows";
 import { type EntryRow, entries, photos } from "@/db/schema/records";
+import { createPace } from "@/utils/pace";
 import { boundsOf, type DayRange, MINUTE } from "@/utils/time";
 
 /** Fixed SQL, with users' text in its parameters. */
@@ -92,6 +93,33 @@ export function listEntries(
 ): Promise<EntryRow[]> {
   const { sql, params } = pageClause(tracker, page);
   return selectRows(session, entries, sql, params);
+}
+
+/** Entries tested by one query of a search. A quick-add waits for at most one. */
+export const SEARCHED_AT_ONCE = 5000;
+
+/** `listEntries`, for a condition that few entries may meet. Other work goes on meanwhile. */
+export async function searchEntries(
+  session: Session,
+  tracker: TrackerDays,
+  { limit, ...page }: Pick<EntryPage, "days" | "kind" | "also" | "after"> & { limit: number },
+): Promise<EntryRow[]> {
+  const pace = createPace();
+  const found: EntryRow[] = [];
+  for (let until = Infinity; ; ) {
+    const { sql, params } = pageClause(tracker, { ...page, also: undefined, until, limit: 1 });
+    const [end] = await session.query(`select occurredAt from entries ${sql} offset ?`, [
+      ...params,
+      SEARCHED_AT_ONCE,
+    ]);
+    const since = end && Number(end[0]);
+    const stretch = { ...page, since, until, limit: limit - found.length };
+    for (const entry of await listEntries(session, tracker, stretch)) found.push(entry);
+    if (since === undefined || found.length === limit) return found;
+    until = since - 1;
+    await pace();
+    await session.giveWay();
+  }
 }
 
 export async function countEntries(session: Session, tracker: TrackerDays, filter: EntryFilter) {

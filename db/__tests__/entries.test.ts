@@ -1,5 +1,7 @@
-import { log, templateTracker, testContext } from "@/__tests__/helpers/testContext";
-import { listEntries } from "@/db/entries";
+import { log, templateTracker, testContext, valuesOf } from "@/__tests__/helpers/testContext";
+import { listEntries, SEARCHED_AT_ONCE, searchEntries } from "@/db/entries";
+import { insertEntries } from "@/services/logging/entries";
+import { loadHistoryPage } from "@/services/logging/historyPage";
 import { isoToDay } from "@/utils/time";
 
 const WET = { type: "diaper", diaper: "wet" };
@@ -51,4 +53,40 @@ test.each([
   });
   expect(plan).toContain(index);
   expect(plan).not.toContain("TEMP B-TREE");
+});
+
+describe("a search through more entries than one query tests", () => {
+  const also = { sql: "note != ''", params: [] };
+
+  /** Seven to an instant, so that a query ends among equals. Every third has a note. */
+  async function longHistory() {
+    const ctx = await testContext();
+    const baby = await templateTracker(ctx, "baby");
+    const values = valuesOf(baby, WET);
+    const drafts = Array.from({ length: 2 * SEARCHED_AT_ONCE + 50 }, (_, index) => ({
+      values,
+      occurredAt: ctx.now() - Math.floor(index / 7),
+      note: index % 3 ? "" : String(index),
+    }));
+    await ctx.db.write((tx) => insertEntries(tx, baby.id, drafts));
+    return { ctx, baby };
+  }
+
+  test("finds what a single query does", async () => {
+    const { ctx, baby } = await longHistory();
+    const all = await ctx.db.read((s) => listEntries(s, baby, { also }));
+    const notes = (rows) => rows.map(({ note }) => note);
+    const search = (page) =>
+      ctx.db.read((s) => searchEntries(s, baby, { also, ...page })).then(notes);
+    expect(await search({ limit: 9999 })).toEqual(notes(all));
+    expect(await search({ limit: 2000, after: all[9] })).toEqual(notes(all.slice(10, 2010)));
+  });
+
+  test("does not keep a save waiting", async () => {
+    const { ctx, baby } = await longHistory();
+    const query = { also: { sql: "note = 'none'", params: [] }, limit: 40 };
+    const searching = ctx.db.read((s) => loadHistoryPage(s, baby, query)).then(() => "search");
+    expect(await Promise.race([searching, log(ctx, baby, WET).then(() => "save")])).toBe("save");
+    await searching;
+  });
 });

@@ -1,6 +1,6 @@
 import type { TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { listEntries } from "@/db/entries";
+import { listEntries, searchEntries } from "@/db/entries";
 import type { Logged } from "@/db/insights";
 import type { EntryRow } from "@/db/schema/records";
 import type { Phrase } from "@/services/insights/model";
@@ -22,7 +22,7 @@ export interface HistoryPage {
   isFiltered: boolean;
 }
 
-type PageQuery = NonNullable<Parameters<typeof listEntries>[2]> & { limit: number };
+type PageQuery = Parameters<typeof searchEntries>[2];
 
 /** How many entries past a page are read to finish its last day's totals. */
 const MOST_OLDER = 200;
@@ -70,7 +70,7 @@ export async function loadHistoryPage(
   tracker: TrackerWithFields,
   query: PageQuery,
 ): Promise<HistoryPage> {
-  const rows = await listEntries(session, tracker, query);
+  const rows = await (query.also ? searchEntries : listEntries)(session, tracker, query);
   const notes = templateOf(tracker)?.rows?.().notes;
   return {
     rows,
