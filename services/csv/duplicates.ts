@@ -1,11 +1,13 @@
 // Tells which rows a tracker already has, by the row that an entry came from or by its content.
+
 import type { Field } from "@/constants/model";
 import type { Transaction } from "@/db/database";
-import { listEntriesAt, listImportedSlice } from "@/db/imports";
+import { listEntriesAt, listImportedSlice, type PendingImport } from "@/db/imports";
 import type { Context } from "@/services/context";
 import { shownValue } from "@/services/csv/format";
 import type { Row } from "@/services/csv/problems";
 import type { ImportedEntry } from "@/services/csv/rowReader";
+import { sum } from "@/utils/numbers";
 import type { Pace } from "@/utils/pace";
 
 /** 53 bits that tell texts apart. It keeps nothing secret, and is stored only with the entry. */
@@ -59,38 +61,68 @@ function counter() {
   };
 }
 
-/** Each stored entry matches one row, so two identical rows are imported once as two entries. */
-export async function duplicateFinder(
-  ctx: Context,
-  trackerId: string,
-  fields: Field[],
-  pace: Pace,
-) {
-  const [sourceRows, contents] = [counter(), counter()];
+/** A counter for keys that are all known at the start. It takes 12 bytes a key, far less than a map. */
+function fixedCounter(pieces: Float64Array[]) {
+  const keys = new Float64Array(sum(pieces.map(({ length }) => length)));
+  let filled = 0;
+  for (const piece of pieces) {
+    keys.set(piece, filled);
+    filled += piece.length;
+  }
+  keys.sort();
+  /** At the first place of each key, how many of it are gone. */
+  const removed = new Uint32Array(keys.length);
+  return {
+    remove(key: number): boolean {
+      let [first, end] = [0, keys.length];
+      while (first < end) {
+        const middle = (first + end) >>> 1;
+        if (Number(keys[middle]) < key) first = middle + 1;
+        else end = middle;
+      }
+      const gone = removed[first] ?? 0;
+      if (keys[first + gone] !== key) return false;
+      removed[first] = gone + 1;
+      return true;
+    },
+  };
+}
+
+/** The hashes of the rows that a tracker's entries were imported from. */
+async function readSourceRows(ctx: Context, trackerId: string, pace: Pace) {
+  const hashes: Float64Array[] = [];
   for (let next: number | null = 0; next !== null; await pace()) {
     const after: number = next;
     const slice = await ctx.db.read((session) => listImportedSlice(session, trackerId, after));
-    for (const { hash } of slice.imported) sourceRows.add(hash);
+    hashes.push(new Float64Array(slice.imported.map(({ hash }) => hash)));
     next = slice.next;
   }
-  // The entries at an instant are read before any row is written there, so the import never
-  // mistakes its own rows for duplicates.
-  const hasStored = new Map<number, boolean>();
+  return fixedCounter(hashes);
+}
+
+/** Each stored entry matches one row, so two identical rows are imported once as two entries. */
+export async function duplicateFinder(
+  ctx: Context,
+  { id: importId, trackerId }: PendingImport,
+  fields: Field[],
+  pace: Pace,
+) {
+  const sourceRows = await readSourceRows(ctx, trackerId, pace);
+  const contents = counter();
+  /** The instants whose stored entries have been counted. */
+  const counted = new Set<number>();
   return {
     async lookUp(tx: Transaction, entries: ImportedEntry[]) {
-      const instants = entries
-        .map(({ occurredAt }) => occurredAt)
-        .filter((at) => !hasStored.has(at));
-      for (const instant of instants) hasStored.set(instant, false);
+      const instants = entries.map(({ occurredAt }) => occurredAt).filter((at) => !counted.has(at));
       for (const entry of await listEntriesAt(tx, trackerId, instants)) {
-        contents.add(contentHash(fields, entry));
-        hasStored.set(entry.occurredAt, true);
+        counted.add(entry.occurredAt);
+        // The import must not mistake its own rows for duplicates.
+        if (entry.importId !== importId) contents.add(contentHash(fields, entry));
       }
     },
     /** A stored entry that matches is consumed, so that it cannot match a second row. */
     isDuplicate(entry: ImportedEntry, hash: number): boolean {
-      const isSame =
-        !!hasStored.get(entry.occurredAt) && contents.remove(contentHash(fields, entry));
+      const isSame = counted.has(entry.occurredAt) && contents.remove(contentHash(fields, entry));
       return sourceRows.remove(hash) || isSame;
     },
   };

@@ -91,8 +91,7 @@ async function writeRows(
 ) {
   const { sheet, target } = plan;
   const { fields, questions, read } = createRowReader(plan, ctx.now(), pending.id);
-  const duplicates =
-    target.id === null ? null : await duplicateFinder(ctx, target.id, fields, pace);
+  const duplicates = target.id === null ? null : await duplicateFinder(ctx, pending, fields, pace);
   const addedOptionsIn = addedOptionFinder(fields);
   const skipped: SkippedRow[] = [];
   let imported = 0;
