@@ -67,7 +67,7 @@ export async function loadContent(
         ? await historyTable(source, history, listings.history, receipts)
         : null,
     receipts,
-    medicines: await ctx.db.read((session) => medicinesTable(session, tracker, days, words)),
+    medicines: await medicinesTable(ctx, tracker, days, words),
     sections,
     leadSections: pickCards(leadCards, sections),
     entries: listings.list && (await entriesTable(source, listings.list, photos, history?.kind)),

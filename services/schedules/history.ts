@@ -23,7 +23,7 @@ const PAGE = 20;
 export const upToNow = (from: number, now: number): Span => ({ from, to: now + CLOCK_SKEW });
 
 /** Each kind is queried separately, so that the index gives the order. */
-function splitByKind(tracker: StoredTracker, match: readonly Criterion[]) {
+export function splitByKind(tracker: StoredTracker, match: readonly Criterion[]) {
   const byKind = match.find(({ fieldId }) => fieldId === tracker.kindFieldId);
   const kinds: (string | undefined)[] = byKind ? [...new Set(byKind.anyOf)] : [undefined];
   return { kinds, others: match.filter((criterion) => criterion !== byKind) };

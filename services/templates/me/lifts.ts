@@ -5,7 +5,7 @@ import type { Logged } from "@/db/insights";
 import { createGroups } from "@/services/insights/groups";
 import type { Phrase } from "@/services/insights/model";
 import { amountOf, COUNT, measureOf, present, say, sayCount } from "@/services/insights/phrases";
-import { highestOf, ofKind, storedNumber, textOf, withoutNoise } from "@/services/insights/series";
+import { ofKind, storedNumber, textOf, withoutNoise } from "@/services/insights/series";
 import { fieldByKey } from "@/services/trackers/fields";
 import { fromBase } from "@/services/trackers/units";
 import { roundTo } from "@/utils/numbers";
@@ -61,9 +61,6 @@ export function oneRepMax({ load, reps }: Lift): number | null {
   return reps === 1 ? load : roundTo(load * (1 + reps / 30), 1);
 }
 
-const bestOf = (lifts: readonly Lift[], read: (lift: Lift) => number | null) =>
-  highestOf(lifts.flatMap((lift) => read(lift) ?? []).map((value) => ({ value })));
-
 /** `5 × 80 kg` */
 export function setPhrase({ load, reps, sets, isWarmup }: Lift, loadField?: Field): Phrase {
   const weight = loadField && load !== null ? amountOf(measureOf(loadField), load) : null;
@@ -74,19 +71,39 @@ export function setPhrase({ load, reps, sets, isWarmup }: Lift, loadField?: Fiel
   return isWarmup ? say("meFigures:lift.warmup", { set }) : set;
 }
 
+const RECORDS = {
+  load: ({ load }: Lift) => load,
+  estimate: oneRepMax,
+  reps: ({ load, reps }: Lift) => (load === null ? reps : null),
+};
+type RecordName = keyof typeof RECORDS;
+
+/** The best of the earlier sets that a set competes with. */
+export interface Bests extends Partial<Record<RecordName, number>> {
+  hasOtherDay?: boolean;
+}
+
+export function addToBests(bests: Bests, lift: Lift, earlier: Lift): void {
+  if (earlier.exercise !== lift.exercise || !isWorkSet(earlier)) return;
+  bests.hasOtherDay ||= earlier.entry.day !== lift.entry.day;
+  for (const name of ["load", "estimate", "reps"] as const) {
+    const value = RECORDS[name](earlier);
+    if (value !== null) bests[name] = Math.max(value, bests[name] ?? value);
+  }
+}
+
 /** What a set did better than all earlier ones. An exercise's first day sets no record. */
-export function recordOf(lift: Lift, earlier: readonly Lift[], loadField: Field): Phrase | null {
-  const others = earlier.filter((other) => other.exercise === lift.exercise && isWorkSet(other));
-  if (!isWorkSet(lift) || others.every(({ entry }) => entry.day === lift.entry.day)) return null;
-  const beaten = (read: (lift: Lift) => number | null) => {
-    const [value, best] = [read(lift), bestOf(others, read)];
-    return value !== null && best !== null && value > best ? value : null;
+export function recordOf(lift: Lift, bests: Bests, loadField: Field): Phrase | null {
+  if (!isWorkSet(lift) || !bests.hasOtherDay) return null;
+  const beaten = (name: RecordName) => {
+    const value = RECORDS[name](lift);
+    return value !== null && value > (bests[name] ?? Infinity) ? value : null;
   };
   const measure = measureOf(loadField);
-  const load = beaten((one) => one.load);
+  const load = beaten("load");
   if (load) return say("meFigures:record.load", { value: amountOf(measure, load) });
-  const estimate = beaten(oneRepMax);
+  const estimate = beaten("estimate");
   if (estimate) return say("meFigures:record.estimate", { value: amountOf(measure, estimate) });
-  const reps = beaten((one) => (one.load === null ? one.reps : null));
+  const reps = beaten("reps");
   return reps ? say("meFigures:record.load", { value: sayCount("reps", reps) }) : null;
 }

@@ -1,11 +1,20 @@
 // The lifting session: what was done last time, and which set comes next.
+
 import type { TrackerWithFields, Values } from "@/constants/model";
 import type { Session } from "@/db/database";
-import { listLogged } from "@/db/insights";
+import { listLogged, visitLogged } from "@/db/insights";
 import { todayOf } from "@/services/insights/periods";
 import { groupBy } from "@/services/insights/series";
 import type { SetRules, SetValues } from "@/services/sets/model";
-import { type Lift, liftsOf, recordOf, setPhrase } from "@/services/templates/me/lifts";
+import {
+  addToBests,
+  type Bests,
+  type Lift,
+  liftReader,
+  liftsOf,
+  recordOf,
+  setPhrase,
+} from "@/services/templates/me/lifts";
 import { fieldByKey, kindFieldOf, kindOf, shownFields } from "@/services/trackers/fields";
 import { foldText } from "@/utils/text";
 import { HOUR, MINUTE } from "@/utils/time";
@@ -18,7 +27,7 @@ const OPEN_FOR = 30 * MINUTE;
 const SAME_SESSION = 3 * HOUR;
 
 /** Oldest first. */
-async function loadLifts(session: Session, tracker: TrackerWithFields, limit?: number) {
+async function loadLifts(session: Session, tracker: TrackerWithFields, limit: number) {
   const query = { kind: "strength", until: session.now, limit };
   return liftsOf(tracker, (await listLogged(session, tracker, query)).reverse());
 }
@@ -85,9 +94,16 @@ const listed = (tracker: TrackerWithFields, { today, lastTime }: Exercise) => ({
 async function lastRecord(session: Session, tracker: TrackerWithFields, recent: Lift[]) {
   const [load, last] = [fieldByKey(tracker.fields, "load"), recent.at(-1)];
   if (!load || !last) return null;
-  const record = recordOf(last, recent.slice(0, -1), load);
-  if (!record || recent.length < RECENT_SETS) return record;
-  return recordOf(last, (await loadLifts(session, tracker)).slice(0, -1), load);
+  const bests: Bests = {};
+  for (const earlier of recent.slice(0, -1)) addToBests(bests, last, earlier);
+  if (recent.length === RECENT_SETS && recordOf(last, bests, load)) {
+    const liftOf = liftReader(tracker);
+    await visitLogged(session, tracker, { kind: "strength", until: session.now }, (entry) => {
+      const earlier = entry.id !== last.entry.id && liftOf(entry);
+      if (earlier) addToBests(bests, last, earlier);
+    });
+  }
+  return recordOf(last, bests, load);
 }
 
 export const meSets: SetRules = {
