@@ -101,7 +101,8 @@ export function averagedDays(series: readonly Datum[][], today: Day): Set<Day> {
 /** Each series' average per day, over the `averagedDays`. */
 export function dailyAverages(series: readonly Datum[][], today: Day): (number | null)[] {
   const days = averagedDays(series, today);
-  return series.map((data) => ratio(totalOf(data.filter(({ day }) => days.has(day))), days.size));
+  const leftOut = days.has(today) ? null : today;
+  return series.map((data) => ratio(totalOf(data.filter(({ day }) => day !== leftOut)), days.size));
 }
 
 /** How a week's or a month's data become one bar or point. */

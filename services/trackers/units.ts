@@ -14,10 +14,12 @@ export function toBase(value: number, unit: string | null): number {
   return value * factor + offset;
 }
 
+const SCALED_UNITS = new Map<string | null, Unit>(
+  Object.entries(UNITS).filter(([, { factor }]) => factor !== 1),
+);
+
 /** From a stored number to the one that the user sees, less the conversion's rounding noise. */
 export function fromBase(value: number, unit: string | null): number {
-  if (!isConvertible(unit)) return value;
-  const { factor, offset = 0 }: Unit = UNITS[unit];
-  if (factor === 1) return value;
-  return toDigits((value - offset) / factor, 13);
+  const scale = SCALED_UNITS.get(unit);
+  return scale ? toDigits((value - (scale.offset ?? 0)) / scale.factor, 13) : value;
 }

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { decimalMarkOf, numberToTyped, parseNumber, percentile } from "@/utils/numbers";
+import { decimalMarkOf, numberToTyped, parseNumber, percentile, toDigits } from "@/utils/numbers";
 
 test.each([
   ["2,7", "en-US", 2.7],
@@ -43,4 +43,17 @@ test.each([
   [[0, 100], 0.95, 95],
 ])("of %j, the percentile at %d is %p", (values, share, expected) => {
   expect(percentile(values, share)).toBe(expected);
+});
+
+test("rounding to digits agrees with toPrecision, also next to a short decimal", () => {
+  const noise = fc.constantFrom(0, 2e-16, -9e-15, 6e-14, -6e-13, 1e-9);
+  const nearShort = fc
+    .tuple(fc.integer(), fc.integer({ min: -8, max: 4 }), noise)
+    .map(([whole, power, error]) => whole * 10 ** power * (1 + error));
+  const agrees = (value, digits) =>
+    Object.is(toDigits(value, digits), Number(value.toPrecision(digits)));
+  fc.assert(fc.property(fc.oneof(nearShort, fc.double()), fc.constantFrom(12, 13), agrees), {
+    seed: 1,
+    numRuns: 5000,
+  });
 });

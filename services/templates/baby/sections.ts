@@ -232,7 +232,7 @@ async function babySections(scope: Scope): Promise<Finish[]> {
     diaper && diaperSection(scope, diaper),
     () => ageSection(scope),
     () => growthSections(scope),
-    () => firstsSections(scope),
+    ...(await firstsSections(scope)),
   ]);
 }
 

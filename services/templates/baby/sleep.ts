@@ -2,16 +2,7 @@ import { LIMITS } from "@/constants/limits";
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
 import { byTime, storedNumber } from "@/services/insights/series";
-import {
-  clockHour,
-  DAY,
-  type Day,
-  HOUR,
-  SECOND,
-  sameZoneAt,
-  wallClock,
-  withWallClock,
-} from "@/utils/time";
+import { clockHour, DAY, type Day, HOUR, SECOND, withWallClock } from "@/utils/time";
 
 export const NAP_HOURS = { from: 6, before: 18 };
 
@@ -23,9 +14,10 @@ export interface SleepPiece {
   day: Day;
   isNap: boolean;
   seconds: number;
-  /** Clock times. */
-  from: number;
-  to: number;
+  sleep: Logged;
+  /** Instants. */
+  start: number;
+  until: number;
 }
 
 /** Null for a sleep that was saved with no length. */
@@ -62,9 +54,7 @@ export function sleepSplitter(
       const dayEnd = (day + 1) * DAY + dayStartHour * HOUR;
       const until = Math.min(end, withWallClock(sleep, dayEnd).occurredAt);
       if (until <= start) continue;
-      const from = wallClock(sameZoneAt(sleep, start));
-      const to = Math.max(from, Math.min(dayEnd, wallClock(sameZoneAt(sleep, until))));
-      take({ day, isNap, seconds: (asleep * (until - start)) / length, from, to });
+      take({ day, isNap, seconds: (asleep * (until - start)) / length, sleep, start, until });
       start = until;
     }
     coveredUntil = Math.max(coveredUntil, end);

@@ -77,9 +77,8 @@ function trendSection(
 /** Says how the range is made, and how often it has held for this baby. */
 function nextNapSection({ session, tracker, period }: Scope, stretches: Stretch[]): Section | null {
   if (period.to < period.today || stretches.length === 0) return null;
-  const wakings = wakingsOf(stretches).filter(
-    ({ woke }) => woke.occurredAt > session.now - 2 * CHECKED_DAYS * DAY,
-  );
+  const since = session.now - 2 * CHECKED_DAYS * DAY;
+  const wakings = wakingsOf(stretches.filter(({ end }) => end.occurredAt > since));
   const { given, held } = pastWindows(wakings, session.now - CHECKED_DAYS * DAY);
   const count = (value: number) => amountOf(COUNT, value);
   if (given === 0) return null;

@@ -68,15 +68,17 @@ const isNap = ({ start }: Stretch) => isNapHour(clockHour(start));
 
 /** Each time awake between two sleeps, oldest first. */
 export function wakingsOf(stretches: readonly Stretch[]): Waking[] {
-  return stretches.flatMap((before, index) => {
+  const wakings: Waking[] = [];
+  stretches.forEach((before, index) => {
     const after = stretches[index + 1];
-    if (!after || !before.hasEnd) return [];
+    if (!after || !before.hasEnd) return;
     const awake = after.start.occurredAt - before.end.occurredAt;
-    if (awake > LONGEST_AWAKE) return [];
+    if (awake > LONGEST_AWAKE) return;
     const hour = clockHour(before.end);
     const isAtNight = !isNap(after) && (hour >= NIGHT_WAKING_FROM || hour < NAP_HOURS.from);
-    return { woke: before.end, seconds: awake / SECOND, isAtNight };
+    wakings.push({ woke: before.end, seconds: awake / SECOND, isAtNight });
   });
+  return wakings;
 }
 
 /** One value for each awake window, and one of each of the others for each night that is over. */

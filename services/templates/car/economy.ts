@@ -35,14 +35,13 @@ export const economyMeasure = (unit: EconomyUnit): Measure => ({
   digits: 2,
 });
 
-export function economyOf({ km, ml }: Pick<Stretch, "km" | "ml">, unit: EconomyUnit): Amount {
-  const miles = km / UNITS.mi.factor;
+export function economyIn(unit: EconomyUnit, { km, ml }: Pick<Stretch, "km" | "ml">): number {
   const litres = ml / UNITS.L.factor;
-  const value = {
-    "L/100 km": (100 * litres) / km,
-    "km/L": km / litres,
-    "US mpg": miles / (ml / UNITS.gal.factor),
-    "UK mpg": miles / (ml / UNITS["UK gal"].factor),
-  }[unit];
-  return amountOf(economyMeasure(unit), value);
+  if (unit === "L/100 km") return (100 * litres) / km;
+  if (unit === "km/L") return km / litres;
+  const gallons = ml / UNITS[unit === "US mpg" ? "gal" : "UK gal"].factor;
+  return km / UNITS.mi.factor / gallons;
 }
+
+export const economyOf = (stretch: Pick<Stretch, "km" | "ml">, unit: EconomyUnit): Amount =>
+  amountOf(economyMeasure(unit), economyIn(unit, stretch));

@@ -16,6 +16,7 @@ import {
   ECONOMY_UNIT_SETTING,
   ECONOMY_UNITS,
   type EconomyUnit,
+  economyIn,
   economyMeasure,
   economyOf,
 } from "@/services/templates/car/economy";
@@ -37,7 +38,7 @@ function gatherEconomy(scope: CarScope, unit: EconomyUnit) {
   };
   const { all, economies, points, picked } = tanks;
   scope.onEachFill(({ entry: { day }, status, stretch }) => {
-    const value = stretch && economyOf(stretch, unit).value;
+    const value = stretch && economyIn(unit, stretch);
     // A stretch between fills that is left out of the economy shows as a gap in the line.
     if (status !== "partial" && status !== "repeat") addPoint(points, day, value);
     if (!stretch) return;

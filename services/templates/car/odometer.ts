@@ -1,6 +1,5 @@
 import type { Field } from "@/constants/model";
 import type { Logged } from "@/db/insights";
-import { createGroups } from "@/services/insights/groups";
 import type { Measure } from "@/services/insights/model";
 import { addAll, type EntrySink } from "@/services/insights/pass";
 import { measureOf } from "@/services/insights/phrases";
@@ -31,6 +30,7 @@ export interface Stop {
 
 /** Logged in another time zone, a later entry can be dated this many days earlier. */
 const MOST_DAYS_BACK = 2;
+const SORTED_AT_ONCE = 200;
 
 /** A stop with the last odometer reading at or before it. */
 type PlacedStop = Stop & { reached: number };
@@ -41,9 +41,8 @@ type PlacedStop = Stop & { reached: number };
  */
 export function drivingOrder(field: Field | undefined, take: (stop: Stop) => void): EntrySink {
   let reached = -1;
-  let currentDay: Day | undefined;
-  /** Those of the days that more entries may follow on. */
-  const unsorted = createGroups<Day, PlacedStop[]>(() => []);
+  const unsorted: PlacedStop[] = [];
+  let sortAt = SORTED_AT_ONCE;
   /** The last reading and the stops after it. They wait, since the next may show it to be wrong. */
   let unchecked: PlacedStop[] = [];
 
@@ -63,23 +62,18 @@ export function drivingOrder(field: Field | undefined, take: (stop: Stop) => voi
   }
 
   function sortDaysBefore(end: Day) {
-    while (unsorted.all.size > 0) {
-      const day = Math.min(...unsorted.all.keys());
-      if (day >= end) return;
-      for (const stop of unsorted.of(day).sort((a, b) => a.reached - b.reached)) check(stop);
-      unsorted.all.delete(day);
-    }
+    unsorted.sort((a, b) => a.entry.day - b.entry.day || a.reached - b.reached);
+    const settled = unsorted.findLastIndex(({ entry }) => entry.day < end) + 1;
+    for (const stop of unsorted.splice(0, settled)) check(stop);
+    sortAt = SORTED_AT_ONCE + 2 * unsorted.length;
   }
 
   return {
     add(entry) {
-      if (entry.day !== currentDay) {
-        currentDay = entry.day;
-        sortDaysBefore(currentDay - MOST_DAYS_BACK);
-      }
       const odometer = storedNumber(entry, field);
       reached = odometer ?? reached;
-      unsorted.of(entry.day).push({ entry, odometer, isOutOfOrder: false, reached });
+      unsorted.push({ entry, odometer, isOutOfOrder: false, reached });
+      if (unsorted.length >= sortAt) sortDaysBefore(entry.day - MOST_DAYS_BACK);
     },
     end() {
       sortDaysBefore(Infinity);

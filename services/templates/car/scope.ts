@@ -46,17 +46,21 @@ export async function carScopeOf(whole: Scope): Promise<{ scope: CarScope; end()
     scope.hasFuel = true;
     for (const visit of visits) visit(fill);
     statuses.set(fill.entry, fill.status);
-    if (fill.entry === waiting[0]) release();
   });
   whole.onEach(null, (entry) => {
     if (entry.kind === "fuel" || waiting.length > 0) waiting.push(entry);
     else pass.add(entry);
   });
-  whole.onEach("fuel", fills.add, adjacent);
+  function addFill(entry: Logged) {
+    fills.add(entry);
+    if (statuses.size > 0) release();
+  }
+  whole.onEach("fuel", addFill, adjacent);
   return {
     scope,
     end() {
       fills.end();
+      release();
       pass.end();
     },
   };
