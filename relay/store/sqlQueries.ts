@@ -121,7 +121,10 @@ export function createQueries({ db, hexOf }: Dialect) {
       );
       const picked = selections ? rows.select(selections) : rows.selectAll();
       const ordered = orderBy ? picked.orderBy(orderBy) : picked;
-      return limit === undefined ? ordered : ordered.limit(limit);
+      // Without the cast, SQLite prepares the statement again at each run.
+      return limit === undefined
+        ? ordered
+        : ordered.limit((eb) => eb.cast<number>(eb.val(limit), "integer"));
     });
   }
 
