@@ -17,7 +17,8 @@ export interface Span {
 export function mayMatch(criteria: readonly Criterion[], { from, to }: Span): EntryFilter {
   const like = `json_extract("values", ?) like ?`;
   const pattern = (value: string) => ` ${value.normalize("NFC")} `.replace(/[^a-z0-9]+/gi, "%");
-  const tests = criteria.map(({ anyOf }) => `(${anyOf.map(() => like).join(" or ") || "0"})`);
+  // With a plain 0, SQLite drops the whole clause and can then not use the partial index.
+  const tests = criteria.map(({ anyOf }) => `(${anyOf.map(() => like).join(" or ") || "null"})`);
   const params = criteria.flatMap(({ fieldId, anyOf }) =>
     anyOf.flatMap((value) => [valuePath(fieldId), pattern(value)]),
   );
