@@ -4,10 +4,10 @@ import { join } from "node:path";
 import { spawnRelay } from "@/scripts/relayProcess";
 
 /** The built relay and app. Rates are unlimited, since all profiles share an address. */
-export async function startRelay(env: Record<string, string> = {}) {
+export async function startRelay(env: Record<string, string> = {}, checkout = ".") {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), "relay-"));
   const settings = { RATE_LIMIT: "0", DATA_DIR: dataDir, ...env };
-  const relay = await spawnRelay(["dist/relay.mjs"], settings);
+  const relay = await spawnRelay([join(checkout, "dist/relay.mjs")], settings);
   return {
     url: relay.origin,
     dataDir,
