@@ -1,12 +1,10 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { KnownGoal } from "@/constants/goals";
 import type { TrackerWithFields } from "@/constants/model";
-import { goBack } from "@/hooks/goBack";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
 import { goalsHref } from "@/hooks/useGoals";
-import { useTrackerChange } from "@/hooks/useTrackerChange";
+import { useSaveAndLeave } from "@/hooks/useSaveAndLeave";
 import { useWholeForm } from "@/hooks/useWholeForm";
 import { blankForm, formOf, type GoalForm, readForm } from "@/services/goals/form";
 import { inputOf } from "@/services/goals/rules";
@@ -17,26 +15,13 @@ import { confirm } from "@/stores/dialogs";
 export function useGoalForm(tracker: TrackerWithFields, saved: KnownGoal | undefined) {
   const { t } = useTranslation(["goals", "common"]);
   const ctx = useAppContext();
-  const saveChange = useTrackerChange(tracker.id);
   const { decimalMark, firstWeekday } = useFormat();
-  const isWriting = useRef(false);
   const read = (form: GoalForm) => readForm(tracker.fields, form, decimalMark);
   const { form, methods, errors, change, release } = useWholeForm(
     () => (saved ? formOf(tracker.fields, inputOf(saved), decimalMark) : blankForm(tracker)),
     (typed) => read(typed).problems,
   );
-
-  /** A second tap does nothing, unless the first one failed. */
-  async function writeAndLeave(write: () => Promise<void>, message: string) {
-    if (isWriting.current) return;
-    isWriting.current = true;
-    if (!(await saveChange(write, message))) {
-      isWriting.current = false;
-      return;
-    }
-    release();
-    goBack(goalsHref(tracker.id));
-  }
+  const saveAndLeave = useSaveAndLeave(tracker.id, goalsHref(tracker.id), release);
 
   const save = () =>
     methods.handleSubmit(async (typed) => {
@@ -46,7 +31,7 @@ export function useGoalForm(tracker: TrackerWithFields, saved: KnownGoal | undef
         saved
           ? changeTarget(ctx, tracker.id, saved.id, input.amount)
           : createGoal(ctx, tracker.id, input, firstWeekday);
-      await writeAndLeave(write, t("editor.saved"));
+      await saveAndLeave(write, t("editor.saved"));
     })();
 
   async function remove(id: string) {
@@ -56,7 +41,7 @@ export function useGoalForm(tracker: TrackerWithFields, saved: KnownGoal | undef
       confirmLabel: t("common:delete"),
       destructive: true,
     });
-    if (isSure) await writeAndLeave(() => deleteGoal(ctx, tracker.id, id), t("editor.deleted"));
+    if (isSure) await saveAndLeave(() => deleteGoal(ctx, tracker.id, id), t("editor.deleted"));
   }
 
   return {

@@ -1,14 +1,12 @@
-import { useRef } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Rule, Schedule } from "@/constants/schedule";
 import { findTracker, type StoredTracker } from "@/db/trackers";
-import { goBack } from "@/hooks/goBack";
 import { schedulesHref } from "@/hooks/navigation";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useFormat } from "@/hooks/useFormat";
 import { useReminderOffer } from "@/hooks/useReminders";
-import { useTrackerChange } from "@/hooks/useTrackerChange";
+import { useSaveAndLeave } from "@/hooks/useSaveAndLeave";
 import { useWholeForm } from "@/hooks/useWholeForm";
 import { blankForm, formOf, readForm, type ScheduleForm } from "@/services/schedules/form";
 import type { Purpose } from "@/services/schedules/purposes";
@@ -45,10 +43,8 @@ export interface ScheduleEditing {
 export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditing) {
   const { t } = useTranslation(["schedules", "common"]);
   const ctx = useAppContext();
-  const saveChange = useTrackerChange(tracker.id);
   const offerReminder = useReminderOffer();
   const { decimalMark } = useFormat();
-  const isLeaving = useRef(false);
   const read = (form: ScheduleForm) => readForm(tracker.fields, form, decimalMark, ctx.now());
   const { form, methods, errors, change, release } = useWholeForm(
     () =>
@@ -57,23 +53,13 @@ export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditi
         : blankForm(ctx.newId(), purpose.key === "feed" ? t("feedLabel") : "", purpose),
     (typed) => read(typed).problems,
   );
-
-  async function leaveAfter(write: () => Promise<void>, message: string) {
-    // A second tap would go back once more, out of the list of schedules.
-    if (isLeaving.current) return false;
-    isLeaving.current = true;
-    isLeaving.current = await saveChange(write, message);
-    if (!isLeaving.current) return false;
-    release();
-    goBack(schedulesHref(tracker.id));
-    return true;
-  }
+  const saveAndLeave = useSaveAndLeave(tracker.id, schedulesHref(tracker.id), release);
 
   const save = () =>
     methods.handleSubmit(async (typed) => {
       const { schedule } = read(typed);
       if (!schedule) return;
-      const hasSaved = await leaveAfter(
+      const hasSaved = await saveAndLeave(
         () => saveSchedule(ctx, tracker.id, schedule),
         t("editor.saved"),
       );
@@ -91,7 +77,7 @@ export function useScheduleForm({ tracker, purpose, saved, left }: ScheduleEditi
       destructive: true,
     });
     if (isSure)
-      await leaveAfter(() => deleteSchedule(ctx, tracker.id, form.id), t("editor.deleted"));
+      await saveAndLeave(() => deleteSchedule(ctx, tracker.id, form.id), t("editor.deleted"));
   }
 
   const state: ScheduleFormState = {
