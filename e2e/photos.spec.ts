@@ -81,7 +81,7 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
   const shown = Buffer.from((await image.getAttribute("src")).split(",")[1], "base64");
   expect([shown.includes("JFIF"), shown.includes(PLACE)]).toEqual([true, false]);
   const { files } = await storedInBrowser(page);
-  expect(files.map((bytes) => bytes.includes("JFIF"))).toEqual([false]);
+  expect(files.map((bytes) => bytes.includes("JFIF"))).toEqual([false, false]);
   await expectAccessible(page);
 
   await page.getByRole("button", { name: "Remove photo" }).click();
@@ -92,7 +92,7 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
   await page.getByRole("button", { name: "Save", exact: true }).click();
   await expect(entry).toBeVisible();
   // The entry's earlier version keeps the file for 30 days.
-  expect((await storedInBrowser(page)).files).toHaveLength(1);
+  expect((await storedInBrowser(page)).files).toHaveLength(2);
   await page.clock.setFixedTime(Date.now() + 31 * 24 * 3600 * 1000);
   await page.reload();
   await expect.poll(async () => (await storedInBrowser(page)).files).toEqual([]);

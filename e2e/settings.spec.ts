@@ -43,7 +43,7 @@ test("Delete all local data needs DELETE, leaves nothing and calls nobody", asyn
   await expect(page.getByRole("button", { name: "Photo 1 of 1", exact: true })).toBeVisible();
   const before = await storedInBrowser(page);
   expect([before.database.includes("Breastfeed"), before.files.length, before.keys.length]).toEqual(
-    [true, 1, 1],
+    [true, 2, 1],
   );
 
   await page.goto("/settings");

@@ -2,8 +2,10 @@ import { useEffect } from "react";
 import { i18n } from "@/locales/index";
 import type { Context } from "@/services/context";
 import { sweepCache } from "@/services/device/files";
+import { toJpeg } from "@/services/device/jpeg";
 import { askToKeepData, keepForOffline } from "@/services/device/offline";
 import { runHousekeeping } from "@/services/housekeeping";
+import { keepThumbnails } from "@/services/photos/thumbnails";
 import { showSnackbar } from "@/stores/snackbar";
 
 /** Long enough for the first screen's queries to go first. */
@@ -28,6 +30,9 @@ export function useHousekeeping(ctx: Context): void {
     );
     return () => clearTimeout(timer);
   }, [ctx]);
+
+  // Through a function, so that the image library loads only when there is a photo to shrink.
+  useEffect(() => keepThumbnails(ctx, (uri, sizeOf) => toJpeg(uri, sizeOf)), [ctx]);
 
   // Firefox puts the question to the user, so it waits until there is something to keep.
   useEffect(() => {

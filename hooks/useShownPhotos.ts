@@ -1,54 +1,66 @@
-import { toBase64 } from "@exodus/bytes/base64.js";
 import { useEffect, useState } from "react";
 import { findPhotoFiles } from "@/db/photoFiles";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { usePhotoFirst } from "@/hooks/usePhotoFirst";
+import { toJpeg } from "@/services/device/jpeg";
 import type { PhotoDraft } from "@/services/logging/entries";
 import { readPhoto } from "@/services/photos/photoFiles";
+import { jpegUri, readThumbnail } from "@/services/photos/thumbnails";
 
-export type ShownPhoto = { id: string } & (
-  | { state: "shown"; uri: string }
+export type ShownPhoto = {
+  id: string;
+} /** `uri` is the thumbnail's too, until the photo has been opened and decrypted. */ & (
+  | { state: "shown"; uri: string; thumbnailUri: string }
   | { state: "opening" | "notFetched" | "unreadable" }
 );
 
+/** Decrypts files one after another, into memory only. One that cannot be read gives null. */
+function useDecrypted(wanted: ({ file?: string } | undefined)[], size: "thumbnail" | "full") {
+  const ctx = useAppContext();
+  const [uris, setUris] = useState<Record<string, string | null>>({});
+  const next = wanted.find((photo) => photo?.file && uris[photo.file] === undefined)?.file;
+  useEffect(() => {
+    if (!next) return;
+    void (size === "full" ? readPhoto(ctx, next) : readThumbnail(ctx, next, toJpeg))
+      .catch(() => null)
+      .then((bytes) => {
+        const uri = bytes && jpegUri(bytes);
+        setUris((known) => ({ ...known, [next]: uri }));
+      });
+  }, [ctx, next, size]);
+  return uris;
+}
+
 /**
- * Decrypts photos one after another, into memory only, starting with the one that is open.
- * One still to be fetched shows when it is.
+ * Every photo's thumbnail, and in full the one that is open and those beside it. One still to be
+ * fetched shows when it is.
  */
 export function useShownPhotos(
   trackerId: string,
   drafts: PhotoDraft[],
   openId: string | null,
 ): ShownPhoto[] {
-  const ctx = useAppContext();
   const awaited = drafts.filter(({ localPath }) => !localPath).map(({ id }) => id);
   const fetched = useLiveQuery(
-    (session) => findPhotoFiles(session, trackerId, awaited),
+    async (session) =>
+      awaited.length > 0 ? findPhotoFiles(session, trackerId, awaited) : undefined,
     { trackerId },
     awaited,
   );
-  const [uris, setUris] = useState<Record<string, string | null>>({});
   const photos = drafts.map(({ id, localPath }) => ({ id, file: localPath ?? fetched?.get(id) }));
   const queue = [...photos.filter(({ id }) => id === openId), ...photos];
-  const next = queue.find(({ file }) => file && uris[file] === undefined)?.file;
   usePhotoFirst(trackerId, queue.find(({ file }) => !file)?.id);
-
-  useEffect(() => {
-    if (!next) return;
-    void readPhoto(ctx, next)
-      .catch(() => null)
-      .then((bytes) => {
-        const uri = bytes && `data:image/jpeg;base64,${toBase64(bytes)}`;
-        setUris((known) => ({ ...known, [next]: uri }));
-      });
-  }, [ctx, next]);
+  const open = photos.findIndex(({ id }) => id === openId);
+  const near = open < 0 ? [] : [photos[open], photos[open + 1], photos[open - 1]];
+  const thumbnails = useDecrypted(queue, "thumbnail");
+  const inFull = useDecrypted(near, "full");
 
   return photos.map(({ id, file }) => {
     if (!file) return { id, state: "notFetched" };
-    const uri = uris[file];
-    return uri
-      ? { id, state: "shown", uri }
-      : { id, state: uri === null ? "unreadable" : "opening" };
+    const [thumbnailUri, uri] = [thumbnails[file], inFull[file]];
+    if (thumbnailUri === null || uri === null) return { id, state: "unreadable" };
+    if (!thumbnailUri) return { id, state: "opening" };
+    return { id, state: "shown", thumbnailUri, uri: uri ?? thumbnailUri };
   });
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { PhotoViewer } from "@/components/photos/PhotoViewer";
-import { THUMBNAIL_SIZE, Thumbnail } from "@/components/photos/Thumbnail";
+import { Thumbnail } from "@/components/photos/Thumbnail";
 import { Button } from "@/components/ui/Button";
 import { CameraNotice } from "@/components/ui/CameraNotice";
 import { Labelled } from "@/components/ui/Labelled";
@@ -10,6 +10,7 @@ import { SPACE, useAppTheme } from "@/components/ui/theme";
 import { LIMITS } from "@/constants/limits";
 import { type PhotoIntakeOptions, usePhotoIntake } from "@/hooks/usePhotoIntake";
 import { useShownPhotos } from "@/hooks/useShownPhotos";
+import { THUMBNAIL_SIZE } from "@/services/photos/size";
 import { choose, confirm } from "@/stores/dialogs";
 
 interface Props extends PhotoIntakeOptions {

@@ -5,9 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, useAppTheme } from "@/components/ui/theme";
 import type { ShownPhoto } from "@/hooks/useShownPhotos";
-
-/** Four fit across a small phone. */
-export const THUMBNAIL_SIZE = 76;
+import { THUMBNAIL_SIZE } from "@/services/photos/size";
 
 const ICONS = {
   opening: "image-outline",
@@ -33,7 +31,7 @@ export function Thumbnail({ photo, label, onPress }: Props) {
       {photo.state === "shown" ? (
         // Any other cache policy would write the decrypted picture to disk.
         <Image
-          source={photo.uri}
+          source={photo.thumbnailUri}
           cachePolicy="memory"
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}

@@ -3,9 +3,9 @@ import { JPEG_QUALITY, type Jpeg, keptSize } from "@/services/photos/size";
 export const discardPicked = (uri: string): void => URL.revokeObjectURL(uri);
 
 /** expo-image-manipulator resizes in script here, which freezes the page for seconds. */
-export async function toJpeg(uri: string): Promise<Jpeg> {
+export async function toJpeg(uri: string, sizeOf = keptSize): Promise<Jpeg> {
   const image = await createImageBitmap(await (await fetch(uri)).blob());
-  const { width, height } = keptSize(image);
+  const { width, height } = sizeOf(image);
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext("2d");
   if (!pen) throw new Error("No canvas");

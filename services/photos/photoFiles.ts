@@ -2,6 +2,7 @@ import { bytesToHex, hexToBytes, randomBytes } from "@noble/hashes/utils.js";
 import type { Context } from "@/services/context";
 import { openChunks, sealChunks } from "@/services/crypto/chunks";
 import { protectNewFile } from "@/services/photos/sweep";
+import { thumbnailNameOf } from "@/services/photos/thumbnailNames";
 import { createQueue } from "@/utils/queue";
 
 export const PHOTO_KEY = "photos.key";
@@ -26,6 +27,16 @@ export async function writePhoto(ctx: Context, plain: Uint8Array): Promise<strin
   protectNewFile(ctx, localPath);
   await ctx.files.write(localPath, sealed);
   return localPath;
+}
+
+/** Encrypts a photo's thumbnail into the file that `readPhoto` opens by `thumbnailNameOf`. */
+export async function writeThumbnail(ctx: Context, localPath: string, plain: Uint8Array) {
+  const key = await ctx.secrets.get(PHOTO_KEY);
+  if (!key) return;
+  const name = thumbnailNameOf(localPath);
+  await ctx.files.write(name, await sealChunks(hexToBytes(key), plain, bindingOf(name)));
+  // The photo may have been erased while its thumbnail was made.
+  if (!(await ctx.files.read(localPath))) await ctx.files.delete(name);
 }
 
 /** Null if the file is gone or damaged. */

@@ -1,6 +1,7 @@
 // Deletes photo files that nothing refers to, whatever removed the photo.
 import { photoFilesInUse } from "@/db/photoFiles";
 import type { Context, FileStore } from "@/services/context";
+import { photoNameOf, thumbnailNameOf } from "@/services/photos/thumbnailNames";
 
 /** A run of commits, such as a download of many photos, leads to one sweep. */
 export const SWEEP_DELAY_MS = 2000;
@@ -38,7 +39,7 @@ export function holdFiles(ctx: Context, names: readonly string[]): () => void {
 
 export async function sweepPhotos(ctx: Context): Promise<void> {
   const { fresh, editors } = claimsOf(ctx);
-  const names = await ctx.files.list();
+  const names = [...new Set((await ctx.files.list()).map(photoNameOf))];
   if (names.length === 0) return;
   // Decided inside the read, so that no save can move a file from an editor to a row meanwhile.
   const unwanted = await ctx.db.read(async (session) => {
@@ -47,7 +48,10 @@ export async function sweepPhotos(ctx: Context): Promise<void> {
     for (const name of fresh) if (isInUse(name)) fresh.delete(name);
     return names.filter((name) => !isInUse(name) && !fresh.has(name) && !held.has(name));
   });
-  for (const name of unwanted) await ctx.files.delete(name);
+  for (const name of unwanted) {
+    await ctx.files.delete(name);
+    await ctx.files.delete(thumbnailNameOf(name));
+  }
 }
 
 /** If a sweep fails, the next one deletes its files. */
