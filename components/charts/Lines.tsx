@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
+import { disc } from "@/components/charts/shapes";
 import { useAppTheme } from "@/components/ui/theme";
 import { placeOf, type ValueAxis } from "@/services/insights/axes";
 import type { Plot } from "@/services/insights/model";
@@ -44,13 +45,16 @@ export function Lines({ plot, axis, width, height, colors, chosen }: MarksProps)
         <G key={color} stroke={color} fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={guide} strokeWidth={1.5} strokeDasharray="0.5 4" strokeOpacity={0.7} />
           <Path d={solid} strokeWidth={2} />
-          {dots.map(({ index, x, y }) =>
-            index === chosen ? (
+          <Path
+            d={dots.map(({ x, y }) => disc(x, y, radius)).join("")}
+            fill={color}
+            stroke="none"
+          />
+          {dots
+            .filter(({ index }) => index === chosen)
+            .map(({ index, x, y }) => (
               <Circle key={index} cx={x} cy={y} r={4.5} fill={surface} strokeWidth={2.5} />
-            ) : (
-              <Circle key={index} cx={x} cy={y} r={radius} fill={color} stroke="none" />
-            ),
-          )}
+            ))}
         </G>
       ))}
     </Svg>

@@ -5,6 +5,7 @@ import { Bars } from "@/components/charts/Bars";
 import { Lines } from "@/components/charts/Lines";
 import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
 import { useChartWords } from "@/components/charts/useChartWords";
+import { usePlotWidth } from "@/components/charts/usePlotWidth";
 import { useLookTheme, useSeriesColors } from "@/components/charts/useSeriesColors";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -45,12 +46,12 @@ export function PlotChart({ plot, title, extra }: Props) {
   const themeOf = useLookTheme();
   const word = useWording();
   const words = useChartWords();
-  const [width, setWidth] = useState(0);
   const [touched, setTouched] = useState<number | null>(null);
 
   const { points, series } = plot;
   const axis = valueAxis(plot);
   const { labels, gutter } = useValueLabels(plot, axis);
+  const [width, onLayout] = usePlotWidth(gutter + SPACE.xs);
   const unit = words.unit(plot, axis);
   const colors = series.map((_, at) => {
     const [look, place] = [plot.looks?.[at], plot.places?.[at]];
@@ -88,11 +89,7 @@ export function PlotChart({ plot, title, extra }: Props) {
       )}
       <View accessible role="img" aria-label={t("chart.name", { title })}>
         {unit !== "" && <Text {...AXIS_TEXT}>{unit}</Text>}
-        <View
-          aria-hidden
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={[styles.plot, { marginLeft: gutter }]}
-        >
+        <View aria-hidden onLayout={onLayout} style={[styles.plot, { marginLeft: gutter }]}>
           <View
             style={[
               styles.band,
@@ -117,8 +114,8 @@ export function PlotChart({ plot, title, extra }: Props) {
               )}
             </View>
           ))}
-          {width > 0 && extra?.marks({ width, height: HEIGHT, chosen })}
-          {width > 0 && <Marks {...{ plot, axis, width, colors, chosen }} height={HEIGHT} />}
+          {extra?.marks({ width, height: HEIGHT, chosen })}
+          <Marks {...{ plot, axis, width, colors, chosen }} height={HEIGHT} />
           {time.spans.map((span) => (
             <Text
               key={span.from}

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Line, Rect } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { AXIS_TEXT, Legend, Readout, TouchArea } from "@/components/charts/parts";
+import { disc, roundedBox } from "@/components/charts/shapes";
 import { useChartWords } from "@/components/charts/useChartWords";
+import { usePlotWidth } from "@/components/charts/usePlotWidth";
 import { useLookTheme } from "@/components/charts/useSeriesColors";
 import { Text } from "@/components/ui/Text";
 import { SPACE, useAppTheme } from "@/components/ui/theme";
@@ -18,6 +20,8 @@ const HOUR_WIDTH = 48;
 const ROOMY = { rowHeight: 32, band: 18, dot: 2.5 };
 /** A month has to fit on the screen together with its readout. */
 const TIGHT = { rowHeight: 14, band: 8, dot: 1.25 };
+/** In the order that they are drawn. */
+const ACTIVITIES = ["night", "nap", "feed", "diaper"] as const;
 const SHAPES = { night: "block", nap: "block", feed: "tick", diaper: "dot" } as const;
 
 /** A row for each day, from the day's start to its end: sleep as bands, feeds as ticks. */
@@ -27,7 +31,7 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
   const themeOf = useLookTheme();
   const format = useFormat();
   const words = useChartWords();
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = usePlotWidth(GUTTER + SPACE.sm);
   const [touch, setTouch] = useState<{ x: number; y: number } | null>(null);
 
   const { rows, dayStartHour, looks } = rhythm;
@@ -58,27 +62,21 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
     return rows.length <= 14 || at % 3 === 0 ? format.shortDate(day) : "";
   }
 
-  function draw(day: Day, mark: RhythmMark, index: number) {
-    const x = xOf(day, mark.from);
-    const paint = {
-      fill: palette[mark.activity],
-      ...(mark === chosen && { stroke: colors.onSurface, strokeWidth: 1.5 }),
-    };
-    if (mark.activity === "diaper")
-      return <Circle key={index} cx={x} cy={band + 3 + dot} r={dot} {...paint} />;
+  function outlineOf(mark: RhythmMark, day: Day, at: number): string {
+    const [x, top] = [xOf(day, mark.from), at * rowHeight];
+    if (mark.activity === "diaper") return disc(x, top + band + 3 + dot, dot);
     const length = Math.max(3, xOf(day, mark.to) - x);
-    return (
-      <Rect
-        key={index}
-        x={Math.min(x, width - length)}
-        y={2}
-        width={length}
-        height={band}
-        rx={Math.min(3, length / 2)}
-        {...paint}
-      />
-    );
+    return roundedBox(Math.min(x, width - length), top + 2, length, band, Math.min(3, length / 2));
   }
+  const pathOf = (isDrawn: (mark: RhythmMark) => boolean) =>
+    rows
+      .flatMap(({ day, marks }, at) =>
+        marks.filter(isDrawn).map((mark) => outlineOf(mark, day, at)),
+      )
+      .join("");
+  const height = rows.length * rowHeight;
+  const hourLines = HOURS.map((hours) => `M${0.5 + ((width - 1) * hours) / 24} 0v${height}`);
+  const tracks = rows.map((_, at) => roundedBox(0, at * rowHeight + 2, width, band, 3));
 
   return (
     <View style={styles.chart}>
@@ -89,11 +87,7 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
         />
       )}
       <View accessible role="img" aria-label={t("chart.name", { title })}>
-        <View
-          aria-hidden
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={styles.plot}
-        >
+        <View aria-hidden onLayout={onLayout} style={styles.plot}>
           {HOURS.map((hours) => (
             <Text
               key={hours}
@@ -114,39 +108,30 @@ export function RhythmChart({ rhythm, title }: { rhythm: Rhythm; title: string }
               {dayLabel(day, at)}
             </Text>
           ))}
-          <Svg width={width} height={rows.length * rowHeight}>
-            {HOURS.map((hours) => {
-              const x = 0.5 + ((width - 1) * hours) / 24;
-              return (
-                <Line
-                  key={hours}
-                  x1={x}
-                  x2={x}
-                  y2={rows.length * rowHeight}
-                  stroke={colors.outlineVariant}
-                />
-              );
-            })}
-            {width > 0 &&
-              rows.map(({ day, marks }, at) => (
-                <G key={day} transform={`translate(0 ${at * rowHeight})`}>
-                  <Rect
-                    y={2}
-                    width={width}
-                    height={band}
-                    rx={3}
-                    fill={colors.surfaceVariant}
-                    fillOpacity={0.7}
-                  />
-                  {marks.map((mark, index) => draw(day, mark, index))}
-                </G>
-              ))}
+          <Svg width={width} height={height}>
+            <Path d={hourLines.join("")} stroke={colors.outlineVariant} />
+            <Path d={tracks.join("")} fill={colors.surfaceVariant} fillOpacity={0.7} />
+            {ACTIVITIES.map((activity) => (
+              <Path
+                key={activity}
+                d={pathOf((mark) => mark.activity === activity)}
+                fill={palette[activity]}
+              />
+            ))}
+            {chosen && (
+              <Path
+                d={pathOf((mark) => mark === chosen)}
+                fill={palette[chosen.activity]}
+                stroke={colors.onSurface}
+                strokeWidth={1.5}
+              />
+            )}
           </Svg>
           <TouchArea onTouch={(x, y) => setTouch({ x, y })} />
         </View>
       </View>
       <Legend
-        items={(["night", "nap", "feed", "diaper"] as const).map((activity) => ({
+        items={ACTIVITIES.map((activity) => ({
           label: t(`activities.${activity}`),
           color: palette[activity],
           shape: SHAPES[activity],
