@@ -186,3 +186,23 @@ test("a template asks for its details once, or until the card is dismissed", asy
   await button(page, "Don’t ask for details").click();
   await expect(button(page, /^Add details/)).toBeHidden();
 });
+
+test("a row that is held at the list's edge scrolls it, and drops at the end", async ({ page }) => {
+  await createTracker(page, "Baby");
+  await createTracker(page, "Car");
+  await createTracker(page, "Me");
+  await page.setViewportSize({ width: 360, height: 480 });
+  await page.goto("/");
+  await expect(button(page, "Good")).toBeVisible();
+  await button(page, "Reorder Baby").hover();
+  await page.mouse.down();
+  await page.mouse.move(320, 410, { steps: 5 });
+  await expect(button(page, "Good")).toBeInViewport();
+  // The last card has made way once the dragged one is below it.
+  const topOf = async (name: string) => (await button(page, name).boundingBox()).y;
+  await expect.poll(async () => (await topOf("Reorder Baby")) > (await topOf("Good"))).toBe(true);
+  await page.mouse.up();
+  await expect
+    .poll(() => firstHandles(page, 3))
+    .toEqual(["Reorder Car", "Reorder Me", "Reorder Baby"]);
+});

@@ -16,7 +16,7 @@ export function useAccountNotices(screen: "home" | "tracker" | "account") {
             retiring: await retiringSetting.get(session),
             devices: await knownDevicesSetting.get(session),
           }
-        : null,
+        : undefined,
     {},
     [showsKeys],
   );

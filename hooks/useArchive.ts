@@ -7,8 +7,10 @@ import { readArchivedIds, setTrackerArchived } from "@/services/home/settings";
 import { confirm } from "@/stores/dialogs";
 import { showSnackbar } from "@/stores/snackbar";
 
+export const useArchivedIds = () => useLiveQuery(readArchivedIds, { sharedAs: "archived" });
+
 export const useIsArchived = (trackerId: string): boolean =>
-  useLiveQuery(readArchivedIds)?.includes(trackerId) ?? false;
+  useArchivedIds()?.includes(trackerId) ?? false;
 
 export function useArchiveActions({ id, name, schedules }: Tracker) {
   const { t } = useTranslation(["goals", "common"]);

@@ -12,6 +12,7 @@ export function useAuthors(trackers: Pick<Tracker, "id" | "shared" | "ownerUserI
   const synced = [...new Set(trackers.filter((one) => one.ownerUserId).map(({ id }) => id))];
   const labels = useLiveQuery(
     async (session) => {
+      if (synced.length === 0) return undefined;
       const byTracker = new Map<string, Awaited<ReturnType<typeof readLabels>>>();
       for (const id of synced) byTracker.set(id, await readLabels(session, id));
       return byTracker;

@@ -9,7 +9,9 @@ import { buttonGroups, readLayout, valuesToLog } from "@/services/logging/button
 /** A tracker's buttons in the user's order, and their labels. Undefined while they load. */
 export function useButtons(tracker: TrackerWithFields) {
   const { format, t } = useEntryWording();
-  const layout = useLiveQuery((session) => readLayout(session, tracker.id), {}, tracker.id);
+  const layout = useLiveQuery((session) => readLayout(session, tracker.id), {
+    sharedAs: `buttons/${tracker.id}`,
+  });
   return useMemo(() => {
     if (!layout) return undefined;
     const groups = buttonGroups(tracker, layout);

@@ -2,9 +2,11 @@ import { useNavigation } from "expo-router";
 import { useEffect, useReducer } from "react";
 import { AppState } from "react-native";
 import type { StoredTracker } from "@/db/trackers";
-import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useAppContext } from "@/hooks/useAppContext";
+import { useLiveRead } from "@/hooks/useLiveRead";
 import { useNow } from "@/hooks/useNow";
-import { listDueToday } from "@/services/home/dueToday";
+import { dueSource } from "@/hooks/useSchedules";
+import { dueToday } from "@/services/home/dueToday";
 import { dayAt } from "@/services/schedules/occurrences";
 import { MINUTE } from "@/utils/time";
 
@@ -28,13 +30,20 @@ function useVisit(): number {
  * came or went would move the buttons below it. The rows themselves stay current.
  */
 export function useDueToday(trackers: readonly StoredTracker[]) {
+  const ctx = useAppContext();
   const visit = useVisit();
   const today = dayAt(useNow(MINUTE));
   const scheduleIds = trackers.flatMap(({ schedules }) => schedules.map(({ id }) => id)).sort();
-  const groups = useLiveQuery(
-    (session) => listDueToday(session, trackers),
-    { ignoresCommits: true },
-    [visit, today, scheduleIds],
-  );
+  const readDue = async (tracker: StoredTracker) => ({
+    trackerId: tracker.id,
+    items: tracker.schedules.length > 0 ? await dueSource(ctx, tracker).start().result : [],
+  });
+  const groups = useLiveRead({
+    key: JSON.stringify([visit, today, scheduleIds]),
+    start: () => ({
+      result: Promise.all(trackers.map(readDue)).then((all) => dueToday(all, ctx.now())),
+      isOutdatedBy: () => false,
+    }),
+  });
   return { groups, visit };
 }

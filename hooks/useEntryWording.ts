@@ -1,7 +1,4 @@
-import { useTranslation } from "react-i18next";
-import { useFormat } from "@/hooks/useFormat";
+import { useLocale } from "@/hooks/useLocale";
 import type { Wording } from "@/services/logging/describe";
 
-export function useEntryWording(): Wording {
-  return { format: useFormat(), t: useTranslation("logging").t };
-}
+export const useEntryWording = (): Wording => useLocale().entryWording;

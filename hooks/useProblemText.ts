@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { useLocale } from "@/hooks/useLocale";
 import { type Problem, problemOf } from "@/services/errors";
 import { showSnackbar } from "@/stores/snackbar";
 
 export function useProblemText(): (problem: Problem) => string {
-  const { t } = useTranslation("errors");
-  return ({ code, params }) => t(code, { ...params });
+  const { errorText } = useLocale();
+  return ({ code, params }) => errorText(code, { ...params });
 }
 
 /** Runs a write. If it fails, says why in a snackbar and resolves to undefined. */

@@ -1,33 +1,46 @@
 import { router } from "expo-router";
 import type { Session } from "@/db/database";
 import type { StoredTracker } from "@/db/trackers";
-import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useAppContext } from "@/hooks/useAppContext";
+import { querySource } from "@/hooks/useLiveQuery";
+import { type ReadSource, useLiveRead } from "@/hooks/useLiveRead";
 import { useNow } from "@/hooks/useNow";
+import type { Context } from "@/services/context";
 import { listClashes } from "@/services/medicines/clashes";
 import { medicineSummaries } from "@/services/medicines/summaries";
 import { listDue } from "@/services/schedules/due";
 import { MINUTE, SECOND } from "@/utils/time";
 
 /** Asks again each minute, since what is due changes with the clock alone. */
-function useMinutely<T>(
-  tracker: StoredTracker,
+function minutely<T>(
+  sharedAs: string,
   query: (session: Session, tracker: StoredTracker) => Promise<T>,
+  { db, now }: Context,
+  tracker: StoredTracker,
 ) {
-  const now = useNow(20 * SECOND);
-  const answer = useLiveQuery((session) => query(session, tracker), { trackerId: tracker.id }, [
-    Math.floor(now / MINUTE),
-    tracker.schedules,
-    tracker.fields,
-    tracker.name,
-  ]);
-  return [answer, now] as const;
+  return querySource(
+    db,
+    (session) => query(session, tracker),
+    { trackerId: tracker.id, sharedAs },
+    [Math.floor(now() / MINUTE), tracker],
+  );
 }
 
-export const useDue = (tracker: StoredTracker) => useMinutely(tracker, listDue);
+function useWithNow<T>(sourceOf: (ctx: Context) => ReadSource<T>) {
+  const now = useNow(20 * SECOND);
+  return [useLiveRead(sourceOf(useAppContext())), now] as const;
+}
 
-export const useMedicines = (tracker: StoredTracker) => useMinutely(tracker, medicineSummaries);
+export const dueSource = (ctx: Context, tracker: StoredTracker) =>
+  minutely("due", listDue, ctx, tracker);
 
-export const useClashes = (tracker: StoredTracker) => useMinutely(tracker, listClashes);
+export const useDue = (tracker: StoredTracker) => useWithNow((ctx) => dueSource(ctx, tracker));
+
+export const useMedicines = (tracker: StoredTracker) =>
+  useWithNow((ctx) => minutely("medicines", medicineSummaries, ctx, tracker));
+
+export const useClashes = (tracker: StoredTracker) =>
+  useWithNow((ctx) => minutely("clashes", listClashes, ctx, tracker));
 
 /** The screen of one schedule, which a reminder opens. */
 export const dueHref = (trackerId: string, scheduleId: string) =>

@@ -1,9 +1,8 @@
 import type { Entry, TrackerWithFields, Values } from "@/constants/model";
 import { useAppContext } from "@/hooks/useAppContext";
-import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useArchivedIds } from "@/hooks/useArchive";
 import { useAttempt } from "@/hooks/useProblemText";
 import { useTrackers } from "@/hooks/useTracker";
-import { readArchivedIds } from "@/services/home/settings";
 import { saveEntry } from "@/services/logging/entries";
 import { type SiblingCopy, siblingCopiesFor, siblingsOf } from "@/services/logging/siblingCopies";
 
@@ -15,12 +14,7 @@ export function useSiblingCopies(tracker: TrackerWithFields) {
   const ctx = useAppContext();
   const attempt = useAttempt();
   const siblings = siblingsOf(tracker, useTrackers() ?? []);
-  // Most trackers have no sibling, and read nothing.
-  const archivedIds = useLiveQuery(
-    async (session) => (siblings.length > 0 ? readArchivedIds(session) : undefined),
-    {},
-    siblings.length,
-  );
+  const archivedIds = useArchivedIds();
   const all = siblings.filter(({ id }) => !archivedIds?.includes(id));
   return {
     copiesFor: (values: Values) => siblingCopiesFor(tracker, all, values),

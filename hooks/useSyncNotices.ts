@@ -42,11 +42,13 @@ export function useSyncNotices(trackerId?: string) {
 
   const stored = useLiveQuery(
     async (session) =>
-      account && {
-        gone: (await listNotices(session)).filter(isAbout),
-        replaced: await countReplaced(session, trackerId),
-        held: isIn ? (await listHeld(session, account.userId)).filter(isAbout) : [],
-      },
+      account
+        ? {
+            gone: (await listNotices(session)).filter(isAbout),
+            replaced: await countReplaced(session, trackerId),
+            held: isIn ? (await listHeld(session, account.userId)).filter(isAbout) : [],
+          }
+        : undefined,
     { trackerId },
     [account?.userId, isIn],
   );

@@ -25,6 +25,7 @@ import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 export const useRunningTimers = (trackerId: string) =>
   useLiveQuery((session) => listRunningTimers(session, trackerId), {
     trackerId,
+    sharedAs: "timers",
   });
 
 /** Starting, stopping and discarding, with the questions that go with them. */

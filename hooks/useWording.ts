@@ -1,8 +1,4 @@
-import { useTranslation } from "react-i18next";
-import { useFormat } from "@/hooks/useFormat";
-import { createWording, type Word } from "@/services/insights/wording";
+import { useLocale } from "@/hooks/useLocale";
+import type { Word } from "@/services/insights/wording";
 
-export function useWording(): Word {
-  const { t } = useTranslation("insights");
-  return createWording(t, useFormat());
-}
+export const useWording = (): Word => useLocale().word;

@@ -16,7 +16,16 @@ declare module "i18next" {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en, es, de },
+  // Getters, so that a language's strings are evaluated only if it is used.
+  resources: {
+    en,
+    get es() {
+      return es;
+    },
+    get de() {
+      return de;
+    },
+  },
   lng: "en",
   fallbackLng: "en",
   ns: Object.keys(en),

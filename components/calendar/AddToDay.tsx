@@ -4,10 +4,9 @@ import { QuickAddGrid } from "@/components/tracker/QuickAddGrid";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { TrackerTint } from "@/components/ui/TrackerTint";
-import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useArchivedIds } from "@/hooks/useArchive";
 import { useNow } from "@/hooks/useNow";
 import { useTrackers } from "@/hooks/useTracker";
-import { readArchivedIds } from "@/services/home/settings";
 import { sameTimeOn } from "@/services/logging/history";
 import { canLog } from "@/services/trackers/access";
 import { type Day, MINUTE } from "@/utils/time";
@@ -20,7 +19,7 @@ export function AddToDay({ day }: { day: Day }) {
   const { t } = useTranslation("calendar");
   const [isOpen, setOpen] = useState(false);
   const now = useNow(MINUTE);
-  const archivedIds = useLiveQuery(readArchivedIds);
+  const archivedIds = useArchivedIds();
   const trackers =
     useTrackers()?.filter((one) => canLog(one) && !archivedIds?.includes(one.id)) ?? [];
   if (trackers.length === 0) return null;

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { OfferCard } from "@/components/details/OfferCard";
 import { UpgradeCard } from "@/components/details/UpgradeCard";
@@ -14,12 +15,22 @@ import { upgradeOf, upgradeTracker } from "@/services/trackers/upgrade";
 import { showSnackbar } from "@/stores/snackbar";
 import { firstFew } from "@/utils/firstFew";
 
+export const useDismissedOffers = (trackerId: string) =>
+  useLiveQuery((session) => dismissedOffers(session, trackerId), {
+    sharedAs: `offers/${trackerId}`,
+  });
+
 function OwnerOffers({ tracker }: { tracker: TrackerWithFields }) {
   const { t, i18n } = useTranslation("builder");
   const ctx = useAppContext();
   const attempt = useAttempt();
   const { id } = tracker;
-  const dismissed = useLiveQuery((session) => dismissedOffers(session, id), {}, id);
+  const dismissed = useDismissedOffers(id);
+  const mayOfferUpgrade = dismissed?.includes("upgrade") === false;
+  const upgrade = useMemo(
+    () => mayOfferUpgrade && upgradeOf(tracker, deviceRegion()),
+    [mayOfferUpgrade, tracker],
+  );
   if (!dismissed) return null;
 
   const dismiss = (offer: Offer) => ({
@@ -36,7 +47,6 @@ function OwnerOffers({ tracker }: { tracker: TrackerWithFields }) {
   }
 
   // One card at a time, so that the history stays in sight.
-  const upgrade = !dismissed.includes("upgrade") && upgradeOf(tracker, deviceRegion());
   if (upgrade) {
     return <UpgradeCard upgrade={upgrade} onPress={takeUpgrade} dismiss={dismiss("upgrade")} />;
   }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { createContext, type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DueRows } from "@/components/schedules/DueRows";
@@ -12,20 +12,38 @@ import { useDue } from "@/hooks/useSchedules";
 import { type DueGroup, scheduleIdsOf } from "@/services/home/dueToday";
 import type { DueItem } from "@/services/schedules/due";
 
+/** Counts the visits to Home. */
+export const VisitContext = createContext(0);
+
 interface GroupProps {
   tracker: StoredTracker;
   /** As they stood when the visit began. */
   chosen: DueItem[];
-  visit: number;
 }
 
 /** It does not shrink during a visit, so that no button slides under a thumb once a row is done. */
-function Group({ tracker, chosen, visit }: GroupProps) {
+function KeptHeight({ children }: { children: ReactNode }) {
+  const visit = use(VisitContext);
+  const [tallest, setTallest] = useState({ visit, height: 0 });
+  const kept = tallest.visit === visit ? tallest.height : 0;
+  return (
+    <View style={{ minHeight: kept }}>
+      <View
+        style={styles.rows}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > kept && setTallest({ visit, height: layout.height })
+        }
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+function Group({ tracker, chosen }: GroupProps) {
   const [all = chosen, now] = useDue(tracker);
   const scheduleIds = scheduleIdsOf(chosen);
   const items = all.filter(({ schedule }) => scheduleIds.includes(schedule.id));
-  const [tallest, setTallest] = useState({ visit, height: 0 });
-  const kept = tallest.visit === visit ? tallest.height : 0;
   return (
     <View role="group" aria-label={tracker.name}>
       <View style={styles.name}>
@@ -34,16 +52,9 @@ function Group({ tracker, chosen, visit }: GroupProps) {
           {tracker.name}
         </Text>
       </View>
-      <View style={{ minHeight: kept }}>
-        <View
-          style={styles.rows}
-          onLayout={({ nativeEvent: { layout } }) =>
-            layout.height > kept && setTallest({ visit, height: layout.height })
-          }
-        >
-          <DueRows compact tracker={tracker} items={items} now={now} />
-        </View>
-      </View>
+      <KeptHeight>
+        <DueRows compact tracker={tracker} items={items} now={now} />
+      </KeptHeight>
     </View>
   );
 }
@@ -51,11 +62,10 @@ function Group({ tracker, chosen, visit }: GroupProps) {
 interface Props {
   trackers: StoredTracker[];
   groups: DueGroup[];
-  visit: number;
 }
 
 /** What is due today or overdue, in every tracker. */
-export function DueToday({ trackers, groups, visit }: Props) {
+export function DueToday({ trackers, groups }: Props) {
   const { t } = useTranslation("goals");
   const shown = groups.flatMap(({ trackerId, items }) =>
     trackers.filter(({ id }) => id === trackerId).map((tracker) => ({ tracker, chosen: items })),
@@ -68,7 +78,7 @@ export function DueToday({ trackers, groups, visit }: Props) {
         {shown.map((group, index) => (
           <TrackerTint key={group.tracker.id} color={group.tracker.color}>
             {index > 0 && <Divider />}
-            <Group {...group} visit={visit} />
+            <Group {...group} />
           </TrackerTint>
         ))}
       </Card>

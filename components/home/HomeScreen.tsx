@@ -1,14 +1,16 @@
 import { router } from "expo-router";
-import { useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { createStore, type StoreApi, useStore } from "zustand";
 import { BackupNotice } from "@/components/backup/BackupNotice";
 import { UnsavedEntries } from "@/components/entry/UnsavedEntries";
 import { TrackerList } from "@/components/home/TrackerList";
 import { Welcome } from "@/components/home/Welcome";
 import { useHomeNotices } from "@/components/sync/SyncNotices";
+import type { AppBarProps } from "@/components/ui/AppBar";
 import { Button } from "@/components/ui/Button";
-import type { ListHandle } from "@/components/ui/ReorderableList";
+import type { ListHandle } from "@/components/ui/DragList";
 import { Screen } from "@/components/ui/Screen";
 import { SPACE } from "@/components/ui/theme";
 import { useAppContext } from "@/hooks/useAppContext";
@@ -23,6 +25,19 @@ const COMPACT_FROM = 3;
 
 const addTracker = () => router.navigate("/new");
 
+interface ListScreenProps extends Required<Pick<AppBarProps, "title" | "actions">> {
+  /** A store, so that a notice that appears redraws the bar and not every card. */
+  hasNotices: StoreApi<boolean>;
+  /** The actions that lead the bar while there are notices. */
+  withNotices: NonNullable<AppBarProps["actions"]>;
+  children: ReactNode;
+}
+
+function ListScreen({ hasNotices, withNotices, actions, ...screen }: ListScreenProps) {
+  const first = useStore(hasNotices) ? withNotices : [];
+  return <Screen tab scroll={false} {...screen} actions={[...first, ...actions]} />;
+}
+
 export function HomeScreen() {
   const { t } = useTranslation(["logging", "goals"]);
   const ctx = useAppContext();
@@ -31,7 +46,7 @@ export function HomeScreen() {
   const settings = useLiveQuery(readHomeSettings);
   const syncNotices = useHomeNotices();
   const list = useRef<ListHandle>(null);
-  const [hasNotices, setHasNotices] = useState(false);
+  const [hasNotices] = useState(() => createStore(() => false));
   useResumeEditor();
 
   const notices = (
@@ -69,12 +84,17 @@ export function HomeScreen() {
     onPress: () => attempt(setCompact(ctx, !isCompact)),
   };
   const actions = [
-    ...(hasNotices && syncNotices.actions.length === 0 ? [toNotices] : syncNotices.actions),
+    ...syncNotices.actions,
     ...(isCompact || (trackers?.length ?? 0) >= COMPACT_FROM ? [layout] : []),
     add,
   ];
   return (
-    <Screen tab title={t("home.title")} scroll={false} actions={actions}>
+    <ListScreen
+      title={t("home.title")}
+      actions={actions}
+      hasNotices={hasNotices}
+      withNotices={syncNotices.actions.length > 0 ? [] : [toNotices]}
+    >
       {trackers && settings && (
         <TrackerList
           ref={list}
@@ -83,14 +103,14 @@ export function HomeScreen() {
           notices={
             <View
               style={styles.notices}
-              onLayout={({ nativeEvent }) => setHasNotices(nativeEvent.layout.height > 0)}
+              onLayout={({ nativeEvent }) => hasNotices.setState(nativeEvent.layout.height > 0)}
             >
               {notices}
             </View>
           }
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }
 

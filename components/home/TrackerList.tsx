@@ -1,17 +1,18 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { memo, type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ArchivedTrackers } from "@/components/home/ArchivedTrackers";
 import { CompactCard } from "@/components/home/CompactCard";
-import { DueToday } from "@/components/home/DueToday";
+import { DueToday, VisitContext } from "@/components/home/DueToday";
 import { TrackerCard } from "@/components/home/TrackerCard";
-import { type ListHandle, ReorderableList } from "@/components/ui/ReorderableList";
+import type { ListHandle } from "@/components/ui/DragList";
+import { ReorderableList } from "@/components/ui/ReorderableList";
 import { TrackerTint } from "@/components/ui/TrackerTint";
 import { SPACE } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { useAppContext } from "@/hooks/useAppContext";
 import { useDueToday } from "@/hooks/useDueToday";
 import { useAttempt } from "@/hooks/useProblemText";
-import { scheduleIdsOf } from "@/services/home/dueToday";
+import { type DueGroup, scheduleIdsOf } from "@/services/home/dueToday";
 import type { HomeSettings } from "@/services/home/settings";
 import { reorderTrackers } from "@/services/trackers/trackers";
 
@@ -22,16 +23,23 @@ interface Props extends HomeSettings {
 }
 
 /** What is due today, the cards, the archived trackers and the notices, in that order. */
-export function TrackerList({ stored, archivedIds, isCompact, notices, ref }: Props) {
+export function TrackerList(props: Props) {
+  const { groups, visit } = useDueToday(
+    props.stored.filter(({ id }) => !props.archivedIds.includes(id)),
+  );
+  // The cards wait, or they would jump down when what is due arrives above them.
+  return <VisitContext value={visit}>{groups && <List {...props} groups={groups} />}</VisitContext>;
+}
+
+/** A visit ends just as the next screen opens, which is no time to draw every card again. */
+const List = memo(function List({ ref, ...props }: Props & { groups: DueGroup[] }) {
+  const { stored, archivedIds, isCompact, notices, groups } = props;
   const ctx = useAppContext();
   const attempt = useAttempt();
   const [dragged, setDragged] = useState<{ from: unknown; order: StoredTracker[] }>();
   const ordered = dragged?.from === stored ? dragged.order : stored;
   const shown = ordered.filter(({ id }) => !archivedIds.includes(id));
   const archived = ordered.filter(({ id }) => archivedIds.includes(id));
-  const { groups, visit } = useDueToday(shown);
-  // The cards wait, or they would jump down when what is due arrives above them.
-  if (!groups) return null;
 
   function reorder(moved: StoredTracker[]) {
     const order = [...moved, ...archived];
@@ -46,7 +54,7 @@ export function TrackerList({ stored, archivedIds, isCompact, notices, ref }: Pr
       ref={ref}
       items={shown}
       gap={isCompact ? SPACE.sm : SPACE.lg}
-      header={<DueToday trackers={shown} groups={groups} visit={visit} />}
+      header={<DueToday trackers={shown} groups={groups} />}
       footer={
         <View style={styles.footer}>
           <ArchivedTrackers trackers={archived} />
@@ -66,6 +74,6 @@ export function TrackerList({ stored, archivedIds, isCompact, notices, ref }: Pr
       }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ footer: { gap: SPACE.md } });

@@ -10,10 +10,10 @@ import { Touchable } from "@/components/ui/Touchable";
 import { SPACE, TARGET } from "@/components/ui/theme";
 import type { TrackerWithFields } from "@/constants/model";
 import { useEntryWording } from "@/hooks/useEntryWording";
-import { useFigures } from "@/hooks/useFigures";
+import { useDoseTimeline } from "@/hooks/useFigures";
 import { useFormat } from "@/hooks/useFormat";
 import { useWording } from "@/hooks/useWording";
-import { loadDoseTimeline, type DoseTimeline as Timeline } from "@/services/insights/doseTimeline";
+import type { DoseTimeline as Timeline } from "@/services/insights/doseTimeline";
 import { ago } from "@/services/insights/phrases";
 import { kindLook } from "@/services/insights/scope";
 import { doseText } from "@/services/logging/describe";
@@ -85,7 +85,7 @@ interface Props {
 
 /** The last 24 hours' readings and doses, after a reading or a dose that is not routine. */
 export function DoseTimeline({ tracker, plain, otherwise = null }: Props) {
-  const timeline = useFigures(tracker, loadDoseTimeline, tracker.schedules);
+  const timeline = useDoseTimeline(tracker);
   const [isOpen, setIsOpen] = useState(false);
   if (timeline === undefined) return null;
   if (timeline === null) return otherwise;

@@ -11,13 +11,12 @@ import { Screen } from "@/components/ui/Screen";
 import { COLUMN, SPACE, useAppTheme } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
 import { openNewEntry } from "@/hooks/navigation";
-import { useFigures } from "@/hooks/useFigures";
 import { useFormat } from "@/hooks/useFormat";
+import { useInsights } from "@/hooks/useInsights";
 import type { Topic } from "@/services/insights/model";
 import { RANGES, type Range } from "@/services/insights/periods";
-import { firstRangeOf, loadInsights } from "@/services/insights/sections";
+import { firstRangeOf } from "@/services/insights/sections";
 import { canLog } from "@/services/trackers/access";
-import { MINUTE } from "@/utils/time";
 
 export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
   const { t } = useTranslation("insights");
@@ -26,15 +25,7 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
   const [{ range, back }, setView] = useState({ range: firstRangeOf(tracker), back: 0 });
   const [chosenTopic, setTopic] = useState<Topic | null>(null);
   const view = { range, back, weekStart };
-  // A long range is too much work to do again every minute.
-  const isLong = range !== firstRangeOf(tracker) && (range === "year" || range === "all");
-  const refresh = isLong ? 10 * MINUTE : MINUTE;
-  const loaded = useFigures(
-    tracker,
-    async (session) => ({ view, insights: await loadInsights(session, tracker, view) }),
-    view,
-    refresh,
-  );
+  const loaded = useInsights(tracker, view);
   const insights = loaded?.insights;
   const spinner = (
     <ActivityIndicator aria-label={t("loading")} color={colors.primary} style={styles.wait} />
@@ -50,7 +41,7 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
     return (
       <Screen {...frame}>
         {insights === undefined ? (
-          spinner
+          <IfSlow>{spinner}</IfSlow>
         ) : (
           <EmptyState
             icon="chart-box-outline"
@@ -74,6 +65,7 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
   // The open tab stays listed even if this range has no cards for it.
   const topics = [...new Set([...insights.topics, ...(chosenTopic ? [chosenTopic] : [])])];
   const topic = chosenTopic ?? topics[0] ?? "overview";
+  const hasTopic = !loaded.only || loaded.only === topic;
   const ranges = RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }));
   return (
     <Screen
@@ -100,14 +92,16 @@ export function InsightsScreen({ tracker }: { tracker: StoredTracker }) {
       </View>
       <View style={styles.fill}>
         <ScrollView key={topic} contentContainerStyle={styles.cards}>
-          <TopicCards
-            tracker={tracker}
-            insights={insights}
-            topic={topic}
-            onShowAll={insights.hasEarlier || back > 0 ? () => chooseRange("all") : undefined}
-          />
+          {hasTopic && (
+            <TopicCards
+              tracker={tracker}
+              insights={insights}
+              topic={topic}
+              onShowAll={insights.hasEarlier || back > 0 ? () => chooseRange("all") : undefined}
+            />
+          )}
         </ScrollView>
-        {!dequal(loaded.view, view) && (
+        {!(hasTopic && dequal(loaded.view, view)) && (
           <IfSlow>
             <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
               {spinner}

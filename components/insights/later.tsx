@@ -1,4 +1,5 @@
 import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
+import { useHasPainted } from "@/hooks/useHasPainted";
 
 /** Anything quicker than this needs no spinner, and one would only flash. */
 const NOTICEABLE_MS = 250;
@@ -8,7 +9,8 @@ const NOTICEABLE_MS = 250;
  * than taps.
  */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(children, null);
+  const deferred = useDeferredValue(children);
+  return useHasPainted() && deferred;
 }
 
 /** Shows its children once it has been on screen for a noticeable time. */

@@ -2,7 +2,8 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ZoomableImage, type ZoomControls } from "@/components/photos/ZoomableImage";
+import { FullImage } from "@/components/photos/FullImage";
+import type { ZoomControls } from "@/components/photos/ZoomableImage";
 import { Button, IconButton } from "@/components/ui/Button";
 import { Overlay } from "@/components/ui/Overlay";
 import { Heading, Text } from "@/components/ui/Text";
@@ -73,7 +74,7 @@ export function PhotoViewer({ photos, openId, onOpen, onRemove }: Props) {
         </View>
         <View style={styles.stage}>
           {photo.state === "shown" ? (
-            <ZoomableImage key={photo.id} ref={zoom} uri={photo.uri} label={title} onSwipe={turn} />
+            <FullImage key={photo.id} ref={zoom} uri={photo.uri} label={title} onSwipe={turn} />
           ) : (
             <Text tone="muted" center style={styles.note}>
               {t(`state.${photo.state}`)}

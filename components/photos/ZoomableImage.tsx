@@ -15,7 +15,7 @@ export interface ZoomControls {
   move(by: Point): boolean;
 }
 
-interface Props {
+export interface ZoomableImageProps {
   uri: string;
   label: string;
   /** A sideways swipe while the whole picture shows: 1 for the next, -1 for the one before. */
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** A picture that zooms by a pinch or a double tap, and then moves by a drag. */
-export function ZoomableImage({ uri, label, onSwipe, ref }: Props) {
+export function ZoomableImage({ uri, label, onSwipe, ref }: ZoomableImageProps) {
   const [stage, setStage] = useState({ width: 0, height: 0 });
   const [picture, setPicture] = useState({ width: 1, height: 1 });
   const framing = useSharedValue<Framing>(WHOLE);

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import {
   type ReactElement,
   type RefObject,
@@ -6,10 +6,11 @@ import {
   useLayoutEffect,
   useMemo,
 } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { EntryRow } from "@/components/entry/EntryRow";
 import { DayHeading } from "@/components/tracker/DayHeading";
 import { EmptyHistory } from "@/components/tracker/EmptyHistory";
+import { FirstRowsFirst } from "@/components/tracker/FirstRowsFirst";
 import { TAB_STOP, useTabOrder } from "@/components/tracker/useTabOrder";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LIST_PADDING } from "@/components/ui/Screen";
@@ -27,16 +28,22 @@ interface Props {
   today: Day;
   filter: HistoryFilter;
   header: ReactElement;
+  whileLoading: ReactElement;
   /** Told whether the tracker has no entries at all. */
   onEmptyChange: (isEmpty: boolean) => void;
   ref: RefObject<FlashListRef<HistoryItem> | null>;
 }
 
 const NO_ANCHORING = { disabled: true };
+const ROW_HEIGHT = 57;
+/** The height of the bar, the figures and the footer. */
+const AROUND_ROWS = 400;
 
-export function HistoryList({ tracker, today, filter, header, onEmptyChange, ref }: Props) {
+export function HistoryList({ ref, ...props }: Props) {
+  const { tracker, today, filter, header, whileLoading, onEmptyChange } = props;
   const { format, t } = useEntryWording();
   const { colors } = useAppTheme();
+  const { height } = useWindowDimensions();
   const word = useWording();
   const { page, loadMore } = useHistory(tracker, useDeferredValue(filter));
   const entries = page?.rows;
@@ -81,7 +88,9 @@ export function HistoryList({ tracker, today, filter, header, onEmptyChange, ref
     );
   }
 
-  const empty = entries && (
+  if (!entries) return whileLoading;
+
+  const empty = (
     <View style={styles.empty}>
       {isFiltered ? (
         <EmptyState
@@ -96,7 +105,8 @@ export function HistoryList({ tracker, today, filter, header, onEmptyChange, ref
   );
 
   return (
-    <FlashList
+    <FirstRowsFirst
+      inSight={Math.max(2, Math.ceil((height - AROUND_ROWS) / ROW_HEIGHT))}
       ref={ref}
       data={items}
       renderItem={renderItem}

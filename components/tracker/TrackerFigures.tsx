@@ -10,10 +10,9 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACE, TARGET, useAppTheme } from "@/components/ui/theme";
 import type { StoredTracker } from "@/db/trackers";
-import { useFigures } from "@/hooks/useFigures";
+import { useSummary } from "@/hooks/useFigures";
 import { useWording } from "@/hooks/useWording";
 import type { Figure } from "@/services/insights/model";
-import { loadSummary } from "@/services/insights/summary";
 
 /** About as many letters as a third of a small phone's card holds, at the usual text size. */
 const LETTERS_IN_A_THIRD = 13;
@@ -65,7 +64,7 @@ interface Props {
 
 export function TrackerFigures({ tracker, isOpen, onToggle }: Props) {
   const { t } = useTranslation("logging");
-  const [lead, ...rest] = useFigures(tracker, loadSummary) ?? [];
+  const [lead, ...rest] = useSummary(tracker) ?? [];
   const { fontScale, width } = useWindowDimensions();
   const word = useWording();
   // Three abreast, or two where a word would break or the text is large.

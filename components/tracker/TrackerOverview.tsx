@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { TrackerOffers } from "@/components/details/TrackerOffers";
+import { TrackerOffers, useDismissedOffers } from "@/components/details/TrackerOffers";
 import { GoalStrip } from "@/components/goals/GoalStrip";
 import { DoseTimeline } from "@/components/insights/DoseTimeline";
 import { MedicineSummary } from "@/components/insights/MedicineSummary";
@@ -12,7 +12,18 @@ import { SecondTimer, TimerControl } from "@/components/timer/TimerControl";
 import { BriefDue } from "@/components/tracker/BriefDue";
 import { TrackerFigures } from "@/components/tracker/TrackerFigures";
 import type { StoredTracker } from "@/db/trackers";
+import { useDoseTimeline, useSummary } from "@/hooks/useFigures";
+import { useDue } from "@/hooks/useSchedules";
 import { canLog } from "@/services/trackers/access";
+
+/** Reads ahead for the overview, so that it has its height when history is first laid out below it. */
+export function OverviewReads({ tracker }: { tracker: StoredTracker }): null {
+  useSummary(tracker);
+  useDoseTimeline(tracker);
+  useDue(tracker);
+  useDismissedOffers(tracker.id);
+  return null;
+}
 
 /** What stands above a tracker's history. It is kept short, and the rest opens in place. */
 export function TrackerOverview({

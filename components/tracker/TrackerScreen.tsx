@@ -6,7 +6,7 @@ import { SHARED_ROW, TimerControl } from "@/components/timer/TimerControl";
 import { HistoryFilters } from "@/components/tracker/HistoryFilters";
 import { HistoryList } from "@/components/tracker/HistoryList";
 import { QuickAddGrid } from "@/components/tracker/QuickAddGrid";
-import { TrackerOverview } from "@/components/tracker/TrackerOverview";
+import { OverviewReads, TrackerOverview } from "@/components/tracker/TrackerOverview";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { SPACE } from "@/components/ui/theme";
@@ -110,6 +110,7 @@ export function TrackerScreen({ tracker }: { tracker: StoredTracker }) {
         today={today}
         filter={filter}
         header={header}
+        whileLoading={<OverviewReads tracker={tracker} />}
         onEmptyChange={setEmpty}
       />
     </Screen>

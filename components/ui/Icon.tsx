@@ -1,13 +1,8 @@
-import Glyph from "@expo/vector-icons/MaterialCommunityIcons";
-import { Avatar } from "react-native-paper";
+import { StyleSheet, Text, View } from "react-native";
+import { useStore } from "zustand";
+import { glyphNamed, ICON_FONT, iconFontStore } from "@/components/ui/iconFont";
 import { type Tone, useToneColor } from "@/components/ui/Text";
-import { useAppTheme } from "@/components/ui/theme";
-
-type GlyphName = keyof typeof Glyph.glyphMap;
-
-// A shared tracker can name an icon that this version's font lacks.
-const glyphNamed = (name: string): GlyphName =>
-  Object.hasOwn(Glyph.glyphMap, name) ? (name as GlyphName) : "shape-outline";
+import { RADIUS, useAppTheme } from "@/components/ui/theme";
 
 interface Props {
   /** A Material Community Icons name. */
@@ -20,14 +15,16 @@ interface Props {
 /** Decoration only: the control or text beside it carries the name. */
 export function Icon({ name, size = 24, tone = "muted", color }: Props) {
   const toneColor = useToneColor(tone);
+  const isLoaded = useStore(iconFontStore);
+  const box = { width: size, height: size, lineHeight: size, fontSize: size };
   return (
-    <Glyph
+    <Text
       aria-hidden
-      name={glyphNamed(name)}
-      size={size}
-      color={color ?? toneColor}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
+      allowFontScaling={false}
+      style={[styles.glyph, { ...box, color: color ?? toneColor }]}
+    >
+      {isLoaded && glyphNamed(name)}
+    </Text>
   );
 }
 
@@ -35,11 +32,15 @@ export function Icon({ name, size = 24, tone = "muted", color }: Props) {
 export function IconBadge({ name, size = 44 }: Pick<Props, "name" | "size">) {
   const { colors } = useAppTheme();
   return (
-    <Avatar.Icon
-      size={size}
-      color={colors.primary}
-      icon={() => <Icon name={name} size={Math.round(size * 0.55)} tone="accent" />}
-      style={{ backgroundColor: colors.primaryContainer }}
-    />
+    <View
+      style={[styles.disc, { width: size, height: size, backgroundColor: colors.primaryContainer }]}
+    >
+      <Icon name={name} size={Math.round(size * 0.55)} tone="accent" />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: ICON_FONT, fontWeight: "normal", fontStyle: "normal", userSelect: "none" },
+  disc: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
+});

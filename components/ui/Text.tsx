@@ -1,5 +1,5 @@
-import { StyleSheet, type TextProps } from "react-native";
-import { Text as PaperText } from "react-native-paper";
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { DefaultTheme } from "react-native-paper";
 import { useAppTheme } from "@/components/ui/theme";
 
 const TONES = {
@@ -32,9 +32,9 @@ export function Text({
 }: Props) {
   const color = useToneColor(tone);
   return (
-    <PaperText {...rest} style={[variants[variant], { color }, center && styles.center, style]}>
+    <NativeText {...rest} style={[variants[variant], { color }, center && styles.center, style]}>
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
 
@@ -43,15 +43,27 @@ export function Heading(props: Props) {
   return <Text role="heading" aria-level={2} variant="strong" {...props} />;
 }
 
+const font = {
+  ...DefaultTheme.fonts.default,
+  textAlign: "left",
+  writingDirection: "ltr",
+} as const;
+
 const variants = StyleSheet.create({
-  display: { fontSize: 36, lineHeight: 44, fontWeight: "600", fontVariant: ["tabular-nums"] },
-  headline: { fontSize: 26, lineHeight: 32, fontWeight: "700" },
-  title: { fontSize: 20, lineHeight: 26, fontWeight: "600" },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
-  body: { fontSize: 16, lineHeight: 22 },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
-  small: { fontSize: 14, lineHeight: 20 },
-  caption: { fontSize: 12, lineHeight: 16 },
+  display: {
+    ...font,
+    fontSize: 36,
+    lineHeight: 44,
+    fontWeight: "600",
+    fontVariant: ["tabular-nums"],
+  },
+  headline: { ...font, fontSize: 26, lineHeight: 32, fontWeight: "700" },
+  title: { ...font, fontSize: 20, lineHeight: 26, fontWeight: "600" },
+  strong: { ...font, fontSize: 16, lineHeight: 22, fontWeight: "600" },
+  body: { ...font, fontSize: 16, lineHeight: 22 },
+  label: { ...font, fontSize: 14, lineHeight: 20, fontWeight: "600" },
+  small: { ...font, fontSize: 14, lineHeight: 20 },
+  caption: { ...font, fontSize: 12, lineHeight: 16 },
 });
 
 const styles = StyleSheet.create({ center: { textAlign: "center" } });

@@ -4,22 +4,23 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "expo-
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useLayoutEffect, useMemo } from "react";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { QuestionDialog } from "@/components/ui/Dialog";
+import { GestureRoot } from "@/components/ui/GestureRoot";
 import { KeyboardProvider } from "@/components/ui/keyboard";
 import { type AppTheme, themeFor } from "@/components/ui/theme";
 import { COLOR_THEMES } from "@/constants/themes";
-import { FormatContext } from "@/hooks/useFormat";
+import { type Locale, LocaleContext } from "@/hooks/useLocale";
 import { i18n } from "@/locales/index";
 import { firstSupportedLanguage } from "@/locales/languages";
 import { expectTap } from "@/services/backgroundPace";
+import { createWording } from "@/services/insights/wording";
 import { useIsCovered } from "@/stores/dialogs";
 import { usePreferences } from "@/stores/preferences";
 import { createFormat } from "@/utils/format";
 
 /** The chosen language, written the way the device's region writes dates and numbers. */
-function useChosenFormat() {
+function useChosenLocale(): Locale {
   const chosen = usePreferences((preferences) => preferences.language);
   const locales = useLocales();
   const [{ uses24hourClock, firstWeekday }] = useCalendars();
@@ -28,21 +29,25 @@ function useChosenFormat() {
   const region = locales[0].regionCode;
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
+    if (i18n.language !== language) void i18n.changeLanguage(language);
     if (Platform.OS === "web") document.documentElement.lang = language;
   }, [language]);
 
-  return useMemo(
-    () =>
-      createFormat({
-        locale: region ? `${language}-${region}` : language,
-        uses24hourClock,
-        // The device counts Sunday as 1.
-        firstWeekday: firstWeekday && firstWeekday - 1,
-        t: i18n.getFixedT(language, "common"),
-      }),
-    [language, region, uses24hourClock, firstWeekday],
-  );
+  return useMemo(() => {
+    const format = createFormat({
+      locale: region ? `${language}-${region}` : language,
+      uses24hourClock,
+      // The device counts Sunday as 1.
+      firstWeekday: firstWeekday && firstWeekday - 1,
+      t: i18n.getFixedT(language, "common"),
+    });
+    return {
+      format,
+      entryWording: { format, t: i18n.getFixedT(language, "logging") },
+      word: createWording(i18n.getFixedT(language, "insights"), format),
+      errorText: i18n.getFixedT(language, "errors"),
+    };
+  }, [language, region, uses24hourClock, firstWeekday]);
 }
 
 export function useChosenTheme() {
@@ -88,13 +93,13 @@ function Screens({ children }: { children: ReactNode }) {
 
 /** Gestures, keyboard, safe areas, language, theme and dialogs for everything inside it. */
 export function UiProvider({ children }: { children: ReactNode }) {
-  const format = useChosenFormat();
+  const locale = useChosenLocale();
   const theme = useChosenTheme();
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
   return (
-    <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+    <GestureRoot style={[styles.fill, { backgroundColor: theme.colors.background }]}>
       <KeyboardProvider>
-        <FormatContext value={format}>
+        <LocaleContext value={locale}>
           <PaperProvider theme={theme}>
             <NavigationTheme value={navigationTheme}>
               <StatusBar style={theme.dark ? "light" : "dark"} />
@@ -102,9 +107,9 @@ export function UiProvider({ children }: { children: ReactNode }) {
               <QuestionDialog />
             </NavigationTheme>
           </PaperProvider>
-        </FormatContext>
+        </LocaleContext>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import { DefaultTheme, useTheme } from "react-native-paper";
 import { schemeColors } from "@/components/ui/schemeColors";
 import { CHART_COLORS } from "@/constants/themes";
 
@@ -9,12 +9,13 @@ export const TARGET = 48;
 export const COLUMN_WIDTH = 640;
 export const COLUMN = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
 
+// Importing `MD3DarkTheme` would bring in all of Paper, and every colour in use is replaced anyway.
 function buildTheme(accent: string, dark: boolean) {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   const mode = dark ? "dark" : "light";
   return {
-    ...base,
-    colors: { ...base.colors, ...schemeColors(accent, mode) },
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, ...schemeColors(accent, mode) },
     chartColors: CHART_COLORS[mode] as readonly string[],
   };
 }

@@ -1,6 +1,4 @@
-import type { Session } from "@/db/database";
-import type { StoredTracker } from "@/db/trackers";
-import { type DueItem, listDue } from "@/services/schedules/due";
+import type { DueItem } from "@/services/schedules/due";
 import { dayAt } from "@/services/schedules/occurrences";
 import { startOfDay } from "@/utils/time";
 
@@ -23,18 +21,15 @@ function dueTimeToday({ status }: DueItem, now: number): number | null {
 }
 
 /** By tracker, the one with the earliest time first. */
-export async function listDueToday(
-  session: Session,
-  trackers: readonly StoredTracker[],
-): Promise<DueGroup[]> {
+export function dueToday(all: readonly DueGroup[], now: number): DueGroup[] {
   const found: { group: DueGroup; earliest: number }[] = [];
-  for (const tracker of trackers.filter(({ schedules }) => schedules.length > 0)) {
-    const due = (await listDue(session, tracker)).flatMap((item) => {
-      const at = dueTimeToday(item, session.now);
+  for (const { trackerId, items } of all) {
+    const due = items.flatMap((item) => {
+      const at = dueTimeToday(item, now);
       return at === null ? [] : [{ item, at }];
     });
     if (due.length === 0) continue;
-    const group = { trackerId: tracker.id, items: due.map(({ item }) => item) };
+    const group = { trackerId, items: due.map(({ item }) => item) };
     found.push({ group, earliest: Math.min(...due.map(({ at }) => at)) });
   }
   return found.sort((a, b) => a.earliest - b.earliest).map(({ group }) => group);

@@ -1,7 +1,7 @@
 import type { Field, TrackerWithFields } from "@/constants/model";
 import type { Session } from "@/db/database";
 import type { Logged } from "@/db/insights";
-import type { Look, Section } from "@/services/insights/model";
+import type { Look, Section, Topic } from "@/services/insights/model";
 import type { Pass } from "@/services/insights/pass";
 import type { Period } from "@/services/insights/periods";
 import { kindFieldOf, kindsOf, optionLabel } from "@/services/trackers/fields";
@@ -11,6 +11,8 @@ export interface Scope extends Pass {
   session: Session;
   tracker: TrackerWithFields;
   period: Period;
+  /** The one tab that is wanted for now. A template may leave out the cards of its others. */
+  only?: Topic;
 }
 
 type Found = Section | Section[] | null | undefined | false;

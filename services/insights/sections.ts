@@ -41,6 +41,12 @@ const rulesOf = (tracker: TrackerWithFields): TemplateInsights =>
 
 export const firstRangeOf = (tracker: TrackerWithFields): Range => rulesOf(tracker).firstRange;
 
+/** The tab that can be loaded ahead of the others: the first, unless the cards decide which that is. */
+export function openingTopicOf(tracker: TrackerWithFields): Topic | undefined {
+  const { topics, optionalTopics } = rulesOf(tracker);
+  return topics.length > 1 && !optionalTopics ? topics[0] : undefined;
+}
+
 function topicOf(rules: TemplateInsights, kind: string | null | undefined): Topic {
   if (rules === plainRules) return "overview";
   return (kind && Object.hasOwn(rules.topicOfKind, kind) && rules.topicOfKind[kind]) || "more";
@@ -89,10 +95,15 @@ function overviewSections(scope: Scope): Finish {
 }
 
 /** Every card of the Insights screen for a period, tab by tab. */
-export async function loadSections(session: Session, tracker: TrackerWithFields, period: Period) {
+export async function loadSections(
+  session: Session,
+  tracker: TrackerWithFields,
+  period: Period,
+  only?: Topic,
+) {
   const rules = rulesOf(tracker);
   const pass = createPass();
-  const scope: Scope = { session, tracker, period, onEach: pass.onEach };
+  const scope: Scope = { session, tracker, period, only, onEach: pass.onEach };
   // The template still covers a field that the user has changed to show for every kind.
   const isReplaced = ({ id, kind }: FieldInKind) =>
     rules.replaces.some((own) => (kind === null ? own.endsWith(`.${id}`) : own === id));
@@ -100,6 +111,7 @@ export async function loadSections(session: Session, tracker: TrackerWithFields,
     ...(await rules.sections(scope)),
     ...fieldsInKinds(tracker)
       .filter((subject) => !isReplaced(subject))
+      .filter(({ kind }) => !only || [only, "more"].includes(topicOf(rules, kind)))
       .map((subject) => fieldSections(scope, subject, topicOf(rules, subject.kind))),
     overviewSections(scope),
   ];
@@ -139,7 +151,7 @@ export async function historySpan(
   };
 }
 
-interface InsightsView {
+export interface InsightsView {
   range: Range;
   /** How many ranges before the one that ends today. */
   back: number;
@@ -161,6 +173,7 @@ export async function loadInsights(
   session: Session,
   tracker: TrackerWithFields,
   { range, back, weekStart }: InsightsView,
+  only?: Topic,
 ): Promise<Insights | null> {
   const history = await historySpan(session, tracker);
   if (!history) return null;
@@ -169,7 +182,7 @@ export async function loadInsights(
   const everything = { ...history, from: Math.min(history.from, calendar.today - 6) };
   const period =
     range === "all" ? fittedPeriod(everything, calendar) : recentPeriod(range, back, calendar);
-  const sections = await loadSections(session, tracker, period);
+  const sections = await loadSections(session, tracker, period, only);
   const rules = rulesOf(tracker);
   const optional = [...(rules.optionalTopics ?? []), "more"];
   const topics = [...rules.topics, "more" as const].filter(

@@ -32,7 +32,6 @@ test("a car's economy leads its screen, and Insights draws it in the chosen unit
 
   await press("tab", "Costs");
   await screen.findAllByText("€240.00");
-  // Charts draw once they know their width.
   const [area] = screen.getAllByTestId("chart-touch-area", HIDDEN);
   fireEvent(area, "layout", { nativeEvent: { layout: { width: 240 } } });
   fireEvent(area, "responderGrant", { nativeEvent: { locationX: 1, locationY: 1 } });

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { loadTracker, METRIC, testContext } from "@/__tests__/helpers/testContext";
-import { scheduleSchema } from "@/constants/schedule";
+import { scheduleSchema } from "@/constants/scheduleSchema";
 import { listEntries } from "@/db/entries";
 import { listTrackers } from "@/db/trackers";
 import { seedDemo, seedTracker } from "@/dev/demo/seed";

@@ -1,8 +1,9 @@
 import { loadTracker, log, templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
-import { listDueToday, scheduleIdsOf } from "@/services/home/dueToday";
+import { dueToday, scheduleIdsOf } from "@/services/home/dueToday";
 import { listHomeFigures, loadHomeFigures } from "@/services/home/figures";
 import { start } from "@/services/insights/__tests__/helpers";
 import { asNeeded, daily, every, scheduling } from "@/services/schedules/__tests__/helpers";
+import { listDue } from "@/services/schedules/due";
 import { saveSchedule } from "@/services/schedules/save";
 
 const medicine = (name) => ({ type: "medication", medicine: name });
@@ -25,7 +26,11 @@ test("due today has the earliest tracker first, and nothing as needed or for tom
 
   ctx.clock.set("2025-03-10T13:00+01:00");
   const trackers = [await me.load(), await loadTracker(ctx, baby.id)];
-  const groups = await ctx.db.read((session) => listDueToday(session, trackers));
+  const all = trackers.map(async (tracker) => ({
+    trackerId: tracker.id,
+    items: await ctx.db.read((session) => listDue(session, tracker)),
+  }));
+  const groups = dueToday(await Promise.all(all), ctx.now());
   expect(groups.map(({ trackerId, items }) => [trackerId, scheduleIdsOf(items)])).toEqual([
     [baby.id, ["feed"]],
     [me.tracker.id, ["evening"]],

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { scheduleSchema } from "@/constants/schedule";
+import { scheduleSchema } from "@/constants/scheduleSchema";
 import * as firstRelease from "@/services/schedules/__tests__/firstRelease";
 import {
   asNeeded,

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { loadTracker, log, METRIC, testContext, valuesOf } from "@/__tests__/helpers/testContext";
 import { FIELD_DEFAULTS } from "@/constants/model";
-import { scheduleSchema } from "@/constants/schedule";
+import { scheduleSchema } from "@/constants/scheduleSchema";
 import { listTrackers } from "@/db/trackers";
 import { seedDemo } from "@/dev/demo/seed";
 import { saveEntry } from "@/services/logging/entries";

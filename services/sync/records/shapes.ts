@@ -5,7 +5,7 @@ import * as v from "valibot";
 import { goalSchema } from "@/constants/goals";
 import { LIMITS } from "@/constants/limits";
 import { FIELD_DEFAULTS, FIELD_TYPES } from "@/constants/model";
-import { scheduleSchema } from "@/constants/schedule";
+import { scheduleSchema } from "@/constants/scheduleSchema";
 import type { RecordKind } from "@/protocol/records";
 
 type Check = (value: unknown) => boolean;

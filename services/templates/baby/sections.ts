@@ -222,8 +222,10 @@ async function babySections(scope: Scope): Promise<Finish[]> {
   );
   const rhythmFrom = Math.max(period.from, period.to - RHYTHM_DAYS + 1);
   const sleep = duration && (await gatherSleep(scope, duration, rhythmFrom));
+  const rhythm = rhythmSection(scope, rhythmFrom, sleep?.shown ?? []);
+  if (scope.only === "overview") return [rhythm];
   return present<Finish>([
-    rhythmSection(scope, rhythmFrom, sleep?.shown ?? []),
+    rhythm,
     feedingSections(scope),
     amount && pumpingSection(scope, amount),
     amount && (await milkStoreSection(scope, amount)),

@@ -155,8 +155,9 @@ async function meSections(scope: Scope): Promise<Finish[]> {
     "symptom",
     "weight",
   ].map((key) => fieldByKey(scope.tracker.fields, key));
+  const moods = mood ? [aboutKind(scope, "mood", moodSections(scope, mood))] : [];
+  if (scope.only === "mood") return moods;
   const byKind = {
-    mood: mood && moodSections(scope, mood),
     workout: await workoutSections(scope),
     strength: load && liftSections(scope, load),
     sleep: duration && (await sleepSection(scope, duration)),
@@ -164,9 +165,10 @@ async function meSections(scope: Scope): Promise<Finish[]> {
     weight: weight && weightSection(scope, weight),
     bloodPressure: pressureSection(scope),
   };
-  return present(
-    Object.entries(byKind).map(([kind, finish]) => finish && aboutKind(scope, kind, finish)),
-  );
+  return present([
+    ...moods,
+    ...Object.entries(byKind).map(([kind, finish]) => finish && aboutKind(scope, kind, finish)),
+  ]);
 }
 
 export const meInsights: TemplateInsights = {

@@ -1,0 +1,1 @@
+export { ZoomableImage as FullImage } from "@/components/photos/ZoomableImage";
