@@ -164,7 +164,7 @@ function checkEdits(world, views, lasting, edits, isDeleted) {
 }
 
 /** What everyone shows has no later edit, but for one that its author could no longer send. */
-function checkNoStepBack({ ledger }, row, edits, isDeleted) {
+function checkNoStepBack({ ledger }, row, edits, isApart) {
   if (!row || row.deleted) return;
   const couldNotSend = (edit) =>
     since(ledger.lostAt, edit.device, edit) || since(ledger.silencedAt, edit.device, edit);
@@ -175,7 +175,7 @@ function checkNoStepBack({ ledger }, row, edits, isDeleted) {
   for (const later of edits.filter((edit) => isVersionIn(edit, row)).flatMap(({ next }) => next)) {
     const detail = `${later.key} at ${later.updatedAt} by ${later.device.name}`;
     check(
-      isDeleted(later) || couldNotSend(later) || isForgotten(later),
+      isApart(later) || couldNotSend(later) || isForgotten(later),
       "An edit was undone",
       detail,
     );
@@ -288,10 +288,16 @@ export async function judge(world) {
 
   const live = new Set(views.flatMap(({ trackers }) => [...trackers.keys()]));
   const isDeleted = ({ trackerId }) => !live.has(trackerId) && ledger.wasDeleted(trackerId);
-  for (const trackerId of live) {
-    const holders = views.filter(({ trackers }) => trackers.has(trackerId));
-    const owner = holders.find(({ trackers }) => trackers.get(trackerId).role === "owner");
-    if (!owner && (await isHeldOnlyBySquatter(world, trackerId, holders))) continue;
+  const holdersOf = (id) => views.filter(({ trackers }) => trackers.has(id));
+  const ownerOf = (id) => holdersOf(id).find(({ trackers }) => trackers.get(id).role === "owner");
+  const squatted = new Set();
+  for (const id of live) {
+    if (!ownerOf(id) && (await isHeldOnlyBySquatter(world, id, holdersOf(id)))) squatted.add(id);
+  }
+  // What a member writes in such a copy stays on their devices, which `checkEdits` requires.
+  const isApart = (edit) => isDeleted(edit) || (squatted.has(edit.trackerId) && !edit.isByOwner);
+  for (const trackerId of [...live].filter((id) => !squatted.has(id))) {
+    const [holders, owner] = [holdersOf(trackerId), ownerOf(trackerId)];
     check(owner, "A tracker outlived its owner's", trackerId);
     await checkMembers(world, trackerId, holders, views);
     checkAgreement(trackerId, holders, owner);
@@ -300,7 +306,7 @@ export async function judge(world) {
     for (const row of owner.rows.values()) {
       if ((row.trackerId ?? row.id) !== trackerId) continue;
       const edits = ledger.edits.get(lastingKey(row.kind, row)) ?? [];
-      checkNoStepBack(world, row, edits, isDeleted);
+      checkNoStepBack(world, row, edits, isApart);
     }
   }
   const liveColors = new Set([...live].map((id) => ledger.colors.get(id)));

@@ -44,6 +44,19 @@ test("an entry and its photo reach the other device unasked, the entry in one re
   expect(calls[0]).toBe("push");
 });
 
+test("the photos of a tracker that is lost no longer count as waiting", async () => {
+  const { owner, bob, baby } = await sharedBaby();
+  await start(bob);
+  bob.intercept = (name, _input, forward) =>
+    name === "putBlob" ? Promise.reject(refusal("conflict")) : forward();
+  await jot(bob, baby, "held up", { photos: [await newPhoto(bob, "bath")] });
+  await until(() => bob.engine.getState().photosToSend === 1);
+  await revokeMember(owner.ctx, baby.id, bob.userId);
+  await owner.sync();
+  await reaches(bob, "upToDate");
+  expect(bob.engine.getState().photosToSend).toBe(0);
+});
+
 test("offline, changes queue; they go when the connection returns", async () => {
   const { a, b, baby } = await twoDevices();
   await start(a, b);

@@ -200,6 +200,7 @@ export async function pull(conn: Connection, options: PullOptions): Promise<bool
         throw error;
       });
       if (!page) {
+        hasNews = true;
         next = request(await readSyncedTrackers(conn));
         continue;
       }
