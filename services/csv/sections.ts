@@ -16,7 +16,7 @@ export const sectionNamed = (row?: Row): string | undefined =>
 
 /** Some apps write a header as `"Full" 2`, with its quote closed too early. */
 export const fixNumberedHeaders = (text: string): string =>
-  text.replace(/(\p{L})" (\d)(?=[,;]")/gu, '$1 $2"');
+  text.replace(/([\p{L}\p{M}])" (\d)(?=[,;]")/gu, '$1 $2"');
 
 /** A to Z, then AA. */
 export const columnLetters = (index: number): string =>

@@ -34,6 +34,8 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const CHUNK = 256 * 1024;
 const HEAD_ROWS = 40;
 const SAMPLE_LEAD = 1024;
+/** As many as the detector reads. It copies all that it is given. */
+const SAMPLE_BYTES = 200_000;
 // biome-ignore lint/suspicious/noControlCharactersInRegex: they are what tells a binary file
 const NOT_A_TABLE = /^(%PDF|\s*<[!?a-z]|\s*[{[]\s*["{[])|([\x01-\x08][^\x01-\x08]*){3}/i;
 
@@ -44,9 +46,10 @@ const NOT_A_TABLE = /^(%PDF|\s*<[!?a-z]|\s*[{[]\s*["{[])|([\x01-\x08][^\x01-\x08
 const ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "windows-1252"];
 
 function decode(bytes: Uint8Array): string {
-  // The detector reads only the start of what it is given, and plain ASCII tells it nothing.
+  // Plain ASCII tells the detector nothing.
   const telling = bytes.findIndex((byte) => byte > 127);
-  const sample = bytes.subarray(Math.max(0, telling - SAMPLE_LEAD));
+  const start = Math.max(0, telling - SAMPLE_LEAD);
+  const sample = bytes.subarray(start, start + SAMPLE_BYTES);
   const { encoding } = detect(sample, { detectEncodings: ENCODINGS });
   if (!encoding) throw new CsvRefusal("notCsv");
   return legacyHookDecode(bytes, encoding);
@@ -142,7 +145,7 @@ export function openTable(bytes: Uint8Array | null): Table {
   const rows = headRows(text, delimiter);
   if (rows.length === 0) throw new CsvRefusal(text.length > CHUNK ? "notCsv" : "noRows");
   if (sectionNamed(rows[0]) && !sectionNamed(rows[1])) {
-    const mended = unpadQuotes(fixNumberedHeaders(text.normalize("NFC")), delimiter);
+    const mended = unpadQuotes(fixNumberedHeaders(text), delimiter);
     const table = { text: mended, delimiter, headerRow: 0, isOwnFormat: false };
     return { ...table, ...joinHeaders(parsedRows(table)) };
   }
@@ -159,7 +162,7 @@ export function openTable(bytes: Uint8Array | null): Table {
   });
   const isOwnFormat = headers.some((name) => keyOf(name) === keyOf(TIME_HEADER));
   return {
-    text: unpadQuotes(isOwnFormat ? text : text.normalize("NFC"), delimiter),
+    text: unpadQuotes(text, delimiter),
     delimiter,
     headers,
     headerRow: (units ?? header)?.number ?? 0,
@@ -173,7 +176,10 @@ export function rowsOf(table: Table): Generator<Row> {
   return sections ? joinRows(parsedRows(table), sections, headers.length) : parsedRows(table);
 }
 
-function* parsedRows({ text, delimiter, headerRow }: Omit<Table, "headers">): Generator<Row> {
+const composedCell = (cell: string) => cleanCell(cell.normalize("NFC"));
+
+function* parsedRows(table: Omit<Table, "headers">): Generator<Row> {
+  const { text, delimiter, headerRow, isOwnFormat } = table;
   let number = 0;
   for (let at = 0; at < text.length; ) {
     const isCut = at + CHUNK < text.length;
@@ -185,8 +191,10 @@ function* parsedRows({ text, delimiter, headerRow }: Omit<Table, "headers">): Ge
     // A stray quote swallows the rows after it, so nothing that follows can be trusted.
     const broken = rows.length === 0 ? 0 : rows.findIndex(({ errors }) => errors.length > 0);
     if (broken >= 0) throw new CsvRefusal("brokenQuotes", { row: number + broken + 1 });
+    // Composing the accents of a whole file at once would take four times its size in memory.
+    const clean = isOwnFormat || chunk === chunk.normalize("NFC") ? cleanCell : composedCell;
     for (const { data } of rows) {
-      const cells = data.map(cleanCell);
+      const cells = data.map(clean);
       if (++number > headerRow && cells.some(Boolean)) yield { number, cells };
     }
     at += CHUNK - rest;
