@@ -29,8 +29,8 @@ export interface EntryFilter {
 export interface EntryPage extends EntryFilter {
   limit?: number;
   oldestFirst?: boolean;
-  /** Continues after this entry. */
-  after?: Pick<EntryRow, "id" | "occurredAt">;
+  /** Continues after this entry or, with no id, after every entry at this instant. */
+  after?: { occurredAt: number; id?: string };
 }
 
 export type TrackerDays = Pick<Tracker, "id" | "dayStartHour">;
@@ -81,7 +81,7 @@ export function pageClause(tracker: TrackerDays, page: EntryPage): Condition {
   const position = "(select rowid from entries where id = ? and trackerId = ?)";
   return {
     sql: `${sql} and (occurredAt != ? or rowid ${past} ${position}) ${end}`,
-    params: [...params, after.occurredAt, after.id, tracker.id, limit],
+    params: [...params, after.occurredAt, after.id ?? null, tracker.id, limit],
   };
 }
 
@@ -106,17 +106,17 @@ export async function searchEntries(
 ): Promise<EntryRow[]> {
   const pace = createPace();
   const found: EntryRow[] = [];
-  for (let until = Infinity; ; ) {
-    const { sql, params } = pageClause(tracker, { ...page, also: undefined, until, limit: 1 });
+  for (let { after } = page; ; ) {
+    const { sql, params } = pageClause(tracker, { ...page, also: undefined, after, limit: 1 });
     const [end] = await session.query(`select occurredAt from entries ${sql} offset ?`, [
       ...params,
       SEARCHED_AT_ONCE,
     ]);
     const since = end && Number(end[0]);
-    const stretch = { ...page, since, until, limit: limit - found.length };
+    const stretch = { ...page, since, after, limit: limit - found.length };
     for (const entry of await listEntries(session, tracker, stretch)) found.push(entry);
     if (since === undefined || found.length === limit) return found;
-    until = since - 1;
+    after = { occurredAt: since };
     await pace();
     await session.giveWay();
   }
