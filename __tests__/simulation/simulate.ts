@@ -133,8 +133,9 @@ async function comeToRest(world) {
       await network.deliverAll();
     }
     const now = await describe();
-    // A held pull never runs out here, so a member who waits asks again only in the app's own rounds.
-    const isWaiting = devices.some(({ engine }) => engine.getState().problem) && round < 3;
+    // A held pull never runs out here, so it counts as overdue until the app's next round.
+    const isWaiting =
+      round < 3 && devices.some(({ engine }) => engine.getState().status !== "upToDate");
     if (now === before && !isWaiting) return;
     before = now;
     for (const device of devices) device.isWatched = true;
