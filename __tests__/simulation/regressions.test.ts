@@ -14,6 +14,7 @@ import {
 } from "@/__tests__/helpers/syncScenes";
 import { templateTracker, valuesOf } from "@/__tests__/helpers/testContext";
 import { notesOn, testWorld } from "@/__tests__/helpers/testWorld";
+import { listNotices } from "@/db/sync/notices";
 import { refusal } from "@/protocol/errors";
 import { createAccount } from "@/services/account/signIn";
 import { deleteEntry } from "@/services/logging/trash";
@@ -340,6 +341,25 @@ test("a newcomer gets the key when a restore lost it and a member returned their
   await restore();
   await world.sync(bob, owner, dan);
   expect(await notesOn(dan, baby.id)).toEqual(["shared"]);
+});
+
+test("a member of a branch that the owner has given up loses the tracker, and does not wait", async () => {
+  const world = testWorld();
+  const restoreToNothing = await backUp(world);
+  const [owner, bob] = [await world.person("ann"), await world.person("bob")];
+  const baby = await templateTracker(owner.ctx, "baby");
+  await world.share(owner, baby.id, bob);
+  const tablet = await world.link(owner);
+  await world.sync(owner, tablet);
+  const restore = await backUp(world);
+  await revokeMember(tablet.ctx, baby.id, bob.userId);
+  await tablet.sync();
+  await restore();
+  await setRole({ owner, baby }, bob, "viewer");
+  await bob.sync();
+  await restoreToNothing();
+  await world.sync(tablet, owner, bob);
+  expect(await bob.ctx.db.read(listNotices)).toMatchObject([{ kind: "lostAccess" }]);
 });
 
 test("a departure outlasts two restores in a row", async () => {

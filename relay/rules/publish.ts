@@ -137,7 +137,11 @@ export const publishTracker: Rule<"publishTracker"> = async (call, input) => {
     const readmitted = newest ? readmit(next.members, verifiedAdmissions, newest) : next.members;
     const own = readmitted.find((member) => member.userId === call.userId);
     const allowed = own?.status === "active" ? allowedGrants(call, readmitted, grants) : [];
-    // After a fork the caller may be a member only on the other branch, so they must not get a 403.
+    // A member of another branch waits for the owner, until this one has come as far without them.
+    const isOvertaken = verified.every(
+      ({ statement }) => statement.generation <= (newest?.generation ?? 0),
+    );
+    if (isFork && isOvertaken && own?.status !== "active") throw noAccess([trackerId]);
     if (isFork) throw refusal("conflict", "The relay holds another statement for a generation");
     if (!own) throw refusal("unknown_tracker");
     if (own.status !== "active") throw noAccess([trackerId]);
