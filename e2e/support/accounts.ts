@@ -115,7 +115,14 @@ export async function addPhoto(page: Page, file: string) {
 
 /** The decrypted JPEG behind the open entry's only thumbnail. */
 export async function photoOn(page: Page) {
-  const address = await button(page, "Photo 1 of 1").locator("img").first().getAttribute("src");
+  const thumbnail = button(page, "Photo 1 of 1");
+  const small = await thumbnail.locator("img").first().getAttribute("src");
+  await thumbnail.click();
+  // The view shows the thumbnail until the photo is decrypted.
+  const image = page.getByRole("dialog").getByRole("img", { name: "Photo 1 of 1" }).last();
+  await expect.poll(async () => (await image.getAttribute("src")) === small).toBe(false);
+  const address = await image.getAttribute("src");
+  await button(page, "Close").click();
   return Buffer.from(address?.split(",")[1] ?? "", "base64");
 }
 
