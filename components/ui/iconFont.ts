@@ -13,8 +13,12 @@ export const glyphNamed = (name: string): string =>
 /** Whether glyphs can be drawn. A phone does not redraw text when its font arrives. */
 export const iconFontStore = createStore(() => false);
 
-loadAsync(Icons.font).then(
-  () => iconFontStore.setState(true),
-  // Icons are decoration, so the app goes on without them.
-  () => {},
-);
+/** A slow network or a full disk can fail it. The app goes on without icons meanwhile. */
+function load(retryMs: number) {
+  loadAsync(Icons.font).then(
+    () => iconFontStore.setState(true),
+    () => setTimeout(load, retryMs, 2 * retryMs),
+  );
+}
+
+load(1000);

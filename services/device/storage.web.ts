@@ -11,11 +11,14 @@ const LOCK = "database";
 /** A page that is reloading lets go of the lock a moment after its successor starts. */
 const LOCK_WAIT_MS = 1500;
 
+let hasLock = false;
+
 /** SQLite's files open in one tab at a time. The lock is held for as long as the page lives. */
 const takeLock = () =>
   new Promise<void>((taken, refused) => {
     navigator.locks
       .request(LOCK, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
+        hasLock = true;
         taken();
         return new Promise(() => {});
       })
@@ -43,7 +46,8 @@ export async function openStorage(): Promise<Facilities> {
   } catch {
     throw new StartupFailure("noStorage");
   }
-  await takeLock();
+  // A launch that fails before the screens mount is tried again when they do.
+  if (!hasLock) await takeLock();
   const driver = await Promise.race([openExpoDriver(DATABASE), workerTimeout()]);
   // This is what lets a browser use the write-ahead log, with one flush to a commit.
   await driver.exec("pragma locking_mode = exclusive");
