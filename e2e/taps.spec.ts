@@ -74,7 +74,9 @@ test("an untimed nap or feed takes at most four taps, and a twin's diaper one mo
   );
   await expect(button(page, /^Breastfeed 10\smin left, 5\smin right/)).toBeVisible();
 
-  const twin = page.getByRole("checkbox", { name: "Also for Baby" });
+  // The feed's snackbar has the same chip, until the diaper's replaces it.
+  const snackbar = page.getByRole("status").filter({ hasText: "Wet" });
+  const twin = snackbar.getByRole("checkbox", { name: "Also for Baby" });
   await inTaps(2, button(page, "Wet"), twin);
   await expect(twin).toBeChecked();
   await button(page, "Bottle").click();
