@@ -152,6 +152,28 @@ describe("one of each tracker", () => {
     ]);
   });
 
+  test("with an edit that reached the old account too late, and was then made anew", async () => {
+    const scene = await twoDevices();
+    const { world, a, b, baby } = scene;
+    const [entry, other] = [await jot(b, baby, "one"), await jot(b, baby, "two")];
+    await world.sync(b, a);
+    justBefore(a, "deleteAccount", async () => {
+      await edit(b, entry, { note: "too late" });
+      await b.sync();
+    });
+    await replaceKeys(a.engine);
+    await world.link(a, b, { bringTrackers: false });
+    await world.sync(a, b);
+    const [{ id: trackerId }] = await trackersOn(a);
+    for (const one of [entry, other]) await edit(b, { ...one, trackerId }, { note: "anew" });
+
+    await bringAlong(b.engine, baby.id);
+    await expectMerged(scene, ["anew", "anew"]);
+    expect(await b.ctx.db.read(listReplacedVersions)).toMatchObject([
+      { content: { note: "too late" } },
+    ]);
+  });
+
   test("when it was deleted and restored under a new id before the keys were replaced", async () => {
     const scene = await twoDevices();
     const { world, a, b, baby } = scene;

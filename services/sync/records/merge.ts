@@ -76,6 +76,17 @@ function adopt(kind: RecordKind, local: Stored, remote: Pulled): Stored {
 const isWithdrawnFor = (local: Stored, remote: Pulled) =>
   !local.dirty && local.version > local.syncedVersion && remote.version >= local.syncedVersion;
 
+/**
+ * A device that held both copies of a tracker can have edited each, so its later edit need not build
+ * on its earlier one. Even a synced edit may have reached the old copy after the new one was made.
+ */
+function mayBeSeparateEdit(loser: Stored, inOldCopy: Stored, inNewCopy: Stored, deviceId: string) {
+  if (loser.authorDeviceId !== deviceId) return false;
+  if (loser.version > inOldCopy.syncedVersion) return true;
+  const isKnownToNewCopy = loser.version === 1 || inNewCopy.lineage?.[deviceId] === loser.updatedAt;
+  return loser === inOldCopy && !isKnownToNewCopy;
+}
+
 interface MergeOptions {
   deviceId: string;
   /** False for a role that cannot push this kind. */
@@ -95,11 +106,8 @@ export function merge(
   if (!local) return { row: Object.assign(remote, SHAPES[kind].own) };
   if (isWithdrawnFor(local, remote)) return { row: adopt(kind, local, remote) };
   const order = compare(local, remote, now);
-  // A device that held both copies can have edited each, so its later edit need not build on its
-  // earlier one.
-  const loser = order > 0 ? remote : local;
   const mayBeSeen =
-    !joinsCopies || loser.authorDeviceId !== deviceId || loser.version <= local.syncedVersion;
+    !joinsCopies || !mayBeSeparateEdit(order > 0 ? remote : local, local, remote, deviceId);
   // A photo's record is queued again after its upload, which tells other devices to fetch the file.
   // A late pull of the copy that this device already knows must not clear that mark.
   const isKnownCopy = order === 0 && !!local.relayNonce && local.relayNonce === remote.relayNonce;
