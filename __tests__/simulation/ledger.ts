@@ -29,6 +29,7 @@ export function createLedger() {
     silencedAt: new Map(),
     /** By `person/tracker`. */
     joinedAt: new Map(),
+    /** By `account/tracker`. */
     revokedAt: new Map(),
     leftAt: new Map(),
     /** By id, the color of each tracker that has been seen. Those that were deleted go by color. */

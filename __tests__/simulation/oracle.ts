@@ -97,7 +97,9 @@ async function checkMembers(world, trackerId, holders, views) {
       `${device.name} ${trackerId}`,
     );
     const { joinedAt, revokedAt, leftAt } = world.ledger;
-    const hasEnded = (times) => times.get(membership) > (joinedAt.get(membership) ?? 0);
+    // Someone who is replacing their keys can be a member twice, and only one account is removed.
+    const account = `${device.ctx.identity.userId}/${trackerId}`;
+    const hasEnded = (times) => times.get(account) > (joinedAt.get(membership) ?? 0);
     check(!(role && hasEnded(revokedAt)), "A revoke was undone", membership);
     check(!(role && hasEnded(leftAt)), "A departure was undone", membership);
   }

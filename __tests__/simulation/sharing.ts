@@ -24,7 +24,7 @@ const withMember = (act) => async (world, device) => {
   if (!member) return;
   const person = world.ledger.people.get(member.userId);
   world.say(`  ${person} in ${tracker.id}`);
-  await world.attempt(() => act(world, device.ctx, tracker.id, { ...member, person }));
+  await world.attempt(() => act(world, device.ctx, tracker.id, member));
 };
 
 export async function confirmNewcomers(world, device) {
@@ -40,9 +40,9 @@ export const SHARING = {
   confirmNewcomers,
   invite: (world, device) =>
     invite(world, device, world.dice.pick(world.devices.filter((d) => d.person !== device.person))),
-  revoke: withMember(async ({ ledger }, ctx, trackerId, { userId, person }) => {
+  revoke: withMember(async ({ ledger }, ctx, trackerId, { userId }) => {
     await revokeMember(ctx, trackerId, userId);
-    ledger.stamp(ledger.revokedAt, person, trackerId);
+    ledger.stamp(ledger.revokedAt, userId, trackerId);
   }),
   changeRole: withMember((_world, ctx, trackerId, { userId, role }) =>
     changeRole(ctx, trackerId, userId, role === "viewer" ? "editor" : "viewer"),
@@ -51,10 +51,11 @@ export const SHARING = {
     const joined = (await world.trackersOn(device)).filter(({ role }) => role !== "owner");
     const tracker = world.dice.pick(joined);
     if (!tracker) return;
+    const { userId } = device.ctx.identity;
     const askedAt = ++world.ledger.moment;
     void world.attempt(async () => {
       await leaveTracker(device.engine, tracker.id);
-      world.ledger.leftAt.set(`${device.person}/${tracker.id}`, askedAt);
+      world.ledger.leftAt.set(`${userId}/${tracker.id}`, askedAt);
     });
   },
 };
