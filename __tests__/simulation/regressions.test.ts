@@ -362,6 +362,44 @@ test("a member of a branch that the owner has given up loses the tracker, and do
   expect(await bob.ctx.db.read(listNotices)).toMatchObject([{ kind: "lostAccess" }]);
 });
 
+test("the photos of a replaced version return to their own places after a rejoin", async () => {
+  const { world, owner, bob, baby } = await sharedBaby();
+  const entry = await jot(owner, baby, "first");
+  await world.sync(owner, bob);
+  const [lower, higher] = [bob.ctx.newId(), bob.ctx.newId()].sort();
+  const photos = [
+    { ...(await newPhoto(bob, "bath")), id: higher },
+    { ...(await newPhoto(bob, "park")), id: lower },
+  ];
+  await edit(bob, entry, { note: "loses", photos });
+  await edit(owner, entry, { note: "wins" });
+  await world.sync(bob, owner, bob);
+  await leaveTracker(bob.engine, baby.id);
+  const [replaced] = await owner.ctx.db.read(listReplacedVersions);
+  await restoreReplacedVersion(owner.ctx, replaced.id);
+  await owner.sync();
+  await world.share(owner, baby.id, bob);
+  expect(await photosOn(bob, entry)).toEqual(["bath", "park"]);
+});
+
+test("an upload that ends after its author became a viewer leaves nothing to send", async () => {
+  const scene = await sharedBaby();
+  const { bob, baby } = scene;
+  await jot(bob, baby, "with a photo", { photos: [await newPhoto(bob, "jpeg")] });
+  const read = (sql) => bob.ctx.db.read(async ({ query }) => (await query(sql, [])).flat());
+  bob.intercept = async (name, _input, forward) => {
+    const answer = await forward();
+    if (name !== "putBlob") return answer;
+    await setRole(scene, bob, "viewer");
+    await until(async () => (await read("select keyGeneration from photos"))[0] === 2);
+    return answer;
+  };
+  await bob.engine.start();
+  await until(async () => (await read("select uploadState from photos"))[0] === "uploaded");
+  await bob.engine.stop();
+  expect(await read("select dirty from photos")).toEqual([0]);
+});
+
 test("a departure outlasts two restores in a row", async () => {
   const { world, bob, baby } = await sharedBaby();
   const restore = await backUp(world);

@@ -179,6 +179,20 @@ export async function fetchPhotosOf(
   return fetched > 0 || wanted.some((id) => isDeleted.has(id));
 }
 
+/**
+ * Queues the photo's record again, unless the user has become a viewer meanwhile. If a restore loses
+ * the blob, the relay refuses that write or loses it too, and this device notices either.
+ */
+const noteUploaded = (conn: Connection, trackerId: string, photoId: string) =>
+  commit(conn, async (tx) => {
+    const synced = await findSyncedTracker(tx, trackerId);
+    await notePhoto(tx, trackerId, photoId, {
+      uploadState: "uploaded",
+      blobUrl: blobUrlOf(trackerId, photoId),
+      ...(synced && !isViewing(synced) && { dirty: 1 }),
+    });
+  });
+
 /** Returns whether any went up. */
 export async function sendPhotosOf(conn: Connection, synced: SyncedTracker, onEach?: () => void) {
   const { trackerId } = synced;
@@ -197,12 +211,7 @@ export async function sendPhotosOf(conn: Connection, synced: SyncedTracker, onEa
     try {
       isSent = await upload(conn, trackerId, photoId, plain);
     } finally {
-      // The photo's record is queued again. If a restore loses the blob, the relay refuses that
-      // write or loses it too, and this device notices either.
-      const blobUrl = blobUrlOf(trackerId, photoId);
-      await note(
-        isSent ? { uploadState: "uploaded", blobUrl, dirty: 1 } : { uploadState: "failed" },
-      );
+      await (isSent ? noteUploaded(conn, trackerId, photoId) : note({ uploadState: "failed" }));
     }
     onEach?.();
     if (isSent && ++sent === UPLOADS_PER_TURN) break;

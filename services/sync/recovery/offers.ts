@@ -106,7 +106,9 @@ async function collectReplaced(session: Session, trackerId: string): Promise<Off
   for (const { id, kind, recordId, content } of await listReplacedRows(session, trackerId)) {
     if (kind !== "entry") continue;
     const entry = plainEntry({ ...content, id: recordId, trackerId } as Entry);
-    offered.push({ entry, photos: filesOf(await listHeldPhotos(session, id)), isUnsent: true });
+    const held = (await listHeldPhotos(session, id)).map((one) => ({ ...one, id: one.photoId }));
+    const inOrder = entry.photoIds.map((photoId) => held.find((one) => one.id === photoId));
+    offered.push({ entry, photos: filesOf(inOrder), isUnsent: true });
   }
   return offered;
 }

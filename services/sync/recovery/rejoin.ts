@@ -19,9 +19,9 @@ async function returnToTracker(tx: Transaction, { entry, photos: files }: Offere
   const { trackerId, photoIds } = entry;
   const row = await findRow(tx, entries, trackerId, entry.id);
   if (!row || row.deleted || !dequal(plainEntry(row), entry)) return false;
-  for (const [index, file] of files.entries()) {
-    // The first release noted no ids, and kept the files in the entry's order.
-    const id = file.id ?? (files.length === photoIds.length ? photoIds[index] : undefined);
+  for (const file of files) {
+    // The first release noted no ids, so only a single photo's is certain.
+    const id = file.id ?? (files.length === 1 && photoIds.length === 1 ? photoIds[0] : undefined);
     const photo = id && photoIds.includes(id) && (await findRow(tx, photos, trackerId, id));
     if (!photo || photo.deleted) return false;
     if (photo.localPath) continue;
