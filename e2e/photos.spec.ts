@@ -104,7 +104,11 @@ test("a photo zooms by fingers, buttons and keys, and turns to the next when it 
   await startReading(page);
   await pick(page, Array(2).fill(await cameraJpeg(page, 800, 600)));
   await page.getByRole("button", { name: "Photo 1 of 2", exact: true }).click();
-  const image = page.getByRole("dialog").getByRole("img", { name: /^Photo/ });
+  // For a moment the thumbnail lies under the full photo.
+  const image = page
+    .getByRole("dialog")
+    .getByRole("img", { name: /^Photo/ })
+    .last();
   const expectBox = (edge: "x" | "width") =>
     expect.poll(async () => Math.round((await image.boundingBox())[edge]));
   const touch = await page.context().newCDPSession(page);
@@ -119,7 +123,9 @@ test("a photo zooms by fingers, buttons and keys, and turns to the next when it 
     await touch.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }
 
-  await expect(image).toHaveJSProperty("complete", true);
+  // Until the code for zooming has loaded, a plain picture shows.
+  await expect(image).toHaveJSProperty("draggable", false);
+  await expect(image).toHaveJSProperty("naturalWidth", 800);
   await page.getByRole("button", { name: "Zoom in" }).press("Enter");
   await expectBox("width").toBe(576);
   await page.keyboard.press("ArrowRight");
