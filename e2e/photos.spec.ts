@@ -75,7 +75,7 @@ test("a photo is kept upright, at 2048, encrypted and without its location", asy
   await page.reload();
   await entry.click();
   await page.getByRole("button", { name: "Photo 1 of 1", exact: true }).click();
-  const image = page.getByRole("dialog").getByRole("img", { name: "Photo 1 of 1" });
+  const image = page.getByRole("dialog").getByRole("img", { name: "Photo 1 of 1" }).last();
   await expect(image).toHaveJSProperty("naturalHeight", 2048);
   await expect(image).toHaveJSProperty("naturalWidth", 1536);
   const shown = Buffer.from((await image.getAttribute("src")).split(",")[1], "base64");
@@ -125,7 +125,7 @@ test("a photo zooms by fingers, buttons and keys, and turns to the next when it 
 
   // Until the code for zooming has loaded, a plain picture shows.
   await expect(image).toHaveJSProperty("draggable", false);
-  await expect(image).toHaveJSProperty("naturalWidth", 800);
+  await expect(image).toHaveJSProperty("naturalHeight", 800);
   await page.getByRole("button", { name: "Zoom in" }).press("Enter");
   await expectBox("width").toBe(576);
   await page.keyboard.press("ArrowRight");
