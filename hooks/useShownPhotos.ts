@@ -8,9 +8,8 @@ import type { PhotoDraft } from "@/services/logging/entries";
 import { readPhoto } from "@/services/photos/photoFiles";
 import { jpegUri, readThumbnail } from "@/services/photos/thumbnails";
 
-export type ShownPhoto = {
-  id: string;
-} /** `uri` is the thumbnail's too, until the photo has been opened and decrypted. */ & (
+/** `uri` holds the thumbnail until the photo has been opened and decrypted. */
+export type ShownPhoto = { id: string } & (
   | { state: "shown"; uri: string; thumbnailUri: string }
   | { state: "opening" | "notFetched" | "unreadable" }
 );
